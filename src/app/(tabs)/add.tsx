@@ -1,0 +1,1 @@
+export { AddRedirect as default } from "@/features/shell/add-redirect";

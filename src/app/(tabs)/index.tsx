@@ -1,0 +1,1 @@
+export { TaskListScreen as default } from "@/features/task-list/task-list-screen";

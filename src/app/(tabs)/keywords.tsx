@@ -1,0 +1,1 @@
+export { KeywordsScreen as default } from "@/features/keywords/keywords-screen";

@@ -1,0 +1,1 @@
+export { TaskEditorScreen as default } from "@/features/task-editor/task-editor-screen";

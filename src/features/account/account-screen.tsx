@@ -1,0 +1,5 @@
+import { Screen } from "@/ui";
+
+export function AccountScreen() {
+  return <Screen title="Account" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/ui";
+
+export function CompletedScreen() {
+  return <Screen title="Completed" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/ui";
+
+export function DeletedScreen() {
+  return <Screen title="Recently deleted" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/ui";
+
+export function InsightsScreen() {
+  return <Screen title="Insights" />;
+}

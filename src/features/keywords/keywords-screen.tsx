@@ -1,0 +1,5 @@
+import { Screen } from "@/ui";
+
+export function KeywordsScreen() {
+  return <Screen title="Keywords" />;
+}

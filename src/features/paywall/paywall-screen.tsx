@@ -1,0 +1,5 @@
+import { Screen } from "@/ui";
+
+export function PaywallScreen() {
+  return <Screen title="Updraft Pro" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/ui";
+
+export function SearchScreen() {
+  return <Screen title="Search" />;
+}

@@ -1,0 +1,52 @@
+import { Navigator } from "expo-router";
+import { Activity } from "react";
+import { View } from "react-native";
+import { goBack } from "@/components/go-back";
+import { makeStyles, PlacementContext, useWide } from "@/ui";
+
+const TABS = "(tabs)";
+const PANES = ["task/[id]", "paywall"];
+
+/** The stack for windows that can be wide: there, the editor or the paywall opens beside the screen that it came from. */
+export function PaneNavigator() {
+  return (
+    <Navigator initialRouteName={TABS}>
+      <Panes />
+    </Navigator>
+  );
+}
+
+function Panes() {
+  const styles = useStyles();
+  const wide = useWide();
+  const { state, descriptors, NavigationContent } = Navigator.useContext();
+  const names = state.routes.map((route) => route.name);
+  const split = wide && PANES.includes(names[state.index] ?? "");
+  const behind = split ? names.lastIndexOf(TABS) : -1;
+
+  return (
+    <NavigationContent>
+      <View style={styles.row}>
+        {state.routes.map(({ key, name }, index) => {
+          const beside = behind >= 0 && index > behind;
+          return (
+            <Activity key={key} mode={index === state.index || index === behind ? "visible" : "hidden"}>
+              <View
+                role={beside ? "complementary" : name === TABS ? undefined : "main"}
+                style={beside ? styles.pane : styles.fill}
+              >
+                <PlacementContext value={{ beside, onBack: goBack }}>{descriptors[key]?.render()}</PlacementContext>
+              </View>
+            </Activity>
+          );
+        })}
+      </View>
+    </NavigationContent>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flex: 1, flexDirection: "row", backgroundColor: colors.background },
+  fill: { flex: 1 },
+  pane: { width: "32%", minWidth: 360, maxWidth: 480, borderLeftWidth: 1, borderColor: colors.line },
+}));

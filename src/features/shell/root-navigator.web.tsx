@@ -1,0 +1,1 @@
+export { PaneNavigator as RootNavigator } from "./pane-navigator";

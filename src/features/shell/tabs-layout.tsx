@@ -1,0 +1,50 @@
+import { router } from "expo-router";
+import { Tabs } from "expo-router/js-tabs";
+import { useNavigationState } from "expo-router/react-navigation";
+import { Activity, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { PlacementContext, useTheme, useWide } from "@/ui";
+import { destinations, isTab } from "./destinations";
+import { Sidebar } from "./sidebar";
+import { TabBar } from "./tab-bar";
+
+export function TabsLayout() {
+  const wide = useWide();
+  const { colors } = useTheme();
+  return (
+    <Tabs
+      backBehavior="fullHistory"
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: wide ? "left" : "bottom",
+        sceneStyle: { backgroundColor: colors.background },
+      }}
+      screenLayout={({ route, children }) => <TabScene route={route.name}>{children}</TabScene>}
+      tabBar={({ state }) => {
+        const route = state.routes[state.index]?.name ?? destinations.tasks.route;
+        return wide ? <Sidebar route={route} /> : <TabBar route={route} />;
+      }}
+    />
+  );
+}
+
+/** A screen that is out of sight keeps its state but runs no effects, so its queries cost nothing. */
+function TabScene({ route, children }: { route: string; children: ReactNode }) {
+  const wide = useWide();
+  const shown = useNavigationState((state) => state.routes[state.index]?.name === route);
+  const onBack = wide || isTab(route) ? undefined : backToMore;
+  return (
+    <Activity mode={shown ? "visible" : "hidden"}>
+      <View role="main" style={styles.fill}>
+        <PlacementContext value={{ aboveTabs: !wide, onBack }}>{children}</PlacementContext>
+      </View>
+    </Activity>
+  );
+}
+
+function backToMore() {
+  if (router.canGoBack()) router.back();
+  else router.replace(destinations.more.href);
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

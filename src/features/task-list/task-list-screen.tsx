@@ -1,0 +1,5 @@
+import { Screen } from "@/ui";
+
+export function TaskListScreen() {
+  return <Screen title="Tasks" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/ui";
+
+export function UpcomingScreen() {
+  return <Screen title="Upcoming" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/ui";
+
+export function ViewScreen() {
+  return <Screen title="Saved view" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/ui";
+
+export function ViewsScreen() {
+  return <Screen title="Saved views" />;
+}

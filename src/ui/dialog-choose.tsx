@@ -1,0 +1,62 @@
+import Check from "lucide-react-native/icons/check";
+import type { KeyboardEvent } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Answering, Question } from "./dialog-forms";
+import { Icon, type Glyph } from "./icon";
+import { ListRow } from "./list-row";
+import { SheetFrame, type Anchor } from "./sheet-frame";
+import { Text } from "./text";
+import { radius, space, TARGET } from "./theme";
+
+export interface Choice {
+  label: string;
+  /** Dim text at the far edge, such as the date that "Tomorrow" means. */
+  detail?: string;
+  icon?: Glyph;
+  /** Marks the current choice. */
+  selected?: boolean;
+  destructive?: boolean;
+  disabled?: boolean;
+}
+
+export interface ChooseOptions<T> extends Question {
+  options: readonly (Choice & { value: T })[];
+  anchor?: Anchor;
+}
+
+export function ChooseDialog<T>({ title, message, options, anchor, answer }: ChooseOptions<T> & Answering<T>) {
+  return (
+    <SheetFrame title={title} anchor={anchor} onClose={() => answer(null)}>
+      {!!message && <Text color="dim">{message}</Text>}
+      <View style={styles.options} {...(process.env.EXPO_OS === "web" && { onKeyDown: moveFocusWithArrows })}>
+        {options.map((option, index) => (
+          <ListRow
+            key={index}
+            title={option.label}
+            value={option.detail}
+            icon={option.icon}
+            destructive={option.destructive}
+            disabled={option.disabled}
+            aria-current={option.selected}
+            trailing={option.selected && <Icon icon={Check} color="accent" />}
+            onPress={() => answer(option.value)}
+            style={styles.option}
+          />
+        ))}
+      </View>
+    </SheetFrame>
+  );
+}
+
+function moveFocusWithArrows(event: KeyboardEvent<HTMLElement>) {
+  if (event.key !== "ArrowDown" && event.key !== "ArrowUp") return;
+  event.preventDefault();
+  const buttons = [...event.currentTarget.querySelectorAll<HTMLElement>("button:enabled")];
+  const next = buttons.indexOf(event.target as HTMLElement) + (event.key === "ArrowDown" ? 1 : -1);
+  buttons.at(next % buttons.length)?.focus();
+}
+
+const styles = StyleSheet.create({
+  options: { marginHorizontal: -space.md },
+  option: { minHeight: TARGET, paddingHorizontal: space.md, borderRadius: radius.sm },
+});

@@ -1,0 +1,110 @@
+import { createContext, use, type ReactNode } from "react";
+import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from "react-native";
+
+const lightColors = {
+  background: "#fbfaf8",
+  card: "#ffffff",
+  line: "#e9e6e1",
+  /** The edge of a control, which must stand out more than a dividing line. */
+  outline: "#8a939c",
+  text: "#17212b",
+  dim: "#5f6b76",
+  accent: "#0b6e75",
+  softAccent: "#e3f1f1",
+  onAccent: "#ffffff",
+  elevationHigh: "#b4470f",
+  elevationMiddle: "#0b6e75",
+  elevationLow: "#56657e",
+  /** Overdue dates, errors and destructive actions. */
+  danger: "#c02630",
+  softDanger: "#fcebec",
+  hover: "#17212b0a",
+  pressed: "#17212b17",
+  scrim: "#11171d66",
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+const darkColors: Colors = {
+  background: "#11171d",
+  card: "#1a222a",
+  line: "#26303a",
+  outline: "#6b7885",
+  text: "#e9eef2",
+  dim: "#97a3ae",
+  accent: "#5cc8cf",
+  softAccent: "#16333a",
+  onAccent: "#0a2024",
+  elevationHigh: "#ffa566",
+  elevationMiddle: "#5cc8cf",
+  elevationLow: "#9fb0cc",
+  danger: "#ff8a8f",
+  softDanger: "#3a1f24",
+  hover: "#e9eef20d",
+  pressed: "#e9eef21c",
+  scrim: "#000000a0",
+};
+
+export type Scheme = "light" | "dark";
+export type ThemePreference = Scheme | "system";
+
+export interface Theme {
+  scheme: Scheme;
+  colors: Colors;
+  /** A `boxShadow` for what floats: sheets, menus, a lifted row. */
+  shadow: string;
+}
+
+const themes: Record<Scheme, Theme> = {
+  light: { scheme: "light", colors: lightColors, shadow: "0 8px 28px #17212b24, 0 1px 3px #17212b1a" },
+  dark: { scheme: "dark", colors: darkColors, shadow: "0 8px 28px #00000080, 0 0 0 1px #26303a" },
+};
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+export const radius = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
+/** The smallest side of anything that can be tapped. */
+export const TARGET = 44;
+export const MAX_CONTENT_WIDTH = 760;
+
+const fontFamily = process.env.EXPO_OS === "web" ? "Inter, system-ui, sans-serif" : "Inter";
+
+export const typography = {
+  title: { fontFamily, fontSize: 28, lineHeight: 34, fontWeight: "700", letterSpacing: -0.6 },
+  heading: { fontFamily, fontSize: 19, lineHeight: 25, fontWeight: "700", letterSpacing: -0.3 },
+  body: { fontFamily, fontSize: 16, lineHeight: 22, fontWeight: "400", letterSpacing: -0.1 },
+  label: { fontFamily, fontSize: 14, lineHeight: 20, fontWeight: "500" },
+  caption: { fontFamily, fontSize: 13, lineHeight: 18, fontWeight: "400" },
+  tiny: { fontFamily, fontSize: 11, lineHeight: 14, fontWeight: "500" },
+} as const satisfies Record<string, TextStyle>;
+
+export function elevationColor(elevation: number): ColorName {
+  if (elevation >= 7) return "elevationHigh";
+  return elevation >= 4 ? "elevationMiddle" : "elevationLow";
+}
+
+const ThemeContext = createContext(themes.light);
+
+export function ThemeProvider({ preference, children }: { preference: ThemePreference; children: ReactNode }) {
+  const system = useColorScheme() === "dark" ? "dark" : "light";
+  return <ThemeContext value={themes[preference === "system" ? system : preference]}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Builds a style sheet once for each theme, and returns the hook that picks the current one. */
+export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: Theme) => T): () => T {
+  const sheets: Partial<Record<Scheme, T>> = {};
+  const sheetFor = (theme: Theme) => (sheets[theme.scheme] ??= StyleSheet.create(build(theme)));
+  return function useStyles() {
+    "use no memo"; // The compiler would lift this hook away from the sheets that it closes over.
+    return sheetFor(useTheme());
+  };
+}
+
+/** Whether the window has room for the sidebar, a list and the editor side by side. */
+export function useWide(): boolean {
+  return useWindowDimensions().width >= 960;
+}
