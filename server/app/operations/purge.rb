@@ -1,0 +1,25 @@
+# frozen_string_literal: true
+
+module Updraft
+  module Operations
+    # Removes what has outlived its use. Any number of processes may run it at once.
+    class Purge
+      include Deps["repos.account_repo", "repos.rate_limit_repo", "repos.session_repo", "repos.workspace_repo"]
+
+      KEEP_DELETED_MS = 30 * Instant::DAY_MS
+
+      # Returns how many deleted rows were purged.
+      def call(now_ms: Instant.now_ms)
+        rate_limit_repo.delete_ended(now_ms)
+        session_repo.delete_idle(now_ms)
+        account_repo.delete_abandoned_sign_ups(now_ms)
+        workspace_repo.delete_expired_batches(now_ms)
+
+        cutoff = now_ms - KEEP_DELETED_MS
+        workspace_repo.accounts_with_deletes_before(cutoff).sum do |id|
+          workspace_repo.lock(id) { |workspace| workspace.purge(cutoff) } || 0
+        end
+      end
+    end
+  end
+end

@@ -1,0 +1,48 @@
+# frozen_string_literal: true
+
+module Updraft
+  module Operations
+    module Sync
+      class Push
+        include Deps["settings", "repos.workspace_repo"]
+
+        # A full account must still be able to send its deletes, and the events that travel with them.
+        DELETE_HEADROOM = 1.1
+
+        # Returns the answer as JSON text, which for a repeated batch is the text of the first.
+        def call(session, batch)
+          digest = batch.digest
+          workspace_repo.lock(session.account.id) do |workspace|
+            workspace.check_head(batch.head)
+            (digest && workspace.recorded_answer(digest)) || commit(workspace, batch, session)
+          end || raise(Refusal.signed_out)
+        end
+
+        private
+
+        def commit(workspace, batch, session)
+          stored = batch.changes.group_by(&:table).to_h { |table, changes| [table, workspace.find(table, changes.map(&:id))] }
+          commit = Rows::Commit.new(workspace.account, stored, Instant.now_ms)
+          batch.changes.each { |change| commit.add(change) }
+          check_storage(workspace.account, commit)
+
+          answer = commit.answer(commit.written.empty? ? workspace.account.head : workspace.store(commit))
+          # Conflicts hold people's text, which must not outlast a purge.
+          lifetime_ms = answer[:conflicts].empty? ? Session::IDLE_LIFETIME_MS : Purge::KEEP_DELETED_MS
+          JSON.generate(answer).tap do |json|
+            batch.digest&.then { |digest| workspace.record_answer(digest, json, session_id: session.id, lifetime_ms:) }
+          end
+        end
+
+        def check_storage(account, commit)
+          limit = settings.storage_limit_mb * 1024 * 1024
+          return if commit.added_bytes <= 0 || account.stored_bytes + commit.added_bytes <= (commit.deletes? ? limit * DELETE_HEADROOM : limit)
+
+          message = "This account has reached its storage limit of #{settings.storage_limit_mb} MB. " \
+            "Your changes stay on this device. Deleted tasks free their space after 30 days."
+          raise Refusal.new(:storage_limit, message, limitBytes: limit, usedBytes: account.stored_bytes)
+        end
+      end
+    end
+  end
+end

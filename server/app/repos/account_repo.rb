@@ -1,0 +1,32 @@
+# frozen_string_literal: true
+
+module Updraft
+  module Repos
+    class AccountRepo
+      include Deps["db"]
+
+      # Rodauth's values of status_id.
+      UNVERIFIED = 1
+      VERIFIED = 2
+
+      def find_by_email(email) = verified.first(email:)&.then { |record| Account.new(record) }
+
+      def each = verified.order(:email).each { |record| yield Account.new(record) }
+
+      def set_pro_sync(email, pro_sync)
+        verified.where(email:).update(pro_sync:)
+        find_by_email(email)
+      end
+
+      def delete_abandoned_sign_ups(now_ms)
+        cutoff = Time.at(now_ms / 1000 - Link::LIFETIMES.fetch("verify-account"))
+        stale = db[:account_verification_keys].where(Sequel[:email_last_sent] < cutoff).select(:id)
+        db[:accounts].where(status_id: UNVERIFIED, id: stale).delete
+      end
+
+      private
+
+      def verified = db[:accounts].where(status_id: VERIFIED)
+    end
+  end
+end

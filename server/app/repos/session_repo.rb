@@ -1,0 +1,34 @@
+# frozen_string_literal: true
+
+module Updraft
+  module Repos
+    class SessionRepo
+      include Deps["db"]
+
+      # An unchanged account's poll is this query and no other.
+      FIND = "SELECT accounts.* FROM sessions JOIN accounts ON accounts.id = sessions.user_id WHERE sessions.id = ?"
+
+      def find(id) = db.fetch(FIND, id).all.first&.then { |record| Session.new(id, Account.new(record)) }
+
+      def create(account_id)
+        id = SecureRandom.urlsafe_base64(16)
+        db[:sessions].insert(id:, user_id: account_id, generation: 0, refreshed_ms: Instant.now_ms)
+        find(id)
+      rescue Sequel::ForeignKeyConstraintViolation
+        nil
+      end
+
+      # Notes that a refresh token was used. Returns nil if a later one has been, or the session is over.
+      def advance(id, generation)
+        current = db[:sessions].where(id:).where(Sequel[:generation] <= generation)
+        find(id) if current.update(generation:, refreshed_ms: Instant.now_ms) == 1
+      end
+
+      def delete(id) = db[:sessions].where(id:).delete
+
+      def delete_all_of(account_id) = db[:sessions].where(user_id: account_id).delete
+
+      def delete_idle(now_ms) = db[:sessions].where(Sequel[:refreshed_ms] < now_ms - Session::IDLE_LIFETIME_MS).delete
+    end
+  end
+end

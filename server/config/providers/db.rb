@@ -1,0 +1,13 @@
+# frozen_string_literal: true
+
+Hanami.app.register_provider(:db) do
+  start do
+    settings = target["settings"]
+    # One connection for each request thread, and one for the housekeeper.
+    db = Updraft::Database.connect(settings.database_location, connections: settings.threads + 1)
+    Updraft::Database.migrate(db)
+    register "db", db
+  end
+
+  stop { target["db"].disconnect }
+end

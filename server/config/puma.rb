@@ -1,0 +1,28 @@
+# frozen_string_literal: true
+
+require_relative "boot"
+
+settings = Hanami.app["settings"]
+
+rackup File.expand_path("../config.ru", __dir__)
+environment Hanami.env.to_s
+bind "tcp://#{ENV.fetch("HOST", "127.0.0.1")}:#{settings.port}"
+threads settings.threads, settings.threads
+workers 0
+
+# Far above the API's own limit, which answers in JSON; this one only keeps uploads from filling the disk.
+http_content_length_limit 64 * 1024 * 1024
+
+# On SIGTERM, requests that have arrived are answered before the process ends with status 0.
+drain_on_shutdown
+force_shutdown_after 20
+raise_exception_on_sigterm false
+
+log_formatter { |line| Updraft::Log.line("info", "puma", message: line.strip) }
+
+after_booted do
+  unless Hanami.env?(:production)
+    warn "Updraft's sync server is at #{settings.server_address}"
+    warn "Mail is not sent. Each message is a file in #{settings.mail_folder}" unless settings.smtp_url
+  end
+end

@@ -1,0 +1,14 @@
+# frozen_string_literal: true
+
+module Updraft
+  class Account
+    attr_reader :id, :public_id, :email, :pro_sync, :rev, :head, :stored_bytes
+
+    def initialize(record)
+      @id, @public_id, @email, @pro_sync, @rev, @head, @stored_bytes =
+        record.values_at(:id, :public_id, :email, :pro_sync, :rev, :head, :stored_bytes)
+    end
+
+    def to_wire = {userId: public_id, email:, proSync: pro_sync}
+  end
+end

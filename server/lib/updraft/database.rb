@@ -1,0 +1,64 @@
+# frozen_string_literal: true
+
+require "fileutils"
+
+module Updraft
+  # Opens SQLite (given a path) or PostgreSQL (given a URL) so that both keep what they acknowledge.
+  module Database
+    MIGRATIONS = File.expand_path("../../config/db/migrate", __dir__)
+    WAIT_MS = 8_000
+
+    # Failures of the database itself (stopped, full, busy) rather than of a query.
+    OUTAGES = [Sequel::DatabaseConnectionError, Sequel::DatabaseDisconnectError, Sequel::PoolTimeout].freeze
+    OUTAGE_CAUSES = /\A(SQLite3::(Full|IO|Busy|CantOpen)Exception|PG::(DiskFull|IoError|AdminShutdown|CrashShutdown|QueryCanceled|LockNotAvailable|TRDeadlockDetected))\z/
+
+    Sequel.default_timezone = :utc
+    Sequel.extension :migration
+
+    class << self
+      def connect(location, connections: 1)
+        options = {max_connections: connections, keep_reference: false}
+        location.match?(%r{\Apostgres(ql)?://}) ? postgres(location, options) : sqlite(location, options)
+      end
+
+      # Safe when several processes start at once.
+      def migrate(db)
+        db.transaction do
+          db.get(Sequel.function(:pg_advisory_xact_lock, Zlib.crc32("updraft migration"))) if postgres?(db)
+          Sequel::Migrator.run(db, MIGRATIONS)
+        end
+      end
+
+      def postgres?(db) = db.database_type == :postgres
+
+      def outage?(error)
+        OUTAGES.any? { |outage| error.is_a?(outage) } || [error, error.cause].any? { |part| OUTAGE_CAUSES.match?(part.class.name) }
+      end
+
+      private
+
+      def postgres(url, options)
+        Sequel.connect(url, connect_timeout: 5, connect_sqls: ["SET timezone = 'UTC'", "SET lock_timeout = #{WAIT_MS}"], **options)
+      end
+
+      def sqlite(path, options)
+        FileUtils.mkdir_p(File.dirname(path))
+        db = Sequel.sqlite(path, after_connect: ->(connection) { tune_sqlite(connection) }, **options)
+        db.transaction_mode = :immediate
+        db
+      end
+
+      def tune_sqlite(connection)
+        # SQLite's own busy handler would sleep holding Ruby's global lock, which the writer needs.
+        connection.busy_handler_timeout = WAIT_MS
+        connection.execute_batch(<<~SQL)
+          PRAGMA journal_mode = WAL;
+          PRAGMA synchronous = FULL;
+          PRAGMA secure_delete = ON;
+          PRAGMA journal_size_limit = #{32 * 1024 * 1024};
+          PRAGMA cache_size = -8000;
+        SQL
+      end
+    end
+  end
+end

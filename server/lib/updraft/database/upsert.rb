@@ -1,0 +1,48 @@
+# frozen_string_literal: true
+
+module Updraft
+  module Database
+    # Writes many synced rows at once, by each database's fastest route that keeps doubles exact.
+    module Upsert
+      KEY = %i[user_id id].freeze
+
+      class << self
+        def call(db, table, records)
+          names = table.columns.map { |column| db.quote_identifier(column) }
+          updates = (table.columns - KEY).map { |column| db.quote_identifier(column) }.map { |name| "#{name} = excluded.#{name}" }
+          insert = "INSERT INTO #{table.sql_name} (#{names.join(", ")})"
+          on_conflict = "ON CONFLICT (#{KEY.join(", ")}) DO UPDATE SET #{updates.join(", ")}"
+
+          if Database.postgres?(db)
+            source = "SELECT #{names.join(", ")} FROM json_populate_recordset(NULL::#{table.sql_name}, $1)"
+            db.execute("#{insert} #{source} #{on_conflict}", arguments: [JSON.generate(records)])
+          else
+            step_through(db, "#{insert} VALUES (#{names.map { "?" }.join(", ")}) #{on_conflict}", table.columns, records)
+          end
+        end
+
+        private
+
+        def step_through(db, sql, columns, records)
+          db.synchronize do |connection|
+            connection.prepare(sql) do |statement|
+              records.each do |record|
+                statement.reset!
+                bind(statement, record.values_at(*columns))
+                statement.step
+              end
+            end
+          end
+        end
+
+        def bind(statement, values)
+          position = 0
+          values.each do |value|
+            value = value ? 1 : 0 if true.equal?(value) || false.equal?(value)
+            statement.bind_param(position += 1, value)
+          end
+        end
+      end
+    end
+  end
+end

@@ -1,0 +1,35 @@
+# frozen_string_literal: true
+
+module Updraft
+  # New Relic's agent, cut down to error reports. It sends them from its own thread, and drops what it cannot send.
+  module NewRelicAgent
+    OPTIONS = {
+      :app_name => "Updraft server",
+      :agent_enabled => true,
+      :monitor_mode => true,
+      :log_file_path => "STDOUT",
+      :log_level => "fatal",
+      :"strip_exception_messages.enabled" => true,
+      :"application_logging.enabled" => false,
+      :"transaction_tracer.enabled" => false,
+      :"slow_sql.enabled" => false,
+      :"distributed_tracing.enabled" => false,
+      :"span_events.enabled" => false,
+      :"browser_monitoring.auto_instrument" => false,
+      :"thread_profiler.enabled" => false,
+      :disable_samplers => true,
+      :send_environment_info => false,
+      # Each of these would call a cloud's metadata address.
+      **%w[aws azure gcp pcf docker kubernetes].to_h { |host| [:"utilization.detect_#{host}", false] }
+    }.freeze
+
+    def self.start(license_key)
+      # Not "newrelic_rpm", which would start the agent with its defaults before these options apply.
+      require "new_relic/control"
+      NewRelic::Agent.manual_start(OPTIONS.merge(license_key:))
+      true
+    end
+
+    def self.notice(error, **attributes) = NewRelic::Agent.notice_error(error, custom_params: attributes.compact)
+  end
+end

@@ -1,0 +1,25 @@
+# frozen_string_literal: true
+
+require "dry/cli"
+
+module Updraft
+  # The commands of bin/operator.
+  module Operator
+    class Failure < StandardError; end
+
+    extend Dry::CLI::Registry
+
+    register "accounts", Accounts
+    register "grant", Grant
+    register "revoke", Revoke
+    register "purge", Purge
+    register "backup", Backup
+    register "restore", Restore
+
+    def self.run(arguments)
+      Dry::CLI.new(self).call(arguments:)
+    rescue Failure, SystemCallError, Sequel::DatabaseError => error
+      abort error.message
+    end
+  end
+end
