@@ -1,5 +1,8 @@
+import { install } from "./install.mjs";
 import { run } from "./run.mjs";
 
+install();
 run("prettier", ["--check", "--cache", "--cache-location", ".cache/prettier", "."]);
 run("eslint", ["--cache", "--cache-location", ".cache/eslint", "--max-warnings", "0", "."]);
 run("tsc");
+run("server/bin/check");

@@ -67,7 +67,7 @@ export const radius = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 export const TARGET = 44;
 export const MAX_CONTENT_WIDTH = 760;
 
-const fontFamily = process.env.EXPO_OS === "web" ? "Inter, system-ui, sans-serif" : "Inter";
+const fontFamily = process.env.EXPO_OS === "web" ? "Inter Variable, system-ui, sans-serif" : "Inter";
 
 export const typography = {
   title: { fontFamily, fontSize: 28, lineHeight: 34, fontWeight: "700", letterSpacing: -0.6 },

@@ -11,37 +11,46 @@ const PANES = ["task/[id]", "paywall"];
 export function PaneNavigator() {
   return (
     <Navigator initialRouteName={TABS}>
-      <Panes />
+      <Content />
     </Navigator>
+  );
+}
+
+/** Apart from Panes, because NavigationContent throws if it renders when its navigator has not. */
+function Content() {
+  "use no memo";
+  const { NavigationContent } = Navigator.useContext();
+  return (
+    <NavigationContent>
+      <Panes />
+    </NavigationContent>
   );
 }
 
 function Panes() {
   const styles = useStyles();
   const wide = useWide();
-  const { state, descriptors, NavigationContent } = Navigator.useContext();
+  const { state, descriptors } = Navigator.useContext();
   const names = state.routes.map((route) => route.name);
   const split = wide && PANES.includes(names[state.index] ?? "");
   const behind = split ? names.lastIndexOf(TABS) : -1;
 
   return (
-    <NavigationContent>
-      <View style={styles.row}>
-        {state.routes.map(({ key, name }, index) => {
-          const beside = behind >= 0 && index > behind;
-          return (
-            <Activity key={key} mode={index === state.index || index === behind ? "visible" : "hidden"}>
-              <View
-                role={beside ? "complementary" : name === TABS ? undefined : "main"}
-                style={beside ? styles.pane : styles.fill}
-              >
-                <PlacementContext value={{ beside, onBack: goBack }}>{descriptors[key]?.render()}</PlacementContext>
-              </View>
-            </Activity>
-          );
-        })}
-      </View>
-    </NavigationContent>
+    <View style={styles.row}>
+      {state.routes.map(({ key, name }, index) => {
+        const beside = behind >= 0 && index > behind;
+        return (
+          <Activity key={key} mode={index === state.index || index === behind ? "visible" : "hidden"}>
+            <View
+              role={beside ? "complementary" : name === TABS ? undefined : "main"}
+              style={beside ? styles.pane : styles.fill}
+            >
+              <PlacementContext value={{ beside, onBack: goBack }}>{descriptors[key]?.render()}</PlacementContext>
+            </View>
+          </Activity>
+        );
+      })}
+    </View>
   );
 }
 

@@ -1,0 +1,62 @@
+import type { Page } from "@playwright/test";
+import { expect, test } from "./support";
+
+const title = (page: Page, name: string) => page.getByRole("heading", { level: 1, name, exact: true });
+const link = (page: Page, name: string) => page.getByRole("navigation").getByRole("link", { name, exact: true });
+
+test("every address opens its screen directly", { tag: "@phone" }, async ({ page }) => {
+  const screens = {
+    "/": "Tasks",
+    "/search": "Search",
+    "/views": "Saved views",
+    "/upcoming": "Upcoming",
+    "/completed": "Completed",
+    "/deleted": "Recently deleted",
+    "/keywords": "Keywords",
+    "/insights": "Insights",
+    "/account": "Account",
+    "/settings": "Settings",
+    "/no/such/page": "Not found",
+  };
+  for (const [path, name] of Object.entries(screens)) {
+    await page.goto(path);
+    await expect(page.getByRole("heading", { level: 1 })).toHaveText(new RegExp(name, "i"));
+    await expect(page).toHaveURL(path);
+  }
+});
+
+test("Back and Forward retrace the screens visited", async ({ page }) => {
+  await page.goto("/");
+  for (const name of ["Search", "Keywords", "Search", "Upcoming"]) {
+    await link(page, name).click();
+    await expect(title(page, name)).toBeVisible();
+  }
+  for (const name of ["Search", "Keywords", "Search", "Tasks"]) {
+    await page.goBack();
+    await expect(title(page, name)).toBeVisible();
+    await expect(page.getByRole("heading", { level: 1 })).toHaveCount(1);
+  }
+  await page.goForward();
+  await expect(title(page, "Search")).toBeVisible();
+});
+
+test("a screen under More has a way back", { tag: "@phone" }, async ({ page }) => {
+  await page.goto("/");
+  await link(page, "More").tap();
+  await page.getByRole("button", { name: "Settings" }).tap();
+  await expect(title(page, "Settings")).toBeVisible();
+  await expect(link(page, "More")).toHaveAttribute("aria-current", "page");
+  await page.getByRole("button", { name: "Back" }).tap();
+  await expect(title(page, "More")).toBeVisible();
+});
+
+test("the sidebar closes the pane, and Back returns to the list", { tag: "@desktop" }, async ({ page }) => {
+  await page.goto("/paywall");
+  await expect(page.getByRole("complementary")).toBeVisible();
+  await expect(title(page, "Tasks")).toBeVisible();
+  await link(page, "Keywords").click();
+  await expect(page).toHaveURL("/keywords");
+  await expect(page.getByRole("complementary")).toBeHidden();
+  await page.goBack();
+  await expect(title(page, "Tasks")).toBeVisible();
+});

@@ -1,0 +1,30 @@
+// Shared by the browser tests, the benchmarks and the screenshot script.
+import { chromium, type BrowserContext, type BrowserContextOptions } from "@playwright/test";
+import type { Server } from "node:http";
+import type { AddressInfo } from "node:net";
+
+export const devices = {
+  desktop: { viewport: { width: 1280, height: 800 } },
+  phone: { viewport: { width: 390, height: 780 }, hasTouch: true, isMobile: true },
+} satisfies Record<string, BrowserContextOptions>;
+
+export interface AppServer {
+  url: string;
+  stop(): Promise<void>;
+}
+
+/** Serves the production build, on any free port unless given one. */
+export async function startAppServer(port = 0, folder?: string): Promise<AppServer> {
+  const { serveApp } = await import("../../bin/app-server.mjs");
+  const server: Server = await serveApp(port, folder);
+  return {
+    url: `http://localhost:${(server.address() as AddressInfo).port}`,
+    stop: () => new Promise((resolve) => server.close(() => resolve()).closeAllConnections()),
+  };
+}
+
+/** Starts Chromium on a profile folder. Unlike a private window, it keeps its storage on disk. */
+export async function launchProfile(folder: string, options: BrowserContextOptions = {}): Promise<BrowserContext> {
+  const { systemChromium } = await import("../../scripts/test-tools.mjs");
+  return chromium.launchPersistentContext(folder, { executablePath: systemChromium(), ...options });
+}

@@ -1,0 +1,2 @@
+export type { Device } from "./device";
+export { expect, test } from "./fixtures";

@@ -1,0 +1,47 @@
+// npm run screenshots -- [--tasks FILE] [path ...]
+// Writes screenshots/<path>-<phone|desktop>-<light|dark>.png, after typing each line of FILE into quick-add.
+import { expect } from "@playwright/test";
+import { readFileSync } from "node:fs";
+import { parseArgs } from "node:util";
+import { devices, startAppServer } from "./browser";
+import build from "./build";
+import { Device } from "./device";
+
+async function main() {
+  const { values, positionals } = parseArgs({ allowPositionals: true, options: { tasks: { type: "string" } } });
+  const tasks = values.tasks ? readFileSync(values.tasks, "utf8").split("\n").filter(Boolean) : [];
+  build();
+  const server = await startAppServer(Number(process.env.PORT ?? 0));
+  const device = await Device.launch({ baseURL: server.url, serviceWorkers: "block", reducedMotion: "reduce" });
+  const { page } = device;
+  try {
+    await page.goto("/");
+    for (const task of tasks) {
+      const field = page.getByRole("textbox", { name: "Add a task" });
+      await field.fill(task);
+      await field.press("Enter");
+      await expect(field).toHaveValue("");
+    }
+    for (const path of positionals.length > 0 ? positionals : ["/"]) {
+      await page.waitForTimeout(300);
+      await page.goto(path);
+      await page.getByRole("heading").first().waitFor();
+      for (const [size, { viewport }] of Object.entries(devices)) {
+        for (const colorScheme of ["light", "dark"] as const) {
+          await page.setViewportSize(viewport);
+          await page.emulateMedia({ colorScheme });
+          await page.waitForTimeout(300);
+          const file = `screenshots/${path.slice(1).replace(/\W+/g, "-") || "tasks"}-${size}-${colorScheme}.png`;
+          await page.screenshot({ path: file });
+          console.log(file);
+        }
+      }
+    }
+    device.errors.forEach((error) => console.error(error));
+  } finally {
+    await device.dispose();
+    await server.stop();
+  }
+}
+
+void main();

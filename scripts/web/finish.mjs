@@ -1,0 +1,57 @@
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { generateSW } from "workbox-build";
+import { filesUnder, root } from "../run.mjs";
+
+/** Turns Expo's export into an app that installs, starts offline and is served compressed. */
+export async function finish(folder) {
+  rmSync(join(folder, "metadata.json"));
+  addFonts(folder);
+  await writeServiceWorker(folder);
+  compress(folder);
+}
+
+/** Inter comes in one file for each script, and a browser fetches only those that the page uses. */
+function addFonts(folder) {
+  const inter = join(root, "node_modules/@fontsource-variable/inter");
+  const faces = readFileSync(join(inter, "wght.css"), "utf8");
+  mkdirSync(join(folder, "fonts"));
+  copyFileSync(join(inter, "LICENSE"), join(folder, "fonts/LICENSE.txt"));
+  for (const name of faces.match(/[\w-]+\.woff2/g))
+    copyFileSync(join(inter, "files", name), join(folder, "fonts", name));
+
+  const preload = `<link rel="preload" href="/fonts/inter-latin-wght-normal.woff2" as="font" crossorigin />`;
+  const style = `<style>${faces.replaceAll("./files/", "/fonts/")}</style>`;
+  const page = join(folder, "index.html");
+  writeFileSync(page, readFileSync(page, "utf8").replace("</head>", `${preload}${style}</head>`));
+}
+
+function writeServiceWorker(folder) {
+  // Only the app's own addresses open the app: the sync server may answer others on the same origin.
+  const screens = ["src/app", "src/app/(tabs)"]
+    .flatMap((routes) => readdirSync(join(root, routes)))
+    .map((name) => name.replace(/\.tsx$/, ""))
+    .filter((name) => /^[a-z-]+$/.test(name));
+  return generateSW({
+    globDirectory: folder,
+    globPatterns: ["**/*.{html,js,css,wasm,woff2,png,svg,webmanifest}"],
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 20_000_000,
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    navigateFallback: "/index.html",
+    navigateFallbackAllowlist: [new RegExp(`^/(${screens.join("|")})?([/?]|$)`)],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    swDest: join(folder, "sw.js"),
+  });
+}
+
+function compress(folder) {
+  for (const file of filesUnder(folder).filter((name) => /\.(js|css|wasm|html)$/.test(name))) {
+    const content = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(content));
+    writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }));
+  }
+}
