@@ -3,7 +3,7 @@ process.env.TZ = "Europe/Berlin";
 
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" };
 const roots = ["<rootDir>/src", "<rootDir>/test"];
-const esmOnly = "nanoid|ky|@noble";
+const esmOnly = "sql-template-tag|nanoid|ky|@noble";
 
 const unit = {
   displayName: "unit",

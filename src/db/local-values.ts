@@ -1,0 +1,24 @@
+import sql from "sql-template-tag";
+
+import { listOf, type Session } from "./session";
+
+/** A value that belongs to this device and is never synced, such as a setting or the sync cursor. */
+export interface LocalValue<Value> {
+  key: string;
+  initial: Value;
+}
+
+export async function readLocalValues<Values extends unknown[]>(
+  db: Session,
+  ...wanted: { [Index in keyof Values]: LocalValue<Values[Index]> }
+): Promise<Values> {
+  const rows = await db.all<{ key: string; value: string }>(
+    sql`SELECT key, value FROM localValue WHERE key IN ${listOf(wanted.map(({ key }) => key))}`,
+  );
+  const stored = new Map(rows.map(({ key, value }): [string, unknown] => [key, JSON.parse(value)]));
+  return wanted.map(({ key, initial }) => (stored.has(key) ? stored.get(key) : initial)) as Values;
+}
+
+export function writeLocalValue<Value>(db: Session, { key }: LocalValue<Value>, value: Value): Promise<void> {
+  return db.run(sql`INSERT OR REPLACE INTO localValue VALUES (${key}, ${JSON.stringify(value)})`);
+}

@@ -1,0 +1,62 @@
+import sql, { join, raw, type Sql } from "sql-template-tag";
+
+import type { Connection, SqlValue } from "./connection";
+
+/** Runs statements on the connection. Only code inside the database's queue holds one. */
+export class Session {
+  constructor(private readonly connection: Connection) {}
+
+  run(statement: Sql): Promise<void> {
+    return this.connection.run(statement.sql, statement.values as SqlValue[]);
+  }
+
+  /** For a few rows. `jsonRows` is faster for many. */
+  all<Row>(query: Sql): Promise<Row[]> {
+    return this.connection.all<Row>(query.sql, query.values as SqlValue[]);
+  }
+
+  async first<Row>(query: Sql): Promise<Row | undefined> {
+    return (await this.all<Row>(query))[0];
+  }
+
+  /** The first column of the first row. */
+  async value<Value>(query: Sql): Promise<Value | null> {
+    return Object.values((await this.first<Record<string, Value>>(query)) ?? {})[0] ?? null;
+  }
+
+  /**
+   * Reads a query whose one column, `item`, is JSON. The result crosses from SQLite as a single string.
+   * An ordered query needs a LIMIT, if only -1: without one SQLite may drop a subquery's order.
+   */
+  async jsonRows<Item>(query: Sql): Promise<Item[]> {
+    const items = await this.value<string>(sql`SELECT group_concat(item) FROM (${query})`);
+    return JSON.parse(`[${items ?? ""}]`) as Item[];
+  }
+}
+
+/** A list as a table with one column, `value`. It is one parameter, however long the list is. */
+export function each(values: readonly unknown[]): Sql {
+  return sql`json_each(${JSON.stringify(values)})`;
+}
+
+/** For `IN`. */
+export function listOf(values: readonly (string | number)[]): Sql {
+  return sql`(SELECT value FROM ${each(values)})`;
+}
+
+export function allOf(conditions: readonly Sql[]): Sql {
+  return conditions.length === 0 ? raw("1") : join(conditions, " AND ");
+}
+
+export const asBoolean = (expression: string): string => `json(iif(${expression}, 'true', 'false'))`;
+
+/** SQLite's JSON keeps 15 digits of a number, and a double needs 17. */
+export const asExactNumber = (expression: string): string => `json(printf('%!.17g', ${expression}))`;
+
+/** Rows per statement in a bulk write: few enough that preparing one never holds up input. */
+const BATCH_SIZE = 2000;
+
+export function batchesOf<Item>(items: readonly Item[]): Item[][] {
+  const count = Math.ceil(items.length / BATCH_SIZE);
+  return Array.from({ length: count }, (_, batch) => items.slice(batch * BATCH_SIZE, (batch + 1) * BATCH_SIZE));
+}

@@ -1,0 +1,13 @@
+export const LEARNING_RATES = { low: 0.1, normal: 0.25, high: 0.5 } as const;
+
+/** 0 is Sunday. */
+export type WeekStart = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+
+/** Settings belong to the device: they are exported, but not synced. */
+export interface Settings {
+  learningRate: keyof typeof LEARNING_RATES;
+  weekStart: WeekStart;
+  theme: "system" | "light" | "dark";
+}
+
+export const DEFAULT_SETTINGS: Settings = { learningRate: "normal", weekStart: 1, theme: "system" };

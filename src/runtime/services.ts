@@ -1,0 +1,38 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { nanoid } from "nanoid";
+
+import type { Connection } from "@/db/connection";
+import { settingsQuery } from "@/workspace/settings";
+import { Workspace } from "@/workspace/workspace";
+
+import { keepUpWithClock } from "./clock";
+import { createQueryCache, queryOptionsOf } from "./query-cache";
+
+export { NewerDatabaseError } from "@/db/migrations";
+
+/** Everything that the screens use, built once. */
+export interface Services {
+  workspace: Workspace;
+  queryCache: QueryClient;
+  /** Stops all background work, finishes the queued writes and closes the database. */
+  close(): Promise<void>;
+}
+
+export async function createServices(connection: Connection): Promise<Services> {
+  const workspace = await Workspace.open({ connection, now: () => Date.now(), newId: nanoid });
+  const queryCache = createQueryCache(workspace);
+  // Loaded first, so that the first frame has the right theme.
+  await queryCache.fetchQuery(queryOptionsOf(workspace, settingsQuery));
+
+  const stops = [keepUpWithClock(workspace, () => void queryCache.invalidateQueries())];
+
+  return {
+    workspace,
+    queryCache,
+    close: async () => {
+      for (const stop of stops) stop();
+      await workspace.database.close();
+      queryCache.clear();
+    },
+  };
+}

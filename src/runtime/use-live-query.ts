@@ -1,0 +1,27 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings";
+import type { Query } from "@/workspace/query";
+import { settingsQuery } from "@/workspace/settings";
+
+import { useWorkspace } from "./provider";
+import { queryOptionsOf } from "./query-cache";
+
+export interface LiveQueryOptions {
+  enabled?: boolean;
+  /** Keeps showing the last result while the query's arguments change, as when typing or scrolling. */
+  keepPrevious?: boolean;
+  /** Decides which parts of a new result keep the identity of the old one's. */
+  structuralSharing?: (previous: unknown, next: unknown) => unknown;
+}
+
+/** The committed result of a query, read again whenever a commit may have changed it. */
+export function useLiveQuery<Result>(query: Query<Result>, options: LiveQueryOptions = {}): UseQueryResult<Result> {
+  const { keepPrevious, ...rest } = options;
+  const placeholderData = keepPrevious ? keepPreviousData : undefined;
+  return useQuery({ ...queryOptionsOf(useWorkspace(), query), ...rest, placeholderData });
+}
+
+export function useSettings(): Settings {
+  return useLiveQuery(settingsQuery).data ?? DEFAULT_SETTINGS;
+}

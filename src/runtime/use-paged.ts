@@ -1,0 +1,54 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { useState } from "react";
+
+import type { Page, Range } from "@/domain/task-row";
+import type { Query } from "@/workspace/query";
+
+import { useLiveQuery } from "./use-live-query";
+
+/** The window moves in steps of this many rows, and reaches at least half a step past what is drawn. */
+const STEP = 20;
+export const FIRST_RANGE: Range = { offset: 0, limit: 3 * STEP };
+
+export interface Paged<Row> {
+  /** Undefined until the first rows have loaded. */
+  total: number | undefined;
+  /** Undefined for a row outside the loaded window. */
+  rowAt: (index: number) => Row | undefined;
+  page: Page<Row> | undefined;
+  /** Tell it which rows are drawn. */
+  onRangeChange: (drawn: { start: number; end: number }) => void;
+  error: Error | null;
+  retry: () => void;
+}
+
+/** A row that has not changed keeps its identity wherever it moved to, so it is not rendered again. */
+function shareRows(previous: unknown, next: unknown): unknown {
+  const known = new Map((previous as Page<{ id: string }> | undefined)?.rows.map((row) => [row.id, row]));
+  const page = next as Page<{ id: string }>;
+  return { ...page, rows: page.rows.map((row) => replaceEqualDeep(known.get(row.id), row)) };
+}
+
+/** Keeps one window of a long list loaded. It is read in one go, so no row can show twice or be missed. */
+export function usePaged<Row extends { id: string }>(queryFor: (range: Range) => Query<Page<Row>>): Paged<Row> {
+  const [range, setRange] = useState(FIRST_RANGE);
+  const {
+    data: page,
+    error,
+    refetch,
+  } = useLiveQuery(queryFor(range), { keepPrevious: true, structuralSharing: shareRows });
+  return {
+    total: page?.total,
+    rowAt: (index) => page?.rows[index - page.offset],
+    page,
+    onRangeChange: ({ start, end }) =>
+      setRange((current) => {
+        const [first, last] = [Math.max(0, start - STEP / 2), end + STEP / 2];
+        if (first >= current.offset && last <= current.offset + current.limit) return current;
+        const offset = Math.max(0, Math.floor(first / STEP - 1) * STEP);
+        return { offset, limit: Math.ceil((last - offset) / STEP + 1) * STEP };
+      }),
+    error,
+    retry: () => void refetch(),
+  };
+}

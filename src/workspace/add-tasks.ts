@@ -1,0 +1,96 @@
+import { lineageOf } from "@/db/tree";
+import { newTask } from "@/domain/new-records";
+import { parseOutline } from "@/domain/outline";
+import type { Task } from "@/domain/records";
+import { Refusal } from "@/domain/refusal";
+import { checkDepth, checkedDue, checkedNotes, checkedText } from "@/domain/task-input";
+
+import type { Change } from "./change";
+import { reopenLineages } from "./completion";
+import { taskIsGone } from "./find-task";
+import { type Linked, linkTokens } from "./link-tokens";
+import { seedSortKeys } from "./seed-sort-keys";
+import type { Outcome, Workspace } from "./workspace";
+
+export type TaskInput = Pick<Task, "text"> & Partial<Pick<Task, "parentId" | "notes" | "dueAt" | "repeat">>;
+
+export function addTask(workspace: Workspace, input: TaskInput): Promise<Outcome<Linked & { id: string }>> {
+  return workspace.change("Add task", async (change) => {
+    const { parentId = null, notes = "", dueAt = null, repeat = null } = input;
+    const [createdAt = change.now] = workspace.creationTimes(1, change.now);
+    const task: Task = {
+      ...newTask(change.newId(), checkedText(input.text), createdAt),
+      parentId,
+      notes: checkedNotes(notes),
+      dueAt: checkedDue(dueAt),
+      repeat,
+    };
+    checkDepth((await depthOf(change, parentId)) + 1);
+    return { id: task.id, ...(await insertTasks(change, [task], parentId)) };
+  });
+}
+
+/** One task for each pasted line, in the written order. All arrive, or none. */
+export function addOutline(
+  workspace: Workspace,
+  pasted: string,
+  parentId: string | null = null,
+): Promise<Outcome<Linked & { ids: string[] }>> {
+  return workspace.change("Add tasks", async (change) => {
+    const items = parseOutline(pasted);
+    if (items.length === 0) checkedText("");
+    const baseDepth = await depthOf(change, parentId);
+    const times = workspace.creationTimes(items.length, change.now);
+    const lineage: Task[] = [];
+    const tasks = items.map(({ text, depth, done, line }, index) => {
+      const task = onLine(line, () => {
+        checkDepth(baseDepth + depth);
+        return newTask(change.newId(), checkedText(text), times[index] ?? change.now);
+      });
+      lineage.length = depth - 1;
+      task.parentId = lineage.at(-1)?.id ?? parentId;
+      lineage.push(task);
+      // An unticked line keeps all above it open, as adding a subtask does.
+      for (const member of done ? [task] : lineage) {
+        member.status = done ? "done" : "open";
+        member.completedAt = done ? change.now : null;
+      }
+      return task;
+    });
+    return { ids: tasks.map(({ id }) => id), ...(await insertTasks(change, tasks, parentId)) };
+  });
+}
+
+function onLine<Result>(line: number, check: () => Result): Result {
+  try {
+    return check();
+  } catch (error) {
+    throw error instanceof Refusal ? new Refusal(`Line ${line}: ${error.message}`, error.field) : error;
+  }
+}
+
+async function depthOf({ db }: Change, id: string | null): Promise<number> {
+  if (id === null) return 0;
+  const { length } = await lineageOf(db, id);
+  if (length === 0) throw taskIsGone();
+  return length;
+}
+
+/** Stores new tasks with their sort keys, keywords, tags and events, and reopens the task that they go under. */
+export async function insertTasks(change: Change, tasks: readonly Task[], parentId: string | null): Promise<Linked> {
+  if (parentId !== null) await reopenLineages(change, [parentId]);
+  const linked = await linkTokens(
+    change,
+    tasks.map(({ text }) => text),
+  );
+  const sortKeys = await seedSortKeys(change.db, tasks);
+  await change.create(
+    "task",
+    tasks.map((task, index) => ({ ...task, sortKey: sortKeys[index] ?? task.sortKey })),
+  );
+  for (const { id, status } of tasks) {
+    change.log("created", id);
+    if (status === "done") change.log("completed", id);
+  }
+  return linked;
+}

@@ -1,0 +1,75 @@
+import { idsOfTasksCarrying, isCarried } from "@/db/keywords";
+import { batchesOf } from "@/db/session";
+import { liveViews } from "@/db/views";
+import { withKeywordRenamed } from "@/domain/filter";
+import type { Keyword, Patch } from "@/domain/records";
+import { Refusal } from "@/domain/refusal";
+import { characterCount, MAX_TEXT } from "@/domain/task-input";
+import { checkedName, renameToken } from "@/domain/tokens";
+
+import type { Change } from "../change";
+import type { Outcome, Workspace } from "@/workspace/workspace";
+import { liveKeyword, saveKeywords } from "./save";
+
+/**
+ * Renaming is a merge into the new name. A name that exists keeps its own elevation, and a new one takes over the
+ * old one's. Task texts and saved views are rewritten, and biases are left alone.
+ */
+export function renameKeyword(
+  workspace: Workspace,
+  from: string,
+  typed: string,
+): Promise<Outcome<{ name: string; merged: boolean; count: number }>> {
+  return workspace.change("Rename keyword", async (change) => {
+    const name = checkedName(typed, "keyword");
+    const source = liveKeyword(change, from);
+    if (name === from) return { name, merged: false, count: 0 };
+    const target = change.db.keywords.byName.get(name);
+    const inherited: Patch<Keyword> = target
+      ? {
+          tracked: target.storedTracked || source.storedTracked,
+          createdAt: Math.min(target.createdAt, source.createdAt),
+        }
+      : { tracked: source.storedTracked, elevation: source.elevation, createdAt: source.createdAt };
+    await saveKeywords(
+      change,
+      new Map([
+        [name, { ...inherited, deletedAt: null }],
+        [from, { deletedAt: change.now }],
+      ]),
+    );
+
+    const count = await rewriteTasks(change, from, name);
+    const views = await liveViews(change.db);
+    const rewritten = views.map((record) => ({
+      record,
+      patch: { filter: withKeywordRenamed(record.filter, from, name) },
+    }));
+    await change.edit("savedView", rewritten, "aside");
+    return { name, merged: target !== undefined, count };
+  });
+}
+
+async function rewriteTasks(change: Change, from: string, to: string): Promise<number> {
+  const ids = await idsOfTasksCarrying(change.db, from);
+  for (const batch of batchesOf(ids)) {
+    const tasks = await change.db.get("task", batch);
+    const edits = tasks.map((record) => ({ record, patch: { text: renameToken(record.text, "keyword", from, to) } }));
+    if (edits.some(({ patch }) => characterCount(patch.text) > MAX_TEXT)) {
+      throw new Refusal(
+        `That name would make a task longer than ${MAX_TEXT} characters. Choose a shorter one.`,
+        "name",
+      );
+    }
+    await change.edit("task", edits, "aside");
+  }
+  return ids.length;
+}
+
+export function deleteKeyword(workspace: Workspace, name: string): Promise<Outcome> {
+  return workspace.change("Delete keyword", async (change) => {
+    if (await isCarried(change.db, name))
+      throw new Refusal(`Some tasks still carry @${name}, so it cannot be deleted.`);
+    await change.editAll("keyword", await change.db.get("keyword", [name]), { deletedAt: change.now });
+  });
+}

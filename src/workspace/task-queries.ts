@@ -1,0 +1,76 @@
+import { ATTENTION_KINDS, attentionCounts, type AttentionKind, attentionRows } from "@/db/attention";
+import { indexOf, rankedPage, ranksById } from "@/db/ranked";
+import type { Reader } from "@/db/reader";
+import { taskRow } from "@/db/task-rows";
+import { doneSubtasks, lineageOf } from "@/db/tree";
+import type { Filter, Task } from "@/domain/records";
+import { type Millionths, type ScoreTerms, scoreTerms } from "@/domain/score";
+import type { Page, Range, TaskRow } from "@/domain/task-row";
+
+import { siblingsUnder } from "./moves/lists";
+import type { Query } from "./query";
+
+export { ATTENTION_KINDS, type AttentionKind };
+
+/** A window of the Task List (`parentId` null) or of a task's open subtasks, in ranked order. */
+export function rankedQuery(parentId: string | null, range: Range, filter?: Filter): Query<Page<TaskRow>> {
+  const list = siblingsUnder(parentId, filter);
+  return { key: ["ranked", list, range], topics: ["task"], run: (db) => rankedPage(db, list, range) };
+}
+
+export function doneSubtasksQuery(parentId: string, range: Range): Query<Page<TaskRow>> {
+  return { key: ["doneSubtasks", parentId, range], topics: ["task"], run: (db) => doneSubtasks(db, parentId, range) };
+}
+
+export const attentionCountsQuery: Query<Record<AttentionKind, number>> = {
+  key: ["attentionCounts"],
+  topics: ["task"],
+  run: attentionCounts,
+};
+
+export function attentionRowsQuery(kind: AttentionKind, range: Range): Query<TaskRow[]> {
+  return { key: ["attention", kind, range], topics: ["task"], run: (db) => attentionRows(db, kind, range) };
+}
+
+/** Where an open task stands among its siblings, from 1. For a hidden one, that is where it would stand. */
+export async function positionOf(db: Reader, id: string, filter?: Filter): Promise<number | null> {
+  const [rank] = await ranksById(db, [id]);
+  return rank ? (await indexOf(db, siblingsUnder(rank.parentId, filter), rank)) + 1 : null;
+}
+
+export interface TaskDetail {
+  task: Task;
+  row: TaskRow;
+  /** The tasks that it shows under, from the top level down. */
+  ancestors: Pick<Task, "id" | "text">[];
+  /** Why it ranks where it does. Null unless it is open. */
+  ranking: { position: number; score: Millionths; terms: ScoreTerms; untracked: string[] } | null;
+}
+
+/** Deleted tasks are found too. Null if there is no such task. */
+export function taskDetailQuery(id: string): Query<TaskDetail | null> {
+  return {
+    key: ["task", id],
+    topics: ["task", "keyword"],
+    run: async (db) => {
+      const lineage = await lineageOf(db, id);
+      const task = lineage.pop() ?? (await db.get("task", [id]))[0];
+      const row = await taskRow(db, id);
+      if (!task || !row) return null;
+      const [rank] = await ranksById(db, [id]);
+      const { elevations } = db.keywords;
+      const ranking = rank && {
+        position: (await indexOf(db, siblingsUnder(rank.parentId), rank)) + 1,
+        score: rank.score,
+        terms: scoreTerms(rank, elevations),
+        untracked: rank.keywords.filter((name) => !elevations.has(name)),
+      };
+      return {
+        task,
+        row,
+        ancestors: lineage.map((above) => ({ id: above.id, text: above.text })),
+        ranking: ranking ?? null,
+      };
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import Sqlite from "better-sqlite3";
+
+import type { Connection } from "@/db/connection";
+
+/** Real SQLite for tests and benchmarks on Node. */
+export function openSqlite(file = ":memory:"): Connection & { sqlite: Sqlite.Database } {
+  const sqlite = new Sqlite(file);
+  const statements = new Map<string, Sqlite.Statement>();
+  const prepared = (sql: string) => statements.get(sql) ?? statements.set(sql, sqlite.prepare(sql)).get(sql)!;
+  return {
+    sqlite,
+    exec: async (sql) => void sqlite.exec(sql),
+    run: async (sql, params = []) => void prepared(sql).run(params),
+    all: async <T>(sql: string, params = []) => prepared(sql).all(params) as T[],
+    close: async () => void sqlite.close(),
+  };
+}

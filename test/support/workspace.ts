@@ -1,0 +1,46 @@
+import type { Filter } from "@/domain/records";
+import { addTask, type TaskInput } from "@/workspace/add-tasks";
+import type { Query } from "@/workspace/query";
+import { setPro } from "@/workspace/settings";
+import { rankedQuery } from "@/workspace/task-queries";
+import { catchUp } from "@/workspace/upkeep";
+import { Workspace } from "@/workspace/workspace";
+
+import { openSqlite } from "./sqlite";
+
+/** Wednesday, 10:00 in Berlin. */
+export const NOW = Date.parse("2027-03-10T10:00:00+01:00");
+
+/** A device of its own: real SQLite, a clock that the test sets, and ids that repeat from run to run. */
+export async function openDevice({ file = ":memory:", now = NOW, pro = false, name = "id" } = {}) {
+  const clock = { now };
+  const connection = openSqlite(file);
+  let lastId = 0;
+  const newId = () => `${name}${String(++lastId).padStart(6, "0")}`;
+  const workspace = await Workspace.open({ connection, now: () => clock.now, newId });
+  if (pro) await setPro(workspace, true);
+
+  const ask = <Result>(query: Query<Result>) => workspace.read(query.run);
+  const rows = async (parentId: string | null = null, filter?: Filter) =>
+    (await ask(rankedQuery(parentId, { offset: 0, limit: 100_000 }, filter))).rows;
+
+  return {
+    workspace,
+    clock,
+    connection,
+    ask,
+    rows,
+    texts: async (parentId: string | null = null, filter?: Filter) =>
+      (await rows(parentId, filter)).map(({ text }) => text),
+    add: async (text: string, more: Partial<TaskInput> = {}) => (await addTask(workspace, { text, ...more })).id,
+    task: async (id: string) => (await workspace.read((db) => db.get("task", [id])))[0],
+    keyword: (keyword: string) => workspace.database.keywords.byName.get(keyword),
+    /** Sets the clock, and lets the workspace notice. */
+    travelTo: (time: number | string) => {
+      clock.now = new Date(time).getTime();
+      return catchUp(workspace);
+    },
+  };
+}
+
+export type Device = Awaited<ReturnType<typeof openDevice>>;
