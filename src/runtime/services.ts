@@ -1,11 +1,14 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { nanoid } from "nanoid";
 
+import { Entitlements } from "@/billing/entitlements";
+import { localBilling } from "@/billing/local-billing";
 import type { Connection } from "@/db/connection";
 import { settingsQuery } from "@/workspace/settings";
 import { Workspace } from "@/workspace/workspace";
 
 import { keepUpWithClock } from "./clock";
+import { keepCheckingEntitlement } from "./entitlement-checks";
 import { createQueryCache, queryOptionsOf } from "./query-cache";
 
 export { NewerDatabaseError } from "@/db/migrations";
@@ -14,6 +17,7 @@ export { NewerDatabaseError } from "@/db/migrations";
 export interface Services {
   workspace: Workspace;
   queryCache: QueryClient;
+  entitlements: Entitlements;
   /** Stops all background work, finishes the queued writes and closes the database. */
   close(): Promise<void>;
 }
@@ -24,11 +28,17 @@ export async function createServices(connection: Connection): Promise<Services> 
   // Loaded first, so that the first frame has the right theme.
   await queryCache.fetchQuery(queryOptionsOf(workspace, settingsQuery));
 
-  const stops = [keepUpWithClock(workspace, () => void queryCache.invalidateQueries())];
+  const entitlements = await Entitlements.open(workspace, localBilling(workspace));
+
+  const stops = [
+    keepCheckingEntitlement(entitlements),
+    keepUpWithClock(workspace, () => void queryCache.invalidateQueries()),
+  ];
 
   return {
     workspace,
     queryCache,
+    entitlements,
     close: async () => {
       for (const stop of stops) stop();
       await workspace.database.close();

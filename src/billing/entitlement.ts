@@ -1,0 +1,43 @@
+import type { Instant } from "@/domain/records";
+
+import { isSubscription, type Product } from "./billing";
+
+export const CACHE_DAYS = 7;
+const CACHE_MS = CACHE_DAYS * 24 * 60 * 60 * 1000;
+
+/** What each source said when it last answered. */
+export interface CachedEntitlement {
+  billing: { products: Product[]; checkedAt: Instant };
+  account: { proSync: boolean; checkedAt: Instant };
+}
+
+export interface Entitlement {
+  pro: boolean;
+  proSync: boolean;
+  /** What was bought through this device's Billing and still counts. */
+  products: Product[];
+  /** Whether the signed-in account has Pro+Sync. */
+  fromAccount: boolean;
+}
+
+export const NOTHING_CACHED: CachedEntitlement = {
+  billing: { products: [], checkedAt: 0 },
+  account: { proSync: false, checkedAt: 0 },
+};
+
+export const grantsSync = (products: readonly Product[]): boolean =>
+  products.some(({ entitlement }) => entitlement === "pro_sync");
+
+/** Whichever source grants more. A subscription counts for 7 days after its last check, a one-time purchase for ever. */
+export function entitlementAt({ billing, account }: CachedEntitlement, now: Instant): Entitlement {
+  // In both directions, so that a clock set far back does not stretch the cache.
+  const isFresh = (checkedAt: Instant): boolean => Math.abs(now - checkedAt) <= CACHE_MS;
+  const products = billing.products.filter((product) => !isSubscription(product) || isFresh(billing.checkedAt));
+  const fromAccount = account.proSync && isFresh(account.checkedAt);
+  return {
+    pro: fromAccount || products.length > 0,
+    proSync: fromAccount || grantsSync(products),
+    products,
+    fromAccount,
+  };
+}
