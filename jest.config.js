@@ -15,4 +15,32 @@ const unit = {
   transformIgnorePatterns: [`/node_modules/(?!(${esmOnly})/)`],
 };
 
-module.exports = { projects: [unit], testTimeout: 30_000 };
+function native(platform) {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babel = Object.values(preset.transform).find(([name]) => name === "babel-jest");
+  const untranspiled = `react-native|@react-native|expo|@expo|standard-navigation|lucide|gifted-charts-core|${esmOnly}`;
+  return {
+    ...preset,
+    displayName: platform,
+    roots,
+    testMatch: ["**/*.test.tsx"],
+    moduleNameMapper: { ...preset.moduleNameMapper, ...moduleNameMapper },
+    resolver: "<rootDir>/test/support/native-resolver.js",
+    transform: {
+      ...preset.transform,
+      // As in the app's bundle, our components go through the React Compiler.
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        {
+          caller: { ...babel[1].caller, supportsReactCompiler: true },
+          plugins: ["@babel/plugin-transform-dynamic-import"],
+        },
+      ],
+      "\\.mjs$": babel,
+    },
+    transformIgnorePatterns: [`/node_modules/(?!(${untranspiled}))`, ...preset.transformIgnorePatterns.slice(1)],
+    setupFilesAfterEnv: ["<rootDir>/test/support/native-setup.ts"],
+  };
+}
+
+module.exports = { projects: [unit, native("ios"), native("android")], testTimeout: 60_000 };

@@ -9,6 +9,9 @@
     <meta name="theme-color" content="#fbfaf8" />
     <meta name="referrer" content="no-referrer" />
     <title>Updraft</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icons/icon.svg" />
+    <link rel="apple-touch-icon" href="/icons/maskable.png" />
     <style>
       :root {
         color-scheme: light dark;

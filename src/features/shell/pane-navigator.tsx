@@ -3,6 +3,7 @@ import { Activity } from "react";
 import { View } from "react-native";
 import { goBack } from "@/components/go-back";
 import { makeStyles, PlacementContext, useWide } from "@/ui";
+import { TabsCoveredContext } from "./tabs-layout";
 
 const TABS = "(tabs)";
 const PANES = ["task/[id]", "paywall"];
@@ -38,14 +39,18 @@ function Panes() {
   return (
     <View style={styles.row}>
       {state.routes.map(({ key, name }, index) => {
+        const shown = index === state.index || index === behind;
         const beside = behind >= 0 && index > behind;
-        return (
-          <Activity key={key} mode={index === state.index || index === behind ? "visible" : "hidden"}>
-            <View
-              role={beside ? "complementary" : name === TABS ? undefined : "main"}
-              style={beside ? styles.pane : styles.fill}
-            >
-              <PlacementContext value={{ beside, onBack: goBack }}>{descriptors[key]?.render()}</PlacementContext>
+        const screen = descriptors[key]?.render();
+        // A navigator forgets its state when its effects are cleaned up, so the tabs hide their screens themselves.
+        return name === TABS ? (
+          <View key={key} style={shown ? styles.fill : styles.hidden}>
+            <TabsCoveredContext value={!shown}>{screen}</TabsCoveredContext>
+          </View>
+        ) : (
+          <Activity key={key} mode={shown ? "visible" : "hidden"}>
+            <View role={beside ? "complementary" : "main"} style={beside ? styles.pane : styles.fill}>
+              <PlacementContext value={{ beside, onBack: goBack }}>{screen}</PlacementContext>
             </View>
           </Activity>
         );
@@ -57,5 +62,6 @@ function Panes() {
 const useStyles = makeStyles(({ colors }) => ({
   row: { flex: 1, flexDirection: "row", backgroundColor: colors.background },
   fill: { flex: 1 },
+  hidden: { display: "none" },
   pane: { width: "32%", minWidth: 360, maxWidth: 480, borderLeftWidth: 1, borderColor: colors.line },
 }));

@@ -1,10 +1,41 @@
+import { SplashScreen } from "expo-router";
+import { useEffect } from "react";
+import { ServicesProvider } from "@/runtime/provider";
+import { useSettings } from "@/runtime/use-live-query";
+import { useStartup } from "@/runtime/use-startup";
 import { UiProvider } from "@/ui";
 import { RootNavigator } from "./root-navigator";
+import { StartupScreen } from "./startup-screen";
+import { UpdateOffer } from "./update-offer";
+
+void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout() {
+  const startup = useStartup();
+  const opening = startup.stage === "opening";
+  useEffect(() => {
+    if (!opening) SplashScreen.hide();
+  }, [opening]);
+
+  if (startup.stage !== "ready") {
+    return (
+      <UiProvider theme="system">
+        <StartupScreen startup={startup} />
+      </UiProvider>
+    );
+  }
   return (
-    <UiProvider theme="system">
+    <ServicesProvider services={startup.services}>
+      <App />
+    </ServicesProvider>
+  );
+}
+
+function App() {
+  return (
+    <UiProvider theme={useSettings().theme}>
       <RootNavigator />
+      <UpdateOffer />
     </UiProvider>
   );
 }

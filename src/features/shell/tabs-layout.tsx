@@ -1,12 +1,15 @@
 import { router } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import { useNavigationState } from "expo-router/react-navigation";
-import { Activity, type ReactNode } from "react";
+import { Activity, createContext, use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { PlacementContext, useTheme, useWide } from "@/ui";
 import { destinations, isTab } from "./destinations";
 import { Sidebar } from "./sidebar";
 import { TabBar } from "./tab-bar";
+
+/** Whether another screen fills the window in front of the tabs. */
+export const TabsCoveredContext = createContext(false);
 
 export function TabsLayout() {
   const wide = useWide();
@@ -31,10 +34,11 @@ export function TabsLayout() {
 /** A screen that is out of sight keeps its state but runs no effects, so its queries cost nothing. */
 function TabScene({ route, children }: { route: string; children: ReactNode }) {
   const wide = useWide();
-  const shown = useNavigationState((state) => state.routes[state.index]?.name === route);
+  const covered = use(TabsCoveredContext);
+  const current = useNavigationState((state) => state.routes[state.index]?.name === route);
   const onBack = wide || isTab(route) ? undefined : backToMore;
   return (
-    <Activity mode={shown ? "visible" : "hidden"}>
+    <Activity mode={current && !covered ? "visible" : "hidden"}>
       <View role="main" style={styles.fill}>
         <PlacementContext value={{ aboveTabs: !wide, onBack }}>{children}</PlacementContext>
       </View>
@@ -44,7 +48,7 @@ function TabScene({ route, children }: { route: string; children: ReactNode }) {
 
 function backToMore() {
   if (router.canGoBack()) router.back();
-  else router.replace(destinations.more.href);
+  else router.navigate(destinations.more.href);
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

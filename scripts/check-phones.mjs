@@ -1,0 +1,19 @@
+// Proves what can be proved of the phone apps without Apple's or Google's SDK, and leaves nothing in the checkout.
+import { cpSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { install } from "./install.mjs";
+import { root, run } from "./run.mjs";
+
+install();
+const scratch = mkdtempSync(join(tmpdir(), "updraft-phones-"));
+process.on("exit", () => rmSync(scratch, { recursive: true, force: true }));
+
+run("expo", ["export", "--platform", "ios", "--platform", "android", "--output-dir", ".cache/phones"]);
+
+// Prebuild rewrites package.json, so it gets a copy of the project.
+for (const name of ["package.json", "app.json", "index.ts", "assets"]) {
+  cpSync(join(root, name), join(scratch, name), { recursive: true });
+}
+symlinkSync(join(root, "node_modules"), join(scratch, "node_modules"), "junction");
+run("expo", ["prebuild", scratch, "--no-install"], { CI: "1" });

@@ -1,0 +1,49 @@
+import AppWindow from "lucide-react-native/icons/app-window";
+import { useEffect } from "react";
+import { ScrollView } from "react-native";
+import { watchForUpdates, type Startup } from "@/runtime/use-startup";
+import { Button, Empty, Failed, Loading, makeStyles } from "@/ui";
+
+/** What shows until the workspace is open. */
+export function StartupScreen({ startup }: { startup: Startup }) {
+  const styles = useStyles();
+  const failed = startup.stage === "failed";
+  // A new version may be the cure, and there is no work to interrupt.
+  useEffect(() => (failed ? watchForUpdates((apply) => apply()) : undefined), [failed]);
+
+  return (
+    <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.content}>
+      {startup.stage === "opening" && <Loading label="Opening your tasks" />}
+      {startup.stage === "elsewhere" && (
+        <Empty
+          icon={AppWindow}
+          title="Updraft is open in another tab"
+          message="It works in one tab at a time. Everything comes along, even a half-typed task."
+        >
+          <Button variant="primary" label="Use here" onPress={startup.takeOver} />
+        </Empty>
+      )}
+      {startup.stage === "taking-over" && (
+        <Empty
+          icon={AppWindow}
+          title="Updraft is open in another tab"
+          message="Waiting for that tab to finish saving. If it doesn't answer, close it."
+        >
+          <Button variant="primary" label="Use here" busy />
+        </Empty>
+      )}
+      {failed && (
+        <Failed
+          title={startup.isTooOld ? "Updraft needs an update" : "Your tasks could not be opened"}
+          message={startup.message}
+          onRetry={startup.retry}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1 },
+}));

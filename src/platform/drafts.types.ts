@@ -1,0 +1,6 @@
+/** Half-typed text, by the field that it was typed in. Reading is immediate, and writing never waits or throws. */
+export interface Drafts {
+  read(key: string): string | null;
+  /** Null forgets the draft. */
+  write(key: string, text: string | null): void;
+}

@@ -1,0 +1,62 @@
+import { useEffect, useState } from "react";
+import { instance } from "@/platform/instance";
+import { persistence } from "@/platform/persistence";
+import { openConnection } from "@/platform/sqlite";
+import { createServices, NewerDatabaseError, type Services } from "./services";
+
+type Stage =
+  | { stage: "opening" }
+  | { stage: "elsewhere" }
+  | { stage: "taking-over" }
+  | { stage: "failed"; message: string; isTooOld: boolean }
+  | { stage: "ready"; services: Services };
+
+export type Startup = Stage & { takeOver(): void; retry(): void };
+
+async function openServices(): Promise<Services> {
+  const connection = await openConnection();
+  const services = await createServices(connection).catch(async (error: unknown) => {
+    await connection.close();
+    throw error;
+  });
+  instance.beforeLeaving(services.close);
+
+  // Some browsers put the request to the person, so it waits until there is a task worth keeping.
+  const stop = services.workspace.database.subscribe((changed) => {
+    if (!changed.has("task")) return;
+    stop();
+    persistence.request().catch(() => {});
+  });
+  return services;
+}
+
+async function start(takesOver: boolean): Promise<Stage> {
+  try {
+    if (takesOver) await instance.takeOver();
+    else if (!(await instance.claim())) return { stage: "elsewhere" };
+    return { stage: "ready", services: await openServices() };
+  } catch (error) {
+    const message = error instanceof Error ? error.message : String(error);
+    return { stage: "failed", message, isTooOld: error instanceof NewerDatabaseError };
+  }
+}
+
+/** Gains the database, opens it and builds the services; closes them when the app goes. */
+export function useStartup(): Startup {
+  const [attempt, setAttempt] = useState({ takesOver: false });
+  const [stage, setStage] = useState<Stage>({ stage: "opening" });
+
+  useEffect(() => {
+    const starting = start(attempt.takesOver);
+    void starting.then(setStage);
+    return () => void starting.then((result) => (result.stage === "ready" ? result.services.close() : undefined));
+  }, [attempt]);
+
+  const begin = (takesOver: boolean) => {
+    setStage({ stage: takesOver ? "taking-over" : "opening" });
+    setAttempt({ takesOver });
+  };
+  return { ...stage, takeOver: () => begin(true), retry: instance.restart ?? (() => begin(false)) };
+}
+
+export const { watchForUpdates } = instance;

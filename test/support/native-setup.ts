@@ -1,0 +1,29 @@
+import { configure } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
+import "react-native-gesture-handler/jestSetup";
+import { disk } from "./expo-sqlite";
+
+jest.mock("expo-sqlite", () => require("./expo-sqlite"));
+jest.mock("expo-sqlite/kv-store", () => require("./expo-sqlite"));
+jest.mock("react-native-get-random-values", () => ({}));
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path: string) => `updraft://${path}`,
+  addEventListener: () => ({ remove() {} }),
+}));
+jest.mock("@/ui/reduced-motion", () => ({ useReducedMotion: () => true }));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: phone, screen: phone });
+
+beforeEach(() => disk.wipe());
