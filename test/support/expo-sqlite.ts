@@ -28,12 +28,7 @@ export async function openDatabaseAsync() {
         finalizeAsync: async () => {},
         async executeAsync(params: unknown[]) {
           if (disk.full && sql === "COMMIT") throw new Error("database or disk is full");
-          // As expo-sqlite does, bind whole numbers as integers, and `?1` by position.
-          const values = params.map((value) => (Number.isSafeInteger(value) ? BigInt(value as number) : value));
-          const bound = /\?\d/.test(sql)
-            ? Object.fromEntries(values.map((value, index) => [index + 1, value]))
-            : values;
-          const rows = statement.reader ? statement.all(bound) : (statement.run(bound), []);
+          const rows = statement.reader ? statement.all(params) : (statement.run(params), []);
           return { getAllAsync: async () => rows };
         },
       };
