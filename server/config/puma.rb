@@ -2,6 +2,9 @@
 
 require_relative "boot"
 
+# Ruby 3.3 and later.
+RubyVM::YJIT.enable if defined?(RubyVM::YJIT.enable)
+
 settings = Hanami.app["settings"]
 
 rackup File.expand_path("../config.ru", __dir__)

@@ -13,11 +13,11 @@ module Updraft
       Table.new("task", :tasks, [
         Field.nullable("parentId", id),
         Field.new("text", Types::Text.new(1..500)),
-        Field.new("notes", Types::Text.new(0..5000)) { "" },
-        Field.new("status", Types::Choice.new(%w[open done])) { "open" },
+        Field.new("notes", Types::Text.new(0..5000), default: ""),
+        Field.new("status", Types::Choice.new(%w[open done]), default: "open"),
         Field.nullable("dueAt", Types::TimeOrDate.new),
         Field.nullable("snoozedUntil", instant),
-        Field.new("manualBias", number) { 0.0 },
+        Field.new("manualBias", number, default: 0.0),
         Field.nullable("movedAt", instant),
         Field.nullable("repeat", Types::Json.new(2 * 1024)),
         created_at,
@@ -26,15 +26,15 @@ module Updraft
       ]),
       Table.new("keyword", :keywords, [
         Field.new("name", name),
-        Field.new("elevation", Types::Number.new(0.0..10.0)) { 5.0 },
-        Field.new("tracked", Types::Boolean.new) { true },
+        Field.new("elevation", Types::Number.new(0.0..10.0), default: 5.0),
+        Field.new("tracked", Types::Boolean.new, default: true),
         created_at
       ]),
       Table.new("tag", :tags, [Field.new("name", name), created_at]),
       Table.new("savedView", :saved_views, [
         Field.new("name", Types::Text.new(1..60)),
-        Field.new("filter", Types::Json.new(16 * 1024)) { "{}" },
-        Field.new("position", number) { 0.0 },
+        Field.new("filter", Types::Json.new(16 * 1024), default: "{}"),
+        Field.new("position", number, default: 0.0),
         created_at
       ]),
       Table.new("activityEvent", :activity_events, [

@@ -18,20 +18,26 @@ module Updraft
       raise Refusal.new(:unknown_head, "The server's data is older than this device's last sync. Pull everything and merge.")
     end
 
-    def find(table, ids) = owned(table.sql_name).where(id: ids).as_hash(:id)
+    def records(table, ids) = with_ids(table, ids).as_hash(:id)
 
-    # The last rev of the page after `since`: at most `limit` rows, and about `max_bytes`.
+    def rows(table, ids) = rows_of(table, with_ids(table, ids).order(:rev))
+
+    # The last rev of the page after `since`: at most `limit` rows, and fewer if they would pass `max_bytes`.
     # Rows written since the account was read are left to the next pull, so that `head` covers the page.
     def page_end(since, limit:, max_bytes:)
-      firsts = Rows::TABLES.values.map { |table| between(table, since, account.rev).select(:rev, :bytes).order(:rev).limit(limit).from_self }
-      page = firsts.reduce { |all, one| all.union(one, all: true, from_self: false) }.from_self.order(:rev).limit(limit).from_self
-      bytes_before = Sequel.function(:sum, :bytes).over(order: :rev) - :bytes
-      page.select(:rev, bytes_before.as(:bytes_before)).from_self.where(Sequel[:bytes_before] < max_bytes).max(:rev)&.to_i || account.rev
+      parts = Rows::TABLES.values.map { |table| between(table, since, account.rev).select(:rev, :bytes) }
+      # SQLite merges the tables' indexes by itself. PostgreSQL needs each part's order and limit spelled out.
+      parts.map! { |part| Database.postgres?(@db) ? part.limit(limit).from_self : part.unordered }
+      page = parts.reduce { |all, part| all.union(part, all: true, from_self: false) }.order(:rev).limit(limit)
+      last, bytes = page.from_self.get([Sequel.function(:max, :rev).as(:last), Sequel.function(:sum, :bytes).as(:bytes)])
+      return account.rev unless last
+
+      (bytes <= max_bytes || limit == 1) ? last : page_end(since, limit: limit / 2, max_bytes:)
     end
 
     def rows_between(since, last)
-      rows = Rows::TABLES.values.flat_map { |table| between(table, since, last).map { |record| table.row(record) } }
-      rows.sort_by! { |row| row["rev"] }
+      parts = Rows::TABLES.values.map { |table| rows_of(table, between(table, since, last)) }.reject(&:empty?)
+      parts.one? ? parts.fetch(0) : parts.flatten(1).sort_by { |row| row[:rev] }
     end
 
     # Returns the new head.
@@ -77,7 +83,18 @@ module Updraft
 
     def owned(sql_name) = @db[sql_name].where(user_id: account.id)
 
-    def between(table, since, last) = owned(table.sql_name).where(rev: (since + 1)..last)
+    def between(table, since, last) = owned(table.sql_name).where(Sequel[:rev] > 0).where(rev: (since + 1)..last).order(:rev)
+
+    def with_ids(table, ids)
+      return owned(table.sql_name).where(id: ids) unless Database.postgres?(@db)
+
+      # Given a long IN list, PostgreSQL reads all of an account that has outgrown its statistics. This is one probe an id.
+      wanted = Sequel.function(:json_array_elements_text, JSON.generate(ids.uniq)).as(:wanted)
+      found = owned(table.sql_name).where(id: Sequel[:wanted][:value]).limit(1).lateral.as(:found)
+      @db.from(wanted, found).select_all(:found)
+    end
+
+    def rows_of(table, dataset) = dataset.select(*table.selection).map { |selected| table.row_from(selected) }
 
     def update_account(values) = @db[:accounts].where(id: account.id).update(values)
   end

@@ -21,17 +21,29 @@ module Updraft
         private
 
         def commit(workspace, batch, session)
-          stored = batch.changes.group_by(&:table).to_h { |table, changes| [table, workspace.find(table, changes.map(&:id))] }
+          stored = batch.changes.group_by(&:table).to_h { |table, changes| [table, workspace.records(table, changes.map(&:id))] }
           commit = Rows::Commit.new(workspace.account, stored, Instant.now_ms)
           batch.changes.each { |change| commit.add(change) }
           check_storage(workspace.account, commit)
 
-          answer = commit.answer(commit.written.empty? ? workspace.account.head : workspace.store(commit))
+          answer = answer(workspace, commit, commit.written.empty? ? workspace.account.head : workspace.store(commit))
           # Conflicts hold people's text, which must not outlast a purge.
           lifetime_ms = answer[:conflicts].empty? ? Session::IDLE_LIFETIME_MS : Purge::KEEP_DELETED_MS
           JSON.generate(answer).tap do |json|
             batch.digest&.then { |digest| workspace.record_answer(digest, json, session_id: session.id, lifetime_ms:) }
           end
+        end
+
+        def answer(workspace, commit, head)
+          lost, missing = commit.refused
+          {
+            accepted: commit.accepted,
+            conflicts: lost.group_by(&:table).flat_map { |table, changes| workspace.rows(table, changes.map(&:id)) },
+            missing: missing.map { |change| {table: change.table.name, id: change.id} },
+            head:,
+            cursorBefore: Instant.from_ms(workspace.account.rev),
+            cursorAfter: Instant.from_ms(commit.rev)
+          }
         end
 
         def check_storage(account, commit)

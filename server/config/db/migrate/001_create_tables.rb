@@ -82,7 +82,8 @@ Sequel.migration do
         instance_eval(&columns)
         column :unknown_fields, :text
         primary_key %i[user_id id]
-        index %i[user_id rev]
+        # Every rev is above 0. The condition keeps planners from choosing this index for a search by id.
+        index %i[user_id rev], where: Sequel[:rev] > 0
         index :delete_stored_ms, where: Sequel.~(delete_stored_ms: nil)
       end
     end

@@ -28,6 +28,7 @@ module Updraft
             connection.prepare(sql) do |statement|
               records.each do |record|
                 statement.reset!
+                statement.clear_bindings!
                 bind(statement, record.values_at(*columns))
                 statement.step
               end
@@ -35,11 +36,17 @@ module Updraft
           end
         end
 
+        # This runs for every value of every row, where a block or the gem's own bind_params would double its cost.
         def bind(statement, values)
-          position = 0
-          values.each do |value|
-            value = value ? 1 : 0 if true.equal?(value) || false.equal?(value)
-            statement.bind_param(position += 1, value)
+          index = 0
+          while index < values.size
+            case (value = values[index])
+            when nil then nil
+            when true then statement.bind_param(index + 1, 1)
+            when false then statement.bind_param(index + 1, 0)
+            else statement.bind_param(index + 1, value)
+            end
+            index += 1
           end
         end
       end

@@ -14,17 +14,16 @@ module Updraft
         @row = row.is_a?(Hash) ? row : {}
         refuse(nil, "must be an object") unless row.is_a?(Hash)
         @table = TABLES[row["table"]] || refuse("table", "must be one of #{TABLES.keys.join(", ")}")
-        @values = {}
+        @conditional = row.key?("baseRev")
+        # A change with a baseRev is a whole row, whatever is stored.
+        @values = @conditional ? @table.blank_record.dup : {}
         read_envelope
         read_fields
-        # A change with a baseRev is a whole row, whatever is stored.
-        fill_defaults(@values) if conditional? && !@purged
+        complete(@values) if @conditional && !@purged
       end
 
-      def conditional? = @row.key?("baseRev")
-
       def replaces?(stored)
-        return @base_rev == stored&.fetch(:rev) if conditional?
+        return @base_rev == stored&.fetch(:rev) if @conditional
         return true unless stored
 
         ours = @values[:updated_at] || @values[:deleted_at]
@@ -37,11 +36,11 @@ module Updraft
         return {id:, purged: true, deleted_at: @values[:deleted_at], bytes: Table::ROW_BYTES} if @purged
 
         kept = stored unless stored.nil? || stored[:purged]
-        record = conditional? ? @values : fill_defaults((kept || {}).merge(@values))
+        record = @conditional ? @values : complete((kept || table.blank_record).merge(@values))
         record[:id] = id
         record[:purged] = false
         record[:unknown_fields] = unknown_fields_over(kept && kept[:unknown_fields])
-        record[:bytes] = bytes_of(record)
+        record[:bytes] = table.bytes_of(record)
         record
       end
 
@@ -57,7 +56,7 @@ module Updraft
         fields = table.fields_by_name
         @row.each do |name, value|
           if (field = fields[name])
-            @values[field.column] = field.read(value)
+            @values[field.column] = (value.nil? && field.nullable) ? nil : field.type.read(value)
           elsif !ENVELOPE[name]
             (@unknown ||= {})[name] = value
           end
@@ -68,10 +67,8 @@ module Updraft
         refuse(@purged ? "deletedAt" : "updatedAt", "is missing") unless @values[@purged ? :deleted_at : :updated_at]
       end
 
-      def fill_defaults(record)
-        table.fields.each do |field|
-          record[field.column] = checked(field.name) { field.default_for(record) } unless record.key?(field.column)
-        end
+      def complete(record)
+        table.unset_fields.each { |field| record[field.column] ||= field.derive(record) || refuse(field.name, "is missing") }
         record
       end
 
@@ -81,12 +78,6 @@ module Updraft
         UNKNOWN_FIELDS.read(stored_json ? JSON.parse(stored_json).merge(unknown) : unknown)
       rescue Types::Invalid => error
         refuse(@unknown&.keys&.last, "is unknown, and the set of such fields #{error.message}")
-      end
-
-      def bytes_of(record)
-        bytes = Table::ROW_BYTES
-        record.each_value { |value| bytes += value.bytesize if value.is_a?(String) }
-        bytes
       end
 
       def checked(field)

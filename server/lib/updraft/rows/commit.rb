@@ -5,7 +5,7 @@ module Updraft
     # Decides a batch's changes, in order, against the stored records, and gives each accepted one its rev.
     class Commit
       # `written` holds the records to store, by table and id.
-      attr_reader :written, :rev, :added_bytes
+      attr_reader :written, :accepted, :rev, :added_bytes
 
       def initialize(account, stored, now_ms)
         @account = account
@@ -35,17 +35,8 @@ module Updraft
 
       def deletes? = @deletes
 
-      def answer(head)
-        found, missing = @refused.uniq { |change| [change.table, change.id] }.partition { |change| current(change) }
-        {
-          accepted: @accepted,
-          conflicts: found.filter_map { |change| current(change)&.then { |record| change.table.row(record) } },
-          missing: missing.map { |change| {table: change.table.name, id: change.id} },
-          head:,
-          cursorBefore: Instant.from_ms(@account.rev),
-          cursorAfter: Instant.from_ms(@rev)
-        }
-      end
+      # The changes that lost, once for each row: those with a stored row to show, and those with none.
+      def refused = @refused.uniq { |change| [change.table, change.id] }.partition { |change| current(change) }
 
       private
 

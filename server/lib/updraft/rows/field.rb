@@ -2,28 +2,25 @@
 
 module Updraft
   module Rows
-    # One field of a row. The block gives its default from the fields before it; a field with no block is required.
+    # One field of a row. Its default is a constant, or comes from the fields before it by the block; with neither it is required.
     class Field
-      attr_reader :name, :column
+      attr_reader :name, :key, :column, :type, :nullable, :default
 
-      def self.nullable(name, type) = new(name, type, nullable: true) { nil }
+      def self.nullable(name, type) = new(name, type, nullable: true)
 
-      def initialize(name, type, nullable: false, &default)
+      def initialize(name, type, nullable: false, default: nil, &derive)
         @name = name
+        @key = name.to_sym
         @column = name.gsub(/[A-Z]/) { |capital| "_#{capital.downcase}" }.to_sym
         @type = type
         @nullable = nullable
         @default = default
+        @derive = derive
       end
 
-      def json? = @type.is_a?(Types::Json)
+      def constant_default? = nullable || !default.nil?
 
-      def read(value) = (value.nil? && @nullable) ? nil : @type.read(value)
-
-      def default_for(record)
-        default = @default or raise Types::Invalid, "is missing"
-        default.call(record)
-      end
+      def derive(record) = @derive&.call(record)
     end
   end
 end

@@ -11,27 +11,37 @@ module Updraft
       ].freeze
       BOOKKEEPING = %i[user_id id rev bytes purged delete_stored_ms unknown_fields].freeze
       # What a row counts for against the storage limit, besides its text.
-      ROW_BYTES = 100
+      ROW_BYTES = 200
 
-      attr_reader :name, :sql_name, :fields, :fields_by_name, :columns
+      # `blank_record` holds the constant defaults, and `unset_fields` are the fields that have none.
+      attr_reader :name, :sql_name, :fields_by_name, :columns, :blank_record, :unset_fields
 
       def initialize(name, sql_name, own_fields)
         @name = name
         @sql_name = sql_name
         @fields = COMMON_FIELDS + own_fields
         @fields_by_name = @fields.to_h { |field| [field.name, field] }
-        @columns = BOOKKEEPING + @fields.map(&:column)
-        @json_fields = @fields.select(&:json?)
+        @blank_record = BOOKKEEPING.to_h { |column| [column, nil] }.merge(@fields.to_h { |field| [field.column, field.default] }).freeze
+        @columns = @blank_record.keys
+        @unset_fields = @fields.reject(&:constant_default?)
+        @json_fields = @fields.select { |field| field.type.is_a?(Types::Json) }
+        @text_columns = %i[id unknown_fields] + (@json_fields + @fields.select { |field| field.type.is_a?(Types::Text) }).map(&:column)
       end
 
-      def row(record)
-        row = {"table" => name, "id" => record[:id], "rev" => Instant.from_ms(record[:rev])}
-        return row.merge("deletedAt" => record[:deleted_at], "purged" => true) if record[:purged]
+      def bytes_of(record) = @text_columns.sum(ROW_BYTES) { |column| record[column]&.bytesize || 0 }
 
-        fields.each { |field| row[field.name] = record[field.column] }
-        @json_fields.each { |field| row[field.name] &&= JSON::Fragment.new(record[field.column]) }
-        row.delete("stamps") unless record[:stamps]
-        record[:unknown_fields] ? JSON.parse(record[:unknown_fields]).merge(row) : row
+      # Selects columns under their names on the wire, so that the hash from the database becomes the row without a copy.
+      def selection = [:id, :rev, :purged, :unknown_fields, *@fields.map { |field| Sequel.as(field.column, field.key) }]
+
+      def row_from(selected)
+        selected[:table] = name
+        selected[:rev] = Instant.from_ms(selected[:rev])
+        return selected.slice(:table, :id, :rev, :deletedAt).merge(purged: true) if selected.delete(:purged)
+
+        @json_fields.each { |field| selected[field.key] &&= JSON::Fragment.new(selected[field.key]) }
+        selected.delete(:stamps) unless selected[:stamps]
+        unknown = selected.delete(:unknown_fields)
+        unknown ? JSON.parse(unknown, symbolize_names: true).merge(selected) : selected
       end
     end
   end

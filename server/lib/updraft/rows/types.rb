@@ -50,13 +50,15 @@ module Updraft
 
       class Number
         def initialize(range)
-          @range = range
+          @min = range.begin
+          @max = range.end
         end
 
         def read(value)
           raise Invalid, "must be a number" unless value.is_a?(Float) || value.is_a?(Integer)
 
-          @range.cover?(value) ? value.to_f : raise(Invalid, "must be from #{@range.begin} to #{@range.end}")
+          number = value.to_f
+          (number < @min || number > @max) ? raise(Invalid, "must be from #{@min} to #{@max}") : number
         end
       end
 
