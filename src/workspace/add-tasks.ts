@@ -25,8 +25,8 @@ export function addTask(workspace: Workspace, input: TaskInput): Promise<Outcome
       dueAt: checkedDue(dueAt),
       repeat,
     };
-    checkDepth((await depthOf(change, parentId)) + 1);
-    return { id: task.id, ...(await insertTasks(change, [task], parentId)) };
+    checkDepth((await openParent(change, parentId)) + 1);
+    return { id: task.id, ...(await insertTasks(change, [task])) };
   });
 }
 
@@ -39,7 +39,7 @@ export function addOutline(
   return workspace.change("Add tasks", async (change) => {
     const items = parseOutline(pasted);
     if (items.length === 0) checkedText("");
-    const baseDepth = await depthOf(change, parentId);
+    const baseDepth = await openParent(change, parentId);
     const times = workspace.creationTimes(items.length, change.now);
     const lineage: Task[] = [];
     const tasks = items.map(({ text, depth, done, line }, index) => {
@@ -57,7 +57,7 @@ export function addOutline(
       }
       return task;
     });
-    return { ids: tasks.map(({ id }) => id), ...(await insertTasks(change, tasks, parentId)) };
+    return { ids: tasks.map(({ id }) => id), ...(await insertTasks(change, tasks)) };
   });
 }
 
@@ -69,16 +69,17 @@ function onLine<Result>(line: number, check: () => Result): Result {
   }
 }
 
-async function depthOf({ db }: Change, id: string | null): Promise<number> {
+/** Gives its depth once it is reopened: an open task under a done one shows at top level only until then. */
+async function openParent(change: Change, id: string | null): Promise<number> {
   if (id === null) return 0;
-  const { length } = await lineageOf(db, id);
+  await reopenLineages(change, [id]);
+  const { length } = await lineageOf(change.db, id);
   if (length === 0) throw taskIsGone();
   return length;
 }
 
-/** Stores new tasks with their sort keys, keywords, tags and events, and reopens the task that they go under. */
-export async function insertTasks(change: Change, tasks: readonly Task[], parentId: string | null): Promise<Linked> {
-  if (parentId !== null) await reopenLineages(change, [parentId]);
+/** Stores new tasks with their sort keys, keywords, tags and events. */
+export async function insertTasks(change: Change, tasks: readonly Task[]): Promise<Linked> {
   const linked = await linkTokens(
     change,
     tasks.map(({ text }) => text),

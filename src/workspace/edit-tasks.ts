@@ -27,20 +27,27 @@ export function editTask(
   return workspace.change("Edit task", async (change) => {
     const [record] = await change.db.get("task", [id]);
     if (!record) throw taskIsGone();
-    const copies = (["text", "notes"] as const)
-      .filter((field) =>
-        [edit[field], loaded[field], ""].every((value) => value !== undefined && value !== record[field]),
-      )
-      .map((field): TextCopy => ({
-        ...newRecord(change.newId(), change.now),
-        taskId: id,
-        field,
-        value: record[field],
-        createdAt: change.now,
-      }));
-    await change.create("textCopy", copies);
+    const written = checkedPatch(record, edit, change.now);
+    const clashing = (["text", "notes"] as const).filter(
+      (field) => field in written && (loaded[field] ?? record[field]) !== record[field],
+    );
+    await keepCopies(change, record, clashing);
     return applyTaskEdits(change, [{ record, patch: edit }]);
   });
+}
+
+/** Keeps what these fields hold now, before it is overwritten. */
+export function keepCopies(change: Change, task: Task, fields: readonly TextCopy["field"][]): Promise<void> {
+  const copies = fields
+    .filter((field) => task[field] !== "")
+    .map((field): TextCopy => ({
+      ...newRecord(change.newId(), change.now),
+      taskId: task.id,
+      field,
+      value: task[field],
+      createdAt: change.now,
+    }));
+  return change.create("textCopy", copies);
 }
 
 /** Null wakes them. */

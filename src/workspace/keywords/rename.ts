@@ -25,12 +25,11 @@ export function renameKeyword(
     const source = liveKeyword(change, from);
     if (name === from) return { name, merged: false, count: 0 };
     const target = change.db.keywords.byName.get(name);
+    // The age goes with the slot, since after a lapse the oldest keywords are those that count.
+    const slot = { tracked: source.storedTracked, createdAt: source.createdAt };
     const inherited: Patch<Keyword> = target
-      ? {
-          tracked: target.storedTracked || source.storedTracked,
-          createdAt: Math.min(target.createdAt, source.createdAt),
-        }
-      : { tracked: source.storedTracked, elevation: source.elevation, createdAt: source.createdAt };
+      ? { ...(source.tracked && !target.tracked && slot) }
+      : { ...slot, elevation: source.elevation };
     await saveKeywords(
       change,
       new Map([
