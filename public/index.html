@@ -42,9 +42,12 @@
       * {
         scrollbar-width: thin;
       }
-      :focus-visible {
-        outline: 2px solid var(--accent);
-        outline-offset: -2px;
+      /* In a layer, so that a component's own outline wins. */
+      @layer {
+        :focus-visible {
+          outline: 2px solid var(--accent);
+          outline-offset: -2px;
+        }
       }
       @media (prefers-reduced-motion: reduce) {
         * {

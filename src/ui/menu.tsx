@@ -33,7 +33,7 @@ export function Menu({ icon = Ellipsis, title, items, ...button }: MenuProps) {
   const trigger = useRef<View>(null);
   const open = () => {
     const box = trigger.current?.getBoundingClientRect?.();
-    const anchor = box && { x: box.right, y: box.top + box.height / 2 };
+    const anchor = box && { x: box.right, y: box.bottom };
     void openMenu(title ?? button.label, typeof items === "function" ? items() : items, anchor);
   };
   return <IconButton {...button} ref={trigger} icon={icon} aria-haspopup="dialog" onPress={open} />;

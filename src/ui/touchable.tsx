@@ -49,7 +49,7 @@ export function Touchable({ role = "button", feedback = "tint", style, onPress, 
 const useStyles = makeStyles(({ colors }) => ({
   hoverTint: { backgroundColor: colors.hover },
   pressedTint: { backgroundColor: colors.pressed },
-  hoverFade: { opacity: 0.92 },
+  hoverFade: { filter: "brightness(0.95)" },
   pressedFade: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
 }));

@@ -62,9 +62,10 @@ function useFollowAfterClosingPane(): (href: string) => void {
   const paneOpen = useSegments()[0] !== "(tabs)";
   const waiting = useRef<string>(null);
   useEffect(() => {
-    if (paneOpen || !waiting.current) return;
-    router.navigate(waiting.current);
+    const href = waiting.current;
+    if (paneOpen || !href) return;
     waiting.current = null;
+    setTimeout(() => router.navigate(href));
   }, [paneOpen]);
   return (href) => {
     if (!paneOpen) return router.navigate(href);
