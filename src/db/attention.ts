@@ -5,7 +5,7 @@ import type { Instant } from "@/domain/records";
 import type { Range, TaskRow } from "@/domain/task-row";
 
 import { HAS_NO_KEYWORD } from "./groups";
-import { IS_OPEN, IS_TOP } from "./layers";
+import { IS_OPEN, IS_TOP, SNOOZED_BY_HAND } from "./layers";
 import { RANK_ORDER } from "./ranked";
 import type { Reader } from "./reader";
 import { taskRows } from "./task-rows";
@@ -33,8 +33,10 @@ function selections(now: Instant): Record<AttentionKind, Selection> {
     overdue: dated(sql`t.overdue = 1`),
     today: dated(sql`t.overdue = 0 AND t.deadline <= ${dayEnd(now)}`),
     tomorrow: dated(sql`t.overdue = 0 AND t.deadline > ${dayEnd(now)} AND t.deadline <= ${dayEnd(now, 1)}`),
+    // A routine that comes round again is listed when it is due, not as news.
     woken: {
-      rows: sql`FROM task t INDEXED BY taskBySnooze WHERE ${IS_OPEN} AND t.asleep = 0 AND t.snoozedUntil > ${now - JUST_WOKEN_MS}`,
+      rows: sql`FROM task t INDEXED BY taskBySnooze WHERE ${IS_OPEN} AND t.asleep = 0 AND t.snoozedUntil > ${now - JUST_WOKEN_MS}
+        AND ${SNOOZED_BY_HAND}`,
       order: sql`t.snoozedUntil DESC`,
     },
     // A subtask ranks only among its siblings, so lacking a keyword does not bury it.

@@ -8,3 +8,5 @@ export const IS_TOP = raw(`t.layer = ${LAYER.top}`);
 export const IS_NESTED = raw(`t.layer = ${LAYER.nested}`);
 export const IS_OPEN = raw(`t.layer < ${LAYER.done}`);
 export const IS_DONE = raw(`t.layer = ${LAYER.done}`);
+/** The snooze is a person's, and not a repeat's own. */
+export const SNOOZED_BY_HAND = raw("t.snoozedUntil IS NOT (t.repeat ->> 'wakesAt')");

@@ -21,6 +21,10 @@ export function dayOf(at: Instant | Date): string {
   return lightFormat(at, "yyyy-MM-dd");
 }
 
+export function shiftDay(day: string, days: number): string {
+  return dayOf(addDays(parseDue(day), days));
+}
+
 /** The last millisecond of the local day that lies `daysAhead` after the one holding `at`. */
 export function dayEnd(at: Instant | Date, daysAhead = 0): Instant {
   return endOfDay(addDays(at, daysAhead)).getTime();

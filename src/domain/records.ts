@@ -29,6 +29,8 @@ export type Repeat = {
   /** An RFC 5545 recurrence rule, without the `RRULE:` prefix. */
   rule: string;
   from: "due" | "completion";
+  /** The snooze that the repeat gave this occurrence. It is no person's snooze, so its end is not announced. */
+  wakesAt?: Instant;
 };
 
 export interface Task extends Synced {

@@ -3,6 +3,7 @@ import { newTask } from "@/domain/new-records";
 import { parseOutline } from "@/domain/outline";
 import type { Task } from "@/domain/records";
 import { Refusal } from "@/domain/refusal";
+import { checkedRepeat } from "@/domain/repeat/checked";
 import { checkDepth, checkedDue, checkedNotes, checkedText } from "@/domain/task-input";
 
 import type { Change } from "./change";
@@ -23,7 +24,7 @@ export function addTask(workspace: Workspace, input: TaskInput): Promise<Outcome
       parentId,
       notes: checkedNotes(notes),
       dueAt: checkedDue(dueAt),
-      repeat,
+      repeat: checkedRepeat(repeat),
     };
     checkDepth((await openParent(change, parentId)) + 1);
     return { id: task.id, ...(await insertTasks(change, [task])) };

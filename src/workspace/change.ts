@@ -1,3 +1,4 @@
+import type { Reader } from "@/db/reader";
 import type { Transaction } from "@/db/transaction";
 import { newEvent } from "@/domain/new-records";
 import type { ActivityEvent, EventType, Instant, JsonObject, Patch, Records, Synced, Table } from "@/domain/records";
@@ -13,7 +14,8 @@ export type Fields = Record<string, unknown>;
 /** What one call wrote, in enough detail to take it back. */
 export type Step =
   | { table: Table; kind: "create"; ids: string[] }
-  | { table: Table; kind: WriteKind; edits: { id: string; before: Fields; after: Fields }[] };
+  | { table: Table; kind: WriteKind; edits: { id: string; before: Fields; after: Fields }[] }
+  | { kind: "spare"; pick: (db: Reader) => Promise<string[]> };
 
 /** The writes of one command. It stamps them for sync, and records them for undo. */
 export class Change {
@@ -60,6 +62,11 @@ export class Change {
       table,
       records.map((record) => ({ record, patch })),
     );
+  }
+
+  /** `pick` runs at undo, and names the tasks that the writes so far should then leave alone. */
+  spareOnUndo(pick: (db: Reader) => Promise<string[]>): void {
+    this.steps.push({ kind: "spare", pick });
   }
 
   /** `detail` must hold no task text. */

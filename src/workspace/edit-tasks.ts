@@ -1,5 +1,7 @@
 import { newRecord } from "@/domain/new-records";
 import type { Instant, Patch, Task, TextCopy } from "@/domain/records";
+import { checkedRepeat } from "@/domain/repeat/checked";
+import { withWakeUpFollowing } from "@/domain/repeat/wake-up";
 import { changedFields } from "@/domain/stamps";
 import { checkedDue, checkedNotes, checkedSnooze, checkedText } from "@/domain/task-input";
 import { namesIn } from "@/domain/tokens";
@@ -74,7 +76,7 @@ export async function applyTaskEdits(
 ): Promise<Linked> {
   const edits = requested.map(({ record, patch }): Edit<Task> => ({
     record,
-    patch: checkedPatch(record, patch, change.now),
+    patch: withWakeUpFollowing(record, checkedPatch(record, patch, change.now), change.now),
   }));
   const linked = await linkTokens(
     change,
@@ -88,7 +90,7 @@ export async function applyTaskEdits(
   redated.forEach(({ patch }, index) => (patch.sortKey = sortKeys[index]));
   await change.edit("task", edits);
   for (const { record, patch } of edits) {
-    if (patch.snoozedUntil) change.log("snoozed", record.id);
+    if (patch.snoozedUntil && !patch.repeat?.wakesAt) change.log("snoozed", record.id);
     if (record.deletedAt !== null && Object.keys(patch).length > 0)
       change.log("restored", record.id, { status: record.status });
   }
@@ -102,7 +104,7 @@ function checkedPatch(task: Task, edit: TaskEdit, now: Instant): Patch<Task> {
     notes: notes === undefined ? notes : checkedNotes(notes),
     dueAt: dueAt === undefined ? dueAt : checkedDue(dueAt),
     snoozedUntil: snoozedUntil === undefined ? snoozedUntil : checkedSnooze(snoozedUntil, now),
-    repeat,
+    repeat: repeat && checkedRepeat(repeat),
   });
   // The bias made up for the old keywords. Added to new ones, it would throw the task far from where it was put.
   const keywordsOf = (words: string): string => namesIn(words).keyword.sort().join(" ");

@@ -7,15 +7,21 @@ import type { Change, Fields, Step } from "./change";
 /** Takes steps back with ordinary new writes, so an undo syncs. Gives how many edits it had to leave, in whole or part. */
 export async function revert(change: Change, steps: readonly Step[]): Promise<number> {
   let skipped = 0;
+  let spared = new Set<string>();
   for (const step of [...steps].reverse()) {
+    if (step.kind === "spare") {
+      spared = new Set(await step.pick(change.db));
+      skipped += spared.size;
+      continue;
+    }
     if (step.kind === "create") {
-      for (const ids of batchesOf(step.ids)) {
+      for (const ids of batchesOf(step.ids.filter((id) => !spared.has(id)))) {
         const live = (await change.db.get(step.table, ids)).filter(({ deletedAt }) => deletedAt === null);
         await change.editAll(step.table, live, { deletedAt: change.now });
       }
       continue;
     }
-    for (const batch of batchesOf(step.edits)) {
+    for (const batch of batchesOf(step.edits.filter(({ id }) => !spared.has(id)))) {
       const stored = await change.db.get(
         step.table,
         batch.map(({ id }) => id),

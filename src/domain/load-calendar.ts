@@ -1,0 +1,5 @@
+export type Calendar = typeof import("./calendar");
+
+export function loadCalendar(): Promise<Calendar> {
+  return import("./calendar");
+}
