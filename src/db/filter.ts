@@ -17,7 +17,7 @@ function dueWithin(days: number, now: Instant): Sql {
   return sql`t.deadline > ${dayEnd(now, -1)} AND t.deadline <= ${dayEnd(now, days - 1)}`;
 }
 
-const DUE: Record<DueRange, (now: Instant) => Sql[]> = {
+export const DUE: Record<DueRange, (now: Instant) => Sql[]> = {
   any: () => [],
   overdue: () => [sql`t.overdue`],
   today: (now) => [dueWithin(1, now)],

@@ -1,3 +1,5 @@
+import { IS_LIFE_EVENT } from "./activity";
+
 /** The columns of `Synced` in domain/records.ts, other than `id`. */
 const SYNCED = `
   updatedAt INTEGER NOT NULL,
@@ -41,10 +43,11 @@ CREATE TABLE task (
 );
 CREATE INDEX taskByRank ON task (groupId, layer, sortKey, createdAt DESC, id, asleep);
 CREATE INDEX taskByParent ON task (parentId, nested, layer, overdue) WHERE parentId IS NOT NULL;
-CREATE INDEX taskByDeadline ON task (overdue, deadline, sortKey, asleep) WHERE deadline IS NOT NULL AND layer < 2;
-CREATE INDEX taskBySnooze ON task (asleep, snoozedUntil) WHERE snoozedUntil IS NOT NULL AND layer < 2;
+CREATE INDEX taskByDeadline ON task (overdue, deadline, sortKey, asleep, snoozedUntil) WHERE deadline IS NOT NULL AND layer < 2;
+CREATE INDEX taskBySnooze ON task (asleep, snoozedUntil, deadline) WHERE snoozedUntil IS NOT NULL AND layer < 2;
 CREATE INDEX taskByMove ON task (movedAt) WHERE movedAt IS NOT NULL AND layer < 2;
-CREATE INDEX taskByCompletion ON task (completedAt) WHERE layer = 2;
+CREATE INDEX taskByCompletion ON task (completedAt DESC) WHERE layer = 2;
+CREATE INDEX doneByDeadline ON task (deadline) WHERE deadline IS NOT NULL AND layer = 2;
 CREATE INDEX taskLooped ON task (looped) WHERE looped;${syncIndexes("task")}
 
 -- Tasks that share keywords, bias and overdue state share a score, so a lesson rewrites groups and not tasks.
@@ -104,7 +107,12 @@ CREATE TABLE activityEvent (
   weekday INTEGER NOT NULL,
   detail TEXT,${SYNCED}
 );
-CREATE INDEX eventByType ON activityEvent (type, at) WHERE deletedAt IS NULL;${syncIndexes("activityEvent")}
+CREATE INDEX eventByType ON activityEvent (type, at) WHERE deletedAt IS NULL;
+CREATE INDEX eventByTask ON activityEvent (taskId) WHERE ${IS_LIFE_EVENT};${syncIndexes("activityEvent")}
+
+-- Totals for Insights, derived from the events by activity.ts. A slot is a quarter of an hour since 1970.
+CREATE TABLE activitySlot (slot INTEGER PRIMARY KEY, completed INTEGER NOT NULL, opened INTEGER NOT NULL);
+CREATE TABLE activityHour (hourOfWeek INTEGER PRIMARY KEY, completed INTEGER NOT NULL);
 
 CREATE TABLE textCopy (
   id TEXT NOT NULL UNIQUE,

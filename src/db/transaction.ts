@@ -1,6 +1,7 @@
 import { FREE_KEYWORD_LIMIT } from "@/domain/keywords";
-import type { Records, Table, Task } from "@/domain/records";
+import type { ActivityEvent, Records, Table, Task } from "@/domain/records";
 
+import { rollUpEvents } from "./activity";
 import { rescoreGroups, type Shift } from "./groups";
 import { readKeywords } from "./keywords";
 import { type LocalValue, writeLocalValue } from "./local-values";
@@ -32,6 +33,7 @@ export class Transaction extends Reader {
     if (table === "task") return this.putTasks(records as readonly Task[]);
     const columns = columnNames(table);
     for (const batch of batchesOf(records)) {
+      if (table === "activityEvent") await rollUpEvents(this, batch as ActivityEvent[]);
       await this.run(
         upsert(
           table,

@@ -1,0 +1,103 @@
+import sql, { raw } from "sql-template-tag";
+
+import { LIFE_EVENTS, type LifeEvent, lifeOf } from "@/domain/activity";
+import { dayEnd, dayOf } from "@/domain/due";
+import { type Insights, sum } from "@/domain/insights";
+import type { ActivityEvent, EventType, Instant } from "@/domain/records";
+
+import type { Reader } from "./reader";
+import { each, type Session } from "./session";
+
+/** In every time zone, a day starts on a quarter of an hour. */
+const SLOT_MS = 15 * 60_000;
+const slotOf = (at: Instant): number => Math.floor(at / SLOT_MS);
+
+/** The condition of the index `eventByTask`. */
+export const IS_LIFE_EVENT = `deletedAt IS NULL AND type IN (${LIFE_EVENTS.map((type) => `'${type}'`).join(", ")})`;
+const LIFE_TYPES = new Set<EventType>(LIFE_EVENTS);
+
+/** Brings the totals behind Insights up to date with events that are about to be stored. */
+export async function rollUpEvents(db: Session, events: readonly ActivityEvent[]): Promise<void> {
+  const arriving = new Map<string, ActivityEvent[]>();
+  for (const event of new Map(events.map((given) => [given.id, given])).values()) {
+    if (event.taskId !== null && LIFE_TYPES.has(event.type)) append(arriving, event.taskId, event);
+  }
+  if (arriving.size === 0) return;
+  const stored = await lifeEventsOf(db, [...arriving.keys()]);
+
+  const slots = new Map<number, [slot: number, completed: number, opened: number]>();
+  const hours = new Map<number, number>();
+  const addToSlot = (at: Instant, completed: number, opened: number): void => {
+    const slot = slotOf(at);
+    const before = slots.get(slot) ?? [slot, 0, 0];
+    slots.set(slot, [slot, before[1] + completed, before[2] + opened]);
+  };
+  const count = (history: readonly LifeEvent[], sign: 1 | -1): void => {
+    const { workload, completion } = lifeOf(history);
+    for (const { at, by } of workload) addToSlot(at, 0, sign * by);
+    if (!completion) return;
+    addToSlot(completion.at, sign, 0);
+    const hourOfWeek = completion.weekday * 24 + completion.localHour;
+    hours.set(hourOfWeek, (hours.get(hourOfWeek) ?? 0) + sign);
+  };
+  for (const [taskId, written] of arriving) {
+    const before = stored.get(taskId) ?? [];
+    const after = new Map(before.map((event) => [event.id, event]));
+    for (const event of written) {
+      if (event.deletedAt === null) after.set(event.id, event);
+      else after.delete(event.id);
+    }
+    count(before, -1);
+    count([...after.values()], 1);
+  }
+
+  const changed = [...slots.values()].filter(([, completed, opened]) => completed !== 0 || opened !== 0);
+  if (changed.length > 0) {
+    await db.run(sql`INSERT INTO activitySlot SELECT value ->> 0, value ->> 1, value ->> 2 FROM ${each(changed)} WHERE true
+      ON CONFLICT DO UPDATE SET completed = completed + excluded.completed, opened = opened + excluded.opened`);
+  }
+  if (hours.size > 0) {
+    await db.run(sql`INSERT INTO activityHour SELECT value ->> 0, value ->> 1 FROM ${each([...hours])} WHERE true
+      ON CONFLICT DO UPDATE SET completed = completed + excluded.completed`);
+  }
+}
+
+async function lifeEventsOf(db: Session, taskIds: readonly string[]): Promise<Map<string, LifeEvent[]>> {
+  const events = await db.jsonRows<LifeEvent & { taskId: string }>(sql`
+    SELECT json_object('taskId', taskId, 'id', e.id, 'type', e.type, 'at', at, 'localHour', localHour, 'weekday', weekday) AS item
+    FROM (SELECT value FROM ${each(taskIds)}) CROSS JOIN activityEvent e INDEXED BY eventByTask
+    WHERE taskId = value AND ${raw(IS_LIFE_EVENT)}`);
+  const byTask = new Map<string, LifeEvent[]>();
+  for (const event of events) append(byTask, event.taskId, event);
+  return byTask;
+}
+
+function append<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
+  const list = lists.get(key);
+  if (list) list.push(item);
+  else lists.set(key, [item]);
+}
+
+export async function readInsights(db: Reader, dayCount: number): Promise<Insights> {
+  const ends = Array.from({ length: dayCount }, (_, index) => dayEnd(db.now, index + 1 - dayCount));
+  const spans = ends.map((end) => [slotOf(dayEnd(end, -1)) + 1, slotOf(end)]);
+  const totals = await db.jsonRows<[completed: number, opened: number]>(sql`
+    SELECT (SELECT json_array(total(completed), total(opened)) FROM activitySlot
+      WHERE slot BETWEEN value ->> 0 AND value ->> 1) AS item FROM ${each(spans)}`);
+  const byHour = new Map(
+    await db.jsonRows<[number, number]>(sql`SELECT json_array(hourOfWeek, completed) AS item FROM activityHour`),
+  );
+
+  // The line is drawn backwards from the tasks themselves, so it ends right even while some events have yet to arrive.
+  const openNow = (await db.value<number>(sql`SELECT total(open) FROM taskGroup WHERE open > 0`)) ?? 0;
+  let open = openNow - sum(totals.map(([, opened]) => opened));
+  const days = ends.map((end, index) => {
+    const [completed, opened] = totals[index] ?? [0, 0];
+    open += opened;
+    return { day: dayOf(end), completed, open: Math.max(0, open) };
+  });
+  const hours = Array.from({ length: 7 }, (_, weekday) =>
+    Array.from({ length: 24 }, (_, hour) => byHour.get(weekday * 24 + hour) ?? 0),
+  );
+  return { days, hours, completions: sum(hours.flat()) };
+}

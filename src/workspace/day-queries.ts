@@ -1,0 +1,20 @@
+import { completedPage, deletedPage, upcomingPage, type UpcomingPage } from "@/db/day-lists";
+import type { DeletedRow, Grouped } from "@/domain/day-groups";
+import type { Page, Range, TaskRow } from "@/domain/task-row";
+
+import type { Query } from "./query";
+
+export { KEEP_DELETED_DAYS } from "@/db/purge";
+export type { UpcomingPage };
+
+export function upcomingQuery(range: Range): Query<UpcomingPage> {
+  return { key: ["upcoming", range], topics: ["task"], run: (db) => upcomingPage(db, range) };
+}
+
+export function completedQuery(range: Range): Query<Page<Grouped<TaskRow>>> {
+  return { key: ["completed", range], topics: ["task"], run: (db) => completedPage(db, range) };
+}
+
+export function deletedQuery(range: Range): Query<Page<Grouped<DeletedRow>>> {
+  return { key: ["deleted", range], topics: ["task"], run: (db) => deletedPage(db, range) };
+}
