@@ -67,20 +67,17 @@ export async function rescoreGroups(db: Session, names: readonly string[], eleva
       WHERE id IN (SELECT groupId FROM groupKeyword WHERE keyword IN ${listOf(names)})`,
   );
   const shifts: Shift[] = [];
-  // Most groups shift by one of a few amounts, so each amount is one cheap statement over a list of ids.
-  const idsByShift = new Map<Millionths, number[]>();
+  const scores: Record<number, Millionths> = {};
   for (const [id, key, score, listed] of groups) {
     const by = scoreOf(fromKey(key), elevations) - score;
     if (by === 0) continue;
     shifts.push({ keywords: key[0], listed, by });
-    const ids = idsByShift.get(by);
-    if (ids) ids.push(id);
-    else idsByShift.set(by, [id]);
+    scores[id] = score + by;
   }
   if (shifts.length === 0) return shifts;
-  await db.run(sql`UPDATE taskGroup SET score = score + shifted.amount
-    FROM (SELECT ids.value AS id, CAST(shift.key AS INTEGER) AS amount
-      FROM json_each(${JSON.stringify(Object.fromEntries(idsByShift))}) shift CROSS JOIN json_each(shift.value) ids) shifted
-    WHERE taskGroup.id = shifted.id`);
+  // Unless the list is materialized, SQLite scans all of it for each group.
+  await db.run(sql`WITH fresh(id, score) AS MATERIALIZED (
+      SELECT CAST(key AS INTEGER), value FROM json_each(${JSON.stringify(scores)}))
+    UPDATE taskGroup SET score = fresh.score FROM fresh WHERE taskGroup.id = +fresh.id`);
   return shifts;
 }
