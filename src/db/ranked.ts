@@ -124,6 +124,11 @@ export async function ranksById(db: Reader, ids: readonly string[]): Promise<(Ra
   return ids.map((id) => ranks.get(id));
 }
 
+export async function rankIfMatching(db: Reader, id: string, filter: Filter): Promise<Rank | undefined> {
+  const matching = sql`SELECT t.n FROM task t ${WITH_GROUP} WHERE t.id = ${id} AND ${IS_OPEN} AND ${matches(filter, db.now)}`;
+  return (await ranksOf(db, matching))[0];
+}
+
 export interface Walk {
   direction: Direction;
   /** The rank to start after. Without one, the walk starts at the end of the list that it leads away from. */

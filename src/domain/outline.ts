@@ -16,13 +16,23 @@ export interface OutlineItem {
 const TAB_WIDTH = 4;
 const LINE = /^(\s*)(?:(?:[-*+•◦▪‣–—]|\d{1,3}[.)])(?:\s+|$))?(?:(\[[ xX]?\]|[☐☑☒✓✔])(?:\s+|$))?(.*)$/u;
 
+function linesOf(pasted: string): { indentation: string; checkbox: string; text: string }[] {
+  return pasted.split(/\r\n|[\n\r\u2028\u2029]/).map((line) => {
+    const [, indentation = "", checkbox = "", rest = ""] = LINE.exec(line) ?? [];
+    return { indentation, checkbox, text: rest.trim() };
+  });
+}
+
+/** How many tasks a paste would make. */
+export function countLines(pasted: string): number {
+  return linesOf(pasted).filter(({ text }) => text !== "").length;
+}
+
 /** One task for each line that has text. Bullets and checkboxes are stripped, and indentation nests. */
 export function parseOutline(pasted: string): OutlineItem[] {
   const items: OutlineItem[] = [];
   const indents: number[] = [];
-  for (const [index, line] of pasted.split(/\r\n|[\n\r\u2028\u2029]/).entries()) {
-    const [, indentation = "", checkbox = "", rest = ""] = LINE.exec(line) ?? [];
-    const text = rest.trim();
+  for (const [index, { indentation, checkbox, text }] of linesOf(pasted).entries()) {
     if (text === "") continue;
     if (items.length === MAX_PASTED_LINES) {
       throw new Refusal(`One paste takes ${countOf(MAX_PASTED_LINES, "line")}. Import a file for more.`, "text");

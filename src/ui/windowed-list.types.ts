@@ -8,6 +8,8 @@ export interface RowRange {
 
 export interface WindowedListHandle {
   scrollToIndex(index: number): void;
+  /** In a browser only. */
+  isInView?(index: number): boolean;
 }
 
 export interface WindowedListProps {

@@ -18,7 +18,15 @@ export function WindowedList({ label, count, renderRow, rowKey, onRangeChange, r
     scrollMargin: headerHeight,
     initialRect: { width: innerWidth, height: innerHeight },
   });
-  useImperativeHandle(ref, () => ({ scrollToIndex: (index) => virtualizer.scrollToIndex(index) }));
+  useImperativeHandle(ref, () => ({
+    scrollToIndex: (index) => virtualizer.scrollToIndex(index),
+    isInView: (index) => {
+      const row = scroller.current?.querySelector(`[aria-posinset="${index + 1}"]`)?.getBoundingClientRect();
+      const view = scroller.current?.getBoundingClientRect();
+      // The margin leaves room for a toast that is about to take the bottom of the view.
+      return !!row && !!view && row.top >= view.top - 1 && row.top + 2 * DEFAULT_ROW_HEIGHT <= view.bottom;
+    },
+  }));
 
   const rows = virtualizer.getVirtualItems();
   const start = rows[0]?.index ?? 0;

@@ -1,8 +1,9 @@
 import { ATTENTION_KINDS, attentionCounts, type AttentionKind, attentionRows } from "@/db/attention";
-import { indexOf, rankedPage, ranksById } from "@/db/ranked";
+import { indexOf, rankedPage, rankIfMatching, ranksById } from "@/db/ranked";
 import type { Reader } from "@/db/reader";
 import { taskRow } from "@/db/task-rows";
 import { doneSubtasks, lineageOf } from "@/db/tree";
+import { NO_FILTER } from "@/domain/filter";
 import type { Filter, Task } from "@/domain/records";
 import { type Millionths, type ScoreTerms, scoreTerms } from "@/domain/score";
 import type { Page, Range, TaskRow } from "@/domain/task-row";
@@ -32,9 +33,9 @@ export function attentionRowsQuery(kind: AttentionKind, range: Range): Query<Tas
   return { key: ["attention", kind, range], topics: ["task"], run: (db) => attentionRows(db, kind, range) };
 }
 
-/** Where an open task stands among its siblings, from 1. For a hidden one, that is where it would stand. */
+/** Where a task stands among its siblings, from 1. Null if their list does not show it. */
 export async function positionOf(db: Reader, id: string, filter?: Filter): Promise<number | null> {
-  const [rank] = await ranksById(db, [id]);
+  const rank = await rankIfMatching(db, id, filter ?? NO_FILTER);
   return rank ? (await indexOf(db, siblingsUnder(rank.parentId, filter), rank)) + 1 : null;
 }
 

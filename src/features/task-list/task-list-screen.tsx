@@ -1,5 +1,66 @@
-import { Screen } from "@/ui";
+import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { AddField, type AddFieldHandle } from "@/components/add-field";
+import { RankedRows, useRanked, type RankedListHandle } from "@/components/ranked-list";
+import { AWAKE, withToken } from "@/domain/filter";
+import { normalName, SIGILS } from "@/domain/tokens";
+import { withCommas } from "@/domain/wording";
+import { Chip, Screen, space } from "@/ui";
+import { AttentionStrip } from "./attention-strip";
+import { HistoryMenu } from "./history-menu";
+import { NoTasks } from "./no-tasks";
+import { useLanding } from "./use-landing";
+
+type Params = { keyword?: string; tag?: string; add?: string };
 
 export function TaskListScreen() {
-  return <Screen title="Tasks" />;
+  const { keyword, tag, add } = useLocalSearchParams<Params>();
+  const navigation = useNavigation<{ setParams: (params: Params) => void }>();
+  const kind = keyword ? "keyword" : "tag";
+  const name = normalName(String(keyword ?? tag ?? ""));
+  const token = name === "" ? undefined : SIGILS[kind] + name;
+  const filter = token ? withToken(AWAKE, kind, name) : undefined;
+
+  const paged = useRanked(null, filter);
+  const list = useRef<RankedListHandle>(null);
+  const field = useRef<AddFieldHandle>(null);
+  const onAdded = useLanding(list, filter);
+
+  useEffect(() => {
+    if (add === undefined) return;
+    field.current?.focus(add);
+    navigation.setParams({ add: undefined });
+  }, [add, navigation]);
+
+  return (
+    <Screen
+      title="Tasks"
+      subtitle={paged.total ? `${withCommas(paged.total)} open` : undefined}
+      actions={<HistoryMenu />}
+      footer={<AddField ref={field} label="Add a task" start={token && `${token} `} onAdded={onAdded} />}
+    >
+      {token && (
+        <View style={styles.filter}>
+          <Chip
+            label={token}
+            removeLabel="Show all tasks"
+            onRemove={() => navigation.setParams({ keyword: undefined, tag: undefined })}
+          />
+        </View>
+      )}
+      <RankedRows
+        key={token}
+        ref={list}
+        paged={paged}
+        parentId={null}
+        filter={filter}
+        label="Tasks"
+        header={token ? null : <AttentionStrip />}
+        footer={paged.total === 0 ? <NoTasks token={token} /> : null}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ filter: { paddingHorizontal: space.gutter } });

@@ -1,0 +1,168 @@
+import Check from "lucide-react-native/icons/check";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import Moon from "lucide-react-native/icons/moon";
+import { memo, useState, type ReactNode } from "react";
+import { Pressable, View, type GestureResponderEvent } from "react-native";
+import type { TaskRow } from "@/domain/task-row";
+import { useToday } from "@/runtime/use-workspace-state";
+import {
+  Checkbox,
+  Icon,
+  LONG_PRESS_MS,
+  makeStyles,
+  radius,
+  space,
+  Swipeable,
+  TARGET,
+  Touchable,
+  useLift,
+  useMenu,
+  useTheme,
+} from "@/ui";
+import { ScoreMark } from "./score-mark";
+import { showToken } from "./show-token";
+import { factsOf, TaskFacts } from "./task-facts";
+import { TokenText } from "./token-text";
+import type { Moves } from "./use-moves";
+import { useOpenTask, useOpenTaskId } from "./use-open-task";
+import { useRowActions, type RowActionName } from "./use-row-actions";
+
+export interface TaskRowViewProps {
+  row: TaskRow;
+  /** For lists that mix subtasks with top-level tasks. */
+  showParent?: boolean;
+  /** Takes the place of the score and the menu. */
+  trailing?: ReactNode;
+  /** Given in a ranked list, where the row can be moved. */
+  moves?: Moves;
+  /** Tinted, as when it has just been pointed out. */
+  highlighted?: boolean;
+  /** Replaces opening the task in the usual way. */
+  onOpen?: (id: string) => void;
+}
+
+export const TaskRowView = memo(function TaskRowView({
+  row,
+  showParent = false,
+  trailing,
+  moves,
+  highlighted,
+  onOpen,
+}: TaskRowViewProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const openTask = useOpenTask();
+  const openMenu = useMenu();
+  const lift = useLift();
+  const isOpenBeside = useOpenTaskId() === row.id;
+  const [touch, setTouch] = useState<"none" | "hover" | "press">("none");
+  const actions = useRowActions(row, moves);
+  const facts = factsOf(row, useToday(), showParent);
+  const isLive = row.deletedAt === null;
+  const isOpen = isLive && row.status === "open";
+
+  const perform = (wanted: string) =>
+    actions()
+      .find(({ name }) => name === wanted)
+      ?.onPress();
+  const swipe = (name: RowActionName, icon: typeof Check, color: string) =>
+    isOpen
+      ? { color, content: <Icon icon={icon} size={22} color="onAccent" />, onSwipe: () => perform(name) }
+      : undefined;
+  const showMenu = (event?: GestureResponderEvent) => {
+    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+    void openMenu(row.text, actions(), x && y ? { x, y } : undefined);
+  };
+
+  return (
+    <Swipeable
+      testID={`swipe ${row.text}`}
+      right={swipe("toggle", Check, colors.accent)}
+      left={swipe("snooze", Moon, colors.elevationHigh)}
+    >
+      <View style={[styles.row, touch !== "none" && styles[touch], (highlighted || isOpenBeside) && styles.marked]}>
+        {isLive && (
+          <Checkbox
+            label={`Complete ${row.text}`}
+            checked={row.status === "done"}
+            onChange={() => perform("toggle")}
+            style={styles.check}
+          />
+        )}
+        <Pressable
+          role="button"
+          aria-label={[row.text, ...facts.map(({ spoken }) => spoken)].join(", ")}
+          accessibilityActions={
+            process.env.EXPO_OS === "web" ? undefined : actions().map(({ name, label }) => ({ name, label }))
+          }
+          onAccessibilityAction={({ nativeEvent }) => perform(nativeEvent.actionName)}
+          onPress={() => (onOpen ?? openTask)(row.id)}
+          onLongPress={lift}
+          delayLongPress={LONG_PRESS_MS}
+          onPressIn={() => setTouch("press")}
+          onPressOut={() => setTouch("none")}
+          onHoverIn={() => setTouch("hover")}
+          onHoverOut={() => setTouch("none")}
+          style={[styles.body, !isLive && styles.bodyAlone]}
+        >
+          <TokenText
+            text={row.text}
+            color={isOpen && row.asleepUntil === null ? "text" : "dim"}
+            onTokenPress={isLive ? showToken : undefined}
+          />
+          <TaskFacts facts={facts} />
+        </Pressable>
+        {trailing ? (
+          <View style={styles.trailing}>{trailing}</View>
+        ) : (
+          <Touchable
+            aria-label={`Actions for ${row.text}`}
+            aria-haspopup="dialog"
+            onPress={showMenu}
+            style={styles.menu}
+          >
+            {row.score !== null && (row.parent === null || row.score !== 0) && <ScoreMark score={row.score} />}
+            <Icon icon={EllipsisVertical} size={16} color="outline" />
+          </Touchable>
+        )}
+      </View>
+    </Swipeable>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    paddingLeft: 9,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  hover: { backgroundColor: colors.hover },
+  press: { backgroundColor: colors.pressed },
+  marked: { backgroundColor: colors.softAccent },
+  check: { marginTop: 3 },
+  body: {
+    flex: 1,
+    alignSelf: "stretch",
+    paddingVertical: 14,
+    paddingLeft: 2,
+    borderRadius: radius.sm,
+    outlineOffset: -2,
+  },
+  bodyAlone: { paddingLeft: 11 },
+  trailing: { marginTop: 3, paddingHorizontal: space.sm },
+  menu: {
+    minWidth: TARGET,
+    minHeight: TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: 6,
+    marginTop: 3,
+    marginRight: space.xs,
+    paddingLeft: space.sm,
+    paddingRight: 6,
+    borderRadius: radius.sm,
+  },
+}));

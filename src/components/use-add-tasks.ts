@@ -1,0 +1,52 @@
+import { namesIn } from "@/domain/tokens";
+import { countOf } from "@/domain/wording";
+import { useWorkspace } from "@/runtime/provider";
+import { useToast } from "@/ui";
+import { addOutline, addTask, type TaskInput } from "@/workspace/add-tasks";
+import { setLocalValue, type LocalValue } from "@/workspace/settings";
+import type { Outcome } from "@/workspace/workspace";
+import { useCommand } from "./use-command";
+import { useKeywordLimit } from "./use-keyword-limit";
+
+const TAG_HINT_SHOWN: LocalValue<boolean> = { key: "tagHintShown", initial: false };
+
+export type Added = Outcome<{ id: string }>;
+
+export interface AddTasks {
+  /** Both reject if nothing was added. */
+  addOne(input: Omit<TaskInput, "parentId">): Promise<Added>;
+  addLines(pasted: string): Promise<void>;
+}
+
+/** Adding, with what the person needs to hear about the keywords and tags that they used. */
+export function useAddTasks(parentId: string | null): AddTasks {
+  const workspace = useWorkspace();
+  const toast = useToast();
+  const { announce } = useCommand();
+  const keywordLimit = useKeywordLimit();
+
+  async function hintIfOnlyTagged(text: string): Promise<void> {
+    const { keyword, tag } = namesIn(text);
+    if (keyword.length > 0 || tag.length === 0 || (await workspace.read((db) => db.local(TAG_HINT_SHOWN)))) return;
+    toast.show(`#${tag[0]} only labels a task. To rank it, write a keyword such as @${tag[0]}.`, {
+      key: "offer",
+      duration: 10_000,
+    });
+    await setLocalValue(workspace, TAG_HINT_SHOWN, true);
+  }
+
+  return {
+    async addOne(input) {
+      const added = await addTask(workspace, { ...input, parentId });
+      keywordLimit.offer(added.untracked);
+      // At worst the hint shows once more.
+      hintIfOnlyTagged(input.text).catch(() => undefined);
+      return added;
+    },
+    async addLines(pasted) {
+      const added = await addOutline(workspace, pasted, parentId);
+      keywordLimit.offer(added.untracked);
+      announce(added, `${countOf(added.ids.length, "task")} added`);
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { useState } from "react";
+import type { Page, TaskRow } from "@/domain/task-row";
+import { useWorkspace } from "@/runtime/provider";
+import type { Paged } from "@/runtime/use-paged";
+import type { Moves } from "./use-moves";
+
+type Held = Page<TaskRow | undefined> & { lifted?: TaskRow };
+
+export interface DragOrder {
+  total: number;
+  rowAt: (index: number) => TaskRow | undefined;
+  order: string[];
+  onLift: (index: number) => void;
+  onDrop: (from: number, to: number) => void;
+}
+
+/**
+ * The rows as a drag sees them. From the lift on they are held still, whatever arrives, and after the drop they show
+ * the dropped order until the committed one has been read.
+ */
+export function useDragOrder(paged: Paged<TaskRow>, moves: Moves): DragOrder {
+  const workspace = useWorkspace();
+  const [held, setHeld] = useState<Held | null>(null);
+  const { page } = paged;
+  const heldIds = new Set(held?.rows.map((row) => row?.id));
+
+  const rowAt = (index: number): TaskRow | undefined => {
+    const live = paged.rowAt(index);
+    return held?.rows[index - held.offset] ?? (heldIds.has(live?.id) ? undefined : live);
+  };
+
+  const onDrop = (from: number, to: number): void => {
+    const [moved, passed] = [held?.lifted ?? rowAt(from), rowAt(to)];
+    if (!page || !moved || !passed || from === to) return setHeld(null);
+    const step = Math.sign(to - from);
+    const isBetween = (index: number) => index >= Math.min(from, to) && index <= Math.max(from, to);
+    const droppedAt = (index: number) => (index === to ? moved : rowAt(isBetween(index) ? index + step : index));
+    const dropped = { ...page, rows: page.rows.map((_, place) => droppedAt(page.offset + place)) };
+    setHeld(dropped);
+    void moves
+      .past(moved.id, passed.id, step < 0 ? "up" : "down")
+      // The list's own read was queued by the commit, so it is done when this one gets its turn.
+      .then(() => workspace.read(async () => setHeld((now) => (now === dropped ? null : now))));
+  };
+
+  return {
+    total: (held ?? page)?.total ?? 0,
+    rowAt,
+    order: ((held ?? page)?.rows ?? []).flatMap((row) => row?.id ?? []),
+    onLift: (index) => setHeld(page ? { ...(held ?? page), lifted: rowAt(index) } : null),
+    onDrop,
+  };
+}

@@ -1,0 +1,37 @@
+import type { Direction } from "@/domain/learn";
+import { describeLesson } from "@/domain/lesson";
+import type { Filter } from "@/domain/records";
+import { ordinal } from "@/domain/wording";
+import { useWorkspace } from "@/runtime/provider";
+import { moveTask, moveToEnd, moveWithoutLesson, nudgeTask, type Moved } from "@/workspace/moves/move";
+import { useCommand, type Report } from "./use-command";
+
+export interface Moves {
+  past(id: string, passedId: string, direction: Direction): Promise<Moved | undefined>;
+  nudge(id: string, direction: Direction): Promise<Moved | undefined>;
+  toTop(id: string): Promise<Moved | undefined>;
+}
+
+/** Moves within the list that `filter` shows. The toast says where the task went, and what was learned. */
+export function useMoves(filter?: Filter): Moves {
+  const workspace = useWorkspace();
+  const { run } = useCommand();
+
+  function report(moved: Moved | null): Report {
+    if (!moved) return null;
+    const place = moved.position === 1 ? "the top" : ordinal(moved.position);
+    if (!moved.move) return moved.position === 1 ? "At the top" : `In ${place} place`;
+    if (!moved.lesson) return `Moved to ${place}`;
+    const { headline, detail } = describeLesson(moved.lesson);
+    return {
+      message: `Moved to ${place}. ${headline}.\n${detail}`,
+      actions: [{ label: "Only this task", onPress: () => void run(moveWithoutLesson(workspace, moved), report) }],
+    };
+  }
+
+  return {
+    past: (id, passedId, direction) => run(moveTask(workspace, { id, passedId, direction, filter }), report),
+    nudge: (id, direction) => run(nudgeTask(workspace, { id, direction, filter }), report),
+    toTop: (id) => run(moveToEnd(workspace, id, "up", filter), report),
+  };
+}

@@ -1,0 +1,53 @@
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
+import Check from "lucide-react-native/icons/check";
+import ListFilter from "lucide-react-native/icons/list-filter";
+import Moon from "lucide-react-native/icons/moon";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Sun from "lucide-react-native/icons/sun";
+import Trash from "lucide-react-native/icons/trash";
+import type { TaskRow } from "@/domain/task-row";
+import { findTokens, SIGILS } from "@/domain/tokens";
+import type { MenuItem } from "@/ui";
+import { showToken } from "./show-token";
+import type { Moves } from "./use-moves";
+import { useTaskActions } from "./use-task-actions";
+
+export type RowActionName = "toggle" | "snooze" | "wake" | "top" | "up" | "down" | "filter" | "remove";
+
+export interface RowAction extends MenuItem {
+  name: RowActionName;
+}
+
+/** All that can be done to a row. Its menu, swipes, keys and screen-reader actions each draw on this one list. */
+export function useRowActions(row: TaskRow, moves: Moves | undefined): () => RowAction[] {
+  const tasks = useTaskActions();
+  return () => {
+    const { id } = row;
+    const actions: RowAction[] = [];
+    const offer = (name: RowActionName, label: string, icon: RowAction["icon"], act: () => unknown) =>
+      actions.push({ name, label, icon, destructive: name === "remove", onPress: () => void act() });
+
+    if (row.deletedAt !== null) {
+      offer("toggle", "Restore", RotateCcw, () => tasks.restore(id));
+      return actions;
+    }
+    if (row.status === "done") {
+      offer("toggle", "Reopen", RotateCcw, () => tasks.reopen(id));
+    } else {
+      offer("toggle", "Complete", Check, () => tasks.complete([id]));
+      offer("snooze", "Snooze", Moon, () => tasks.snooze([id]));
+      if (row.asleepUntil !== null) offer("wake", "Wake now", Sun, () => tasks.wake([id]));
+    }
+    if (moves) {
+      offer("top", "Move to top", ArrowUpToLine, () => moves.toTop(id));
+      offer("up", "Move up", ArrowUp, () => moves.nudge(id, "up"));
+      offer("down", "Move down", ArrowDown, () => moves.nudge(id, "down"));
+    }
+    const [token] = findTokens(row.text);
+    if (token) offer("filter", `Show only ${SIGILS[token.kind]}${token.name}`, ListFilter, () => showToken(token));
+    offer("remove", "Delete", Trash, () => tasks.remove([id]));
+    return actions;
+  };
+}

@@ -1,0 +1,38 @@
+import type { RefObject } from "react";
+import type { RankedListHandle } from "@/components/ranked-list";
+import type { Added } from "@/components/use-add-tasks";
+import { useCommand } from "@/components/use-command";
+import { useMoves } from "@/components/use-moves";
+import { useOpenTask } from "@/components/use-open-task";
+import type { Filter } from "@/domain/records";
+import { ordinal } from "@/domain/wording";
+import { useWorkspace } from "@/runtime/provider";
+import { positionOf } from "@/workspace/task-queries";
+
+/** Says where a new task landed, and offers ways to it if that is out of sight. */
+export function useLanding(
+  list: RefObject<RankedListHandle | null>,
+  filter: Filter | undefined,
+): (added: Added) => void {
+  const workspace = useWorkspace();
+  const { announce } = useCommand();
+  const moves = useMoves(filter);
+  const openTask = useOpenTask();
+  const locate = (id: string) => workspace.read((db) => positionOf(db, id, filter)).catch(() => null);
+
+  async function show(id: string): Promise<void> {
+    const position = await locate(id);
+    if (position === null || !list.current?.show(id, position - 1)) openTask(id);
+  }
+
+  return async (added) => {
+    const { id } = added;
+    const position = await locate(id);
+    const isInView = position !== null && (list.current?.isInView(position - 1) ?? true);
+    const toTop = { label: "Move to top", onPress: () => void moves.toTop(id).then((moved) => moved && show(id)) };
+    announce(added, {
+      message: position === null ? "Added, outside this list" : `Added ${ordinal(position)}`,
+      actions: isInView ? [] : [{ label: "Show", onPress: () => void show(id) }, ...(position === null ? [] : [toTop])],
+    });
+  };
+}

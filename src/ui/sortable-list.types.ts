@@ -1,0 +1,21 @@
+import type { Ref } from "react";
+import type { WindowedListProps } from "./windowed-list.types";
+
+export interface SortableListHandle {
+  isInView(index: number): boolean;
+  /** False if the row is too far away for this platform's list to reach. */
+  scrollToIndex(index: number): boolean;
+}
+
+export interface SortableListProps extends Omit<WindowedListProps, "ref" | "rowKey"> {
+  /** Undefined for a row that is not loaded. */
+  rowKey: (index: number) => string | undefined;
+  /** The keys of the loaded rows, in order. Rows glide to their new places when it changes. */
+  order: readonly string[];
+  onLift: (index: number) => void;
+  /** Ends every lift. The two are equal if the row was put back. */
+  onDrop: (from: number, to: number) => void;
+  ref?: Ref<SortableListHandle>;
+}
+
+export const LONG_PRESS_MS = 280;
