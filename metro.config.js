@@ -1,6 +1,16 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const { dirname, join } = require("node:path");
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("wasm");
+
+// In the browser, expo-sqlite's file layer is replaced by a subclass that survives a full disk.
+const expoSqlite = dirname(require.resolve("expo-sqlite/package.json"));
+const swaps = new Map([
+  ["./wa-sqlite/AccessHandlePoolVFS", join(__dirname, "src/platform/opfs-vfs.ts")],
+  ["expo-sqlite-original-vfs", join(expoSqlite, "web/wa-sqlite/AccessHandlePoolVFS.js")],
+]);
+config.resolver.resolveRequest = (context, name, platform) =>
+  swaps.has(name) ? { type: "sourceFile", filePath: swaps.get(name) } : context.resolveRequest(context, name, platform);
 
 module.exports = config;
