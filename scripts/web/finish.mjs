@@ -1,3 +1,4 @@
+import { buildSync } from "esbuild";
 import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
@@ -9,6 +10,8 @@ export async function finish(folder) {
   rmSync(join(folder, "metadata.json"));
   addFonts(folder);
   await writeServiceWorker(folder);
+  // After the service worker, which must not store it: it is of use only online, and only after an error.
+  addBrowserAgent(folder);
   compress(folder);
 }
 
@@ -46,6 +49,11 @@ function writeServiceWorker(folder) {
     sourcemap: false,
     swDest: join(folder, "sw.js"),
   });
+}
+
+function addBrowserAgent(folder) {
+  const entryPoints = [join(root, "src/platform/browser-agent.ts")];
+  buildSync({ entryPoints, outdir: folder, bundle: true, minify: true, format: "esm", target: "es2022" });
 }
 
 function compress(folder) {

@@ -37,3 +37,5 @@ export const planName = ({ entitlement }: Product): string => (entitlement === "
 const PER = { once: "once", month: "a month", year: "a year" };
 
 export const priceWords = ({ price, period }: Offer): string => `${price} ${PER[period]}`;
+
+export const PERIOD_NAMES = { once: "One-time", month: "Monthly", year: "Yearly" } as const;

@@ -41,3 +41,13 @@ export function entitlementAt({ billing, account }: CachedEntitlement, now: Inst
     fromAccount,
   };
 }
+
+export const tierName = ({ pro, proSync }: Entitlement): string => (proSync ? "Pro+Sync" : pro ? "Pro" : "Free");
+
+/** Why buying a product would add nothing, or null if it would. Pro for good is always worth having beside a subscription. */
+export function coverage({ products, pro, proSync }: Entitlement, product: Product): "held" | "included" | null {
+  if (products.some(({ productId }) => productId === product.productId)) return "held";
+  if (!isSubscription(product)) return null;
+  if (product.entitlement === "pro") return pro ? "included" : null;
+  return proSync && !grantsSync(products) ? "included" : null;
+}

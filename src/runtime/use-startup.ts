@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import { instance } from "@/platform/instance";
 import { persistence } from "@/platform/persistence";
 import { openConnection } from "@/platform/sqlite";
+import { reportError } from "./monitoring";
 import { createServices, NewerDatabaseError, type Services } from "./services";
 
 type Stage =
@@ -36,6 +37,7 @@ async function start(takesOver: boolean): Promise<Stage> {
     else if (!(await instance.claim())) return { stage: "elsewhere" };
     return { stage: "ready", services: await openServices() };
   } catch (error) {
+    reportError(error, "startup");
     const message = error instanceof Error ? error.message : String(error);
     return { stage: "failed", message, isTooOld: error instanceof NewerDatabaseError };
   }

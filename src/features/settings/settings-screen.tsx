@@ -1,5 +1,30 @@
-import { Screen } from "@/ui";
+import { router } from "expo-router";
+import CircleUser from "lucide-react-native/icons/circle-user";
+import Sparkles from "lucide-react-native/icons/sparkles";
+
+import { tierName } from "@/billing/entitlement";
+import { useEntitlement } from "@/runtime/use-entitlement";
+import { ListRow, ListSection, Screen } from "@/ui";
+
+import { DataSection } from "./data-section";
+import { PreferencesSection } from "./preferences-section";
 
 export function SettingsScreen() {
-  return <Screen title="Settings" />;
+  const entitlement = useEntitlement();
+  return (
+    <Screen title="Settings" scroll>
+      <PreferencesSection />
+      <DataSection />
+      <ListSection title="Plan and sync">
+        <ListRow
+          title="Manage subscription"
+          icon={Sparkles}
+          value={tierName(entitlement)}
+          chevron
+          onPress={() => router.navigate("/subscription")}
+        />
+        <ListRow title="Account" icon={CircleUser} chevron onPress={() => router.navigate("/account")} />
+      </ListSection>
+    </Screen>
+  );
 }

@@ -1,13 +1,16 @@
 import { SplashScreen } from "expo-router";
 import { useEffect } from "react";
+import { startMonitoring } from "@/runtime/monitoring";
 import { ServicesProvider } from "@/runtime/provider";
 import { useSettings } from "@/runtime/use-live-query";
 import { useStartup } from "@/runtime/use-startup";
 import { UiProvider } from "@/ui";
+import { ErrorBoundary } from "./error-boundary";
 import { RootNavigator } from "./root-navigator";
 import { StartupScreen } from "./startup-screen";
 import { UpdateOffer } from "./update-offer";
 
+startMonitoring();
 void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout() {
@@ -34,7 +37,9 @@ export function RootLayout() {
 function App() {
   return (
     <UiProvider theme={useSettings().theme}>
-      <RootNavigator />
+      <ErrorBoundary>
+        <RootNavigator />
+      </ErrorBoundary>
       <UpdateOffer />
     </UiProvider>
   );

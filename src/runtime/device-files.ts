@@ -1,0 +1,2 @@
+export { files } from "@/platform/files";
+export { persistence } from "@/platform/persistence";

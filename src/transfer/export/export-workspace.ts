@@ -1,0 +1,46 @@
+import { dayOf } from "@/domain/due";
+import type { Instant } from "@/domain/records";
+import type { Files } from "@/platform/files.types";
+import { type LocalValue, setLocalValue } from "@/workspace/settings";
+import type { Workspace } from "@/workspace/workspace";
+
+import { csvWriter } from "./csv";
+import { jsonWriter } from "./json";
+import { overSnapshot } from "./snapshot";
+import type { ExportWriter } from "./writer";
+
+const WRITERS = { json: jsonWriter, csv: csvWriter } satisfies Record<string, ExportWriter>;
+
+export type ExportFormat = keyof typeof WRITERS;
+
+export const LAST_EXPORT: LocalValue<Instant | null> = { key: "lastExport", initial: null };
+
+/** Writes the whole workspace to a file and hands that over. Gives its name, or null if the person backed out. */
+export async function exportWorkspace(
+  workspace: Workspace,
+  files: Files,
+  format: ExportFormat,
+  onProgress: (done: number) => void = () => undefined,
+): Promise<string | null> {
+  const { extension, mimeType, run } = WRITERS[format];
+  const exportedAt = workspace.now();
+  const name = `updraft-${dayOf(exportedAt)}.${extension}`;
+  const encoder = new TextEncoder();
+
+  const written = await overSnapshot(workspace, async (read) => {
+    const file = files.create(name, mimeType);
+    const write = (part: string | Uint8Array): void =>
+      file.write(typeof part === "string" ? encoder.encode(part) : part);
+    try {
+      await run({ exportedAt, read, write, onProgress });
+      return file;
+    } catch (error) {
+      file.discard();
+      throw error;
+    }
+  });
+  if (!(await written.deliver())) return null;
+  // A full disk is just when a person needs their export, so it must not fail over this note.
+  await setLocalValue(workspace, LAST_EXPORT, exportedAt).catch(() => undefined);
+  return name;
+}
