@@ -1,0 +1,159 @@
+import type { Page } from "@playwright/test";
+import { expect, test } from "./support";
+import {
+  addTasks, checkboxOf, chooseFromRowMenu, drag, expectOrder, lift, middleOf, pasteTasks, quickAdd, rowOf, swipe, taskList, textsIn, toasts,
+} from "./support/tasks";
+
+test.use({ now: "2027-03-10T10:00:00+01:00" });
+test.beforeEach(({ page }) => page.goto("/"));
+
+const elevationOf = (page: Page, name: string) => page.getByRole("textbox", { name: `Elevation of ${name}` });
+
+test("acceptance check 3: a drag teaches, and the task stays where it was dropped", async ({ page }) => {
+  await addTasks(page, "@work report", "@home dishes");
+  await page.goto("/keywords");
+  for (const [name, elevation] of [["work", "7"], ["home", "3"]]) {
+    await elevationOf(page, name).fill(elevation);
+    await elevationOf(page, name).press("Enter");
+    await expect(toasts(page)).toContainText(`@${name}`);
+  }
+  await page.goto("/");
+  await expectOrder(page, ["@work report", "@home dishes"]);
+
+  await drag(rowOf(page, "@home dishes"), rowOf(page, "@work report"));
+  await expect(toasts(page)).toContainText("@home 3.0 → 4.0 · @work 7.0 → 6.5");
+  await expect(page).toHaveURL("/");
+  await page.reload();
+  await expectOrder(page, ["@home dishes", "@work report"]);
+  await page.goto("/keywords");
+  await expect(elevationOf(page, "home")).toHaveValue("4.025");
+});
+
+test("a lesson ranks new tasks, and can be narrowed to one task or undone", async ({ page }) => {
+  await pasteTasks(page, ["Report @work", "Dishes @home", "Laundry @home"]);
+  await drag(rowOf(page, "Dishes @home"), rowOf(page, "Report @work"));
+  await expect(toasts(page)).toContainText("@home now ranks above @work");
+  await expectOrder(page, ["Dishes @home", "Laundry @home", "Report @work"]);
+
+  await page.getByRole("button", { name: "Only this task" }).click();
+  await expectOrder(page, ["Dishes @home", "Report @work", "Laundry @home"]);
+  await page.getByRole("button", { name: "Undo" }).click();
+  await expectOrder(page, ["Report @work", "Dishes @home", "Laundry @home"]);
+  await page.getByRole("button", { name: "Redo" }).click();
+  await expectOrder(page, ["Dishes @home", "Report @work", "Laundry @home"]);
+});
+
+test("an order chosen among equal tasks outlasts a new task and a restart", async ({ page, device }) => {
+  await pasteTasks(page, ["a @home", "b @home", "c @home"]);
+  await drag(rowOf(page, "c @home"), rowOf(page, "a @home"));
+  await expect(toasts(page)).toContainText("Moved to the top");
+  await addTasks(page, "d @home");
+  await expectOrder(await device.relaunch(), ["c @home", "d @home", "a @home", "b @home"]);
+});
+
+test("a row dragged to the edge scrolls the list, past the rows first loaded", async ({ page }) => {
+  await pasteTasks(page, Array.from({ length: 90 }, (_, n) => `Task ${n + 1}`));
+  const pointer = await lift(rowOf(page, "Task 2"));
+  const field = await middleOf(quickAdd(page));
+  await pointer.moveTo({ x: 200 + field.x / 2, y: field.y - 20 });
+  await expect(rowOf(page, "Task 90")).toBeInViewport({ ratio: 0.9, timeout: 30_000 });
+  await expect(rowOf(page, "Task 90").locator("[data-row]")).not.toHaveCSS("transform", "matrix(1, 0, 0, 1, 0, 0)");
+  await pointer.up();
+  await expect(toasts(page)).toContainText("Moved to 90th");
+  await expect.poll(async () => (await textsIn(taskList(page))).slice(-2)).toEqual(["Task 90", "Task 2"]);
+});
+
+test("a task that wakes during a drag waits for the drop", async ({ page }) => {
+  await pasteTasks(page, ["Sleeper @a", "First", "Second"]);
+  await chooseFromRowMenu(page, "Sleeper @a", "Snooze");
+  await page.getByRole("button", { name: "Later today" }).click();
+  await expectOrder(page, ["First", "Second"]);
+  const top = await middleOf(rowOf(page, "First"));
+  const pointer = await lift(rowOf(page, "Second"));
+  await page.clock.setSystemTime("2027-03-10T13:00:01+01:00");
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await expect(page.getByText("3 open")).toBeVisible();
+  await expectOrder(page, ["First", "Second"]);
+  await pointer.moveTo(top);
+  await pointer.up();
+  await expectOrder(page, ["Sleeper @a", "Second", "First"]);
+});
+
+test("swiping right completes, left snoozes, and a short pull does nothing", async ({ page }) => {
+  await pasteTasks(page, ["Keep", "Finish", "Postpone"]);
+  await swipe(rowOf(page, "Keep"), "right", 40);
+  await swipe(rowOf(page, "Finish"), "right");
+  await expectOrder(page, ["Keep", "Postpone"]);
+  await swipe(rowOf(page, "Postpone"), "left");
+  await page.getByRole("button", { name: "Tomorrow" }).click();
+  await expect(toasts(page)).toContainText("Snoozed until Tomorrow 9:00");
+  await expectOrder(page, ["Keep"]);
+  await expect(page).toHaveURL("/");
+
+  await page.clock.setSystemTime("2027-03-11T09:00:00+01:00");
+  await page.reload();
+  await expectOrder(page, ["Keep", "Postpone"]);
+  await expect(page.getByRole("button", { name: /1 back from snooze/ })).toBeVisible();
+});
+
+test("a snooze in the past is refused", async ({ page }) => {
+  await addTasks(page, "Call back");
+  await chooseFromRowMenu(page, "Call back", "Snooze");
+  await page.getByRole("button", { name: "Pick a date…" }).click();
+  await page.getByLabel("Date").fill("2027-03-09");
+  await page.getByRole("dialog").getByRole("button", { name: "Snooze" }).click();
+  await expect(page.getByRole("alert")).toContainText("That time has passed");
+  await expect(page.getByLabel("Date")).toHaveValue("2027-03-09");
+});
+
+test("completing a parent asks about its open subtasks", async ({ page }) => {
+  await pasteTasks(page, ["- Move house", "  - [ ] Pack", "  - [ ] Clean", "  - [x] Book a van"]);
+  await expect(rowOf(page, "Move house")).toContainText("1/3");
+  await checkboxOf(page, "Move house").click();
+  await page.getByRole("button", { name: "Only this task" }).click();
+  await expectOrder(page, ["Pack", "Clean"]);
+  await page.getByRole("button", { name: "Undo" }).click();
+  await checkboxOf(page, "Move house").click();
+  await page.getByRole("button", { name: "Complete all" }).click();
+  await expect(toasts(page)).toContainText("3 tasks completed");
+  await expect(page.getByText("No tasks yet — type one below, e.g. 'Call plumber @home'.")).toBeVisible();
+});
+
+test("a task that lands out of sight says where, and can be shown or moved to the top", async ({ page }) => {
+  await pasteTasks(page, Array.from({ length: 127 }, (_, n) => `Task ${n + 1} @work`));
+  await quickAdd(page).fill("Buried");
+  await quickAdd(page).press("Enter");
+  await expect(toasts(page)).toContainText("Added 128th");
+  await page.getByRole("button", { name: "Show", exact: true }).click();
+  await expect(rowOf(page, "Buried")).toBeInViewport();
+
+  await quickAdd(page).fill("Urgent @work");
+  await quickAdd(page).press("Enter");
+  await expect(toasts(page)).toContainText("Added 1st");
+  await page.getByRole("button", { name: "Show", exact: true }).click();
+  await quickAdd(page).fill("Also buried");
+  await quickAdd(page).press("Enter");
+  await page.getByRole("button", { name: "Move to top" }).click();
+  await expect.poll(async () => (await textsIn(taskList(page)))[0]).toBe("Also buried");
+});
+
+test("the strip opens into rows that can be ticked", async ({ page }) => {
+  await pasteTasks(page, ["Ranked @work", "Plain"]);
+  await page.getByRole("button", { name: "1 without a keyword" }).click();
+  await checkboxOf(page.getByRole("list", { name: "Without a keyword" }), "Plain").click();
+  await expectOrder(page, ["Ranked @work"]);
+  await expect(page.getByRole("button", { name: /without a keyword/ })).toBeHidden();
+});
+
+test("tapping a token filters the list, and quick-add starts with it", async ({ page }) => {
+  await pasteTasks(page, ["Report @work", "Dishes @home"]);
+  await rowOf(page, "Dishes @home").getByText("@home", { exact: true }).click();
+  await expectOrder(page, ["Dishes @home"]);
+  await expect(quickAdd(page)).toHaveValue("@home ");
+  await quickAdd(page).click();
+  await page.keyboard.type("Laundry\n");
+  await expectOrder(page, ["@home Laundry", "Dishes @home"]);
+  await page.getByRole("button", { name: "Show all tasks" }).click();
+  await expectOrder(page, ["@home Laundry", "Report @work", "Dishes @home"]);
+  await expect(quickAdd(page)).toHaveValue("");
+});
