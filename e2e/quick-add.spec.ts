@@ -28,7 +28,11 @@ test("@ and # are completed while typing", async ({ page }) => {
 
 test("empty, over-long and too deep text is refused, and stays in the field", async ({ page }) => {
   const deep = ["a", " b", "  c", "   d", "    e", "     f"].join("\n");
-  for (const [typed, message] of [["", "A task needs some text"], ["x".repeat(503), "3 characters too long"], [deep, "Line 6: Tasks nest 5 levels"]]) {
+  for (const [typed, message] of [
+    ["", "A task needs some text"],
+    ["x".repeat(503), "3 characters too long"],
+    [deep, "Line 6: Tasks nest 5 levels"],
+  ]) {
     await quickAdd(page).fill(typed);
     await quickAdd(page).press("Enter");
     await expect(page.getByRole("alert")).toContainText(message);

@@ -1,7 +1,20 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support";
 import {
-  addTasks, checkboxOf, chooseFromRowMenu, drag, expectOrder, lift, middleOf, pasteTasks, quickAdd, rowOf, swipe, taskList, textsIn, toasts,
+  addTasks,
+  checkboxOf,
+  chooseFromRowMenu,
+  drag,
+  expectOrder,
+  lift,
+  middleOf,
+  pasteTasks,
+  quickAdd,
+  rowOf,
+  swipe,
+  taskList,
+  textsIn,
+  toasts,
 } from "./support/tasks";
 
 test.use({ now: "2027-03-10T10:00:00+01:00" });
@@ -12,7 +25,10 @@ const elevationOf = (page: Page, name: string) => page.getByRole("textbox", { na
 test("acceptance check 3: a drag teaches, and the task stays where it was dropped", async ({ page }) => {
   await addTasks(page, "@work report", "@home dishes");
   await page.goto("/keywords");
-  for (const [name, elevation] of [["work", "7"], ["home", "3"]]) {
+  for (const [name, elevation] of [
+    ["work", "7"],
+    ["home", "3"],
+  ]) {
     await elevationOf(page, name).fill(elevation);
     await elevationOf(page, name).press("Enter");
     await expect(toasts(page)).toContainText(`@${name}`);
@@ -52,7 +68,10 @@ test("an order chosen among equal tasks outlasts a new task and a restart", asyn
 });
 
 test("a row dragged to the edge scrolls the list, past the rows first loaded", async ({ page }) => {
-  await pasteTasks(page, Array.from({ length: 90 }, (_, n) => `Task ${n + 1}`));
+  await pasteTasks(
+    page,
+    Array.from({ length: 90 }, (_, n) => `Task ${n + 1}`),
+  );
   const pointer = await lift(rowOf(page, "Task 2"));
   const field = await middleOf(quickAdd(page));
   await pointer.moveTo({ x: 200 + field.x / 2, y: field.y - 20 });
@@ -120,7 +139,10 @@ test("completing a parent asks about its open subtasks", async ({ page }) => {
 });
 
 test("a task that lands out of sight says where, and can be shown or moved to the top", async ({ page }) => {
-  await pasteTasks(page, Array.from({ length: 127 }, (_, n) => `Task ${n + 1} @work`));
+  await pasteTasks(
+    page,
+    Array.from({ length: 127 }, (_, n) => `Task ${n + 1} @work`),
+  );
   await quickAdd(page).fill("Buried");
   await quickAdd(page).press("Enter");
   await expect(toasts(page)).toContainText("Added 128th");

@@ -27,7 +27,9 @@ export async function pasteTasks(page: Page, lines: string[]) {
 
 /** The texts of the rows that are drawn, in order. */
 export function textsIn(list: Locator): Promise<string[]> {
-  return list.getByRole("checkbox").evaluateAll((boxes) => boxes.map((box) => box.ariaLabel!.replace(/^Complete /, "")));
+  return list
+    .getByRole("checkbox")
+    .evaluateAll((boxes) => boxes.map((box) => box.ariaLabel!.replace(/^Complete /, "")));
 }
 
 export async function expectOrder(page: Page, texts: string[], list = taskList(page)) {

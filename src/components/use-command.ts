@@ -6,7 +6,7 @@ import type { Entry } from "@/workspace/history";
 import type { Outcome, Reverted } from "@/workspace/workspace";
 
 /** What a toast says of a command that worked. Undo is added to its actions. Null says nothing. */
-export type Report = string | { message: string; actions?: readonly ToastAction[] } | null;
+export type Report = string | { message: string; detail?: string; actions?: readonly ToastAction[] } | null;
 
 export interface Commands {
   /** Waits for a command, and shows its report or its error. Resolves to undefined if it failed. */
@@ -50,9 +50,10 @@ export function useCommand(): Commands {
 
   function announce(outcome: Outcome | null, report: Report): void {
     if (report === null) return;
-    const { message, actions = [] } = typeof report === "string" ? { message: report } : report;
+    const { message, detail, actions = [] } = typeof report === "string" ? { message: report } : report;
     const entry = outcome?.entry;
     toast.show(message, {
+      detail,
       actions: entry ? [...actions, { label: "Undo", onPress: () => void undo(entry) }] : actions,
     });
   }

@@ -24,7 +24,8 @@ export function useMoves(filter?: Filter): Moves {
     if (!moved.lesson) return `Moved to ${place}`;
     const { headline, detail } = describeLesson(moved.lesson);
     return {
-      message: `Moved to ${place}. ${headline}.\n${detail}`,
+      message: headline,
+      detail: `Moved to ${place} · ${detail}`,
       actions: [{ label: "Only this task", onPress: () => void run(moveWithoutLesson(workspace, moved), report) }],
     };
   }

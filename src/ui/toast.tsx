@@ -13,6 +13,8 @@ export interface ToastAction {
 }
 
 export interface ToastOptions {
+  /** A smaller second line. */
+  detail?: string;
   actions?: readonly ToastAction[];
   /** A toast replaces the one with the same key. Give a key to one that should stay beside the usual one. */
   key?: string;
@@ -39,13 +41,13 @@ function createToasts() {
   const store = new OutletStore<readonly Toast[]>([]);
   let lastId = 0;
 
-  function add(message: string, isError: boolean, { actions = [], ...options }: ToastOptions = {}) {
+  function add(message: string, isError: boolean, { actions = [], detail = "", ...options }: ToastOptions = {}) {
     const key = options.key ?? (isError ? "error" : "status");
     const duration = options.duration ?? (isError ? 12_000 : actions.length > 0 ? 8000 : 4000);
     const others = store.value.filter((toast) => toast.key !== key);
-    store.set([...others, { id: ++lastId, message, isError, actions, key, duration }].slice(-MOST_AT_ONCE));
+    store.set([...others, { id: ++lastId, message, detail, isError, actions, key, duration }].slice(-MOST_AT_ONCE));
     // Android and browsers read live regions out by themselves.
-    if (process.env.EXPO_OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+    if (process.env.EXPO_OS === "ios") AccessibilityInfo.announceForAccessibility(`${message}\n${detail}`.trim());
   }
 
   const toaster: Toaster = {
@@ -116,13 +118,18 @@ function ToastBar({ toast }: { toast: Toast }) {
         role={isError ? "alert" : statusRole}
         aria-live={isError ? "assertive" : undefined}
         variant="label"
-        weight="regular"
+        weight={toast.detail === "" ? "regular" : "semibold"}
         color={ink}
-        style={styles.message}
+        style={[styles.message, toast.detail !== "" && styles.fullWidth]}
       >
         {toast.message}
+        {toast.detail !== "" && (
+          <Text variant="caption" color={ink} numeric style={styles.detail}>
+            {`\n${toast.detail}`}
+          </Text>
+        )}
       </Text>
-      <View style={styles.actions}>
+      <View style={[styles.actions, toast.detail !== "" && styles.belowDetail]}>
         {toast.actions.map((action) => (
           <Touchable
             key={action.label}
@@ -160,6 +167,9 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   errorBar: { backgroundColor: colors.softDanger },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: space.md, paddingRight: 10 },
+  fullWidth: { flexBasis: "100%" },
+  detail: { opacity: 0.85 },
   actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", marginLeft: "auto", maxWidth: "100%" },
+  belowDetail: { marginTop: -space.md },
   action: { minHeight: TARGET, justifyContent: "center", paddingHorizontal: 10, borderRadius: radius.sm },
 }));
