@@ -1,4 +1,13 @@
-export { RootLayout as default } from "@/features/shell/root-layout";
+import { RootLayout } from "@/features/shell/root-layout";
+import { UnsavedEditOffer } from "@/features/task-editor/unsaved-edit-offer";
+
+export default function Layout() {
+  return (
+    <RootLayout>
+      <UnsavedEditOffer />
+    </RootLayout>
+  );
+}
 
 /** A link straight to a task or the paywall still has the list behind it. */
 export const unstable_settings = { anchor: "(tabs)" };

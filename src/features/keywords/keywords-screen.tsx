@@ -1,5 +1,91 @@
-import { Screen } from "@/ui";
+import AtSign from "lucide-react-native/icons/at-sign";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { countOf, withCommas } from "@/domain/wording";
+import { useLiveQuery } from "@/runtime/use-live-query";
+import { useKeywords } from "@/runtime/use-workspace-state";
+import { Empty, Failed, Loading, Screen, SectionTitle, space, Text, WindowedList } from "@/ui";
+import { type KeywordRow, keywordRowsQuery } from "@/workspace/keywords/queries";
+import { KeywordFinder, matching, MOST_WITHOUT_FINDER } from "./keyword-finder";
+import { KEYWORD_ROW_HEIGHT, KeywordRowView } from "./keyword-row";
+import { MergeSheet } from "./merge-sheet";
+import { useKeywordActions } from "./use-keyword-actions";
 
 export function KeywordsScreen() {
-  return <Screen title="Keywords" />;
+  const { elevations, limit } = useKeywords();
+  const { data: keywords, error, refetch } = useLiveQuery(keywordRowsQuery);
+  const tracked = `${withCommas(elevations.size)}${limit === null ? "" : ` / ${limit}`} tracked`;
+  return (
+    <Screen title="Keywords" subtitle={tracked}>
+      {keywords ? (
+        <KeywordList keywords={keywords} />
+      ) : error ? (
+        <Failed message={error.message} onRetry={() => void refetch()} />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
 }
+
+function KeywordList({ keywords }: { keywords: KeywordRow[] }) {
+  const [query, setQuery] = useState("");
+  const [merging, setMerging] = useState<KeywordRow | null>(null);
+  const actions = useKeywordActions(setMerging);
+
+  if (keywords.length === 0) {
+    return (
+      <Empty
+        icon={AtSign}
+        title="No keywords yet"
+        message="Write @home or @work in a task. The higher a keyword's elevation, the nearer the top its tasks stand."
+      />
+    );
+  }
+
+  const shown = matching(keywords, query);
+  const firstUntracked = shown.findIndex(({ tracked }) => !tracked);
+  const renderRow = (index: number) => {
+    const keyword = shown[index];
+    if (!keyword) return null;
+    return (
+      <>
+        {index === firstUntracked && <UntrackedHeading count={shown.length - index} />}
+        <KeywordRowView keyword={keyword} actions={actions} />
+      </>
+    );
+  };
+
+  return (
+    <>
+      {(keywords.length > MOST_WITHOUT_FINDER || query !== "") && (
+        <KeywordFinder query={query} onChange={setQuery} found={shown.length} />
+      )}
+      <WindowedList
+        label="Keywords"
+        count={shown.length}
+        rowKey={(index) => shown[index]?.name}
+        renderRow={renderRow}
+        estimatedRowHeight={KEYWORD_ROW_HEIGHT}
+      />
+      {merging && (
+        <MergeSheet source={merging} keywords={keywords} merge={actions.merge} onClose={() => setMerging(null)} />
+      )}
+    </>
+  );
+}
+
+function UntrackedHeading({ count }: { count: number }) {
+  return (
+    <View style={styles.heading}>
+      <SectionTitle>Not counted</SectionTitle>
+      <Text variant="caption" color="dim">
+        {countOf(count, "keyword stays", "keywords stay")} in your tasks without adding to their scores.
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2, paddingHorizontal: space.gutter, paddingTop: space.xl, paddingBottom: space.xs },
+});

@@ -1,5 +1,5 @@
 import { SplashScreen } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, type ReactNode } from "react";
 import { startMonitoring } from "@/runtime/monitoring";
 import { ServicesProvider } from "@/runtime/provider";
 import { useSettings } from "@/runtime/use-live-query";
@@ -13,7 +13,8 @@ import { UpdateOffer } from "./update-offer";
 startMonitoring();
 void SplashScreen.preventAutoHideAsync();
 
-export function RootLayout() {
+/** `children` are the features' own watchers, which run beside every screen. */
+export function RootLayout({ children }: { children: ReactNode }) {
   const startup = useStartup();
   const opening = startup.stage === "opening";
   useEffect(() => {
@@ -29,18 +30,19 @@ export function RootLayout() {
   }
   return (
     <ServicesProvider services={startup.services}>
-      <App />
+      <App>{children}</App>
     </ServicesProvider>
   );
 }
 
-function App() {
+function App({ children }: { children: ReactNode }) {
   return (
     <UiProvider theme={useSettings().theme}>
       <ErrorBoundary>
         <RootNavigator />
       </ErrorBoundary>
       <UpdateOffer />
+      {children}
     </UiProvider>
   );
 }

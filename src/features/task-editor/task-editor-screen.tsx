@@ -1,5 +1,29 @@
-import { Screen } from "@/ui";
+import { router, useLocalSearchParams } from "expo-router";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useLiveQuery } from "@/runtime/use-live-query";
+import { Button, Empty, Failed, Loading, Screen } from "@/ui";
+import { taskDetailQuery } from "@/workspace/task-queries";
+import { TaskEditor } from "./task-editor";
 
 export function TaskEditorScreen() {
-  return <Screen title="Task" />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: detail, error, refetch } = useLiveQuery(taskDetailQuery(id));
+  if (detail) return <TaskEditor key={id} detail={detail} reload={() => refetch({ cancelRefetch: false })} />;
+  return (
+    <Screen compact title="Task">
+      {error ? (
+        <Failed message={error.message} onRetry={() => void refetch()} />
+      ) : detail === null ? (
+        <Empty
+          icon={SearchX}
+          title="This task is not here"
+          message="It may have been erased after 30 days in Recently deleted, or not have synced to this device yet."
+        >
+          <Button label="Show my tasks" onPress={() => router.dismissTo("/")} />
+        </Empty>
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,70 @@
+import Check from "lucide-react-native/icons/check";
+import { StyleSheet, View } from "react-native";
+import { showToken } from "@/components/show-token";
+import { MAX_ELEVATION } from "@/domain/keywords";
+import { countOf, withCommas } from "@/domain/wording";
+import { elevationColor, FieldError, IconButton, Menu, ProgressBar, space, Text, Touchable } from "@/ui";
+import type { KeywordRow } from "@/workspace/keywords/queries";
+import { ElevationField, useElevationForm } from "./elevation-field";
+import type { KeywordActions } from "./use-keyword-actions";
+
+export const KEYWORD_ROW_HEIGHT = 68;
+
+export function describeUse({ open, live }: KeywordRow): string {
+  if (open > 0) return countOf(open, "task");
+  return live > 0 ? `${withCommas(live)} completed` : "no tasks";
+}
+
+export function KeywordRowView({ keyword, actions }: { keyword: KeywordRow; actions: KeywordActions }) {
+  const { name, elevation, tracked } = keyword;
+  const form = useElevationForm(keyword);
+  const color = tracked ? elevationColor(elevation) : "dim";
+  const use = describeUse(keyword);
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={`@${name}, ${use}, ${tracked ? "tracked" : "untracked"}`}
+        accessibilityHint="Shows its tasks"
+        onPress={() => showToken({ kind: "keyword", name })}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.line}>
+        <View aria-hidden style={styles.words}>
+          <Text weight="semibold" color={color} numberOfLines={1} style={styles.name}>
+            @{name}
+          </Text>
+          <Text variant="caption" color="dim" numeric>
+            {tracked ? use : `${use} · untracked`}
+          </Text>
+        </View>
+        <ElevationField keyword={keyword} form={form} />
+        {form.isChanged ? (
+          <IconButton label={`Save elevation of ${name}`} icon={Check} color="accent" onPress={form.save} />
+        ) : (
+          <Menu label={`Options for @${name}`} title={`@${name}`} items={() => actions.menuFor(keyword)} />
+        )}
+      </View>
+      <View style={styles.below}>
+        <ProgressBar value={elevation / MAX_ELEVATION} color={tracked ? color : "outline"} />
+        {!!form.error && <FieldError>{form.error}</FieldError>}
+      </View>
+    </View>
+  );
+}
+
+// The whole row is one button, which lies behind the words and the controls.
+const styles = StyleSheet.create({
+  row: { minHeight: KEYWORD_ROW_HEIGHT, paddingTop: space.xs, paddingBottom: 14, paddingLeft: space.gutter },
+  line: { flexDirection: "row", alignItems: "center", paddingRight: space.sm, pointerEvents: "box-none" },
+  words: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: space.sm,
+    pointerEvents: "none",
+  },
+  name: { maxWidth: "100%" },
+  below: { gap: space.sm, paddingRight: space.gutter, pointerEvents: "none" },
+});

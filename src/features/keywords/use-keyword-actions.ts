@@ -1,0 +1,115 @@
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Merge from "lucide-react-native/icons/merge";
+import Pencil from "lucide-react-native/icons/pencil";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import Replace from "lucide-react-native/icons/replace";
+import Trash from "lucide-react-native/icons/trash";
+import { router } from "expo-router";
+import { useCommand } from "@/components/use-command";
+import { useKeywordLimit } from "@/components/use-keyword-limit";
+import { FREE_KEYWORD_LIMIT, freeSlots } from "@/domain/keywords";
+import { checkedName } from "@/domain/tokens";
+import { countOf } from "@/domain/wording";
+import { useWorkspace } from "@/runtime/provider";
+import { type Glyph, type MenuItem, useDialog } from "@/ui";
+import { resetBiasesOf } from "@/workspace/keywords/elevation";
+import type { KeywordRow } from "@/workspace/keywords/queries";
+import { deleteKeyword, renameKeyword } from "@/workspace/keywords/rename";
+import { trackKeywords, untrackKeyword } from "@/workspace/keywords/tracking";
+
+export interface KeywordActions {
+  menuFor(keyword: KeywordRow): MenuItem[];
+  /** Asks first. */
+  merge(source: KeywordRow, target: string): Promise<void>;
+}
+
+export function useKeywordActions(chooseMergeTarget: (source: KeywordRow) => void): KeywordActions {
+  const workspace = useWorkspace();
+  const dialog = useDialog();
+  const limit = useKeywordLimit();
+  const { run, announce, explain } = useCommand();
+  const keywords = () => workspace.database.keywords;
+
+  async function track({ name }: KeywordRow): Promise<unknown> {
+    if (freeSlots(keywords()) > 0) return run(trackKeywords(workspace, [name]), `Tracking @${name}`);
+    const way = await dialog.choose({
+      title: `All ${FREE_KEYWORD_LIMIT} slots are taken`,
+      message: `The free plan ranks by ${FREE_KEYWORD_LIMIT} keywords. Pro has no limit.`,
+      options: [
+        { label: "Track instead of…", icon: Replace, value: "swap" },
+        { label: "Get Pro", icon: Sparkles, value: "pro" },
+      ],
+    });
+    if (way === "pro") router.push("/paywall");
+    return way === "swap" && limit.trackInstead(name);
+  }
+
+  async function merge({ name, live }: KeywordRow, target: string): Promise<void> {
+    const rewrite = live === 0 ? "" : `@${name} becomes @${target} in ${countOf(live, "task")}. `;
+    const confirmed = await dialog.confirm({
+      title: `Merge @${name} into @${target}?`,
+      message: `${rewrite}Only @${target} remains, and it keeps its own elevation.`,
+      confirmLabel: "Merge",
+    });
+    if (confirmed) await run(renameKeyword(workspace, name, target), `Merged @${name} into @${target}`);
+  }
+
+  async function rename(keyword: KeywordRow): Promise<void> {
+    const from = keyword.name;
+    let taken: string | undefined;
+    // Saving inside the dialog keeps the typed name there if it fails.
+    const save = async (typed: string) => {
+      const name = checkedName(typed, "keyword");
+      if (name === from) return;
+      if (keywords().byName.has(name)) taken = name;
+      else announce(await renameKeyword(workspace, from, name), `Renamed @${from} to @${name}`);
+    };
+    await dialog.prompt({
+      title: `Rename @${from}`,
+      message: keyword.live > 0 ? `This rewrites ${countOf(keyword.live, "task")}.` : undefined,
+      label: "Name",
+      initialValue: from,
+      confirmLabel: "Rename",
+      input: { autoCapitalize: "none", autoCorrect: false },
+      validate: (typed) => save(typed).catch(explain),
+    });
+    if (taken !== undefined) await merge(keyword, taken);
+  }
+
+  async function remove(keyword: KeywordRow): Promise<unknown> {
+    const { name, open, live, tracked } = keyword;
+    if (live === 0) return run(deleteKeyword(workspace, name), `Deleted @${name}`);
+    const carriers = open > 0 ? countOf(live, "task") : countOf(live, "completed task");
+    const other = await dialog.choose({
+      title: `@${name} is still in use`,
+      message: `It is written in ${carriers}. It can be deleted once no task carries it, open or completed.`,
+      options: [
+        ...(tracked ? [item("Untrack instead", EyeOff, () => untrack(keyword))] : []),
+        item("Keep it", Eye, () => undefined),
+      ].map((choice) => ({ ...choice, value: choice })),
+    });
+    return other?.onPress();
+  }
+
+  const untrack = ({ name }: KeywordRow) => run(untrackKeyword(workspace, name), `@${name} no longer ranks its tasks`);
+
+  const resetBiases = ({ name }: KeywordRow) =>
+    run(resetBiasesOf(workspace, name), ({ count }) => `Reset your adjustments to ${countOf(count, `@${name} task`)}`);
+
+  return {
+    merge,
+    menuFor: (keyword) => [
+      keyword.tracked ? item("Untrack", EyeOff, () => untrack(keyword)) : item("Track", Eye, () => track(keyword)),
+      item("Rename", Pencil, () => rename(keyword)),
+      ...(keywords().byName.size > 1 ? [item("Merge into…", Merge, () => chooseMergeTarget(keyword))] : []),
+      ...(keyword.biased > 0 ? [item("Reset adjustments", RotateCcw, () => resetBiases(keyword))] : []),
+      { ...item("Delete", Trash, () => remove(keyword)), destructive: true },
+    ],
+  };
+}
+
+function item(label: string, icon: Glyph, act: () => unknown): MenuItem {
+  return { label, icon, onPress: () => void act() };
+}

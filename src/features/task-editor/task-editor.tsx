@@ -1,0 +1,83 @@
+import Trash from "lucide-react-native/icons/trash";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { AddField } from "@/components/add-field";
+import { goBack } from "@/components/go-back";
+import { RankedList } from "@/components/ranked-list";
+import { useTaskActions } from "@/components/use-task-actions";
+import { withCommas } from "@/domain/wording";
+import { IconButton, Screen, SectionTitle, space } from "@/ui";
+import type { TaskDetail } from "@/workspace/task-queries";
+import { AncestorPath } from "./ancestor-path";
+import { DateChips } from "./date-chips";
+import { DoneSubtasks } from "./done-subtasks";
+import { EditorButtons } from "./editor-buttons";
+import { RankingCard } from "./ranking-card";
+import { StatusNote } from "./status-note";
+import { TextCopies } from "./text-copies";
+import { NotesField, TitleField } from "./text-fields";
+import { useTaskForm } from "./use-task-form";
+
+export function TaskEditor({ detail, reload }: { detail: TaskDetail; reload: () => Promise<unknown> }) {
+  const { task, row, ancestors, ranking } = detail;
+  const form = useTaskForm(task, reload);
+  const actions = useTaskActions();
+  const isLive = task.deletedAt === null;
+  const { done, total } = row.subtasks;
+
+  async function remove(): Promise<void> {
+    await form.save();
+    if (!(await actions.remove([task.id]))) return;
+    form.discard();
+    goBack();
+  }
+
+  const fields = (
+    <View style={styles.fields}>
+      <AncestorPath ancestors={ancestors} />
+      <StatusNote task={task} />
+      <TitleField form={form} readOnly={!isLive} />
+      <NotesField form={form} readOnly={!isLive} />
+      {isLive && (
+        <>
+          <TextCopies taskId={task.id} saveForm={form.save} />
+          <DateChips detail={detail} form={form} />
+          <View style={styles.sectionTitle}>
+            <SectionTitle>
+              {total === 0 ? "Subtasks" : `Subtasks · ${withCommas(done)}/${withCommas(total)}`}
+            </SectionTitle>
+          </View>
+        </>
+      )}
+    </View>
+  );
+
+  const afterSubtasks = (
+    <View style={styles.after}>
+      <AddField inline label="Add subtask" parentId={task.id} />
+      {done > 0 && <DoneSubtasks parentId={task.id} />}
+      {ranking && <RankingCard detail={detail} ranking={ranking} />}
+    </View>
+  );
+
+  return (
+    <Screen
+      compact
+      title={ancestors.length > 0 ? "Subtask" : "Task"}
+      subtitle={form.hasUnsaved ? "Edited" : undefined}
+      actions={isLive && <IconButton label="Delete" icon={Trash} onPress={() => void remove()} />}
+      footer={<EditorButtons task={task} form={form} />}
+    >
+      {isLive ? (
+        <RankedList parentId={task.id} label="Subtasks" header={fields} footer={afterSubtasks} />
+      ) : (
+        <ScrollView>{fields}</ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { paddingHorizontal: space.gutter },
+  sectionTitle: { marginTop: space.lg, marginBottom: space.xs },
+  after: { paddingBottom: space.xl },
+});

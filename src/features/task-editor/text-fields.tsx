@@ -1,0 +1,97 @@
+import { useId, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { TokenInput } from "@/components/token-input";
+import { useTokenCompletion } from "@/components/use-token-completion";
+import { FieldError, Input, space, TARGET, Text, typography } from "@/ui";
+import type { TaskForm } from "./use-task-form";
+
+interface FieldProps {
+  form: TaskForm;
+  readOnly: boolean;
+}
+
+/** The props that tie an input to its error, and the error itself. */
+function useError(message: string | undefined) {
+  const id = useId();
+  return {
+    errorProps: { "aria-invalid": !!message, "aria-describedby": message && id },
+    error: !!message && <FieldError id={id}>{message}</FieldError>,
+  };
+}
+
+export function TitleField({ form, readOnly }: FieldProps) {
+  const [focused, setFocused] = useState(false);
+  const { text } = form.values;
+  const type = (typed: string) => form.change({ text: typed.replace(/[\r\n]+/g, " ") });
+  const { suggestions, inputProps } = useTokenCompletion(text, type, focused && !readOnly);
+  const { error, errorProps } = useError(form.errors.text);
+  return (
+    <View>
+      <TokenInput
+        label="Task text"
+        placeholder="What needs doing?"
+        value={text}
+        readOnly={readOnly}
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+        scrollEnabled={false}
+        style={styles.title}
+        onChangeText={type}
+        onSubmitEditing={() => void form.save()}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        {...errorProps}
+        {...inputProps}
+      />
+      {suggestions}
+      {error}
+    </View>
+  );
+}
+
+/** A browser's field does not grow with its text, so there an unseen copy of the text gives it its height. */
+const NEEDS_SIZING = process.env.EXPO_OS === "web";
+
+export function NotesField({ form, readOnly }: FieldProps) {
+  const { notes } = form.values;
+  const { error, errorProps } = useError(form.errors.notes);
+  if (readOnly && notes === "") return null;
+  return (
+    <View>
+      {error}
+      <View>
+        {NEEDS_SIZING && (
+          <Text aria-hidden selectable={false} style={[styles.notes, styles.unseen]}>
+            {notes}
+            {"\u200b"}
+          </Text>
+        )}
+        <Input
+          multiline
+          label="Notes"
+          placeholder="Notes"
+          value={notes}
+          readOnly={readOnly}
+          scrollEnabled={false}
+          style={[styles.notes, NEEDS_SIZING && styles.overCopy]}
+          onChangeText={(typed) => form.change({ notes: typed })}
+          {...errorProps}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    ...typography.heading,
+    fontSize: 22,
+    lineHeight: 28,
+    minHeight: TARGET,
+    paddingTop: space.sm,
+    paddingBottom: space.sm,
+  },
+  notes: { minHeight: TARGET + space.md, paddingTop: space.xs, paddingBottom: space.sm, textAlignVertical: "top" },
+  unseen: { opacity: 0 },
+  overCopy: { position: "absolute", inset: 0, overflow: "hidden" },
+});

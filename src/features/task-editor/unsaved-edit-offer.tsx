@@ -1,0 +1,33 @@
+import { router } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+import { useOpenTaskId } from "@/components/use-open-task";
+import { useWorkspace } from "@/runtime/provider";
+import { useDraft } from "@/runtime/use-draft";
+import { type ToastAction, useToast } from "@/ui";
+import { draftKey, LAST_EDITED_KEY, parseDraft, unsavedFields } from "./draft";
+
+export const UNSAVED_TOAST = "unsaved-edit";
+
+export function openTaskAction(id: string): ToastAction {
+  return { label: "Open task", onPress: () => router.navigate({ pathname: "/task/[id]", params: { id } }) };
+}
+
+/** At start, points to an edit that was under way when the app was last closed. */
+export function UnsavedEditOffer() {
+  const workspace = useWorkspace();
+  const toast = useToast();
+  const openId = useOpenTaskId();
+  const [id] = useDraft(LAST_EDITED_KEY);
+  const [stored, store] = useDraft(draftKey(id));
+
+  const offer = useEffectEvent(async () => {
+    if (stored === "" || id === openId) return;
+    const [task] = await workspace.read((db) => db.get("task", [id]));
+    if (!task || unsavedFields(parseDraft(stored), task).length === 0) return store("");
+    const options = { key: UNSAVED_TOAST, duration: Infinity, actions: [openTaskAction(id)] };
+    toast.show("You were editing a task, and that edit is not saved yet.", options);
+  });
+  // If the task cannot be read now, its draft still waits in the editor.
+  useEffect(() => void offer().catch(() => undefined), []);
+  return null;
+}

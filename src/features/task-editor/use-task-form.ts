@@ -1,0 +1,99 @@
+import { useRef, useState } from "react";
+import { useCommand } from "@/components/use-command";
+import { useKeywordLimit } from "@/components/use-keyword-limit";
+import type { Task } from "@/domain/records";
+import { useWorkspace } from "@/runtime/provider";
+import { useDraft } from "@/runtime/use-draft";
+import { useToast } from "@/ui";
+import type { TaskEdit } from "@/workspace/edit-tasks";
+import * as drafts from "./draft";
+import { type Errors, errorsIn, saveDraft } from "./save-draft";
+import { openTaskAction, UNSAVED_TOAST } from "./unsaved-edit-offer";
+import { useOnLeave } from "./use-on-leave";
+
+export interface TaskForm {
+  values: drafts.Values;
+  errors: Errors;
+  hasUnsaved: boolean;
+  change(edit: TaskEdit): void;
+  /** Changes and saves at once, as a picker does. */
+  commit(edit: TaskEdit): void;
+  /** Gives whether everything is saved. */
+  save(): Promise<boolean>;
+  /** Gives the function that brings the edit back. */
+  discard(): () => void;
+}
+
+/** Every keystroke goes to a draft, which lasts until it is saved or discarded. `reload` reads the task again. */
+export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskForm {
+  const workspace = useWorkspace();
+  const toast = useToast();
+  const { announce, explain } = useCommand();
+  const limit = useKeywordLimit();
+  const [stored, store] = useDraft(drafts.draftKey(task.id));
+  const [lastEdited, setLastEdited] = useDraft(drafts.LAST_EDITED_KEY);
+  const [draft, setDraft] = useState(() => drafts.parseDraft(stored));
+  const [errors, setErrors] = useState(() => errorsIn(draft, explain));
+  // A save outlasts the render that began it, and even the screen.
+  const latest = useRef(draft);
+  const saving = useRef<Promise<unknown>>(Promise.resolve());
+
+  function write(next: drafts.Draft): void {
+    latest.current = next;
+    setDraft(next);
+    store(drafts.serialise(next));
+  }
+
+  function change(edit: TaskEdit): void {
+    write(drafts.withEdit(latest.current, task, edit));
+    if (lastEdited !== task.id) setLastEdited(task.id);
+    setErrors((current) => Object.fromEntries(Object.entries(current).filter(([field]) => !(field in edit))));
+  }
+
+  async function saveNow(): Promise<string | undefined> {
+    if (drafts.serialise(latest.current) === "") return void setErrors({});
+    const attempt = await saveDraft(workspace, task.id, latest.current, explain);
+    // Until the task is read again, a field that let go of its edit would show the old value.
+    await reload();
+    write(drafts.withSaved(latest.current, attempt.saved));
+    setErrors(attempt.errors);
+    if (attempt.outcome) {
+      toast.dismiss(UNSAVED_TOAST);
+      announce(attempt.outcome, "Changes saved");
+      limit.offer(attempt.outcome.untracked);
+    }
+    return Object.values(attempt.errors)[0];
+  }
+
+  /** One save at a time. Gives why something is still unsaved. */
+  function save(): Promise<string | undefined> {
+    const problem = saving.current.then(saveNow);
+    saving.current = problem;
+    return problem;
+  }
+
+  useOnLeave(async () => {
+    const problem = await save();
+    if (problem)
+      toast.error(`Your edit is not saved yet. ${problem}`, { key: UNSAVED_TOAST, actions: [openTaskAction(task.id)] });
+  });
+
+  return {
+    values: drafts.valuesOf(draft, task),
+    errors,
+    hasUnsaved: drafts.unsavedFields(draft, task).length > 0,
+    change,
+    commit: (edit) => {
+      change(edit);
+      void save();
+    },
+    save: async () => (await save()) === undefined,
+    discard: () => {
+      const discarded = latest.current;
+      write(drafts.NO_DRAFT);
+      setErrors({});
+      toast.dismiss(UNSAVED_TOAST);
+      return () => write(discarded);
+    },
+  };
+}
