@@ -3,7 +3,8 @@ import sql from "sql-template-tag";
 import type { Elevations } from "@/domain/keywords";
 import { type Millionths, type Scored, scoreOf, sixDecimals } from "@/domain/score";
 
-import { each, listOf, type Session } from "./session";
+import { fieldsOf, insertRows } from "./rows";
+import { listOf, type Session } from "./session";
 
 type GroupKey = [keywords: string[], manualBias: number, overdue: 0 | 1];
 
@@ -29,6 +30,14 @@ export interface GroupCounts {
   live: number;
 }
 
+const GROUP_COLUMNS = fieldsOf<GroupCounts & { key: string; score: Millionths }>([
+  "key",
+  "score",
+  "listed",
+  "open",
+  "live",
+]);
+
 /** Adds to the counts of groups, making and dropping groups as needed. Gives the id of each by its key. */
 export async function adjustGroups(
   db: Session,
@@ -36,15 +45,8 @@ export async function adjustGroups(
   elevations: Elevations,
 ): Promise<Map<string, number>> {
   if (deltas.size === 0) return new Map();
-  const rows = [...deltas].map(([key, { listed, open, live }]) => [
-    key,
-    scoreOf(parseGroupKey(key), elevations),
-    listed,
-    open,
-    live,
-  ]);
-  await db.run(sql`INSERT INTO taskGroup (key, score, listed, open, live)
-    SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM ${each(rows)} WHERE true
+  const rows = [...deltas].map(([key, counts]) => ({ key, score: scoreOf(parseGroupKey(key), elevations), ...counts }));
+  await db.run(sql`${insertRows("taskGroup", GROUP_COLUMNS, rows)}
     ON CONFLICT DO UPDATE SET listed = listed + excluded.listed, open = open + excluded.open, live = live + excluded.live`);
   const groups = await db.jsonRows<[key: string, id: number, live: number]>(
     sql`SELECT json_array(key, id, live) AS item FROM taskGroup WHERE key IN ${listOf([...deltas.keys()])}`,

@@ -2,7 +2,7 @@ import sql, { raw, type Sql } from "sql-template-tag";
 
 import type { Records, Synced, Table } from "@/domain/records";
 
-import { asBoolean, asExactNumber, each, listOf, type Session } from "./session";
+import { asBoolean, asExactNumber, listOf, type Session } from "./session";
 
 type ColumnKind = "plain" | "boolean" | "exact" | "json";
 type Columns<R> = Record<keyof R, ColumnKind>;
@@ -78,14 +78,7 @@ export async function recordsById<T extends Table>(
   return ids.length === 0 ? [] : recordsWhere(db, table, sql`t.id IN ${listOf(ids)}`);
 }
 
-/** Inserts or overwrites any number of rows in one statement. Each row lists its values in the order of `columns`. */
-export function upsert(table: Table, columns: readonly string[], rows: readonly unknown[][]): Sql {
-  const values = columns.map((_, index) => `value ->> ${index}`);
-  const updates = columns.filter((name) => name !== "id" && name !== "n").map((name) => `${name} = excluded.${name}`);
-  return sql`INSERT INTO ${raw(`${table} (${columns.join(", ")}) SELECT ${values.join(", ")}`)} FROM ${each(rows)}
-    WHERE true ON CONFLICT DO UPDATE SET ${raw(updates.join(", "))}`;
-}
-
+/** The first is `id`. */
 export function columnNames<T extends Table>(table: T): (keyof Records[T] & string)[] {
   return Object.keys(COLUMNS[table]) as (keyof Records[T] & string)[];
 }

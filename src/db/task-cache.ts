@@ -14,6 +14,8 @@ export interface TaskCache {
   /** The row number. */
   n: number;
   groupKey: string | null;
+  /** Null until the group is stored. */
+  groupId: number | null;
   layer: number | null;
   nested: boolean;
   looped: boolean;
@@ -27,7 +29,8 @@ export interface CachedTask {
   cache: TaskCache;
 }
 
-const CACHE_JSON = raw(`json_object('n', t.n, 'groupKey', g.key, 'layer', t.layer, 'nested', ${asBoolean("t.nested")},
+const CACHE_JSON = raw(`json_object('n', t.n, 'groupKey', g.key, 'groupId', t.groupId, 'layer', t.layer,
+  'nested', ${asBoolean("t.nested")},
   'looped', ${asBoolean("t.looped")}, 'asleep', ${asBoolean("t.asleep")}, 'overdue', ${asBoolean("t.overdue")},
   'deadline', t.deadline)`);
 
@@ -58,6 +61,7 @@ export function deriveCache(
     n,
     // A done task is not ranked, so its bias need not keep a group of its own alive.
     groupKey: isLive ? groupKey({ keywords, manualBias: isOpen ? task.manualBias : 0, overdue }) : null,
+    groupId: null,
     layer: isLive ? (isOpen ? openLayer : LAYER.done) : null,
     nested,
     looped: attachment === "looped",

@@ -8,8 +8,9 @@ import { type Attachment, attachments } from "@/domain/tree";
 
 import { adjustGroups, type GroupCounts, parseGroupKey } from "./groups";
 import { LAYER } from "./layers";
+import { type Column, differing, insertRows, updateRows } from "./rows";
 import { each, listOf, type Session } from "./session";
-import { columnNames, upsert } from "./tables";
+import { columnNames } from "./tables";
 import { attachmentOf, type CachedTask, cachedTasksWhere, deriveCache } from "./task-cache";
 
 interface TaskWrite extends CachedTask {
@@ -17,8 +18,12 @@ interface TaskWrite extends CachedTask {
   tags: string[];
 }
 
-const RECORD_COLUMNS = columnNames("task");
-const CACHE_COLUMNS = ["n", "layer", "nested", "looped", "asleep", "overdue", "deadline"] as const;
+const ROW_NUMBER: Column<CachedTask> = ["n", ({ cache }) => cache.n];
+const CACHE_FIELDS = ["groupId", "layer", "nested", "looped", "asleep", "overdue", "deadline"] as const;
+const COLUMNS: Column<CachedTask>[] = [
+  ...CACHE_FIELDS.map((name): Column<CachedTask> => [name, ({ cache }) => cache[name]]),
+  ...columnNames("task").map((name): Column<CachedTask> => [name, ({ task }) => task[name]]),
+];
 
 /**
  * The only way that tasks are stored. It keeps all that is derived from them in step: groups, links, search words
@@ -58,14 +63,21 @@ export async function writeTasks(
 
   const deltas = groupDeltas(writes);
   const groupIds = await adjustGroups(db, deltas, elevations);
-  const rows = writes.map(({ task, cache }) => [
-    groupIds.get(cache.groupKey ?? "") ?? null,
-    ...CACHE_COLUMNS.map((name) => cache[name]),
-    ...RECORD_COLUMNS.map((name) => task[name]),
-  ]);
-  await db.run(upsert("task", ["groupId", ...CACHE_COLUMNS, ...RECORD_COLUMNS], rows));
+  for (const { cache } of writes) cache.groupId = groupIds.get(cache.groupKey ?? "") ?? null;
   await reindexText(db, writes);
+  await storeRows(db, writes);
   return new Set([...deltas].flatMap(([key, { live }]) => (live === 0 ? [] : parseGroupKey(key).keywords)));
+}
+
+async function storeRows(db: Session, writes: readonly TaskWrite[]): Promise<void> {
+  const edited = writes.filter(({ before }) => before);
+  const changed = differing(
+    COLUMNS,
+    edited.map((write) => [write, write.before ?? write]),
+  );
+  if (changed.length > 0) await db.run(updateRows("task", [ROW_NUMBER, ...changed], edited));
+  const added = writes.filter(({ before }) => !before);
+  if (added.length > 0) await db.run(insertRows("task", [ROW_NUMBER, ...COLUMNS], added));
 }
 
 function byId(tasks: readonly CachedTask[]): Map<string, CachedTask> {
@@ -114,7 +126,7 @@ async function reindexText(db: Session, writes: readonly TaskWrite[]): Promise<v
   const staleTags: [string, number][] = [];
   const staleWords: number[] = [];
   const tags: [string, number][] = [];
-  const words: [number, string][] = [];
+  const words: Record<number, string> = {};
   for (const { task, before, cache, tags: names } of writes) {
     const old = before?.task.deletedAt === null ? before.task : undefined;
     const isLive = task.deletedAt === null;
@@ -123,11 +135,12 @@ async function reindexText(db: Session, writes: readonly TaskWrite[]): Promise<v
     if (old && !isLive) staleWords.push(cache.n);
     if (!isLive) continue;
     for (const name of names) tags.push([name, cache.n]);
-    words.push([cache.n, searchable(task.notes === "" ? task.text : `${task.text}\n${task.notes}`)]);
+    words[cache.n] = searchable(task.notes === "" ? task.text : `${task.text}\n${task.notes}`);
   }
   const pairs = (rows: unknown[]): Sql => sql`SELECT value ->> 0, value ->> 1 FROM ${each(rows)}`;
   if (staleTags.length > 0) await db.run(sql`DELETE FROM taskTag WHERE (tag, task) IN (${pairs(staleTags)})`);
   if (staleWords.length > 0) await db.run(sql`DELETE FROM taskWords WHERE task IN ${listOf(staleWords)}`);
   if (tags.length > 0) await db.run(sql`INSERT OR IGNORE INTO taskTag ${pairs(tags)}`);
-  if (words.length > 0) await db.run(sql`INSERT OR REPLACE INTO taskWords ${pairs(words)}`);
+  if (Object.keys(words).length === 0) return;
+  await db.run(sql`INSERT OR REPLACE INTO taskWords SELECT key, value FROM json_each(${JSON.stringify(words)})`);
 }

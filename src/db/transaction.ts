@@ -6,8 +6,9 @@ import { rescoreGroups, type Shift } from "./groups";
 import { readKeywords } from "./keywords";
 import { type LocalValue, writeLocalValue } from "./local-values";
 import { Reader } from "./reader";
+import { fieldsOf, upsertRows } from "./rows";
 import { batchesOf } from "./session";
-import { columnNames, upsert } from "./tables";
+import { columnNames } from "./tables";
 import { writeTasks } from "./task-writer";
 
 /** What a commit changed: a table, or the local value with some key. */
@@ -31,16 +32,10 @@ export class Transaction extends Reader {
     if (records.length === 0) return;
     this.changed.add(table);
     if (table === "task") return this.putTasks(records as readonly Task[]);
-    const columns = columnNames(table);
+    const columns = fieldsOf<Records[T]>(columnNames(table));
     for (const batch of batchesOf(records)) {
       if (table === "activityEvent") await rollUpEvents(this, batch as ActivityEvent[]);
-      await this.run(
-        upsert(
-          table,
-          columns,
-          batch.map((record) => columns.map((name) => record[name])),
-        ),
-      );
+      await this.run(upsertRows(table, columns, batch));
     }
     if (table === "keyword") await this.reloadKeywords();
   }

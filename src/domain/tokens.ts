@@ -31,10 +31,15 @@ export function normalName(name: string): string {
 
 /** Every sigil that may start a token, whatever follows it. */
 function candidates(text: string): Token[] {
-  if (!/[@#]/.test(text)) return [];
-  return [...text.matchAll(SCANNER)].flatMap(({ 0: whole, 1: sigil, 2: name = "", index: start }) =>
-    sigil ? { kind: sigil === "@" ? "keyword" : "tag", name: normalName(name), start, end: start + whole.length } : [],
-  );
+  const found: Token[] = [];
+  if (!/[@#]/.test(text)) return found;
+  // `matchAll` would copy the pattern for each text, which doubles the cost of a bulk write's parsing.
+  for (let match; (match = SCANNER.exec(text));) {
+    const { 1: sigil, 2: name = "", index: start } = match;
+    if (sigil)
+      found.push({ kind: sigil === "@" ? "keyword" : "tag", name: normalName(name), start, end: SCANNER.lastIndex });
+  }
+  return found;
 }
 
 /** The one parser behind saving, highlighting, renaming, search and import. */

@@ -1,0 +1,26 @@
+import { newTask } from "@/domain/new-records";
+import type { Task } from "@/domain/records";
+import { expectCachesRight } from "@test/support/cache-check";
+import { NOW, openDevice } from "@test/support/workspace";
+
+// A few rows and many take different statements, as do values that all rows share and values that differ.
+test.each([3, 150])("%i tasks come back exactly as they were put, new or changed", async (count) => {
+  const device = await openDevice();
+  const expectStored = async (tasks: Task[]) => {
+    await device.workspace.database.write((tx) => tx.put("task", tasks));
+    const ids = tasks.map(({ id }) => id);
+    const stored = await device.workspace.read((db) => db.get("task", ids));
+    expect(new Map(stored.map((task) => [task.id, task]))).toEqual(new Map(tasks.map((task) => [task.id, task])));
+    await expectCachesRight(device);
+  };
+  const tasks = Array.from({ length: count }, (_, index) => ({
+    ...newTask(`${index}`, `'); -- "${index}" \\ 🎈 @k${index % 3}`, NOW + index),
+    notes: '["looks like JSON"]',
+    extra: { shared: [1, null] },
+    sortKey: 8_200_000_000_000.01 + index,
+  }));
+
+  await expectStored(tasks);
+  await expectStored(tasks.map((task) => ({ ...task, text: "007", notes: "null", extra: null, pending: false })));
+  await expectStored(tasks.map((task, index) => (index === count - 1 ? { ...task, dueAt: "2027-03-01" } : task)));
+});
