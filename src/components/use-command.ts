@@ -1,5 +1,6 @@
 import { Refusal } from "@/domain/refusal";
 import { countOf } from "@/domain/wording";
+import { reportError } from "@/runtime/monitoring";
 import { useWorkspace } from "@/runtime/provider";
 import { useToast, type ToastAction } from "@/ui";
 import type { Entry } from "@/workspace/history";
@@ -15,7 +16,7 @@ export interface Commands {
     report?: Report | ((result: Result) => Report),
   ): Promise<Result | undefined>;
   announce(outcome: Outcome | null, report: Report): void;
-  /** The words for a failed command, for a form that shows them beside its field. */
+  /** The words for a failed command, for a form that shows them beside its field. It also reports the error. */
   explain(error: unknown): string;
   undo(entry?: Entry): Promise<void>;
   redo(): Promise<void>;
@@ -26,6 +27,7 @@ export function useCommand(): Commands {
   const toast = useToast();
 
   function explain(error: unknown): string {
+    reportError(error, "command");
     const isForPeople = error instanceof Refusal || (error instanceof Error && error.name === "StorageError");
     return isForPeople ? error.message : "Something went wrong, and nothing was changed. Please try again.";
   }

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 
 import { goBack } from "@/components/go-back";
+import { useCommand } from "@/components/use-command";
 import { countOf } from "@/domain/wording";
 import { reportError } from "@/runtime/monitoring";
 import { useServices } from "@/runtime/provider";
@@ -26,6 +27,7 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
   const { entitlements, workspace } = useServices();
   const { confirm } = useDialog();
   const toast = useToast();
+  const { run } = useCommand();
   const [busyWith, setBusyWith] = useState<string | null>(null);
 
   async function attempt(subject: string, failure: string, work: () => Promise<void>): Promise<void> {
@@ -42,13 +44,9 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
     if (untracked.length === 0) return;
     const names = untracked.map(({ name }) => name);
     const counted = countOf(names.length, "keyword");
-    const track = () =>
-      trackKeywords(workspace, names).then(
-        () => toast.show(`Now tracking ${counted} more.`),
-        (error: Error) => toast.error(error.message),
-      );
+    const track = () => run(trackKeywords(workspace, names), `Now tracking ${counted}`);
     toast.show(`${counted} ${names.length === 1 ? "is" : "are"} not tracked yet.`, {
-      key: "keyword-limit",
+      key: "offer",
       duration: TIME_TO_DECIDE_MS,
       actions: [{ label: "Track all", onPress: () => void track() }],
     });
@@ -56,6 +54,7 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
 
   function welcome(hadPro: boolean): void {
     onGranted();
+    toast.dismiss();
     const { proSync, fromAccount } = entitlements.current;
     if (proSync && !fromAccount) {
       toast.show("You have Pro+Sync. It syncs through your account.", {

@@ -1,5 +1,7 @@
+import { instantWords } from "@/components/date-words";
 import { ExportButtons } from "@/components/export-buttons";
 import { useLiveQuery } from "@/runtime/use-live-query";
+import { useToday } from "@/runtime/use-workspace-state";
 import { LAST_EXPORT } from "@/transfer/export/export-workspace";
 import { ListRow, ListSection } from "@/ui";
 import { localValueQuery } from "@/workspace/query";
@@ -7,17 +9,18 @@ import { localValueQuery } from "@/workspace/query";
 import { PersistenceRow } from "./persistence-row";
 import { SettingRow } from "./setting-row";
 
-const whenWords = (at: number): string =>
-  new Date(at).toLocaleString(undefined, { dateStyle: "medium", timeStyle: "short" });
-
 export function DataSection() {
   const lastExport = useLiveQuery(localValueQuery(LAST_EXPORT)).data;
+  const today = useToday();
   return (
     <ListSection title="Your data">
       <SettingRow title="Export everything" note="JSON is a full backup. CSV opens in a spreadsheet.">
         <ExportButtons formats={["json", "csv"]} />
       </SettingRow>
-      <ListRow title="Last export" value={lastExport === null ? "Never" : lastExport ? whenWords(lastExport) : ""} />
+      <ListRow
+        title="Last export"
+        value={lastExport === null ? "Never" : lastExport ? instantWords(lastExport, today) : ""}
+      />
       {process.env.EXPO_OS === "web" && <PersistenceRow />}
     </ListSection>
   );

@@ -1,5 +1,5 @@
+import { useCommand } from "@/components/use-command";
 import type { Settings, WeekStart } from "@/domain/settings";
-import { reportError } from "@/runtime/monitoring";
 import { useWorkspace } from "@/runtime/provider";
 import { useSettings } from "@/runtime/use-live-query";
 import { ListRow, ListSection, Segmented, useDialog, useToast } from "@/ui";
@@ -33,12 +33,10 @@ export function PreferencesSection() {
   const { learningRate, theme, weekStart } = useSettings();
   const dialog = useDialog();
   const toast = useToast();
+  const { explain } = useCommand();
 
   const change = (chosen: Partial<Settings>) =>
-    changeSettings(workspace, chosen).catch((error: Error) => {
-      reportError(error, "command");
-      toast.error(error.message);
-    });
+    changeSettings(workspace, chosen).catch((error: unknown) => toast.error(explain(error)));
 
   async function chooseWeekStart() {
     const options = MONDAY_FIRST.map((day) => ({ value: day, label: WEEKDAYS[day], selected: day === weekStart }));
