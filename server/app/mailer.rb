@@ -42,7 +42,7 @@ module Updraft
     def send_by_smtp(message, url)
       # Keys and the SMTP password cross a network only inside TLS.
       security = if url.scheme == "smtps" then {tls: true}
-      elsif SettingTypes::LOOPBACK_HOSTS.include?(url.host) then {enable_starttls_auto: false}
+      elsif SettingTypes::LOOPBACK_HOSTS.include?(url.host.to_s) then {enable_starttls_auto: false}
       else {enable_starttls: :always}
       end
       user_name, password = [url.user, url.password].map { |part| part && Rack::Utils.unescape_path(part) }

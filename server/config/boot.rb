@@ -4,6 +4,7 @@ Encoding.default_external = Encoding::UTF_8
 # The database, its backups and the mail folder hold people's text.
 File.umask(0o077)
 
+require "bundler/setup"
 require "digest"
 require "json"
 require "openssl"

@@ -6,7 +6,7 @@ module Updraft
   # Each setting is the environment variable of the same name in capitals; docs/hosting.md describes them.
   class Settings < Hanami::Settings
     production = Hanami.env?(:production)
-    root = File.expand_path("..", __dir__)
+    root = File.dirname(__FILE__, 2)
 
     setting :data_dir, default: File.join(root, "data"), constructor: SettingTypes.path
     setting :web_dir, default: File.join(root, "../dist"), constructor: SettingTypes.path

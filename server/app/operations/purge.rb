@@ -17,7 +17,7 @@ module Updraft
 
         cutoff = now_ms - KEEP_DELETED_MS
         workspace_repo.accounts_with_deletes_before(cutoff).sum do |id|
-          workspace_repo.lock(id) { |workspace| workspace.purge(cutoff) } || 0
+          workspace_repo.lock(id) { |workspace| workspace.purge(cutoff) }.to_i
         end
       end
     end

@@ -5,7 +5,7 @@ require "fileutils"
 module Updraft
   # Opens SQLite (given a path) or PostgreSQL (given a URL) so that both keep what they acknowledge.
   module Database
-    MIGRATIONS = File.expand_path("../../config/db/migrate", __dir__)
+    MIGRATIONS = File.expand_path("../../config/db/migrate", __dir__.to_s)
     WAIT_MS = 8_000
 
     # Failures of the database itself (stopped, full, busy) rather than of a query.

@@ -27,15 +27,21 @@ module Updraft
       input = @env.fetch(Middleware::DeferredBody::INPUT)
       case @env["HTTP_CONTENT_ENCODING"].to_s.downcase
       when "", "identity" then bounded(input)
-      when "gzip" then Zlib::GzipReader.wrap(input) { |gzip| bounded(gzip) }
+      when "gzip" then inflated(input)
       else raise Refusal.new(:unsupported_encoding, "The request's body must be plain or compressed with gzip.")
       end
     rescue Zlib::Error
       raise Refusal.new(:bad_request, "The request's body is not valid gzip.")
     end
 
+    def inflated(input)
+      gzip = Zlib::GzipReader.new(input)
+      # Finishing verifies the checksum.
+      bounded(gzip).tap { gzip.finish }
+    end
+
     def bounded(stream)
-      bytes = String.new
+      bytes = "".b
       while (chunk = stream.read(64 * 1024))
         raise too_large if (bytes << chunk).bytesize > @limit
       end

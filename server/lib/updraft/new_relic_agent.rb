@@ -4,22 +4,26 @@ module Updraft
   # New Relic's agent, cut down to error reports. It sends them from its own thread, and drops what it cannot send.
   module NewRelicAgent
     OPTIONS = {
-      :app_name => "Updraft server",
-      :agent_enabled => true,
-      :monitor_mode => true,
-      :log_file_path => "STDOUT",
-      :log_level => "fatal",
-      :"strip_exception_messages.enabled" => true,
-      :"application_logging.enabled" => false,
-      :"transaction_tracer.enabled" => false,
-      :"slow_sql.enabled" => false,
-      :"distributed_tracing.enabled" => false,
-      :"span_events.enabled" => false,
-      :"browser_monitoring.auto_instrument" => false,
-      :"thread_profiler.enabled" => false,
-      :disable_samplers => true,
-      :send_environment_info => false,
+      app_name: "Updraft server",
+      sync_startup: false,
+      monitor_mode: true,
+      log_file_path: "STDOUT",
+      log_level: "fatal",
+      "strip_exception_messages.enabled": true,
+      "application_logging.enabled": false,
+      "transaction_tracer.enabled": false,
+      "slow_sql.enabled": false,
+      "distributed_tracing.enabled": false,
+      "span_events.enabled": false,
+      "browser_monitoring.auto_instrument": false,
+      "thread_profiler.enabled": false,
+      disable_samplers: true,
+      send_environment_info: false,
+      disable_middleware_instrumentation: true,
+      disable_sequel_instrumentation: true,
+      **%w[rack rack_urlmap puma_rack puma_rack_urlmap roda net_http logger thread fiber concurrent_ruby].to_h { |library| [:"instrumentation.#{library}", "disabled"] },
       # Each of these would call a cloud's metadata address.
+      "utilization.gcp_cloud_run.use_instance_as_host": false,
       **%w[aws azure gcp pcf docker kubernetes].to_h { |host| [:"utilization.detect_#{host}", false] }
     }.freeze
 

@@ -38,8 +38,8 @@ module Updraft
       def address(required: false)
         optional(required:) do |value|
           uri = parse(value, %w[https http])
-          raise ArgumentError, "must be an address with no path, such as https://sync.example.com" unless uri.host && ["", "/"].include?(uri.path)
-          raise ArgumentError, "must use https, unless it is on loopback" if uri.scheme == "http" && !LOOPBACK_HOSTS.include?(uri.host)
+          raise ArgumentError, "must be an address with no path, such as https://sync.example.com" unless uri.host && ["", "/"].include?(uri.path.to_s)
+          raise ArgumentError, "must use https, unless it is on loopback" if uri.scheme == "http" && !LOOPBACK_HOSTS.include?(uri.host.to_s)
 
           uri.normalize.to_s.chomp("/")
         end
@@ -57,7 +57,7 @@ module Updraft
 
       def parse(value, schemes)
         uri = URI.parse(value)
-        schemes.include?(uri.scheme) ? uri : raise(URI::InvalidURIError)
+        schemes.include?(uri.scheme.to_s) ? uri : raise(URI::InvalidURIError)
       rescue URI::InvalidURIError
         raise ArgumentError, "must be a URL that starts with #{schemes.map { |scheme| "#{scheme}://" }.join(" or ")}"
       end

@@ -17,7 +17,7 @@ class SampleTasks
   private
 
   def task
-    created = (@time += @random.rand(600_000) / 1000r).iso8601(3)
+    created = (@time += @random.rand(600_000)/1000r).iso8601(3)
     done = @random.rand < 0.3
     {
       "table" => "task", "id" => Array.new(21) { ID_CHARACTERS[@random.rand(64)] }.join, "baseRev" => nil,
@@ -25,7 +25,7 @@ class SampleTasks
       "text" => "#{words(3..7)} @#{@words[@random.rand(30)]}", "notes" => (@random.rand < 0.1) ? words(5..30) : "",
       "status" => done ? "done" : "open", "dueAt" => ((@time + @random.rand(30) * 86_400).strftime("%F") if @random.rand < 0.3),
       "snoozedUntil" => nil, "manualBias" => 0, "sortKey" => 10**13 - (@time.to_r * 1000).to_i, "movedAt" => nil, "repeat" => nil,
-      "createdAt" => created, "completedAt" => ((@time + @random.rand(86_400_000) / 1000r).iso8601(3) if done)
+      "createdAt" => created, "completedAt" => ((@time + @random.rand(86_400_000)/1000r).iso8601(3) if done)
     }
   end
 

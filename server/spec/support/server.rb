@@ -8,11 +8,13 @@ require "socket"
 require "tmpdir"
 require_relative "client"
 
+Sequel.default_timezone = :utc
+
 # A real server process on loopback, with a folder and a database of its own.
 class Server
   ROOT = File.expand_path("../..", __dir__)
   QUICK = {"PASSWORD_COST" => "4", "RATE_LIMIT_FACTOR" => "100000", "BILLING" => "local"}.freeze
-  INHERITED = %w[HANAMI_ENV DATABASE_URL SECRET PUBLIC_URL APP_URL SMTP_URL MAIL_DIR WEB_DIR HOST NEW_RELIC_LICENSE_KEY].to_h { [_1, nil] }.freeze
+  INHERITED = %w[HANAMI_ENV DATABASE_URL SECRET PUBLIC_URL APP_URL SMTP_URL MAIL_DIR HOST NEW_RELIC_LICENSE_KEY].to_h { [_1, nil] }.freeze
 
   attr_reader :env, :pid
 
@@ -41,7 +43,7 @@ class Server
   end
 
   def initialize(postgres: ENV["TEST_DATABASE_URL"], **settings)
-    @env = INHERITED.merge(QUICK, "DATA_DIR" => Server.scratch_folder, "PORT" => Server.free_port.to_s)
+    @env = INHERITED.merge(QUICK, "DATA_DIR" => Server.scratch_folder, "WEB_DIR" => Server.scratch_folder, "PORT" => Server.free_port.to_s)
     @env["DATABASE_URL"] = Server.create_database(postgres) if postgres
     @env.merge!(settings.transform_keys(&:to_s))
     @log_path = File.join(Server.scratch_folder, "server.log")

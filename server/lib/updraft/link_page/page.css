@@ -1,6 +1,6 @@
-:root { color-scheme: light dark; --ground: #fbfaf7; --ink: #1c2430; --soft: #586170; --accent: #1f5fbf; --on-accent: #fff; }
+:root { color-scheme: light dark; --ground: #fbfaf8; --ink: #17212b; --soft: #5f6b76; --accent: #0b6e75; --on-accent: #fff; }
 @media (prefers-color-scheme: dark) {
-  :root { --ground: #11161d; --ink: #eceff4; --soft: #a3acb9; --accent: #8ab8ff; --on-accent: #0b1626; }
+  :root { --ground: #11171d; --ink: #e9eef2; --soft: #97a3ae; --accent: #5cc8cf; --on-accent: #0a2024; }
 }
 body { margin: 0; background: var(--ground); color: var(--ink); font: 17px/1.45 system-ui, sans-serif; }
 main { max-width: 22rem; margin: 16vh auto 2rem; padding: 0 1.5rem; }

@@ -12,6 +12,8 @@ module Updraft
       end
 
       def call(env)
+        # Hanami writes each exception here, message and all.
+        env["rack.errors"] = StringIO.new
         response = @app.call(env)
         case response[0]
         when 404 then refuse(env, Refusal.new(:not_found, "There is nothing at this address."))

@@ -6,7 +6,7 @@ module Updraft
       desc "Write the whole database to one SQLite file, while the server runs"
       argument :file, required: true, desc: "A new file"
 
-      def call(file:, **)
+      def call(file:, **_others)
         Hanami.app["operations.backups.create"].call(File.expand_path(file))
         puts "Backed up to #{file}."
       end

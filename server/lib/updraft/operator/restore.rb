@@ -7,7 +7,7 @@ module Updraft
       argument :file, required: true, desc: "A backup, or updraft.sqlite3"
       option :replace, type: :boolean, default: false, desc: "Overwrite a database that has accounts"
 
-      def call(file:, replace:, **)
+      def call(file:, replace:, **_others)
         count = Hanami.app["operations.backups.restore"].call(File.expand_path(file), replace:)
         puts "Accounts restored: #{count}."
       end
