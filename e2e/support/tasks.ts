@@ -17,10 +17,17 @@ export async function addTasks(page: Page, ...texts: string[]) {
   }
 }
 
+/** Pastes from the real clipboard, which unlike typing stays quick for many lines. */
+export async function paste(field: Locator, text: string) {
+  await field.page().context().grantPermissions(["clipboard-write"]);
+  await field.focus();
+  await field.page().evaluate((copied) => navigator.clipboard.writeText(copied), text);
+  await field.press("ControlOrMeta+V");
+}
+
 /** Adds the lines in one go, in this order among ties. Indentation nests. */
 export async function pasteTasks(page: Page, lines: string[]) {
-  await quickAdd(page).focus();
-  await page.keyboard.insertText(lines.join("\n"));
+  await paste(quickAdd(page), lines.join("\n"));
   await page.getByRole("button", { name: `Add ${lines.length} tasks` }).click();
   await expect(toasts(page)).toContainText(`${lines.length} tasks added`);
 }

@@ -28,18 +28,18 @@ export function useAddTasks(parentId: string | null): AddTasks {
   async function hintIfOnlyTagged(text: string): Promise<void> {
     const { keyword, tag } = namesIn(text);
     if (keyword.length > 0 || tag.length === 0 || (await workspace.read((db) => db.local(TAG_HINT_SHOWN)))) return;
+    await setLocalValue(workspace, TAG_HINT_SHOWN, true);
     toast.show(`#${tag[0]} only labels a task. To rank it, write a keyword such as @${tag[0]}.`, {
       key: "offer",
       duration: 10_000,
     });
-    await setLocalValue(workspace, TAG_HINT_SHOWN, true);
   }
 
   return {
     async addOne(input) {
       const added = await addTask(workspace, { ...input, parentId });
       keywordLimit.offer(added.untracked);
-      // At worst the hint shows once more.
+      // The task is saved, and the hint can wait for another.
       hintIfOnlyTagged(input.text).catch(() => undefined);
       return added;
     },

@@ -26,7 +26,9 @@ export interface Paged<Row> {
 function shareRows(previous: unknown, next: unknown): unknown {
   const known = new Map((previous as Page<{ id: string }> | undefined)?.rows.map((row) => [row.id, row]));
   const page = next as Page<{ id: string }>;
-  return { ...page, rows: page.rows.map((row) => replaceEqualDeep(known.get(row.id), row)) };
+  const shared = { ...page, rows: page.rows.map((row) => replaceEqualDeep(known.get(row.id), row)) };
+  // An equal page must stay the same object, or showing it while the next one loads would render without end.
+  return replaceEqualDeep(previous, shared) === previous ? previous : shared;
 }
 
 /** Keeps one window of a long list loaded. It is read in one go, so no row can show twice or be missed. */
