@@ -3,6 +3,10 @@ const { dirname, join } = require("node:path");
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("wasm");
+// These settings are written into the code as it is transformed, so a cached transform holds their old values.
+config.cacheVersion += Object.entries(process.env)
+  .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
+  .sort();
 
 // In the browser, expo-sqlite's file layer is replaced by a subclass that survives a full disk.
 const expoSqlite = dirname(require.resolve("expo-sqlite/package.json"));
