@@ -14,10 +14,7 @@ RSpec.describe "Failures" do
 
   it "answers in JSON, writes nothing, and reports to the log and New Relic without anyone's text" do
     break_table
-    wait_until(5) {
-      puts server.log if ENV["DBG"]
-      collector.calls.key?("connect")
-    }
+    wait_until { collector.calls.key?("connect") }
     response = device.push(task("a", text: "Confidential"), task("b", text: "Confidential"))
     expect(response).to be_refused(500, "server_error")
     expect(device.rows).to be_empty

@@ -20,6 +20,10 @@ RSpec.describe "HTTP" do
     expect(device.pull.headers).to include("cache-control" => "no-store", "x-content-type-options" => "nosniff", "referrer-policy" => "no-referrer")
   end
 
+  it "answers in JSON whatever the request accepts" do
+    expect([",;=,", "text/csv"].map { device.get("/account", {}, "Accept" => _1)["email"] }).to all(eq(device.email))
+  end
+
   it "compresses only for those who ask" do
     device.push(task(notes: "x" * 1000)).ok!
 
@@ -41,7 +45,7 @@ RSpec.describe "HTTP" do
     let(:browser) { server.client }
     let(:script) { "entry-#{"0" * 32}.js" }
 
-    before { {"index.html" => "<p>App", script => "run()", "sqlite.wasm" => "\0asm"}.each { |name, text| File.write(File.join(server.env["WEB_DIR"], name), text) } }
+    before { {"index.html" => "<p>App", script => "run()", "#{script}.gz" => Zlib.gzip("run()"), "sqlite.wasm" => "\0asm"}.each { |name, text| File.write(File.join(server.env["WEB_DIR"], name), text) } }
 
     it "is served on any screen's address, under its policy" do
       ["/", "/account?action=email-auth", "/task/abc"].each do |path|
@@ -51,8 +55,8 @@ RSpec.describe "HTTP" do
       end
     end
 
-    it "has its files typed and cached" do
-      expect(browser.get("/#{script}")).to have_attributes(text: "run()", headers: include("cache-control" => include("immutable")))
+    it "has its files typed, compressed and cached" do
+      expect(browser.get("/#{script}")).to have_attributes(text: "run()", headers: include("cache-control" => include("immutable"), "content-encoding" => "gzip"))
       expect(browser.get("/sqlite.wasm").headers).to include("content-type" => "application/wasm")
     end
 

@@ -5,6 +5,8 @@ module Updraft
   module NewRelicAgent
     OPTIONS = {
       app_name: "Updraft server",
+      # On seeing Puma, the agent would wait for a fork that never comes.
+      dispatcher: :updraft,
       sync_startup: false,
       monitor_mode: true,
       log_file_path: "STDOUT",

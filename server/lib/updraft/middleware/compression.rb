@@ -7,6 +7,8 @@ module Updraft
       LEVEL = 3
       MIN_BYTES = 400
 
+      def self.accepted_encodings(env) = Rack::Request.new(env).accept_encoding.filter_map { |name, quality| name if quality > 0 }
+
       def initialize(app)
         @app = app
       end
@@ -14,15 +16,11 @@ module Updraft
       def call(env)
         status, headers, body = @app.call(env)
         text = body.first
-        return [status, headers, body] unless text && text.bytesize >= MIN_BYTES && gzip_accepted?(env)
+        return [status, headers, body] unless text && text.bytesize >= MIN_BYTES && Compression.accepted_encodings(env).include?("gzip")
 
         packed = Zlib.gzip(text, level: LEVEL)
         [status, headers.merge("Content-Encoding" => "gzip", "Content-Length" => packed.bytesize.to_s, "Vary" => "Accept-Encoding"), [packed]]
       end
-
-      private
-
-      def gzip_accepted?(env) = Rack::Request.new(env).accept_encoding.any? { |name, quality| name == "gzip" && quality > 0 }
     end
   end
 end

@@ -14,7 +14,9 @@ module Updraft
         env[INPUT] = env["rack.input"]
         env["rack.input"] = StringIO.new
         env["router.parsed_body"] = true
+        # No action negotiates a format, and Hanami fails on a malformed Accept.
         env.delete("CONTENT_TYPE")
+        env.delete("HTTP_ACCEPT")
         check_query(env["QUERY_STRING"].to_s)
         @app.call(env)
       end

@@ -7,6 +7,8 @@ module Updraft
       API = %r{\A/(?:sync|health|auth/.*|account/.+)\z}
       FINGERPRINTED = /[.-]\h{32}(?:@\dx)?\.\w+\z/
       TYPES = {".wasm" => "application/wasm", ".webmanifest" => "application/manifest+json"}.freeze
+      # The build leaves compressed copies beside its files.
+      PACKED = {"br" => ".br", "gzip" => ".gz"}.freeze
 
       POLICY = [
         "default-src 'self'",
@@ -27,24 +29,30 @@ module Updraft
       def initialize(app, folder)
         @app = app
         @folder = folder
-        @files = Rack::Deflater.new(Rack::Files.new(folder), sync: false, if: ->(_env, status, _headers, _body) { status == 200 })
+        @files = Rack::Files.new(folder)
       end
 
       def call(env)
         path = file_for(env)
         return @app.call(env) unless path
 
-        status, headers, body = @files.call(env.merge("PATH_INFO" => path))
-        headers = headers.to_hash.merge(
-          "Content-Security-Policy" => POLICY,
-          "Cache-Control" => FINGERPRINTED.match?(path) ? "public, max-age=31536000, immutable" : "no-cache",
-          "Vary" => "Accept, Accept-Encoding, Authorization"
-        )
-        type = TYPES[File.extname(path)]
-        [status, type ? headers.merge("Content-Type" => type) : headers, body]
+        accepted = Compression.accepted_encodings(env)
+        encoding, suffix = PACKED.find { |name, ending| accepted.include?(name) && file?(path + ending) }
+        status, headers, body = @files.call(env.except("HTTP_RANGE").merge("PATH_INFO" => "#{path}#{suffix}"))
+        headers["Content-Encoding"] = encoding if encoding
+        [status, headers.merge(headers_for(path)), body]
       end
 
       private
+
+      def headers_for(path)
+        {
+          "Content-Type" => TYPES.fetch(File.extname(path)) { |extension| Rack::Mime.mime_type(extension) },
+          "Content-Security-Policy" => POLICY,
+          "Cache-Control" => FINGERPRINTED.match?(path) ? "public, max-age=31536000, immutable" : "no-cache",
+          "Vary" => "Accept, Accept-Encoding, Authorization"
+        }
+      end
 
       # `/account` is both a screen and an endpoint: a browser's navigation asks for HTML and carries no token.
       def file_for(env)

@@ -19,7 +19,7 @@ module Updraft
         batch_id = Parameters.id(body, "batchId")
         # An upload's `rev` is the one value that nothing validates.
         @changes = rows.each_with_index.map { |row, index| Change.new(row, index).tap { row.delete("rev") } }
-        @digest = batch_id && OpenSSL::Digest.new("SHA256").hexdigest(JSON.generate([batch_id, rows]))
+        @digest = batch_id && OpenSSL::Digest.new("SHA256", JSON.generate([batch_id, rows])).hexdigest
       end
     end
   end
