@@ -1,7 +1,12 @@
 // A zone with daylight saving and an offset, so that no test passes only because it ran in UTC.
 process.env.TZ = "Europe/Berlin";
 
-const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" };
+const moduleNameMapper = {
+  "^@/(.*)$": "<rootDir>/src/$1",
+  "^@test/(.*)$": "<rootDir>/test/$1",
+  // Jest 29 cannot follow this package's wildcard exports.
+  "^chrono-node/en$": "<rootDir>/node_modules/chrono-node/dist/cjs/locales/en",
+};
 const roots = ["<rootDir>/src", "<rootDir>/test"];
 const esmOnly = "sql-template-tag|nanoid|ky|@noble";
 

@@ -3,13 +3,16 @@ import Plus from "lucide-react-native/icons/plus";
 import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState, type Ref } from "react";
 import { ScrollView, View, type TextInput } from "react-native";
 import { countLines } from "@/domain/outline";
+import type { Filter } from "@/domain/records";
 import { countOf } from "@/domain/wording";
 import { useDraft } from "@/runtime/use-draft";
 import { Button, FieldError, Icon, IconButton, makeStyles, radius, space, TARGET } from "@/ui";
 import { TokenInput } from "./token-input";
+import { TypedDateChip } from "./typed-date-chip";
 import { useAddTasks, type Added } from "./use-add-tasks";
 import { useCommand } from "./use-command";
 import { keepFocusInField, useTokenCompletion } from "./use-token-completion";
+import { useTypedDate } from "./use-typed-date";
 
 export interface AddFieldHandle {
   /** Puts the caret in the field, after adding `words` to whatever is there. */
@@ -22,6 +25,8 @@ export interface AddFieldProps {
   parentId?: string | null;
   /** What each new task starts with, such as the keyword that the list is filtered by. */
   start?: string;
+  /** The filter of the list that shows the new task, for saying where it will land. */
+  filter?: Filter;
   /** No frame, for the end of a list of subtasks. */
   inline?: boolean;
   onAdded?: (added: Added) => void;
@@ -29,7 +34,7 @@ export interface AddFieldProps {
 }
 
 /** Quick-add. Enter clears the field at once, so that typing never waits; text that could not be saved comes back. */
-export function AddField({ label, parentId = null, start = "", inline, onAdded, ref }: AddFieldProps) {
+export function AddField({ label, parentId = null, start = "", filter, inline, onAdded, ref }: AddFieldProps) {
   const styles = useStyles();
   const input = useRef<TextInput>(null);
   const [text, setDraft] = useDraft(`add:${parentId ?? ""}`);
@@ -52,6 +57,7 @@ export function AddField({ label, parentId = null, start = "", inline, onAdded, 
     setError(null);
   };
   const { suggestions, inputProps } = useTokenCompletion(text, type, focused);
+  const typedDate = useTypedDate(text, focused);
 
   const replaceStart = useEffectEvent(
     (from: string, to: string) => latest.current.trim() === from.trim() && setText(to),
@@ -88,7 +94,7 @@ export function AddField({ label, parentId = null, start = "", inline, onAdded, 
   const submit = () => {
     const typed = latest.current;
     if (countLines(typed) > 1) save(typed, () => addLines(typed));
-    else saveAsOne();
+    else save(typed, () => addOne(typedDate.take(typed)).then(onAdded));
   };
 
   const lineCount = countLines(text);
@@ -107,6 +113,7 @@ export function AddField({ label, parentId = null, start = "", inline, onAdded, 
             label={label}
             placeholder={label}
             value={text}
+            spans={typedDate.spans}
             enterKeyHint="done"
             aria-invalid={!!error}
             style={styles.input}
@@ -121,6 +128,9 @@ export function AddField({ label, parentId = null, start = "", inline, onAdded, 
           <IconButton label="Add" icon={ArrowUp} color="accent" onPress={submit} {...keepFocus} />
         )}
       </View>
+      {typedDate.reading && (
+        <TypedDateChip reading={typedDate.reading} parentId={parentId} filter={filter} onDismiss={typedDate.dismiss} />
+      )}
       {lineCount > 1 && (
         <View style={[styles.extra, styles.offer]} {...keepFocus}>
           <Button variant="quiet" label="Keep as one" onPress={saveAsOne} />

@@ -15,6 +15,7 @@ function formatter(options: Intl.DateTimeFormatOptions): (date: Date) => string 
 const weekday = formatter({ weekday: "short" });
 const dayThisYear = formatter({ weekday: "short", day: "numeric", month: "short" });
 const dayWithYear = formatter({ day: "numeric", month: "short", year: "numeric" });
+const numericDay = formatter({ day: "numeric", month: "numeric" });
 export const timeWords = formatter({ hour: "numeric", minute: "2-digit" });
 
 const NEAR_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
@@ -35,4 +36,18 @@ export function instantWords(at: Instant, today: string): string {
 
 export function dueWords(due: Due, today: string): string {
   return isPlainDate(due) ? dayWords(parseDue(due), today) : instantWords(Date.parse(due), today);
+}
+
+/** "Fri 12 Mar, 09:00": for checking a date, where a weekday alone could be this week's or the next. */
+export function fullDueWords(due: Due, today: string): string {
+  const date = parseDue(due);
+  const daysAway = differenceInCalendarDays(date, parseDue(today));
+  const day = daysAway > 1 && daysAway < 7 ? dayThisYear(date) : dayWords(date, today);
+  return isPlainDate(due) ? day : `${day}, ${timeWords(date)}`;
+}
+
+/** Whether the device's locale reads 4/5 as the 4th of May. */
+export function writesDayFirst(): boolean {
+  const sample = numericDay(new Date(2027, 10, 22, 12));
+  return sample.indexOf("22") <= sample.indexOf("11");
 }

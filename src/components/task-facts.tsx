@@ -3,9 +3,11 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import ListTree from "lucide-react-native/icons/list-tree";
 import Moon from "lucide-react-native/icons/moon";
+import Repeat from "lucide-react-native/icons/repeat";
 import TextAlignStart from "lucide-react-native/icons/text-align-start";
 import { StyleSheet, View } from "react-native";
 import { dayOf, parseDue } from "@/domain/due";
+import { repeatInWords } from "@/domain/repeat/words";
 import type { TaskRow } from "@/domain/task-row";
 import { Icon, space, Text, type ColorName, type Glyph } from "@/ui";
 import { dueWords, instantWords } from "./date-words";
@@ -29,7 +31,11 @@ export function factsOf(row: TaskRow, today: string, showParent: boolean): Fact[
     const color = overdue ? "danger" : isToday ? "accent" : undefined;
     facts.push({ icon: Calendar, text, color, spoken: `${overdue ? "overdue since" : "due"} ${text}` });
   }
-  if (asleepUntil !== null) {
+  if (row.repeat !== null && row.status === "open") {
+    const text = repeatInWords(row.repeat);
+    facts.push({ icon: Repeat, text, spoken: `repeats ${text}` });
+  }
+  if (asleepUntil !== null && asleepUntil !== row.repeat?.wakesAt) {
     const text = instantWords(asleepUntil, today);
     facts.push({ icon: Moon, text, spoken: `snoozed until ${text}` });
   }

@@ -5,6 +5,7 @@ import Check from "lucide-react-native/icons/check";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import Moon from "lucide-react-native/icons/moon";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import SkipForward from "lucide-react-native/icons/skip-forward";
 import Sun from "lucide-react-native/icons/sun";
 import Trash from "lucide-react-native/icons/trash";
 import type { TaskRow } from "@/domain/task-row";
@@ -14,7 +15,7 @@ import { showToken } from "./show-token";
 import type { Moves } from "./use-moves";
 import { useTaskActions } from "./use-task-actions";
 
-export type RowActionName = "toggle" | "snooze" | "wake" | "top" | "up" | "down" | "filter" | "remove";
+export type RowActionName = "toggle" | "snooze" | "wake" | "skip" | "top" | "up" | "down" | "filter" | "remove";
 
 export interface RowAction extends MenuItem {
   name: RowActionName;
@@ -39,6 +40,7 @@ export function useRowActions(row: TaskRow, moves: Moves | undefined): () => Row
       offer("toggle", "Complete", Check, () => tasks.complete([id]));
       offer("snooze", "Snooze", Moon, () => tasks.snooze([id]));
       if (row.asleepUntil !== null) offer("wake", "Wake now", Sun, () => tasks.wake([id]));
+      if (row.repeat !== null) offer("skip", "Skip this one", SkipForward, () => tasks.skip(id));
     }
     if (moves) {
       offer("top", "Move to top", ArrowUpToLine, () => moves.toTop(id));

@@ -1,13 +1,15 @@
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Check from "lucide-react-native/icons/check";
 import { dayOf } from "@/domain/due";
+import type { Due } from "@/domain/records";
 import { countOf } from "@/domain/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { haptics, useDialog } from "@/ui";
 import { completeTasks, countOpenSubtasks, reopenTask, type OpenSubtasks } from "@/workspace/completion";
 import { deleteTasks, restoreTask } from "@/workspace/deletion";
 import { snoozeTasks } from "@/workspace/edit-tasks";
-import { instantWords } from "./date-words";
+import { skipOccurrence } from "@/workspace/repeats/commands";
+import { dueWords, instantWords } from "./date-words";
 import { useCommand } from "./use-command";
 import { useSnoozePicker } from "./use-snooze-picker";
 
@@ -17,6 +19,7 @@ export interface TaskActions {
   reopen(id: string): Promise<boolean>;
   snooze(ids: readonly string[]): Promise<boolean>;
   wake(ids: readonly string[]): Promise<boolean>;
+  skip(id: string): Promise<boolean>;
   remove(ids: readonly string[]): Promise<boolean>;
   restore(id: string): Promise<boolean>;
 }
@@ -45,12 +48,18 @@ export function useTaskActions(): TaskActions {
     });
   }
 
+  function whenNext([due, ...others]: readonly Due[]): string {
+    if (due === undefined) return "";
+    if (others.length > 0) return `. ${others.length + 1} will repeat`;
+    return `. Next: ${dueWords(due, dayOf(workspace.now()))}`;
+  }
+
   return {
     async complete(ids) {
       const openSubtasks = await askAboutSubtasks(ids);
       if (openSubtasks === null) return false;
-      const done = await run(completeTasks(workspace, ids, openSubtasks), ({ count }) =>
-        count > 0 ? didTo(count, "Completed") : null,
+      const done = await run(completeTasks(workspace, ids, openSubtasks), ({ count, nextDues }) =>
+        count > 0 ? didTo(count, "Completed") + whenNext(nextDues) : null,
       );
       if (done) haptics.success();
       return !!done;
@@ -63,6 +72,7 @@ export function useTaskActions(): TaskActions {
       return !!(await run(snoozeTasks(workspace, ids, until), report));
     },
     wake: async (ids) => !!(await run(snoozeTasks(workspace, ids, null), "Back on your list")),
+    skip: async (id) => !!(await run(skipOccurrence(workspace, id), ({ nextDue }) => `Skipped${whenNext([nextDue])}`)),
     async remove(ids) {
       const confirmed = await dialog.confirm({
         title: ids.length === 1 ? "Delete this task?" : `Delete ${countOf(ids.length, "task")}?`,

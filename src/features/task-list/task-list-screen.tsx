@@ -38,7 +38,9 @@ export function TaskListScreen() {
       title="Tasks"
       subtitle={paged.total ? `${withCommas(paged.total)} open` : undefined}
       actions={<HistoryMenu />}
-      footer={<AddField ref={field} label="Add a task" start={token && `${token} `} onAdded={onAdded} />}
+      footer={
+        <AddField ref={field} label="Add a task" start={token && `${token} `} filter={filter} onAdded={onAdded} />
+      }
     >
       {token && (
         <View style={styles.filter}>
