@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { spawnSync } from "node:child_process";
 import { cpSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "./support";
@@ -107,6 +108,25 @@ test("a full disk is reported, keeps the text, and spoils nothing", { tag: "@des
   await session.send("Storage.overrideQuotaForOrigin", { origin });
   await add(page, "No room @new");
   await expect(rows(await device.relaunch())).toHaveText([/No room/, /Before/]);
+});
+
+test("a first visit that was cut short does not spoil the storage", { tag: "@desktop" }, async ({ page }) => {
+  await page.goto("/icons/icon.svg");
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle("expo-sqlite", { create: true });
+    await pool.getFileHandle("only-one-of-six", { create: true });
+  });
+  await page.goto("/");
+  await add(page, "Saved all the same");
+});
+
+test("`updraft` refuses a busy port instead of taking another", { tag: "@desktop" }, ({ appServer }) => {
+  const { port } = new URL(appServer.url);
+  const env = { ...process.env, PORT: port };
+  const { status, stderr } = spawnSync(process.execPath, ["bin/updraft.mjs"], { env, timeout: 30_000 });
+  expect(status).toBe(1);
+  expect(String(stderr)).toContain(`Port ${port} is in use`);
 });
 
 test("a shared link fills quick-add and saves nothing", { tag: "@phone" }, async ({ page }) => {
