@@ -8,6 +8,7 @@ module Updraft
     post "/sync", to: "sync.push"
 
     get "/account", to: "account.show"
+    get "/account/usage", to: "account.usage"
     put "/account/entitlement", to: "account.report_entitlement"
 
     post "/auth/create-account", to: "auth.request_sign_in_link"

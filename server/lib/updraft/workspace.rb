@@ -18,6 +18,8 @@ module Updraft
       raise Refusal.new(:unknown_head, "The server's data is older than this device's last sync. Pull everything and merge.")
     end
 
+    def usage = {tasks: owned(:tasks).where(deleted_at: nil).count, rows: Rows::TABLES.values.sum { |table| owned(table.sql_name).count }}
+
     def records(table, ids) = with_ids(table, ids).as_hash(:id)
 
     def rows(table, ids) = rows_of(table, with_ids(table, ids).order(:rev))
