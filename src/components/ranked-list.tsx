@@ -4,6 +4,7 @@ import type { TaskRow } from "@/domain/task-row";
 import { usePaged, type Paged } from "@/runtime/use-paged";
 import { Failed, Loading, SortableList, type SortableListHandle } from "@/ui";
 import { rankedQuery } from "@/workspace/task-queries";
+import { ListIdsContext } from "./selection";
 import { TaskRowView } from "./task-row-view";
 import { useDragOrder } from "./use-drag-order";
 import { useMoves } from "./use-moves";
@@ -70,19 +71,21 @@ export function RankedRows({
   if (paged.error) return <Failed message={paged.error.message} onRetry={paged.retry} />;
   if (paged.total === undefined) return <Loading />;
   return (
-    <SortableList
-      ref={list}
-      label={label}
-      count={total}
-      header={header}
-      footer={footer}
-      rowKey={(index) => rowAt(index)?.id}
-      renderRow={(index) => {
-        const row = rowAt(index);
-        return row && <TaskRowView row={row} moves={moves} highlighted={row.id === highlightedId} onOpen={onOpen} />;
-      }}
-      onRangeChange={paged.onRangeChange}
-      {...dragging}
-    />
+    <ListIdsContext value={paged.readIds}>
+      <SortableList
+        ref={list}
+        label={label}
+        count={total}
+        header={header}
+        footer={footer}
+        rowKey={(index) => rowAt(index)?.id}
+        renderRow={(index) => {
+          const row = rowAt(index);
+          return row && <TaskRowView row={row} moves={moves} highlighted={row.id === highlightedId} onOpen={onOpen} />;
+        }}
+        onRangeChange={paged.onRangeChange}
+        {...dragging}
+      />
+    </ListIdsContext>
   );
 }

@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import Moon from "lucide-react-native/icons/moon";
-import { memo, useState, type ReactNode } from "react";
+import { memo, use, useState, type ReactNode } from "react";
 import { Pressable, View, type GestureResponderEvent } from "react-native";
 import type { TaskRow } from "@/domain/task-row";
 import { useToday } from "@/runtime/use-workspace-state";
@@ -18,8 +18,11 @@ import {
   useLift,
   useMenu,
   useTheme,
+  type Anchor,
 } from "@/ui";
+import { useRowKeys } from "./row-keys";
 import { ScoreMark } from "./score-mark";
+import { ListIdsContext, useSelected, useSelection } from "./selection";
 import { showToken } from "./show-token";
 import { factsOf, TaskFacts } from "./task-facts";
 import { TokenText } from "./token-text";
@@ -58,6 +61,10 @@ export const TaskRowView = memo(function TaskRowView({
   const [touch, setTouch] = useState<"none" | "hover" | "press">("none");
   const actions = useRowActions(row, moves);
   const facts = factsOf(row, useToday(), showParent);
+  const selection = useSelection();
+  const list = use(ListIdsContext);
+  const isSelecting = useSelected((ids) => ids.size > 0);
+  const isSelected = useSelected((ids) => ids.has(row.id));
   const isLive = row.deletedAt === null;
   const isOpen = isLive && row.status === "open";
 
@@ -66,12 +73,17 @@ export const TaskRowView = memo(function TaskRowView({
       .find(({ name }) => name === wanted)
       ?.onPress();
   const swipe = (name: RowActionName, icon: typeof Check, color: string) =>
-    isOpen
+    isOpen && !isSelecting
       ? { color, content: <Icon icon={icon} size={22} color="onAccent" />, onSwipe: () => perform(name) }
       : undefined;
-  const showMenu = (event?: GestureResponderEvent) => {
-    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    void openMenu(row.text, actions(), x && y ? { x, y } : undefined);
+  const showMenu = (at?: Anchor) => void openMenu(row.text, actions(), at);
+  const keys = useRowKeys({ id: row.id, perform, showMenu });
+
+  const press = (event?: GestureResponderEvent) => {
+    const { shiftKey, ctrlKey, metaKey } = (event?.nativeEvent ?? {}) as Partial<MouseEvent>;
+    if (isLive && shiftKey) void selection.extendTo(row.id, list);
+    else if (isLive && (isSelecting || ctrlKey || metaKey)) selection.toggle(row.id, list);
+    else (onOpen ?? openTask)(row.id);
   };
 
   return (
@@ -80,8 +92,24 @@ export const TaskRowView = memo(function TaskRowView({
       right={swipe("toggle", Check, colors.accent)}
       left={swipe("snooze", Moon, colors.elevationHigh)}
     >
-      <View style={[styles.row, touch !== "none" && styles[touch], (highlighted || isOpenBeside) && styles.marked]}>
-        {isLive && (
+      <View
+        {...keys}
+        style={[
+          styles.row,
+          touch !== "none" && styles[touch],
+          (isSelecting ? isSelected : highlighted || isOpenBeside) && styles.marked,
+        ]}
+      >
+        {isLive && isSelecting && (
+          <Checkbox
+            shape="square"
+            label={`Select ${row.text}`}
+            checked={isSelected}
+            onChange={() => press()}
+            style={styles.check}
+          />
+        )}
+        {isLive && !isSelecting && (
           <Checkbox
             label={`Complete ${row.text}`}
             checked={row.status === "done"}
@@ -96,7 +124,8 @@ export const TaskRowView = memo(function TaskRowView({
             process.env.EXPO_OS === "web" ? undefined : actions().map(({ name, label }) => ({ name, label }))
           }
           onAccessibilityAction={({ nativeEvent }) => perform(nativeEvent.actionName)}
-          onPress={() => (onOpen ?? openTask)(row.id)}
+          {...(process.env.EXPO_OS === "web" && { dataSet: { opens: "" } })}
+          onPress={press}
           onLongPress={lift}
           delayLongPress={LONG_PRESS_MS}
           onPressIn={() => setTouch("press")}
@@ -108,7 +137,8 @@ export const TaskRowView = memo(function TaskRowView({
           <TokenText
             text={row.text}
             color={isOpen && row.asleepUntil === null ? "text" : "dim"}
-            onTokenPress={isLive ? showToken : undefined}
+            inert={isSelecting}
+            onTokenPress={isLive && !isSelecting ? showToken : undefined}
           />
           <TaskFacts facts={facts} />
         </Pressable>
@@ -118,7 +148,7 @@ export const TaskRowView = memo(function TaskRowView({
           <Touchable
             aria-label={`Actions for ${row.text}`}
             aria-haspopup="dialog"
-            onPress={showMenu}
+            onPress={(event) => showMenu(pointOf(event))}
             style={styles.menu}
           >
             {row.score !== null && (row.parent === null || row.score !== 0) && <ScoreMark score={row.score} />}
@@ -129,6 +159,12 @@ export const TaskRowView = memo(function TaskRowView({
     </Swipeable>
   );
 });
+
+/** Where a press was. A key press is nowhere. */
+function pointOf(event: GestureResponderEvent | undefined): Anchor | undefined {
+  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  return x && y ? { x, y } : undefined;
+}
 
 const useStyles = makeStyles(({ colors }) => ({
   row: {

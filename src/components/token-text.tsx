@@ -57,6 +57,9 @@ export function TokenText({ text, onTokenPress, inert, ...props }: TokenTextProp
   const pressing = (action: () => void) => ({
     onLongPress: lift,
     onPress: (event?: GestureResponderEvent) => {
+      // With a modifier key held, the click is for selecting the row.
+      const { shiftKey, ctrlKey, metaKey } = (event?.nativeEvent ?? {}) as Partial<MouseEvent>;
+      if (shiftKey || ctrlKey || metaKey) return;
       event?.stopPropagation();
       action();
     },

@@ -2,33 +2,43 @@ import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import Check from "lucide-react-native/icons/check";
+import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import Moon from "lucide-react-native/icons/moon";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import SkipForward from "lucide-react-native/icons/skip-forward";
+import SquareCheck from "lucide-react-native/icons/square-check";
 import Sun from "lucide-react-native/icons/sun";
 import Trash from "lucide-react-native/icons/trash";
+import { use } from "react";
 import type { TaskRow } from "@/domain/task-row";
 import { findTokens, SIGILS } from "@/domain/tokens";
 import type { MenuItem } from "@/ui";
+import { ListIdsContext, useSelection } from "./selection";
 import { showToken } from "./show-token";
+import { useBulkActions } from "./use-bulk-actions";
 import type { Moves } from "./use-moves";
 import { useTaskActions } from "./use-task-actions";
 
-export type RowActionName = "toggle" | "snooze" | "wake" | "skip" | "top" | "up" | "down" | "filter" | "remove";
+export type RowActionName =
+  "toggle" | "snooze" | "wake" | "skip" | "top" | "up" | "down" | "filter" | "nest" | "select" | "remove";
 
 export interface RowAction extends MenuItem {
   name: RowActionName;
+  onPress: () => Promise<unknown>;
 }
 
 /** All that can be done to a row. Its menu, swipes, keys and screen-reader actions each draw on this one list. */
 export function useRowActions(row: TaskRow, moves: Moves | undefined): () => RowAction[] {
   const tasks = useTaskActions();
+  const bulk = useBulkActions();
+  const selection = useSelection();
+  const list = use(ListIdsContext);
   return () => {
     const { id } = row;
     const actions: RowAction[] = [];
     const offer = (name: RowActionName, label: string, icon: RowAction["icon"], act: () => unknown) =>
-      actions.push({ name, label, icon, destructive: name === "remove", onPress: () => void act() });
+      actions.push({ name, label, icon, destructive: name === "remove", onPress: async () => act() });
 
     if (row.deletedAt !== null) {
       offer("toggle", "Restore", RotateCcw, () => tasks.restore(id));
@@ -47,6 +57,8 @@ export function useRowActions(row: TaskRow, moves: Moves | undefined): () => Row
       offer("up", "Move up", ArrowUp, () => moves.nudge(id, "up"));
       offer("down", "Move down", ArrowDown, () => moves.nudge(id, "down"));
     }
+    offer("nest", "Move under…", CornerDownRight, () => bulk.moveUnder([id], row.parent !== null));
+    offer("select", "Select", SquareCheck, () => selection.toggle(id, list));
     const [token] = findTokens(row.text);
     if (token) offer("filter", `Show only ${SIGILS[token.kind]}${token.name}`, ListFilter, () => showToken(token));
     offer("remove", "Delete", Trash, () => tasks.remove([id]));

@@ -1,14 +1,16 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
-import { useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 
 import type { Page, Range } from "@/domain/task-row";
 import type { Query } from "@/workspace/query";
 
+import { useWorkspace } from "./provider";
 import { useLiveQuery } from "./use-live-query";
 
 /** The window moves in steps of this many rows, and reaches at least half a step past what is drawn. */
 const STEP = 20;
 export const FIRST_RANGE: Range = { offset: 0, limit: 3 * STEP };
+const SELECTABLE_RANGE: Range = { offset: 0, limit: 5000 };
 
 export interface Paged<Row> {
   /** Undefined until the first rows have loaded. */
@@ -18,6 +20,8 @@ export interface Paged<Row> {
   page: Page<Row> | undefined;
   /** Tell it which rows are drawn. */
   onRangeChange: (drawn: { start: number; end: number }) => void;
+  /** The ids of the rows from the top, as many as one selection takes. */
+  readIds: () => Promise<string[]>;
   error: Error | null;
   retry: () => void;
 }
@@ -39,6 +43,16 @@ export function usePaged<Row extends { id: string }>(queryFor: (range: Range) =>
     error,
     refetch,
   } = useLiveQuery(queryFor(range), { keepPrevious: true, structuralSharing: shareRows });
+  const workspace = useWorkspace();
+  const latestQueryFor = useRef(queryFor);
+  useLayoutEffect(() => {
+    latestQueryFor.current = queryFor;
+  });
+  // Every row holds this function, so it must not change.
+  const [readIds] = useState(() => async () => {
+    const { rows } = await workspace.read(latestQueryFor.current(SELECTABLE_RANGE).run);
+    return rows.map(({ id }) => id);
+  });
   return {
     total: page?.total,
     rowAt: (index) => page?.rows[index - page.offset],
@@ -50,6 +64,7 @@ export function usePaged<Row extends { id: string }>(queryFor: (range: Range) =>
         const offset = Math.max(0, Math.floor(first / STEP - 1) * STEP);
         return { offset, limit: Math.ceil((last - offset) / STEP + 1) * STEP };
       }),
+    readIds,
     error,
     retry: () => void refetch(),
   };

@@ -28,23 +28,29 @@ export function ChooseDialog<T>({ title, message, options, anchor, answer }: Cho
   return (
     <SheetFrame title={title} anchor={anchor} onClose={() => answer(null)}>
       {!!message && <Text color="dim">{message}</Text>}
-      <View style={styles.options} {...(process.env.EXPO_OS === "web" && { onKeyDown: moveFocusWithArrows })}>
-        {options.map((option, index) => (
-          <ListRow
-            key={index}
-            title={option.label}
-            value={option.detail}
-            icon={option.icon}
-            destructive={option.destructive}
-            disabled={option.disabled}
-            aria-current={option.selected}
-            trailing={option.selected && <Icon icon={Check} color="accent" />}
-            onPress={() => answer(option.value)}
-            style={styles.option}
-          />
-        ))}
-      </View>
+      <Choices options={options} answer={answer} />
     </SheetFrame>
+  );
+}
+
+export function Choices<T>({ options, answer }: Pick<ChooseOptions<T>, "options"> & Answering<T>) {
+  return (
+    <View style={styles.options} {...(process.env.EXPO_OS === "web" && { onKeyDown: moveFocusWithArrows })}>
+      {options.map((option, index) => (
+        <ListRow
+          key={index}
+          title={option.label}
+          value={option.detail}
+          icon={option.icon}
+          destructive={option.destructive}
+          disabled={option.disabled}
+          aria-current={option.selected}
+          trailing={option.selected && <Icon icon={Check} color="accent" />}
+          onPress={() => answer(option.value)}
+          style={styles.option}
+        />
+      ))}
+    </View>
   );
 }
 

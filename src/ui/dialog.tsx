@@ -1,6 +1,7 @@
 import { createContext, Fragment, use, useState, type ReactNode } from "react";
 import { ChooseDialog, type ChooseOptions } from "./dialog-choose";
 import { DateDialog, type PickDateOptions } from "./dialog-date";
+import { FindDialog, type FindOptions } from "./dialog-find";
 import { ConfirmDialog, PromptDialog, type ConfirmOptions, type PromptOptions } from "./dialog-forms";
 import { OutletStore, useOutlet } from "./outlet";
 
@@ -8,6 +9,7 @@ import { OutletStore, useOutlet } from "./outlet";
 export interface Dialogs {
   confirm(options: ConfirmOptions): Promise<boolean>;
   choose<T>(options: ChooseOptions<T>): Promise<T | null>;
+  find<T>(options: FindOptions<T>): Promise<T | null>;
   prompt(options: PromptOptions): Promise<string | null>;
   /** Resolves to a plain date (`2027-03-15`), or to an ISO instant when a time was chosen. */
   pickDate(options: PickDateOptions): Promise<string | null>;
@@ -31,6 +33,7 @@ function createDialogs() {
   const dialogs: Dialogs = {
     confirm: async (options) => (await ask<true>((answer) => <ConfirmDialog {...options} answer={answer} />)) ?? false,
     choose: (options) => ask((answer) => <ChooseDialog {...options} answer={answer} />),
+    find: (options) => ask((answer) => <FindDialog {...options} answer={answer} />),
     prompt: (options) => ask((answer) => <PromptDialog {...options} answer={answer} />),
     pickDate: (options) => ask((answer) => <DateDialog {...options} answer={answer} />),
   };

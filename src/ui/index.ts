@@ -17,7 +17,7 @@ export { Menu, useMenu, type MenuItem } from "./menu";
 export { ProgressBar } from "./progress-bar";
 export { UiProvider } from "./provider";
 export { useReducedMotion } from "./reduced-motion";
-export { PlacementContext, Screen, type Placement } from "./screen";
+export { PlacementContext, Screen, ScreenBarContext, type Placement } from "./screen";
 export { Segmented } from "./segmented";
 export { Sheet } from "./sheet";
 export type { Anchor } from "./sheet-frame";

@@ -22,6 +22,9 @@ export interface Placement {
 
 export const PlacementContext = createContext<Placement>({});
 
+/** What the shell shows on every screen, just above its footer. */
+export const ScreenBarContext = createContext<ReactNode>(null);
+
 export interface ScreenProps {
   title: string;
   /** Dim words after the title, such as a count. */
@@ -44,6 +47,7 @@ export function Screen({ title, subtitle, compact, actions, onBack, scroll, foot
   const insets = useSafeAreaInsets();
   const { beside, aboveTabs, ...placement } = use(PlacementContext);
   const back = onBack ?? placement.onBack;
+  const bar = use(ScreenBarContext);
   useDocumentTitle(title);
 
   return (
@@ -85,6 +89,7 @@ export function Screen({ title, subtitle, compact, actions, onBack, scroll, foot
         )}
         <View style={styles.column}>
           {!beside && <ToastOutlet />}
+          {!beside && bar}
           {footer}
         </View>
       </View>

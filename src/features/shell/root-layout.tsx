@@ -1,12 +1,15 @@
 import { SplashScreen } from "expo-router";
 import { useEffect, type ReactNode } from "react";
+import { SelectionProvider } from "@/components/selection";
 import { startMonitoring } from "@/runtime/monitoring";
 import { ServicesProvider } from "@/runtime/provider";
 import { useSettings } from "@/runtime/use-live-query";
 import { useStartup } from "@/runtime/use-startup";
-import { UiProvider } from "@/ui";
+import { ScreenBarContext, UiProvider } from "@/ui";
+import { AppKeys } from "./app-keys";
 import { ErrorBoundary } from "./error-boundary";
 import { RootNavigator } from "./root-navigator";
+import { SelectionBar } from "./selection-bar";
 import { StartupScreen } from "./startup-screen";
 import { UpdateOffer } from "./update-offer";
 
@@ -35,11 +38,18 @@ export function RootLayout({ children }: { children: ReactNode }) {
   );
 }
 
+const selectionBar = <SelectionBar />;
+
 function App({ children }: { children: ReactNode }) {
   return (
     <UiProvider theme={useSettings().theme}>
       <ErrorBoundary>
-        <RootNavigator />
+        <SelectionProvider>
+          <ScreenBarContext value={selectionBar}>
+            <RootNavigator />
+          </ScreenBarContext>
+          {process.env.EXPO_OS === "web" && <AppKeys />}
+        </SelectionProvider>
       </ErrorBoundary>
       <UpdateOffer />
       {children}

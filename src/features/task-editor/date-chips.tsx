@@ -1,37 +1,16 @@
 import Calendar from "lucide-react-native/icons/calendar";
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Moon from "lucide-react-native/icons/moon";
-import Sun from "lucide-react-native/icons/sun";
-import Sunrise from "lucide-react-native/icons/sunrise";
 import { StyleSheet, View } from "react-native";
-import { dueWords, instantWords, timeWords } from "@/components/date-words";
+import { dueWords, instantWords } from "@/components/date-words";
+import { useDuePicker } from "@/components/use-due-picker";
 import { useSnoozePicker } from "@/components/use-snooze-picker";
-import { dayEnd, dayOf, isPlainDate, onDay, parseDue } from "@/domain/due";
-import type { Due } from "@/domain/records";
 import { useToday } from "@/runtime/use-workspace-state";
-import { Chip, type Dialogs, FieldError, type Glyph, space, useDialog } from "@/ui";
+import { Chip, FieldError, space } from "@/ui";
 import type { TaskDetail } from "@/workspace/task-queries";
 import type { TaskForm } from "./use-task-form";
 
-/** Another day keeps the time of day. Resolves to null if the person closes it. */
-async function pickDue(dialog: Dialogs, current: Due | null, today: string): Promise<Due | null> {
-  const quick = (label: string, icon: Glyph, day: string) => {
-    const value = onDay(current, day);
-    return { label, icon, value, detail: isPlainDate(value) ? undefined : timeWords(parseDue(value)) };
-  };
-  const chosen = await dialog.choose({
-    title: "Due date",
-    options: [
-      quick("Today", Sun, today),
-      quick("Tomorrow", Sunrise, dayOf(dayEnd(parseDue(today), 1))),
-      { label: "Pick a date and time…", icon: CalendarClock, value: "custom" },
-    ],
-  });
-  return chosen === "custom" ? dialog.pickDate({ title: "Due date", initialValue: current ?? today }) : chosen;
-}
-
 export function DateChips({ detail: { task, row }, form }: { detail: TaskDetail; form: TaskForm }) {
-  const dialog = useDialog();
+  const pickDue = useDuePicker();
   const today = useToday();
   const pickSnooze = useSnoozePicker();
   const { dueAt, snoozedUntil } = form.values;
@@ -42,7 +21,7 @@ export function DateChips({ detail: { task, row }, form }: { detail: TaskDetail;
   const error = form.errors.dueAt ?? form.errors.snoozedUntil;
 
   async function changeDue(): Promise<void> {
-    const picked = await pickDue(dialog, dueAt, today);
+    const picked = await pickDue({ current: dueAt });
     if (picked !== null) form.commit({ dueAt: picked });
   }
 

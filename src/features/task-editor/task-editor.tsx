@@ -1,8 +1,10 @@
+import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import Trash from "lucide-react-native/icons/trash";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AddField } from "@/components/add-field";
 import { goBack } from "@/components/go-back";
 import { RankedList } from "@/components/ranked-list";
+import { useBulkActions } from "@/components/use-bulk-actions";
 import { useTaskActions } from "@/components/use-task-actions";
 import { withCommas } from "@/domain/wording";
 import { IconButton, Screen, SectionTitle, space } from "@/ui";
@@ -13,6 +15,7 @@ import { DoneSubtasks } from "./done-subtasks";
 import { EditorButtons } from "./editor-buttons";
 import { RankingCard } from "./ranking-card";
 import { StatusNote } from "./status-note";
+import { TaskLinks } from "./task-links";
 import { TextCopies } from "./text-copies";
 import { NotesField, TitleField } from "./text-fields";
 import { useTaskForm } from "./use-task-form";
@@ -21,6 +24,7 @@ export function TaskEditor({ detail, reload }: { detail: TaskDetail; reload: () 
   const { task, row, ancestors, ranking } = detail;
   const form = useTaskForm(task, reload);
   const actions = useTaskActions();
+  const { moveUnder } = useBulkActions();
   const isLive = task.deletedAt === null;
   const { done, total } = row.subtasks;
 
@@ -37,6 +41,7 @@ export function TaskEditor({ detail, reload }: { detail: TaskDetail; reload: () 
       <StatusNote task={task} />
       <TitleField form={form} readOnly={!isLive} />
       <NotesField form={form} readOnly={!isLive} />
+      <TaskLinks text={`${form.values.text}\n${form.values.notes}`} />
       {isLive && (
         <>
           <TextCopies taskId={task.id} saveForm={form.save} />
@@ -64,7 +69,18 @@ export function TaskEditor({ detail, reload }: { detail: TaskDetail; reload: () 
       compact
       title={ancestors.length > 0 ? "Subtask" : "Task"}
       subtitle={form.hasUnsaved ? "Edited" : undefined}
-      actions={isLive && <IconButton label="Delete" icon={Trash} onPress={() => void remove()} />}
+      actions={
+        isLive && (
+          <>
+            <IconButton
+              label="Move under…"
+              icon={CornerDownRight}
+              onPress={() => void moveUnder([task.id], ancestors.length > 0)}
+            />
+            <IconButton label="Delete" icon={Trash} onPress={() => void remove()} />
+          </>
+        )
+      }
       footer={<EditorButtons task={task} form={form} />}
     >
       {isLive ? (

@@ -3,6 +3,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { View } from "react-native";
+import { RescheduleButton } from "@/components/reschedule-button";
 import { TaskRowView } from "@/components/task-row-view";
 import { useMoves } from "@/components/use-moves";
 import { withCommas } from "@/domain/wording";
@@ -55,9 +56,17 @@ function Section({ kind, count }: { kind: AttentionKind; count: number }) {
   const rows = useLiveQuery(attentionRowsQuery(kind, { offset: 0, limit }), { keepPrevious: true }).data ?? [];
   return (
     <View>
-      <Heading variant="caption" weight="semibold" color={kind === "overdue" ? "danger" : "dim"} style={styles.heading}>
-        {WORDS[kind].heading}
-      </Heading>
+      <View style={styles.sectionTop}>
+        <Heading
+          variant="caption"
+          weight="semibold"
+          color={kind === "overdue" ? "danger" : "dim"}
+          style={styles.heading}
+        >
+          {WORDS[kind].heading}
+        </Heading>
+        {kind === "overdue" && <RescheduleButton />}
+      </View>
       <View role="list" aria-label={WORDS[kind].heading}>
         {rows.map((row) => (
           <View key={row.id} role="listitem">
@@ -95,5 +104,12 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.softAccent,
   },
   words: { flex: 1 },
-  heading: { paddingHorizontal: space.gutter, paddingTop: space.md },
+  sectionTop: {
+    minHeight: 36,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+  heading: { paddingHorizontal: space.gutter },
 }));

@@ -1,0 +1,7 @@
+import type { ViewProps } from "react-native";
+import type { RowKeyHandlers } from "./row-keys.types";
+
+/** Keys are for browsers. A phone's rows offer the same through their menu and accessibility actions. */
+export function useRowKeys(_handlers: RowKeyHandlers): ViewProps {
+  return {};
+}

@@ -1,0 +1,105 @@
+import AtSign from "lucide-react-native/icons/at-sign";
+import Calendar from "lucide-react-native/icons/calendar";
+import Check from "lucide-react-native/icons/check";
+import CornerDownRight from "lucide-react-native/icons/corner-down-right";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Eraser from "lucide-react-native/icons/eraser";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import Moon from "lucide-react-native/icons/moon";
+import Trash from "lucide-react-native/icons/trash";
+import X from "lucide-react-native/icons/x";
+import { useEffect } from "react";
+import { BackHandler, View } from "react-native";
+import { useSelected, useSelection } from "@/components/selection";
+import { useBulkActions } from "@/components/use-bulk-actions";
+import { useTaskActions } from "@/components/use-task-actions";
+import { withCommas } from "@/domain/wording";
+import { IconButton, makeStyles, radius, space, Text, useMenu, type Glyph } from "@/ui";
+import { useKeyDown } from "./use-key-down";
+
+/** What can be done to the selected tasks. The selection ends with the screen that it was made on. */
+export function SelectionBar() {
+  const selection = useSelection();
+  useEffect(() => () => selection.clear(), [selection]);
+  return useSelected((ids) => ids.size > 0) && <Bar />;
+}
+
+function Bar() {
+  const styles = useStyles();
+  const selection = useSelection();
+  const count = useSelected((ids) => ids.size);
+  const tasks = useTaskActions();
+  const bulk = useBulkActions();
+  const openMenu = useMenu();
+
+  const item = (label: string, icon: Glyph, act: (ids: string[]) => Promise<boolean>) => ({
+    label,
+    icon,
+    onPress: () => void act([...selection.ids]).then((done) => done && selection.clear()),
+  });
+  const complete = item("Complete", Check, tasks.complete);
+  const snooze = item("Snooze", Moon, tasks.snooze);
+  const setDue = item("Set due date", Calendar, bulk.setDue);
+  const remove = { ...item("Delete", Trash, tasks.remove), destructive: true };
+  const showAll = () =>
+    void openMenu(`${withCommas(count)} selected`, [
+      ...(selection.readList
+        ? [{ label: "Select all", icon: ListChecks, onPress: () => void selection.selectAll() }]
+        : []),
+      complete,
+      snooze,
+      setDue,
+      item("Add a keyword or tag", AtSign, bulk.addToken),
+      item("Remove a keyword or tag", Eraser, bulk.removeToken),
+      item("Move under…", CornerDownRight, (ids) => bulk.moveUnder(ids, true)),
+      remove,
+    ]);
+
+  useKeyDown(({ key, command, field }) => {
+    const keys: Record<string, (() => void) | undefined> = {
+      x: complete.onPress,
+      s: snooze.onPress,
+      Delete: remove.onPress,
+      Backspace: remove.onPress,
+      m: showAll,
+    };
+    const action = command || field ? undefined : keys[key];
+    action?.();
+    return !!action;
+  });
+
+  useEffect(() => {
+    if (process.env.EXPO_OS !== "android") return;
+    const back = BackHandler.addEventListener("hardwareBackPress", () => {
+      selection.clear();
+      return true;
+    });
+    return () => back.remove();
+  }, [selection]);
+
+  return (
+    <View role="toolbar" aria-label="Selected tasks" style={styles.bar}>
+      <IconButton label="Stop selecting" icon={X} color="accent" onPress={() => selection.clear()} />
+      <Text aria-live="polite" variant="label" weight="semibold" color="accent" numeric style={styles.count}>
+        {withCommas(count)} selected
+      </Text>
+      {[complete, snooze, setDue].map((action) => (
+        <IconButton key={action.label} {...action} color="accent" />
+      ))}
+      <IconButton label="More actions" aria-haspopup="dialog" icon={Ellipsis} color="accent" onPress={showAll} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    marginHorizontal: space.md,
+    marginVertical: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.softAccent,
+  },
+  count: { flexGrow: 1 },
+}));

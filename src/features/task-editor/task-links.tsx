@@ -1,0 +1,34 @@
+import ExternalLink from "lucide-react-native/icons/external-link";
+import Mail from "lucide-react-native/icons/mail";
+import { StyleSheet, View } from "react-native";
+import { openLink } from "@/components/token-text";
+import { findLinks } from "@/domain/links";
+import { Chip, space } from "@/ui";
+
+const MOST = 20;
+
+/** The links in a task's title and notes. Inside a field a tap has to place the caret, so they open from here. */
+export function TaskLinks({ text }: { text: string }) {
+  const urls = [...new Set(findLinks(text).map(({ url }) => url))].slice(0, MOST);
+  if (urls.length === 0) return null;
+  return (
+    <View style={styles.links}>
+      {urls.map((url) => {
+        const label = url.replace(/^(?:https?:\/\/|mailto:)/i, "");
+        const icon = /^mailto:/i.test(url) ? Mail : ExternalLink;
+        return (
+          <Chip
+            key={url}
+            tone="neutral"
+            icon={icon}
+            label={label}
+            aria-label={`Open ${label}`}
+            onPress={() => openLink(url)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ links: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm } });
