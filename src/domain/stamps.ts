@@ -30,20 +30,50 @@ export function changedFields<R extends Synced>(record: R, patch: Patch<R>): Pat
   return Object.fromEntries(differing) as Patch<R>;
 }
 
+/** Once the app has written a field on the side, the stamp of its last edit is kept under this name. */
+export const editStampName = (name: string): string => `${name}Edit`;
+
+/** When a person last set a field. 0 if nobody has. */
+export function editStamp({ stamps }: Pick<Synced, "stamps">, name: string): Instant {
+  return stamps[editStampName(name)] ?? stamps[name] ?? 0;
+}
+
+export const TYPED_FIELDS = ["text", "notes"] as const;
+export type TypedField = (typeof TYPED_FIELDS)[number];
+export type Typed = Partial<Record<TypedField, string>>;
+
+/**
+ * What a pending record remembers of its last synced copy. Text and notes are left out while they are unchanged.
+ * `rev` is set when the server has been put back to an older copy, and is the revision that the record had before.
+ */
+export type Base = Typed & { stamps: Synced["stamps"]; rev?: string };
+
+export function baseOf({ stamps, text, notes }: Pick<Synced, "stamps"> & Typed): Base {
+  return text === undefined ? { stamps } : { stamps, text, notes: notes ?? "" };
+}
+
+function baseAfter(record: Synced & Typed, patch: object): Base | null {
+  const base = record.pending ? (record.base as Base | null) : { stamps: record.stamps };
+  const overwritten = TYPED_FIELDS.filter((field) => field in patch).map((field) => [field, record[field]]);
+  return base && { ...(Object.fromEntries(overwritten) as Typed), ...base };
+}
+
 /** An edit's stamp is later than any on its record, whatever this device's clock says. */
 export function applyPatch<R extends Synced>(record: R, patch: Patch<R>, kind: WriteKind, now: Instant): R {
   const updatedAt = Math.max(kind === "edit" ? now : 0, record.updatedAt + 1);
   const stamps = { ...record.stamps };
-  for (const name of Object.keys(patch).map(stampName)) {
-    stamps[name] = kind === "edit" ? updatedAt : (record.stamps[name] ?? 0) + 1;
+  const written = { updatedAt, stamps, pending: true, base: baseAfter(record, patch) };
+  const names = Object.keys(patch).map(stampName);
+  if (kind === "aside") {
+    for (const name of names) {
+      stamps[editStampName(name)] = editStamp(record, name);
+      stamps[name] = (record.stamps[name] ?? 0) + 1;
+    }
+    return { ...record, ...patch, ...written };
   }
-  if (kind === "aside") return { ...record, ...patch, updatedAt, stamps, pending: true };
-  return {
-    ...record,
-    deletedAt: null,
-    ...patch,
-    updatedAt,
-    stamps: { ...stamps, deletedAt: updatedAt },
-    pending: true,
-  };
+  for (const name of [...names, "deletedAt"]) {
+    stamps[name] = updatedAt;
+    delete stamps[editStampName(name)];
+  }
+  return { ...record, deletedAt: null, ...patch, ...written };
 }

@@ -10,6 +10,7 @@ import { Workspace } from "@/workspace/workspace";
 import { keepUpWithClock } from "./clock";
 import { keepCheckingEntitlement } from "./entitlement-checks";
 import { createQueryCache, queryOptionsOf } from "./query-cache";
+import { SyncService } from "./sync-service";
 
 export { NewerDatabaseError } from "@/db/migrations";
 
@@ -18,6 +19,7 @@ export interface Services {
   workspace: Workspace;
   queryCache: QueryClient;
   entitlements: Entitlements;
+  sync: SyncService;
   /** Stops all background work, finishes the queued writes and closes the database. */
   close(): Promise<void>;
 }
@@ -29,6 +31,7 @@ export async function createServices(connection: Connection): Promise<Services> 
   await queryCache.fetchQuery(queryOptionsOf(workspace, settingsQuery));
 
   const entitlements = await Entitlements.open(workspace, localBilling(workspace));
+  const sync = new SyncService(workspace, entitlements);
 
   const stops = [
     keepCheckingEntitlement(entitlements),
@@ -39,8 +42,10 @@ export async function createServices(connection: Connection): Promise<Services> 
     workspace,
     queryCache,
     entitlements,
+    sync,
     close: async () => {
       for (const stop of stops) stop();
+      await sync.stop();
       await workspace.database.close();
       queryCache.clear();
     },

@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { AddField, type AddFieldHandle } from "@/components/add-field";
 import { RankedRows, useRanked, type RankedListHandle } from "@/components/ranked-list";
+import { SyncBadge } from "@/components/sync-badge";
 import { AWAKE, withToken } from "@/domain/filter";
 import { normalName, SIGILS } from "@/domain/tokens";
 import { withCommas } from "@/domain/wording";
@@ -37,7 +38,12 @@ export function TaskListScreen() {
     <Screen
       title="Tasks"
       subtitle={paged.total ? `${withCommas(paged.total)} open` : undefined}
-      actions={<HistoryMenu />}
+      actions={
+        <>
+          <SyncBadge />
+          <HistoryMenu />
+        </>
+      }
       footer={
         <AddField ref={field} label="Add a task" start={token && `${token} `} filter={filter} onAdded={onAdded} />
       }

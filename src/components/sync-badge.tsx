@@ -1,0 +1,65 @@
+import { router } from "expo-router";
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import type { SignedIn } from "@/account/state";
+import { useSignedIn, useStanding } from "@/runtime/use-sync";
+import type { Standing } from "@/sync/standing";
+import { type Glyph, Icon, radius, space, TARGET, Text, Touchable } from "@/ui";
+
+export const STANDING_ICONS: Record<Standing["kind"], Glyph> = {
+  level: CloudCheck,
+  working: RefreshCw,
+  waiting: CloudOff,
+  stopped: CloudAlert,
+};
+
+/** An edit is usually sent well within this time, and then nothing shows. */
+const QUIET_MS = 2000;
+
+/** Says when changes are waiting or sync has stopped. Otherwise it is not there. */
+export function SyncBadge() {
+  const who = useSignedIn();
+  return who ? <WhileNotLevel who={who} /> : null;
+}
+
+function WhileNotLevel({ who }: { who: SignedIn }) {
+  const standing = useStanding(who);
+  return standing.kind === "level" ? null : <Badge standing={standing} />;
+}
+
+function Badge({ standing: { kind, brief } }: { standing: Standing }) {
+  const [hasLasted, setHasLasted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasLasted(true), QUIET_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (kind === "waiting" && !hasLasted) return null;
+
+  const color = kind === "stopped" ? "danger" : "dim";
+  return (
+    <Touchable onPress={() => router.navigate("/account")} style={styles.badge}>
+      <Icon icon={STANDING_ICONS[kind]} size={16} color={color} />
+      <Text variant="caption" color={color} numeric numberOfLines={2} style={styles.words}>
+        {brief}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minHeight: TARGET,
+    maxWidth: "50%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
+  },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { type LinkAction, MIN_PASSWORD } from "@/account/credentials";
+import type { SignedIn } from "@/account/state";
+import { Button, FieldError, Heading, Text } from "@/ui";
+
+import { PasswordField } from "./password-field";
+import { ServerAddressField, useServerAddress } from "./server-address";
+import { useAccountAction } from "./use-account-action";
+
+const WORDS: Record<LinkAction, { heading: string; button: string }> = {
+  "verify-account": { heading: "Choose a password", button: "Create account" },
+  "reset-password": { heading: "Choose a new password", button: "Save password" },
+  "email-auth": { heading: "Sign in with your link", button: "Sign in" },
+};
+
+interface MailedLinkProps {
+  action: LinkAction;
+  linkKey: string;
+  who: SignedIn | null;
+  onDone: () => void;
+}
+
+/** Spends a mailed key with the server that the app is set to. A link never names the server. */
+export function MailedLink({ action: kind, linkKey: key, who, onDone }: MailedLinkProps) {
+  const action = useAccountAction();
+  const address = useServerAddress();
+  const [password, setPassword] = useState("");
+  const [replaces] = useState(who?.expired ? null : who);
+  const { busy, errors } = action;
+
+  function spend(): void {
+    const credentials = kind === "email-auth" ? { action: kind, key } : { action: kind, key, password };
+    void action.run("spend", (client) =>
+      address
+        .save(client)
+        .then(() => client.signIn(credentials))
+        .then(onDone),
+    );
+  }
+
+  // A link must not switch accounts unasked.
+  const hasTried = useRef(kind !== "email-auth" || replaces !== null);
+  const spendAtOnce = useEffectEvent(spend);
+  useEffect(() => {
+    if (!hasTried.current) spendAtOnce();
+    hasTried.current = true;
+  }, []);
+
+  return (
+    <>
+      <Heading>{WORDS[kind].heading}</Heading>
+      {replaces && (
+        <Text color="dim">You are signed in as {replaces.email}. Going on signs you in to the link's account.</Text>
+      )}
+      {kind !== "email-auth" && (
+        <PasswordField
+          autoFocus
+          label="Password"
+          hint={`At least ${MIN_PASSWORD} characters.`}
+          autoComplete="new-password"
+          value={password}
+          error={errors.password}
+          onChangeText={(text) => {
+            setPassword(text);
+            action.clearErrors();
+          }}
+          onSubmitEditing={spend}
+        />
+      )}
+      {!!errors.form && <FieldError>{errors.form}</FieldError>}
+      <Button variant="primary" label={WORDS[kind].button} busy={busy === "spend"} onPress={spend} />
+      <Button variant="quiet" label="Cancel" onPress={onDone} />
+      <ServerAddressField address={address} action={action} />
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { useQuery } from "@tanstack/react-query";
+import { StyleSheet, View } from "react-native";
+
+import type { SignedIn } from "@/account/state";
+import { useCommand } from "@/components/use-command";
+import { useExport } from "@/components/use-export";
+import { Refusal } from "@/domain/refusal";
+import { countOf } from "@/domain/wording";
+import { useServices } from "@/runtime/provider";
+import type { SyncClient } from "@/sync/client";
+import { Button, Failed, FieldError, Heading, ListRow, ListSection, Loading, space, Text } from "@/ui";
+
+import { useAccountAction } from "./use-account-action";
+
+/** Asked before any task leaves a device that had some of its own. */
+export function MergePrompt({ who }: { who: SignedIn }) {
+  const { sync, workspace } = useServices();
+  const { explain } = useCommand();
+  const { busy, errors, run } = useAccountAction();
+  const { save } = useExport();
+  const {
+    data: counts,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ["mergeCounts", who.address, who.userId],
+    queryFn: async () => (await sync.client()).mergeCounts(),
+    staleTime: 0,
+    gcTime: 0,
+  });
+
+  async function replaceWorkspace(client: SyncClient): Promise<void> {
+    const { undoable } = workspace.history;
+    if (!(await save("json"))) return;
+    if (workspace.history.undoable !== undoable) {
+      throw new Refusal("Your tasks changed while they were being saved, so nothing was replaced. Try again.");
+    }
+    await client.answerMerge("use-account");
+  }
+
+  const cancel = (
+    <Button
+      variant="quiet"
+      label="Cancel"
+      busy={busy === "cancel"}
+      onPress={() => void run("cancel", (client) => client.signOut())}
+    />
+  );
+  if (error) {
+    return (
+      <Failed title="Can't finish signing in" message={explain(error)} onRetry={() => void refetch()}>
+        {cancel}
+      </Failed>
+    );
+  }
+  if (!counts) return <Loading />;
+
+  return (
+    <>
+      <Heading>Merge this device's tasks?</Heading>
+      <Text color="dim">Nothing has been sent yet, and no choice here removes anything from the account.</Text>
+      <ListSection>
+        <ListRow title="This device" value={countOf(counts.device, "task")} />
+        <ListRow title={who.email} value={countOf(counts.account, "task")} />
+      </ListSection>
+      {!!errors.form && <FieldError>{errors.form}</FieldError>}
+      <View style={styles.choice}>
+        <Button
+          variant="primary"
+          label="Merge"
+          busy={busy === "merge"}
+          onPress={() => void run("merge", (client) => client.answerMerge("merge"))}
+        />
+        <Text variant="caption" color="dim" center>
+          Keeps the tasks from both, on all your devices.
+        </Text>
+      </View>
+      <View style={styles.choice}>
+        <Button
+          label="Use the account's tasks"
+          disabled={!who.proSync}
+          busy={busy === "replace"}
+          onPress={() => void run("replace", replaceWorkspace)}
+        />
+        <Text variant="caption" color="dim" center>
+          {who.proSync
+            ? "Saves this device's tasks to a file, then replaces them."
+            : "Needs Pro+Sync, which this account does not have."}
+        </Text>
+      </View>
+      {cancel}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { gap: space.xs } });

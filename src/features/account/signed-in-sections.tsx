@@ -1,0 +1,55 @@
+import CircleUser from "lucide-react-native/icons/circle-user";
+import LogOut from "lucide-react-native/icons/log-out";
+import Trash from "lucide-react-native/icons/trash";
+
+import type { SignedIn } from "@/account/state";
+import { countOf } from "@/domain/wording";
+import { useStanding } from "@/runtime/use-sync";
+import { FieldError, ListRow, ListSection, useDialog, useToast } from "@/ui";
+
+import { SyncSection } from "./sync-section";
+import { useAccountAction } from "./use-account-action";
+
+export function SignedInSections({ who }: { who: SignedIn }) {
+  const dialog = useDialog();
+  const toast = useToast();
+  const standing = useStanding(who);
+  const { busy, errors, run } = useAccountAction();
+
+  async function signOut(): Promise<void> {
+    const message = `${countOf(standing.changes, "change")} will stay on this device only, until you sign in again.`;
+    const question = { title: "Sign out before syncing?", message, confirmLabel: "Sign out" };
+    if (standing.changes > 0 && !(await dialog.confirm(question))) return;
+    if (await run("out", (client) => client.signOut())) toast.show("Signed out. Your tasks are still on this device.");
+  }
+
+  async function deleteAccount(): Promise<void> {
+    const isSure = await dialog.confirm({
+      title: "Delete your account?",
+      message: `This erases ${who.email} and all its tasks from the server, for good. Your devices keep their own copies, and a subscription is not ended.`,
+      confirmLabel: "Delete account",
+      destructive: true,
+    });
+    if (isSure && (await run("delete", (client) => client.deleteAccount()))) {
+      toast.show("Account deleted. Your tasks are still on this device.");
+    }
+  }
+
+  return (
+    <>
+      <SyncSection who={who} standing={standing} />
+      <ListSection title="Signed in">
+        <ListRow title={who.email} subtitle={who.address} icon={CircleUser} />
+        <ListRow title="Sign out" icon={LogOut} disabled={busy !== null} onPress={() => void signOut()} />
+        <ListRow
+          title="Delete account"
+          icon={Trash}
+          destructive
+          disabled={busy !== null}
+          onPress={() => void deleteAccount()}
+        />
+      </ListSection>
+      {!!errors.form && <FieldError>{errors.form}</FieldError>}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useSyncExternalStore } from "react";
+
+import type { SignedIn } from "@/account/state";
+import { backlogQuery, signedInQuery } from "@/sync/queries";
+import { type Standing, standingOf } from "@/sync/standing";
+import type { SyncStatus } from "@/sync/status";
+
+import { useServices } from "./provider";
+import { useLiveQuery } from "./use-live-query";
+
+/** Undefined while it loads. */
+export function useSignedIn(): SignedIn | null | undefined {
+  return useLiveQuery(signedInQuery).data;
+}
+
+export function useSyncStatus<Key extends keyof SyncStatus>(key: Key): SyncStatus[Key] {
+  const { status } = useServices().sync;
+  return useSyncExternalStore(status.subscribe, () => status.current[key]);
+}
+
+export function useStanding(who: SignedIn): Standing {
+  const backlog = useLiveQuery(backlogQuery).data;
+  const status = {
+    progress: useSyncStatus("progress"),
+    trouble: useSyncStatus("trouble"),
+    isPaused: useSyncStatus("isPaused"),
+  };
+  return standingOf(who, status, backlog ?? { changes: 0, refused: [] });
+}

@@ -1,0 +1,103 @@
+import type { LocalValue } from "@/db/local-values";
+import type { Transaction } from "@/db/transaction";
+import {
+  forgetDeletes,
+  markMissing,
+  markStored,
+  setBases,
+  tablesWithUnsent,
+  unsentDeletes,
+  unsentRecords,
+} from "@/db/unsent";
+import type { Synced } from "@/domain/records";
+import { type Base, baseOf, type Typed } from "@/domain/stamps";
+
+import { receive } from "./receive";
+import { updateLink } from "./round";
+import { LINK, SET_ASIDE } from "./state";
+import { byTable, type Receipt, toPurgedUpload, toUpload, type Upload } from "./wire";
+
+export interface Batch {
+  batchId: string;
+  changes: Upload[];
+}
+
+/** The batch that has been sent and not answered. It is sent again unchanged, so that it is stored once. */
+export const BATCH: LocalValue<Batch | null> = { key: "sync.batch", initial: null };
+
+/** Long notes end a batch early, far below the server's limit of 16 MB. */
+const MOST_CHARACTERS = 1_000_000;
+
+/** Gathers unsent changes, and keeps them as the batch. Null if there are none. */
+export async function openBatch(tx: Transaction, batchId: string, limit: number): Promise<Batch | null> {
+  const setAside = await tx.local(SET_ASIDE);
+  const changes: Upload[] = [];
+  let characters = 0;
+  for (const table of await tablesWithUnsent(tx)) {
+    if (changes.length >= limit || characters > MOST_CHARACTERS) break;
+    const refused = setAside
+      .filter((row) => row.table === table)
+      .map(({ id, updatedAt }): [string, number] => [id, updatedAt]);
+    for (const record of await unsentRecords(tx, table, limit - changes.length, refused)) {
+      if (characters > MOST_CHARACTERS) break;
+      const { text = "", notes = "", value = "" } = record as Typed & { value?: string };
+      characters += text.length + notes.length + value.length;
+      changes.push(toUpload(table, record));
+    }
+    changes.push(...(await unsentDeletes(tx, table, limit - changes.length)).map(toPurgedUpload));
+  }
+  if (changes.length === 0) return null;
+  await tx.setLocal(BATCH, { batchId, changes });
+  return { batchId, changes };
+}
+
+/** Takes in the server's answer. Gives whether the device now has all that the server has. */
+export async function closeBatch(tx: Transaction, batch: Batch, receipt: Receipt): Promise<boolean> {
+  const sentByTable = byTable(batch.changes);
+  for (const [table, accepted] of byTable(receipt.accepted)) {
+    const sent = new Map(sentByTable.get(table)?.map((change) => [change.id, change]));
+    const isPurged = ({ id }: { id: string }): boolean => sent.get(id)?.purged === true;
+    await forgetDeletes(
+      tx,
+      table,
+      accepted.filter(isPurged).map(({ id }) => id),
+    );
+    const changedSince = await markStored(
+      tx,
+      table,
+      accepted.map(({ id, rev }) => [id, rev, Date.parse(sent.get(id)?.updatedAt as string) || 0]),
+    );
+    await setBases(
+      tx,
+      table,
+      changedSince.map((id): [string, Base] => [id, baseOf({ stamps: {}, ...(sent.get(id) as Partial<Synced>) })]),
+    );
+  }
+  for (const [table, missing] of byTable(receipt.missing)) {
+    await markMissing(
+      tx,
+      table,
+      missing.map(({ id }) => id),
+    );
+  }
+  await receive(tx, receipt.conflicts);
+  await tx.setLocal(BATCH, null);
+
+  const { cursor } = await tx.local(LINK);
+  const isLevel = cursor === receipt.cursorBefore;
+  await updateLink(tx, { head: receipt.head, cursor: isLevel ? receipt.cursorAfter : cursor });
+  return isLevel;
+}
+
+/** The server wrote nothing of the batch because of one change, so the rest can go without it. */
+export async function setAsideChange(
+  tx: Transaction,
+  { table, id, purged, updatedAt }: Upload,
+  reason: string,
+): Promise<void> {
+  await tx.setLocal(BATCH, null);
+  // A server can hold no row under an id or a time that it refuses, so there is nothing there to delete.
+  if (purged === true) return forgetDeletes(tx, table, [id]);
+  const others = (await tx.local(SET_ASIDE)).filter((row) => row.table !== table || row.id !== id);
+  await tx.setLocal(SET_ASIDE, [...others, { table, id, updatedAt: Date.parse(updatedAt as string), reason }]);
+}
