@@ -49,8 +49,9 @@ export function useRowKeys({ id, perform, showMenu }: RowKeyHandlers): ViewProps
         selection.toggle(nextId, list, true);
       }
       focusRow(next);
-    } else if (key === "m") showMenu();
-    else if (action && selection.ids.size === 0 && !altKey) void perform(action);
+    } else if (selection.ids.size > 0 || altKey) return;
+    else if (key === "m") showMenu();
+    else if (action) void perform(action);
     else return;
     event.preventDefault();
   };

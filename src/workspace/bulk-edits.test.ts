@@ -54,6 +54,12 @@ test("rescheduling keeps each time of day that is still to come, and leaves noth
   expect(await stored()).toEqual([null, null, null, null]);
 });
 
+test("tasks that are given one date keep the order in which they were chosen", async () => {
+  const { workspace, ids, texts } = await deviceWith("a", "b", "c");
+  await setDueDates(workspace, [ids[2], ids[0], ids[1]], "2027-03-20");
+  expect(await texts()).toEqual(["c", "a", "b"]);
+});
+
 test("a task moves under another with its subtasks, which reopens it, and back to top level", async () => {
   const device = await deviceWith("Home", "Paint", "  Buy brushes");
   const [home, paint] = device.ids;

@@ -18,7 +18,8 @@ export type BulkEdited = Outcome<Linked & { count: number }>;
 /** `editOf` gives nothing for a task that stays as it is. */
 async function editEach(change: Change, ids: readonly string[], editOf: (task: Task) => TaskEdit | undefined) {
   const result = { untracked: [] as string[], count: 0 };
-  for (const batch of batchesOf(ids)) {
+  // Last batch first, since tasks that get a due date go above those that already have it.
+  for (const batch of batchesOf(ids).reverse()) {
     const edits = (await liveTasks(change.db, batch)).flatMap((record) => {
       const patch = editOf(record);
       return patch ? { record, patch } : [];

@@ -7,13 +7,14 @@ export function taskIsGone(): Refusal {
   return new Refusal("That task has been deleted.");
 }
 
-/** Refuses only if none of them is left. */
+/** In the order of `ids`. Refuses only if none of them is left. */
 export async function liveTasks(db: Reader, ids: readonly string[]): Promise<Task[]> {
-  const tasks: Task[] = [];
-  for (const batch of batchesOf(ids))
-    tasks.push(...(await db.get("task", batch)).filter(({ deletedAt }) => deletedAt === null));
-  if (tasks.length === 0 && ids.length > 0) throw taskIsGone();
-  return tasks;
+  const found = new Map<string, Task>();
+  for (const batch of batchesOf(ids)) {
+    for (const task of await db.get("task", batch)) if (task.deletedAt === null) found.set(task.id, task);
+  }
+  if (found.size === 0 && ids.length > 0) throw taskIsGone();
+  return [...new Set(ids)].flatMap((id) => found.get(id) ?? []);
 }
 
 export function distinct(tasks: readonly Task[]): Task[] {
