@@ -3,7 +3,7 @@ import { isPlainDate, parseDue } from "@/domain/due";
 import type { Due, Instant } from "@/domain/records";
 
 /** Making a formatter is slow, so each is made when it is first needed, and again only if the time zone changes. */
-function formatter(options: Intl.DateTimeFormatOptions): (date: Date) => string {
+export function formatter(options: Intl.DateTimeFormatOptions): (date: Date) => string {
   let made: { offset: number; format: Intl.DateTimeFormat } | undefined;
   return (date) => {
     const offset = new Date().getTimezoneOffset();

@@ -1,5 +1,36 @@
-import { Screen } from "@/ui";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import Trash from "lucide-react-native/icons/trash";
+import { DayHeading, DayList } from "@/components/day-list";
+import { parseDue } from "@/domain/due";
+import { countOf } from "@/domain/wording";
+import { usePaged } from "@/runtime/use-paged";
+import { useToday } from "@/runtime/use-workspace-state";
+import { Empty, Screen } from "@/ui";
+import { deletedQuery, KEEP_DELETED_DAYS } from "@/workspace/day-queries";
+import { DeletedRowView } from "./deleted-row-view";
 
 export function DeletedScreen() {
-  return <Screen title="Recently deleted" />;
+  const paged = usePaged(deletedQuery);
+  const today = useToday();
+  const timeLeft = (day: string) => {
+    const days = KEEP_DELETED_DAYS - differenceInCalendarDays(parseDue(today), parseDue(day));
+    return days > 0 ? `${countOf(days, "day")} left` : "Last day";
+  };
+  return (
+    <Screen title="Recently deleted">
+      <DayList
+        label="Recently deleted"
+        paged={paged}
+        renderHeading={(day) => <DayHeading day={day} detail={timeLeft(day)} />}
+        renderRow={(row) => <DeletedRowView row={row} />}
+        empty={
+          <Empty
+            icon={Trash}
+            title="Nothing deleted"
+            message={`A task that you delete waits here for ${KEEP_DELETED_DAYS} days, in case you want it back.`}
+          />
+        }
+      />
+    </Screen>
+  );
 }

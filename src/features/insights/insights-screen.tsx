@@ -1,5 +1,54 @@
-import { Screen } from "@/ui";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import { useState } from "react";
+import { FEWEST_COMPLETIONS, peakOf, PERIODS, type Insights, type Period } from "@/domain/insights";
+import { countOf, withCommas } from "@/domain/wording";
+import { useLiveQuery, useSettings } from "@/runtime/use-live-query";
+import { Card, Empty, Failed, Loading, Screen, Segmented, Text } from "@/ui";
+import { insightsQuery } from "@/workspace/insights";
+import { CompletedChart, WorkloadChart } from "./day-charts";
+import { Heatmap } from "./heatmap";
+import { TopKeywords } from "./top-keywords";
+import { peakWords } from "./words";
+
+const PERIOD_OPTIONS = PERIODS.map((days) => ({ value: days, label: `${days} days` }));
 
 export function InsightsScreen() {
-  return <Screen title="Insights" />;
+  const [period, setPeriod] = useState<Period>(7);
+  const { data, error, refetch } = useLiveQuery(insightsQuery(period), { keepPrevious: true });
+  return (
+    <Screen title="Insights" scroll>
+      {error ? (
+        <Failed message={error.message} onRetry={() => void refetch()} />
+      ) : !data ? (
+        <Loading />
+      ) : data.completions < FEWEST_COMPLETIONS ? (
+        <Empty
+          icon={ChartColumn}
+          title={`${FEWEST_COMPLETIONS - data.completions} to go`}
+          message="Complete a few tasks to see patterns."
+        />
+      ) : (
+        <>
+          <MostProductive insights={data} />
+          <Segmented label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+          <CompletedChart days={data.days} />
+          <WorkloadChart days={data.days} />
+          <Heatmap hours={data.hours} />
+          <TopKeywords />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function MostProductive({ insights: { hours, completions } }: { insights: Insights }) {
+  const peak = peakOf(hours, useSettings().weekStart);
+  return (
+    <Card title="Most productive">
+      <Text variant="heading">{peakWords(peak)}</Text>
+      <Text variant="caption" color="dim">
+        You finished {withCommas(peak.count)} of your {countOf(completions, "task")} then.
+      </Text>
+    </Card>
+  );
 }

@@ -1,5 +1,148 @@
-import { Screen } from "@/ui";
+import SearchIcon from "lucide-react-native/icons/search";
+import X from "lucide-react-native/icons/x";
+import { useEffect, useRef } from "react";
+import { StyleSheet, type TextInput } from "react-native";
+import { filterWords } from "@/components/filter-words";
+import { TaskRowView } from "@/components/task-row-view";
+import { NO_FILTER, withTypedTokens } from "@/domain/filter";
+import type { Filter } from "@/domain/records";
+import { MAX_TEXT } from "@/domain/task-input";
+import { withCommas } from "@/domain/wording";
+import { useLiveQuery } from "@/runtime/use-live-query";
+import { usePaged } from "@/runtime/use-paged";
+import { useKeywords } from "@/runtime/use-workspace-state";
+import {
+  Button,
+  Empty,
+  Failed,
+  IconButton,
+  Loading,
+  Screen,
+  space,
+  TextField,
+  useWide,
+  WindowedList,
+  type WindowedListHandle,
+} from "@/ui";
+import { tagNamesQuery } from "@/workspace/keywords/queries";
+import { matchCountQuery, searchQuery } from "@/workspace/search";
+import { FilterChips } from "./filter-chips";
+import { SaveViewButton } from "./save-view-button";
+import { bestGuess, finished, halfTypedIn, type KnownNames } from "./typed-filter";
+import { useAddressFilter } from "./use-address-filter";
 
 export function SearchScreen() {
-  return <Screen title="Search" />;
+  const field = useRef<TextInput>(null);
+  const list = useRef<WindowedListHandle>(null);
+  const { filter: typed, setFilter, flush, isSettled } = useAddressFilter();
+  const known = useKnownNames();
+  const half = halfTypedIn(typed, known);
+  const filter = withTypedTokens(bestGuess(typed, half));
+  const { paged, count, countWords } = useResults(filter, isSettled);
+
+  // On a phone the keyboard would hide the chips and the tabs.
+  const wide = useWide();
+  useEffect(() => {
+    if (wide) field.current?.focus();
+  }, [wide]);
+
+  const change = (next: Filter) => {
+    setFilter(next);
+    paged.onRangeChange({ start: 0, end: 0 });
+    if (count > 0) list.current?.scrollToIndex(0);
+  };
+  const clearText = () => {
+    change({ ...typed, query: "" });
+    field.current?.focus();
+  };
+
+  return (
+    <Screen title="Search" subtitle={countWords} actions={<SaveViewButton filter={filter} />}>
+      <TextField
+        ref={field}
+        label="Search"
+        hideLabel
+        placeholder="Words, @keywords or #tags"
+        icon={SearchIcon}
+        value={typed.query}
+        maxLength={MAX_TEXT}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        blurOnSubmit={!half && !wide}
+        onChangeText={(query) => change({ ...typed, query })}
+        onSubmitEditing={() => half?.names[0] && change(finished(typed, half, half.names[0]))}
+        onBlur={flush}
+        trailing={typed.query !== "" && <IconButton label="Clear text" icon={X} size={18} onPress={clearText} />}
+        containerStyle={styles.field}
+      />
+      {paged.error ? (
+        <Failed message={paged.error.message} onRetry={paged.retry} />
+      ) : (
+        <WindowedList
+          ref={list}
+          label="Search results"
+          count={count}
+          rowKey={(index) => paged.rowAt(index)?.id}
+          renderRow={(index) => {
+            const row = paged.rowAt(index);
+            return row && <TaskRowView row={row} showParent />;
+          }}
+          onRangeChange={paged.onRangeChange}
+          header={<FilterChips filter={typed} known={known} half={half} onChange={change} />}
+          footer={
+            paged.total === undefined ? (
+              <Loading />
+            ) : count === 0 ? (
+              <NoResults filter={filter} onClear={() => change(NO_FILTER)} />
+            ) : null
+          }
+        />
+      )}
+    </Screen>
+  );
 }
+
+/** Keywords by elevation, and tags by name. */
+function useKnownNames(): KnownNames {
+  const keywords = [...useKeywords().byName.values()];
+  return {
+    keyword: keywords
+      .sort((a, b) => Number(b.tracked) - Number(a.tracked) || b.elevation - a.elevation)
+      .map(({ name }) => name),
+    tag: useLiveQuery(tagNamesQuery).data ?? [],
+  };
+}
+
+/** Rows come first. A long result is counted only once they are there and the typing has paused. */
+function useResults(filter: Filter, isSettled: boolean) {
+  const paged = usePaged((range) => searchQuery({ filter }, range));
+  const { page, total = 0 } = paged;
+  const hasMore = page !== undefined && total > page.offset + page.rows.length;
+  const counted = useLiveQuery(matchCountQuery({ filter }), { enabled: hasMore && isSettled }).data;
+  const count = hasMore ? Math.max(counted ?? 0, total) : total;
+  const figure =
+    hasMore && counted === undefined ? `${withCommas(total - 1)}+` : withCommas(hasMore ? (counted ?? 0) : total);
+  return { paged, count, countWords: total === 0 ? undefined : figure };
+}
+
+function NoResults({ filter, onClear }: { filter: Filter; onClear: () => void }) {
+  if (filterWords(filter) === filterWords(NO_FILTER)) {
+    return (
+      <Empty
+        icon={SearchIcon}
+        title="Nothing to search yet"
+        message="Once you add tasks, you can find them here by their words and notes."
+      />
+    );
+  }
+  return (
+    <Empty icon={SearchIcon} title="No tasks match" message={filterWords(filter)}>
+      <Button label="Clear search" onPress={onClear} />
+    </Empty>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.sm },
+});

@@ -1,24 +1,34 @@
 import { router, useSegments } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ListTodo from "lucide-react-native/icons/list-todo";
 import Wind from "lucide-react-native/icons/wind";
 import { useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLiveQuery } from "@/runtime/use-live-query";
 import { Icon, makeStyles, radius, space, TARGET, Text } from "@/ui";
+import { viewsQuery } from "@/workspace/views";
 import { destinations, type Destination } from "./destinations";
 import { NavLink } from "./nav-link";
 
 const { tasks, upcoming, search, completed, keywords, insights, views, deleted, account, settings } = destinations;
-const upper = [{ ...tasks, icon: ListTodo }, upcoming, search, completed, keywords, insights, views];
+const upper = [{ ...tasks, icon: ListTodo }, upcoming, search, completed, keywords, insights];
 const lower = [deleted, account, settings];
 
-export function Sidebar({ route }: { route: string }) {
+/** `viewId` is the saved view that is open, if one is. */
+export function Sidebar({ route, viewId }: { route: string; viewId?: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const follow = useFollowAfterClosingPane();
+  const saved = (useLiveQuery(viewsQuery).data ?? []).map(({ id, name }) => ({
+    route: `views/${id}`,
+    href: `/views/${id}`,
+    label: name,
+    icon: views.icon,
+  }));
 
   const link = ({ href, label, icon, ...destination }: Destination) => {
-    const current = destination.route === route;
+    const current = destination.route === (viewId ? `views/${viewId}` : route);
     return (
       <NavLink
         key={href}
@@ -29,7 +39,12 @@ export function Sidebar({ route }: { route: string }) {
         style={[styles.link, current && styles.current]}
       >
         <Icon icon={icon} size={18} color={current ? "accent" : "dim"} />
-        <Text weight={current ? "semibold" : "regular"} color={current ? "accent" : "text"} style={styles.label}>
+        <Text
+          weight={current ? "semibold" : "regular"}
+          color={current ? "accent" : "text"}
+          numberOfLines={2}
+          style={styles.label}
+        >
           {label}
         </Text>
       </NavLink>
@@ -50,6 +65,27 @@ export function Sidebar({ route }: { route: string }) {
           </Text>
         </View>
         {upper.map(link)}
+        {saved.length === 0 ? (
+          link(views)
+        ) : (
+          <NavLink
+            href={views.href}
+            current={route === views.route}
+            onFollow={follow}
+            style={[styles.link, styles.section, route === views.route && styles.current]}
+          >
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={route === views.route ? "accent" : "dim"}
+              style={styles.fill}
+            >
+              {views.label}
+            </Text>
+            <Icon icon={ChevronRight} size={14} />
+          </NavLink>
+        )}
+        {saved.map(link)}
         <View style={styles.spacer} />
         {lower.map(link)}
       </ScrollView>
@@ -95,5 +131,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   current: { backgroundColor: colors.softAccent },
   label: { flex: 1, fontSize: 15 },
+  section: { marginTop: space.sm },
+  fill: { flex: 1 },
   spacer: { flexGrow: 1, minHeight: space.lg },
 }));

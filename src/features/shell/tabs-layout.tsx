@@ -24,8 +24,9 @@ export function TabsLayout() {
       }}
       screenLayout={({ route, children }) => <TabScene route={route.name}>{children}</TabScene>}
       tabBar={({ state }) => {
-        const route = state.routes[state.index]?.name ?? destinations.tasks.route;
-        return wide ? <Sidebar route={route} /> : <TabBar route={route} />;
+        const { name: route = destinations.tasks.route, params } = state.routes[state.index] ?? {};
+        const viewId = route === "views/[id]" ? (params as { id?: string } | undefined)?.id : undefined;
+        return wide ? <Sidebar route={route} viewId={viewId} /> : <TabBar route={route} />;
       }}
     />
   );

@@ -1,5 +1,44 @@
-import { Screen } from "@/ui";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { StyleSheet } from "react-native";
+import { DayHeading, DayList, GroupHeading } from "@/components/day-list";
+import { TaskRowView } from "@/components/task-row-view";
+import { OVERDUE, UPCOMING_DAYS } from "@/domain/day-groups";
+import { countOf } from "@/domain/wording";
+import { usePaged } from "@/runtime/use-paged";
+import { Empty, Screen, space, Text } from "@/ui";
+import { upcomingQuery, type UpcomingPage } from "@/workspace/day-queries";
 
 export function UpcomingScreen() {
-  return <Screen title="Upcoming" />;
+  const paged = usePaged(upcomingQuery);
+  const overdue = (paged.page as UpcomingPage | undefined)?.overdue ?? 0;
+  return (
+    <Screen title="Upcoming" subtitle={paged.total ? countOf(paged.total, "task") : undefined}>
+      <DayList
+        label="Upcoming"
+        paged={paged}
+        renderHeading={(group) =>
+          group === OVERDUE ? (
+            <GroupHeading title="Overdue" detail={countOf(overdue, "task")} color="danger" />
+          ) : (
+            <DayHeading day={group} />
+          )
+        }
+        renderRow={(row) => <TaskRowView row={row} showParent />}
+        empty={
+          <Empty
+            icon={CalendarDays}
+            title="Nothing coming up"
+            message={`Give a task a due date or snooze it, and it shows here for the next ${UPCOMING_DAYS} days.`}
+          />
+        }
+        footer={
+          <Text variant="caption" color="dim" center style={styles.end}>
+            That is all for the next {UPCOMING_DAYS} days.
+          </Text>
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ end: { padding: space.xl } });

@@ -1,5 +1,67 @@
-import { Screen } from "@/ui";
+import { router, useLocalSearchParams } from "expo-router";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import { StyleSheet } from "react-native";
+import { AddField } from "@/components/add-field";
+import { filterWords, tokenWords } from "@/components/filter-words";
+import { useCommand } from "@/components/use-command";
+import type { SavedView } from "@/domain/records";
+import { useEntitlement } from "@/runtime/use-entitlement";
+import { useLiveQuery } from "@/runtime/use-live-query";
+import { Button, Empty, Failed, Loading, Menu, Screen, space, Text } from "@/ui";
+import { viewsQuery } from "@/workspace/views";
+import { ReadOnlyNotice } from "./read-only-notice";
+import { useViewActions } from "./use-view-actions";
+import { ViewTasks } from "./view-tasks";
+
+const showAllViews = () => router.navigate("/views");
 
 export function ViewScreen() {
-  return <Screen title="Saved view" />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: views, error, refetch } = useLiveQuery(viewsQuery);
+  const view = views?.find((other) => other.id === id);
+  if (view) return <OpenView key={view.id} view={view} />;
+  return (
+    <Screen title="Saved view">
+      {error ? (
+        <Failed message={error.message} onRetry={() => void refetch()} />
+      ) : !views ? (
+        <Loading />
+      ) : (
+        <Empty icon={Bookmark} title="No such view" message="It may have been deleted. Its tasks are untouched.">
+          <Button label="Show all views" onPress={showAllViews} />
+        </Empty>
+      )}
+    </Screen>
+  );
 }
+
+function OpenView({ view }: { view: SavedView }) {
+  const { pro } = useEntitlement();
+  const { announce } = useCommand();
+  const actionsOf = useViewActions(showAllViews);
+  const tokens = tokenWords(view.filter);
+  return (
+    <Screen
+      title={view.name}
+      actions={<Menu label="View actions" title={view.name} items={() => actionsOf(view)} />}
+      // A new task may not match the rest of the filter, so the toast says that it arrived.
+      footer={
+        <AddField
+          label="Add a task"
+          start={tokens && `${tokens} `}
+          onAdded={(added) => announce(added, "Task added")}
+        />
+      }
+    >
+      <Text variant="label" weight="regular" color="dim" numberOfLines={2} style={styles.filter}>
+        {filterWords(view.filter)}
+      </Text>
+      {!pro && <ReadOnlyNotice />}
+      <ViewTasks filter={view.filter} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: space.gutter, marginTop: -space.sm, marginBottom: space.sm },
+});

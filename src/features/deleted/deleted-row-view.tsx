@@ -1,0 +1,46 @@
+import CornerDownRight from "lucide-react-native/icons/corner-down-right";
+import ListTree from "lucide-react-native/icons/list-tree";
+import { View } from "react-native";
+import { TaskFacts, type Fact } from "@/components/task-facts";
+import { TokenText } from "@/components/token-text";
+import { useTaskActions } from "@/components/use-task-actions";
+import type { DeletedRow } from "@/domain/day-groups";
+import { countOf } from "@/domain/wording";
+import { Button, makeStyles, space } from "@/ui";
+
+export function DeletedRowView({ row: { id, text, parentText, subtasks } }: { row: DeletedRow }) {
+  const styles = useStyles();
+  const { restore } = useTaskActions();
+  const facts: Fact[] = [];
+  const withIt = `with ${countOf(subtasks, "subtask")}`;
+  if (parentText !== null) facts.push({ icon: CornerDownRight, text: parentText, spoken: `under ${parentText}` });
+  if (subtasks > 0) facts.push({ icon: ListTree, text: withIt, spoken: withIt });
+  return (
+    <View style={styles.row}>
+      <View style={styles.body}>
+        <TokenText text={text} color="dim" inert />
+        <TaskFacts facts={facts} />
+      </View>
+      <Button
+        variant="plain"
+        label="Restore"
+        aria-label={`Restore ${text}`}
+        onPress={() => void restore(id)}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  body: { flex: 1, paddingVertical: 14 },
+  button: { marginTop: 3 },
+}));

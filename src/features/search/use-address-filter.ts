@@ -1,0 +1,58 @@
+import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useEffect, useEffectEvent, useState } from "react";
+import { fromParams, toParams, type FilterParams } from "@/components/filter-address";
+import { NO_FILTER } from "@/domain/filter";
+import type { Filter } from "@/domain/records";
+
+/** A new address renders every navigator again, so it waits for a pause in the typing. */
+const PAUSE_MS = 250;
+
+const keyOf = (filter: Filter): string => JSON.stringify(toParams(filter));
+
+export interface AddressFilter {
+  filter: Filter;
+  setFilter: (filter: Filter) => void;
+  /** Writes the address now. Call it before leaving, so that Back finds the same search. */
+  flush: () => void;
+  /** Whether the address has caught up with the typing. */
+  isSettled: boolean;
+}
+
+/** The search, kept in the address. A link replaces it; a bare `/search`, as from the sidebar, leaves it as it was. */
+export function useAddressFilter(): AddressFilter {
+  const navigation = useNavigation<{ setParams: (params: FilterParams) => void }>();
+  const addressed = fromParams(useLocalSearchParams<FilterParams>());
+  const address = keyOf(addressed);
+  const [filter, setFilter] = useState(addressed);
+  const [seen, setSeen] = useState(address);
+  const [written, setWritten] = useState<string | null>(null);
+  if (address !== seen) {
+    setSeen(address);
+    setWritten(null);
+    if (address !== written && address !== keyOf(NO_FILTER)) setFilter(addressed);
+  }
+
+  const wanted = keyOf(filter);
+  const write = (next: Filter) => {
+    if (keyOf(next) === address) return;
+    setWritten(keyOf(next));
+    navigation.setParams(toParams(next));
+  };
+  const writeAfterPause = useEffectEvent(() => write(filter));
+  useEffect(() => {
+    if (wanted === address) return;
+    const timer = setTimeout(() => writeAfterPause(), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [wanted, address]);
+
+  return {
+    filter,
+    setFilter: (next) => {
+      setFilter(next);
+      const isTyping = next.query !== filter.query;
+      if (!isTyping) write(next);
+    },
+    flush: () => write(filter),
+    isSettled: wanted === address,
+  };
+}

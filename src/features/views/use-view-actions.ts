@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import Pencil from "lucide-react-native/icons/pencil";
+import Search from "lucide-react-native/icons/search";
+import Trash from "lucide-react-native/icons/trash";
+import { toParams } from "@/components/filter-address";
+import { useCommand } from "@/components/use-command";
+import type { SavedView } from "@/domain/records";
+import { useWorkspace } from "@/runtime/provider";
+import { useEntitlement } from "@/runtime/use-entitlement";
+import { useDialog, type MenuItem } from "@/ui";
+import { deleteView, renameView } from "@/workspace/views";
+
+/** A view's menu, with `moves` in the middle. Without Pro it offers nothing that changes the view. */
+export function useViewActions(onDeleted?: () => void): (view: SavedView, moves?: MenuItem[]) => MenuItem[] {
+  const workspace = useWorkspace();
+  const dialog = useDialog();
+  const { run, explain } = useCommand();
+  const { pro } = useEntitlement();
+
+  return ({ id, name, filter }, moves = []) => {
+    const rename = () =>
+      dialog.prompt({
+        title: "Rename view",
+        label: "Name",
+        initialValue: name,
+        validate: (typed) => renameView(workspace, id, typed).then(() => null, explain),
+      });
+    const remove = async () => {
+      if (await run(deleteView(workspace, id), "View deleted")) onDeleted?.();
+    };
+    const search = {
+      label: "Open in Search",
+      icon: Search,
+      onPress: () => router.navigate({ pathname: "/search", params: toParams(filter) }),
+    };
+    if (!pro) return [search];
+    return [
+      { label: "Rename", icon: Pencil, onPress: () => void rename() },
+      search,
+      ...moves,
+      { label: "Delete view", icon: Trash, destructive: true, onPress: () => void remove() },
+    ];
+  };
+}
