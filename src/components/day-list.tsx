@@ -7,6 +7,7 @@ import type { Paged } from "@/runtime/use-paged";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Failed, Heading, Loading, makeStyles, space, Text, WindowedList, type ColorName } from "@/ui";
 import { dayWords, formatter } from "./date-words";
+import { ListIdsContext } from "./selection";
 
 interface DayListProps<Row> {
   /** The accessible name. */
@@ -32,25 +33,28 @@ export function DayList<Row extends { id: string }>({
   if (paged.total === undefined) return <Loading />;
   if (paged.total === 0) return empty;
   return (
-    <WindowedList
-      label={label}
-      count={paged.total}
-      estimatedRowHeight={72}
-      footer={footer}
-      rowKey={(index) => paged.rowAt(index)?.id}
-      onRangeChange={paged.onRangeChange}
-      renderRow={(index) => {
-        const row = paged.rowAt(index);
-        if (!row) return null;
-        const group = row.startsGroup;
-        return (
-          <>
-            {group !== null && (renderHeading?.(group) ?? <DayHeading day={group} />)}
-            {renderRow(row)}
-          </>
-        );
-      }}
-    />
+    <ListIdsContext value={paged.readIds}>
+      {" "}
+      <WindowedList
+        label={label}
+        count={paged.total}
+        estimatedRowHeight={72}
+        footer={footer}
+        rowKey={(index) => paged.rowAt(index)?.id}
+        onRangeChange={paged.onRangeChange}
+        renderRow={(index) => {
+          const row = paged.rowAt(index);
+          if (!row) return null;
+          const group = row.startsGroup;
+          return (
+            <>
+              {group !== null && (renderHeading?.(group) ?? <DayHeading day={group} />)}
+              {renderRow(row)}
+            </>
+          );
+        }}
+      />
+    </ListIdsContext>
   );
 }
 

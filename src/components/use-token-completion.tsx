@@ -1,5 +1,6 @@
 import { useState, type KeyboardEvent, type MouseEvent, type ReactElement } from "react";
 import { ScrollView, StyleSheet, type TextInputKeyPressEvent, type TextInputProps } from "react-native";
+import { namesByElevation } from "@/domain/keywords";
 import { suggestNames, withTokenFinished } from "@/domain/suggestions";
 import { namesIn, SIGILS, tokenAtCaret } from "@/domain/tokens";
 import { useLiveQuery } from "@/runtime/use-live-query";
@@ -25,12 +26,7 @@ export function useTokenCompletion(text: string, setText: (text: string) => void
 
   const token = active && !dismissed ? tokenAtCaret(text, text.length - fromEnd) : undefined;
   const tags = useLiveQuery(tagNamesQuery, { enabled: token?.kind === "tag" }).data;
-  const known = () =>
-    token?.kind === "tag"
-      ? (tags ?? [])
-      : [...keywords.byName.values()]
-          .sort((a, b) => Number(b.tracked) - Number(a.tracked) || b.elevation - a.elevation)
-          .map(({ name }) => name);
+  const known = () => (token?.kind === "tag" ? (tags ?? []) : namesByElevation(keywords));
   const taken = token ? namesIn(text)[token.kind] : [];
   const names = token
     ? suggestNames(

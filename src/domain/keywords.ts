@@ -42,6 +42,13 @@ export function applyLimit(oldestFirst: readonly StoredKeyword[], limit: number 
   return { byName, elevations, limit };
 }
 
+/** The tracked first, then by elevation. */
+export function namesByElevation({ byName }: Keywords): string[] {
+  return [...byName.values()]
+    .sort((a, b) => Number(b.tracked) - Number(a.tracked) || b.elevation - a.elevation)
+    .map(({ name }) => name);
+}
+
 export function freeSlots({ elevations, limit }: Keywords): number {
   return (limit ?? Infinity) - elevations.size;
 }

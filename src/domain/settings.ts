@@ -1,5 +1,7 @@
 export const LEARNING_RATES = { low: 0.1, normal: 0.25, high: 0.5 } as const;
 
+export const WEEKDAYS = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"] as const;
+
 /** 0 is Sunday. */
 export type WeekStart = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 

@@ -1,8 +1,7 @@
 import { formatter, timeWords } from "@/components/date-words";
 import { parseDue } from "@/domain/due";
 import type { Peak } from "@/domain/insights";
-
-const WEEKDAYS = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
+import { WEEKDAYS } from "@/domain/settings";
 
 export const weekdayName = (weekday: number): string => WEEKDAYS[weekday] ?? "";
 

@@ -3,8 +3,10 @@ import X from "lucide-react-native/icons/x";
 import { useEffect, useRef } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 import { filterWords } from "@/components/filter-words";
+import { ListIdsContext } from "@/components/selection";
 import { TaskRowView } from "@/components/task-row-view";
 import { NO_FILTER, withTypedTokens } from "@/domain/filter";
+import { namesByElevation } from "@/domain/keywords";
 import type { Filter } from "@/domain/records";
 import { MAX_TEXT } from "@/domain/task-input";
 import { withCommas } from "@/domain/wording";
@@ -28,14 +30,14 @@ import { tagNamesQuery } from "@/workspace/keywords/queries";
 import { matchCountQuery, searchQuery } from "@/workspace/search";
 import { FilterChips } from "./filter-chips";
 import { SaveViewButton } from "./save-view-button";
-import { bestGuess, finished, halfTypedIn, type KnownNames } from "./typed-filter";
+import { bestGuess, finished, halfTypedIn } from "./typed-filter";
 import { useAddressFilter } from "./use-address-filter";
 
 export function SearchScreen() {
   const field = useRef<TextInput>(null);
   const list = useRef<WindowedListHandle>(null);
   const { filter: typed, setFilter, flush, isSettled } = useAddressFilter();
-  const known = useKnownNames();
+  const known = { keyword: namesByElevation(useKeywords()), tag: useLiveQuery(tagNamesQuery).data ?? [] };
   const half = halfTypedIn(typed, known);
   const filter = withTypedTokens(bestGuess(typed, half));
   const { paged, count, countWords } = useResults(filter, isSettled);
@@ -79,39 +81,31 @@ export function SearchScreen() {
       {paged.error ? (
         <Failed message={paged.error.message} onRetry={paged.retry} />
       ) : (
-        <WindowedList
-          ref={list}
-          label="Search results"
-          count={count}
-          rowKey={(index) => paged.rowAt(index)?.id}
-          renderRow={(index) => {
-            const row = paged.rowAt(index);
-            return row && <TaskRowView row={row} showParent />;
-          }}
-          onRangeChange={paged.onRangeChange}
-          header={<FilterChips filter={typed} known={known} half={half} onChange={change} />}
-          footer={
-            paged.total === undefined ? (
-              <Loading />
-            ) : count === 0 ? (
-              <NoResults filter={filter} onClear={() => change(NO_FILTER)} />
-            ) : null
-          }
-        />
+        <ListIdsContext value={paged.readIds}>
+          {" "}
+          <WindowedList
+            ref={list}
+            label="Search results"
+            count={count}
+            rowKey={(index) => paged.rowAt(index)?.id}
+            renderRow={(index) => {
+              const row = paged.rowAt(index);
+              return row && <TaskRowView row={row} showParent />;
+            }}
+            onRangeChange={paged.onRangeChange}
+            header={<FilterChips filter={typed} known={known} half={half} onChange={change} />}
+            footer={
+              paged.total === undefined ? (
+                <Loading />
+              ) : count === 0 ? (
+                <NoResults filter={filter} onClear={() => change(NO_FILTER)} />
+              ) : null
+            }
+          />
+        </ListIdsContext>
       )}
     </Screen>
   );
-}
-
-/** Keywords by elevation, and tags by name. */
-function useKnownNames(): KnownNames {
-  const keywords = [...useKeywords().byName.values()];
-  return {
-    keyword: keywords
-      .sort((a, b) => Number(b.tracked) - Number(a.tracked) || b.elevation - a.elevation)
-      .map(({ name }) => name),
-    tag: useLiveQuery(tagNamesQuery).data ?? [],
-  };
 }
 
 /** Rows come first. A long result is counted only once they are there and the typing has paused. */

@@ -1,5 +1,5 @@
 import { useCommand } from "@/components/use-command";
-import type { Settings, WeekStart } from "@/domain/settings";
+import { WEEKDAYS, type Settings, type WeekStart } from "@/domain/settings";
 import { useWorkspace } from "@/runtime/provider";
 import { useSettings } from "@/runtime/use-live-query";
 import { ListRow, ListSection, Segmented, useDialog, useToast } from "@/ui";
@@ -25,7 +25,6 @@ const THEMES = [
   { value: "dark", label: "Dark" },
 ] as const;
 
-const WEEKDAYS = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"] as const;
 const MONDAY_FIRST: WeekStart[] = [1, 2, 3, 4, 5, 6, 0];
 
 export function PreferencesSection() {

@@ -1,6 +1,7 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { StyleSheet } from "react-native";
 import { DayHeading, DayList, GroupHeading } from "@/components/day-list";
+import { RescheduleButton } from "@/components/reschedule-button";
 import { TaskRowView } from "@/components/task-row-view";
 import { OVERDUE, UPCOMING_DAYS } from "@/domain/day-groups";
 import { countOf } from "@/domain/wording";
@@ -18,7 +19,12 @@ export function UpcomingScreen() {
         paged={paged}
         renderHeading={(group) =>
           group === OVERDUE ? (
-            <GroupHeading title="Overdue" detail={countOf(overdue, "task")} color="danger" />
+            <GroupHeading
+              title="Overdue"
+              detail={countOf(overdue, "task")}
+              color="danger"
+              action={<RescheduleButton />}
+            />
           ) : (
             <DayHeading day={group} />
           )

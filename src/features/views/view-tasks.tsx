@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GroupHeading } from "@/components/day-list";
 import { RankedRows, useRanked } from "@/components/ranked-list";
+import { ListIdsContext } from "@/components/selection";
 import { TaskRowView } from "@/components/task-row-view";
 import type { Filter } from "@/domain/records";
 import type { TaskRow } from "@/domain/task-row";
@@ -62,16 +63,19 @@ function OnlyOtherMatches({ filter }: { filter: Filter }) {
       <Empty icon={Bookmark} title="Nothing here now" message="Tasks show here as soon as they match this view." />
     );
   return (
-    <WindowedList
-      label="Tasks"
-      count={paged.total}
-      rowKey={(index) => paged.rowAt(index)?.id}
-      renderRow={(index) => {
-        const row = paged.rowAt(index);
-        return row && <OtherMatch row={row} above={paged.rowAt(index - 1)} isFirst={index === 0} />;
-      }}
-      onRangeChange={paged.onRangeChange}
-    />
+    <ListIdsContext value={paged.readIds}>
+      {" "}
+      <WindowedList
+        label="Tasks"
+        count={paged.total}
+        rowKey={(index) => paged.rowAt(index)?.id}
+        renderRow={(index) => {
+          const row = paged.rowAt(index);
+          return row && <OtherMatch row={row} above={paged.rowAt(index - 1)} isFirst={index === 0} />;
+        }}
+        onRangeChange={paged.onRangeChange}
+      />
+    </ListIdsContext>
   );
 }
 
