@@ -19,5 +19,5 @@ end
 use Updraft::Middleware::JSONErrors, monitor
 use Updraft::Middleware::WebApp, app["settings"].web_dir
 use Updraft::Middleware::Compression
-use Updraft::Middleware::DeferredBody
+use Updraft::Middleware::RawInput
 run app

@@ -20,6 +20,8 @@ module Updraft
 
     def json(request, limit: MAX_BODY_BYTES) = JSONBody.new(request.env, limit:).read
 
+    def query(request) = request.env.fetch(Middleware::RawInput::QUERY)
+
     def credentials(request) = Credentials.new(json(request))
   end
 end

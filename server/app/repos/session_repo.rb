@@ -5,10 +5,7 @@ module Updraft
     class SessionRepo
       include Deps["db"]
 
-      # An unchanged account's poll is this query and no other.
-      FIND = "SELECT accounts.* FROM sessions JOIN accounts ON accounts.id = sessions.user_id WHERE sessions.id = ?"
-
-      def find(id) = db.fetch(FIND, id).all.first&.then { |record| Session.new(id, Account.new(record)) }
+      def find(id) = lookup.call(id:).first&.then { |record| Session.new(id, Account.new(record)) }
 
       def create(account_id)
         id = SecureRandom.urlsafe_base64(16)
@@ -29,6 +26,13 @@ module Updraft
       def delete_all_of(account_id) = db[:sessions].where(user_id: account_id).delete
 
       def delete_idle(now_ms) = db[:sessions].where(Sequel[:refreshed_ms] < now_ms - Session::IDLE_LIFETIME_MS).delete
+
+      private
+
+      # An unchanged account's poll is this query and no other.
+      def lookup
+        @lookup ||= db[:accounts].select(*Account::COLUMNS).where(id: db[:sessions].where(id: :$id).select(:user_id)).prepare(:select, :session_account)
+      end
     end
   end
 end

@@ -2,11 +2,12 @@
 
 module Updraft
   class Account
+    COLUMNS = %i[id public_id email pro_sync rev head stored_bytes].freeze
+
     attr_reader :id, :public_id, :email, :pro_sync, :rev, :head, :stored_bytes
 
     def initialize(record)
-      @id, @public_id, @email, @pro_sync, @rev, @head, @stored_bytes =
-        record.values_at(:id, :public_id, :email, :pro_sync, :rev, :head, :stored_bytes)
+      @id, @public_id, @email, @pro_sync, @rev, @head, @stored_bytes = record.values_at(*COLUMNS)
     end
 
     def to_wire = {userId: public_id, email:, proSync: pro_sync}

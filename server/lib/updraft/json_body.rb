@@ -24,7 +24,7 @@ module Updraft
     def decoded
       raise too_large if @env["CONTENT_LENGTH"].to_i > @limit
 
-      input = @env.fetch(Middleware::DeferredBody::INPUT)
+      input = @env.fetch(Middleware::RawInput::BODY)
       case @env["HTTP_CONTENT_ENCODING"].to_s.downcase
       when "", "identity" then bounded(input)
       when "gzip" then inflated(input)

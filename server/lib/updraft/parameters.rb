@@ -10,7 +10,7 @@ module Updraft
 
       def count(source, name)
         read(source, name) do |value|
-          (value.is_a?(String) && value.match?(/\A[1-9]\d{0,8}\z/)) ? value.to_i : raise(Rows::Types::Invalid, "must be a whole number above 0")
+          (value.is_a?(String) && value.b.match?(/\A[1-9]\d{0,8}\z/)) ? value.to_i : raise(Rows::Types::Invalid, "must be a whole number above 0")
         end
       end
 

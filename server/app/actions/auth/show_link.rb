@@ -7,7 +7,7 @@ module Updraft
         include Deps["settings"]
 
         def handle(request, response)
-          action, key = request.GET.values_at("action", "key")
+          action, key = query(request).values_at("action", "key")
           link = Link.new(action, key) if Link::LIFETIMES.key?(action) && Link.key?(key)
 
           response.status = link ? 200 : 400

@@ -10,8 +10,8 @@ module Updraft
 
         def answer(request)
           account = syncing_session_of(request).account
-          query = request.GET
-          pull.call(account, since: Parameters.instant_ms(query, "since"), limit: Parameters.count(query, "limit"), head: Parameters.id(query, "head"))
+          given = query(request)
+          pull.call(account, since: Parameters.instant_ms(given, "since"), limit: Parameters.count(given, "limit"), head: Parameters.id(given, "head"))
         end
       end
     end
