@@ -47,6 +47,7 @@ module Updraft
         FileUtils.mkdir_p(File.dirname(path))
         db = Sequel.sqlite(path, after_connect: ->(connection) { tune_sqlite(connection) }, **options)
         db.transaction_mode = :immediate
+        db.current_timestamp_utc = true
         db
       end
 

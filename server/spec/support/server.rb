@@ -44,6 +44,8 @@ class Server
 
   def initialize(postgres: ENV["TEST_DATABASE_URL"], **settings)
     @env = INHERITED.merge(QUICK, "DATA_DIR" => Server.scratch_folder, "WEB_DIR" => Server.scratch_folder, "PORT" => Server.free_port.to_s)
+    # Far from UTC, so that a deadline read in local time fails.
+    @env["TZ"] = "JST-9"
     @env["DATABASE_URL"] = Server.create_database(postgres) if postgres
     @env.merge!(settings.transform_keys(&:to_s))
     @log_path = File.join(Server.scratch_folder, "server.log")
