@@ -7,6 +7,7 @@ import { useSnoozePicker } from "@/components/use-snooze-picker";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Chip, FieldError, space } from "@/ui";
 import type { TaskDetail } from "@/workspace/task-queries";
+import { RepeatChip } from "./repeat-chip";
 import type { TaskForm } from "./use-task-form";
 
 export function DateChips({ detail: { task, row }, form }: { detail: TaskDetail; form: TaskForm }) {
@@ -53,6 +54,7 @@ export function DateChips({ detail: { task, row }, form }: { detail: TaskDetail;
             removeLabel="Remove snooze"
           />
         )}
+        {task.status === "open" && <RepeatChip task={task} />}
       </View>
       {!!error && <FieldError>{error}</FieldError>}
     </View>
