@@ -4,12 +4,15 @@ import { nanoid } from "nanoid";
 import { Entitlements } from "@/billing/entitlements";
 import { localBilling } from "@/billing/local-billing";
 import type { Connection } from "@/db/connection";
+import { notifier } from "@/platform/notifier";
+import { Reminders } from "@/workspace/reminders";
 import { settingsQuery } from "@/workspace/settings";
 import { Workspace } from "@/workspace/workspace";
 
 import { keepUpWithClock } from "./clock";
 import { keepCheckingEntitlement } from "./entitlement-checks";
 import { createQueryCache, queryOptionsOf } from "./query-cache";
+import { keepRemindersScheduled } from "./reminder-upkeep";
 import { SyncService } from "./sync-service";
 
 export { NewerDatabaseError } from "@/db/migrations";
@@ -19,6 +22,7 @@ export interface Services {
   workspace: Workspace;
   queryCache: QueryClient;
   entitlements: Entitlements;
+  reminders: Reminders;
   sync: SyncService;
   /** Stops all background work, finishes the queued writes and closes the database. */
   close(): Promise<void>;
@@ -32,8 +36,10 @@ export async function createServices(connection: Connection): Promise<Services> 
 
   const entitlements = await Entitlements.open(workspace, localBilling(workspace));
   const sync = new SyncService(workspace, entitlements);
+  const reminders = new Reminders(workspace, notifier);
 
   const stops = [
+    keepRemindersScheduled(workspace, reminders),
     keepCheckingEntitlement(entitlements),
     keepUpWithClock(workspace, () => void queryCache.invalidateQueries()),
   ];
@@ -42,6 +48,7 @@ export async function createServices(connection: Connection): Promise<Services> 
     workspace,
     queryCache,
     entitlements,
+    reminders,
     sync,
     close: async () => {
       for (const stop of stops) stop();

@@ -1,25 +1,21 @@
 import { useEffect, useState } from "react";
 import { instance } from "@/platform/instance";
 import { persistence } from "@/platform/persistence";
-import { openConnection } from "@/platform/sqlite";
 import { reportError } from "./monitoring";
-import { createServices, NewerDatabaseError, type Services } from "./services";
+import { NewerDatabaseError } from "./services";
+import { type Held, holdServices } from "./shared-services";
 
 type Stage =
   | { stage: "opening" }
   | { stage: "elsewhere" }
   | { stage: "taking-over" }
   | { stage: "failed"; message: string; isTooOld: boolean }
-  | { stage: "ready"; services: Services };
+  | ({ stage: "ready" } & Held);
 
 export type Startup = Stage & { takeOver(): void; retry(): void };
 
-async function openServices(): Promise<Services> {
-  const connection = await openConnection();
-  const services = await createServices(connection).catch(async (error: unknown) => {
-    await connection.close();
-    throw error;
-  });
+async function openServices(): Promise<Held> {
+  const { services, release } = await holdServices();
   instance.beforeLeaving(services.close);
 
   // Some browsers put the request to the person, so it waits until there is a task worth keeping.
@@ -28,14 +24,14 @@ async function openServices(): Promise<Services> {
     stop();
     persistence.request().catch(() => {});
   });
-  return services;
+  return { services, release };
 }
 
 async function start(takesOver: boolean): Promise<Stage> {
   try {
     if (takesOver) await instance.takeOver();
     else if (!(await instance.claim())) return { stage: "elsewhere" };
-    return { stage: "ready", services: await openServices() };
+    return { stage: "ready", ...(await openServices()) };
   } catch (error) {
     reportError(error, "startup");
     const message = error instanceof Error ? error.message : String(error);
@@ -51,7 +47,7 @@ export function useStartup(): Startup {
   useEffect(() => {
     const starting = start(attempt.takesOver);
     void starting.then(setStage);
-    return () => void starting.then((result) => (result.stage === "ready" ? result.services.close() : undefined));
+    return () => void starting.then((result) => (result.stage === "ready" ? result.release() : undefined));
   }, [attempt]);
 
   const begin = (takesOver: boolean) => {

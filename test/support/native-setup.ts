@@ -1,8 +1,10 @@
 import { configure } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import "react-native-gesture-handler/jestSetup";
+import { centre } from "./expo-notifications";
 import { disk } from "./expo-sqlite";
 
+jest.mock("expo-notifications", () => require("./expo-notifications"));
 jest.mock("expo-sqlite", () => require("./expo-sqlite"));
 jest.mock("expo-sqlite/kv-store", () => require("./expo-sqlite"));
 jest.mock("react-native-get-random-values", () => ({}));
@@ -26,4 +28,7 @@ configure({ asyncUtilTimeout: 10_000 });
 const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: phone, screen: phone });
 
-beforeEach(() => disk.wipe());
+beforeEach(() => {
+  disk.wipe();
+  centre.reset();
+});

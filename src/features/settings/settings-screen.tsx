@@ -8,12 +8,14 @@ import { ListRow, ListSection, Screen } from "@/ui";
 
 import { DataSection } from "./data-section";
 import { PreferencesSection } from "./preferences-section";
+import { RemindersSection } from "./reminders-section";
 
 export function SettingsScreen() {
   const entitlement = useEntitlement();
   return (
     <Screen title="Settings" scroll>
       <PreferencesSection />
+      <RemindersSection />
       <DataSection />
       <ListSection title="Plan and sync">
         <ListRow

@@ -1,0 +1,89 @@
+import type { Page } from "@playwright/test";
+import { expect, test } from "./support";
+import { checkboxOf, chooseFromRowMenu, expectOrder, pasteTasks, quickAdd, rowOf, toasts } from "./support/tasks";
+
+test.use({ now: "2027-03-10T10:00:00+01:00", timezoneId: "Europe/Berlin", locale: "en-GB" });
+
+const keepAsText = (page: Page) => page.getByRole("button", { name: "Keep as text" });
+
+async function addDated(page: Page, line: string) {
+  await quickAdd(page).fill(line);
+  await expect(keepAsText(page)).toBeVisible();
+  await quickAdd(page).press("Enter");
+}
+
+test("a typed date shows as a chip with the task's place, and dismissing it keeps the words", async ({ page }) => {
+  await page.goto("/");
+  await pasteTasks(page, ["Pasted tomorrow @home @work", "No keyword"]);
+  await quickAdd(page).fill("Pay rent @home friday 9am");
+  await expect(page.getByText(/Fri,? 12 Mar, 0?9:00/)).toBeVisible();
+  await expect(page.getByText("lands 2nd")).toBeVisible();
+  await quickAdd(page).press("Enter");
+  await expect(rowOf(page, "Pay rent @home")).toContainText(/Fri 0?9:00/);
+
+  await quickAdd(page).fill("Scan receipts March 30");
+  await keepAsText(page).click();
+  await expect(quickAdd(page)).toBeFocused();
+  await page.keyboard.press("Enter");
+  await expectOrder(page, ["Pasted tomorrow @home @work", "Pay rent @home", "Scan receipts March 30", "No keyword"]);
+});
+
+test(
+  "twenty dated lines typed as fast as a program can each get their own date",
+  { tag: "@desktop" },
+  async ({ page }) => {
+    await page.setViewportSize({ width: 1280, height: 1800 });
+    await page.goto("/");
+    await addDated(page, "First today");
+    const titles = Array.from({ length: 20 }, (_, n) => `Line ${String.fromCharCode(97 + n).repeat(2)}x`);
+    await page.keyboard.type(titles.map((title, n) => `${title} in ${n + 2} days\n`).join(""));
+    await expectOrder(page, ["First", ...titles]);
+  },
+);
+
+test("a repeat is edited, completed, undone and skipped", async ({ page }) => {
+  await page.goto("/");
+  await addDated(page, "Put the bins out every wednesday");
+  await rowOf(page, "Put the bins out").getByText("Every Wednesday").click();
+  await page.getByRole("button", { name: "Repeats: Every Wednesday" }).click();
+  await page.getByRole("button", { name: "Custom…" }).click();
+  await page.getByRole("checkbox", { name: "Friday" }).click();
+  await expect(page.getByRole("dialog")).toContainText(/Today.*12 Mar.*17 Mar/);
+  await page.getByRole("button", { name: "Done" }).click();
+  await expect(page.getByRole("button", { name: "Repeats: Every Wednesday and Friday" })).toBeVisible();
+  await page.goBack();
+
+  await checkboxOf(page, "Put the bins out").click();
+  await expect(toasts(page)).toContainText("Completed. Next: Fri");
+  await expectOrder(page, []);
+  await page.getByRole("button", { name: "Undo" }).click();
+  await chooseFromRowMenu(page, "Put the bins out", "Skip this one");
+  await expect(toasts(page)).toContainText("Skipped. Next: Fri");
+  await page.goto("/upcoming");
+  await expect(checkboxOf(page, "Put the bins out")).toHaveCount(1);
+});
+
+test("a reminder rings while the app is open, and Settings names that limit", { tag: "@desktop" }, async ({ page }) => {
+  await page.addInitScript(() => {
+    const shown: string[] = [];
+    class StandIn {
+      static permission = "default";
+      static requestPermission = async () => (StandIn.permission = "granted");
+      constructor(title: string) {
+        shown.push(title);
+      }
+    }
+    Object.assign(window, { Notification: StandIn, shown });
+  });
+  await page.goto("/");
+  await addDated(page, "Take the bread out at 10:20");
+  await expect.poll(() => page.evaluate("Notification.permission")).toBe("granted");
+  await page.clock.fastForward("21:00");
+  await expect(toasts(page)).toContainText("Due now: Take the bread out");
+  expect(await page.evaluate("shown")).toEqual(["Take the bread out"]);
+  await toasts(page).getByRole("button", { name: "Complete" }).click();
+  await expectOrder(page, []);
+
+  await page.goto("/settings");
+  await expect(page.getByText("reminders ring only while Updraft is open")).toBeVisible();
+});

@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+import { useOpenTask } from "@/components/use-open-task";
+import { useTaskActions } from "@/components/use-task-actions";
+import { useServices } from "@/runtime/provider";
+import { quickAction } from "@/runtime/quick-action";
+import { useToast } from "@/ui";
+import type { ReminderResponse } from "@/workspace/reminders";
+
+const REMINDER_ON_SCREEN_MS = 60_000;
+
+/** Acts on what reaches the app from outside its screens: a reminder, and the icon's quick action. */
+export function OutsideRequests() {
+  const { notifier } = useServices().reminders;
+  const tasks = useTaskActions();
+  const openTask = useOpenTask();
+  const toast = useToast();
+
+  function act(action: ReminderResponse["action"], taskId: string | null): void {
+    if (taskId === null) router.navigate("/upcoming");
+    else if (action === "complete") void tasks.complete([taskId]);
+    else if (action === "snooze") void tasks.snooze([taskId]);
+    else openTask(taskId);
+  }
+
+  const respond = useEffectEvent(({ action, reminder: { taskId, title, body } }: ReminderResponse) => {
+    if (action !== "show") return act(action, taskId);
+    const offers =
+      taskId === null ? ({ Show: "open" } as const) : ({ Snooze: "snooze", Complete: "complete" } as const);
+    toast.show(taskId === null ? title : `${body}: ${title}`, {
+      key: `reminder ${taskId}`,
+      duration: REMINDER_ON_SCREEN_MS,
+      actions: Object.entries(offers).map(([label, chosen]) => ({ label, onPress: () => act(chosen, taskId) })),
+    });
+  });
+
+  useEffect(() => notifier.onResponse((response) => respond(response)), [notifier]);
+  useEffect(() => quickAction.onPress(() => router.navigate("/add")), []);
+  return null;
+}

@@ -1,0 +1,1 @@
+export { quickAction } from "@/platform/quick-action";
