@@ -34,8 +34,8 @@ export function KeywordRowView({ keyword, actions }: { keyword: KeywordRow; acti
           <Text weight="semibold" color={color} numberOfLines={1} style={styles.name}>
             @{name}
           </Text>
-          <Text variant="caption" color="dim" numeric>
-            {tracked ? use : `${use} · untracked`}
+          <Text variant="caption" color="dim" numeric style={styles.use}>
+            {use}
           </Text>
         </View>
         <ElevationField keyword={keyword} form={form} />
@@ -60,11 +60,11 @@ const styles = StyleSheet.create({
   words: {
     flex: 1,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "baseline",
     columnGap: space.sm,
     pointerEvents: "none",
   },
-  name: { maxWidth: "100%" },
+  name: { flexShrink: 1 },
+  use: { flexShrink: 0, maxWidth: "60%" },
   below: { gap: space.sm, paddingRight: space.gutter, pointerEvents: "none" },
 });

@@ -1,7 +1,7 @@
 import AtSign from "lucide-react-native/icons/at-sign";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { countOf, withCommas } from "@/domain/wording";
+import { withCommas } from "@/domain/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useKeywords } from "@/runtime/use-workspace-state";
 import { Empty, Failed, Loading, Screen, SectionTitle, space, Text, WindowedList } from "@/ui";
@@ -50,7 +50,7 @@ function KeywordList({ keywords }: { keywords: KeywordRow[] }) {
     if (!keyword) return null;
     return (
       <>
-        {index === firstUntracked && <UntrackedHeading count={shown.length - index} />}
+        {index === firstUntracked && <UntrackedHeading />}
         <KeywordRowView keyword={keyword} actions={actions} />
       </>
     );
@@ -67,6 +67,11 @@ function KeywordList({ keywords }: { keywords: KeywordRow[] }) {
         rowKey={(index) => shown[index]?.name}
         renderRow={renderRow}
         estimatedRowHeight={KEYWORD_ROW_HEIGHT}
+        footer={
+          <Text variant="caption" color="dim" style={styles.hint}>
+            Elevations learn from the tasks that you drag. Select a number to set it yourself.
+          </Text>
+        }
       />
       {merging && (
         <MergeSheet source={merging} keywords={keywords} merge={actions.merge} onClose={() => setMerging(null)} />
@@ -75,17 +80,18 @@ function KeywordList({ keywords }: { keywords: KeywordRow[] }) {
   );
 }
 
-function UntrackedHeading({ count }: { count: number }) {
+function UntrackedHeading() {
   return (
     <View style={styles.heading}>
-      <SectionTitle>Not counted</SectionTitle>
+      <SectionTitle>Untracked</SectionTitle>
       <Text variant="caption" color="dim">
-        {countOf(count, "keyword stays", "keywords stay")} in your tasks without adding to their scores.
+        These add nothing to a task's score.
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  hint: { paddingHorizontal: space.gutter, paddingVertical: space.lg },
   heading: { gap: 2, paddingHorizontal: space.gutter, paddingTop: space.xl, paddingBottom: space.xs },
 });

@@ -1,23 +1,24 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { TaskRowView } from "@/components/task-row-view";
 import { useOpenTask } from "@/components/use-open-task";
 import { withCommas } from "@/domain/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { usePaged } from "@/runtime/use-paged";
-import { Button, Sheet, space, WindowedList } from "@/ui";
+import { Button, makeStyles, Sheet, space, WindowedList } from "@/ui";
 import { doneSubtasksQuery } from "@/workspace/task-queries";
 
 const LATEST = { offset: 0, limit: 8 };
 
 /** The latest few in place. All of them open in a list of their own, which can be of any length. */
 export function DoneSubtasks({ parentId }: { parentId: string }) {
+  const styles = useStyles();
   const { data: page } = useLiveQuery(doneSubtasksQuery(parentId, LATEST));
   const [showsAll, setShowsAll] = useState(false);
   if (!page) return null;
   return (
     <>
-      <View role="list" aria-label="Completed subtasks">
+      <View role="list" aria-label="Completed subtasks" style={styles.latest}>
         {page.rows.map((row) => (
           <View key={row.id} role="listitem">
             <TaskRowView row={row} />
@@ -38,6 +39,7 @@ export function DoneSubtasks({ parentId }: { parentId: string }) {
 }
 
 function AllDoneSubtasks({ parentId, onClose }: { parentId: string; onClose: () => void }) {
+  const styles = useStyles();
   const { total = 0, rowAt, onRangeChange } = usePaged((range) => doneSubtasksQuery(parentId, range));
   const openTask = useOpenTask();
   const open = (id: string) => {
@@ -62,7 +64,8 @@ function AllDoneSubtasks({ parentId, onClose }: { parentId: string; onClose: () 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
+  latest: { borderTopWidth: 1, borderColor: colors.line },
   more: { alignSelf: "center", marginTop: space.xs },
   all: { height: 520, flexShrink: 1, marginBottom: space.lg },
-});
+}));

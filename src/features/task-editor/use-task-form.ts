@@ -31,7 +31,7 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
   const { announce, explain } = useCommand();
   const limit = useKeywordLimit();
   const [stored, store] = useDraft(drafts.draftKey(task.id));
-  const [lastEdited, setLastEdited] = useDraft(drafts.LAST_EDITED_KEY);
+  const [, setLastEdited] = useDraft(drafts.LAST_EDITED_KEY);
   const [draft, setDraft] = useState(() => drafts.parseDraft(stored));
   const [errors, setErrors] = useState(() => errorsIn(draft, explain));
   // A save outlasts the render that began it, and even the screen.
@@ -46,7 +46,7 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
 
   function change(edit: TaskEdit): void {
     write(drafts.withEdit(latest.current, task, edit));
-    if (lastEdited !== task.id) setLastEdited(task.id);
+    setLastEdited(task.id);
     setErrors((current) => Object.fromEntries(Object.entries(current).filter(([field]) => !(field in edit))));
   }
 
