@@ -28,8 +28,9 @@ export async function paste(field: Locator, text: string) {
 /** Adds the lines in one go, in this order among ties. Indentation nests. */
 export async function pasteTasks(page: Page, lines: string[]) {
   await paste(quickAdd(page), lines.join("\n"));
-  await page.getByRole("button", { name: `Add ${lines.length} tasks` }).click();
-  await expect(toasts(page)).toContainText(`${lines.length} tasks added`);
+  const count = lines.length.toLocaleString("en");
+  await page.getByRole("button", { name: `Add ${count} tasks` }).click();
+  await expect(toasts(page)).toContainText(`${count} tasks added`);
 }
 
 /** The texts of the rows that are drawn, in order. */
