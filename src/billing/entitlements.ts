@@ -33,9 +33,9 @@ export class Entitlements {
     return new Entitlements(workspace, billing, await workspace.read((db) => db.local(CACHED)));
   }
 
-  /** Whether Pro+Sync was bought through this device's Billing, whatever the account says. */
+  /** Whether this device's Billing last said that Pro+Sync was bought. A cache that has run out is no cancellation. */
   get boughtSync(): boolean {
-    return grantsSync(this.current.products);
+    return grantsSync(this.cached.billing.products);
   }
 
   /** Hears of each change of `current`. Gives the function that ends the subscription. */

@@ -22,8 +22,8 @@ export async function purgeDeleted(tx: Transaction): Promise<void> {
   for (const table of TABLES) {
     const expired = sql`FROM ${raw(table)} AS t
       WHERE t.deletedAt < ${purgeCutoff(tx.now)} AND NOT ${STILL_CARRIED[table] ?? raw("0")}`;
-    // Synced copies wait until a pull shows that no other device has restored their task.
-    const orphaned = sql`DELETE FROM textCopy WHERE rev IS NULL AND taskId IN (SELECT t.id ${expired})`;
+    // A synced task's copies wait until a pull shows that no other device has brought it back.
+    const orphaned = sql`DELETE FROM textCopy WHERE rev IS NULL AND taskId IN (SELECT t.id ${expired} AND t.rev IS NULL)`;
     if ((await tx.value(sql`SELECT 1 ${expired} LIMIT 1`)) === null) continue;
     await tx.run(sql`INSERT OR REPLACE INTO unsentDelete
       SELECT ${table}, t.id, max(t.deletedAt, coalesce(t.stamps ->> 'deletedAt', 0)), t.rev ${expired} AND t.pending`);

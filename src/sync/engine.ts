@@ -88,6 +88,8 @@ export class Engine {
     const round = this.roundOf(who, signal);
     try {
       const received = await this.exchange(round).catch(async (error: unknown) => {
+        // A full account takes no more, and still has news from the other devices.
+        if (isRejection(error, "storage_limit")) await pull(round);
         if (!isRejection(error, "unknown_head")) throw error;
         await workspace.database.write((tx) => restartLink(tx, { stage: "put-back" }));
         return this.exchange(round);

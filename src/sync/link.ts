@@ -38,7 +38,10 @@ export async function restartLink(tx: Transaction, start: Partial<Link> & Pick<L
 export async function detach(round: Round, stage: Link["stage"]): Promise<void> {
   for (const table of TABLES) {
     const last = await round.database.read((db) => lastRowNumber(db, table));
-    await inPieces(round, last, (tx, start, end) => markUnsynced(tx, table, start, end, stage === "put-back"));
+    if (last > round.strides.marking.rows) round.report({ step: "preparing", done: 0, total: null });
+    await inPieces(round, round.strides.marking, last, (tx, start, end) =>
+      markUnsynced(tx, table, start, end, stage === "put-back"),
+    );
   }
   await round.database.write(async (tx) => {
     await markDeletesUnsynced(tx);

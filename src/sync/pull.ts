@@ -21,8 +21,8 @@ export async function pull(round: Round): Promise<boolean> {
     // The next page downloads while this one is stored. If storing fails, its outcome is of no interest.
     const next = page.more ? fetchPage(round, page) : undefined;
     next?.catch(() => undefined);
-    await inPieces(round, changes.length, async (tx, start, end) => {
-      if (isLong) round.report({ direction: "receiving", done: received, total });
+    await inPieces(round, round.strides.storing, changes.length, async (tx, start, end) => {
+      if (isLong) round.report({ step: "receiving", done: received, total });
       await receive(tx, changes.slice(start, end));
       received += end - start;
       await updateLink(tx, { cursor: changes[end - 1]?.rev, head, received: isFirst ? received : 0 });

@@ -23,11 +23,11 @@ export async function push(round: Round): Promise<boolean> {
     const [kept, hasUnsent] = await database.read(
       async (db) => [await db.local(BATCH), (await tablesWithUnsent(db)).length > 0] as const,
     );
-    const limit = strides.batch.rows;
-    const batch = kept ?? (hasUnsent ? await database.write((tx) => openBatch(tx, round.newId(), limit)) : null);
+    const limit = Math.min(strides.batch.rows, strides.packing.rows);
+    const batch = kept ?? (hasUnsent ? await pack(round, limit) : null);
     if (!batch) return isLevel;
     if (batch.changes.length >= limit) total ??= done + (await database.read(countUnsent)).rows;
-    if (total !== null) round.report({ direction: "sending", done, total });
+    if (total !== null) round.report({ step: "sending", done, total });
     const receipt = await send(round, batch);
     if (!receipt) continue;
     // The answer to a repeat tells how things stood at the first attempt.
@@ -35,6 +35,14 @@ export async function push(round: Round): Promise<boolean> {
     done += receipt.accepted.length;
   }
   throw new Interrupted();
+}
+
+function pack({ database, newId, now, strides }: Round, limit: number): Promise<Batch | null> {
+  return database.write(async (tx) => {
+    const batch = await openBatch(tx, newId(), limit);
+    strides.packing.took(batch?.changes.length ?? 0, now() - tx.now);
+    return batch;
+  });
 }
 
 /** Null if a change was refused and has been set aside. */

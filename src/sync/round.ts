@@ -9,8 +9,11 @@ import { breathe, Stride } from "./stride";
 
 /** What a device has learned of its own speed and its link's. */
 export class Strides {
-  /** Rows in one transaction, which the screen's reads and the person's edits wait behind. */
-  readonly piece = new Stride(250, 2000, 60, 100);
+  /** Rows in one transaction, which the screen's reads and the person's edits wait behind, for each kind of work. */
+  readonly storing = new Stride(250, 2000, 60, 100);
+  readonly marking = new Stride(1000, 20_000, 60, 100);
+  readonly packing = new Stride(500, 2000, 60, 100);
+  /** Rows in one request, which has to fit the timeout. */
   readonly page = new Stride(2000, 2000, 4000);
   readonly batch = new Stride(1000, 2000, 4000);
 }
@@ -35,17 +38,18 @@ export class Interrupted extends Error {
 
 /** Works through `count` rows in transactions that are short enough to leave the app usable. */
 export async function inPieces(
-  { database, now, signal, strides }: Round,
+  { database, now, signal }: Round,
+  stride: Stride,
   count: number,
   work: (tx: Transaction, start: number, end: number) => Promise<void>,
 ): Promise<void> {
   for (let start = 0; start < count;) {
     if (start > 0) await breathe();
     if (signal.aborted) throw new Interrupted();
-    const end = Math.min(count, start + strides.piece.rows);
+    const end = Math.min(count, start + stride.rows);
     // Timed from the start of the transaction, so that waiting behind the screen's reads does not count.
     const began = await database.write((tx) => work(tx, start, end).then(() => tx.now));
-    strides.piece.took(end - start, now() - began);
+    stride.took(end - start, now() - began);
     start = end;
   }
 }

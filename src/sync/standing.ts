@@ -38,8 +38,9 @@ export function standingOf(who: SignedIn, status: Omit<SyncStatus, "syncedAt">, 
   };
 }
 
-function progressWords({ direction, done, total }: Progress): Pick<Standing, "brief" | "message" | "done"> {
-  const verb = direction === "receiving" ? "Received" : "Sent";
+function progressWords({ step, done, total }: Progress): Pick<Standing, "brief" | "message" | "done"> {
+  if (step === "preparing") return { brief: "Syncing", message: "Getting ready. You can keep working." };
+  const verb = step === "receiving" ? "Received" : "Sent";
   if (!total) return { brief: "Syncing", message: `${verb} ${countOf(done, "item")}.` };
   const share = Math.min(1, done / total);
   const message = `${verb} ${withCommas(done)} of ${countOf(Math.max(done, total), "item")}. You can keep working.`;

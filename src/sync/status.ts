@@ -2,7 +2,7 @@ import type { Instant } from "@/domain/records";
 
 /** Of a sync that takes several requests. `total` is in rows, and null if it is not known. */
 export interface Progress {
-  direction: "receiving" | "sending";
+  step: "preparing" | "receiving" | "sending";
   done: number;
   total: number | null;
 }

@@ -27,16 +27,14 @@ export function MailedLink({ action: kind, linkKey: key, who, onDone }: MailedLi
   const address = useServerAddress();
   const [password, setPassword] = useState("");
   const [replaces] = useState(who?.expired ? null : who);
+  const [hasFailed, setHasFailed] = useState(false);
   const { busy, errors } = action;
 
   function spend(): void {
     const credentials = kind === "email-auth" ? { action: kind, key } : { action: kind, key, password };
-    void action.run("spend", (client) =>
-      address
-        .save(client)
-        .then(() => client.signIn(credentials))
-        .then(onDone),
-    );
+    void action
+      .run("spend", (client) => address.save(client).then(() => client.signIn(credentials)))
+      .then((worked) => (worked ? onDone() : setHasFailed(true)));
   }
 
   // A link must not switch accounts unasked.
@@ -71,7 +69,7 @@ export function MailedLink({ action: kind, linkKey: key, who, onDone }: MailedLi
       {!!errors.form && <FieldError>{errors.form}</FieldError>}
       <Button variant="primary" label={WORDS[kind].button} busy={busy === "spend"} onPress={spend} />
       <Button variant="quiet" label="Cancel" onPress={onDone} />
-      <ServerAddressField address={address} action={action} />
+      {hasFailed && <ServerAddressField address={address} action={action} />}
     </>
   );
 }

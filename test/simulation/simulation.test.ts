@@ -1,0 +1,70 @@
+// SIM_EDITS and SIM_SEED make a longer or another run; docs/sync.md describes it.
+import type * as merge from "@/domain/merge";
+import { SyncServer } from "@test/support/sync-server";
+
+import { type Episode, World } from "./world";
+
+const EPISODES: Episode[] = [
+  "ordinary",
+  "slowLink",
+  "putBack",
+  "ordinary",
+  "lateReturn",
+  "pastThePurge",
+  "emptied",
+  "ordinary",
+];
+const EDITS = Number(process.env.SIM_EDITS ?? 1200);
+const SEED = Number(process.env.SIM_SEED ?? 1);
+const EDITS_PER_EPISODE = Math.min(400, EDITS / EPISODES.length);
+
+let server: SyncServer;
+let emptyCopy: string;
+
+beforeAll(async () => {
+  server = await SyncServer.start({ postgres: process.env.TEST_DATABASE_URL || process.env.DATABASE_URL });
+  emptyCopy = await server.copy();
+}, 300_000);
+afterAll(() => server.stop());
+
+test(
+  "three devices keep all seven guarantees through faults, restores and a purge",
+  async () => {
+    const tally = new Map<string, number>();
+    for (let seed = SEED; (tally.get("edits") ?? 0) < EDITS; seed++) {
+      const world = new World(server, emptyCopy, seed, tally);
+      try {
+        await world.begin();
+        for (const episode of EPISODES) await world.play(episode, EDITS_PER_EPISODE);
+        await world.end();
+      } catch (error) {
+        (error as Error).message +=
+          `\nRepeat it with SIM_SEED=${seed} SIM_EDITS=${EDITS_PER_EPISODE * EPISODES.length}`;
+        throw error;
+      }
+    }
+    if (process.env.SIM_EDITS)
+      process.stdout.write(
+        `${[...tally]
+          .sort()
+          .map((line) => line.join(": "))
+          .join("\n")}\n`,
+      );
+    for (const met of ["crashes", "dropped responses", "recoveries", "text copies"])
+      expect(tally.get(met)).toBeGreaterThan(0);
+  },
+  300_000 + EDITS * 100,
+);
+
+test("the simulation catches a merge that takes the later record whole", async () => {
+  const mergeRecords: typeof merge.mergeRecords = (local, remote) => ({
+    record: local.updatedAt > remote.updatedAt ? { ...local, rev: remote.rev } : remote,
+    lost: [],
+  });
+  jest.resetModules();
+  jest.doMock("@/domain/merge", () => ({ ...jest.requireActual("@/domain/merge"), mergeRecords }));
+  const world: World = new (require("./world").World)(server, emptyCopy, SEED, new Map());
+
+  await world.begin();
+  await expect(world.play("ordinary", 200)).rejects.toThrow(/^Guarantee [234]: .* is lost/);
+});

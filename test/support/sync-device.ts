@@ -1,0 +1,119 @@
+import { randomUUID } from "node:crypto";
+
+import { createHttp } from "@/account/http";
+import { SIGNED_IN } from "@/account/state";
+import type { Secrets } from "@/platform/secrets.types";
+import { SyncClient } from "@/sync/client";
+import { backlogQuery } from "@/sync/queries";
+import { standingOf } from "@/sync/standing";
+import { StatusStore } from "@/sync/status";
+import type { Workspace } from "@/workspace/workspace";
+
+import { buyProSync, openEntitlements } from "./pro";
+import type { SyncServer } from "./sync-server";
+import { openDevice } from "./workspace";
+
+export const PASSWORD = "correct horse battery";
+
+/** Stands between a device and the server. `pass` sends a request on. */
+export type Wire = (request: Request, pass: (request: Request) => Promise<Response>) => Promise<Response>;
+
+export const OPEN: Wire = (request, pass) => pass(request);
+export const CUT: Wire = () => Promise.reject(new TypeError("No network"));
+
+export function memorySecrets(): Secrets {
+  const kept = new Map<string, string | null>();
+  return { read: async (key) => kept.get(key) ?? null, write: async (key, value) => void kept.set(key, value) };
+}
+
+interface StackOptions {
+  secrets?: Secrets;
+}
+
+/** The account and sync services as the app builds them, less the scheduler. */
+export async function syncStackOn(workspace: Workspace, server: SyncServer, options: StackOptions = {}) {
+  const { secrets = memorySecrets() } = options;
+  const net = { wire: OPEN };
+  const status = new StatusStore();
+  const faults: unknown[] = [];
+  const entitlements = await openEntitlements(workspace);
+  const client = new SyncClient({
+    workspace,
+    entitlements,
+    status,
+    secrets,
+    http: createHttp((request, init) => net.wire(request as Request, (passed) => fetch(passed, init))),
+    defaultAddress: async () => server.url,
+    onFault: (error) => faults.push(error),
+  });
+  const who = () => workspace.read((db) => db.local(SIGNED_IN));
+
+  return {
+    net,
+    status,
+    client,
+    entitlements,
+    secrets,
+    who,
+    standing: async () => standingOf((await who())!, status.current, await workspace.read(backlogQuery.run)),
+    /** One sync. Gives its outcome, and throws what the engine would have reported as a fault. */
+    async sync() {
+      const { outcome } = await client.sync();
+      if (faults.length > 0) throw faults.pop();
+      return outcome;
+    },
+    /** Buys Pro+Sync, and makes the account through the mailed link. */
+    async signUp(email: string) {
+      await buyProSync({ entitlements });
+      await client.requestMail("create-account", email);
+      await client.signIn({ action: "verify-account", key: server.linkFor(email).key, password: PASSWORD });
+    },
+    signIn: (email: string) => client.signIn({ action: "login", email, password: PASSWORD }),
+  };
+}
+
+export async function openSyncDevice(
+  server: SyncServer,
+  options: Parameters<typeof openDevice>[0] & StackOptions = {},
+) {
+  const device = await openDevice(options);
+  return { ...device, ...(await syncStackOn(device.workspace, server, options)) };
+}
+
+export type SyncDevice = Awaited<ReturnType<typeof openSyncDevice>>;
+
+export const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
+
+/** Two devices with one new account. */
+export async function openPair(server: SyncServer) {
+  const email = newEmail();
+  const a = await openSyncDevice(server, { name: "a" });
+  const b = await openSyncDevice(server, { name: "b" });
+  await a.signUp(email);
+  await b.signIn(email);
+  await syncAll(a, b);
+  return { a, b, email };
+}
+
+/** Twice round, so that what a merge wrote on a later device reaches the earlier ones. */
+export async function syncAll(...devices: Pick<SyncDevice, "sync" | "status">[]) {
+  for (const device of [...devices, ...devices]) {
+    const outcome = await device.sync();
+    if (outcome !== "synced") throw new Error(`Sync was ${outcome}: ${device.status.current.trouble?.message}`);
+  }
+}
+
+/** Counts requests from now on, and the bytes of their bodies in both directions as they are on the wire. */
+export function measure(...devices: Pick<SyncDevice, "net">[]) {
+  const traffic = { requests: [] as string[], bytes: 0 };
+  for (const { net } of devices) {
+    net.wire = async (request, pass) => {
+      traffic.requests.push(`${request.method} ${new URL(request.url).pathname}`);
+      traffic.bytes += (await request.clone().arrayBuffer()).byteLength;
+      const response = await pass(request);
+      traffic.bytes += Number(response.headers.get("Content-Length") ?? NaN);
+      return response;
+    };
+  }
+  return traffic;
+}
