@@ -14,7 +14,11 @@ const swaps = new Map([
   ["./wa-sqlite/AccessHandlePoolVFS", join(__dirname, "src/platform/opfs-vfs.ts")],
   ["expo-sqlite-original-vfs", join(expoSqlite, "web/wa-sqlite/AccessHandlePoolVFS.js")],
 ]);
-config.resolver.resolveRequest = (context, name, platform) =>
-  swaps.has(name) ? { type: "sourceFile", filePath: swaps.get(name) } : context.resolveRequest(context, name, platform);
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (swaps.has(name)) return { type: "sourceFile", filePath: swaps.get(name) };
+  // The same icons as plain SVG elements, which a browser draws at a fraction of react-native-svg's cost.
+  const wanted = platform === "web" ? name.replace(/^lucide-react-native\//, "lucide-react/") : name;
+  return context.resolveRequest(context, wanted, platform);
+};
 
 module.exports = config;

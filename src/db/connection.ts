@@ -5,6 +5,7 @@ export interface Connection {
   /** Runs several statements, without parameters. */
   exec(sql: string): Promise<void>;
   run(sql: string, params?: SqlValue[]): Promise<void>;
-  all<T>(sql: string, params?: SqlValue[]): Promise<T[]>;
+  /** Runs a query that has one column and at most one row. Anything larger is read as one JSON text. */
+  value(sql: string, params?: SqlValue[]): Promise<SqlValue>;
   close(): Promise<void>;
 }

@@ -15,11 +15,10 @@ export async function holdsNoRecords(db: Session): Promise<boolean> {
 
 /** Leaves no trace to be synced. The device's own values stay. */
 export async function eraseRecords(tx: Transaction): Promise<void> {
-  const derived = await tx.all<{ name: string }>(sql`SELECT name FROM sqlite_master
+  const derived = await tx.jsonRows<string>(sql`SELECT json_quote(name) AS item FROM sqlite_master
     WHERE type = 'table' AND name <> 'localValue' AND name NOT LIKE 'sqlite%'`);
   // Records first, because triggers on them write to the tables that are derived from them.
-  for (const table of new Set([...TABLES, ...derived.map(({ name }) => name)]))
-    await tx.run(raw(`DELETE FROM ${table}`));
+  for (const table of new Set([...TABLES, ...derived])) await tx.run(raw(`DELETE FROM ${table}`));
   for (const table of TABLES) tx.changed.add(table);
   await tx.reloadKeywords();
 }

@@ -12,10 +12,10 @@ export async function readLocalValues<Values extends unknown[]>(
   db: Session,
   ...wanted: { [Index in keyof Values]: LocalValue<Values[Index]> }
 ): Promise<Values> {
-  const rows = await db.all<{ key: string; value: string }>(
-    sql`SELECT key, value FROM localValue WHERE key IN ${listOf(wanted.map(({ key }) => key))}`,
+  const stored = new Map(
+    await db.jsonRows<[string, unknown]>(sql`SELECT '[' || json_quote(key) || ',' || value || ']' AS item
+      FROM localValue WHERE key IN ${listOf(wanted.map(({ key }) => key))}`),
   );
-  const stored = new Map(rows.map(({ key, value }): [string, unknown] => [key, JSON.parse(value)]));
   return wanted.map(({ key, initial }) => (stored.has(key) ? stored.get(key) : initial)) as Values;
 }
 

@@ -28,8 +28,7 @@ export async function inTransaction<Result>(connection: Connection, work: () => 
 }
 
 export async function migrate(connection: Connection): Promise<void> {
-  const [row] = await connection.all<{ user_version: number }>("PRAGMA user_version");
-  const version = row?.user_version ?? 0;
+  const version = Number(await connection.value("PRAGMA user_version"));
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
   if (version === MIGRATIONS.length) return;
   const script = `${MIGRATIONS.slice(version).join("\n")} PRAGMA user_version = ${MIGRATIONS.length};`;

@@ -76,14 +76,14 @@ export async function countRanked(db: Reader, list: RankedList): Promise<number>
 export async function rankedPage(db: Reader, list: RankedList, range: Range): Promise<Page<TaskRow>> {
   const groups = groupsOf(list);
   // Group counts say at which score the range starts, so the rows above that are never read.
-  const start =
+  const [start] =
     groups && range.offset > 0
-      ? await db.first<{ score: Millionths; above: number }>(sql`
-          SELECT score, through - size AS above FROM (
+      ? await db.jsonRows<{ score: Millionths; above: number }>(sql`
+          SELECT json_object('score', score, 'above', through - size) AS item FROM (
             SELECT g.score, sum(g.listed) AS size, sum(sum(g.listed)) OVER (ORDER BY g.score DESC) AS through
             ${groups} GROUP BY g.score)
           WHERE through > ${range.offset} ORDER BY score DESC LIMIT 1`)
-      : undefined;
+      : [];
   const ordered = sql`SELECT t.n ${rowsOf(list, db.now)} ${start ? sql`AND g.score <= ${start.score}` : empty}
     ORDER BY ${RANK_ORDER}`;
   const rows = await taskRows(db, ordered, { ...range, offset: range.offset - (start?.above ?? 0) });

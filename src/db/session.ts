@@ -10,18 +10,9 @@ export class Session {
     return this.connection.run(statement.sql, statement.values as SqlValue[]);
   }
 
-  /** For a few rows. `jsonRows` is faster for many. */
-  all<Row>(query: Sql): Promise<Row[]> {
-    return this.connection.all<Row>(query.sql, query.values as SqlValue[]);
-  }
-
-  async first<Row>(query: Sql): Promise<Row | undefined> {
-    return (await this.all<Row>(query))[0];
-  }
-
-  /** The first column of the first row. */
-  async value<Value>(query: Sql): Promise<Value | null> {
-    return Object.values((await this.first<Record<string, Value>>(query)) ?? {})[0] ?? null;
+  /** The result of a query that has one column and at most one row. */
+  value<Value>(query: Sql): Promise<Value | null> {
+    return this.connection.value(query.sql, query.values as SqlValue[]) as Promise<Value | null>;
   }
 
   /**

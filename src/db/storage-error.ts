@@ -21,7 +21,7 @@ export function reportingStorageErrors(connection: Connection): Connection {
   return {
     exec: (sql) => connection.exec(sql).catch(fail),
     run: (sql, params) => connection.run(sql, params).catch(fail),
-    all: <T>(...query: Parameters<Connection["all"]>) => connection.all<T>(...query).catch(fail),
+    value: (sql, params) => connection.value(sql, params).catch(fail),
     close: () => connection.close(),
   };
 }

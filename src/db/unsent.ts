@@ -21,9 +21,9 @@ export interface UnsentCounts {
 }
 
 export async function countUnsent(db: Session): Promise<UnsentCounts> {
-  const counts = TABLES.map((table) => `(SELECT count(*) FROM ${table} WHERE pending) AS ${table}`);
-  const row = await db.first<Record<string, number>>(
-    sql`SELECT ${raw(counts.join(", "))}, (SELECT count(*) FROM unsentDelete) AS unsentDelete`,
+  const counts = TABLES.map((table) => `'${table}', (SELECT count(*) FROM ${table} WHERE pending)`);
+  const [row] = await db.jsonRows<Record<string, number>>(
+    sql`SELECT json_object(${raw(counts.join(", "))}, 'unsentDelete', (SELECT count(*) FROM unsentDelete)) AS item`,
   );
   const rows = Object.values(row ?? {}).reduce((sum, count) => sum + count, 0);
   return { changes: rows - (row?.activityEvent ?? 0) || Math.min(rows, 1), rows };

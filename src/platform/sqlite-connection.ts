@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from "expo-sqlite";
 import type { Connection, SqlValue } from "@/db/connection";
 
 const FILE = "updraft.db";
@@ -6,8 +6,11 @@ const MOST_STATEMENTS = 200;
 /** A commit is on disk before it is reported, and a large workspace stays in memory. */
 const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY;";
 
+/** Runs a statement to its end, and gives the first value of its result, if it has one. */
+export type Execute = (statement: SQLiteStatement, params: SqlValue[], database: SQLiteDatabase) => Promise<SqlValue>;
+
 /** Keeps statements prepared, since each step of one is a round trip to SQLite's thread. */
-export async function connect(platformPragmas: string): Promise<Connection> {
+export async function connect(platformPragmas: string, execute: Execute): Promise<Connection> {
   const database = await openDatabaseAsync(FILE);
   await database.execAsync(platformPragmas + PRAGMAS);
   /** Least recently used first. */
@@ -16,12 +19,12 @@ export async function connect(platformPragmas: string): Promise<Connection> {
   // Finalizing repeats the error of the statement's last run, which its caller has already had.
   const discard = (statement: SQLiteStatement) => statement.finalizeAsync().catch(() => {});
 
-  async function all<T>(sql: string, params: SqlValue[] = []): Promise<T[]> {
+  async function value(sql: string, params: SqlValue[] = []): Promise<SqlValue> {
     const statement = prepared.get(sql) ?? (await database.prepareAsync(sql));
     prepared.delete(sql);
-    let rows: T[];
+    let result: SqlValue;
     try {
-      rows = await (await statement.executeAsync<T>(params)).getAllAsync();
+      result = await execute(statement, params, database);
     } catch (error) {
       await discard(statement);
       throw error;
@@ -32,13 +35,13 @@ export async function connect(platformPragmas: string): Promise<Connection> {
       prepared.delete(oldest);
       await discard(unused);
     }
-    return rows;
+    return result;
   }
 
   return {
     exec: (sql) => database.execAsync(sql),
-    all,
-    run: async (sql, params) => void (await all(sql, params)),
+    value,
+    run: async (sql, params) => void (await value(sql, params)),
     async close() {
       await Promise.all([...prepared.values()].map(discard));
       prepared.clear();

@@ -1,16 +1,27 @@
-import { QueryClientProvider } from "@tanstack/react-query";
+import { QueryClientProvider, useQuery } from "@tanstack/react-query";
 import { createContext, type ReactNode, use } from "react";
 
+import { dayOf } from "@/domain/due";
+import type { Query } from "@/workspace/query";
 import type { Workspace } from "@/workspace/workspace";
 
+import { queryOptionsOf } from "./query-cache";
 import type { Services } from "./services";
 
 const ServicesContext = createContext<Services | null>(null);
 
+/** Every row needs the date, and a query for each would cost more than drawing it. */
+export const TodayContext = createContext("");
+const todayQuery: Query<string> = { key: ["today"], topics: [], run: async ({ now }) => dayOf(now) };
+
 export function ServicesProvider({ services, children }: { services: Services; children: ReactNode }) {
+  const { workspace, queryCache } = services;
+  const today = useQuery(queryOptionsOf(workspace, todayQuery), queryCache).data ?? dayOf(workspace.now());
   return (
     <ServicesContext value={services}>
-      <QueryClientProvider client={services.queryCache}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryCache}>
+        <TodayContext value={today}>{children}</TodayContext>
+      </QueryClientProvider>
     </ServicesContext>
   );
 }

@@ -68,7 +68,9 @@ test("the purge waits 30 days, erases the text with its copies, and keeps the ev
   expect(await recordsOf(device, "task")).toHaveLength(3);
   expect(await recordsOf(device, "textCopy")).toEqual([]);
   expect(await eventsOf(device)).toContain("deleted");
-  expect(await device.connection.all("SELECT id FROM unsentDelete WHERE tableName = 'task'")).toEqual([{ id: book }]);
+  expect(device.connection.sqlite.prepare("SELECT id FROM unsentDelete WHERE tableName = 'task'").all()).toEqual([
+    { id: book },
+  ]);
   await expect(restoreTask(device.workspace, book)).rejects.toEqual(refusal("erased"));
   expect(await device.workspace.undo()).toMatchObject({ skipped: 1 });
 });

@@ -1,6 +1,6 @@
 import Sqlite from "better-sqlite3";
 
-import type { Connection } from "@/db/connection";
+import type { Connection, SqlValue } from "@/db/connection";
 
 /** Real SQLite for tests and benchmarks on Node. */
 export function openSqlite(file = ":memory:"): Connection & { sqlite: Sqlite.Database } {
@@ -11,7 +11,7 @@ export function openSqlite(file = ":memory:"): Connection & { sqlite: Sqlite.Dat
     sqlite,
     exec: async (sql) => void sqlite.exec(sql),
     run: async (sql, params = []) => void prepared(sql).run(params),
-    all: async <T>(sql: string, params = []) => prepared(sql).all(params) as T[],
+    value: async (sql, params = []) => (prepared(sql).pluck().get(params) ?? null) as SqlValue,
     close: async () => void sqlite.close(),
   };
 }
