@@ -160,9 +160,9 @@ export class Participant {
 
   private watchStatements(): void {
     const { connection } = this.device;
-    const { run, all } = connection;
+    const { run, value } = connection;
     const tick = () => --this.statementsToLive === 0 && connection.sqlite.close();
     connection.run = (...statement) => (tick(), run(...statement));
-    connection.all = (...query) => (tick(), all(...query));
+    connection.value = (...query) => (tick(), value(...query));
   }
 }
