@@ -34,7 +34,6 @@ export function DayList<Row extends { id: string }>({
   if (paged.total === 0) return empty;
   return (
     <ListIdsContext value={paged.readIds}>
-      {" "}
       <WindowedList
         label={label}
         count={paged.total}

@@ -82,7 +82,6 @@ export function SearchScreen() {
         <Failed message={paged.error.message} onRetry={paged.retry} />
       ) : (
         <ListIdsContext value={paged.readIds}>
-          {" "}
           <WindowedList
             ref={list}
             label="Search results"

@@ -64,7 +64,6 @@ function OnlyOtherMatches({ filter }: { filter: Filter }) {
     );
   return (
     <ListIdsContext value={paged.readIds}>
-      {" "}
       <WindowedList
         label="Tasks"
         count={paged.total}
