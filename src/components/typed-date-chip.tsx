@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     marginTop: -space.xs,
     paddingHorizontal: space.md,
   },
-  note: { paddingVertical: space.xs },
+  note: { paddingVertical: space.sm },
 });

@@ -1,6 +1,7 @@
+import { addYears } from "date-fns/addYears";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
 
-import { parseDue } from "../due";
+import { dayOf, parseDue } from "../due";
 import type { Repeat } from "../records";
 import { Refusal } from "../refusal";
 import { withCommas } from "../wording";
@@ -67,7 +68,7 @@ export function formOf(repeat: Repeat | null, day: string): RepeatForm {
     from: repeat?.from ?? "due",
     interval: String(interval),
     ends: count !== null ? "count" : until !== null ? "until" : "never",
-    until: until ?? day,
+    until: until ?? dayOf(addYears(parseDue(day), 1)),
     count: String(count ?? 10),
   };
 }

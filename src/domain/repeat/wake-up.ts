@@ -31,7 +31,7 @@ export function withWakeUpFollowing(task: Task, patch: Patch<Task>, now: Instant
   if (!isRescheduled || patch.snoozedUntil !== undefined || !sleepsForRepeat(task)) return patch;
   const { dueAt = task.dueAt, repeat = task.repeat } = patch;
   if (repeat === null) return { ...patch, snoozedUntil: null };
-  // One that is awake already stays in sight.
-  const isAsleep = (task.snoozedUntil ?? now) > now;
-  return { ...patch, ...withWakeUp(repeat, isAsleep ? dueAt : null, now) };
+  if ((task.snoozedUntil ?? now) > now) return { ...patch, ...withWakeUp(repeat, dueAt, now) };
+  // One that is awake already stays in sight. A new rule has no mark, so the old wake-up goes with the old rule.
+  return patch.repeat ? { ...patch, snoozedUntil: null } : patch;
 }

@@ -70,13 +70,12 @@ function MonthDays({ rule, day, onChange }: RepeatDaysProps) {
 const useStyles = makeStyles(({ colors }) => ({
   week: {
     flexDirection: "row",
-    flexWrap: "wrap",
     justifyContent: "space-between",
-    rowGap: space.xs,
     marginTop: space.xs,
   },
   day: {
-    minWidth: TARGET,
+    width: TARGET,
+    flexShrink: 1,
     minHeight: TARGET,
     alignItems: "center",
     justifyContent: "center",

@@ -56,6 +56,7 @@ export function RepeatSheet({ repeat: initial, day, isDated, onSave, onClose }: 
   );
   return (
     <Sheet title="Custom repeat" onClose={onClose} footer={footer}>
+      <RepeatSummary repeat={repeat} day={day} isDated={isDated} />
       <View style={styles.group}>
         <FieldLabel>Every</FieldLabel>
         <View style={styles.row}>
@@ -110,7 +111,6 @@ export function RepeatSheet({ repeat: initial, day, isDated, onSave, onClose }: 
         )}
         {errorOf(form.ends)}
       </View>
-      <RepeatSummary repeat={repeat} day={day} isDated={isDated} />
     </Sheet>
   );
 }

@@ -24,14 +24,14 @@ function comingDays(calendar: Calendar, repeat: Repeat, day: string, isDated: bo
   return days;
 }
 
-/** The rule in words, and the days that it gives. */
+/** The rule in words, and the days that it gives. It takes the sheet's first focus, so that no keyboard opens unasked. */
 export function RepeatSummary({ repeat, day, isDated }: { repeat?: Repeat; day: string; isDated: boolean }) {
   const styles = useStyles();
   const calendar = useCalendar(true);
   const today = useToday();
   const days = calendar && repeat ? comingDays(calendar, repeat, day, isDated, today) : [];
   return (
-    <View aria-live="polite" style={styles.summary}>
+    <View aria-live="polite" tabIndex={-1} style={styles.summary}>
       <Text weight="semibold" color="accent">
         {repeat ? repeatInWords(repeat) : "…"}
       </Text>
@@ -41,5 +41,12 @@ export function RepeatSummary({ repeat, day, isDated }: { repeat?: Repeat; day: 
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  summary: { gap: 2, padding: space.md, borderRadius: radius.md, backgroundColor: colors.softAccent },
+  summary: {
+    gap: 2,
+    padding: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.softAccent,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
 }));

@@ -222,6 +222,16 @@ describe("changing a repeat", () => {
     expect(await complete(next.id)).toMatchObject({ dueAt: "2027-03-24" });
   });
 
+  test("an occurrence that has woken stays in sight, and is no news, when its date or rule changes", async () => {
+    const next = await complete(await device.add("Bins", { dueAt: "2027-03-10", repeat: WEEKLY }));
+    await device.travelTo("2027-03-17T08:00");
+    for (const edit of [{ dueAt: "2027-03-19" }, { repeat: DAILY }]) {
+      await editTask(device.workspace, next.id, edit);
+      expect(await device.texts()).toEqual(["Bins"]);
+      expect(await device.ask(attentionCountsQuery)).toMatchObject({ woken: 0 });
+    }
+  });
+
   test("stopping wakes the task and ends the series", async () => {
     const next = await complete(await device.add("Bins", { repeat: WEEKLY }));
     await setRepeat(device.workspace, next.id, null);
