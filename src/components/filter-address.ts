@@ -1,4 +1,5 @@
 import type { DueRange, Filter, StatusChip } from "@/domain/records";
+import { storable } from "@/domain/task-input";
 import { normalName } from "@/domain/tokens";
 import { DUE_LABELS, STATUS_LABELS } from "./filter-words";
 
@@ -7,7 +8,7 @@ export type FilterParams = Partial<Record<"q" | "keyword" | "tag" | "status" | "
 
 export function toParams({ query, keywordIds, tagIds, status, due }: Filter): FilterParams {
   return {
-    q: query || undefined,
+    q: storable(query) || undefined,
     keyword: keywordIds.join() || undefined,
     tag: tagIds.join() || undefined,
     status: status.join() || undefined,

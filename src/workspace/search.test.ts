@@ -104,14 +104,16 @@ test("every plan gives what a look at each task gives, in a workspace too large 
     fc.asyncProperty(
       filters,
       fc.constantFrom(0, 0, 40, 3000),
-      fc.boolean(),
-      async (filter, offset, withoutTopLevel) => {
+      fc.constantFrom(undefined, "topLevel" as const, "others" as const),
+      async (filter, offset, only) => {
         const expected = inOrder.filter(
-          (task) => isMatch(task, filter) && !(withoutTopLevel && task.status === "open" && task.parentId === null),
+          (task) =>
+            isMatch(task, filter) &&
+            only !== (task.status === "open" && task.parentId === null ? "others" : "topLevel"),
         );
-        const { rows } = await device.ask(searchQuery({ filter, withoutTopLevel }, { offset, limit: 60 }));
+        const { rows } = await device.ask(searchQuery({ filter, only }, { offset, limit: 60 }));
         expect(rows.map(({ id }) => id)).toEqual(expected.slice(offset, offset + 60).map(({ id }) => id));
-        expect(await device.ask(matchCountQuery({ filter, withoutTopLevel }))).toBe(expected.length);
+        expect(await device.ask(matchCountQuery({ filter, only }))).toBe(expected.length);
       },
     ),
     { seed: 4, numRuns: 200 },

@@ -25,6 +25,8 @@ const BARE = {
   yAxisExtraHeight: HEADROOM,
   endSpacing: 0,
   disableScroll: true,
+  // The line chart starts timers for this long even when it is not animated, and never clears them.
+  animationDuration: 0,
 } as const;
 
 type Days = { days: readonly DayFigures[] };

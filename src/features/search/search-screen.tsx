@@ -69,6 +69,7 @@ export function SearchScreen() {
         value={typed.query}
         maxLength={MAX_TEXT}
         autoCapitalize="none"
+        autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
         blurOnSubmit={!half && !wide}

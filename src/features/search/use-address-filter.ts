@@ -1,4 +1,5 @@
-import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useNavigation } from "expo-router";
+import { useRoute } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useState } from "react";
 import { fromParams, toParams, type FilterParams } from "@/components/filter-address";
 import { NO_FILTER } from "@/domain/filter";
@@ -21,7 +22,8 @@ export interface AddressFilter {
 /** The search, kept in the address. A link replaces it; a bare `/search`, as from the sidebar, leaves it as it was. */
 export function useAddressFilter(): AddressFilter {
   const navigation = useNavigation<{ setParams: (params: FilterParams) => void }>();
-  const addressed = fromParams(useLocalSearchParams<FilterParams>());
+  // Not useLocalSearchParams, which decodes a second time, and so would turn a typed "%25" into "%".
+  const addressed = fromParams(useRoute().params ?? {});
   const address = keyOf(addressed);
   const [filter, setFilter] = useState(addressed);
   const [seen, setSeen] = useState(address);

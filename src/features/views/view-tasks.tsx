@@ -2,7 +2,7 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GroupHeading } from "@/components/day-list";
-import { RankedRows, useRanked } from "@/components/ranked-list";
+import { RankedRows } from "@/components/ranked-list";
 import { ListIdsContext } from "@/components/selection";
 import { TaskRowView } from "@/components/task-row-view";
 import type { Filter } from "@/domain/records";
@@ -16,7 +16,7 @@ const MORE_ROWS = 30;
 
 /** What Search shows, in the same order. Open top-level tasks come first, as a ranked list in which moves teach. */
 export function ViewTasks({ filter }: { filter: Filter }) {
-  const ranked = useRanked(null, filter);
+  const ranked = usePaged((range) => searchQuery({ filter, only: "topLevel" }, range));
   const { page, total } = ranked;
   if (total === 0) return <OnlyOtherMatches filter={filter} />;
   const reachesEnd = page !== undefined && page.offset + page.rows.length === total;
@@ -34,7 +34,7 @@ export function ViewTasks({ filter }: { filter: Filter }) {
 /** Under the ranked list, which has the window, so these are drawn a few at a time. */
 function OtherMatches({ filter }: { filter: Filter }) {
   const [limit, setLimit] = useState(MORE_ROWS);
-  const query = searchQuery({ filter, withoutTopLevel: true }, { offset: 0, limit: limit + 1 });
+  const query = searchQuery({ filter, only: "others" }, { offset: 0, limit: limit + 1 });
   const { data, error, refetch } = useLiveQuery(query, { keepPrevious: true });
   if (error) return <Failed message={error.message} onRetry={() => void refetch()} />;
   if (!data?.rows.length) return null;
@@ -55,7 +55,7 @@ function OtherMatches({ filter }: { filter: Filter }) {
 }
 
 function OnlyOtherMatches({ filter }: { filter: Filter }) {
-  const paged = usePaged((range) => searchQuery({ filter, withoutTopLevel: true }, range));
+  const paged = usePaged((range) => searchQuery({ filter, only: "others" }, range));
   if (paged.error) return <Failed message={paged.error.message} onRetry={paged.retry} />;
   if (paged.total === undefined) return <Loading />;
   if (paged.total === 0)
