@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor, within } from "@testing-library/react-native";
 import { addOutline } from "@/workspace/add-tasks";
 import { viewsQuery } from "@/workspace/views";
 import type { Workspace } from "@/workspace/workspace";
@@ -28,7 +28,7 @@ test("chips and typed tokens narrow the results alike", async () => {
 test("a half-typed keyword is offered, and its tasks show meanwhile", async () => {
   await renderApp("/search?q=%40ho&status=open,nonsense", { seed });
   await expectShown("Dishes");
-  await press("button", "@home");
+  await userEvent.press(within(screen.getByLabelText("Suggestions")).getByText("@home"));
   expect(await screen.findByRole("checkbox", { name: "@home" })).toBeChecked();
 });
 
