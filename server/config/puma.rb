@@ -1,6 +1,7 @@
 # frozen_string_literal: true
 
 require_relative "boot"
+require_relative "puma_errors"
 
 # Ruby 3.3 and later.
 RubyVM::YJIT.enable if defined?(RubyVM::YJIT.enable)
@@ -13,7 +14,7 @@ bind "tcp://#{ENV.fetch("HOST", "127.0.0.1")}:#{settings.port}"
 threads settings.threads, settings.threads
 workers 0
 
-# Far above the API's own limit, which answers in JSON; this one only keeps uploads from filling the disk.
+# Puma spools a body to disk before the app can apply the API's own, lower limits.
 http_content_length_limit 64 * 1024 * 1024
 
 # On SIGTERM, requests that have arrived are answered before the process ends with status 0.

@@ -68,6 +68,11 @@ RSpec.describe "Bad input" do
     expect(device.post("/auth/login", {email: "x" * 20_000})).to be_refused(413, "too_large")
   end
 
+  it "refuses a flood of values before parsing it, and does not count punctuation in text" do
+    expect(device.post("/sync", %({"changes":[#{"{}," * 300_000}{}]}))).to be_refused(413, "too_large", maxValues: 500_000)
+    expect(server.sign_up.push(Array.new(200) { task("t#{_1}", notes: '\\",[{' * 1000) }).status).to eq(200)
+  end
+
   it "refuses broken or unknown compression" do
     packed = Zlib.gzip(JSON.generate(changes: [task]))
 
@@ -81,6 +86,18 @@ RSpec.describe "Bad input" do
     end
     expect(device.post("/auth/login", {email: device.email, password: "a\0"})).to be_refused(422, "invalid_field", field: "password")
     expect(device.put("/account/entitlement", {proSync: "yes"})).to be_refused(422, "invalid_field", field: "proSync")
+  end
+
+  it "answers in JSON even where Puma refuses the request, and logs no query" do
+    {"x" => "bad_request", "100000000" => "too_large"}.each do |length, code|
+      answer = TCPSocket.open("127.0.0.1", server.env["PORT"]) do |socket|
+        socket.write("POST /sync?key=unlogged HTTP/1.1\r\nHost: localhost\r\nContent-Length: #{length}\r\n\r\n")
+        socket.read
+      end
+      expect(JSON.parse(answer.split("\r\n\r\n").last)).to include("code" => code)
+    end
+    expect(server.log).to include("Puma::HttpParserError")
+    expect(server.log).not_to include("unlogged")
   end
 
   it "answers an unknown address or method in JSON" do

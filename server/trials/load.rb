@@ -24,8 +24,6 @@ Account = Struct.new(:token, :task, :position) do
   end
 end
 
-def cpu_seconds(servers) = servers.sum { File.read("/proc/#{_1.pid}/stat").split[13, 2].sum(&:to_i) } / 100.0
-
 def schedule(accounts, random)
   accounts.flat_map do |account|
     offset = random.rand * POLL_SECONDS
@@ -63,7 +61,7 @@ Trial.run do |cluster|
 
   requests = schedule(accounts, Random.new(1))
   queue = Queue.new
-  cpu_before = cpu_seconds(servers)
+  cpu_before = servers.sum(&:cpu_seconds)
   start = Trial.clock
   workers = Array.new(CONNECTIONS) { |index| Thread.new { work(servers[index % servers.size].client, queue, start) } }
   requests.each do |request|
@@ -80,7 +78,7 @@ Trial.run do |cluster|
     "load",
     accounts: accounts.size, requests: timings.size, errors:, a_second: (timings.size / (Trial.clock - start)).round,
     p50_ms: percentile.call(%i[poll edit], 0.5), p99_ms: percentile.call(%i[poll edit], 0.99), edit_p99_ms: percentile.call(%i[edit], 0.99),
-    server_cpu_ms_a_request: ((cpu_seconds(servers) - cpu_before) * 1000 / timings.size).round(2), peak_mb: servers.map(&:peak_memory_mb).max
+    server_cpu_ms_a_request: ((servers.sum(&:cpu_seconds) - cpu_before) * 1000 / timings.size).round(2), peak_mb: servers.map(&:peak_memory_mb).max
   )
   exit errors.zero?
 end

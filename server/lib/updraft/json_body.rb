@@ -6,6 +6,10 @@ module Updraft
     # Any escape, capturing the first half of a surrogate pair whose second half is missing.
     ESCAPE = /\\(?:(u[dD][89abAB]\h\h(?!\\u[dD][c-fC-F]))|.)/
 
+    STRING = /"(?:[^"\\]++|\\.)*+"?/
+    MAX_VALUES = 500_000
+    LARGE_BYTES = 2 * 1024 * 1024
+
     def initialize(env, limit:)
       @env = env
       @limit = limit
@@ -15,7 +19,11 @@ module Updraft
       text = decoded.force_encoding(Encoding::UTF_8)
       raise Refusal.new(:invalid_json, "The request's body is not UTF-8.") unless text.valid_encoding?
 
+      check_values(text)
+      # Ruby would let the remains of several large requests pile up before it collected them.
+      GC.start if text.bytesize > LARGE_BYTES
       body = parse(text)
+      text.clear
       body.is_a?(Hash) ? body : raise(Refusal.new(:invalid_json, "The request's body must be a JSON object."))
     end
 
@@ -46,6 +54,13 @@ module Updraft
         raise too_large if (bytes << chunk).bytesize > @limit
       end
       bytes
+    end
+
+    # Parsed, a body of nothing but `{},` takes twenty times its size.
+    def check_values(text)
+      return if text.bytesize <= MAX_VALUES || text.count(",[{") <= MAX_VALUES || text.gsub(STRING, "").count(",[{") <= MAX_VALUES
+
+      raise Refusal.new(:too_large, "The request's body holds more than #{MAX_VALUES} values.", maxValues: MAX_VALUES)
     end
 
     def parse(text)

@@ -13,7 +13,7 @@ Sequel.default_timezone = :utc
 # A real server process on loopback, with a folder and a database of its own.
 class Server
   ROOT = File.expand_path("../..", __dir__)
-  QUICK = {"PASSWORD_COST" => "4", "RATE_LIMIT_FACTOR" => "100000", "BILLING" => "local"}.freeze
+  QUICK = {"PASSWORD_COST" => "4", "RATE_LIMIT_FACTOR" => "100000", "BILLING" => "local", "MALLOC_ARENA_MAX" => "1"}.freeze
   INHERITED = %w[HANAMI_ENV DATABASE_URL SECRET PUBLIC_URL APP_URL SMTP_URL MAIL_DIR HOST NEW_RELIC_LICENSE_KEY].to_h { [_1, nil] }.freeze
 
   attr_reader :env, :pid
@@ -88,6 +88,8 @@ class Server
   def sqlite_path = File.join(env["DATA_DIR"], "updraft.sqlite3")
 
   def db(&) = env["DATABASE_URL"] ? Sequel.connect(env["DATABASE_URL"], &) : Sequel.sqlite(sqlite_path, &)
+
+  def cpu_seconds = File.read("/proc/#{pid}/stat").split[13, 2].sum(&:to_i) / 100.0
 
   def peak_memory_mb = File.read("/proc/#{pid}/status")[/VmHWM:\s+(\d+)/, 1].to_i / 1024
 

@@ -50,7 +50,8 @@ module Updraft
           "Content-Type" => TYPES.fetch(File.extname(path)) { |extension| Rack::Mime.mime_type(extension) },
           "Content-Security-Policy" => POLICY,
           "Cache-Control" => FINGERPRINTED.match?(path) ? "public, max-age=31536000, immutable" : "no-cache",
-          "Vary" => "Accept, Accept-Encoding, Authorization"
+          # A service worker's cache would miss files that vary by more than this.
+          "Vary" => "Accept-Encoding"
         }
       end
 

@@ -19,7 +19,15 @@ module Updraft
         batch_id = Parameters.id(body, "batchId")
         # An upload's `rev` is the one value that nothing validates.
         @changes = rows.each_with_index.map { |row, index| Change.new(row, index).tap { row.delete("rev") } }
-        @digest = batch_id && OpenSSL::Digest.new("SHA256", JSON.generate([batch_id, rows])).hexdigest
+        @digest = batch_id && digest_of(batch_id, rows)
+      end
+
+      private
+
+      def digest_of(batch_id, rows)
+        digest = OpenSSL::Digest.new("SHA256", batch_id)
+        rows.each_slice(50) { |slice| JSON.generate(slice).tap { |json| digest.update(json) }.clear }
+        digest.hexdigest
       end
     end
   end
