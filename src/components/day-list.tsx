@@ -94,7 +94,7 @@ export function GroupHeading({ title, detail, color, action }: GroupHeadingProps
           </Text>
         )}
       </View>
-      {action}
+      <View style={styles.action}>{action}</View>
     </View>
   );
 }
@@ -108,6 +108,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
+  action: { marginBottom: -3 },
   words: {
     flex: 1,
     flexDirection: "row",
