@@ -23,7 +23,7 @@ const unit = {
 function native(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const babel = Object.values(preset.transform).find(([name]) => name === "babel-jest");
-  const untranspiled = `react-native|@react-native|expo|@expo|standard-navigation|lucide|gifted-charts-core|${esmOnly}`;
+  const untranspiled = `react-native|newrelic|@react-native|expo|@expo|standard-navigation|lucide|gifted-charts-core|${esmOnly}`;
   return {
     ...preset,
     displayName: platform,

@@ -16,6 +16,7 @@ const same = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.str
 export class Entitlements {
   /** A new object only when something in it has changed. */
   current: Entitlement;
+  private hasAskedBilling = false;
   private readonly listeners = new Set<() => void>();
   private readonly purchaseListeners = new Set<(proSync: boolean) => void>();
 
@@ -24,8 +25,7 @@ export class Entitlements {
     readonly billing: Billing,
     private cached: CachedEntitlement,
   ) {
-    // As of the last check, so that a subscriber back from a holiday is not shown a lapse before Billing has answered.
-    this.current = entitlementAt(cached, Math.max(cached.billing.checkedAt, cached.account.checkedAt));
+    this.current = this.entitled();
   }
 
   /** Reads the cache and asks nobody. Call `refresh` once the first screen is up. */
@@ -56,13 +56,16 @@ export class Entitlements {
     const silence = new Promise<null>((resolve) => (timer = setTimeout(resolve, CHECK_TIMEOUT_MS, null)));
     const products = await Promise.race([this.billing.getEntitlements().catch(() => null), silence]);
     clearTimeout(timer);
+    if (!products) this.hasAskedBilling = true;
     await (products ? this.heardFromBilling(products) : this.apply());
   }
 
   async purchase(productId: string, confirm: Confirm): Promise<PurchaseResult> {
     const result = await this.billing.purchase(productId, confirm);
-    if (result === "purchased") await this.refresh();
-    return result;
+    if (result !== "purchased") return result;
+    await this.refresh();
+    // If the store went quiet just now, the next check will find the purchase.
+    return this.current.products.some((product) => product.productId === productId) ? result : "pending";
   }
 
   /** Gives what Billing found. */
@@ -91,6 +94,7 @@ export class Entitlements {
     if (!same(products, billing.products) || (products.length > 0 && this.isDue(billing.checkedAt))) {
       await this.store({ billing: { products, checkedAt: this.workspace.now() } });
     }
+    this.hasAskedBilling = true;
     await this.apply();
     const proSync = grantsSync(products);
     if (proSync !== grantsSync(billing.products)) for (const listener of this.purchaseListeners) listener(proSync);
@@ -106,14 +110,20 @@ export class Entitlements {
     await setLocalValue(this.workspace, CACHED, this.cached).catch(() => undefined);
   }
 
+  /** Billing's cache runs out only once Billing has been asked, so that a subscriber back from a holiday sees no lapse. */
+  private entitled(): Entitlement {
+    const now = this.workspace.now();
+    const billing = this.hasAskedBilling ? this.cached.billing : { ...this.cached.billing, checkedAt: now };
+    return entitlementAt({ ...this.cached, billing }, now);
+  }
+
   private async apply(): Promise<void> {
-    const entitled = (): Entitlement => entitlementAt(this.cached, this.workspace.now());
     // A loop, because the other source may answer while the limit is being written.
-    while (entitled().pro !== (this.workspace.database.keywords.limit === null)) {
-      await setPro(this.workspace, entitled().pro);
+    while (this.entitled().pro !== (this.workspace.database.keywords.limit === null)) {
+      await setPro(this.workspace, this.entitled().pro);
     }
-    if (same(entitled(), this.current)) return;
-    this.current = entitled();
+    if (same(this.entitled(), this.current)) return;
+    this.current = this.entitled();
     for (const listener of this.listeners) listener();
   }
 }

@@ -72,7 +72,7 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
         const hadPro = entitlements.current.pro;
         const result = await entitlements.purchase(productId, confirm);
         if (result === "purchased") welcome(hadPro);
-        if (result === "pending") toast.show("Your purchase is waiting for approval. It starts once it is approved.");
+        if (result === "pending") toast.show("Your purchase is pending. It starts as soon as the store confirms it.");
       }),
     restore: () =>
       attempt(RESTORE, "Purchases can't be checked right now. Try again in a moment.", async () => {

@@ -1,0 +1,53 @@
+// New Relic's own JavaScript runs here, over a stand-in for its native module.
+const TOKEN = `EXPO_PUBLIC_NEW_RELIC_${process.env.EXPO_OS!.toUpperCase()}_TOKEN`;
+const settled = () => new Promise((resolve) => setTimeout(resolve, 20));
+
+async function launch({ token = "", inExpoGo = false }) {
+  jest.resetModules();
+  process.env[TOKEN] = token;
+  const calls: [string, ...unknown[]][] = [];
+  const native = new Proxy({}, { get: (_, name: string) => async (...args: unknown[]) => calls.push([name, ...args]) });
+  require("react-native").NativeModules.NRMModularAgent = native;
+  jest.doMock("expo", () => ({ isRunningInExpoGo: () => inExpoGo }));
+  jest.doMock("newrelic-react-native-agent/new-relic/nr-logger", () => ({ LOG: new Proxy({}, { get: () => () => {} }) }));
+  jest.doMock("react-native/Libraries/Core/Devtools/symbolicateStackTrace", () => () => Promise.reject(new Error()));
+  const crash = jest.fn();
+  ErrorUtils.setGlobalHandler(crash);
+
+  const { monitor } = require("./monitor");
+  monitor.start();
+  await settled();
+  return { monitor, calls, crash };
+}
+
+afterEach(() => delete process.env[TOKEN]);
+
+test.each([{}, { token: "stand-in", inExpoGo: true }])("with %j the agent is left alone", async (build) => {
+  const { monitor, calls, crash } = await launch(build);
+  monitor.report(new Error("Buy milk"), "command");
+  await settled();
+  expect(calls).toEqual([]);
+  expect(ErrorUtils.getGlobalHandler()).toBe(crash);
+});
+
+test("with a token, errors and crashes are reported with no text, and nothing else is captured", async () => {
+  const { warn } = console;
+  const { monitor, calls, crash } = await launch({ token: "stand-in" });
+  monitor.report(new RangeError("Buy milk"), "command");
+  await settled();
+  ErrorUtils.getGlobalHandler()(new TypeError("Buy milk"), true);
+  await settled();
+
+  expect(calls.find(([name]) => name === "startAgent")?.at(-1)).toMatchObject({
+    offlineStorageEnabled: false,
+    httpResponseBodyCaptureEnabled: false,
+    networkRequestEnabled: false,
+  });
+  expect(calls.filter(([name]) => name === "recordHandledException").map(([, report]) => report)).toMatchObject([
+    { name: "RangeError", message: "command", isFatal: false },
+    { name: "TypeError", message: "uncaught", isFatal: true },
+  ]);
+  expect(JSON.stringify(calls)).not.toContain("milk");
+  expect(crash).toHaveBeenCalledWith(expect.objectContaining({ message: "uncaught" }), true);
+  expect(console.warn).toBe(warn);
+});

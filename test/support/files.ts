@@ -1,0 +1,34 @@
+import Papa from "papaparse";
+
+import type { Files } from "@/platform/files.types";
+import { type ExportFormat, exportWorkspace } from "@/transfer/export/export-workspace";
+import type { Workspace } from "@/workspace/workspace";
+
+/** Keeps each file that is handed over, with the parts in which it was written. */
+export function memoryFiles() {
+  const delivered: { name: string; mimeType: string; parts: Uint8Array[]; text: string }[] = [];
+  const files: Files = {
+    create(name, mimeType) {
+      const parts: Uint8Array[] = [];
+      return {
+        write: (bytes) => void parts.push(bytes),
+        discard: () => void parts.splice(0),
+        deliver: async () => delivered.push({ name, mimeType, parts, text: Buffer.concat(parts).toString() }) > 0,
+      };
+    },
+  };
+  return { files, delivered };
+}
+
+export async function exported(workspace: Workspace, format: ExportFormat, onProgress?: (done: number) => void) {
+  const { files, delivered } = memoryFiles();
+  await exportWorkspace(workspace, files, format, onProgress);
+  return delivered[0];
+}
+
+/** As a standard reader gives them. A row with too many or too few cells throws. */
+export function csvRows(text: string) {
+  const { data, errors } = Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true });
+  if (errors.length > 0) throw new Error(errors[0].message);
+  return data;
+}
