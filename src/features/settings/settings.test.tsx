@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import * as expo from "expo";
 import { shareAsync } from "expo-sharing";
 import Share from "react-native-share";
@@ -34,7 +34,7 @@ test("the learning rate, theme and week start are kept", async () => {
   await press("Dark", "radio");
   await press(/Week starts on/);
   await press("Sunday");
-  await screen.findByRole("button", { name: /Week starts on.*Sunday/ });
+  await waitFor(() => expect(screen.getByRole("button", { name: "Week starts on" })).toHaveTextContent(/Sunday/));
 
   const { workspace } = await app.relaunch("/settings");
   expect(await workspace.read(readSettings)).toEqual({ learningRate: "high", theme: "dark", weekStart: 0 });
@@ -87,7 +87,8 @@ test("when the database takes no more writes, a setting says so and export still
 
 test("it names the plan, and leads to the subscription and the account", async () => {
   const app = await renderApp("/settings", { seed: (_, services) => buyPro(services) });
-  await press(/Manage subscription.*Pro/);
+  expect(await screen.findByRole("button", { name: "Manage subscription" })).toHaveTextContent(/Pro$/);
+  await press("Manage subscription");
   await screen.findByRole("heading", { name: "Subscription" });
   await press("Back");
   await press("Account");
