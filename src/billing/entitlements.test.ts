@@ -24,7 +24,8 @@ async function openShop() {
 }
 
 const UNREACHABLE = { getEntitlements: () => Promise.reject(new Error("offline")) };
-const held = ({ entitlements }: { entitlements: Entitlements }) => entitlements.current.products.map((p) => p.productId);
+const held = ({ entitlements }: { entitlements: Entitlements }) =>
+  entitlements.current.products.map((p) => p.productId);
 
 test.each([
   ["pro_lifetime", false],

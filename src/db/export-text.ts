@@ -86,19 +86,22 @@ const CSV_CELL: Writers = {
 
 const fieldsOf = (kind: RecordKind): Record<string, FieldType> => EXPORTED[kind];
 
-/** SQLite builds the text and hands it over as UTF-8, so JavaScript never parses or encodes a record. */
-function joined(db: Session, line: string, separator: string, source: Sql): Promise<Uint8Array | null> {
-  return db.value(sql`SELECT CAST(group_concat(${raw(line)}, ${separator}) AS BLOB) FROM ${source}`);
+/**
+ * SQLite builds the text, so JavaScript never parses a record. It is not read as a BLOB: in a browser, expo-sqlite
+ * sends the whole of SQLite's memory along with each one.
+ */
+function joined(db: Session, line: string, separator: string, source: Sql): Promise<string | null> {
+  return db.value(sql`SELECT group_concat(${raw(line)}, ${separator}) FROM ${source}`);
 }
 
 /** JSON objects with `separator` between them. Null if the slice is empty. */
-export function sliceAsJson(db: Session, { kind, source }: Slice, separator: string): Promise<Uint8Array | null> {
+export function sliceAsJson(db: Session, { kind, source }: Slice, separator: string): Promise<string | null> {
   const pairs = Object.entries(fieldsOf(kind)).map(([name, type]) => `'${name}', ${JSON_VALUE[type](`t.${name}`)}`);
   return joined(db, `json_object(${pairs.join(", ")})`, separator, source);
 }
 
 /** CSV rows with `separator` between them. Null if the slice is empty. */
-export function sliceAsCsv(db: Session, { kind, source }: Slice, separator: string): Promise<Uint8Array | null> {
+export function sliceAsCsv(db: Session, { kind, source }: Slice, separator: string): Promise<string | null> {
   const fields = fieldsOf(kind);
   const template = CSV_COLUMNS.map((name) => (name === "kind" ? kind : name in fields ? "%s" : "")).join();
   const cells = CSV_COLUMNS.flatMap((name) => (fields[name] ? CSV_CELL[fields[name]](`t.${name}`) : []));

@@ -25,7 +25,7 @@ export const files: Files = {
     file.create();
     const handle = file.open();
     return {
-      write: (bytes) => handle.writeBytes(bytes),
+      write: (text) => handle.writeBytes(new TextEncoder().encode(text)),
       deliver() {
         handle.close();
         return share(file, mimeType);

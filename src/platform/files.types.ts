@@ -1,7 +1,7 @@
 /** A file on its way out of the app. It ends with `deliver` or `discard`. */
 export interface OutgoingFile {
-  /** Appends. The bytes leave JavaScript's memory. */
-  write(bytes: Uint8Array): void;
+  /** Appends as UTF-8. The text leaves JavaScript's memory. */
+  write: (text: string) => void;
   /** Opens the share sheet, or downloads. False if the person is known to have closed the sheet without choosing. */
   deliver(): Promise<boolean>;
   discard(): void;

@@ -8,7 +8,7 @@ export const files: Files = {
     // The browser keeps a Blob outside the page's heap, and on disk if it is large.
     const parts: Blob[] = [];
     return {
-      write: (bytes) => void parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])),
+      write: (text) => void parts.push(new Blob([text])),
       discard: () => void parts.splice(0),
       async deliver() {
         const href = URL.createObjectURL(new Blob(parts, { type }));

@@ -6,10 +6,20 @@ async function launch({ token = "", inExpoGo = false }) {
   jest.resetModules();
   process.env[TOKEN] = token;
   const calls: [string, ...unknown[]][] = [];
-  const native = new Proxy({}, { get: (_, name: string) => async (...args: unknown[]) => calls.push([name, ...args]) });
+  const native = new Proxy(
+    {},
+    {
+      get:
+        (_, name: string) =>
+        async (...args: unknown[]) =>
+          calls.push([name, ...args]),
+    },
+  );
   require("react-native").NativeModules.NRMModularAgent = native;
   jest.doMock("expo", () => ({ isRunningInExpoGo: () => inExpoGo }));
-  jest.doMock("newrelic-react-native-agent/new-relic/nr-logger", () => ({ LOG: new Proxy({}, { get: () => () => {} }) }));
+  jest.doMock("newrelic-react-native-agent/new-relic/nr-logger", () => ({
+    LOG: new Proxy({}, { get: () => () => {} }),
+  }));
   jest.doMock("react-native/Libraries/Core/Devtools/symbolicateStackTrace", () => () => Promise.reject(new Error()));
   const crash = jest.fn();
   ErrorUtils.setGlobalHandler(crash);

@@ -1,6 +1,7 @@
 import { scrubError } from "./scrub-error";
 
-const thrown = (message: string, stack: string, name = "TypeError") => Object.assign(new Error(message), { name, stack });
+const thrown = (message: string, stack: string, name = "TypeError") =>
+  Object.assign(new Error(message), { name, stack });
 
 test.each([
   ["V8", "    at save (http://localhost:4400/entry-1a.js:12:34)", "save (http://localhost:4400/entry-1a.js:12:34)"],

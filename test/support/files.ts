@@ -6,14 +6,14 @@ import type { Workspace } from "@/workspace/workspace";
 
 /** Keeps each file that is handed over, with the parts in which it was written. */
 export function memoryFiles() {
-  const delivered: { name: string; mimeType: string; parts: Uint8Array[]; text: string }[] = [];
+  const delivered: { name: string; mimeType: string; parts: string[]; text: string }[] = [];
   const files: Files = {
     create(name, mimeType) {
-      const parts: Uint8Array[] = [];
+      const parts: string[] = [];
       return {
-        write: (bytes) => void parts.push(bytes),
+        write: (text) => void parts.push(text),
         discard: () => void parts.splice(0),
-        deliver: async () => delivered.push({ name, mimeType, parts, text: Buffer.concat(parts).toString() }) > 0,
+        deliver: async () => delivered.push({ name, mimeType, parts, text: parts.join("") }) > 0,
       };
     },
   };

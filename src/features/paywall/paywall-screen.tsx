@@ -14,7 +14,7 @@ export function PaywallScreen() {
 
   return (
     <Screen title="Updraft Pro" scroll>
-      <Text color="dim">Unlimited tasks, insights and export are always free. Pro is for a list with more in it.</Text>
+      <Text color="dim">Unlimited tasks, insights and export are always free. Here is what a plan adds.</Text>
       {offers ? (
         <>
           <PlanCard entitlement="pro" offers={offers} checkout={checkout} />

@@ -51,7 +51,7 @@ function OfferButton({ offer, checkout }: { offer: Offer; checkout: Checkout }) 
   const covered = coverage(useEntitlement(), offer);
   const period = PERIOD_NAMES[offer.period];
   const price = covered ? COVERAGE_WORDS[covered] : priceWords(offer);
-  const isHeld = covered === "held";
+  const ink = covered ? "text" : "onAccent";
   return (
     <Touchable
       aria-label={`${planName(offer)}, ${period.toLowerCase()}: ${price}`}
@@ -61,10 +61,10 @@ function OfferButton({ offer, checkout }: { offer: Offer; checkout: Checkout }) 
       onPress={() => checkout.busyWith === null && void checkout.buy(offer.productId)}
       style={[styles.offer, covered && styles.covered]}
     >
-      <Text variant="caption" color={covered ? "text" : "onAccent"} center>
+      <Text variant="caption" color={ink} center>
         {period}
       </Text>
-      <Text weight="semibold" color={isHeld ? "accent" : covered ? "text" : "onAccent"} center style={styles.price}>
+      <Text weight="semibold" color={ink} center style={styles.price}>
         {price}
       </Text>
     </Touchable>

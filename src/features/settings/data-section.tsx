@@ -14,7 +14,7 @@ export function DataSection() {
   const today = useToday();
   return (
     <ListSection title="Your data">
-      <SettingRow title="Export everything" note="JSON is a full backup. CSV opens in a spreadsheet.">
+      <SettingRow title="Export everything" note="JSON for a backup, CSV for a spreadsheet.">
         <ExportButtons formats={["json", "csv"]} />
       </SettingRow>
       <ListRow

@@ -4,8 +4,7 @@ import { persistence } from "@/runtime/device-files";
 import { Button, ListRow, useToast } from "@/ui";
 
 const PROMISED = "This browser has promised to keep your tasks.";
-const NOT_PROMISED =
-  "This browser has not promised to keep your tasks, and may clear them to make room. Install Updraft, or export now and then.";
+const NOT_PROMISED = "This browser has not promised to keep your tasks. Install Updraft, or export often.";
 
 export function PersistenceRow() {
   const toast = useToast();

@@ -1,6 +1,4 @@
 import { router } from "expo-router";
-import CircleUser from "lucide-react-native/icons/circle-user";
-import Sparkles from "lucide-react-native/icons/sparkles";
 
 import { tierName } from "@/billing/entitlement";
 import { useEntitlement } from "@/runtime/use-entitlement";
@@ -20,12 +18,11 @@ export function SettingsScreen() {
       <ListSection title="Plan and sync">
         <ListRow
           title="Manage subscription"
-          icon={Sparkles}
           value={tierName(entitlement)}
           chevron
           onPress={() => router.navigate("/subscription")}
         />
-        <ListRow title="Account" icon={CircleUser} chevron onPress={() => router.navigate("/account")} />
+        <ListRow title="Account" chevron onPress={() => router.navigate("/account")} />
       </ListSection>
     </Screen>
   );

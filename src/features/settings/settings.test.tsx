@@ -15,7 +15,8 @@ jest.mock("react-native-share", () => ({ __esModule: true, default: { open: jest
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: jest.fn(), reloadAppAsync: jest.fn() }));
 
 const JSON_FILE = "file:///cache/exports/updraft-2027-03-10.json";
-const press = async (name: string | RegExp, role = "button") => userEvent.press(await screen.findByRole(role, { name }));
+const press = async (name: string | RegExp, role = "button") =>
+  userEvent.press(await screen.findByRole(role, { name }));
 const openSettings = () =>
   renderApp("/settings", {
     now: "2027-03-10T10:00:00+01:00",

@@ -25,14 +25,11 @@ export async function exportWorkspace(
   const { extension, mimeType, run } = WRITERS[format];
   const exportedAt = workspace.now();
   const name = `updraft-${dayOf(exportedAt)}.${extension}`;
-  const encoder = new TextEncoder();
 
   const written = await overSnapshot(workspace, async (read) => {
     const file = files.create(name, mimeType);
-    const write = (part: string | Uint8Array): void =>
-      file.write(typeof part === "string" ? encoder.encode(part) : part);
     try {
-      await run({ exportedAt, read, write, onProgress });
+      await run({ exportedAt, read, write: file.write, onProgress });
       return file;
     } catch (error) {
       file.discard();

@@ -197,7 +197,9 @@ describe("a workspace of several batches", () => {
 test("only an export that was handed over counts as the last, and a failed one leaves no file", async () => {
   const { workspace, ask } = await openDevice();
   const discard = jest.fn();
-  const filesWith = (more: object) => ({ create: () => ({ write() {}, discard, deliver: async () => false, ...more }) });
+  const filesWith = (more: object) => ({
+    create: () => ({ write() {}, discard, deliver: async () => false, ...more }),
+  });
   const write = () => {
     throw new Error("No space left");
   };
