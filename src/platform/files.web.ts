@@ -6,12 +6,13 @@ const KEEP_ADDRESS_MS = 5 * 60_000;
 export const files: Files = {
   create(name, type) {
     // The browser keeps a Blob outside the page's heap, and on disk if it is large.
-    const parts: Blob[] = [];
+    const parts: Promise<Blob>[] = [];
     return {
-      write: (text) => void parts.push(new Blob([text])),
+      // Encoding waits a turn, so that it runs while SQLite's worker is making the next part.
+      write: (text) => void parts.push(new Promise((resolve) => setTimeout(() => resolve(new Blob([text]))))),
       discard: () => void parts.splice(0),
       async deliver() {
-        const href = URL.createObjectURL(new Blob(parts, { type }));
+        const href = URL.createObjectURL(new Blob(await Promise.all(parts), { type }));
         Object.assign(document.createElement("a"), { href, download: name }).click();
         setTimeout(() => URL.revokeObjectURL(href), KEEP_ADDRESS_MS);
         return true;

@@ -41,7 +41,7 @@ test.each([{}, { token: "stand-in", inExpoGo: true }])("with %j the agent is lef
 });
 
 test("with a token, errors and crashes are reported with no text, and nothing else is captured", async () => {
-  const { warn } = console;
+  const before = { ...console };
   const { monitor, calls, crash } = await launch({ token: "stand-in" });
   monitor.report(new RangeError("Buy milk"), "command");
   await settled();
@@ -59,5 +59,5 @@ test("with a token, errors and crashes are reported with no text, and nothing el
   ]);
   expect(JSON.stringify(calls)).not.toContain("milk");
   expect(crash).toHaveBeenCalledWith(expect.objectContaining({ message: "uncaught" }), true);
-  expect(console.warn).toBe(warn);
+  expect({ ...console }).toEqual(before);
 });
