@@ -8,7 +8,7 @@ export type Direction = "up" | "down";
 export const MARGIN: Millionths = 100_000;
 
 /** How long a moved task keeps its score through later lessons. */
-export const HOLD_MS = 7 * DAY_MS;
+export const HOLD_MS = 30 * DAY_MS;
 
 export interface ElevationChange {
   name: string;

@@ -7,11 +7,13 @@ export interface Lesson {
   followers: { name: string; count: number }[];
 }
 
-/** The fewest decimals, at least one, that show the change. */
-export function describeChange({ name, before, after }: ElevationChange): string {
+/** "3.0 → 4.0", with the fewest decimals, at least one, that show the change. */
+export function describeShift({ before, after }: Omit<ElevationChange, "name">): string {
   const decimals = [1, 2, 3, 4, 5].find((digits) => before.toFixed(digits) !== after.toFixed(digits)) ?? 6;
-  return `@${name} ${before.toFixed(decimals)} → ${after.toFixed(decimals)}`;
+  return `${before.toFixed(decimals)} → ${after.toFixed(decimals)}`;
 }
+
+export const describeChange = (change: ElevationChange): string => `@${change.name} ${describeShift(change)}`;
 
 function overtaking(changes: readonly ElevationChange[]): string | undefined {
   for (const riser of changes) {

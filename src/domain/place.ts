@@ -23,3 +23,15 @@ export function followsRowItStoppedShortOf({ direction, dropIndex, passedIndex, 
   const keepsSide = (passedIndex - shortOfIndex) * signOf(direction) > 0;
   return keepsSide && Math.abs(besideOther - dropIndex) < Math.abs(besidePassed - dropIndex);
 }
+
+/**
+ * Scores for a run of tasks that must stay between two rows, in order, and each as near its old score as that allows.
+ * Null if there is no room between the rows.
+ */
+export function scoresBetween(old: readonly Millionths[], upper = Infinity, lower = -Infinity): Millionths[] | null {
+  const spacing = Math.min(MARGIN / 10, Math.floor((upper - lower) / (old.length + 1)));
+  if (spacing === 0) return null;
+  return old.map((score, index) =>
+    Math.min(upper - spacing * (index + 1), Math.max(lower + spacing * (old.length - index), score)),
+  );
+}

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 import { parseDue } from "@/domain/due";
-import type { DayFigures } from "@/domain/insights";
 import { useSettings } from "@/runtime/use-live-query";
 import { Text } from "@/ui";
 import { shortDay, weekdayName } from "./words";
@@ -8,7 +7,7 @@ import { shortDay, weekdayName } from "./words";
 const LABEL_WIDTH = 48;
 
 /** Names each day of a week. Of a longer period it names the days on which weeks start, as many as fit. */
-export function DayAxis({ days, width }: { days: readonly DayFigures[]; width: number }) {
+export function DayAxis({ days, width }: { days: readonly { day: string }[]; width: number }) {
   const { weekStart } = useSettings();
   const step = width / days.length;
   const all = days.map(({ day }, index) => ({
@@ -17,7 +16,8 @@ export function DayAxis({ days, width }: { days: readonly DayFigures[]; width: n
     left: (index + 0.5) * step - LABEL_WIDTH / 2,
   }));
   const isWeek = days.length <= 7;
-  const everyNth = Math.ceil(LABEL_WIDTH / (7 * step));
+  const weekWidth = all[0]?.weekday === all[1]?.weekday ? step : 7 * step;
+  const everyNth = Math.ceil(LABEL_WIDTH / weekWidth);
   const labels = isWeek
     ? all
     : all

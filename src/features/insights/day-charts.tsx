@@ -32,11 +32,9 @@ const BARE = {
 type Days = { days: readonly DayFigures[] };
 
 export function CompletedChart({ days }: Days) {
-  const { colors } = useTheme();
   const counts = days.map(({ completed }) => completed);
   const [total, most] = [sum(counts), Math.max(...counts)];
   const best = days[counts.lastIndexOf(most)];
-  const { top } = scaleFor(0, most);
   const bestWords = best && most > 0 ? ` The most was ${withCommas(most)}, on ${longDay(best.day)}.` : "";
   return (
     <ChartCard
@@ -46,31 +44,38 @@ export function CompletedChart({ days }: Days) {
       description={`Bar chart: ${countOf(total, "task")} completed in the last ${days.length} days.${bestWords}`}
       numbers={() => days.map(({ day, completed }) => [longDay(day), withCommas(completed)])}
     >
-      {(width) => (
-        <Plot days={days} width={width} bottom={0} top={top}>
-          {(plotWidth, step) => {
-            const barWidth = Math.min(step * 0.7, 44);
-            return (
-              <View style={{ paddingLeft: (step - barWidth) / 2 }}>
-                <BarChart
-                  {...BARE}
-                  data={counts.map((value) => ({ value }))}
-                  width={plotWidth}
-                  maxValue={top}
-                  barWidth={barWidth}
-                  spacing={step - barWidth}
-                  initialSpacing={0}
-                  frontColor={colors.accent}
-                  barBorderTopLeftRadius={Math.min(5, barWidth / 3)}
-                  barBorderTopRightRadius={Math.min(5, barWidth / 3)}
-                  disablePress
-                />
-              </View>
-            );
-          }}
-        </Plot>
-      )}
+      {(width) => <Bars days={days} values={counts} width={width} />}
     </ChartCard>
+  );
+}
+
+/** One bar for each day, or for each week that starts on it. */
+export function Bars({ days, values, width }: Pick<PlotProps, "days" | "width"> & { values: readonly number[] }) {
+  const { colors } = useTheme();
+  const { top } = scaleFor(0, Math.max(...values));
+  return (
+    <Plot days={days} width={width} bottom={0} top={top}>
+      {(plotWidth, step) => {
+        const barWidth = Math.min(step * 0.7, 44);
+        return (
+          <View style={{ paddingLeft: (step - barWidth) / 2 }}>
+            <BarChart
+              {...BARE}
+              data={values.map((value) => ({ value }))}
+              width={plotWidth}
+              maxValue={top}
+              barWidth={barWidth}
+              spacing={step - barWidth}
+              initialSpacing={0}
+              frontColor={colors.accent}
+              barBorderTopLeftRadius={Math.min(5, barWidth / 3)}
+              barBorderTopRightRadius={Math.min(5, barWidth / 3)}
+              disablePress
+            />
+          </View>
+        );
+      }}
+    </Plot>
   );
 }
 
@@ -117,7 +122,8 @@ export function WorkloadChart({ days }: Days) {
   );
 }
 
-interface PlotProps extends Days {
+interface PlotProps {
+  days: readonly { day: string }[];
   width: number;
   bottom: number;
   top: number;

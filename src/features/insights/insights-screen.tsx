@@ -7,6 +7,7 @@ import { Card, Empty, Failed, Loading, Screen, Segmented, Text } from "@/ui";
 import { insightsQuery } from "@/workspace/insights";
 import { CompletedChart, WorkloadChart } from "./day-charts";
 import { Heatmap } from "./heatmap";
+import { MovesChart } from "./moves-chart";
 import { TopKeywords } from "./top-keywords";
 import { peakWords } from "./words";
 
@@ -35,6 +36,7 @@ export function InsightsScreen() {
           <WorkloadChart days={data.days} />
           <Heatmap hours={data.hours} />
           <TopKeywords />
+          <MovesChart />
         </>
       )}
     </Screen>

@@ -6,6 +6,7 @@ import { countOf, withCommas } from "@/domain/wording";
 import { elevationColor, FieldError, IconButton, Menu, ProgressBar, space, Text, Touchable } from "@/ui";
 import type { KeywordRow } from "@/workspace/keywords/queries";
 import { ElevationField, useElevationForm } from "./elevation-field";
+import { Trend, trendWords } from "./trend";
 import type { KeywordActions } from "./use-keyword-actions";
 
 export const KEYWORD_ROW_HEIGHT = 68;
@@ -15,7 +16,14 @@ export function describeUse({ open, live }: KeywordRow): string {
   return live > 0 ? `${withCommas(live)} completed` : "no tasks";
 }
 
-export function KeywordRowView({ keyword, actions }: { keyword: KeywordRow; actions: KeywordActions }) {
+interface KeywordRowProps {
+  keyword: KeywordRow;
+  /** Its rise or fall in the last week. */
+  trend: number;
+  actions: KeywordActions;
+}
+
+export function KeywordRowView({ keyword, trend, actions }: KeywordRowProps) {
   const { name, elevation, tracked } = keyword;
   const form = useElevationForm(keyword);
   const color = tracked ? elevationColor(elevation) : "dim";
@@ -24,7 +32,7 @@ export function KeywordRowView({ keyword, actions }: { keyword: KeywordRow; acti
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={`@${name}, ${use}, ${tracked ? "tracked" : "untracked"}`}
+        aria-label={[`@${name}`, use, tracked ? "tracked" : "untracked", trendWords(trend)].filter(Boolean).join(", ")}
         accessibilityHint="Shows its tasks"
         onPress={() => showToken({ kind: "keyword", name })}
         style={StyleSheet.absoluteFill}
@@ -38,6 +46,7 @@ export function KeywordRowView({ keyword, actions }: { keyword: KeywordRow; acti
             {use}
           </Text>
         </View>
+        <Trend change={trend} />
         <ElevationField keyword={keyword} form={form} />
         {form.isChanged ? (
           <IconButton label={`Save elevation of ${name}`} icon={Check} color="accent" onPress={form.save} />

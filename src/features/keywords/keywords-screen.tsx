@@ -1,14 +1,19 @@
+import { router } from "expo-router";
+import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import AtSign from "lucide-react-native/icons/at-sign";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { withCommas } from "@/domain/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useKeywords } from "@/runtime/use-workspace-state";
-import { Empty, Failed, Loading, Screen, SectionTitle, space, Text, WindowedList } from "@/ui";
+import { Empty, Failed, IconButton, Loading, Screen, SectionTitle, space, Text, WindowedList } from "@/ui";
+import { keywordTrendsQuery } from "@/workspace/keywords/learning";
 import { type KeywordRow, keywordRowsQuery } from "@/workspace/keywords/queries";
+import { HistorySheet } from "./history-sheet";
 import { KeywordFinder, matching, MOST_WITHOUT_FINDER } from "./keyword-finder";
 import { KEYWORD_ROW_HEIGHT, KeywordRowView } from "./keyword-row";
 import { MergeSheet } from "./merge-sheet";
+import { SuggestionCard } from "./suggestion-card";
 import { useKeywordActions } from "./use-keyword-actions";
 
 export function KeywordsScreen() {
@@ -16,7 +21,16 @@ export function KeywordsScreen() {
   const { data: keywords, error, refetch } = useLiveQuery(keywordRowsQuery);
   const tracked = `${withCommas(elevations.size)}${limit === null ? "" : ` / ${limit}`} tracked`;
   return (
-    <Screen title="Keywords" subtitle={tracked}>
+    <Screen
+      title="Keywords"
+      subtitle={tracked}
+      actions={
+        elevations.size > 1 && (
+          <IconButton label="Put keywords in order" icon={ArrowDownUp} onPress={() => router.push("/keyword-order")} />
+        )
+      }
+      footer={keywords && <SuggestionCard />}
+    >
       {keywords ? (
         <KeywordList keywords={keywords} />
       ) : error ? (
@@ -31,7 +45,9 @@ export function KeywordsScreen() {
 function KeywordList({ keywords }: { keywords: KeywordRow[] }) {
   const [query, setQuery] = useState("");
   const [merging, setMerging] = useState<KeywordRow | null>(null);
-  const actions = useKeywordActions(setMerging);
+  const [historyOf, setHistoryOf] = useState<string | null>(null);
+  const actions = useKeywordActions(setMerging, setHistoryOf);
+  const trends = useLiveQuery(keywordTrendsQuery).data;
 
   if (keywords.length === 0) {
     return (
@@ -51,7 +67,7 @@ function KeywordList({ keywords }: { keywords: KeywordRow[] }) {
     return (
       <>
         {index === firstUntracked && <UntrackedHeading />}
-        <KeywordRowView keyword={keyword} actions={actions} />
+        <KeywordRowView keyword={keyword} trend={trends?.[`@${keyword.name}`] ?? 0} actions={actions} />
       </>
     );
   };
@@ -73,6 +89,7 @@ function KeywordList({ keywords }: { keywords: KeywordRow[] }) {
           </Text>
         }
       />
+      {historyOf !== null && <HistorySheet name={historyOf} onClose={() => setHistoryOf(null)} />}
       {merging && (
         <MergeSheet source={merging} keywords={keywords} merge={actions.merge} onClose={() => setMerging(null)} />
       )}

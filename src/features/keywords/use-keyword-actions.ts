@@ -1,3 +1,4 @@
+import ChartLine from "lucide-react-native/icons/chart-line";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Merge from "lucide-react-native/icons/merge";
@@ -25,7 +26,10 @@ export interface KeywordActions {
   merge(source: KeywordRow, target: string): Promise<void>;
 }
 
-export function useKeywordActions(chooseMergeTarget: (source: KeywordRow) => void): KeywordActions {
+export function useKeywordActions(
+  chooseMergeTarget: (source: KeywordRow) => void,
+  showHistory: (name: string) => void,
+): KeywordActions {
   const workspace = useWorkspace();
   const dialog = useDialog();
   const limit = useKeywordLimit();
@@ -102,6 +106,7 @@ export function useKeywordActions(chooseMergeTarget: (source: KeywordRow) => voi
     merge,
     menuFor: (keyword) => [
       keyword.tracked ? item("Untrack", EyeOff, () => untrack(keyword)) : item("Track", Eye, () => track(keyword)),
+      item("History", ChartLine, () => showHistory(keyword.name)),
       item("Rename", Pencil, () => rename(keyword)),
       ...(keywords().byName.size > 1 ? [item("Merge into…", Merge, () => chooseMergeTarget(keyword))] : []),
       ...(keyword.biased > 0 ? [item("Reset adjustments", RotateCcw, () => resetBiases(keyword))] : []),

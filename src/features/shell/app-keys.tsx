@@ -57,7 +57,7 @@ export function AppKeys() {
 
   function escape(): void {
     if (selection.ids.size > 0) return selection.clear();
-    if (first !== "task" && first !== "paywall") return;
+    if (first === undefined || first === "(tabs)") return;
     goBack();
     focusWhenShown(lastRow, focusRow);
   }

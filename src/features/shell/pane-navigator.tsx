@@ -6,7 +6,7 @@ import { makeStyles, PlacementContext, useWide } from "@/ui";
 import { TabsCoveredContext } from "./tabs-layout";
 
 const TABS = "(tabs)";
-const PANES = ["task/[id]", "paywall"];
+const PANES = ["task/[id]", "paywall", "keyword-order"];
 
 /** The stack for windows that can be wide: there, the editor or the paywall opens beside the screen that it came from. */
 export function PaneNavigator() {

@@ -11,6 +11,7 @@ import { Chip, Screen, space } from "@/ui";
 import { AttentionStrip } from "./attention-strip";
 import { HistoryMenu } from "./history-menu";
 import { NoTasks } from "./no-tasks";
+import { QuickStartOffer } from "./quick-start-offer";
 import { useLanding } from "./use-landing";
 
 type Params = { keyword?: string; tag?: string; add?: string };
@@ -64,7 +65,14 @@ export function TaskListScreen() {
         parentId={null}
         filter={filter}
         label="Tasks"
-        header={token ? null : <AttentionStrip />}
+        header={
+          token ? null : (
+            <>
+              <QuickStartOffer />
+              <AttentionStrip />
+            </>
+          )
+        }
         footer={paged.total === 0 ? <NoTasks token={token} /> : null}
       />
     </Screen>

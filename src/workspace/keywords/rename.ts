@@ -2,6 +2,7 @@ import { idsOfTasksCarrying, isCarried } from "@/db/keywords";
 import { batchesOf } from "@/db/session";
 import { liveViews } from "@/db/views";
 import { withKeywordRenamed } from "@/domain/filter";
+import type { ElevationDetail } from "@/domain/move-detail";
 import type { Keyword, Patch } from "@/domain/records";
 import { Refusal } from "@/domain/refusal";
 import { characterCount, MAX_TEXT } from "@/domain/task-input";
@@ -37,6 +38,13 @@ export function renameKeyword(
         [from, { deletedAt: change.now }],
       ]),
     );
+
+    const detail = {
+      cause: target ? "merge" : "rename",
+      changes: [],
+      renamed: { from, to: name },
+    } satisfies ElevationDetail;
+    change.log("elevation", null, detail);
 
     const count = await rewriteTasks(change, from, name);
     const views = await liveViews(change.db);

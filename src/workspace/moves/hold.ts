@@ -33,7 +33,7 @@ interface Head {
 }
 
 /**
- * Changes elevations while the tasks that were moved in the last week stay put: their scores are kept, and those that
+ * Changes elevations while the tasks that were moved in the last month stay put: their scores are kept, and those that
  * head a list stay at its head. `moving` is the task that is being moved, if any. Gives the tasks that were held.
  */
 export async function whileHolding(

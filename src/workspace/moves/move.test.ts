@@ -179,13 +179,13 @@ test("tied tasks are respaced when no number is left between two of them", async
   }
 });
 
-test("a moved task is held for a week, and then follows lessons again", async () => {
+test("a moved task is held for a month, and then follows lessons again", async () => {
   const device = await deviceWith({ a: 8, b: 6, c: 2 }, ["@a one", "@a two", "@b three", "@c four", "@c five"]);
   await moveTask(device.workspace, { id: device.ids[1], passedId: device.ids[0], direction: "up" });
   const heldScore = async () => (await device.rows()).find(({ id }) => id === device.ids[1]).score;
   await moveTask(device.workspace, { id: device.ids[3], passedId: device.ids[0], direction: "up" });
   expect(await heldScore()).toBe(8_100_000);
-  await device.travelTo(device.clock.now + 8 * DAY_MS);
+  await device.travelTo(device.clock.now + 31 * DAY_MS);
   await moveTask(device.workspace, { id: device.ids[4], passedId: device.ids[0], direction: "up" });
   expect(await heldScore()).toBeLessThan(8_100_000);
 });

@@ -1,0 +1,44 @@
+import { expect, test } from "./support";
+import { addTasks, checkboxOf, chooseFromRowMenu, drag, expectOrder, pasteTasks, toasts } from "./support/tasks";
+
+test.beforeEach(({ page }) => page.goto("/"));
+
+test("the quick start is offered once, and dragging keywords ranks the list", async ({ page }) => {
+  await pasteTasks(page, ["Weed @garden", "Dishes @home", "Pay @taxes", "Report @work"]);
+  await page.getByRole("button", { name: "Put in order" }).click();
+  const keywords = page.getByRole("list", { name: "Keywords, most important first" }).getByRole("listitem");
+  await drag(keywords.filter({ hasText: "@taxes" }), keywords.filter({ hasText: "@garden" }));
+  await expect(keywords.first()).toContainText("@taxes");
+  await page.getByRole("button", { name: "Use this order" }).press("Enter");
+  await expectOrder(page, ["Pay @taxes", "Weed @garden", "Dishes @home", "Report @work"]);
+
+  await page.getByRole("button", { name: "Undo" }).click();
+  await expectOrder(page, ["Weed @garden", "Dishes @home", "Pay @taxes", "Report @work"]);
+  await expect(page.getByRole("button", { name: "Put in order" })).toBeHidden();
+});
+
+test("Keywords offers a fit of the moves, with a preview and one undo @desktop", async ({ page }) => {
+  await pasteTasks(page, ["Weed @garden", "Dentist @health", "Dishes @home", "Pay @taxes", "Report @work"]);
+  await page.getByRole("button", { name: "Put in order" }).click();
+  await page.getByRole("button", { name: "Use this order" }).click();
+  // That put @work last. Lessons alone only ever bring it level with the first.
+  for (let n = 0; n < 8; n++) {
+    const memo = `Memo ${n} @work`;
+    await addTasks(page, memo);
+    await chooseFromRowMenu(page, memo, "Move to top");
+    await expect(toasts(page)).toContainText("Moved to the top");
+    await checkboxOf(page, memo).click();
+    await expect(checkboxOf(page, memo)).toBeHidden();
+  }
+
+  await page.getByRole("link", { name: "Keywords" }).click();
+  const first = page.getByRole("list", { name: "Keywords", exact: true }).getByRole("listitem").first();
+  await page.getByRole("button", { name: "Review the suggestion" }).click();
+  await expect(page.getByRole("list", { name: "Before and after" }).getByRole("listitem").first()).toContainText(
+    "@work",
+  );
+  await page.getByRole("button", { name: "Accept" }).click();
+  await expect(first).toContainText("@work");
+  await page.getByRole("button", { name: "Undo" }).click();
+  await expect(first).toContainText("@health");
+});
