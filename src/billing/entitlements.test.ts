@@ -75,12 +75,12 @@ test("a lapse leaves the first 10 keywords counting and writes no record, so Pro
     device.clock.now++;
     await device.add(`Task @k${index}`);
   }
-  const stored = () => device.connection.all("SELECT * FROM keyword");
-  const before = await stored();
+  const stored = () => device.connection.sqlite.prepare("SELECT * FROM keyword").all();
+  const before = stored();
 
   await lapse(shop);
   expect(["k9", "k10", "k11"].map((name) => device.keyword(name)?.tracked)).toEqual([true, false, false]);
-  expect(await stored()).toEqual(before);
+  expect(stored()).toEqual(before);
   await buyPro(shop);
   expect(device.keyword("k11")?.tracked).toBe(true);
 });
