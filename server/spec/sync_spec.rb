@@ -11,7 +11,7 @@ RSpec.describe "Sync" do
     }])
   end
 
-  it "returns a full row of each table as it was sent, in the order stored" do
+  it "returns a full row of each table as it was sent, in the order stored, in a pull and as a conflict" do
     common = {updatedAt: Helpers::NOON, deletedAt: nil, stamps: {text: Helpers::NOON}}
     created = {createdAt: "0001-01-01T00:00:00.000Z", **common}
     rows = [
@@ -27,6 +27,7 @@ RSpec.describe "Sync" do
     device.push(rows).ok!
 
     expect(device.rows.map { _1.except("rev") }).to eq(JSON.parse(JSON.generate(rows)))
+    expect(device.push(rows.map { _1.merge(baseRev: nil) })["conflicts"]).to eq(device.rows)
   end
 
   it "returns every double exactly" do

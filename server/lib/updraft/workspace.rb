@@ -93,7 +93,7 @@ module Updraft
       # Given a long IN list, PostgreSQL reads all of an account that has outgrown its statistics. This is one probe an id.
       wanted = Sequel.function(:json_array_elements_text, JSON.generate(ids.uniq)).as(:wanted)
       found = owned(table.sql_name).where(id: Sequel[:wanted][:value]).limit(1).lateral.as(:found)
-      @db.from(wanted, found).select_all(:found)
+      @db.from(wanted, found).select_all(:found).from_self
     end
 
     def rows_of(table, dataset) = dataset.select(*table.selection).map { |selected| table.row_from(selected) }
