@@ -22,7 +22,7 @@ const unit = {
 
 function native(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const babel = Object.values(preset.transform).find(([name]) => name === "babel-jest");
+  const babel = ["<rootDir>/test/support/native-transform.js", { platform }];
   const untranspiled = `react-native|newrelic|@react-native|expo|@expo|standard-navigation|lucide|gifted-charts-core|${esmOnly}`;
   return {
     ...preset,
@@ -31,18 +31,7 @@ function native(platform) {
     testMatch: ["**/*.test.tsx"],
     moduleNameMapper: { ...preset.moduleNameMapper, ...moduleNameMapper },
     resolver: "<rootDir>/test/support/native-resolver.js",
-    transform: {
-      ...preset.transform,
-      // As in the app's bundle, our components go through the React Compiler.
-      "\\.[jt]sx?$": [
-        "babel-jest",
-        {
-          caller: { ...babel[1].caller, supportsReactCompiler: true },
-          plugins: ["@babel/plugin-transform-dynamic-import"],
-        },
-      ],
-      "\\.mjs$": babel,
-    },
+    transform: { ...preset.transform, "\\.[jt]sx?$": babel, "\\.mjs$": babel },
     transformIgnorePatterns: [`/node_modules/(?!(${untranspiled}))`, ...preset.transformIgnorePatterns.slice(1)],
     setupFilesAfterEnv: ["<rootDir>/test/support/native-setup.ts"],
   };
