@@ -2,6 +2,7 @@ import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { store } from "expo-router/build/global-state/router-store";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
+import requireContext from "expo-router/build/testing-library/require-context-ponyfill";
 import * as runtime from "@/runtime/services";
 import type { Workspace } from "@/workspace/workspace";
 
@@ -32,6 +33,16 @@ const REAL_TIMERS = [
   "setTimeout",
   "clearTimeout",
 ] as const;
+
+// On a cold cache Babel needs a minute or more for the app, which must not count against a test or one of its waits.
+beforeAll(() => {
+  const lateCode = requireContext(
+    "./src",
+    true,
+    /^\.\/(app\/.*|features\/.*-screen\.tsx|runtime\/start-sync\.ts|domain\/calendar\.ts)$/,
+  );
+  for (const file of lateCode.keys()) require(`@/${file}`);
+}, 900_000);
 
 afterEach(() => jest.useRealTimers());
 
