@@ -16,7 +16,7 @@ async function add(page: Page, text: string) {
 }
 
 test.describe("the installed web app", { tag: "@desktop" }, () => {
-  test.use({ serviceWorkers: "allow" });
+  test.use({ serviceWorkers: "allow", wholeBrowser: true });
 
   test("is installable, and starts with its server gone", async ({ page, device }) => {
     const server = await startAppServer();

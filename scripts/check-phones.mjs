@@ -12,7 +12,7 @@ process.on("exit", () => rmSync(scratch, { recursive: true, force: true }));
 run("expo", ["export", "--platform", "ios", "--platform", "android", "--output-dir", ".cache/phones"]);
 
 // Prebuild rewrites package.json, so it gets a copy of the project.
-for (const name of ["package.json", "app.json", "index.ts", "assets"]) {
+for (const name of ["package.json", "app.json", "app.config.js", "scripts", "index.ts", "assets"]) {
   cpSync(join(root, name), join(scratch, name), { recursive: true });
 }
 symlinkSync(join(root, "node_modules"), join(scratch, "node_modules"), "junction");

@@ -7,6 +7,8 @@ import { launchProfile } from "./browser";
 export interface DeviceOptions extends BrowserContextOptions {
   /** The time at which the page's clock starts. It then runs; `page.clock.setSystemTime` moves it. */
   now?: string;
+  /** Another Chromium than the system's. */
+  executablePath?: string;
 }
 
 /** One person's browser, with a fresh profile that lasts through `relaunch`. */

@@ -5,6 +5,8 @@ import { Device, type DeviceOptions } from "./device";
 interface Fixtures {
   /** An option: `test.use({ now: "2027-03-10T09:00:00+01:00" })`. */
   now: string | undefined;
+  /** An option for what the headless shell lacks, such as installing the app. */
+  wholeBrowser: boolean;
   /** The browser behind `page` and `context`. */
   device: Device;
   /** Starts another browser with a profile of its own. */
@@ -23,12 +25,15 @@ export const test = base.extend<Fixtures, { appServer: AppServer }>({
   ],
   baseURL: ({ appServer }, use) => use(appServer.url),
   now: [undefined, { option: true }],
+  wholeBrowser: [false, { option: true }],
 
   // Playwright applies the project's options, and those of `test.use`, to every browser that a test starts.
-  newDevice: async ({ now }, use) => {
+  newDevice: async ({ now, wholeBrowser }, use) => {
+    const { lightChromium, systemChromium } = await import("../../scripts/test-tools.mjs");
+    const executablePath = wholeBrowser ? systemChromium() : lightChromium();
     const devices: Device[] = [];
     await use(async (options) => {
-      const device = await Device.launch({ now, ...options });
+      const device = await Device.launch({ now, executablePath, ...options });
       devices.push(device);
       return device;
     });

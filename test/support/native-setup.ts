@@ -1,5 +1,5 @@
 import { configure } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { Animated, Dimensions, FlatList, Modal, ScrollView, TextInput } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 import { centre } from "./expo-notifications";
 import { disk } from "./expo-sqlite";
@@ -23,7 +23,10 @@ jest.mock("expo-linking", () => ({
 }));
 jest.mock("@/ui/reduced-motion", () => ({ useReducedMotion: () => true }));
 
-configure({ asyncUtilTimeout: 10_000 });
+// React Native loads these at their first use, which on a cold cache would be slow in the middle of a test.
+void [Animated.View, FlatList, Modal, ScrollView, TextInput];
+
+configure({ asyncUtilTimeout: 20_000 });
 
 const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: phone, screen: phone });
