@@ -7,7 +7,8 @@ import { TextField } from "@/ui";
 import type { AccountAction } from "./use-account-action";
 
 export interface ServerAddress {
-  shown: string;
+  /** Null until it is known. */
+  shown: string | null;
   type(text: string): void;
   /** Stores what was typed, if anything was. Every request of a form starts with this. */
   save(client: SyncClient): Promise<void>;
@@ -15,14 +16,14 @@ export interface ServerAddress {
 
 export function useServerAddress(): ServerAddress {
   const { sync } = useServices();
-  const [stored, setStored] = useState("");
+  const [stored, setStored] = useState<string | null>(null);
   const [typed, setTyped] = useState<string | null>(null);
   useEffect(() => {
     // If sync cannot load, the form says so when it is sent.
     sync
       .client()
       .then((client) => client.address())
-      .then(setStored, () => undefined);
+      .then(setStored, () => setStored(""));
   }, [sync]);
 
   async function save(client: SyncClient): Promise<void> {
@@ -37,6 +38,8 @@ export function useServerAddress(): ServerAddress {
 
 export function ServerAddressField({ address, action }: { address: ServerAddress; action: AccountAction }) {
   const { sync } = useServices();
+  // Not before, or the address would arrive in the middle of typing.
+  if (address.shown === null) return null;
   return (
     <TextField
       label="Server address"
