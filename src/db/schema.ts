@@ -48,7 +48,8 @@ CREATE INDEX taskBySnooze ON task (asleep, snoozedUntil, deadline) WHERE snoozed
 CREATE INDEX taskByMove ON task (movedAt) WHERE movedAt IS NOT NULL AND layer < 2;
 CREATE INDEX taskByCompletion ON task (completedAt DESC) WHERE layer = 2;
 CREATE INDEX doneByDeadline ON task (deadline) WHERE deadline IS NOT NULL AND layer = 2;
-CREATE INDEX taskLooped ON task (looped) WHERE looped;${syncIndexes("task")}
+-- On id, or a query that unites these ids with others would rather read every task in the order of the id index.
+CREATE INDEX taskLooped ON task (id) WHERE looped;${syncIndexes("task")}
 
 -- Tasks that share keywords, bias and overdue state share a score, so a lesson rewrites groups and not tasks.
 CREATE TABLE taskGroup (
