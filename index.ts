@@ -1,3 +1,5 @@
 import "react-native-get-random-values";
 import "@/runtime/background-work";
+// Before the router, because loading it starts to open the database.
+import "@/runtime/use-startup";
 import "expo-router/entry";

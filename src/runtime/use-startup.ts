@@ -1,9 +1,12 @@
 import { useEffect, useState } from "react";
 import { instance } from "@/platform/instance";
 import { persistence } from "@/platform/persistence";
+import { attentionCountsQuery, rankedQuery } from "@/workspace/task-queries";
 import { reportError } from "./monitoring";
-import { NewerDatabaseError } from "./services";
+import { queryOptionsOf } from "./query-cache";
+import { NewerDatabaseError, type Services } from "./services";
 import { type Held, holdServices } from "./shared-services";
+import { FIRST_RANGE } from "./use-paged";
 
 type Stage =
   | { stage: "opening" }
@@ -13,6 +16,14 @@ type Stage =
   | ({ stage: "ready" } & Held);
 
 export type Startup = Stage & { takeOver(): void; retry(): void };
+
+/** With its rows at hand, the Task List is whole in the app's first frame. */
+function preloadTaskList({ workspace, queryCache }: Services): Promise<unknown> {
+  return Promise.all([
+    queryCache.prefetchQuery(queryOptionsOf(workspace, rankedQuery(null, FIRST_RANGE))),
+    queryCache.prefetchQuery(queryOptionsOf(workspace, attentionCountsQuery)),
+  ]);
+}
 
 async function openServices(): Promise<Held> {
   const { services, release } = await holdServices();
@@ -24,6 +35,7 @@ async function openServices(): Promise<Held> {
     stop();
     persistence.request().catch(() => {});
   });
+  await preloadTaskList(services);
   return { services, release };
 }
 
@@ -39,13 +51,22 @@ async function start(takesOver: boolean): Promise<Stage> {
   }
 }
 
+// In a browser SQLite's worker can boot while the rest of the code loads. A phone may have been woken with no screen.
+let headStart = process.env.EXPO_OS === "web" ? start(false) : undefined;
+
+function startOrTakeHeadStart(takesOver: boolean): Promise<Stage> {
+  const starting = headStart ?? start(takesOver);
+  headStart = undefined;
+  return starting;
+}
+
 /** Gains the database, opens it and builds the services; closes them when the app goes. */
 export function useStartup(): Startup {
   const [attempt, setAttempt] = useState({ takesOver: false });
   const [stage, setStage] = useState<Stage>({ stage: "opening" });
 
   useEffect(() => {
-    const starting = start(attempt.takesOver);
+    const starting = startOrTakeHeadStart(attempt.takesOver);
     void starting.then(setStage);
     return () => void starting.then((result) => (result.stage === "ready" ? result.release() : undefined));
   }, [attempt]);

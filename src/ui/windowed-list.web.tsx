@@ -1,5 +1,13 @@
 import { useVirtualizer, type Virtualizer } from "@tanstack/react-virtual";
-import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
 import type { CSSProperties, ReactNode } from "react";
 import { View } from "react-native";
 import { DEFAULT_ROW_HEIGHT, OVERSCAN, type WindowedListProps } from "./windowed-list.types";
@@ -9,12 +17,16 @@ export function WindowedList({ label, count, renderRow, rowKey, onRangeChange, r
   const { estimatedRowHeight = DEFAULT_ROW_HEIGHT, header, footer } = props;
   const scroller = useRef<HTMLDivElement>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
+  // A list that is just filling draws the rows in view first, and those beyond in a later frame.
+  const overscan = useDeferredValue(count > 0, false) ? OVERSCAN : 0;
   // eslint-disable-next-line react-hooks/incompatible-library -- opted out of the compiler above
   const virtualizer = useVirtualizer({
     count,
     getScrollElement: () => scroller.current,
     estimateSize: () => estimatedRowHeight,
-    overscan: OVERSCAN,
+    overscan,
+    // The rows beyond the view cover for a frame, so rendering need not hold up the one that scrolls.
+    useFlushSync: false,
     scrollMargin: headerHeight,
     initialRect: { width: innerWidth, height: innerHeight },
   });
