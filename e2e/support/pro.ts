@@ -6,7 +6,7 @@ type Plan = "Pro, monthly" | "Pro, one-time" | "Pro+Sync, monthly" | "Pro+Sync, 
 export async function buyPro(page: Page, plan: Plan = "Pro, monthly") {
   if (!page.url().includes("/paywall")) await page.goto("/paywall");
   await page.getByRole("button", { name: plan }).click();
-  await page.getByRole("button", { name: "Confirm" }).click();
+  await page.getByRole("button", { name: "Confirm", exact: true }).click();
   await expect(page).not.toHaveURL(/paywall/);
 }
 
