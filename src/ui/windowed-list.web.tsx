@@ -1,5 +1,6 @@
 import { useVirtualizer, type Virtualizer } from "@tanstack/react-virtual";
 import {
+  memo,
   useDeferredValue,
   useEffect,
   useEffectEvent,
@@ -53,15 +54,9 @@ export function WindowedList({ label, count, renderRow, rowKey, onRangeChange, r
     <div ref={scroller} tabIndex={0} style={scrollerStyle}>
       <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
       <div role="list" aria-label={label} style={{ ...listStyle, height: virtualizer.getTotalSize(), paddingTop }}>
-        {rows.map(({ index, size }) => {
-          const row = renderRow(index);
-          if (!row) return <div key={`#${index}`} aria-hidden style={{ height: size }} />;
-          return (
-            <Row key={rowKey?.(index) ?? `#${index}`} index={index} count={count} virtualizer={virtualizer}>
-              {row}
-            </Row>
-          );
-        })}
+        {rows.map(({ index, size }) => (
+          <Slot key={rowKey?.(index) ?? `#${index}`} {...{ index, size, count, renderRow, virtualizer }} />
+        ))}
       </div>
       <View>{footer}</View>
     </div>
@@ -74,6 +69,14 @@ interface RowProps {
   virtualizer: Virtualizer<HTMLDivElement, Element>;
   children: ReactNode;
 }
+
+type SlotProps = Omit<RowProps, "children"> & Pick<WindowedListProps, "renderRow"> & { size: number };
+
+/** Scrolling changes none of these props for a row that stays, so only the rows that arrive are rendered. */
+const Slot = memo(function Slot({ index, size, count, renderRow, virtualizer }: SlotProps) {
+  const row = renderRow(index);
+  return row ? <Row {...{ index, count, virtualizer }}>{row}</Row> : <div aria-hidden style={{ height: size }} />;
+});
 
 /** Rows lie in normal flow and report their heights by index, so one that grows or moves never overlaps another. */
 function Row({ index, count, virtualizer, children }: RowProps) {
