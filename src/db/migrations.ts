@@ -31,6 +31,8 @@ export async function migrate(connection: Connection): Promise<void> {
   const version = Number(await connection.value("PRAGMA user_version"));
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
   if (version === MIGRATIONS.length) return;
+  // It takes effect only in a file that is still empty. In a browser each page read or written is a costly call.
+  await connection.exec("PRAGMA page_size = 8192");
   const script = `${MIGRATIONS.slice(version).join("\n")} PRAGMA user_version = ${MIGRATIONS.length};`;
   await inTransaction(connection, () => connection.exec(script));
 }

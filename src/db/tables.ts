@@ -2,7 +2,7 @@ import sql, { raw, type Sql } from "sql-template-tag";
 
 import type { Records, Synced, Table } from "@/domain/records";
 
-import { asBoolean, asExactNumber, listOf, type Session } from "./session";
+import { asBoolean, asExactNumber, each, type Session } from "./session";
 
 type ColumnKind = "plain" | "boolean" | "exact" | "json";
 type Columns<R> = Record<keyof R, ColumnKind>;
@@ -69,13 +69,18 @@ export function recordsWhere<T extends Table>(db: Session, table: T, condition: 
   return db.jsonRows(sql`SELECT ${recordJson(table)} AS item FROM ${raw(table)} t WHERE ${condition}`);
 }
 
+/** A condition on `t`. Unlike `IN`, it sorts no list of ids first, which costs as much as finding them. */
+export function hasIdIn(table: Table, ids: readonly string[]): Sql {
+  return sql`t.rowid IN (SELECT found.rowid FROM ${each(ids)} given CROSS JOIN ${raw(table)} found ON found.id = given.value)`;
+}
+
 /** Deleted records are included. */
 export async function recordsById<T extends Table>(
   db: Session,
   table: T,
   ids: readonly string[],
 ): Promise<Records[T][]> {
-  return ids.length === 0 ? [] : recordsWhere(db, table, sql`t.id IN ${listOf(ids)}`);
+  return ids.length === 0 ? [] : recordsWhere(db, table, hasIdIn(table, ids));
 }
 
 /** The first is `id`. */

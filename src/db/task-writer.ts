@@ -10,7 +10,7 @@ import { adjustGroups, type GroupCounts, parseGroupKey } from "./groups";
 import { LAYER } from "./layers";
 import { type Column, differing, insertRows, updateRows } from "./rows";
 import { each, listOf, type Session } from "./session";
-import { columnNames } from "./tables";
+import { columnNames, hasIdIn } from "./tables";
 import { attachmentOf, type CachedTask, cachedTasksWhere, deriveCache } from "./task-cache";
 
 interface TaskWrite extends CachedTask {
@@ -36,7 +36,7 @@ export async function writeTasks(
   now: Instant,
 ): Promise<Set<string>> {
   const written = new Map(tasks.map((task) => [task.id, task]));
-  const stored = byId(await cachedTasksWhere(db, sql`t.id IN ${listOf([...written.keys()])}`));
+  const stored = byId(await cachedTasksWhere(db, hasIdIn("task", [...written.keys()])));
   const reshaped = tasks.filter((task) => reshapesTree(task, stored.get(task.id)?.task));
   const relatives = await relativesOf(db, reshaped);
   const affected = [...relatives.map(({ task }) => written.get(task.id) ?? task), ...reshaped];
@@ -100,7 +100,7 @@ async function relativesOf(db: Session, tasks: readonly Task[]): Promise<CachedT
         UNION SELECT id FROM task WHERE looped
         UNION SELECT p.parentId FROM above CROSS JOIN task p ON p.id = above.id WHERE p.parentId IS NOT NULL)
       SELECT p.n FROM above CROSS JOIN task p ON p.id = above.id
-      UNION ALL SELECT n FROM task WHERE parentId IN ${listOf(tasks.map(({ id }) => id))})`,
+      UNION ALL SELECT c.n FROM ${each(tasks.map(({ id }) => id))} given CROSS JOIN task c ON c.parentId = given.value)`,
   );
 }
 
