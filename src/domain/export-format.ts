@@ -3,6 +3,8 @@ import type { ActivityEvent, Keyword, SavedView, Tag, Task, TextCopy } from "./r
 /** Updraft's own files, for writing and for reading. docs/import-and-export.md describes them. */
 export const FORMAT_NAME = "updraft";
 export const FORMAT_VERSION = 1;
+/** Follows a task's id in iCalendar, so that our import knows its own tasks again. */
+export const OWN_UID_SUFFIX = "@updraft";
 
 /** A `time` is an Instant that is written in ISO form. An `exact` number keeps all 17 digits. */
 export type FieldType = "text" | "number" | "exact" | "boolean" | "time" | "json";

@@ -16,11 +16,11 @@ export async function linkTokens(change: Change, texts: readonly string[]): Prom
   return linkKeywords(change, [...new Set(names.flatMap(({ keyword }) => keyword))]);
 }
 
-/** Earlier names get the free slots first. */
-export async function linkKeywords(change: Change, names: readonly string[]): Promise<Linked> {
+/** Earlier names of those `wanted` get the free slots first. */
+export async function linkKeywords(change: Change, names: readonly string[], wanted = names): Promise<Linked> {
   const { db, now } = change;
   const fresh = names.filter((name) => !db.keywords.byName.has(name));
-  const tracked = new Set(fresh.slice(0, freeSlots(db.keywords)));
+  const tracked = new Set(wanted.filter((name) => !db.keywords.byName.has(name)).slice(0, freeSlots(db.keywords)));
   const deleted = await db.get("keyword", fresh);
   const known = new Set(deleted.map(({ name }) => name));
   await change.edit(

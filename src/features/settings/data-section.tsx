@@ -1,5 +1,6 @@
 import { instantWords } from "@/components/date-words";
 import { ExportButtons } from "@/components/export-buttons";
+import { ImportButton } from "@/components/import/import-button";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useToday } from "@/runtime/use-workspace-state";
 import { LAST_EXPORT } from "@/transfer/export/export-workspace";
@@ -14,6 +15,9 @@ export function DataSection() {
   const today = useToday();
   return (
     <ListSection title="Your data">
+      <SettingRow title="Bring your tasks" note="From an Updraft export, Todoist, TickTick, Google Tasks and more.">
+        <ImportButton />
+      </SettingRow>
       <SettingRow title="Export everything" note="JSON for a backup, CSV for a spreadsheet.">
         <ExportButtons formats={["json", "csv"]} />
       </SettingRow>

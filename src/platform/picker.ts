@@ -1,0 +1,29 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+
+import type { PickFiles } from "./picker.types";
+
+// No type is asked for: phones grey out files whose type they guess differently.
+export const pickFiles: PickFiles = async () => {
+  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
+  if (!assets?.length) return null;
+  const copies = assets.map(({ name, uri }) => ({ name, copy: new File(uri) }));
+  return {
+    files: copies.map(({ name, copy }) => ({
+      name,
+      size: copy.size,
+      async read(offset, length) {
+        const handle = copy.open();
+        try {
+          handle.offset = offset;
+          return handle.readBytes(length);
+        } finally {
+          handle.close();
+        }
+      },
+    })),
+    release() {
+      for (const { copy } of copies) if (copy.exists) copy.delete();
+    },
+  };
+};

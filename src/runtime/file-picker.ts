@@ -1,0 +1,2 @@
+export { pickFiles } from "@/platform/picker";
+export type { Picked } from "@/platform/picker.types";

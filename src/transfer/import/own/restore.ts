@@ -1,0 +1,88 @@
+import { batchesOf } from "@/db/session";
+import { DEFAULT_ELEVATION } from "@/domain/keywords";
+import type { Keyword, Records, Table } from "@/domain/records";
+import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings";
+import { editStampName } from "@/domain/stamps";
+import type { Change } from "@/workspace/change";
+import { linkKeywords, linkTags } from "@/workspace/link-tokens";
+import { CHOSEN_SETTINGS } from "@/workspace/settings";
+
+import { bring, bringTasks } from "../bring";
+import type { Job } from "../job";
+import { type Census, namesFrom } from "../names";
+import type { Backup, Bare } from "./backup";
+
+/** An event takes about this share of a task's time to store. */
+const EVENT_COST = 0.4;
+
+/** With no stamp, nothing in an old export outranks an edit or a delete made since. */
+function unsynced<T extends Table>(record: Bare<T>): Records[T] {
+  return { ...record, stamps: {}, pending: true, rev: null, base: null, extra: null } as unknown as Records[T];
+}
+
+/** Gives how many tasks arrived. */
+export async function restore(
+  change: Change,
+  { records, settings }: Pick<Backup, "records" | "settings">,
+  census: Census,
+  job: Job,
+): Promise<number> {
+  await restoreKeywords(change, records.keyword);
+  await bring(change, "tag", records.tag.map(unsynced<"tag">));
+  // A title that was changed in a spreadsheet may have names that no row has.
+  const without = (names: string[], known: readonly { id: string }[]): string[] => {
+    const ids = new Set(known.map(({ id }) => id));
+    return names.filter((name) => !ids.has(name));
+  };
+  await linkKeywords(change, without(namesFrom(census, ["keyword"]), records.keyword));
+  await linkTags(change, without(namesFrom(census, ["tag"]), records.tag));
+  await bring(change, "savedView", records.savedView.map(unsynced<"savedView">));
+
+  let [done, arrived, hasRevived] = [0, 0, false];
+  const total = records.task.length + records.activityEvent.length * EVENT_COST;
+  const advance = (by: number): Promise<void> => {
+    job.onProgress((done += by) / total);
+    return job.breathe();
+  };
+  /** The history of a task that stays as it is here would no longer match it. */
+  const staying = new Set<string | null>();
+  for (const batch of batchesOf(records.task)) {
+    const { added, revived } = await bringTasks(change, batch.map(unsynced<"task">));
+    const moving = new Set([...added, ...revived].map(({ id }) => id));
+    for (const { id } of batch) if (!moving.has(id)) staying.add(id);
+    arrived += revived.length + added.filter(({ deletedAt }) => deletedAt === null).length;
+    hasRevived ||= revived.length > 0;
+    await advance(batch.length);
+  }
+  for (const batch of batchesOf(records.activityEvent)) {
+    const events = batch.filter(({ taskId }) => !staying.has(taskId)).map(unsynced<"activityEvent">);
+    await bring(change, "activityEvent", events, hasRevived);
+    await advance(batch.length * EVENT_COST);
+  }
+  const copies = records.textCopy.filter(({ taskId }) => !staying.has(taskId));
+  await bring(change, "textCopy", copies.map(unsynced<"textCopy">));
+  await restoreSettings(change, settings);
+  return arrived;
+}
+
+/** A learned elevation is written on the side, so that it beats a fresh 5.0, here or on another device, and no edit. */
+async function restoreKeywords(change: Change, keywords: readonly Bare<"keyword">[]): Promise<void> {
+  const records = keywords.map((keyword): Keyword => {
+    const stamps = keyword.elevation === DEFAULT_ELEVATION ? {} : { elevation: 1, [editStampName("elevation")]: 0 };
+    return { ...unsynced<"keyword">(keyword), stamps };
+  });
+  await bring(change, "keyword", records);
+  const fromFile = new Map(keywords.map((keyword) => [keyword.id, keyword.elevation]));
+  const unlearned = (await change.db.get("keyword", [...fromFile.keys()])).filter(({ stamps }) => !stamps.elevation);
+  const edits = unlearned.map((record) => ({ record, patch: { elevation: fromFile.get(record.id) } }));
+  await change.edit("keyword", edits, "aside");
+}
+
+/** What the person has chosen on this device stands. */
+async function restoreSettings({ db }: Change, settings: Partial<Settings>): Promise<void> {
+  const chosen = await db.local(CHOSEN_SETTINGS);
+  const fresh = Object.entries(settings).filter(
+    ([name, value]) => !(name in chosen) && value !== DEFAULT_SETTINGS[name as keyof Settings],
+  );
+  if (fresh.length > 0) await db.setLocal(CHOSEN_SETTINGS, { ...Object.fromEntries(fresh), ...chosen });
+}

@@ -1,0 +1,101 @@
+import type { Reader } from "@/db/reader";
+import { batchesOf } from "@/db/session";
+import { newEvent } from "@/domain/new-records";
+import type { ActivityEvent, Due, Task } from "@/domain/records";
+import { SORT_KEY_STEP, undatedSortKey } from "@/domain/sort-key";
+import type { Change } from "@/workspace/change";
+import { linkKeywords, linkTags } from "@/workspace/link-tokens";
+import { seedSortKeys } from "@/workspace/seed-sort-keys";
+import type { Outcome, Workspace } from "@/workspace/workspace";
+
+import { bring, bringTasks } from "./bring";
+import type { Job } from "./job";
+import { type Choices, chosenText, namesOfKind, trackedNames } from "./names";
+import { restore } from "./own/restore";
+import type { Incoming } from "./prepare";
+import type { Preview } from "./preview";
+
+/** One transaction and one undo step. If the job is cancelled, it rejects with `Cancelled` and nothing is stored. */
+export function runImport(
+  workspace: Workspace,
+  preview: Preview,
+  choices: Choices,
+  job: Job,
+): Promise<Outcome<{ arrived: number }>> {
+  return workspace.change("Import", async (change) => {
+    const { backup, census } = preview;
+    const arrived = await (backup ? restore(change, backup, census, job) : addTasks(change, preview, choices, job));
+    job.throwIfCancelled();
+    return { arrived };
+  });
+}
+
+async function addTasks(change: Change, { tasks, census }: Preview, choices: Choices, job: Job): Promise<number> {
+  const { db, now } = change;
+  await linkTags(change, namesOfKind(census, choices, "tag"));
+  await linkKeywords(change, namesOfKind(census, choices, "keyword"), trackedNames(census, choices, db.keywords));
+  const nextSortKey = await sortKeysInOrder(db, tasks, job);
+  // As for any record with a derived id, this stamp alone says that it should exist.
+  const stamps = { deletedAt: now };
+  const recordOf = (task: Incoming): Task => ({
+    id: task.id,
+    parentId: task.parentId,
+    text: chosenText(task, choices),
+    notes: task.notes,
+    status: task.status,
+    dueAt: task.dueAt,
+    snoozedUntil: task.snoozedUntil,
+    repeat: task.repeat,
+    manualBias: task.manualBias,
+    sortKey: nextSortKey(task.dueAt),
+    movedAt: null,
+    createdAt: task.createdAt,
+    completedAt: task.completedAt,
+    updatedAt: now,
+    deletedAt: null,
+    stamps,
+    pending: true,
+    rev: null,
+    base: null,
+    extra: null,
+  });
+  const historyOf = ({ id, createdAt, completedAt, isTimeless }: Incoming): ActivityEvent[] => {
+    const events = isTimeless ? [] : [newEvent(`${id}.c`, "created", id, createdAt)];
+    if (!isTimeless && completedAt !== null) events.push(newEvent(`${id}.d`, "completed", id, completedAt));
+    for (const event of events) Object.assign(event, { updatedAt: now, stamps });
+    return events;
+  };
+
+  let [done, arrived] = [0, 0];
+  for (const batch of batchesOf(tasks)) {
+    const { added, revived } = await bringTasks(change, batch.map(recordOf));
+    const ids = added.length === batch.length ? null : new Set([...added, ...revived].map(({ id }) => id));
+    await bring(change, "activityEvent", batch.filter(({ id }) => ids?.has(id) ?? true).flatMap(historyOf));
+    arrived += added.length + revived.length;
+    job.onProgress((done += batch.length) / tasks.length);
+    await job.breathe();
+  }
+  return arrived;
+}
+
+/** Called for each task in turn, the result gives keys that keep the written order among ties. */
+async function sortKeysInOrder(db: Reader, tasks: readonly Incoming[], job: Job): Promise<(due: Due | null) => number> {
+  const counts = new Map<Due, number>();
+  await job.each(tasks, ({ dueAt }) => dueAt !== null && counts.set(dueAt, (counts.get(dueAt) ?? 0) + 1));
+  const next = new Map<Due, number>();
+  for (const batch of batchesOf([...counts])) {
+    const lastKeys = await seedSortKeys(
+      db,
+      batch.map(([dueAt]) => ({ dueAt, createdAt: db.now })),
+    );
+    batch.forEach(([dueAt, count], index) => next.set(dueAt, (lastKeys[index] ?? 0) - (count - 1) * SORT_KEY_STEP));
+    await job.breathe();
+  }
+  let undated = undatedSortKey(db.now);
+  return (due) => {
+    if (due === null) return undated++;
+    const key = next.get(due) ?? 0;
+    next.set(due, key + SORT_KEY_STEP);
+    return key;
+  };
+}
