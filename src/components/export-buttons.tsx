@@ -6,7 +6,12 @@ import { Button, ProgressBar, space } from "@/ui";
 
 import { useExport } from "./use-export";
 
-const LABELS: Record<ExportFormat, string> = { json: "Export JSON", csv: "Export CSV" };
+const LABELS: Record<ExportFormat, string> = {
+  json: "Export JSON",
+  csv: "Export CSV",
+  todoTxt: "Export todo.txt",
+  icalendar: "Export iCalendar",
+};
 
 export function ExportButtons({ formats }: { formats: readonly ExportFormat[] }) {
   const { save, progress } = useExport();

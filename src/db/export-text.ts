@@ -78,7 +78,8 @@ const looksLikeFormula = (column: string): string =>
 const CSV_CELL: Writers = {
   text: (column) => `iif(${looksLikeFormula(column)}, '"''', '"') || ${doubledQuotes(column)}`,
   number: itself,
-  exact: asExactNumber,
+  // As a number, a spreadsheet would save it back as 8.2E+12.
+  exact: (column) => `'''' || ${asExactNumber(column)}`,
   boolean: (column) => `iif(${column}, 'true', 'false')`,
   time: isoTime,
   json: (column) => `'"' || ${doubledQuotes(column)}`,

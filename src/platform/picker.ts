@@ -1,10 +1,12 @@
-import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
-
 import type { PickFiles } from "./picker.types";
 
 // No type is asked for: phones grey out files whose type they guess differently.
 export const pickFiles: PickFiles = async () => {
+  // Loaded on use, since the Task List offers this at every first start.
+  const [{ getDocumentAsync }, { File }] = await Promise.all([
+    import("expo-document-picker"),
+    import("expo-file-system"),
+  ]);
   const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
   if (!assets?.length) return null;
   const copies = assets.map(({ name, uri }) => ({ name, copy: new File(uri) }));

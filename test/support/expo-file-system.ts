@@ -1,4 +1,4 @@
-// Stands in for the part of expo-file-system that export uses.
+// Stands in for the part of expo-file-system that export and import use.
 
 /** The phone's cache folder: each file's parts, by address. */
 export const cache = new Map<string, Uint8Array[]>();
@@ -9,10 +9,10 @@ export const Paths = { cache: { uri: "file:///cache" } };
 export class Directory {
   readonly uri: string;
   constructor(
-    parent: { uri: string },
-    readonly name: string,
+    parent: { uri: string } | string,
+    readonly name?: string,
   ) {
-    this.uri = `${parent.uri}/${name}`;
+    this.uri = typeof parent === "string" ? parent : `${parent.uri}/${name}`;
   }
   private get contents() {
     return [...cache.keys()].filter((uri) => uri.startsWith(this.uri));
@@ -29,9 +29,19 @@ export class Directory {
 }
 
 export class File extends Directory {
+  get size() {
+    return Buffer.concat(cache.get(this.uri)!).length;
+  }
   /** What is written reaches the file when the handle is closed. */
   open() {
-    const parts: Uint8Array[] = [];
-    return { writeBytes: (bytes: Uint8Array) => parts.push(bytes), close: () => cache.set(this.uri, parts) };
+    const parts = [...(cache.get(this.uri) ?? [])];
+    return {
+      offset: 0,
+      readBytes(length: number) {
+        return new Uint8Array(Buffer.concat(parts).subarray(this.offset, this.offset + length));
+      },
+      writeBytes: (bytes: Uint8Array) => parts.push(bytes),
+      close: () => cache.set(this.uri, parts),
+    };
   }
 }

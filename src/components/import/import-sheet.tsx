@@ -47,7 +47,7 @@ export function ImportSheet({ picked, onClose }: ImportSheetProps) {
 
   return (
     <Sheet title={title} onClose={cancel} footer={buttons}>
-      {error !== null && (preview ? <FieldError message={error} /> : <Text role="alert">{error}</Text>)}
+      {error !== null && (preview ? <FieldError>{error}</FieldError> : <Text role="alert">{error}</Text>)}
       {isWaiting ? (
         <View style={styles.progress}>
           <Text color="dim">{work === "writing" ? `Importing ${name}…` : `Reading ${name}…`}</Text>

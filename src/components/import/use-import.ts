@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { countOf } from "@/domain/wording";
 import type { Picked } from "@/runtime/file-picker";
 import { useWorkspace } from "@/runtime/provider";
-import { Cancelled, Job } from "@/transfer/import/job";
+import { Cancelled, Job } from "@/transfer/job";
 import { type Choices, firstChoices } from "@/transfer/import/names";
 import { type Preview, previewImport } from "@/transfer/import/preview";
 import { runImport } from "@/transfer/import/run-import";

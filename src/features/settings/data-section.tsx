@@ -21,6 +21,9 @@ export function DataSection() {
       <SettingRow title="Export everything" note="JSON for a backup, CSV for a spreadsheet.">
         <ExportButtons formats={["json", "csv"]} />
       </SettingRow>
+      <SettingRow title="Export for another app" note="Tasks only, in forms that most apps read.">
+        <ExportButtons formats={["todoTxt", "icalendar"]} />
+      </SettingRow>
       <ListRow
         title="Last export"
         value={lastExport === null ? "Never" : lastExport ? instantWords(lastExport, today) : ""}

@@ -5,11 +5,18 @@ import { type LocalValue, setLocalValue } from "@/workspace/settings";
 import type { Workspace } from "@/workspace/workspace";
 
 import { csvWriter } from "./csv";
+import { icalendarWriter } from "./icalendar";
 import { jsonWriter } from "./json";
 import { overSnapshot } from "./snapshot";
+import { todoTxtWriter } from "./todo-txt";
 import type { ExportWriter } from "./writer";
 
-const WRITERS = { json: jsonWriter, csv: csvWriter } satisfies Record<string, ExportWriter>;
+const WRITERS = {
+  json: jsonWriter,
+  csv: csvWriter,
+  todoTxt: todoTxtWriter,
+  icalendar: icalendarWriter,
+} satisfies Record<string, ExportWriter>;
 
 export type ExportFormat = keyof typeof WRITERS;
 
@@ -37,6 +44,8 @@ export async function exportWorkspace(
     }
   });
   if (!(await written.deliver())) return null;
+  // The other apps' formats leave out too much to count as a backup.
+  if (format === "todoTxt" || format === "icalendar") return name;
   // A full disk is just when a person needs their export, so it must not fail over this note.
   await setLocalValue(workspace, LAST_EXPORT, exportedAt).catch(() => undefined);
   return name;

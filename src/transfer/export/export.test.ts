@@ -147,7 +147,7 @@ test("any text, time and sort key comes back exactly from both formats", async (
   );
   const pick = ({ notes, sortKey, createdAt }: Record<string, string>) => ({
     notes,
-    sortKey: Number(sortKey),
+    sortKey: Number(String(sortKey).replace("'", "")),
     createdAt: Date.parse(createdAt),
   });
   expect((await jsonOf(device)).tasks.map(pick)).toEqual(samples);

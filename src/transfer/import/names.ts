@@ -2,8 +2,9 @@
 import { freeSlots, type Keywords } from "@/domain/keywords";
 import { findTokens, type TokenKind } from "@/domain/tokens";
 
+import { BIAS } from "../priority";
 import type { Incoming } from "./prepare";
-import { BIAS, type Group } from "./source";
+import { type Group } from "./source";
 
 export interface Choices {
   kinds: Partial<Record<Group, TokenKind>>;

@@ -5,7 +5,7 @@ import type { Instant, Task } from "@/domain/records";
 import { MAX_DEPTH } from "@/domain/task-input";
 
 import { compose, type Mark, namer, titleOf } from "./compose";
-import type { Job } from "./job";
+import type { Job } from "../job";
 import type { Item, Source } from "./source";
 
 export const CARRIED_FIELDS = [

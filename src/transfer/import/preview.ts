@@ -4,7 +4,7 @@ import type { Table } from "@/domain/records";
 import type { IncomingFile } from "@/platform/picker.types";
 import type { Workspace } from "@/workspace/workspace";
 
-import type { Job } from "./job";
+import type { Job } from "../job";
 import { type Census, countNames } from "./names";
 import type { Backup } from "./own/backup";
 import { type Incoming, prepare } from "./prepare";

@@ -4,7 +4,7 @@ import type { IncomingFile } from "@/platform/picker.types";
 
 import { headOf } from "./input/text";
 import { unzip } from "./input/zip";
-import type { Job } from "./job";
+import type { Job } from "../job";
 import type { Backup } from "./own/backup";
 import { readFile } from "./read-file";
 import { MAX_BYTES, MAX_OWN_BYTES, MAX_TASKS, tooLarge, tooManyTasks, UnknownKind } from "./refusals";

@@ -9,7 +9,7 @@ import { seedSortKeys } from "@/workspace/seed-sort-keys";
 import type { Outcome, Workspace } from "@/workspace/workspace";
 
 import { bring, bringTasks } from "./bring";
-import type { Job } from "./job";
+import type { Job } from "../job";
 import { type Choices, chosenText, namesOfKind, trackedNames } from "./names";
 import { restore } from "./own/restore";
 import type { Incoming } from "./prepare";

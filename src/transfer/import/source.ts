@@ -2,16 +2,15 @@ import type { Due, Instant, Repeat } from "@/domain/records";
 import { normalRule } from "@/domain/repeat/rule";
 import type { IncomingFile } from "@/platform/picker.types";
 
+import { BIAS } from "../priority";
 import { DateReader, dueOf, instantOf, type WrittenDate } from "./input/dates";
 import type { Input } from "./input/text";
 import { type Zone, zoneFinder } from "./input/zones";
-import type { Job } from "./job";
+import type { Job } from "../job";
 import { MAX_TASKS, tooManyTasks } from "./refusals";
 
 /** The ways in which other apps group tasks. Each becomes keywords or tags as a whole. */
 export type Group = "Projects" | "Lists" | "Folders" | "Sections" | "Contexts" | "Labels" | "Tags" | "Categories";
-
-export const BIAS = { high: 1.5, medium: 1, low: 0.5, none: 0 } as const;
 
 /** A task from another app: the one shape that every reader gives. */
 export interface Item {

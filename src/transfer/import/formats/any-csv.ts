@@ -1,9 +1,10 @@
 import { unescapeFormula } from "@/domain/export-format";
 
+import { BIAS } from "../../priority";
 import type { Header, Row } from "../input/csv";
 import { instantOf } from "../input/dates";
 import { isYes } from "../input/json";
-import { BIAS, type Group, type Item, label, note, type Source } from "../source";
+import { type Group, type Item, label, note, type Source } from "../source";
 import { ruleOfPeriod } from "./periods";
 
 /** The headings under which each field is found, the likeliest first. */

@@ -1,8 +1,9 @@
 import { DAY_MS } from "@/domain/due";
 
+import { BIAS } from "../../priority";
 import { dueOf, writtenDay } from "../input/dates";
 import { type Fields, fieldsOf, isYes, listOf, textOf } from "../input/json";
-import { BIAS, label, note, type Source } from "../source";
+import { label, note, type Source } from "../source";
 
 export const isGoogleTasks = (root: Fields): boolean => textOf(root.kind).toLowerCase() === "tasks#tasklists";
 

@@ -3,12 +3,13 @@ import { OWN_UID_SUFFIX } from "@/domain/export-format";
 import { type Calendar, loadCalendar } from "@/domain/load-calendar";
 import type { Instant } from "@/domain/records";
 
+import { BIAS } from "../../priority";
 import { dueOf, instantOf } from "../input/dates";
 import { definedZone, eachComponent, type Ical } from "../input/icalendar";
 import { textOf } from "../input/json";
 import type { Zone } from "../input/zones";
 import { MAX_TASKS, tooManyTasks } from "../refusals";
-import { BIAS, type Item, label, note, quoted, type Source } from "../source";
+import { type Item, label, note, quoted, type Source } from "../source";
 
 const READ =
   /^(?:UID|SUMMARY|DESCRIPTION|COMMENT|LOCATION|URL|STATUS|COMPLETED|PERCENT-COMPLETE|CREATED|DUE|DTSTART|DURATION|RRULE|RECURRENCE-ID|PRIORITY|RELATED-TO|CATEGORIES|X-UPDRAFT-REPEAT-FROM)(?=[:;])/i;

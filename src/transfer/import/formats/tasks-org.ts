@@ -1,7 +1,8 @@
 import { dayOf } from "@/domain/due";
 
+import { BIAS } from "../../priority";
 import { type Fields, fieldsOf, listOf, textOf } from "../input/json";
-import { BIAS, label, note, type Source } from "../source";
+import { label, note, type Source } from "../source";
 
 const PRIORITIES = new Map(Object.entries({ 0: BIAS.high, 1: BIAS.medium, 2: BIAS.low }));
 const CANCELLED = "2";

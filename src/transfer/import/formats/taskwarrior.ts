@@ -2,9 +2,10 @@ import { dayOf } from "@/domain/due";
 import { loadCalendar } from "@/domain/load-calendar";
 import type { Due, Instant } from "@/domain/records";
 
+import { BIAS } from "../../priority";
 import { instantOf } from "../input/dates";
 import { type Fields, fieldsOf, isObject, listOf, textOf } from "../input/json";
-import { BIAS, type Item, label, note, type Source } from "../source";
+import { type Item, label, note, type Source } from "../source";
 import { ruleOfPeriod } from "./periods";
 
 const PRIORITIES = new Map(Object.entries({ H: BIAS.high, M: BIAS.medium, L: BIAS.low }));

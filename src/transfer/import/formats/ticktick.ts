@@ -1,11 +1,12 @@
 import { DAY_MS } from "@/domain/due";
 import type { Due } from "@/domain/records";
 
+import { BIAS } from "../../priority";
 import type { Row } from "../input/csv";
 import { dueOf, instantOf, type WrittenDate, writtenDay } from "../input/dates";
 import { isYes } from "../input/json";
 import type { Zone } from "../input/zones";
-import { BIAS, type Item, label, note, type Source } from "../source";
+import { type Item, label, note, type Source } from "../source";
 
 const PRIORITIES = new Map(
   Object.entries({ 5: BIAS.high, 3: BIAS.medium, 1: BIAS.low, p1: BIAS.high, p2: BIAS.medium, p3: BIAS.low }),

@@ -1,11 +1,12 @@
+import { BIAS } from "../../priority";
 import { eachLine } from "../input/text";
-import { BIAS, type Item, note, type Source } from "../source";
+import { type Item, note, type Source } from "../source";
 import { ruleOfPeriod } from "./periods";
 
 const DATE = /^\d{4}-\d\d-\d\d$/;
 const PRIORITY = /^\([A-Z]\)$/;
 /** Only keys that are known are taken out of a title, or addresses and `10:30` would be. */
-const EXTRA = /^(due|t|rec|rrule|pri|created|h|id|p|note):(\S+)$/i;
+const EXTRA = /^(due|time|t|rec|rrule|pri|created|h|id|p|note):(\S+)$/i;
 
 export function readTodoTxt(source: Source): Promise<void> {
   source.format = { name: "todo.txt", code: "tt", unit: "Line", inline: { "@": "Contexts", "+": "Projects" } };
@@ -42,6 +43,10 @@ function readExtra(item: Item, word: string): boolean {
     case "due":
       item.dueAt = source.due(item, "Due date", value);
       break;
+    case "time":
+      if (item.dueAt === null || !/^\d{4}$/.test(value)) return false;
+      item.dueAt = source.due(item, "Due time", `${item.dueAt} ${value.slice(0, 2)}:${value.slice(2)}`) ?? item.dueAt;
+      break;
     case "t":
       item.hiddenUntil = source.time(item, "Threshold", value);
       break;
@@ -66,10 +71,18 @@ function readExtra(item: Item, word: string): boolean {
       item.parent = value;
       break;
     case "note":
-      note(item, "", value.replace(/(?:%[0-7][\dA-F])/gi, decodeURIComponent));
+      note(item, "", unescaped(value));
       break;
     default:
       note(item, "", word);
   }
   return true;
+}
+
+function unescaped(value: string): string {
+  try {
+    return decodeURIComponent(value);
+  } catch {
+    return value;
+  }
 }

@@ -1,8 +1,9 @@
 import { loadCalendar } from "@/domain/load-calendar";
 
+import { BIAS } from "../../priority";
 import type { Header, Row } from "../input/csv";
 import { dueOf } from "../input/dates";
-import { BIAS, type Item, label, note, quoted, type Source } from "../source";
+import { type Item, label, note, quoted, type Source } from "../source";
 
 const PRIORITIES = new Map(Object.entries({ 1: BIAS.high, 2: BIAS.medium, 3: BIAS.low }));
 const NOTED = { responsible: "Assigned to", reminderdate: "Reminder" };

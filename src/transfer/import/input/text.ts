@@ -1,7 +1,7 @@
 import { Refusal } from "@/domain/refusal";
 import type { IncomingFile } from "@/platform/picker.types";
 
-import type { Job } from "../job";
+import type { Job } from "../../job";
 import { cutShort } from "../refusals";
 
 const HEAD_BYTES = 64 * 1024;

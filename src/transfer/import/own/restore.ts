@@ -8,7 +8,7 @@ import { linkKeywords, linkTags } from "@/workspace/link-tokens";
 import { CHOSEN_SETTINGS } from "@/workspace/settings";
 
 import { bring, bringTasks } from "../bring";
-import type { Job } from "../job";
+import type { Job } from "../../job";
 import { type Census, namesFrom } from "../names";
 import type { Backup, Bare } from "./backup";
 

@@ -1,0 +1,197 @@
+import { strToU8, zipSync } from "fflate";
+
+import { fixture, read } from "@test/support/import";
+
+const at = Date.parse;
+const vtodo = (...lines: string[]) => `BEGIN:VCALENDAR\nBEGIN:VTODO\n${lines.join("\n")}\nEND:VTODO\nEND:VCALENDAR`;
+
+test("Todoist: the project, sections, labels, comments, nesting and dates in words", async () => {
+  const { formats, tasks, warnings } = await read(fixture("Garden.csv"));
+  expect(formats).toEqual(["Todoist"]);
+  expect(tasks).toMatchObject([
+    {
+      text: "Order seeds @shop-online @garden",
+      notes: "Beans, peas\nAsk Jo first",
+      dueAt: "2027-01-04",
+      manualBias: 1.5,
+    },
+    { text: "Compare prices", parent: "Order seeds @shop-online @garden", manualBias: 0 },
+    {
+      text: "Water the beds tomorrow @garden #spring-jobs",
+      dueAt: "2027-03-10",
+      repeat: { rule: "FREQ=DAILY;INTERVAL=3", from: "completion" },
+    },
+    { dueAt: "2027-04-01", notes: "Date: in 5 days", manualBias: 0.5 },
+    { dueAt: null, notes: "Date: jeden Montag", manualBias: 0 },
+    { text: "Rake, then sweep @garden #spring-jobs", notes: "Both paths", manualBias: 1, parent: null },
+  ]);
+  expect(warnings).toEqual([
+    expect.stringMatching(/^Row 10: Date “jeden/),
+    expect.stringMatching(/^Row 11: .*more cells/),
+  ]);
+});
+
+test("a Todoist backup brings each project, and names what it passes over", async () => {
+  const project = strToU8("TYPE,CONTENT,PRIORITY,INDENT\ntask,Review,4,1\n");
+  const zip = zipSync({ "Work [12].csv": project, "b/Home [34].csv": project, "other.json": strToU8("{}") });
+  const { texts, warnings } = await read({ "backup.zip": zip });
+  expect(texts).toEqual(["Review @work", "Review @home"]);
+  expect(warnings).toHaveLength(1);
+});
+
+test("TickTick: all-day dates in their own zone, checklists, and a child before its parent", async () => {
+  const pack = "Pack @trips #bags #long-weekend";
+  expect((await read(fixture("ticktick.csv"))).tasks).toMatchObject([
+    { text: "Book the ferry", parent: pack, dueAt: "2027-04-02T08:30:00.000Z" },
+    {
+      text: pack,
+      notes: "Travel light",
+      status: "open",
+      dueAt: "2027-04-02",
+      repeat: { rule: "FREQ=MONTHLY;BYDAY=1FR" },
+    },
+    { text: "Socks", parent: pack, status: "open" },
+    { text: "Passport", parent: pack, status: "done" },
+    { text: "Unpack @trips", status: "done", completedAt: at("2027-01-09T10:00Z"), manualBias: 1 },
+    { text: "Wash", status: "done" },
+  ]);
+});
+
+test("finished TickTick tasks do not arrive open and overdue", async () => {
+  const rows = [0, 1, 2, -1].map((status) => `Inbox,Status ${status},N,${status},2026-03-01T09:00:00+0000\n`);
+  const { tasks } = await read({ "t.csv": `List Name,Title,Is Check list,Status,Due Date\n${rows.join("")}` });
+  expect(tasks.map(({ status }) => status)).toEqual(["open", "done", "done", "done"]);
+});
+
+test("title records and a new column do not hide TickTick's rows, and no rows is an error", async () => {
+  const top =
+    '\uFEFF"Date: x"\r\n"Version: 9"\n"Status: \n0 Normal"\nList Name,Title,Is Check list,Status,brandNew\r\n';
+  expect((await read({ "t.csv": `${top}A,One,N,0,x\nA,Two,N,0,y\r\n` })).texts).toEqual(["One @a", "Two @a"]);
+  await expect(read({ "t.csv": top })).rejects.toThrow("t.csv holds no tasks.");
+});
+
+test("a task with no priority gets no boost, in any format", async () => {
+  const { tasks } = await read({
+    "a.csv": "TYPE,CONTENT,PRIORITY\ntask,A,4\n",
+    "b.csv": "List Name,Title,Is Check list,Priority\nL,B,N,0\n",
+    "c.json": '{"data":{"tasks":[{"task":{"title":"C","priority":3}}]}}',
+    "d.ics": vtodo("SUMMARY:D", "PRIORITY:0"),
+  });
+  expect(tasks.map(({ manualBias }) => manualBias)).toEqual([0, 0, 0, 0]);
+});
+
+test("a Taskwarrior repeat arrives once, weekly and not nested, as an array or one task to a line", async () => {
+  const file = fixture("taskwarrior.json");
+  const { tasks, leftOut } = await read(file);
+  expect(tasks).toMatchObject([
+    { text: "Pay the rent @flat-bills #bank", notes: 'New "IBAN" [sic]', dueAt: "2027-04-01", manualBias: 1.5 },
+    {
+      dueAt: "2027-04-12T12:30:00.000Z",
+      snoozedUntil: at("2027-04-09T22:00Z"),
+      notes: "size: 3\nDepends on: Pay the rent",
+    },
+    { text: "Put the bins out", parent: null, dueAt: "2027-03-01", repeat: { rule: "FREQ=WEEKLY", from: "due" } },
+    { text: "Sign the lease", status: "done", completedAt: at("2027-03-02T17:00Z") },
+  ]);
+  expect(leftOut.get("deleted task")).toBe(1);
+  const lines = JSON.parse(file["taskwarrior.json"]).map((task: object) => JSON.stringify(task));
+  expect((await read({ export: lines.join("\n") })).tasks).toEqual(tasks);
+});
+
+test("todo.txt: only known extras leave the title, and twins both arrive", async () => {
+  const article = "Read https://example.com/a:b at 10:30, then mail a@b.example 2+2";
+  expect((await read(fixture("todo.txt"))).tasks).toMatchObject([
+    {
+      text: "Call the vet @Phone about Rex @pet-care",
+      dueAt: "2027-03-12",
+      repeat: { rule: "FREQ=YEARLY", from: "due" },
+    },
+    { text: article, snoozedUntil: at("2027-04-01T00:00+02:00") },
+    { text: "xylophone lesson", status: "open", parent: article, manualBias: 0.5, repeat: { from: "completion" } },
+    { text: "Buy a lead @shop", status: "done", completedAt: at("2027-03-03T00:00+01:00"), manualBias: 1 },
+    { text: "Feed Rex" },
+    { text: "Feed Rex" },
+  ]);
+});
+
+test("Tasks.org: stray seconds mark a time of day, and parents go by their list's ids", async () => {
+  expect((await read(fixture("tasks-org.json"))).tasks).toMatchObject([
+    { text: "Frame the map", parent: "Hang pictures @house #odd-jobs", dueAt: "2027-04-02T09:30:00.000Z" },
+    {
+      dueAt: "2027-04-02",
+      snoozedUntil: 1806530400000,
+      repeat: { rule: "FREQ=WEEKLY", from: "completion" },
+      manualBias: 1.5,
+    },
+    { text: "Buy hooks", status: "done" },
+  ]);
+});
+
+test("Google Tasks: midnight in UTC is a plain date, and a malformed one is a warning", async () => {
+  const { tasks, warnings } = await read(fixture("google-tasks.json"));
+  expect(tasks).toMatchObject([
+    { text: "Buy stamps", parent: "Post the cards @my-tasks", completedAt: at("2027-03-02T10:00:00.123Z") },
+    { dueAt: "2027-03-20", notes: "Twelve", manualBias: 1.5 },
+    { dueAt: null, notes: "Due date: 2027-03-20T:30:00Z" },
+  ]);
+  expect(warnings).toEqual([expect.stringMatching(/^Task 3: Due date/)]);
+});
+
+test("iCalendar: a series moves past its finished occurrence, and the file's own zone is followed", async () => {
+  const { tasks, leftOut, warnings } = await read(fixture("calendar.ics"));
+  const text = "Water the plants, all of them @home @green-things";
+  expect(tasks).toMatchObject([
+    {
+      text,
+      notes: "Ferns\nCacti",
+      dueAt: "2027-03-08",
+      snoozedUntil: null,
+      repeat: { rule: "FREQ=WEEKLY" },
+      manualBias: 1,
+    },
+    { text: "Water the plants", status: "done", repeat: null },
+    { parent: text, dueAt: "2027-07-01T13:00:00.000Z", snoozedUntil: at("2027-06-01T06:00Z") },
+  ]);
+  expect([[...leftOut], warnings]).toEqual([[["calendar event", 1]], []]);
+});
+
+test("iCalendar: a parent may be in another file, and a fold may split a character", async () => {
+  const [before, after] = [Buffer.from(vtodo("UID:b", "RELATED-TO:a", "SUMMARY:Café")), "\r\n "];
+  const middle = before.indexOf("é") + 1;
+  const folded = Buffer.concat([before.subarray(0, middle), Buffer.from(after), before.subarray(middle)]);
+  const { tasks } = await read({ "b.ics": folded, "a.ics": vtodo("UID:a", "SUMMARY:Out") });
+  expect(tasks).toMatchObject([{ text: "Café", parent: "Out" }, { text: "Out" }]);
+});
+
+test("any CSV with a title column, however it was saved", async () => {
+  const clean = await read(fixture("sheet.csv"));
+  expect(clean.tasks).toMatchObject([
+    {
+      text: "Renew the passport @paperwork #town #queue",
+      notes: "Photos, form\nCost: 120.50",
+      dueAt: "2027-05-04",
+      manualBias: 1.5,
+    },
+    { text: "Café with Zoë @friends", dueAt: "2027-03-25T13:30:00.000Z" },
+    { status: "done", manualBias: 1 },
+  ]);
+  const resaved = [
+    "My tasks;;",
+    "",
+    " TASK ;notes;due_date;Priority;Done;Project;Tags;Cost",
+    "Renew the passport;Photos, form;04/05/27;high;FALSE;Paperwork;town, queue;120.50",
+    ";;;;;;;",
+    "Café with Zoë;;25/03/2027 2:30 PM;;FALSE;Friends;;",
+    "File the taxes;;13-Feb-27;2.0;TRUE;Paperwork;;1200",
+  ];
+  const other = await read({ "sheet.csv": resaved.join("\r") });
+  expect(other.tasks).toMatchObject(clean.tasks.map(({ id, ...task }) => task));
+  expect(other.ambiguousDate).toBeNull();
+});
+
+test("a date that could be read either way is put to the person, and changes no id", async () => {
+  const file = { "a.csv": "Title,Due\nDentist,4/5/2027\n" };
+  const [monthFirst, dayFirst] = [await read(file), await read(file, true)];
+  expect(monthFirst).toMatchObject({ ambiguousDate: "4/5/2027", tasks: [{ dueAt: "2027-04-05" }] });
+  expect(dayFirst.tasks).toMatchObject([{ dueAt: "2027-05-04", id: monthFirst.tasks[0].id }]);
+});

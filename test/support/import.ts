@@ -1,0 +1,54 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { fileOfBytes } from "@/transfer/import/input/zip";
+import { type Choices, chosenText, firstChoices } from "@/transfer/import/names";
+import { previewImport } from "@/transfer/import/preview";
+import { runImport } from "@/transfer/import/run-import";
+import { Job } from "@/transfer/job";
+
+import { type Device, openDevice } from "./workspace";
+
+/** Contents by file name. */
+export type Chosen = Record<string, string | Uint8Array>;
+
+export const filesOf = (chosen: Chosen) =>
+  Object.entries(chosen).map(([name, contents]) => fileOfBytes(name, Buffer.from(contents)));
+
+export const previewOf = ({ workspace }: Device, chosen: Chosen, dayFirst = false) =>
+  previewImport(workspace, filesOf(chosen), new Job(), dayFirst);
+
+export async function importInto(device: Device, chosen: Chosen, choices: Partial<Choices> = {}) {
+  const preview = await previewOf(device, chosen);
+  const outcome = await runImport(
+    device.workspace,
+    preview,
+    { ...firstChoices(preview.census), ...choices },
+    new Job(),
+  );
+  return { ...outcome, preview };
+}
+
+let empty: Promise<Device> | undefined;
+
+/** What the files would bring to an empty workspace, with each parent by its text. */
+export async function read(chosen: Chosen, dayFirst = false) {
+  const preview = await previewOf(await (empty ??= openDevice()), chosen, dayFirst);
+  const choices = firstChoices(preview.census);
+  const texts = new Map(preview.tasks.map((task) => [task.id, chosenText(task, choices)]));
+  return {
+    ...preview,
+    texts: [...texts.values()],
+    tasks: preview.tasks.map(({ marks, ...task }) => ({
+      ...task,
+      text: texts.get(task.id),
+      parent: texts.get(task.parentId!) ?? null,
+    })),
+    warnings: preview.warnings.map(({ place, message }) => `${place}: ${message}`),
+  };
+}
+
+const FIXTURES = join(__dirname, "../cases/imports");
+
+export const fixtureNames = () => readdirSync(FIXTURES);
+export const fixture = (name: string) => ({ [name]: readFileSync(join(FIXTURES, name), "utf8") });
