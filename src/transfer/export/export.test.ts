@@ -84,7 +84,10 @@ test("CSV holds the same records as JSON, field for field", async () => {
     const read = (row: Record<string, string>) =>
       Object.entries(EXPORTED[kind]).map(([name, type]) => {
         const isText = type === "text" || type === "time";
-        return [name, row[name] === "" ? null : isText ? unescapeFormula(row[name]) : JSON.parse(row[name])];
+        return [
+          name,
+          row[name] === "" ? null : isText ? unescapeFormula(row[name]) : JSON.parse(row[name].replace(/^'/, "")),
+        ];
       });
     const written = (record: object) => Object.entries(record).map(([name, v]) => [name, v === "" ? null : v]);
     expect(rows.filter((row) => row.kind === kind).map(read)).toEqual(file[JSON_ARRAYS[kind]].map(written));

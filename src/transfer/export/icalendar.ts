@@ -29,7 +29,7 @@ export const icalendarWriter: ExportWriter = {
   },
 };
 
-function todoOf({ stringify, design }: typeof ICAL, task: ShownTask, now: Instant): string {
+function todoOf({ stringify, design, helpers }: typeof ICAL, task: ShownTask, now: Instant): string {
   const text = (name: string, ...values: string[]): string | false =>
     values.join("") !== "" &&
     stringify.property(
@@ -51,7 +51,7 @@ function todoOf({ stringify, design }: typeof ICAL, task: ShownTask, now: Instan
     task.completedAt !== null && `COMPLETED:${inUtc(task.completedAt)}`,
     priority > 0 && `PRIORITY:${priority}`,
     task.parentId && text("related-to", task.parentId + OWN_UID_SUFFIX),
-    ...(repeatLines(task, now) ?? dateLines(task, now)).map((line) => stringify.foldline(line)),
+    ...(repeatLines(task, now) ?? dateLines(task, now)).map((line) => helpers.foldline(line)),
     "END:VTODO",
   ]);
 }

@@ -32,8 +32,8 @@ export function namer(): (label: string) => string {
   return (label) => {
     let name = names.get(label);
     if (name !== undefined) return name;
-    const words = normalName(label.slice(0, MAX_LABEL))
-      .replace(/['’\uFE0F\u20E3]/gu, "")
+    const words = normalName(label.slice(0, MAX_LABEL).normalize("NFKC"))
+      .replace(/['’]|\uFE0F|\u20E3/gu, "")
       .match(/[\p{L}\p{Nd}_][\p{L}\p{M}\p{Nd}_]*/gu);
     name = [...(words?.join("-") ?? "")].slice(0, MAX_NAME).join("").replace(/-$/, "");
     if (findTokens(`@${name}`)[0]?.name !== name) name = "";
@@ -62,7 +62,7 @@ export function compose(item: Item, parent: Item | null, nameOf: (label: string)
   let tail = "";
   for (const [group, label] of item.labels) {
     const name = nameOf(label);
-    const isInherited = parent?.labels.some((other) => other[0] === group && other[1] === label);
+    const isInherited = parent?.labels.some((other) => name !== "" && other[0] === group && nameOf(other[1]) === name);
     if (isInherited || marks.some((mark) => mark.name === name) || added.some((mark) => mark.name === name)) continue;
     if (name === "" || tail.length + name.length > MAX_LABELS_LENGTH) note(item, group, label);
     else {
@@ -92,7 +92,7 @@ function withInlineLabels(item: Item, marks: Mark[], nameOf: (label: string) => 
   return title.slice(0, MAX_TEXT * 4).replace(INLINE, (written, sigil: string, label: string, offset: number) => {
     const group = inline[sigil];
     const name = nameOf(label);
-    if (!group || name === "" || NOT_A_LABEL.test(label)) return written;
+    if (!group || name === "" || label.length > MAX_NAME || NOT_A_LABEL.test(label)) return written;
     marks.push({ group, name, at: offset + growth });
     const shown = `#${normalName(label) === name ? label : name}`;
     growth += shown.length - written.length;

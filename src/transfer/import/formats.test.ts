@@ -146,7 +146,7 @@ test("iCalendar: a series moves past its finished occurrence, and the file's own
       notes: "Ferns\nCacti",
       dueAt: "2027-03-08",
       snoozedUntil: null,
-      repeat: { rule: "FREQ=WEEKLY" },
+      repeat: { rule: "FREQ=WEEKLY;BYDAY=MO" },
       manualBias: 1,
     },
     { text: "Water the plants", status: "done", repeat: null },
@@ -194,4 +194,18 @@ test("a date that could be read either way is put to the person, and changes no 
   const [monthFirst, dayFirst] = [await read(file), await read(file, true)];
   expect(monthFirst).toMatchObject({ ambiguousDate: "4/5/2027", tasks: [{ dueAt: "2027-04-05" }] });
   expect(dayFirst.tasks).toMatchObject([{ dueAt: "2027-05-04", id: monthFirst.tasks[0].id }]);
+});
+
+test("small slips of a hand or a tool change nothing", async () => {
+  const slips: [string, (text: string) => string][] = [
+    ["calendar.ics", (text) => text.replace(/(TZ.*|FREQ.*)\n/g, "$1  \n")],
+    ["ticktick.csv", (text) => text.replace("Trips", "ＴＲＩＰＳ.")],
+    ["Garden.csv", (text) => text.replace("task,", "Task.,")],
+    ["todo.txt", (text) => text.replace("vet", "v\0et")],
+    ["google-tasks.json", (text) => text.replace("00:00:00.000Z", "05:30:00+05:30")],
+  ];
+  for (const [name, slip] of slips) {
+    const clean = (await read(fixture(name))).tasks.map(({ id, parentId, ...task }) => task);
+    expect((await read({ [name]: slip(fixture(name)[name]) })).tasks).toMatchObject(clean);
+  }
 });

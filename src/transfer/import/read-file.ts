@@ -28,7 +28,10 @@ export async function readFile(source: Source, head: string): Promise<Backup | v
   const isTable = extension === "csv" || extension === "tsv";
   if (size > MAX_BYTES && !STARTS_AS_OURS.test(head)) throw tooLarge(name);
   if (head.trim() === "") return;
-  if (head.includes("\0")) throw /^(?:csv|tsv|txt|json|ics)$/.test(extension) ? notUtf8(name) : new UnknownKind(name);
+  // A stray NUL is dropped later. Many are a sign of a picture, or of UTF-16.
+  if (head.split("\0").length - 1 > head.length / 100) {
+    throw /^(?:csv|tsv|txt|json|ics)$/.test(extension) ? notUtf8(name) : new UnknownKind(name);
+  }
   if (/^\s*BEGIN:VCALENDAR/i.test(head)) return readIcalendar(source);
   if (STARTS_AS_JSON.test(head) || extension === "json") return readJson(source, head);
 

@@ -28,7 +28,8 @@ export async function readGoogleTasks(source: Source, root: Fields): Promise<voi
       item.bias = isYes(task.starred) ? BIAS.high : BIAS.none;
       // Midnight in UTC stands for that date in every zone.
       const due = source.date(item, "Due date", textOf(task.due));
-      if (due) item.dueAt = due.wall % DAY_MS === 0 ? writtenDay(due.wall) : dueOf(due);
+      const midnight = due && [due.wall, due.wall - (due.offset ?? 0)].find((at) => at % DAY_MS === 0);
+      item.dueAt = due && (midnight ? writtenDay(midnight) : dueOf(due));
     });
   }
 }

@@ -45,7 +45,10 @@ export async function readIcalendar(source: Source): Promise<void> {
     if (kind === "VTODO" && todos.push(lines.join("\n")) > MAX_TASKS) throw tooManyTasks();
     if (kind === "VEVENT") source.leaveOut("calendar event");
     if (kind === "VJOURNAL") source.leaveOut("journal page");
-    if (kind === "VTIMEZONE") definitions.set(lines.find((line) => /^TZID:/i.test(line))?.slice(5) ?? "", lines);
+    if (kind === "VTIMEZONE") {
+      const trimmed = lines.map((line) => line.trim());
+      definitions.set(trimmed.find((line) => /^TZID:/i.test(line))?.slice("TZID:".length) ?? "", trimmed);
+    }
     if (kind === "") list = /^X-WR-CALNAME(?:;[^:]*)?:(.*)/i.exec(lines[0] ?? "")?.[1] ?? list;
   });
 

@@ -57,7 +57,7 @@ function readExtra(item: Item, word: string): boolean {
       item.repeat ??= source.repeat(item, ruleOfPeriod(value.replace("+", "")), from, value);
       break;
     case "rrule":
-      item.repeat = source.repeat(item, value, from);
+      item.repeat = source.repeat(item, value, item.repeat?.from);
       break;
     case "pri":
       if (!/^[A-Z]$/i.test(value)) return false;

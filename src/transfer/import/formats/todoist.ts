@@ -1,7 +1,7 @@
 import { loadCalendar } from "@/domain/load-calendar";
 
 import { BIAS } from "../../priority";
-import type { Header, Row } from "../input/csv";
+import { columnName, type Header, type Row } from "../input/csv";
 import { dueOf } from "../input/dates";
 import { type Item, label, note, quoted, type Source } from "../source";
 
@@ -33,7 +33,7 @@ export async function todoistReader(source: Source, header: Header): Promise<(ro
     if (realign(row, header)) {
       source.warn(row.number, "This row has more cells than the header. The extra ones were joined to its text.");
     }
-    const [type, content] = [row.get("type").toLowerCase(), row.get("content")];
+    const [type, content] = [columnName(row.get("type")), row.get("content")];
     const above = lineage.at(-1)?.item;
     if (type === "meta") return;
     if (type === "section") return void ([section, lineage] = [content, []]);

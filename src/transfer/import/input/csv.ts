@@ -26,9 +26,10 @@ export interface Header extends Dialect {
   names: string[];
 }
 
+/** A heading, or a word from a fixed set, without what hands and spreadsheets change. */
 export const columnName = (title: string): string =>
   title
-    .normalize("NFD")
+    .normalize("NFKD")
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, "");
 

@@ -7,6 +7,7 @@ import { characterCount, MAX_NOTES, MAX_TEXT, storable } from "@/domain/task-inp
 import { namesIn } from "@/domain/tokens";
 import { MAX_VIEW_NAME } from "@/workspace/views";
 
+import { columnName } from "../input/csv";
 import { type DateReader, dueOf, instantOf } from "../input/dates";
 import { isObject, isYes } from "../input/json";
 
@@ -51,7 +52,9 @@ function text(limit: number, mayBeBlank = false): (value: unknown) => string | u
 /** A spreadsheet may have given it a decimal comma. */
 function number(lowest: number, highest: number, isWhole = false): Check {
   return (value) => {
-    const typed = typeof value === "string" && value.trim().replace(/^'/, "").replace(",", ".").replace("\u2212", "-");
+    const typed =
+      typeof value === "string" &&
+      value.normalize("NFKC").trim().replace(/^'/, "").replace(",", ".").replace("\u2212", "-");
     const read = typed ? Number(typed) : value;
     const fits = typeof read === "number" && read >= lowest && read <= highest;
     return fits && (!isWhole || Number.isInteger(read)) ? read : undefined;
@@ -59,7 +62,10 @@ function number(lowest: number, highest: number, isWhole = false): Check {
 }
 
 function oneOf(...choices: string[]): Check {
-  return (value) => (typeof value === "string" ? choices.find((one) => one === value.trim().toLowerCase()) : undefined);
+  return (value) => {
+    if (typeof value !== "string") return undefined;
+    return choices.includes(value) ? value : choices.find((one) => one === columnName(value));
+  };
 }
 
 const time: Check = (value, dates) => {

@@ -7,7 +7,7 @@ import { quoted, type Source } from "../source";
 import { Backup, isTable, NOUNS } from "./backup";
 import { CHECKS } from "./fields";
 
-const KINDS = new Map(RECORD_KINDS.map((kind) => [kind.toLowerCase(), kind]));
+const KINDS = new Map(RECORD_KINDS.flatMap((kind) => [kind, columnName(kind)].map((name) => [name, kind] as const)));
 const COLUMNS = new Map(
   Object.values(CHECKS).flatMap((checks) => Object.keys(checks).map((key) => [key, columnName(key)])),
 );
@@ -40,7 +40,7 @@ export async function readOwnCsv(source: Source, header: Header): Promise<Backup
   const backup = new Backup(source);
   let isWhole = false;
   await eachRow(source, header, (row) => {
-    const written = row.get("kind").toLowerCase();
+    const written = KINDS.has(row.get("kind")) ? row.get("kind") : columnName(row.get("kind"));
     const kind = KINDS.get(written);
     if (written === "export") {
       backup.checkVersion(row.get("value"));
