@@ -120,6 +120,7 @@ function readTodo(ical: Ical, item: Item, todo: Todo, zoneOf: (id: string) => Zo
   };
 
   const [uid, occurrence] = [todo.text("UID"), todo.text("RECURRENCE-ID")];
+  const isOwn = uid.endsWith(OWN_UID_SUFFIX);
   item.title = todo.text("SUMMARY");
   item.uid = item.ref = occurrence ? `${uid} ${occurrence}` : uid;
   item.identity = todo.text("CREATED");
@@ -127,8 +128,7 @@ function readTodo(ical: Ical, item: Item, todo: Todo, zoneOf: (id: string) => Zo
     for (const { values } of todo.get(name) ?? []) note(item, field, values.join(", "));
   }
   // Our own export repeats there what its titles say.
-  if (!uid.endsWith(OWN_UID_SUFFIX))
-    for (const { values } of todo.get("CATEGORIES") ?? []) label(item, "Categories", values);
+  if (!isOwn) for (const { values } of todo.get("CATEGORIES") ?? []) label(item, "Categories", values);
 
   const status = todo.text("STATUS").toUpperCase();
   const looksDone = todo.text("COMPLETED") !== "" || todo.text("PERCENT-COMPLETE") === "100";
@@ -145,7 +145,7 @@ function readTodo(ical: Ical, item: Item, todo: Todo, zoneOf: (id: string) => Zo
   const duration = todo.text("DURATION");
   item.dueAt = due?.due ?? (start && duration ? dueAfter(ical, item, start, duration) : null);
   // A repeat counts from its start, and some apps write the due date there again.
-  if (item.repeat) item.dueAt ??= start?.due ?? null;
+  if (item.repeat && !isOwn) item.dueAt ??= start?.due ?? null;
   if (start && start.due !== item.dueAt) item.hiddenUntil = start.at;
   return when("RECURRENCE-ID", "Occurrence")?.at ?? null;
 }

@@ -68,7 +68,8 @@ export async function restore(
 /** A learned elevation is written on the side, so that it beats a fresh 5.0, here or on another device, and no edit. */
 async function restoreKeywords(change: Change, keywords: readonly Bare<"keyword">[]): Promise<void> {
   const records = keywords.map((keyword): Keyword => {
-    const stamps = keyword.elevation === DEFAULT_ELEVATION ? {} : { elevation: 1, [editStampName("elevation")]: 0 };
+    const stamps: Keyword["stamps"] =
+      keyword.elevation === DEFAULT_ELEVATION ? {} : { elevation: 1, [editStampName("elevation")]: 0 };
     return { ...unsynced<"keyword">(keyword), stamps };
   });
   await bring(change, "keyword", records);
