@@ -63,7 +63,7 @@ RSpec.describe "Signing in" do
     age(:account_email_auth_keys, :deadline, -60) { email }
     ask("email-auth-request")
 
-    deadline = server.db { |db| db[:account_email_auth_keys].where(id: first["key"].to_i).get(:deadline) }
+    deadline = server.db { |db| db[:account_email_auth_keys].where(id: first["key"][/\d+/].to_i).get(:deadline) }
     expect(deadline - Time.now).to be_between(14 * 60, 15 * 60)
     expect(spend(first).status).to eq(200)
   end
