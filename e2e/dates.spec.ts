@@ -87,3 +87,14 @@ test("a reminder rings while the app is open, and Settings names that limit", { 
   await page.goto("/settings");
   await expect(page.getByText("reminders ring only while Updraft is open")).toBeVisible();
 });
+
+test("a line entered before the date reader has loaded still gets its date", { tag: "@desktop" }, async ({ page }) => {
+  let arrive = () => {};
+  const entered = new Promise<void>((resolve) => (arrive = resolve));
+  await page.route("**/calendar-*.js", (route) => entered.then(() => route.continue()));
+  await page.goto("/");
+  await quickAdd(page).fill("Pay rent tomorrow");
+  await quickAdd(page).press("Enter");
+  arrive();
+  await expect(rowOf(page, "Pay rent")).toContainText("Tomorrow");
+});

@@ -60,3 +60,18 @@ test("the sidebar closes the pane, and Back returns to the list", { tag: "@deskt
   await page.goBack();
   await expect(title(page, "Tasks")).toBeVisible();
 });
+
+test("the browser's Back closes a dialog, and stays on the screen under it", async ({ page, context }) => {
+  await page.goto("/keywords");
+  await page.getByRole("link", { name: "Tasks", exact: true }).click();
+  await page.getByRole("button", { name: "List options" }).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  // `page.goBack` would wait for a navigation.
+  const session = await context.newCDPSession(page);
+  const { currentIndex, entries } = await session.send("Page.getNavigationHistory");
+  await session.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1].id });
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page).toHaveURL("/");
+  await page.goBack();
+  await expect(page).toHaveURL("/keywords");
+});

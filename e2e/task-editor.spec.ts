@@ -152,6 +152,23 @@ test.describe("leaving with an unsaved edit", () => {
     await expect(notesField(page)).toHaveValue("Half a thou");
   });
 
+  test(
+    "keeps it when another tab takes over, and when that tab is closed",
+    { tag: "@desktop" },
+    async ({ page, context }) => {
+      const address = page.url();
+      await notesField(page).fill("Half a thou");
+      const second = await context.newPage();
+      await second.goto(address);
+      await button(second, "Use here").click();
+      await expect(notesField(second)).toHaveValue("Half a thou");
+      await notesField(second).fill("Half a thought");
+      await second.close();
+      await page.reload();
+      await expect(notesField(page)).toHaveValue("Half a thought");
+    },
+  );
+
   test("saves the good fields, says so of a bad one, and offers it again after a restart", async ({ page, device }) => {
     const tooLong = "a".repeat(501);
     await titleField(page).fill(tooLong);

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support";
+import { leaveEditor, openTask, titleField } from "./support/editor";
 import {
   addTasks,
   checkboxOf,
@@ -135,7 +136,7 @@ test("completing a parent asks about its open subtasks", async ({ page }) => {
   await checkboxOf(page, "Move house").click();
   await page.getByRole("button", { name: "Complete all" }).click();
   await expect(toasts(page)).toContainText("3 tasks completed");
-  await expect(page.getByText("No tasks yet — type one below, e.g. 'Call plumber @home'.")).toBeVisible();
+  await expect(page.getByText("Everything is done.")).toBeVisible();
 });
 
 test("a task that lands out of sight says where, and can be shown or moved to the top", async ({ page }) => {
@@ -178,4 +179,51 @@ test("tapping a token filters the list, and quick-add starts with it", async ({ 
   await page.getByRole("button", { name: "Show all tasks" }).click();
   await expectOrder(page, ["@home Laundry", "Report @work", "Dishes @home"]);
   await expect(quickAdd(page)).toHaveValue("");
+});
+
+test("every line pasted into a filtered list stays in sight", async ({ page }) => {
+  await page.goto("/?keyword=home");
+  await expect(quickAdd(page)).toHaveValue("@home ");
+  await quickAdd(page).click();
+  await pasteTasks(page, ["- Dishes", "- Laundry", "  - Whites", "- Bins @Home"]);
+  await expectOrder(page, ["@home Dishes", "@home Laundry", "Bins @Home"]);
+});
+
+test("a list that is only snoozed says when its next task returns", async ({ page }) => {
+  await addTasks(page, "Later");
+  await swipe(rowOf(page, "Later"), "left");
+  await page.getByRole("button", { name: "Tomorrow" }).click();
+  await expect(page.getByText(/Next back from snooze: Tomorrow 0?9:00/)).toBeVisible();
+});
+
+test("a row is ticked from the press on, and unticked if its completion is called off", async ({ page }) => {
+  await pasteTasks(page, ["Move house", "  Pack"]);
+  await checkboxOf(page, "Move house").click();
+  await expect(page.locator('[aria-label="Complete Move house"]').first()).toBeChecked();
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
+  await expect(checkboxOf(page, "Move house")).not.toBeChecked();
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: "allow" });
+
+  test("acceptance check 9: tasks made, edited and completed offline are there after a relaunch", async ({
+    page,
+    device,
+  }) => {
+    await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+    let offline = await device.relaunch("/", { offline: true });
+    await addTasks(offline, "Buy milk @home", "Post the letter");
+    await openTask(offline, "Buy milk @home");
+    await titleField(offline).fill("Buy oat milk @home");
+    await leaveEditor(offline);
+    await checkboxOf(offline, "Post the letter").click();
+    await expectOrder(offline, ["Buy oat milk @home"]);
+
+    offline = await device.relaunch("/");
+    expect(await offline.evaluate(() => navigator.onLine)).toBe(false);
+    await expectOrder(offline, ["Buy oat milk @home"]);
+    await offline.goto("/completed");
+    await expect(checkboxOf(offline, "Post the letter")).toBeChecked();
+  });
 });

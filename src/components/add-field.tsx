@@ -6,7 +6,7 @@ import { countLines } from "@/domain/outline";
 import type { Filter } from "@/domain/records";
 import { countOf } from "@/domain/wording";
 import { useDraft } from "@/runtime/use-draft";
-import { Button, FieldError, Icon, IconButton, makeStyles, radius, space, TARGET } from "@/ui";
+import { Button, FieldError, Icon, IconButton, makeStyles, radius, space, TARGET, Text, useWide } from "@/ui";
 import { TokenInput } from "./token-input";
 import { TypedDateChip } from "./typed-date-chip";
 import { useAddTasks, type Added } from "./use-add-tasks";
@@ -41,6 +41,7 @@ export function AddField({ label, parentId = null, start = "", filter, inline, o
   const [focused, setFocused] = useState(false);
   const [error, setError] = useState<string | null>(null);
   const { addOne, addLines } = useAddTasks(parentId);
+  const hasKeyboard = useWide() && process.env.EXPO_OS === "web";
   const { explain } = useCommand();
 
   // Keys can arrive faster than renders, and a failed save needs to know what has been typed since.
@@ -93,8 +94,10 @@ export function AddField({ label, parentId = null, start = "", filter, inline, o
 
   const submit = () => {
     const typed = latest.current;
-    if (countLines(typed) > 1) save(typed, () => addLines(typed));
-    else save(typed, () => addOne(typedDate.take(typed)).then(onAdded));
+    // Left in place, the start would hide the first line's bullet.
+    const kept = typed.startsWith(start) ? start : "";
+    if (countLines(typed) > 1) save(typed, () => addLines(typed.slice(kept.length), kept));
+    else save(typed, () => typedDate.take(typed).then(addOne).then(onAdded));
   };
 
   const lineCount = countLines(text);
@@ -126,6 +129,11 @@ export function AddField({ label, parentId = null, start = "", filter, inline, o
         </ScrollView>
         {hasText && lineCount <= 1 && (
           <IconButton label="Add" icon={ArrowUp} color="accent" onPress={submit} {...keepFocus} />
+        )}
+        {hasKeyboard && !inline && !focused && !hasText && (
+          <Text aria-hidden variant="caption" weight="medium" color="dim" style={styles.key}>
+            N
+          </Text>
         )}
       </View>
       {typedDate.reading && (
@@ -164,6 +172,7 @@ const useStyles = makeStyles(({ colors }) => ({
   inlinePlus: { width: TARGET + 2, paddingRight: 2 },
   scroller: { flex: 1, maxHeight: 160 },
   input: { minHeight: TARGET + 2, paddingTop: space.md, paddingBottom: space.md, paddingRight: space.sm },
+  key: { alignSelf: "center", paddingHorizontal: space.lg },
   extra: { paddingHorizontal: space.md },
   offer: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: space.sm, paddingBottom: space.sm },
   error: { paddingBottom: space.sm },

@@ -44,6 +44,9 @@ export interface TaskRowViewProps {
   onOpen?: (id: string) => void;
 }
 
+/** A longer text would fill a phone's screen, so its row shows only the start. */
+const LONG_TEXT = 200;
+
 export const TaskRowView = memo(function TaskRowView({
   row,
   showParent = false,
@@ -68,10 +71,19 @@ export const TaskRowView = memo(function TaskRowView({
   const isLive = row.deletedAt === null;
   const isOpen = isLive && row.status === "open";
 
-  const perform = (wanted: string) =>
-    actions()
+  // The tick shows from the press on, until the row has been read again or the completion is called off.
+  const [ticked, setTicked] = useState<TaskRow | null>(null);
+  const isTicked = ticked === row;
+  if (ticked && !isTicked) setTicked(null);
+
+  const perform = (wanted: string) => {
+    const doing = actions()
       .find(({ name }) => name === wanted)
       ?.onPress();
+    if (wanted !== "toggle" || !isOpen) return doing;
+    setTicked(row);
+    return doing?.then((done) => done || setTicked(null));
+  };
   const swipe = (name: RowActionName, icon: typeof Check, color: string) =>
     isOpen && !isSelecting
       ? { color, content: <Icon icon={icon} size={22} color="onAccent" />, onSwipe: () => perform(name) }
@@ -89,6 +101,7 @@ export const TaskRowView = memo(function TaskRowView({
   return (
     <Swipeable
       testID={`swipe ${row.text}`}
+      leaving={isTicked}
       right={swipe("toggle", Check, colors.accent)}
       left={swipe("snooze", Moon, colors.elevationHigh)}
     >
@@ -112,7 +125,7 @@ export const TaskRowView = memo(function TaskRowView({
         {isLive && !isSelecting && (
           <Checkbox
             label={`Complete ${row.text}`}
-            checked={row.status === "done"}
+            checked={isTicked || row.status === "done"}
             onChange={() => perform("toggle")}
             style={styles.check}
           />
@@ -136,7 +149,9 @@ export const TaskRowView = memo(function TaskRowView({
         >
           <TokenText
             text={row.text}
-            color={isOpen && row.asleepUntil === null ? "text" : "dim"}
+            color={isOpen && !isTicked && row.asleepUntil === null ? "text" : "dim"}
+            numberOfLines={row.text.length > LONG_TEXT ? 5 : undefined}
+            style={styles.text}
             inert={isSelecting}
             onTokenPress={isLive && !isSelecting ? showToken : undefined}
           />
@@ -186,6 +201,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.sm,
     outlineOffset: -2,
   },
+  // Right-to-left text too stays beside its checkbox and above its date.
+  text: { textAlign: "left" },
   bodyAlone: { paddingLeft: 11 },
   trailing: { marginTop: 3, paddingHorizontal: space.sm },
   menu: {

@@ -15,7 +15,7 @@ export type Added = Outcome<{ id: string }>;
 export interface AddTasks {
   /** Both reject if nothing was added. */
   addOne(input: Omit<TaskInput, "parentId">): Promise<Added>;
-  addLines(pasted: string): Promise<void>;
+  addLines(pasted: string, start: string): Promise<void>;
 }
 
 /** Adding, with what the person needs to hear about the keywords and tags that they used. */
@@ -43,8 +43,8 @@ export function useAddTasks(parentId: string | null): AddTasks {
       hintIfOnlyTagged(input.text).catch(() => undefined);
       return added;
     },
-    async addLines(pasted) {
-      const added = await addOutline(workspace, pasted, parentId);
+    async addLines(pasted, start) {
+      const added = await addOutline(workspace, pasted, parentId, start);
       keywordLimit.offer(added.untracked);
       announce(added, `${countOf(added.ids.length, "task")} added`);
     },

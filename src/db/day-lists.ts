@@ -2,9 +2,10 @@ import sql, { join } from "sql-template-tag";
 
 import { type DeletedRow, type Grouped, OVERDUE, UPCOMING_DAYS } from "@/domain/day-groups";
 import { dayEnd, dayOf, deadlineOf } from "@/domain/due";
+import type { Instant } from "@/domain/records";
 import type { Page, Range, TaskRow } from "@/domain/task-row";
 
-import { IS_DONE, IS_OPEN } from "./layers";
+import { IS_DONE, IS_OPEN, IS_TOP } from "./layers";
 import { openEndedPage } from "./pages";
 import type { Reader } from "./reader";
 import { taskRows } from "./task-rows";
@@ -49,6 +50,12 @@ export async function upcomingPage(db: Reader, range: Range): Promise<UpcomingPa
   return { offset: range.offset, rows, total: overdue + due + waking, overdue };
 }
 
+/** When the next snoozed task returns to the Task List. */
+export function nextWake(db: Reader): Promise<Instant | null> {
+  return db.value<Instant>(sql`SELECT t.snoozedUntil FROM task t INDEXED BY taskBySnooze
+    WHERE ${IS_OPEN} AND ${IS_TOP} AND t.asleep = 1 AND t.snoozedUntil IS NOT NULL ORDER BY t.snoozedUntil LIMIT 1`);
+}
+
 export async function completedPage(db: Reader, range: Range): Promise<Page<Grouped<TaskRow>>> {
   const done = sql`FROM task t INDEXED BY taskByCompletion WHERE ${IS_DONE}`;
   const rows = await inGroups(
@@ -66,6 +73,11 @@ const WENT_FIRST = sql`(t.parentId IS NULL OR (
     UNION SELECT p.id, p.parentId FROM above CROSS JOIN task p ON p.id = above.parentId AND p.deletedAt = t.deletedAt)
   SELECT coalesce(min(id), t.id) = t.id FROM above))`;
 
+/** A repeat's next round that Undo or Reopen took back was deleted by nobody, and restoring it would double the repeat. */
+const WAS_WITHDRAWN = sql`(t.repeat IS NOT NULL AND NOT EXISTS (
+  SELECT 1 FROM activityEvent e INDEXED BY eventByType
+  WHERE e.type = 'deleted' AND e.at = t.deletedAt AND e.deletedAt IS NULL AND e.detail ->> 'withdrawn' IS NULL))`;
+
 const WENT_WITH_IT = sql`(
   WITH RECURSIVE below(id) AS (
     SELECT t.id
@@ -77,7 +89,7 @@ export async function deletedPage(db: Reader, range: Range): Promise<Page<Groupe
     db.jsonRows(sql`
       SELECT json_object('id', t.id, 'text', t.text, 'deletedAt', t.deletedAt, 'subtasks', ${WENT_WITH_IT},
         'parentText', (SELECT p.text FROM task p WHERE p.id = t.parentId)) AS item
-      FROM task t INDEXED BY taskDeleted WHERE t.deletedAt IS NOT NULL AND ${WENT_FIRST}
+      FROM task t INDEXED BY taskDeleted WHERE t.deletedAt IS NOT NULL AND NOT ${WAS_WITHDRAWN} AND ${WENT_FIRST}
       ORDER BY t.deletedAt DESC, t.n DESC LIMIT ${limit} OFFSET ${offset}`);
   return openEndedPage(await inGroups(range, read, ({ deletedAt }) => dayOf(deletedAt)), range);
 }

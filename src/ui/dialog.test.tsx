@@ -20,7 +20,7 @@ async function open<T>(start: (dialog: Dialogs, toast: Toaster) => T, { inSheet 
   return result;
 }
 
-const press = (name: string | RegExp) => userEvent.press(screen.getByRole("button", { name }));
+const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole("button", { name }));
 
 test.each([
   ["Delete", true],
@@ -48,7 +48,7 @@ test("a prompt keeps text that is refused, beside the reason", async () => {
     if (name.includes(" ")) throw new Error("No spaces.");
   };
   const result = await open((dialog) => dialog.prompt({ title: "Rename", label: "Name", validate }));
-  fireEvent.changeText(screen.getByLabelText("Name"), "two words");
+  fireEvent.changeText(await screen.findByLabelText("Name"), "two words");
   await press("Save");
   expect(screen.getByRole("alert")).toHaveTextContent("No spaces.");
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("two words");
@@ -60,6 +60,7 @@ test("a prompt keeps text that is refused, beside the reason", async () => {
 
 test("picking another day keeps the time of day across a clock change", async () => {
   const result = await open((dialog) => dialog.pickDate({ title: "Due", initialValue: "2027-03-26T08:30:00.000Z" }));
+  await screen.findByText("Due");
   await pickNatively("Date", new Date(2027, 2, 29, 12));
   await press("Done");
   expect(result).toHaveBeenCalledWith("2027-03-29T07:30:00.000Z");

@@ -8,29 +8,42 @@ interface Props {
   children: ReactNode;
 }
 
-type Tops = Map<string | undefined, number>;
+interface Before {
+  tops: Map<string | undefined, number>;
+  leaving: { row: HTMLElement; frame: DOMRect }[];
+}
 
 const TIMING: KeyframeAnimationOptions = { duration: 220, easing: "cubic-bezier(0.2, 0, 0, 1)" };
+/** How long a row that has gone stays in sight, before the others close the gap. */
+const LINGER_MS = 180;
+const NAMING = ["role", "aria-label", "data-task"];
 
 /** Glides each `data-row` inside it from its old place to its new one. Only a class can measure just before an update. */
 export class GlidingRows extends Component<Props> {
   private readonly box = createRef<HTMLDivElement>();
 
-  override getSnapshotBeforeUpdate(previous: Props): Tops | null {
+  override getSnapshotBeforeUpdate(previous: Props): Before | null {
     const { order, still, dragging } = this.props;
     if (order === previous.order || still || dragging) return null;
-    return new Map(this.rows().map((row) => [row.dataset.row, row.getBoundingClientRect().top]));
+    const leaving = [...(this.box.current?.querySelectorAll<HTMLElement>("[data-row] [data-leaving]") ?? [])];
+    return {
+      tops: new Map(this.rows().map((row) => [row.dataset.row, row.getBoundingClientRect().top])),
+      leaving: leaving.map((row) => ({ row, frame: row.getBoundingClientRect() })),
+    };
   }
 
-  override componentDidUpdate(_props: Props, _state: unknown, before: Tops | null): void {
-    if (!before?.size) return;
+  override componentDidUpdate(_props: Props, _state: unknown, before: Before | null): void {
+    if (!before?.tops.size) return;
     const rows = this.rows();
     for (const row of rows) for (const animation of row.getAnimations()) animation.cancel();
     const tops = rows.map((row) => row.getBoundingClientRect().top);
+    const gone = before.leaving.filter(({ row }) => !row.isConnected);
+    for (const { row, frame } of gone) this.linger(row, frame);
+    const glide: KeyframeAnimationOptions = { ...TIMING, delay: gone.length > 0 ? LINGER_MS : 0, fill: "backwards" };
     rows.forEach((row, index) => {
-      const [from, to = 0] = [before.get(row.dataset.row), tops[index]];
+      const [from, to = 0] = [before.tops.get(row.dataset.row), tops[index]];
       if (from === undefined) row.animate({ opacity: [0.3, 1] }, TIMING);
-      else if (Math.abs(from - to) >= 1) row.animate({ transform: [`translateY(${from - to}px)`, "none"] }, TIMING);
+      else if (Math.abs(from - to) >= 1) row.animate({ transform: [`translateY(${from - to}px)`, "none"] }, glide);
     });
   }
 
@@ -42,9 +55,30 @@ export class GlidingRows extends Component<Props> {
     );
   }
 
+  /** Only a picture of the row stays, so the change itself waits for nothing. */
+  private linger(row: HTMLElement, { top, left, width }: DOMRect): void {
+    const box = this.box.current;
+    if (!box) return;
+    const picture = row.cloneNode(true) as HTMLElement;
+    for (const part of picture.querySelectorAll("*")) for (const name of NAMING) part.removeAttribute(name);
+    const origin = box.getBoundingClientRect();
+    const place = { top: `${top - origin.top}px`, left: `${left - origin.left}px`, width: `${width}px` };
+    Object.assign(picture.style, { position: "absolute", ...place });
+    picture.inert = true;
+    box.append(picture);
+    picture.animate({ opacity: [1, 1, 0] }, 1.5 * LINGER_MS).onfinish = () => picture.remove();
+  }
+
   private rows(): HTMLElement[] {
     return [...(this.box.current?.querySelectorAll<HTMLElement>("[data-row]") ?? [])];
   }
 }
 
-const boxStyle: CSSProperties = { display: "flex", flexDirection: "column", flex: "1 1 auto", minHeight: 0 };
+const boxStyle: CSSProperties = {
+  position: "relative",
+  overflow: "clip",
+  display: "flex",
+  flexDirection: "column",
+  flex: "1 1 auto",
+  minHeight: 0,
+};

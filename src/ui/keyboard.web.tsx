@@ -6,3 +6,5 @@ import type * as native from "./keyboard";
 export const InputRoot: typeof native.InputRoot = ({ children }) => <>{children}</>;
 
 export const AboveKeyboard: typeof native.AboveKeyboard = (props) => <View {...props} />;
+
+export function useFieldInView(): void {}

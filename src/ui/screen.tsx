@@ -1,10 +1,10 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
-import { createContext, use, type ReactNode } from "react";
+import { createContext, use, useRef, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
-import { AboveKeyboard } from "./keyboard";
+import { AboveKeyboard, useFieldInView } from "./keyboard";
 import { useDocumentTitle } from "./document";
 import { Heading, Text } from "./text";
 import { makeStyles, MAX_CONTENT_WIDTH, space, TARGET } from "./theme";
@@ -48,6 +48,8 @@ export function Screen({ title, subtitle, compact, actions, onBack, scroll, foot
   const { beside, aboveTabs, ...placement } = use(PlacementContext);
   const back = onBack ?? placement.onBack;
   const bar = use(ScreenBarContext);
+  const scroller = useRef<ScrollView>(null);
+  useFieldInView(() => scroller.current);
   useDocumentTitle(title);
 
   return (
@@ -77,6 +79,7 @@ export function Screen({ title, subtitle, compact, actions, onBack, scroll, foot
         </View>
         {scroll ? (
           <ScrollView
+            ref={scroller}
             // A keyboard must be able to scroll a page that holds no control.
             tabIndex={process.env.EXPO_OS === "web" ? 0 : undefined}
             keyboardShouldPersistTaps="handled"

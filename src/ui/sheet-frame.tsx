@@ -1,12 +1,13 @@
 import X from "lucide-react-native/icons/x";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Animated, Easing, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
-import { AboveKeyboard } from "./keyboard";
+import { AboveKeyboard, useFieldInView } from "./keyboard";
 import { useReducedMotion } from "./reduced-motion";
 import { Heading } from "./text";
 import { makeStyles, radius, space, useWide } from "./theme";
+import { usePresenting } from "./use-presenting";
 
 /** A point in the window. */
 export interface Anchor {
@@ -16,7 +17,7 @@ export interface Anchor {
 
 export interface SheetFrameProps {
   title: string;
-  /** Called for the close button, a press outside, Escape and Android's Back. */
+  /** Called for the close button, a press outside, Escape and Back. */
   onClose: () => void;
   children?: ReactNode;
   /** Buttons, kept in view below the content. */
@@ -30,13 +31,20 @@ export interface SheetFrameProps {
 
 const POPOVER_WIDTH = 260;
 
-export function SheetFrame({ title, onClose, children, footer, scroll = true, anchor, outlets }: SheetFrameProps) {
+export function SheetFrame(props: SheetFrameProps) {
+  return usePresenting(props.onClose) && <Presented {...props} />;
+}
+
+function Presented({ title, onClose, children, footer, scroll = true, anchor, outlets }: SheetFrameProps) {
   const styles = useStyles();
   const wide = useWide();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const entrance = useEntrance();
   const popover = wide && anchor;
+  const [contentHeight, setContentHeight] = useState(0);
+  const scroller = useRef<ScrollView>(null);
+  useFieldInView(() => scroller.current);
   const rise = entrance.interpolate({ inputRange: [0, 1], outputRange: [wide ? 6 : 48, 0] });
 
   return (
@@ -53,7 +61,7 @@ export function SheetFrame({ title, onClose, children, footer, scroll = true, an
           style={[
             styles.panel,
             wide ? styles.dialog : { paddingBottom: insets.bottom },
-            popover && [styles.popover, placePopover(popover, window)],
+            popover && [styles.popover, placePopover(popover, contentHeight, window)],
             { transform: [{ translateY: rise }] },
           ]}
         >
@@ -64,6 +72,8 @@ export function SheetFrame({ title, onClose, children, footer, scroll = true, an
           )}
           {scroll ? (
             <ScrollView
+              ref={scroller}
+              onContentSizeChange={popover ? (_, height) => setContentHeight(height) : undefined}
               keyboardShouldPersistTaps="handled"
               style={styles.scroller}
               contentContainerStyle={popover ? styles.popoverContent : styles.content}
@@ -95,11 +105,13 @@ function useEntrance(): Animated.Value {
   return progress;
 }
 
-/** Opens towards the larger part of the window. */
-function placePopover({ x, y }: Anchor, window: { width: number; height: number }) {
+/** Opens towards the larger part of the window, and slides past its anchor sooner than scroll. */
+function placePopover({ x, y }: Anchor, height: number, window: { width: number; height: number }) {
   const left = Math.max(space.sm, Math.min(x, window.width - space.sm) - POPOVER_WIDTH);
   const below = window.height - y;
-  return below > y ? { left, top: y, maxHeight: below - space.sm } : { left, bottom: below, maxHeight: y - space.sm };
+  const maxHeight = window.height - 2 * space.sm;
+  const inset = Math.max(space.sm, Math.min(y, below, window.height - space.sm - height));
+  return below > y ? { left, top: inset, maxHeight } : { left, bottom: inset, maxHeight };
 }
 
 const useStyles = makeStyles(({ colors, shadow }) => ({

@@ -1,10 +1,11 @@
-import { useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode } from "react";
-import { View, type FlatList, type ViewToken } from "react-native";
+import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { View, type FlatList, type ScrollView, type ViewToken } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { LinearTransition } from "react-native-reanimated";
 import ReorderableList, { useIsActive, useReorderableDrag } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 import { haptics } from "./haptics";
+import { useFieldInView } from "./keyboard";
 import { LiftContext } from "./lift";
 import { useReducedMotion } from "./reduced-motion";
 import { LONG_PRESS_MS, type SortableListProps } from "./sortable-list.types";
@@ -25,7 +26,23 @@ export function SortableList({ label, count, renderRow, rowKey, onLift, onDrop, 
   const [reach, setReach] = useState(GROWTH);
   const reducedMotion = useReducedMotion();
   // Until the long press, a vertical pan scrolls and a horizontal one swipes the row.
-  const [pan] = useState(() => Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS + 20));
+  // The pan covers the whole list and cancels every touch under it, so it would take a text field's own long press.
+  const [isOffRows, setOffRows] = useState(false);
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .activateAfterLongPress(LONG_PRESS_MS + 20)
+        .enabled(!isOffRows),
+    [isOffRows],
+  );
+  const offRows = (part: ReactNode) => <View onTouchStart={() => setOffRows(true)}>{part}</View>;
+  useEffect(() => {
+    if (!isOffRows) return;
+    // Once switched off, a gesture stays out of the touch that is under way.
+    const timer = setTimeout(() => setOffRows(false), LONG_PRESS_MS);
+    return () => clearTimeout(timer);
+  }, [isOffRows]);
+  useFieldInView(() => list.current?.getScrollResponder() as ScrollView | null | undefined);
 
   useImperativeHandle(ref, () => ({
     isInView: (index) =>
@@ -80,8 +97,8 @@ export function SortableList({ label, count, renderRow, rowKey, onLift, onDrop, 
         scheduleOnRN(afterRelease, from, to);
       }}
       onReorder={({ from, to }) => onDrop(from, to)}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListHeaderComponent={offRows(header)}
+      ListFooterComponent={offRows(footer)}
       initialNumToRender={20}
       windowSize={3}
       keyboardShouldPersistTaps="handled"

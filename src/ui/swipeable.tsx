@@ -1,13 +1,15 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, { FadeOut, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { haptics } from "./haptics";
 import { SwipeBackdrop } from "./swipe-backdrop";
 import { SWIPE_DISTANCE, type SwipeableProps } from "./swipeable.types";
 
-export function Swipeable({ right, left, children, testID }: SwipeableProps) {
+const linger = FadeOut.duration(200);
+
+export function Swipeable({ right, left, leaving, children, testID }: SwipeableProps) {
   const offset = useSharedValue(0);
   const [side, setSide] = useState(0);
   const [least, most] = [left ? -Infinity : 0, right ? Infinity : 0];
@@ -34,12 +36,12 @@ export function Swipeable({ right, left, children, testID }: SwipeableProps) {
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
     <GestureDetector gesture={pan}>
-      <View style={styles.clip}>
+      <Animated.View style={styles.clip} exiting={leaving ? linger : undefined}>
         <Animated.View style={sliding}>
           {side !== 0 && <SwipeBackdrop action={side > 0 ? right : left} side={side} />}
           {children}
         </Animated.View>
-      </View>
+      </Animated.View>
     </GestureDetector>
   );
 }

@@ -10,6 +10,8 @@ export interface SwipeAction {
 export interface SwipeableProps {
   right?: SwipeAction;
   left?: SwipeAction;
+  /** The row is about to go, and lingers for a moment as it looks now. */
+  leaving?: boolean;
   /** Names the gesture for native tests. */
   testID?: string;
   children: ReactNode;

@@ -4,7 +4,7 @@ import { SWIPE_DISTANCE, type SwipeableProps } from "./swipeable.types";
 
 const SLOP = 10;
 
-export function Swipeable({ right, left, children }: SwipeableProps) {
+export function Swipeable({ right, left, leaving, children }: SwipeableProps) {
   const start = useRef<{ x: number; y: number } | null>(null);
   /** Stays set through the click that a mouse sends after the swipe. */
   const swiped = useRef(false);
@@ -45,6 +45,7 @@ export function Swipeable({ right, left, children }: SwipeableProps) {
   return (
     <div
       style={clipStyle}
+      data-leaving={leaving || undefined}
       onPointerDown={({ button, clientX, clientY }) => {
         start.current = button === 0 ? { x: clientX, y: clientY } : null;
         swiped.current = false;

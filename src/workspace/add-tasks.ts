@@ -5,6 +5,7 @@ import type { Task } from "@/domain/records";
 import { Refusal } from "@/domain/refusal";
 import { checkedRepeat } from "@/domain/repeat/checked";
 import { checkDepth, checkedDue, checkedNotes, checkedText } from "@/domain/task-input";
+import { findTokens } from "@/domain/tokens";
 
 import type { Change } from "./change";
 import { reopenLineages } from "./completion";
@@ -31,11 +32,15 @@ export function addTask(workspace: Workspace, input: TaskInput): Promise<Outcome
   });
 }
 
-/** One task for each pasted line, in the written order. All arrive, or none. */
+/**
+ * One task for each pasted line, in the written order. All arrive, or none. Lines that are not nested start
+ * with `start` unless they have its tokens, so that a filtered list shows them all.
+ */
 export function addOutline(
   workspace: Workspace,
   pasted: string,
   parentId: string | null = null,
+  start = "",
 ): Promise<Outcome<Linked & { ids: string[] }>> {
   return workspace.change("Add tasks", async (change) => {
     const items = parseOutline(pasted);
@@ -46,7 +51,11 @@ export function addOutline(
     const tasks = items.map(({ text, depth, done, line }, index) => {
       const task = onLine(line, () => {
         checkDepth(baseDepth + depth);
-        return newTask(change.newId(), checkedText(text), times[index] ?? change.now);
+        return newTask(
+          change.newId(),
+          checkedText(depth === 1 ? withTokensOf(start, text) : text),
+          times[index] ?? change.now,
+        );
       });
       lineage.length = depth - 1;
       task.parentId = lineage.at(-1)?.id ?? parentId;
@@ -60,6 +69,15 @@ export function addOutline(
     });
     return { ids: tasks.map(({ id }) => id), ...(await insertTasks(change, tasks)) };
   });
+}
+
+function withTokensOf(start: string, text: string): string {
+  if (start === "") return text;
+  const own = findTokens(text);
+  const lacking = findTokens(start).filter(
+    ({ kind, name }) => !own.some((has) => has.kind === kind && has.name === name),
+  );
+  return [...lacking.map((token) => start.slice(token.start, token.end)), text].join(" ");
 }
 
 function onLine<Result>(line: number, check: () => Result): Result {

@@ -1,5 +1,7 @@
-import { completedPage, deletedPage, upcomingPage, type UpcomingPage } from "@/db/day-lists";
+import { countLiveTasks } from "@/db/contents";
+import { completedPage, deletedPage, nextWake, upcomingPage, type UpcomingPage } from "@/db/day-lists";
 import type { DeletedRow, Grouped } from "@/domain/day-groups";
+import type { Instant } from "@/domain/records";
 import type { Page, Range, TaskRow } from "@/domain/task-row";
 
 import type { Query } from "./query";
@@ -16,5 +18,12 @@ export function completedQuery(range: Range): Query<Page<Grouped<TaskRow>>> {
 }
 
 export function deletedQuery(range: Range): Query<Page<Grouped<DeletedRow>>> {
-  return { key: ["deleted", range], topics: ["task"], run: (db) => deletedPage(db, range) };
+  return { key: ["deleted", range], topics: ["task", "activityEvent"], run: (db) => deletedPage(db, range) };
 }
+
+/** Why the Task List is empty. */
+export const offListQuery: Query<{ hasTasks: boolean; nextWake: Instant | null }> = {
+  key: ["offList"],
+  topics: ["task"],
+  run: async (db) => ({ hasTasks: (await countLiveTasks(db)) > 0, nextWake: await nextWake(db) }),
+};

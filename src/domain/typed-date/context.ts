@@ -1,5 +1,5 @@
 import { findTokens } from "../tokens";
-import { type Parts, SECOND_HALF } from "./phrases";
+import { ADVERB, type Parts, SECOND_HALF } from "./phrases";
 
 /** Stand-ins, letter for letter, for text that is never read: quotations, and tokens and addresses. */
 const QUOTED = "\u0001";
@@ -41,6 +41,12 @@ const FEAT = /^(?:learn|master|run|swim|lose|how|get fit|around)\b|\b(?:how to|l
 const REPORTED = /\b(?:why|whether|if|what|how|who|is|are|was|saying|says|(?:note|say|them|him|her) that)\b[^,;:(]*$/i;
 /** Beside these, "at 12:45" is a place in a recording. */
 const RECORDING = /\b(?:video|clip|audio|track|recording|transcript|podcast|episode|timestamp)\b/i;
+/** With one of these in the title, "weekly" is a meeting, a paper or a price plan. */
+const HAS_A_WEEKLY = words(`the a team join attend host lead move reschedule cancel skip prepare prep subscribe renew
+  switch change make set choose compare try billed paid charged is are was why if whether`);
+const CHORES = words("water feed walk clean wash pay empty take call back charge mow hoover vacuum test descale");
+const COUNTS_TIMES = /^(?:once|twice|times|\d+x|bi|semi|half)$/;
+const IS_ADVERB = new RegExp(`^(?:${ADVERB})$`, "i");
 
 const wordsIn = (text: string): string[] => text.replaceAll(LABEL, "").split(/\s+/).filter(Boolean);
 const isCapitalised = (word = ""): boolean => /^\p{Lu}/u.test(word);
@@ -50,7 +56,19 @@ const hasLetters = (text: string): boolean =>
 /** Whether a phrase, where it stands in the masked text, can only be saying when the task is due. */
 export function isUnmistakable(before: string, phrase: string, after: string, parts: Parts): boolean {
   if (!hasLetters(before + after) || SECOND_HALF.test(after)) return false;
+  if (IS_ADVERB.test(parts.schedule ?? "") && !saysHowOften(before, phrase, after)) return false;
   return standsApart(before, after, parts) && followsPlainly(before, phrase, parts) && isDateLike(before, after, parts);
+}
+
+/** "Water plants daily", but not "Read Publishers Weekly", "Move the design weekly" or "Take twice daily". */
+function saysHowOften(before: string, phrase: string, after: string): boolean {
+  const earlier = wordsIn(before.toLowerCase());
+  const verb = earlier[0] ?? "";
+  // After its verb and object, a title can have an article: "Water the plants daily", "Pay the rent monthly".
+  const telling = CHORES.has(verb) ? earlier.filter((word) => word !== "the" && word !== "a") : earlier;
+  const isObject = earlier.length === 1 && TAKES_A_DAY.has(verb);
+  if (hasLetters(after) || isCapitalised(phrase) || isObject || COUNTS_TIMES.test(earlier.at(-1) ?? "")) return false;
+  return !telling.some((word) => HAS_A_WEEKLY.has(word));
 }
 
 /** A date closes a title, opens it, or is followed by a word such as "with". Before a noun it describes the noun. */

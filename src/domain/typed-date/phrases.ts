@@ -36,7 +36,9 @@ const WEEKDAYS = `${WEEKDAY}(?:(?:,? and |, ?| & |/| )${WEEKDAY}){0,6}`;
 const PLACE = either(NTH, ...ORDINAL_WORDS, "last");
 const OF_MONTH = "(?: of (?:the|each|every) month)";
 const PLACE_IN_MONTH = either(`${PLACE} (?:${WEEKDAY}|weekday|workday)`, "(?:first|last) day", NTH);
+export const ADVERB = "daily|weekly|fortnightly|monthly|quarterly|yearly|annually";
 const SCHEDULE = either(
+  ADVERB,
   `every (?:other |${NUMBER} )?weeks? on ${WEEKDAYS}`,
   `every (?:other |${NUMBER} )?months? on (?:the )?${PLACE_IN_MONTH}`,
   `every (?:year on )?${DAY_OF_YEAR}`,

@@ -8,6 +8,13 @@ const NAMED: Record<string, Rule> = {
   weekend: every(1, "week", { weekdays: onWeekdays(WEEKEND) }),
   fortnight: every(2, "week"),
   quarter: every(3, "month"),
+  daily: every(1, "day"),
+  weekly: every(1, "week"),
+  fortnightly: every(2, "week"),
+  monthly: every(1, "month"),
+  quarterly: every(3, "month"),
+  yearly: every(1, "year"),
+  annually: every(1, "year"),
 };
 
 const indexByPrefix = (names: readonly string[], word: string): number =>

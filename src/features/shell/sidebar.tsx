@@ -1,14 +1,16 @@
 import { router, useSegments } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Keyboard from "lucide-react-native/icons/keyboard";
 import ListTodo from "lucide-react-native/icons/list-todo";
 import Wind from "lucide-react-native/icons/wind";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLiveQuery } from "@/runtime/use-live-query";
-import { Icon, makeStyles, radius, space, TARGET, Text } from "@/ui";
+import { Icon, makeStyles, radius, space, TARGET, Text, Touchable } from "@/ui";
 import { viewsQuery } from "@/workspace/views";
 import { destinations, type Destination } from "./destinations";
+import { KeyList } from "./key-list";
 import { NavLink } from "./nav-link";
 
 const { tasks, upcoming, search, completed, keywords, insights, views, deleted, account, settings } = destinations;
@@ -88,8 +90,26 @@ export function Sidebar({ route, viewId }: { route: string; viewId?: string }) {
         {saved.map(link)}
         <View style={styles.spacer} />
         {lower.map(link)}
+        {process.env.EXPO_OS === "web" && <KeysButton />}
       </ScrollView>
     </View>
+  );
+}
+
+function KeysButton() {
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable aria-haspopup="dialog" onPress={() => setOpen(true)} style={styles.link}>
+        <Icon icon={Keyboard} size={18} />
+        <Text style={styles.label}>Shortcuts</Text>
+        <Text aria-hidden variant="caption" weight="medium" color="dim">
+          ?
+        </Text>
+      </Touchable>
+      {isOpen && <KeyList onClose={() => setOpen(false)} />}
+    </>
   );
 }
 

@@ -19,6 +19,8 @@ function useError(message: string | undefined) {
   };
 }
 
+const LONG_TITLE = 120;
+
 export function TitleField({ form, readOnly }: FieldProps) {
   const [focused, setFocused] = useState(false);
   const { text } = form.values;
@@ -35,7 +37,7 @@ export function TitleField({ form, readOnly }: FieldProps) {
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
         scrollEnabled={false}
-        style={styles.title}
+        style={[styles.title, text.length > LONG_TITLE && styles.longTitle]}
         onChangeText={type}
         onSubmitEditing={() => void form.save()}
         onFocus={() => setFocused(true)}
@@ -91,6 +93,7 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.sm,
   },
+  longTitle: { fontSize: 17, lineHeight: 24 },
   notes: { minHeight: TARGET + space.md, paddingTop: space.xs, paddingBottom: space.sm, textAlignVertical: "top" },
   unseen: { opacity: 0 },
   overCopy: { position: "absolute", inset: 0, overflow: "hidden" },

@@ -6,6 +6,7 @@ import { repeatInWords } from "@/domain/repeat/words";
 import { snoozeChoices } from "@/domain/snooze";
 
 import { completeTasks, reopenTask } from "../completion";
+import { deletedQuery } from "../day-queries";
 import { deleteTasks } from "../deletion";
 import { editTask, snoozeTasks } from "../edit-tasks";
 import { attentionCountsQuery } from "../task-queries";
@@ -176,6 +177,15 @@ describe.each([
     }
     expect(await complete(id)).toMatchObject({ text: "Bins in", deletedAt: null, dueAt: "2027-03-17" });
     expect(openIds()).toHaveLength(2);
+  });
+
+  test("leaves a withdrawn successor out of Recently deleted, unlike one that the person deletes", async () => {
+    const deleted = async () => (await device.workspace.read(deletedQuery({ offset: 0, limit: 9 }).run)).rows;
+    await takeBack(id, await completeLater());
+    expect(await deleted()).toEqual([]);
+    await completeLater();
+    await deleteTasks(device.workspace, [successorId(id)]);
+    expect(await deleted()).toMatchObject([{ id: successorId(id), subtasks: 1 }]);
   });
 
   test.each([

@@ -116,7 +116,7 @@ export async function withdrawSuccessors(change: Change, reopened: readonly Task
     const wasAdded = ({ createdAt, stamps }: Task): boolean => createdAt > successor.createdAt && !stamps.createdAt;
     if (!round.every(isUntouched) || subtasks.some(wasAdded)) continue;
     await change.editAll("task", round, { deletedAt: change.now });
-    for (const { id, status } of round) change.log("deleted", id, { status });
+    for (const { id, status } of round) change.log("deleted", id, { status, withdrawn: true });
   }
   return alreadyContinued(db, calendar, repeating);
 }
