@@ -81,4 +81,8 @@ test("an address fills quick-add and saves nothing until Enter", async ({ page }
   await expectOrder(page, []);
   await quickAdd(page).press("Enter");
   await expect(checkboxOf(page, "Water the plants @home")).toBeVisible();
+
+  const link = "https://example.org/a%2Fb?q=100%25&r=c+d";
+  await page.goto(`/add?text=${encodeURIComponent(link)}`);
+  await expect(quickAdd(page)).toHaveValue(link);
 });

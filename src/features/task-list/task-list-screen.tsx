@@ -1,4 +1,5 @@
-import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useNavigation } from "expo-router";
+import { useRoute } from "expo-router/react-navigation";
 import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { AddField, type AddFieldHandle } from "@/components/add-field";
@@ -17,7 +18,7 @@ import { useLanding } from "./use-landing";
 type Params = { keyword?: string; tag?: string; add?: string };
 
 export function TaskListScreen() {
-  const { keyword, tag, add } = useLocalSearchParams<Params>();
+  const { keyword, tag, add }: Params = useRoute().params ?? {};
   const navigation = useNavigation<{ setParams: (params: Params) => void }>();
   const kind = keyword ? "keyword" : "tag";
   const name = normalName(String(keyword ?? tag ?? ""));
