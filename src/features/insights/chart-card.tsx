@@ -60,7 +60,7 @@ export function ChartCard({ title, figure, note, description, numbers, children 
           aria-label={description}
           onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}
         >
-          <View aria-hidden style={styles.picture}>
+          <View aria-hidden {...(process.env.EXPO_OS === "web" && { inert: true })} style={styles.picture}>
             {children(measured || likely)}
           </View>
         </View>
