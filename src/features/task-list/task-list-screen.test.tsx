@@ -89,7 +89,11 @@ test("an eleventh keyword is saved untracked, and can take another's slot", asyn
   await add("One more @eleventh");
   expect(await screen.findByText(/@eleventh is not tracked.*Pro/)).toBeOnTheScreen();
   await press("Track instead of…");
-  await press(/^@k3.*1 task/);
+  const choice = within(await screen.findByLabelText("Track @eleventh instead of…")).getByRole("button", {
+    name: "@k3",
+  });
+  expect(within(choice).getByText("1 task")).toBeOnTheScreen();
+  await userEvent.press(choice);
   await waitFor(() => expect([...workspace.database.keywords.elevations.keys()]).toContain("eleventh"));
   expect(workspace.database.keywords.elevations.has("k3")).toBe(false);
 });
