@@ -46,6 +46,11 @@ beforeAll(() => {
 
 afterEach(() => jest.useRealTimers());
 
+// An animation that began at a later `now` than the real one would ask for frames until then, and keep Jest alive.
+afterAll(() => {
+  globalThis.requestAnimationFrame = () => 0;
+});
+
 /** Starts the whole app at an address, without waiting for it. */
 export function launchApp(address = "/"): void {
   process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
