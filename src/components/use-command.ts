@@ -2,9 +2,9 @@ import { Refusal } from "@/domain/refusal";
 import { countOf } from "@/domain/wording";
 import { reportError } from "@/runtime/monitoring";
 import { useWorkspace } from "@/runtime/provider";
-import { useToast, type ToastAction } from "@/ui";
+import { useToast, type ToastAction, type Toaster } from "@/ui";
 import type { Entry } from "@/workspace/history";
-import type { Outcome, Reverted } from "@/workspace/workspace";
+import type { Outcome, Reverted, Workspace } from "@/workspace/workspace";
 
 /** What a toast says of a command that worked. Undo is added to its actions. Null says nothing. */
 export type Report = string | { message: string; detail?: string; actions?: readonly ToastAction[] } | null;
@@ -23,9 +23,11 @@ export interface Commands {
 }
 
 export function useCommand(): Commands {
-  const workspace = useWorkspace();
-  const toast = useToast();
+  return commandsOf(useWorkspace(), useToast());
+}
 
+// Outside the hook: the compiler gives up on functions that call each other, and every row would then render anew.
+function commandsOf(workspace: Workspace, toast: Toaster): Commands {
   function explain(error: unknown): string {
     reportError(error, "command");
     const isForPeople = error instanceof Refusal || (error instanceof Error && error.name === "StorageError");

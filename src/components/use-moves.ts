@@ -4,7 +4,8 @@ import type { Filter } from "@/domain/records";
 import { ordinal } from "@/domain/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { moveTask, moveToEnd, moveWithoutLesson, nudgeTask, type Moved } from "@/workspace/moves/move";
-import { useCommand, type Report } from "./use-command";
+import type { Workspace } from "@/workspace/workspace";
+import { useCommand, type Commands, type Report } from "./use-command";
 
 export interface Moves {
   past(id: string, passedId: string, direction: Direction): Promise<Moved | undefined>;
@@ -14,9 +15,11 @@ export interface Moves {
 
 /** Moves within the list that `filter` shows. The toast says where the task went, and what was learned. */
 export function useMoves(filter?: Filter): Moves {
-  const workspace = useWorkspace();
-  const { run } = useCommand();
+  return movesOf(useWorkspace(), useCommand(), filter);
+}
 
+// Outside the hook: the compiler gives up on a function that calls itself, and every row would then render anew.
+function movesOf(workspace: Workspace, { run }: Commands, filter: Filter | undefined): Moves {
   function report(moved: Moved | null): Report {
     if (!moved) return null;
     const place = moved.position === 1 ? "the top" : ordinal(moved.position);

@@ -137,8 +137,7 @@ interface RowProps {
 }
 
 function Row({ id, index, shift, lifted, still, children }: RowProps) {
-  const { listeners, setNodeRef: setDraggable } = useDraggable({ id, data: { index } });
-  const { setNodeRef: setDroppable } = useDroppable({ id, data: { index } });
+  const { listeners, setNodeRef } = useDraggable({ id, data: { index } });
   const stepAside: CSSProperties | undefined =
     shift === null
       ? undefined
@@ -149,14 +148,8 @@ function Row({ id, index, shift, lifted, still, children }: RowProps) {
         };
   // The outer box stays put, so that where a row can be dropped does not depend on where it has stepped to.
   return (
-    <div
-      ref={(element) => {
-        setDraggable(element);
-        setDroppable(element);
-      }}
-      style={slotStyle}
-      {...listeners}
-    >
+    <div ref={setNodeRef} style={slotStyle} {...listeners}>
+      {shift !== null && <DropTarget id={id} index={index} />}
       <div data-row={id} style={stepAside}>
         {children}
       </div>
@@ -164,5 +157,17 @@ function Row({ id, index, shift, lifted, still, children }: RowProps) {
   );
 }
 
-const slotStyle: CSSProperties = { userSelect: "none", WebkitUserSelect: "none", WebkitTouchCallout: "none" };
+/** Only there during a drag, because each target that comes or goes makes dnd-kit render again. */
+function DropTarget({ id, index }: Pick<RowProps, "id" | "index">) {
+  const { setNodeRef } = useDroppable({ id, data: { index } });
+  return <div ref={setNodeRef} style={targetStyle} />;
+}
+
+const targetStyle: CSSProperties = { position: "absolute", inset: 0, pointerEvents: "none" };
+const slotStyle: CSSProperties = {
+  position: "relative",
+  userSelect: "none",
+  WebkitUserSelect: "none",
+  WebkitTouchCallout: "none",
+};
 const liftedStyle: CSSProperties = { borderRadius: radius.md, overflow: "hidden", cursor: "grabbing" };
