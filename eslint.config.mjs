@@ -44,6 +44,8 @@ export default defineConfig(
   { files: ["**/*.js", "test/**", "**/*.test.*"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   { files: ["src/**"], rules: { "no-console": "error" } },
   { files: ["src/{app,features,components,ui,runtime}/**"], extends: [reactHooks.configs.flat.recommended] },
+  // A hook that the React Compiler skips gives a new result each time, and every row that uses it renders again.
+  { files: ["src/{components,ui,runtime}/**"], rules: { "react-hooks/todo": "error" } },
   layer("app", ["features", "ui"]),
   layer(
     "features",
