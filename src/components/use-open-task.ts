@@ -1,11 +1,20 @@
 import { router, useGlobalSearchParams, useSegments } from "expo-router";
+import { createContext, use } from "react";
 import { useWide } from "@/ui";
 
-/** The id of the task in the editor, so that a list beside it can mark its row. */
-export function useOpenTaskId(): string | null {
+/** Rows read the id from here, because a hook on the address would render them all at each change of it. */
+export const OpenTaskIdContext = createContext<string | null>(null);
+
+/** For the provider of that context. */
+export function useAddressedTaskId(): string | null {
   const [first] = useSegments();
   const { id } = useGlobalSearchParams<{ id?: string }>();
   return first === "task" && id ? id : null;
+}
+
+/** The id of the task in the editor, so that a list beside it can mark its row. */
+export function useOpenTaskId(): string | null {
+  return use(OpenTaskIdContext);
 }
 
 /** Opens a task from a list: pushed on a phone, and in place of the task that is open beside a wide list. */

@@ -1,6 +1,7 @@
 import { SplashScreen } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { SelectionProvider } from "@/components/selection";
+import { OpenTaskIdContext, useAddressedTaskId } from "@/components/use-open-task";
 import { startMonitoring } from "@/runtime/monitoring";
 import { ServicesProvider } from "@/runtime/provider";
 import { useSettings } from "@/runtime/use-live-query";
@@ -33,9 +34,15 @@ export function RootLayout({ children }: { children: ReactNode }) {
   }
   return (
     <ServicesProvider services={startup.services}>
-      <App>{children}</App>
+      <OpenTaskProvider>
+        <App>{children}</App>
+      </OpenTaskProvider>
     </ServicesProvider>
   );
+}
+
+function OpenTaskProvider({ children }: { children: ReactNode }) {
+  return <OpenTaskIdContext value={useAddressedTaskId()}>{children}</OpenTaskIdContext>;
 }
 
 const selectionBar = <SelectionBar />;
