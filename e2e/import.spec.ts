@@ -14,7 +14,7 @@ async function choose(page: Page, ...paths: string[]) {
   await (await chooser).setFiles(paths);
 }
 
-test("files from other apps arrive in one step, and our own export restores them elsewhere", async ({
+test("files from other apps arrive in one step, and our own export restores them elsewhere @both", async ({
   page,
   newDevice,
 }) => {

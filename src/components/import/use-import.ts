@@ -67,11 +67,15 @@ export function useImport({ files }: Picked, onClose: () => void): Importing {
     setWork("writing");
     setDone(0);
     setError(null);
-    runImport(workspace, preview, chosen, writing.current).then((outcome) => {
-      onClose();
-      haptics.success();
-      announce(outcome, `Imported ${countOf(outcome.arrived, "task")}`);
-    }, fail);
+    runImport(workspace, preview, chosen, writing.current).then(
+      (outcome) => {
+        onClose();
+        haptics.success();
+        announce(outcome, `Imported ${countOf(outcome.arrived, "task")}`);
+      },
+      (cause: unknown) =>
+        cause instanceof Cancelled ? announce(null, "Import cancelled. Nothing was changed.") : fail(cause),
+    );
   }
 
   return {

@@ -60,10 +60,12 @@ export function compose(item: Item, parent: Item | null, nameOf: (label: string)
   let text = withInlineLabels(item, marks, nameOf);
   const added: Mark[] = [];
   let tail = "";
+  const inTitle = item.labels.length === 0 ? [] : findTokens(text);
   for (const [group, label] of item.labels) {
     const name = nameOf(label);
     const isInherited = parent?.labels.some((other) => name !== "" && other[0] === group && nameOf(other[1]) === name);
-    if (isInherited || marks.some((mark) => mark.name === name) || added.some((mark) => mark.name === name)) continue;
+    if (isInherited || inTitle.some((token) => token.name === name) || added.some((mark) => mark.name === name))
+      continue;
     if (name === "" || tail.length + name.length > MAX_LABELS_LENGTH) note(item, group, label);
     else {
       added.push({ group, name, at: tail.length + 1 });

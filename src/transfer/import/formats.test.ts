@@ -200,6 +200,8 @@ test("small slips of a hand or a tool change nothing", async () => {
   const slips: [string, (text: string) => string][] = [
     ["calendar.ics", (text) => text.replace(/(TZ.*|FREQ.*)\n/g, "$1  \n")],
     ["ticktick.csv", (text) => text.replace("Trips", "ＴＲＩＰＳ.")],
+    ["ticktick.csv", (text) => text.replace('"5"', "5.00E+00")],
+    ["sheet.csv", (text) => `${text}Total,,,,,,,1320.50`],
     ["Garden.csv", (text) => text.replace("task,", "Task.,")],
     ["todo.txt", (text) => text.replace("vet", "v\0et")],
     ["google-tasks.json", (text) => text.replace("00:00:00.000Z", "05:30:00+05:30")],

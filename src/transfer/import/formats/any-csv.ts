@@ -4,7 +4,7 @@ import { BIAS } from "../../priority";
 import type { Header, Row } from "../input/csv";
 import { instantOf } from "../input/dates";
 import { isYes } from "../input/json";
-import { type Group, type Item, label, note, type Source } from "../source";
+import { type Group, type Item, label, note, quoted, type Source } from "../source";
 import { ruleOfPeriod } from "./periods";
 
 /** The headings under which each field is found, the likeliest first. */
@@ -39,6 +39,8 @@ const CANDIDATES = Object.entries(HEADINGS).map(([field, names]) => [field as Fi
 const SINGLE_GROUPS = ["Projects", "Lists", "Folders", "Sections"] satisfies Group[];
 const LISTED_GROUPS = ["Contexts", "Categories", "Labels", "Tags"] satisfies Group[];
 const DONE = /^(?:x|✓|✔|☑|✅|\[x\]|done|completed?|finished|closed|resolved|checked|erledigt|ja|oui|si|sí|100 ?%)$/i;
+/** A sheet's sums, or the end of a code block that the table was pasted from. */
+const FOOTER = /^(?:(?:grand |sub)?totals?:?|`{3})$/i;
 const DROPPED = /^(?:cancell?ed|abandoned|dropped|archived|won'?t do)$/i;
 const OPEN = /^(?:|-|0|n|no|nein|false|falsch|faux|falso|open|to ?do|pending|incomplete|not started|needs.?action)$/i;
 const PRIORITIES: [RegExp, number][] = [
@@ -75,6 +77,8 @@ export function anyCsvReader(source: Source, { names, titles, delimiter }: Heade
     if (names.length === 1) row.cells = [row.cells.join(delimiter)];
     const cell = (field: Field): string =>
       columns.has(field) ? unescapeFormula(row.get(columns.get(field) ?? "")) : "";
+    if (FOOTER.test(cell("title")))
+      return source.warn(row.number, `${quoted(cell("title"))} is no task, and is left out.`);
     const item = source.add(row.number, cell("title"));
     // A sheet's ids are often row numbers, so they tell a task only together with the rest.
     item.identity = (["id", "notes", "createdAt", "due", "deadline", ...SINGLE_GROUPS] as const).map(cell).join("\n");

@@ -57,7 +57,11 @@ export function tickTickReader(source: Source): (row: Row) => void {
   };
 }
 
-const wholeNumber = (cell: string): string => cell.replace(/[.,]0+$/, "").replace("\u2212", "-");
+/** A spreadsheet may have written 5 as 5.0 or 5E+00. */
+function wholeNumber(cell: string): string {
+  const number = Number(cell.normalize("NFKC").replace(",", ".").replace("\u2212", "-"));
+  return cell !== "" && Number.isSafeInteger(number) ? String(number) : cell;
+}
 
 /** Midnight in the row's zone. With no zone, the nearest midnight in UTC has the same date nearly everywhere. */
 function allDay(date: WrittenDate, zone: Zone | null): Due {
