@@ -1,5 +1,3 @@
-import { Gzip, strToU8 } from "fflate";
-
 import { type Call, isRejection, Unreachable } from "@/account/http";
 import { countUnsent, tablesWithUnsent } from "@/db/unsent";
 
@@ -78,6 +76,8 @@ async function send(round: Round, batch: Batch): Promise<Receipt | null> {
 
 /** In steps, with a pause after each, since it runs on the thread that takes input. */
 async function gzip(text: string): Promise<Uint8Array<ArrayBuffer>> {
+  // Import uses it too, and what two lazy parts both import statically is loaded at start.
+  const { Gzip, strToU8 } = await import("fflate");
   const bytes = strToU8(text);
   const parts: Uint8Array[] = [];
   const stream = new Gzip({ level: 1 }, (part) => parts.push(part));

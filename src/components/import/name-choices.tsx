@@ -73,11 +73,13 @@ function TrackedChoice({ census, choices, onChange }: Props) {
   const note =
     slots === 0
       ? `${limit}, and you track that many already. The new ones come untracked, and you can swap them in Keywords.`
-      : `${limit}. The others come untracked.${isFull ? " Untick one to choose another." : ""}`;
+      : `${limit}. The others come untracked.${isFull ? " Choosing one more replaces the last." : ""}`;
   const toggle = (name: string): void =>
     onChange({
       ...choices,
-      tracked: tracked.includes(name) ? tracked.filter((other) => other !== name) : [...tracked, name],
+      tracked: tracked.includes(name)
+        ? tracked.filter((other) => other !== name)
+        : [name, ...tracked.slice(0, slots - 1)],
     });
 
   return (
@@ -85,13 +87,7 @@ function TrackedChoice({ census, choices, onChange }: Props) {
       {slots > 0 && (
         <View style={styles.chips}>
           {names.slice(0, shown).map((name) => (
-            <Chip
-              key={name}
-              label={`@${name}`}
-              selected={tracked.includes(name)}
-              disabled={isFull && !tracked.includes(name)}
-              onPress={() => toggle(name)}
-            />
+            <Chip key={name} label={`@${name}`} selected={tracked.includes(name)} onPress={() => toggle(name)} />
           ))}
           {names.length > shown && <Button variant="plain" label="More keywords" onPress={() => setShown(shown * 2)} />}
         </View>
@@ -101,7 +97,14 @@ function TrackedChoice({ census, choices, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md, rowGap: space.xs },
+  group: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.md,
+    rowGap: space.xs,
+    marginTop: space.xs,
+  },
   words: { flexGrow: 1000, flexShrink: 1, flexBasis: 120 },
   control: { flexGrow: 1, maxWidth: "100%" },
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },

@@ -20,6 +20,11 @@ export function Summary({ name, preview }: { name: string; preview: Preview }) {
           {detail}
         </Text>
       ))}
+      {addsAnything(preview) && preview.warnings.length > 0 && (
+        <Text variant="label" color="elevationHigh">
+          {`See ${countOf(preview.warnings.length, "warning")} below.`}
+        </Text>
+      )}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { type Incoming, prepare } from "./prepare";
 import { noTasks, readFiles } from "./read-files";
 import type { Warning } from "./source";
 
-const SAMPLES = 4;
+const SAMPLES = 3;
 
 /** What an import would do. Making one changes nothing. */
 export interface Preview {
