@@ -45,5 +45,7 @@ export function newEvent(
   detail: JsonObject | null = null,
 ): ActivityEvent {
   const local = new Date(at);
-  return { ...newRecord(id, at), type, taskId, at, localHour: local.getHours(), weekday: local.getDay(), detail };
+  const own = { type, taskId, at, localHour: local.getHours(), weekday: local.getDay(), detail };
+  // Several times as quick as a spread, which an import notices.
+  return Object.assign(newRecord(id, at), own);
 }

@@ -140,5 +140,5 @@ test("a mutated file is read into sound tasks or refused, and never crashes or h
       expect(new Date(createdAt).toISOString()).toHaveLength(24);
     }
   });
-  await fc.assert(staysSound, { seed: 7, numRuns: Number(process.env.FUZZ_RUNS ?? 1000) });
+  await fc.assert(staysSound, { seed: 7, numRuns: 1000 });
 });

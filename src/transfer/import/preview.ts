@@ -69,7 +69,7 @@ export async function previewImport(
 
   for (const batch of batchesOf(tasks)) {
     const isLive = await liveness("task", batch);
-    await job.breathe();
+    job.throwIfCancelled();
     for (const task of batch) {
       const here = isLive.get(task.id);
       if (here || (here === false && task.deletedAt !== null)) counts.present++;

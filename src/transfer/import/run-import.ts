@@ -73,7 +73,7 @@ async function addTasks(change: Change, { tasks, census }: Preview, choices: Cho
     await bring(change, "activityEvent", batch.filter(({ id }) => ids?.has(id) ?? true).flatMap(historyOf));
     arrived += added.length + revived.length;
     job.onProgress((done += batch.length) / tasks.length);
-    await job.breathe();
+    job.throwIfCancelled();
   }
   return arrived;
 }
@@ -89,7 +89,7 @@ async function sortKeysInOrder(db: Reader, tasks: readonly Incoming[], job: Job)
       batch.map(([dueAt]) => ({ dueAt, createdAt: db.now })),
     );
     batch.forEach(([dueAt, count], index) => next.set(dueAt, (lastKeys[index] ?? 0) - (count - 1) * SORT_KEY_STEP));
-    await job.breathe();
+    job.throwIfCancelled();
   }
   let undated = undatedSortKey(db.now);
   return (due) => {

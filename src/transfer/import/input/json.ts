@@ -3,7 +3,7 @@ import { Refusal } from "@/domain/refusal";
 import { cutShort } from "../refusals";
 import { eachText, type Input } from "./text";
 
-const [QUOTE, BACKSLASH, COMMA, OPEN_ARRAY, CLOSE_ARRAY, OPEN_OBJECT, CLOSE_OBJECT] = [34, 92, 44, 91, 93, 123, 125];
+const [QUOTE, COMMA, OPEN_ARRAY, CLOSE_ARRAY, OPEN_OBJECT, CLOSE_OBJECT] = [34, 44, 91, 93, 123, 125];
 const DEEPEST_LIST = 4;
 const MAX_DEPTH = 100;
 const LIST_MARK = "\u0000list";
@@ -38,16 +38,19 @@ export async function parseJson(input: Input, useOf: (key: string, depth: number
   };
 
   await eachText(input, (text) => {
-    let [from, cut, keyFrom] = [0, -1, 0];
+    let [from, cut, keyFrom, quote, backslash] = [0, -1, 0, -1, -1];
+    const next = (character: string, start: number): number => (text.indexOf(character, start) + 1 || Infinity) - 1;
     for (let at = 0; at < text.length; at++) {
       const code = text.charCodeAt(at);
-      if (isInString) {
-        if (isEscaped) isEscaped = false;
-        else if (code === BACKSLASH) isEscaped = true;
-        else if (code === QUOTE) {
-          isInString = false;
-          if (!list) key += text.slice(keyFrom, at);
-        }
+      if (isEscaped) isEscaped = false;
+      else if (isInString) {
+        // Most of a file is strings, which a search crosses faster than this loop.
+        if (quote < at) quote = next('"', at);
+        if (backslash < at) backslash = next("\\", at);
+        at = Math.min(quote, backslash);
+        isEscaped = backslash < quote;
+        isInString = backslash <= quote;
+        if (!isInString && !list) key += text.slice(keyFrom, at);
       } else if (code === QUOTE) {
         isInString = true;
         key = "";

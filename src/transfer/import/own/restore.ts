@@ -1,5 +1,6 @@
 import { batchesOf } from "@/db/session";
 import { DEFAULT_ELEVATION } from "@/domain/keywords";
+import { newRecord } from "@/domain/new-records";
 import type { Keyword, Records, Table } from "@/domain/records";
 import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings";
 import { editStampName } from "@/domain/stamps";
@@ -17,7 +18,7 @@ const EVENT_COST = 0.4;
 
 /** With no stamp, nothing in an old export outranks an edit or a delete made since. */
 function unsynced<T extends Table>(record: Bare<T>): Records[T] {
-  return { ...record, stamps: {}, pending: true, rev: null, base: null, extra: null } as unknown as Records[T];
+  return Object.assign(newRecord("", 0), record) as unknown as Records[T];
 }
 
 /** Gives how many tasks arrived. */
@@ -40,9 +41,9 @@ export async function restore(
 
   let [done, arrived, hasRevived] = [0, 0, false];
   const total = records.task.length + records.activityEvent.length * EVENT_COST;
-  const advance = (by: number): Promise<void> => {
+  const advance = (by: number): void => {
     job.onProgress((done += by) / total);
-    return job.breathe();
+    job.throwIfCancelled();
   };
   /** The history of a task that stays as it is here would no longer match it. */
   const staying = new Set<string | null>();
@@ -52,12 +53,12 @@ export async function restore(
     for (const { id } of batch) if (!moving.has(id)) staying.add(id);
     arrived += revived.length + added.filter(({ deletedAt }) => deletedAt === null).length;
     hasRevived ||= revived.length > 0;
-    await advance(batch.length);
+    advance(batch.length);
   }
   for (const batch of batchesOf(records.activityEvent)) {
     const events = batch.filter(({ taskId }) => !staying.has(taskId)).map(unsynced<"activityEvent">);
     await bring(change, "activityEvent", events, hasRevived);
-    await advance(batch.length * EVENT_COST);
+    advance(batch.length * EVENT_COST);
   }
   const copies = records.textCopy.filter(({ taskId }) => !staying.has(taskId));
   await bring(change, "textCopy", copies.map(unsynced<"textCopy">));
