@@ -9,10 +9,13 @@ import { breathe, Stride } from "./stride";
 
 /** What a device has learned of its own speed and its link's. */
 export class Strides {
-  /** Rows in one transaction, which the screen's reads and the person's edits wait behind, for each kind of work. */
-  readonly storing = new Stride(250, 2000, 60, 100);
+  /**
+   * Rows in one transaction, which the screen's reads and the person's edits wait behind, for each kind of work.
+   * Each commit also costs a flush and a redraw, so much smaller ones would only make a slow device slower.
+   */
+  readonly storing = new Stride(400, 2000, 150, 400);
   readonly marking = new Stride(1000, 20_000, 60, 100);
-  readonly packing = new Stride(500, 2000, 60, 100);
+  readonly packing = new Stride(500, 2000, 60, 400);
   /** Rows in one request, which has to fit the timeout. */
   readonly page = new Stride(2000, 2000, 4000);
   readonly batch = new Stride(1000, 2000, 4000);

@@ -350,7 +350,7 @@ describe("a bad network", () => {
 
   test("a first pull shows its progress, and resumes where it was interrupted", async () => {
     const { a, email } = await openPair(server);
-    await addOutline(a.workspace, lines(1500));
+    await addOutline(a.workspace, lines(2000));
     await a.sync();
     const c = await openSyncDevice(server, { name: "c" });
     await c.signIn(email);
@@ -358,12 +358,12 @@ describe("a bad network", () => {
     expect(await c.sync()).toBe("interrupted");
     const kept = (await c.texts()).length;
     expect(kept).toBeGreaterThan(0);
-    expect(kept).toBeLessThan(1500);
+    expect(kept).toBeLessThan(2000);
 
     const seen: unknown[] = [];
     c.status.subscribe(() => seen.push(c.status.current.progress));
     expect(await c.sync()).toBe("synced");
-    expect(seen[0]).toEqual({ step: "receiving", done: kept, total: 3000 });
+    expect(seen[0]).toEqual({ step: "receiving", done: kept, total: 4000 });
     expect(await contentsOf(c)).toEqual(await contentsOf(a));
   });
 });
