@@ -96,6 +96,15 @@ test("an unsound record of our own file is a warning, and the rest arrive", asyn
   ]);
 });
 
+test("an event whose detail has the wrong shape comes without it", async () => {
+  const event = { id: "e", type: "moved", at: "2027-03-01T09:00:00.000Z", localHour: 9, weekday: 1 };
+  const detail = { task: { keywords: [] }, passed: [null], shortOf: [] };
+  const file = { format: "updraft", version: 1, activityEvents: [{ ...event, detail }] };
+  const { backup, warnings } = await read({ "a.json": JSON.stringify(file) });
+  expect(backup!.records.activityEvent).toMatchObject([{ id: "e", detail: null }]);
+  expect(warnings).toEqual([expect.stringContaining("Its detail")]);
+});
+
 test("a mutated file is read into sound tasks or refused, and never crashes or hangs", async () => {
   const device = await openDevice();
   await importInto(device, { ...fixture("todo.txt"), ...fixture("calendar.ics") });

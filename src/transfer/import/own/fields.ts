@@ -125,17 +125,36 @@ function repeat(value: unknown): Repeat | undefined {
   return typeof wakesAt === "number" ? { rule, from, wakesAt } : { rule, from };
 }
 
+const isListOf = (list: unknown, isSound: (item: unknown) => boolean): boolean =>
+  Array.isArray(list) && list.every(isSound);
+const isText = (value: unknown): boolean => typeof value === "string";
+const isLoggedRow = (row: unknown): boolean => isObject(row) && isListOf(row.keywords, isText);
+const isChange = (change: unknown): boolean =>
+  Array.isArray(change) && change.map((part) => typeof part).join() === "string,number,number";
+
 function filter(value: unknown): Filter | undefined {
   const given = object(value);
-  const isListOf = (list: unknown, pattern: RegExp): boolean =>
-    Array.isArray(list) && list.every((item) => typeof item === "string" && pattern.test(item));
   const isSound =
-    typeof given?.query === "string" &&
-    isListOf(given.keywordIds, /./) &&
-    isListOf(given.tagIds, /./) &&
-    isListOf(given.status, /^(?:open|snoozed|done)$/) &&
-    isListOf([given.due], /^(?:any|overdue|today|week|none)$/);
+    isText(given?.query) &&
+    isListOf(given?.keywordIds, isText) &&
+    isListOf(given?.tagIds, isText) &&
+    isListOf(given?.status, (status) => ["open", "snoozed", "done"].some((known) => known === status)) &&
+    ["any", "overdue", "today", "week", "none"].some((known) => known === given?.due);
   return isSound ? (given as Filter) : undefined;
+}
+
+/** The parts that the keywords' history and suggestions take apart. Any others are carried along. */
+function detail(value: unknown): JsonObject | undefined {
+  const given = object(value);
+  const { task = { keywords: [] }, passed = [], shortOf = [], changes = [], renamed = {} } = given ?? {};
+  const isSound =
+    isLoggedRow(task) &&
+    isListOf(passed, isLoggedRow) &&
+    isListOf(shortOf, isLoggedRow) &&
+    isListOf(changes, isChange) &&
+    isObject(renamed) &&
+    Object.values(renamed).every((part) => typeof part !== "object");
+  return isSound ? given : undefined;
 }
 
 const id = text(MAX_ID);
@@ -169,6 +188,6 @@ export const CHECKS = {
     at: time,
     localHour: number(0, 23, true),
     weekday: number(0, 6, true),
-    detail: orElse(object, null),
+    detail: orElse(detail, null),
   },
 } satisfies { [T in Table]: Record<keyof (typeof EXPORTED)[T], Check> };

@@ -8,6 +8,7 @@ import { completeTasks } from "@/workspace/completion";
 import { deleteTasks } from "@/workspace/deletion";
 import { snoozeTasks } from "@/workspace/edit-tasks";
 import { setElevation } from "@/workspace/keywords/elevation";
+import { renameKeyword } from "@/workspace/keywords/rename";
 import { moveToEnd } from "@/workspace/moves/move";
 import { changeSettings } from "@/workspace/settings";
 import { saveView } from "@/workspace/views";
@@ -37,6 +38,8 @@ async function livedIn(all: Plans) {
   const { workspace } = device;
   const first = await device.add("Anchor @work", { dueAt: "2027-03-31" });
   await setElevation(workspace, "work", 7.125);
+  await device.add("Errand @town");
+  await renameKeyword(workspace, "town", "city");
   await saveView(workspace, "Work, all", { ...NO_FILTER, keywordIds: ["work"] });
   await changeSettings(workspace, { theme: "dark", weekStart: 0 });
   const copy = {
