@@ -57,7 +57,12 @@ export function TaskFacts({ facts }: { facts: readonly Fact[] }) {
         <View key={spoken} style={styles.fact}>
           <Icon icon={icon} size={13} color={color} />
           {text !== "" && (
-            <Text variant="caption" color={color} numberOfLines={1} style={styles.text}>
+            <Text
+              variant="caption"
+              color={color}
+              numberOfLines={icon === CornerDownRight ? 1 : undefined}
+              style={styles.text}
+            >
               {text}
             </Text>
           )}

@@ -64,6 +64,8 @@ export function Screen({ title, subtitle, compact, actions, onBack, scroll, foot
               level={beside ? 2 : 1}
               variant={compact || beside ? "heading" : "title"}
               numberOfLines={2}
+              // It is large already, and would break in the middle of a word.
+              maxFontSizeMultiplier={1.3}
               style={styles.title}
             >
               {title}
@@ -107,6 +109,7 @@ const useStyles = makeStyles(({ colors }) => ({
   column: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
   header: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     paddingLeft: space.gutter,
     paddingRight: space.sm,
@@ -117,6 +120,7 @@ const useStyles = makeStyles(({ colors }) => ({
   back: { marginLeft: -space.lg },
   titles: {
     flex: 1,
+    minWidth: 120,
     minHeight: TARGET,
     flexDirection: "row",
     flexWrap: "wrap",

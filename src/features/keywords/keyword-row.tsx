@@ -39,10 +39,10 @@ export function KeywordRowView({ keyword, trend, actions }: KeywordRowProps) {
       />
       <View style={styles.line}>
         <View aria-hidden style={styles.words}>
-          <Text weight="semibold" color={color} numberOfLines={1} style={styles.name}>
+          <Text weight="semibold" color={color} style={styles.name}>
             @{name}
           </Text>
-          <Text variant="caption" color="dim" numeric style={styles.use}>
+          <Text variant="caption" color="dim" numeric>
             {use}
           </Text>
         </View>
@@ -69,11 +69,11 @@ const styles = StyleSheet.create({
   words: {
     flex: 1,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "baseline",
     columnGap: space.sm,
     pointerEvents: "none",
   },
   name: { flexShrink: 1 },
-  use: { flexShrink: 0, maxWidth: "60%" },
   below: { gap: space.sm, paddingRight: space.gutter, pointerEvents: "none" },
 });

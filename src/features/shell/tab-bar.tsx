@@ -33,7 +33,7 @@ export function TabBar({ route }: { route: string }) {
               color={color}
               weight={current ? "semibold" : "medium"}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.1}
             >
               {tab.label}
             </Text>
