@@ -26,7 +26,7 @@ export function PlanCard({ entitlement, offers, checkout }: PlanCardProps) {
   if (!own[0]) return null;
   return (
     <Card>
-      <Heading level={3}>{planName(own[0])}</Heading>
+      <Heading>{planName(own[0])}</Heading>
       {BENEFITS[entitlement].map((benefit) => (
         <View key={benefit} style={styles.benefit}>
           <Icon icon={Check} size={18} color="accent" strokeWidth={2.4} />
