@@ -30,6 +30,8 @@ test("files from other apps arrive in one step, and our own export restores them
   await button(page, "Import").click();
   await expect(toasts(page)).toContainText("Imported 21 tasks");
   await expect(taskList(page)).toContainText("Order seeds");
+  // The first rows are drawn ahead of the rest, and these two come last.
+  await expect(taskList(page).getByRole("checkbox", { name: "Complete Feed Rex" })).toHaveCount(2);
   const order = await textsIn(taskList(page));
 
   await page.goto("/settings");
