@@ -83,7 +83,7 @@ test("acceptance check 12: with no completions, Insights asks for a few and draw
   await page.goto("/");
   await pasteTasks(page, ["Still open @home", ..."abcde".split("").map((letter) => `- [x] Done ${letter}`)]);
   await page.goto("/insights");
-  await expect(charts).toHaveCount(3);
+  await expect(charts).toHaveCount(4);
   await expect(page.getByText("Wednesdays, 10:00–11:00")).toBeVisible();
   await page.getByRole("radio", { name: "90 days" }).click();
   await expect(charts.first()).toHaveAccessibleName(/5 tasks completed in the last 90 days/);
