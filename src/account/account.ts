@@ -2,6 +2,7 @@ import * as v from "valibot";
 
 import type { Entitlements } from "@/billing/entitlements";
 import type { LocalValue } from "@/db/local-values";
+import type { Transaction } from "@/db/transaction";
 import { Refusal } from "@/domain/refusal";
 import type { Secrets } from "@/platform/secrets.types";
 import { setLocalValue } from "@/workspace/settings";
@@ -78,8 +79,11 @@ export class Account {
     await asking(CANT_SIGN_IN, async () => this.parts.http(await this.neededAddress(), call));
   }
 
-  /** Renewing a session that had run out keeps the person's answer to the merge prompt. */
-  async signIn(credentials: Credentials): Promise<SignedIn> {
+  /**
+   * Renewing a session that had run out keeps the person's answer to the merge prompt.
+   * `alongside` is stored with the sign-in, so that closing the app cannot leave one without the other.
+   */
+  async signIn(credentials: Credentials, alongside: (tx: Transaction) => Promise<void>): Promise<void> {
     const { http, workspace, entitlements } = this.parts;
     const { action, ...json } = checkedCredentials(credentials);
     const address = await this.neededAddress();
@@ -95,10 +99,11 @@ export class Account {
     await workspace.database.write(async (tx) => {
       await tx.setLocal(SIGNED_IN, signedIn);
       if (entitlements.boughtSync && !details.proSync) await tx.setLocal(TOLD_OF_PURCHASE, null);
+      await alongside(tx);
     });
     await entitlements.heardFromAccount(details.proSync);
     // The account is signed in either way, and each sync tries again.
-    return this.reportPurchase(signedIn).catch(() => signedIn);
+    await this.reportPurchase(signedIn).catch(() => undefined);
   }
 
   /** Works offline too: the tokens are forgotten here whether or not the server hears of it. */

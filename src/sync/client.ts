@@ -38,10 +38,11 @@ export class SyncClient {
   /** With anything in the workspace, nothing is synced until `answerMerge`. */
   signIn(credentials: Credentials): Promise<void> {
     const { workspace } = this.parts;
-    return this.changingAccount(async () => {
-      const { approved } = await this.account.signIn(credentials);
-      if (!approved && (await workspace.read(holdsNoRecords))) await approveLink(workspace, "merge");
-    });
+    return this.changingAccount(() =>
+      this.account.signIn(credentials, async (tx) => {
+        if (await holdsNoRecords(tx)) await approveLink(tx, workspace, "merge");
+      }),
+    );
   }
 
   /** How many tasks there are on each side, for the merge prompt. */
@@ -51,7 +52,8 @@ export class SyncClient {
   }
 
   answerMerge(choice: MergeChoice): Promise<void> {
-    return this.changingAccount(() => approveLink(this.parts.workspace, choice));
+    const { workspace } = this.parts;
+    return this.changingAccount(() => workspace.database.write((tx) => approveLink(tx, workspace, choice)));
   }
 
   /** For an account that has lost Pro+Sync although this device's purchase still stands. */

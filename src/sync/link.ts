@@ -13,18 +13,16 @@ import { LAST_SYNCED, type Link, LINK, SET_ASIDE } from "./state";
 export type MergeChoice = "merge" | "use-account";
 
 /** Lets the workspace sync with the signed-in account. With the account that it last synced with, it carries on. */
-export function approveLink(workspace: Workspace, choice: MergeChoice): Promise<void> {
-  return workspace.database.write(async (tx) => {
-    const who = await tx.local(SIGNED_IN);
-    if (!who || who.approved) return;
-    await tx.setLocal(SIGNED_IN, { ...who, approved: true });
-    if (choice === "use-account") {
-      await eraseRecords(tx);
-      tx.afterCommit.push(() => workspace.history.clear());
-    } else if ((await tx.local(LINK)).owner === ownerOf(who)) return;
-    await tx.setLocal(LAST_SYNCED, null);
-    await restartLink(tx, { owner: ownerOf(who), stage: "new-owner" });
-  });
+export async function approveLink(tx: Transaction, workspace: Workspace, choice: MergeChoice): Promise<void> {
+  const who = await tx.local(SIGNED_IN);
+  if (!who || who.approved) return;
+  await tx.setLocal(SIGNED_IN, { ...who, approved: true });
+  if (choice === "use-account") {
+    await eraseRecords(tx);
+    tx.afterCommit.push(() => workspace.history.clear());
+  } else if ((await tx.local(LINK)).owner === ownerOf(who)) return;
+  await tx.setLocal(LAST_SYNCED, null);
+  await restartLink(tx, { owner: ownerOf(who), stage: "new-owner" });
 }
 
 /** Forgets the cursor, the head and the batch. */

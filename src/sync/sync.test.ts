@@ -409,6 +409,15 @@ describe("the account", () => {
     expect(await c.who()).toBeNull();
   });
 
+  test("an empty device is ready to sync from the first commit that shows it signed in", async () => {
+    const { email } = await openPair(server);
+    const fresh = await openSyncDevice(server, { name: "c" });
+    const committed: ReturnType<typeof fresh.who>[] = [];
+    fresh.workspace.database.subscribe(() => committed.push(fresh.who()));
+    await fresh.signIn(email);
+    expect((await Promise.all(committed)).find(Boolean)).toMatchObject({ email, approved: true });
+  });
+
   test("a magic link signs in, and a reset ends the other sessions, which carry on after signing in again", async () => {
     const { a, email, id } = await pairWithTask();
     const c = await openSyncDevice(server, { name: "c" });
