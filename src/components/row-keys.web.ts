@@ -1,5 +1,6 @@
 import { use, useLayoutEffect, useRef, type KeyboardEvent, type MouseEvent } from "react";
 import type { ViewProps } from "react-native";
+import { keyOf } from "./key-of";
 import { focusRow, rowBeside } from "./row-focus";
 import type { RowKeyHandlers } from "./row-keys.types";
 import { ListIdsContext, useSelection } from "./selection";
@@ -31,7 +32,7 @@ export function useRowKeys({ id, perform, showMenu }: RowKeyHandlers): ViewProps
 
   const onKeyDown = (event: KeyboardEvent<HTMLElement>) => {
     const { altKey, shiftKey, currentTarget: row } = event;
-    const key = event.key.length === 1 ? event.key.toLowerCase() : event.key;
+    const key = keyOf(event);
     const [step, action] = [STEPS[key], ACTIONS[key]];
     if (event.ctrlKey || event.metaKey) {
       if (key !== "a") return;

@@ -3,11 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { showToken } from "@/components/show-token";
 import { MAX_ELEVATION } from "@/domain/keywords";
 import { countOf, withCommas } from "@/domain/wording";
-import { elevationColor, FieldError, IconButton, Menu, ProgressBar, space, Text, Touchable } from "@/ui";
+import { elevationColor, FieldError, IconButton, Menu, type MenuItem, ProgressBar, space, Text, Touchable } from "@/ui";
 import type { KeywordRow } from "@/workspace/keywords/queries";
 import { ElevationField, useElevationForm } from "./elevation-field";
 import { Trend, trendWords } from "./trend";
-import type { KeywordActions } from "./use-keyword-actions";
 
 export const KEYWORD_ROW_HEIGHT = 68;
 
@@ -20,10 +19,10 @@ interface KeywordRowProps {
   keyword: KeywordRow;
   /** Its rise or fall in the last week. */
   trend: number;
-  actions: KeywordActions;
+  menuFor: (keyword: KeywordRow) => MenuItem[];
 }
 
-export function KeywordRowView({ keyword, trend, actions }: KeywordRowProps) {
+export function KeywordRowView({ keyword, trend, menuFor }: KeywordRowProps) {
   const { name, elevation, tracked } = keyword;
   const form = useElevationForm(keyword);
   const color = tracked ? elevationColor(elevation) : "dim";
@@ -51,7 +50,7 @@ export function KeywordRowView({ keyword, trend, actions }: KeywordRowProps) {
         {form.isChanged ? (
           <IconButton label={`Save elevation of ${name}`} icon={Check} color="accent" onPress={form.save} />
         ) : (
-          <Menu label={`Options for @${name}`} title={`@${name}`} items={() => actions.menuFor(keyword)} />
+          <Menu label={`Options for @${name}`} title={`@${name}`} items={() => menuFor(keyword)} />
         )}
       </View>
       <View style={styles.below}>

@@ -12,7 +12,6 @@ import { type KeywordRow, keywordRowsQuery } from "@/workspace/keywords/queries"
 import { HistorySheet } from "./history-sheet";
 import { KeywordFinder, matching, MOST_WITHOUT_FINDER } from "./keyword-finder";
 import { KEYWORD_ROW_HEIGHT, KeywordRowView } from "./keyword-row";
-import { MergeSheet } from "./merge-sheet";
 import { SuggestionCard } from "./suggestion-card";
 import { useKeywordActions } from "./use-keyword-actions";
 
@@ -44,9 +43,8 @@ export function KeywordsScreen() {
 
 function KeywordList({ keywords }: { keywords: KeywordRow[] }) {
   const [query, setQuery] = useState("");
-  const [merging, setMerging] = useState<KeywordRow | null>(null);
   const [historyOf, setHistoryOf] = useState<string | null>(null);
-  const actions = useKeywordActions(setMerging, setHistoryOf);
+  const menuFor = useKeywordActions(keywords, setHistoryOf);
   const trends = useLiveQuery(keywordTrendsQuery).data;
 
   if (keywords.length === 0) {
@@ -67,7 +65,7 @@ function KeywordList({ keywords }: { keywords: KeywordRow[] }) {
     return (
       <>
         {index === firstUntracked && <UntrackedHeading />}
-        <KeywordRowView keyword={keyword} trend={trends?.[`@${keyword.name}`] ?? 0} actions={actions} />
+        <KeywordRowView keyword={keyword} trend={trends?.[`@${keyword.name}`] ?? 0} menuFor={menuFor} />
       </>
     );
   };
@@ -90,9 +88,6 @@ function KeywordList({ keywords }: { keywords: KeywordRow[] }) {
         }
       />
       {historyOf !== null && <HistorySheet name={historyOf} onClose={() => setHistoryOf(null)} />}
-      {merging && (
-        <MergeSheet source={merging} keywords={keywords} merge={actions.merge} onClose={() => setMerging(null)} />
-      )}
     </>
   );
 }

@@ -19,17 +19,16 @@ import { resetBiasesOf } from "@/workspace/keywords/elevation";
 import type { KeywordRow } from "@/workspace/keywords/queries";
 import { deleteKeyword, renameKeyword } from "@/workspace/keywords/rename";
 import { trackKeywords, untrackKeyword } from "@/workspace/keywords/tracking";
+import { matching } from "./keyword-finder";
+import { describeUse } from "./keyword-row";
 
-export interface KeywordActions {
-  menuFor(keyword: KeywordRow): MenuItem[];
-  /** Asks first. */
-  merge(source: KeywordRow, target: string): Promise<void>;
-}
+const TARGETS_SHOWN = 20;
 
+/** Gives a keyword's menu. */
 export function useKeywordActions(
-  chooseMergeTarget: (source: KeywordRow) => void,
+  rows: KeywordRow[],
   showHistory: (name: string) => void,
-): KeywordActions {
+): (keyword: KeywordRow) => MenuItem[] {
   const workspace = useWorkspace();
   const dialog = useDialog();
   const limit = useKeywordLimit();
@@ -58,6 +57,21 @@ export function useKeywordActions(
       confirmLabel: "Merge",
     });
     if (confirmed) await run(renameKeyword(workspace, name, target), `Merged @${name} into @${target}`);
+  }
+
+  async function chooseMergeTarget(source: KeywordRow): Promise<void> {
+    const others = rows.filter(({ name }) => name !== source.name);
+    const target = await dialog.find({
+      title: `Merge @${source.name} into…`,
+      label: "Find a keyword",
+      find: async (typed) =>
+        matching(others, typed)
+          // The name itself must be among those shown, however many others contain it.
+          .sort((a, b) => (typed === "" ? 0 : a.name.length - b.name.length))
+          .slice(0, TARGETS_SHOWN)
+          .map((row) => ({ label: `@${row.name}`, detail: describeUse(row), value: row.name })),
+    });
+    if (target !== null) await merge(source, target);
   }
 
   async function rename(keyword: KeywordRow): Promise<void> {
@@ -102,17 +116,14 @@ export function useKeywordActions(
   const resetBiases = ({ name }: KeywordRow) =>
     run(resetBiasesOf(workspace, name), ({ count }) => `Reset your adjustments to ${countOf(count, `@${name} task`)}`);
 
-  return {
-    merge,
-    menuFor: (keyword) => [
-      keyword.tracked ? item("Untrack", EyeOff, () => untrack(keyword)) : item("Track", Eye, () => track(keyword)),
-      item("History", ChartLine, () => showHistory(keyword.name)),
-      item("Rename", Pencil, () => rename(keyword)),
-      ...(keywords().byName.size > 1 ? [item("Merge into…", Merge, () => chooseMergeTarget(keyword))] : []),
-      ...(keyword.biased > 0 ? [item("Reset adjustments", RotateCcw, () => resetBiases(keyword))] : []),
-      { ...item("Delete", Trash, () => remove(keyword)), destructive: true },
-    ],
-  };
+  return (keyword) => [
+    keyword.tracked ? item("Untrack", EyeOff, () => untrack(keyword)) : item("Track", Eye, () => track(keyword)),
+    item("History", ChartLine, () => showHistory(keyword.name)),
+    item("Rename", Pencil, () => rename(keyword)),
+    ...(keywords().byName.size > 1 ? [item("Merge into…", Merge, () => chooseMergeTarget(keyword))] : []),
+    ...(keyword.biased > 0 ? [item("Reset adjustments", RotateCcw, () => resetBiases(keyword))] : []),
+    { ...item("Delete", Trash, () => remove(keyword)), destructive: true },
+  ];
 }
 
 function item(label: string, icon: Glyph, act: () => unknown): MenuItem {

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
+import { keyOf } from "@/components/key-of";
 
 export interface KeyPress {
   /** Letters are in lower case. */
@@ -17,10 +18,9 @@ export function useKeyDown(handle: (press: KeyPress) => boolean): void {
     // AltGr, which some keyboards need for "/" or "?", arrives as Ctrl and Alt together.
     const altGraph = event.getModifierState("AltGraph");
     if (event.altKey && !altGraph) return;
-    const key = event.key.length === 1 ? event.key.toLowerCase() : event.key;
     const field = (event.target as Element).closest<HTMLInputElement>("input, textarea, select");
     const command = (event.ctrlKey || event.metaKey) && !altGraph;
-    if (handle({ key, shift: event.shiftKey, command, field })) event.preventDefault();
+    if (handle({ key: keyOf(event), shift: event.shiftKey, command, field })) event.preventDefault();
   });
 
   useEffect(() => {
