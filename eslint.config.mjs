@@ -7,6 +7,7 @@ const services = ["workspace", "sync", "account", "billing", "transfer"];
 const layers = ["app", "features", "components", "ui", "runtime", ...services, "db", "domain", "platform"];
 
 const everywhere = [
+  { regex: "^react$", importNames: ["useSyncExternalStore"], message: "Use @/use-store, which hidden screens need." },
   { regex: "^lucide-react-native$", allowTypeImports: true, message: "Import lucide-react-native/icons/<name>." },
   { regex: "^date-fns$", allowTypeImports: true, message: "Import date-fns/<function>: Metro bundles whole modules." },
   { regex: `^(\\.\\./)+(${layers.join("|")})(/|$)`, message: "Reach another layer through the @/ alias." },

@@ -88,6 +88,8 @@ test("acceptance check 7: Save as view opens the Paywall on the free tier, and s
 
   await buyPro(page);
   await expect(chip(page, "#errand")).toBeChecked();
+  await button(page, "Save as view").click();
+  await expect(page.getByRole("dialog", { name: "Save as view" })).toBeVisible();
   await page.goto("/views");
   await expect(page.getByText("No saved views")).toBeVisible();
 });

@@ -1,4 +1,5 @@
-import { createContext, use, useState, useSyncExternalStore, type ReactNode } from "react";
+import { createContext, use, useState, type ReactNode } from "react";
+import { useStore } from "@/use-store";
 
 /** The ids of a list's rows, in order, whether or not they are loaded. */
 export type ReadIds = () => Promise<string[]>;
@@ -66,5 +67,5 @@ export function useSelection(): Selection {
 /** Renders again only when the picked value changes. */
 export function useSelected<Value>(pick: (ids: ReadonlySet<string>) => Value): Value {
   const selection = useSelection();
-  return useSyncExternalStore(selection.subscribe, () => pick(selection.ids));
+  return useStore(selection.subscribe, () => pick(selection.ids));
 }

@@ -25,7 +25,7 @@ export interface TaskActions {
 }
 
 /** "Completed", or "3 tasks completed". */
-export function didTo(count: number, verb: string): string {
+function didTo(count: number, verb: string): string {
   return count === 1 ? verb : `${countOf(count, "task")} ${verb.toLowerCase()}`;
 }
 

@@ -1,12 +1,11 @@
-import { useSyncExternalStore } from "react";
-
 import type { Entitlement } from "@/billing/entitlement";
+import { useStore } from "@/use-store";
 
 import { useServices } from "./provider";
 
 export function useEntitlement(): Entitlement {
   const { entitlements } = useServices();
-  return useSyncExternalStore(
+  return useStore(
     (onChange) => entitlements.subscribe(onChange),
     () => entitlements.current,
   );

@@ -1,9 +1,8 @@
-import { useSyncExternalStore } from "react";
-
 import type { SignedIn } from "@/account/state";
 import { backlogQuery, signedInQuery } from "@/sync/queries";
 import { type Standing, standingOf } from "@/sync/standing";
 import type { SyncStatus } from "@/sync/status";
+import { useStore } from "@/use-store";
 
 import { useServices } from "./provider";
 import { useLiveQuery } from "./use-live-query";
@@ -15,7 +14,7 @@ export function useSignedIn(): SignedIn | null | undefined {
 
 export function useSyncStatus<Key extends keyof SyncStatus>(key: Key): SyncStatus[Key] {
   const { status } = useServices().sync;
-  return useSyncExternalStore(status.subscribe, () => status.current[key]);
+  return useStore(status.subscribe, () => status.current[key]);
 }
 
 export function useStanding(who: SignedIn): Standing {

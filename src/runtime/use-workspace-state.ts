@@ -1,6 +1,7 @@
-import { use, useSyncExternalStore } from "react";
+import { use } from "react";
 
 import type { Keywords } from "@/domain/keywords";
+import { useStore } from "@/use-store";
 import type { Workspace } from "@/workspace/workspace";
 
 import { TodayContext, useWorkspace } from "./provider";
@@ -8,7 +9,7 @@ import { TodayContext, useWorkspace } from "./provider";
 /** Renders again only when the picked value changes, so `pick` must not build a new object. */
 export function useWorkspaceState<Value>(pick: (workspace: Workspace) => Value): Value {
   const workspace = useWorkspace();
-  return useSyncExternalStore(
+  return useStore(
     (onChange) => workspace.database.subscribe(onChange),
     () => pick(workspace),
   );

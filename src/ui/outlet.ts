@@ -1,4 +1,5 @@
-import { useId, useLayoutEffect, useSyncExternalStore } from "react";
+import { useId, useLayoutEffect } from "react";
+import { useStore } from "@/use-store";
 
 /**
  * One thing that can be drawn in many places (each screen, each sheet) but belongs in the one that opened last.
@@ -38,5 +39,5 @@ export class OutletStore<T> {
 export function useOutlet<T>(store: OutletStore<T>): T | undefined {
   const id = useId();
   useLayoutEffect(() => store.register(id), [store, id]);
-  return useSyncExternalStore(store.subscribe, () => store.valueFor(id));
+  return useStore(store.subscribe, () => store.valueFor(id));
 }

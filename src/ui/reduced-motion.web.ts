@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from "react";
+import { useStore } from "@/use-store";
 
 const query = matchMedia("(prefers-reduced-motion: reduce)");
 
@@ -8,5 +8,5 @@ function subscribe(onChange: () => void) {
 }
 
 export function useReducedMotion(): boolean {
-  return useSyncExternalStore(subscribe, () => query.matches);
+  return useStore(subscribe, () => query.matches);
 }

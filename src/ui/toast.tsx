@@ -33,9 +33,12 @@ interface Toast extends Required<ToastOptions> {
   id: number;
   message: string;
   isError: boolean;
+  shownAt: number;
 }
 
 const MOST_AT_ONCE = 2;
+/** The least time that a toast has left once the pointer or the focus leaves it. */
+const PARTING_MS = 2000;
 
 function createToasts() {
   const store = new OutletStore<readonly Toast[]>([]);
@@ -45,7 +48,8 @@ function createToasts() {
     const key = options.key ?? (isError ? "error" : "status");
     const duration = options.duration ?? (isError ? 12_000 : actions.length > 0 ? 8000 : 4000);
     const others = store.value.filter((toast) => toast.key !== key);
-    store.set([...others, { id: ++lastId, message, detail, isError, actions, key, duration }].slice(-MOST_AT_ONCE));
+    const toast = { id: ++lastId, message, detail, isError, actions, key, duration, shownAt: performance.now() };
+    store.set([...others, toast].slice(-MOST_AT_ONCE));
     // Android and browsers read live regions out by themselves.
     if (process.env.EXPO_OS === "ios") AccessibilityInfo.announceForAccessibility(`${message}\n${detail}`.trim());
   }
@@ -94,15 +98,17 @@ export function ToastOutlet() {
 function ToastBar({ toast }: { toast: Toast }) {
   const styles = useStyles();
   const toaster = useToast();
-  const [held, setHeld] = useState(false);
-  const { key, duration, isError } = toast;
+  const [held, setHeld] = useState<boolean>();
+  const { key, duration, isError, shownAt } = toast;
   const ink = isError ? "danger" : "background";
 
   useEffect(() => {
     if (held || duration === Infinity) return;
-    const timer = setTimeout(() => toaster.dismiss(key), duration);
+    // Each screen draws the toast afresh, which must not start its time again.
+    const left = Math.max(shownAt + duration - performance.now(), held === false ? PARTING_MS : 0);
+    const timer = setTimeout(() => toaster.dismiss(key), left);
     return () => clearTimeout(timer);
-  }, [toaster, key, duration, held]);
+  }, [toaster, key, duration, shownAt, held]);
 
   // A browser needs the status role on the lasting region above; a phone needs it on the text that it focuses.
   const statusRole = process.env.EXPO_OS === "web" ? undefined : "status";
@@ -120,7 +126,7 @@ function ToastBar({ toast }: { toast: Toast }) {
         variant="label"
         weight={toast.detail === "" ? "regular" : "semibold"}
         color={ink}
-        style={[styles.message, toast.detail !== "" && styles.fullWidth]}
+        style={[styles.message, toast.detail !== "" ? styles.fullWidth : toast.message.length < 20 && styles.brief]}
       >
         {toast.message}
         {toast.detail !== "" && (
@@ -167,6 +173,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   errorBar: { backgroundColor: colors.softDanger },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: space.md, paddingRight: 10 },
+  brief: { flexBasis: "auto" },
   fullWidth: { flexBasis: "100%" },
   detail: { opacity: 0.85 },
   actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", marginLeft: "auto", maxWidth: "100%" },
