@@ -77,7 +77,7 @@ test("a row dragged to the edge scrolls the list, past the rows first loaded", a
   const field = await middleOf(quickAdd(page));
   await pointer.moveTo({ x: 200 + field.x / 2, y: field.y - 20 });
   await expect(rowOf(page, "Task 90")).toBeInViewport({ ratio: 0.9, timeout: 30_000 });
-  await expect(rowOf(page, "Task 90").locator("[data-row]")).not.toHaveCSS("transform", "matrix(1, 0, 0, 1, 0, 0)");
+  await expect(rowOf(page, "Task 90").locator("[data-row]")).not.toHaveCSS("transform", "none");
   await pointer.up();
   await expect(toasts(page)).toContainText("Moved to 90th");
   await expect.poll(async () => (await textsIn(taskList(page))).slice(-2)).toEqual(["Task 90", "Task 2"]);

@@ -63,5 +63,5 @@ export function useRowKeys({ id, perform, showMenu }: RowKeyHandlers): ViewProps
     if ((event.nativeEvent as PointerEvent).pointerType !== "touch") showMenu({ x: event.clientX, y: event.clientY });
   };
 
-  return { ref, dataSet: { task: id }, onKeyDown, onContextMenu } as ViewProps;
+  return { ref, "data-task": id, onKeyDown, onContextMenu } as ViewProps;
 }

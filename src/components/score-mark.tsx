@@ -1,7 +1,6 @@
-import { View } from "react-native";
 import { MAX_ELEVATION } from "@/domain/keywords";
 import { toPoints, type Millionths } from "@/domain/score";
-import { elevationColor, makeStyles, radius, Text, useTheme } from "@/ui";
+import { elevationColor, makeStyles, PlainView, radius, Text, useTheme } from "@/ui";
 
 /** A score, small, over a bar in the colour that it would have as an elevation. */
 export function ScoreMark({ score }: { score: Millionths }) {
@@ -10,23 +9,25 @@ export function ScoreMark({ score }: { score: Millionths }) {
   const points = toPoints(score);
   const share = Math.min(1, Math.max(0, points / MAX_ELEVATION));
   return (
-    <View style={styles.mark}>
+    <PlainView style={styles.mark}>
       <Text variant="tiny" weight="regular" color="dim" numeric style={styles.number}>
         {points
           .toFixed(1)
           .replace(/^-(0\.0)$/, "$1")
           .replace("-", "−")}
       </Text>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: colors[elevationColor(points)] }]} />
-      </View>
-    </View>
+      <PlainView style={styles.track}>
+        <PlainView
+          style={[styles.fill, { width: `${share * 100}%`, backgroundColor: colors[elevationColor(points)] }]}
+        />
+      </PlainView>
+    </PlainView>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   mark: { minWidth: 28, gap: 3 },
   number: { fontSize: 12, textAlign: "right" },
-  track: { height: 3, borderRadius: radius.pill, backgroundColor: colors.line, overflow: "hidden" },
+  track: { height: 3, borderRadius: radius.pill, backgroundColor: colors.line },
   fill: { height: 3, borderRadius: radius.pill },
 }));

@@ -8,7 +8,7 @@ export type ReadIds = () => Promise<string[]>;
 export const ListIdsContext = createContext<ReadIds | undefined>(undefined);
 
 /** The tasks chosen for a bulk edit. It lives outside React state, so choosing one renders one row. */
-export class Selection {
+class Selection {
   ids: ReadonlySet<string> = new Set();
   /** The list in which the last task was chosen. */
   readList: ReadIds | undefined;

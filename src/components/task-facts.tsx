@@ -5,11 +5,11 @@ import ListTree from "lucide-react-native/icons/list-tree";
 import Moon from "lucide-react-native/icons/moon";
 import Repeat from "lucide-react-native/icons/repeat";
 import TextAlignStart from "lucide-react-native/icons/text-align-start";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { dayOf, parseDue } from "@/domain/due";
 import { repeatInWords } from "@/domain/repeat/words";
 import type { TaskRow } from "@/domain/task-row";
-import { Icon, space, Text, type ColorName, type Glyph } from "@/ui";
+import { Icon, PlainView, space, Text, type ColorName, type Glyph } from "@/ui";
 import { dueWords, instantWords } from "./date-words";
 
 export interface Fact {
@@ -52,9 +52,9 @@ export function factsOf(row: TaskRow, today: string, showParent: boolean): Fact[
 export function TaskFacts({ facts }: { facts: readonly Fact[] }) {
   if (facts.length === 0) return null;
   return (
-    <View style={styles.facts}>
+    <PlainView style={styles.facts}>
       {facts.map(({ icon, text, spoken, color = "dim" }) => (
-        <View key={spoken} style={styles.fact}>
+        <PlainView key={spoken} style={styles.fact}>
           <Icon icon={icon} size={13} color={color} />
           {text !== "" && (
             <Text
@@ -66,9 +66,9 @@ export function TaskFacts({ facts }: { facts: readonly Fact[] }) {
               {text}
             </Text>
           )}
-        </View>
+        </PlainView>
       ))}
-    </View>
+    </PlainView>
   );
 }
 

@@ -2,7 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import Moon from "lucide-react-native/icons/moon";
 import { memo, use, useState, type ReactNode } from "react";
-import { Pressable, View, type GestureResponderEvent } from "react-native";
+import type { GestureResponderEvent } from "react-native";
 import type { TaskRow } from "@/domain/task-row";
 import { useToday } from "@/runtime/use-workspace-state";
 import {
@@ -10,25 +10,27 @@ import {
   Icon,
   LONG_PRESS_MS,
   makeStyles,
+  PlainPressable,
+  PlainView,
   radius,
   space,
   Swipeable,
   TARGET,
   Touchable,
   useLift,
-  useMenu,
   useTheme,
   type Anchor,
 } from "@/ui";
 import { useRowKeys } from "./row-keys";
+import { useRowTools } from "./row-tools";
 import { ScoreMark } from "./score-mark";
 import { ListIdsContext, useSelected, useSelection } from "./selection";
 import { showToken } from "./show-token";
 import { factsOf, TaskFacts } from "./task-facts";
 import { TokenText } from "./token-text";
 import type { Moves } from "./use-moves";
-import { useOpenTask, useOpenTaskId } from "./use-open-task";
-import { useRowActions, type RowActionName } from "./use-row-actions";
+import { useOpenTaskId } from "./use-open-task";
+import type { RowActionName } from "./use-row-actions";
 
 export interface TaskRowViewProps {
   row: TaskRow;
@@ -57,17 +59,17 @@ export const TaskRowView = memo(function TaskRowView({
 }: TaskRowViewProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const openTask = useOpenTask();
-  const openMenu = useMenu();
+  const { actionsOf, openMenu, openTask } = useRowTools();
   const lift = useLift();
   const isOpenBeside = useOpenTaskId() === row.id;
-  const [touch, setTouch] = useState<"none" | "hover" | "press">("none");
-  const actions = useRowActions(row, moves);
+  const [isPressed, setPressed] = useState(false);
   const facts = factsOf(row, useToday(), showParent);
   const selection = useSelection();
   const list = use(ListIdsContext);
-  const isSelecting = useSelected((ids) => ids.size > 0);
-  const isSelected = useSelected((ids) => ids.has(row.id));
+  const actions = () => actionsOf(row, moves, list);
+  const isSelected = useSelected((ids) => (ids.size > 0 ? ids.has(row.id) : null));
+  const isSelecting = isSelected !== null;
+  const isMarked = isSelected ?? (highlighted || isOpenBeside);
   const isLive = row.deletedAt === null;
   const isOpen = isLive && row.status === "open";
 
@@ -105,13 +107,10 @@ export const TaskRowView = memo(function TaskRowView({
       right={swipe("toggle", Check, colors.accent)}
       left={swipe("snooze", Moon, colors.elevationHigh)}
     >
-      <View
+      <PlainView
         {...keys}
-        style={[
-          styles.row,
-          touch !== "none" && styles[touch],
-          (isSelecting ? isSelected : highlighted || isOpenBeside) && styles.marked,
-        ]}
+        data-feedback={isMarked ? undefined : "row"}
+        style={[styles.row, isPressed && styles.pressed, isMarked && styles.marked]}
       >
         {isLive && isSelecting && (
           <Checkbox
@@ -130,21 +129,19 @@ export const TaskRowView = memo(function TaskRowView({
             style={styles.check}
           />
         )}
-        <Pressable
+        <PlainPressable
           role="button"
           aria-label={[row.text, ...facts.map(({ spoken }) => spoken)].join(", ")}
           accessibilityActions={
             process.env.EXPO_OS === "web" ? undefined : actions().map(({ name, label }) => ({ name, label }))
           }
           onAccessibilityAction={({ nativeEvent }) => perform(nativeEvent.actionName)}
-          {...(process.env.EXPO_OS === "web" && { dataSet: { opens: "" } })}
+          data-opens=""
           onPress={press}
           onLongPress={lift}
           delayLongPress={LONG_PRESS_MS}
-          onPressIn={() => setTouch("press")}
-          onPressOut={() => setTouch("none")}
-          onHoverIn={() => setTouch("hover")}
-          onHoverOut={() => setTouch("none")}
+          onPressIn={() => setPressed(true)}
+          onPressOut={() => setPressed(false)}
           style={[styles.body, !isLive && styles.bodyAlone]}
         >
           <TokenText
@@ -156,9 +153,9 @@ export const TaskRowView = memo(function TaskRowView({
             onTokenPress={isLive && !isSelecting ? showToken : undefined}
           />
           <TaskFacts facts={facts} />
-        </Pressable>
+        </PlainPressable>
         {trailing ? (
-          <View style={styles.trailing}>{trailing}</View>
+          <PlainView style={styles.trailing}>{trailing}</PlainView>
         ) : (
           <Touchable
             aria-label={`Actions for ${row.text}`}
@@ -170,7 +167,7 @@ export const TaskRowView = memo(function TaskRowView({
             <Icon icon={EllipsisVertical} size={16} color="outline" />
           </Touchable>
         )}
-      </View>
+      </PlainView>
     </Swipeable>
   );
 });
@@ -189,8 +186,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  hover: { backgroundColor: colors.hover },
-  press: { backgroundColor: colors.pressed },
+  pressed: { backgroundColor: colors.pressed },
   marked: { backgroundColor: colors.softAccent },
   check: { marginTop: 3 },
   body: {

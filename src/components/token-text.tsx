@@ -24,7 +24,7 @@ export function withSpans(text: string, spans: readonly Span[]): ReactNode[] {
 }
 
 /** A keyword's colour is its elevation's. Null if it does not count; undefined if it does not exist yet. */
-export function useKeywordColor(name: string): ColorName | null | undefined {
+function useKeywordColor(name: string): ColorName | null | undefined {
   return useWorkspaceState(({ database }) => {
     const keyword = database.keywords.byName.get(name);
     return keyword && (keyword.tracked ? elevationColor(keyword.elevation) : null);

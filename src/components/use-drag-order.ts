@@ -9,7 +9,6 @@ type Held = Page<TaskRow | undefined> & { lifted?: TaskRow };
 export interface DragOrder {
   total: number;
   rowAt: (index: number) => TaskRow | undefined;
-  order: string[];
   onLift: (index: number) => void;
   onDrop: (from: number, to: number) => void;
 }
@@ -46,7 +45,6 @@ export function useDragOrder(paged: Paged<TaskRow>, moves: Moves): DragOrder {
   return {
     total: (held ?? page)?.total ?? 0,
     rowAt,
-    order: ((held ?? page)?.rows ?? []).flatMap((row) => row?.id ?? []),
     onLift: (index) => setHeld(page ? { ...(held ?? page), lifted: rowAt(index) } : null),
     onDrop,
   };

@@ -10,11 +10,10 @@ import SkipForward from "lucide-react-native/icons/skip-forward";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import Sun from "lucide-react-native/icons/sun";
 import Trash from "lucide-react-native/icons/trash";
-import { use } from "react";
 import type { TaskRow } from "@/domain/task-row";
 import { findTokens, SIGILS } from "@/domain/tokens";
 import type { MenuItem } from "@/ui";
-import { ListIdsContext, useSelection } from "./selection";
+import { useSelection, type ReadIds } from "./selection";
 import { showToken } from "./show-token";
 import { useBulkActions } from "./use-bulk-actions";
 import type { Moves } from "./use-moves";
@@ -28,13 +27,14 @@ export interface RowAction extends MenuItem {
   onPress: () => Promise<unknown>;
 }
 
+export type ActionsOf = (row: TaskRow, moves: Moves | undefined, list: ReadIds | undefined) => RowAction[];
+
 /** All that can be done to a row. Its menu, swipes, keys and screen-reader actions each draw on this one list. */
-export function useRowActions(row: TaskRow, moves: Moves | undefined): () => RowAction[] {
+export function useRowActions(): ActionsOf {
   const tasks = useTaskActions();
   const bulk = useBulkActions();
   const selection = useSelection();
-  const list = use(ListIdsContext);
-  return () => {
+  return (row, moves, list) => {
     const { id } = row;
     const actions: RowAction[] = [];
     const offer = (name: RowActionName, label: string, icon: RowAction["icon"], act: () => unknown) =>

@@ -13,10 +13,16 @@ export function useCalendar(isNeeded: boolean): Calendar | undefined {
   const workspace = useWorkspace();
   const [isSettled, setSettled] = useState(false);
   useEffect(() => {
-    let timer = setTimeout(() => {
-      void workspace.read(async () => (timer = setTimeout(() => setSettled(true), AFTER_FIRST_READ_MS)));
-    });
-    return () => clearTimeout(timer);
+    let isWanted = true;
+    const wait = async () => {
+      if (isWanted) timer = setTimeout(() => setSettled(true), AFTER_FIRST_READ_MS);
+    };
+    // The read only waits for its turn, and fails only once the app has closed.
+    let timer = setTimeout(() => void workspace.read(wait).catch(() => undefined));
+    return () => {
+      isWanted = false;
+      clearTimeout(timer);
+    };
   }, [workspace]);
   return useQuery({
     queryKey: ["calendar"],

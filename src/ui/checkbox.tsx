@@ -1,6 +1,6 @@
 import Check from "lucide-react-native/icons/check";
-import { View } from "react-native";
 import { Icon } from "./icon";
+import { PlainView } from "./plain";
 import { makeStyles, radius, TARGET } from "./theme";
 import { Touchable, type TouchableProps } from "./touchable";
 
@@ -24,9 +24,9 @@ export function Checkbox({ label, checked, onChange, shape = "round", style, ...
       style={[styles.target, style]}
       {...props}
     >
-      <View style={[styles.box, shape === "square" && styles.square, checked && styles.checked]}>
+      <PlainView style={[styles.box, shape === "square" && styles.square, checked && styles.checked]}>
         {checked && <Icon icon={Check} size={14} color="onAccent" strokeWidth={3} />}
-      </View>
+      </PlainView>
     </Touchable>
   );
 }

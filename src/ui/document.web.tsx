@@ -26,8 +26,8 @@ export function SystemChrome() {
   useLayoutEffect(() => {
     const { style } = document.documentElement;
     style.colorScheme = scheme;
-    style.setProperty("--background", colors.background);
-    style.setProperty("--accent", colors.accent);
+    for (const name of ["background", "accent", "hover", "pressed"] as const)
+      style.setProperty(`--${name}`, colors[name]);
     document.querySelector("meta[name=theme-color]")?.setAttribute("content", colors.background);
   }, [scheme, colors]);
   return null;

@@ -11,6 +11,7 @@ export { ListRow, ListSection } from "./list-row";
 export { MarkedInput } from "./marked-input";
 export type { MarkedInputProps } from "./marked-input.types";
 export { Menu, useMenu, type MenuItem } from "./menu";
+export { PlainPressable, PlainView } from "./plain";
 export { ProgressBar } from "./progress-bar";
 export { UiProvider } from "./provider";
 export { PlacementContext, Screen, ScreenBarContext } from "./screen";

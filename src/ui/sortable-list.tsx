@@ -20,7 +20,7 @@ const SETTLE_MS = 200;
 const glide = LinearTransition.duration(SETTLE_MS);
 
 export function SortableList({ label, count, renderRow, rowKey, onLift, onDrop, ref, ...props }: SortableListProps) {
-  const { estimatedRowHeight = DEFAULT_ROW_HEIGHT, header, footer, onRangeChange } = props;
+  const { estimatedRowHeight = DEFAULT_ROW_HEIGHT, header, footer, onRangeChange, isFixed } = props;
   const list = useRef<FlatList<number>>(null);
   const inView = useRef({ first: 0, last: Infinity });
   const [reach, setReach] = useState(GROWTH);
@@ -85,6 +85,7 @@ export function SortableList({ label, count, renderRow, rowKey, onLift, onDrop, 
       renderItem={({ index }) => {
         const row = renderRow(index);
         if (!row) return <View style={{ height: estimatedRowHeight }} />;
+        if (isFixed?.(index)) return <View role="listitem">{row}</View>;
         return <Row onLift={() => onLift(index)}>{row}</Row>;
       }}
       panGesture={pan}

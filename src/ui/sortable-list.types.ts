@@ -10,8 +10,8 @@ export interface SortableListHandle {
 export interface SortableListProps extends Omit<WindowedListProps, "ref" | "rowKey"> {
   /** Undefined for a row that is not loaded. */
   rowKey: (index: number) => string | undefined;
-  /** The keys of the loaded rows, in order. Rows glide to their new places when it changes. */
-  order: readonly string[];
+  /** Such a row cannot be lifted. */
+  isFixed?: (index: number) => boolean;
   onLift: (index: number) => void;
   /** Ends every lift. The two are equal if the row was put back. */
   onDrop: (from: number, to: number) => void;

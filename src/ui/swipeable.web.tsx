@@ -65,7 +65,8 @@ export function Swipeable({ right, left, leaving, children }: SwipeableProps) {
 }
 
 const clipStyle: CSSProperties = {
-  overflow: "clip",
+  // Besides clipping, this lets the browser keep what it painted of a row while others come and go.
+  contain: "content",
   touchAction: "pan-y pinch-zoom",
   userSelect: "none",
   WebkitUserSelect: "none",

@@ -1,6 +1,7 @@
 import type { Ref } from "react";
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { typography, useTheme, type ColorName } from "./theme";
+import { StyleSheet, type Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { PlainText } from "./plain";
+import { makeStyles, typography, type ColorName } from "./theme";
 
 export interface TextProps extends NativeTextProps {
   /** `inherit` is for a span inside another Text: it keeps that text's size and colour. */
@@ -14,14 +15,15 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = "body", color, weight, numeric, center, style, ...props }: TextProps) {
-  const { colors } = useTheme();
+  const inks = useInks();
   const inherits = variant === "inherit";
   return (
-    <NativeText
+    <PlainText
+      {...(process.env.EXPO_OS === "web" && !inherits && { dir: "auto" })}
       {...props}
       style={[
         !inherits && variants[variant],
-        (color || !inherits) && { color: colors[color ?? "text"] },
+        (color || !inherits) && inks[color ?? "text"],
         weight && weights[weight],
         numeric && styles.numeric,
         center && styles.center,
@@ -35,6 +37,10 @@ export function Text({ variant = "body", color, weight, numeric, center, style, 
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {
   return <Text role="heading" aria-level={level} variant={level === 1 ? "title" : "heading"} {...props} />;
 }
+
+const useInks = makeStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const variants = StyleSheet.create(typography);
 

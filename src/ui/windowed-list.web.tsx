@@ -1,7 +1,6 @@
-import { useVirtualizer, type Virtualizer } from "@tanstack/react-virtual";
 import {
   memo,
-  useDeferredValue,
+  startTransition,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -9,53 +8,51 @@ import {
   useRef,
   useState,
 } from "react";
-import type { CSSProperties, ReactNode } from "react";
+import type { CSSProperties } from "react";
 import { View } from "react-native";
-import { DEFAULT_ROW_HEIGHT, OVERSCAN, type WindowedListProps } from "./windowed-list.types";
+import { RowWindow, type Drawn } from "./row-window.web";
+import { DEFAULT_ROW_HEIGHT, type WindowedListProps } from "./windowed-list.types";
 
+/** Rows lie in normal flow, so one that grows or moves never overlaps another. */
 export function WindowedList({ label, count, renderRow, rowKey, onRangeChange, ref, ...props }: WindowedListProps) {
-  "use no memo"; // The virtualizer is one mutable object.
-  const { estimatedRowHeight = DEFAULT_ROW_HEIGHT, header, footer } = props;
-  const scroller = useRef<HTMLDivElement>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  // A list that is just filling draws the rows in view first, and those beyond in a later frame.
-  const overscan = useDeferredValue(count > 0, false) ? OVERSCAN : 0;
-  // eslint-disable-next-line react-hooks/incompatible-library -- opted out of the compiler above
-  const virtualizer = useVirtualizer({
-    count,
-    getScrollElement: () => scroller.current,
-    estimateSize: () => estimatedRowHeight,
-    overscan,
-    // The rows beyond the view cover for a frame, so rendering need not hold up the one that scrolls.
-    useFlushSync: false,
-    scrollMargin: headerHeight,
-    initialRect: { width: innerWidth, height: innerHeight },
-  });
-  useImperativeHandle(ref, () => ({
-    scrollToIndex: (index) => virtualizer.scrollToIndex(index),
-    isInView: (index) => {
-      const row = scroller.current?.querySelector(`[aria-posinset="${index + 1}"]`)?.getBoundingClientRect();
-      const view = scroller.current?.getBoundingClientRect();
-      // The margin leaves room for a toast that is about to take the bottom of the view.
-      return !!row && !!view && row.top >= view.top - 1 && row.top + 2 * DEFAULT_ROW_HEIGHT <= view.bottom;
-    },
-  }));
+  const { estimatedRowHeight: estimate = DEFAULT_ROW_HEIGHT, header, footer } = props;
+  const list = useRef<HTMLDivElement>(null);
+  // The first frame has the rows in view. Those beyond follow, in slices that leave room for frames and input.
+  const [wanted, setWanted] = useState<Drawn>({ start: 0, end: Math.ceil(innerHeight / estimate), top: 0 });
+  const [rows] = useState(
+    () =>
+      new RowWindow(estimate, (next, isUrgent) =>
+        isUrgent ? setWanted(next) : startTransition(() => setWanted(next)),
+      ),
+  );
+  const [start, end] = [Math.min(wanted.start, count), Math.min(wanted.end, count)];
 
-  const rows = virtualizer.getVirtualItems();
-  const start = rows[0]?.index ?? 0;
-  const end = start + rows.length;
+  useLayoutEffect(() => {
+    if (list.current) rows.show(list.current, count, { start, end, top: wanted.top });
+  }, [rows, count, start, end, wanted.top]);
+  useLayoutEffect(() => rows.watch(), [rows]);
+
   const reportRange = useEffectEvent(() => onRangeChange?.({ start, end }));
   useEffect(() => {
     if (end > start) reportRange();
   }, [start, end]);
 
-  const paddingTop = (rows[0]?.start ?? headerHeight) - headerHeight;
+  useImperativeHandle(ref, () => ({
+    scrollToIndex: (index) => rows.reveal(index),
+    isInView: (index) => rows.isInView(index),
+  }));
+
   return (
-    <div ref={scroller} tabIndex={0} style={scrollerStyle}>
-      <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
-      <div role="list" aria-label={label} style={{ ...listStyle, height: virtualizer.getTotalSize(), paddingTop }}>
-        {rows.map(({ index, size }) => (
-          <Slot key={rowKey?.(index) ?? `#${index}`} {...{ index, size, count, renderRow, virtualizer }} />
+    <div tabIndex={0} style={scrollerStyle}>
+      <View>{header}</View>
+      <div
+        ref={list}
+        role="list"
+        aria-label={label}
+        style={{ paddingTop: wanted.top, paddingBottom: (count - end) * estimate }}
+      >
+        {Array.from({ length: end - start }, (_, place) => start + place).map((index) => (
+          <Slot key={rowKey?.(index) ?? `#${index}`} {...{ index, count, renderRow, estimate }} />
         ))}
       </div>
       <View>{footer}</View>
@@ -63,43 +60,24 @@ export function WindowedList({ label, count, renderRow, rowKey, onRangeChange, r
   );
 }
 
-interface RowProps {
-  index: number;
-  count: number;
-  virtualizer: Virtualizer<HTMLDivElement, Element>;
-  children: ReactNode;
-}
-
-type SlotProps = Omit<RowProps, "children"> & Pick<WindowedListProps, "renderRow"> & { size: number };
+type SlotProps = Pick<WindowedListProps, "count" | "renderRow"> & { index: number; estimate: number };
 
 /** Scrolling changes none of these props for a row that stays, so only the rows that arrive are rendered. */
-const Slot = memo(function Slot({ index, size, count, renderRow, virtualizer }: SlotProps) {
+const Slot = memo(function Slot({ index, count, renderRow, estimate }: SlotProps) {
   const row = renderRow(index);
-  return row ? <Row {...{ index, count, virtualizer }}>{row}</Row> : <div aria-hidden style={{ height: size }} />;
-});
-
-/** Rows lie in normal flow and report their heights by index, so one that grows or moves never overlaps another. */
-function Row({ index, count, virtualizer, children }: RowProps) {
-  const element = useRef<HTMLDivElement>(null);
-  useLayoutEffect(() => {
-    const observer = new ResizeObserver(([entry]) => {
-      if (entry?.contentRect.height) virtualizer.resizeItem(index, entry.contentRect.height);
-    });
-    if (element.current) observer.observe(element.current);
-    return () => observer.disconnect();
-  }, [index, virtualizer]);
+  if (!row) return <div aria-hidden style={{ height: estimate }} />;
   return (
-    <div ref={element} role="listitem" aria-posinset={index + 1} aria-setsize={count} style={rowStyle}>
-      {children}
+    <div role="listitem" aria-posinset={index + 1} aria-setsize={count} className="view">
+      {row}
     </div>
   );
-}
+});
 
 const scrollerStyle: CSSProperties = {
+  position: "relative",
   flex: "1 1 auto",
   minHeight: 0,
   overflow: "hidden auto",
   overflowAnchor: "none",
+  willChange: "scroll-position",
 };
-const listStyle: CSSProperties = { boxSizing: "border-box" };
-const rowStyle: CSSProperties = { display: "flex", flexDirection: "column" };

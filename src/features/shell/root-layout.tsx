@@ -1,5 +1,6 @@
 import { SplashScreen } from "expo-router";
 import { useEffect, type ReactNode } from "react";
+import { RowToolsProvider } from "@/components/row-tools";
 import { SelectionProvider } from "@/components/selection";
 import { OpenTaskIdContext, useAddressedTaskId } from "@/components/use-open-task";
 import { startMonitoring } from "@/runtime/monitoring";
@@ -53,7 +54,9 @@ function App({ children }: { children: ReactNode }) {
       <ErrorBoundary>
         <SelectionProvider>
           <ScreenBarContext value={selectionBar}>
-            <RootNavigator />
+            <RowToolsProvider>
+              <RootNavigator />
+            </RowToolsProvider>
           </ScreenBarContext>
           {process.env.EXPO_OS === "web" && <AppKeys />}
         </SelectionProvider>

@@ -60,14 +60,7 @@ export function ViewList({ views: stored }: { views: SavedView[] }) {
     },
   };
   if (!pro) return <WindowedList {...list} header={<ReadOnlyNotice />} />;
-  return (
-    <SortableList
-      {...list}
-      order={views.map(({ id }) => id)}
-      onLift={() => undefined}
-      onDrop={(from, to) => void move(from, to)}
-    />
-  );
+  return <SortableList {...list} onLift={() => undefined} onDrop={(from, to) => void move(from, to)} />;
 }
 
 function ViewRow({ view, actions }: { view: SavedView; actions: () => MenuItem[] }) {

@@ -1,0 +1,98 @@
+import { RowHeights } from "./row-heights";
+import { DEFAULT_ROW_HEIGHT, OVERSCAN, type RowRange } from "./windowed-list.types";
+
+/** The rows to draw, and the room that those above them take. */
+export interface Drawn extends RowRange {
+  top: number;
+}
+
+/** Follows a scrolling list, whose element holds the drawn rows between two paddings. */
+export class RowWindow {
+  private readonly heights: RowHeights;
+  private observer: ResizeObserver | undefined;
+  private shown: { list: HTMLElement; count: number; drawn: Drawn } | undefined;
+  private wanted: Drawn | undefined;
+
+  constructor(
+    estimate: number,
+    /** `isUrgent` says that part of the view is blank until then. */
+    private readonly draw: (drawn: Drawn, isUrgent: boolean) => void,
+  ) {
+    this.heights = new RowHeights(estimate);
+  }
+
+  /** After each render. Observing anew asks for a call after the next layout, so that none is forced. */
+  show(list: HTMLElement, count: number, drawn: Drawn): void {
+    this.shown = { list, count, drawn };
+    this.observer?.unobserve(list);
+    this.observer?.observe(list);
+  }
+
+  /** Gives the function that stops it. */
+  watch(): () => void {
+    const list = this.shown?.list;
+    const scroller = list?.parentElement;
+    const follow = () => this.follow();
+    const observer = (this.observer = new ResizeObserver(() => this.measure()));
+    for (const part of scroller ? [scroller, ...scroller.children] : []) observer.observe(part);
+    scroller?.addEventListener("scroll", follow, { passive: true });
+    return () => {
+      observer.disconnect();
+      scroller?.removeEventListener("scroll", follow);
+      this.observer = undefined;
+    };
+  }
+
+  /** The margin leaves room for a toast that is about to take the bottom of the view. */
+  isInView(index: number): boolean {
+    const [view, top] = [this.view(), this.heights.topOf(index)];
+    return !!view && top >= view.top - 1 && top + 2 * DEFAULT_ROW_HEIGHT <= view.bottom;
+  }
+
+  /** Puts a row in the middle of the view, unless it is in view already. */
+  reveal(index: number): void {
+    const view = this.view();
+    const [top, height] = [this.heights.topOf(index), this.heights.of(index)];
+    if (!view || (top >= view.top && top + height <= view.bottom)) return;
+    view.scroller.scrollTop += top + height / 2 - (view.top + view.bottom) / 2;
+  }
+
+  private follow(): void {
+    const view = this.view();
+    if (!this.shown || !view) return;
+    const { count, drawn } = this.shown;
+    const first = Math.min(this.heights.indexAt(view.top), Math.max(0, count - 1));
+    const last = Math.min(this.heights.indexAt(view.bottom) + 1, count);
+    const [start, end] = [Math.max(0, first - OVERSCAN), Math.min(count, last + OVERSCAN)];
+    const { wanted = drawn } = this;
+    // Rows leave only as others arrive, which halves the frames that have a layout.
+    if (start >= wanted.start && end <= wanted.end && wanted.top === this.heights.topOf(wanted.start)) return;
+    this.wanted = { start, end, top: this.heights.topOf(start) };
+    this.draw(this.wanted, first < drawn.start || last > drawn.end);
+  }
+
+  /** After a layout. What is in view stays still when a row above it turns out to have another height. */
+  private measure(): void {
+    const view = this.view();
+    if (!this.shown || !view) return;
+    const { list, drawn } = this.shown;
+    const firstInView = this.heights.indexAt(view.top);
+    let growthAbove = 0;
+    [...list.children].forEach((row, place) => {
+      const growth = this.heights.set(drawn.start + place, row.getBoundingClientRect().height);
+      if (drawn.start + place < firstInView) growthAbove += growth;
+    });
+    this.heights.forgetFrom(drawn.start + list.children.length);
+    if (Math.abs(growthAbove) >= 1) view.scroller.scrollTop += growthAbove;
+    this.follow();
+  }
+
+  /** The part of the list that shows, measured from its top. Undefined while it is hidden. */
+  private view(): { scroller: HTMLElement; top: number; bottom: number } | undefined {
+    const list = this.shown?.list;
+    const scroller = list?.parentElement;
+    if (!list || !scroller?.clientHeight) return undefined;
+    const top = scroller.scrollTop - list.offsetTop;
+    return { scroller, top, bottom: top + scroller.clientHeight };
+  }
+}
