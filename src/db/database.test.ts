@@ -1,6 +1,7 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import sql from "sql-template-tag";
 
 import { newKeyword, newTask } from "@/domain/new-records";
 import { expectCachesRight } from "@test/support/cache-check";
@@ -63,4 +64,24 @@ test("wherever in a change the disk fills, nothing of it is left, and the next o
   }
   expect(failures).toBeGreaterThan(5);
   expect(await device.rows()).toHaveLength(41);
+});
+
+test("a write that fails unseen stops the ones behind it, even if SQLite has ended the transaction", async () => {
+  const device = await openDevice();
+  const saving = device.workspace.database.write(async (tx) => {
+    await tx.run(sql`INSERT OR ROLLBACK INTO taskWords VALUES (1, ${"large ".repeat(20_000)}), (2, NULL)`);
+    await tx.value(sql`SELECT 1`).catch(() => undefined);
+    await tx.run(sql`INSERT INTO taskWords VALUES (3, 'outside the transaction')`);
+  });
+  await expect(saving).rejects.toMatchObject({ name: "StorageError" });
+  expect(await device.workspace.read((db) => db.value(sql`SELECT count(*) FROM taskWords`))).toBe(0);
+});
+
+test("reads that wait together share one trip, and none passes a write", async () => {
+  const { workspace, connection, add } = await openDevice();
+  const count = () => workspace.read((db) => db.value(sql`SELECT count(*) FROM task`));
+  const trips = jest.spyOn(connection, "run");
+  const [first, second, , third] = await Promise.all([count(), count(), add("One"), count()]);
+  expect([first, second, third]).toEqual([0, 0, 1]);
+  expect(trips.mock.calls[0][0]).toHaveLength(2);
 });

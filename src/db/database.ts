@@ -4,7 +4,8 @@ import type { Instant } from "@/domain/records";
 import type { Connection } from "./connection";
 import { readKeywords } from "./keywords";
 import { readLocalValues } from "./local-values";
-import { inTransaction, migrate } from "./migrations";
+import { migrate } from "./migrations";
+import { inTransaction, Pipeline } from "./pipeline";
 import { Reader } from "./reader";
 import { Session } from "./session";
 import { reportingStorageErrors } from "./storage-error";
@@ -15,6 +16,8 @@ export type ChangeListener = (changed: ReadonlySet<Topic>) => void;
 /** One connection behind one queue. So transactions never overlap, and a read sees only what is committed. */
 export class Database {
   private queue: Promise<unknown> = Promise.resolve();
+  /** The turn at the end of the queue, if it is for reading and has not begun. */
+  private readTurn: { reader: Promise<Reader>; reads: Promise<unknown>[] } | undefined;
   private readonly listeners = new Set<ChangeListener>();
 
   private constructor(
@@ -27,20 +30,26 @@ export class Database {
   static async open(connection: Connection, clock: () => Instant): Promise<Database> {
     const guarded = reportingStorageErrors(connection);
     await migrate(guarded);
-    const session = new Session(guarded);
+    const session = new Session(new Pipeline(guarded));
     const [limit] = await readLocalValues(session, KEYWORD_LIMIT);
     return new Database(guarded, clock, await readKeywords(session, limit));
   }
 
+  /** Reads that wait next to each other run together, so their statements share trips and their results a render. */
   read<Result>(query: (db: Reader) => Promise<Result>): Promise<Result> {
-    return this.enqueue(() => query(new Reader(this.connection, this.clock(), this.keywords)));
+    const { reader, reads } = this.readTurn ?? this.addReadTurn();
+    const result = reader.then(query);
+    reads.push(result);
+    return result;
   }
 
   /** All of the work is stored, or none of it. It must not call `read` or `write`, which would wait for it. */
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     return this.enqueue(async () => {
-      const tx = new Transaction(this.connection, this.clock(), this.keywords);
-      const result = await inTransaction(this.connection, () => work(tx));
+      const [tx, result] = await inTransaction(this.connection, async (pipeline) => {
+        const begun = new Transaction(pipeline, this.clock(), this.keywords);
+        return [begun, await work(begun)] as const;
+      });
       this.keywords = tx.keywords;
       for (const effect of tx.afterCommit) effect();
       if (tx.changed.size > 0) for (const listener of this.listeners) listener(tx.changed);
@@ -59,7 +68,19 @@ export class Database {
     return this.enqueue(() => this.connection.close());
   }
 
+  private addReadTurn(): NonNullable<Database["readTurn"]> {
+    const reads: Promise<unknown>[] = [];
+    const pipeline = new Pipeline(this.connection);
+    const reader = this.enqueue(async () => {
+      if (this.readTurn?.reads === reads) this.readTurn = undefined;
+      return new Reader(pipeline, this.clock(), this.keywords);
+    });
+    void this.enqueue(() => Promise.allSettled(reads).then(() => pipeline.end()));
+    return (this.readTurn = { reader, reads });
+  }
+
   private enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
+    this.readTurn = undefined;
     const result = this.queue.then(job);
     this.queue = result.catch(() => undefined);
     return result;

@@ -1,4 +1,5 @@
 import type { Connection } from "./connection";
+import { inTransaction } from "./pipeline";
 import { FIRST_SCHEMA } from "./schema";
 
 /** A database's `user_version` is the number of these that it has had. */
@@ -14,25 +15,14 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-export async function inTransaction<Result>(connection: Connection, work: () => Promise<Result>): Promise<Result> {
-  await connection.run("BEGIN IMMEDIATE");
-  try {
-    const result = await work();
-    await connection.run("COMMIT");
-    return result;
-  } catch (error) {
-    // On a full disk SQLite has rolled back already, and then refuses to do so again.
-    await connection.run("ROLLBACK").catch(() => undefined);
-    throw error;
-  }
-}
-
 export async function migrate(connection: Connection): Promise<void> {
-  const version = Number(await connection.value("PRAGMA user_version"));
+  const version = Number((await connection.run([["PRAGMA user_version", []]]))[0]);
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
   if (version === MIGRATIONS.length) return;
   // It takes effect only in a file that is still empty. In a browser each page read or written is a costly call.
   await connection.exec("PRAGMA page_size = 8192");
-  const script = `${MIGRATIONS.slice(version).join("\n")} PRAGMA user_version = ${MIGRATIONS.length};`;
-  await inTransaction(connection, () => connection.exec(script));
+  await inTransaction(connection, async (pipeline) => {
+    await pipeline.read([`PRAGMA user_version = ${MIGRATIONS.length}`, []]);
+    await connection.exec(MIGRATIONS.slice(version).join("\n"));
+  });
 }

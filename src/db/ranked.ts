@@ -67,7 +67,7 @@ function beyond({ score, sortKey, createdAt, id }: Rank, direction: Direction): 
     AND (g.score <> ${score} OR (t.sortKey, -t.createdAt, t.id) ${lower} (${sortKey}, ${-createdAt}, ${id}))`;
 }
 
-export async function countRanked(db: Reader, list: RankedList): Promise<number> {
+async function countRanked(db: Reader, list: RankedList): Promise<number> {
   const groups = groupsOf(list);
   const query = groups ? sql`SELECT sum(g.listed) ${groups}` : sql`SELECT count(*) ${rowsOf(list, db.now)}`;
   return (await db.value<number>(query)) ?? 0;
@@ -86,9 +86,13 @@ export async function rankedPage(db: Reader, list: RankedList, range: Range): Pr
       : [];
   const ordered = sql`SELECT t.n ${rowsOf(list, db.now)} ${start ? sql`AND g.score <= ${start.score}` : empty}
     ORDER BY ${RANK_ORDER}`;
-  const rows = await taskRows(db, ordered, { ...range, offset: range.offset - (start?.above ?? 0) });
+  const [rows, counted] = await Promise.all([
+    taskRows(db, ordered, { ...range, offset: range.offset - (start?.above ?? 0) }),
+    groups && countRanked(db, list),
+  ]);
   const isLastPage = rows.length < range.limit && (rows.length > 0 || range.offset === 0);
-  return { offset: range.offset, rows, total: isLastPage ? range.offset + rows.length : await countRanked(db, list) };
+  const total = counted ?? (isLastPage ? range.offset + rows.length : await countRanked(db, list));
+  return { offset: range.offset, rows, total };
 }
 
 /** How many rows of the list stand above a rank. */

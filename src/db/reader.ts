@@ -1,19 +1,19 @@
 import type { Keywords } from "@/domain/keywords";
 import type { Instant, Records, Table } from "@/domain/records";
 
-import type { Connection } from "./connection";
 import { type LocalValue, readLocalValues } from "./local-values";
+import type { Pipeline } from "./pipeline";
 import { Session } from "./session";
 import { recordsById } from "./tables";
 
 /** One turn in the database's queue: nothing else writes while it lasts. */
 export class Reader extends Session {
   constructor(
-    connection: Connection,
+    pipeline: Pipeline,
     readonly now: Instant,
     public keywords: Keywords,
   ) {
-    super(connection);
+    super(pipeline);
   }
 
   /** Deleted records are included, and the order is not that of `ids`. */

@@ -1,18 +1,20 @@
 import sql, { join, raw, type Sql } from "sql-template-tag";
 
-import type { Connection, SqlValue } from "./connection";
+import type { SqlValue } from "./connection";
+import type { Pipeline } from "./pipeline";
 
 /** Runs statements on the connection. Only code inside the database's queue holds one. */
 export class Session {
-  constructor(private readonly connection: Connection) {}
+  constructor(private readonly pipeline: Pipeline) {}
 
+  /** A write that fails rejects a later call, and at the latest the commit. */
   run(statement: Sql): Promise<void> {
-    return this.connection.run(statement.sql, statement.values as SqlValue[]);
+    return this.pipeline.write([statement.sql, statement.values as SqlValue[]]);
   }
 
   /** The result of a query that has one column and at most one row. */
   value<Value>(query: Sql): Promise<Value | null> {
-    return this.connection.value(query.sql, query.values as SqlValue[]) as Promise<Value | null>;
+    return this.pipeline.read([query.sql, query.values as SqlValue[]]) as Promise<Value | null>;
   }
 
   /**

@@ -20,8 +20,7 @@ export function reportingStorageErrors(connection: Connection): Connection {
   };
   return {
     exec: (sql) => connection.exec(sql).catch(fail),
-    run: (sql, params) => connection.run(sql, params).catch(fail),
-    value: (sql, params) => connection.value(sql, params).catch(fail),
+    run: (statements) => connection.run(statements).catch(fail),
     close: () => connection.close(),
   };
 }

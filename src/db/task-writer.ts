@@ -36,7 +36,11 @@ export async function writeTasks(
   now: Instant,
 ): Promise<Set<string>> {
   const written = new Map(tasks.map((task) => [task.id, task]));
-  const stored = byId(await cachedTasksWhere(db, hasIdIn("task", [...written.keys()])));
+  const [found, lastStoredRow] = await Promise.all([
+    cachedTasksWhere(db, hasIdIn("task", [...written.keys()])),
+    db.value<number>(sql`SELECT max(n) FROM task`),
+  ]);
+  const stored = byId(found);
   const reshaped = tasks.filter((task) => reshapesTree(task, stored.get(task.id)?.task));
   const relatives = await relativesOf(db, reshaped);
   const affected = [...relatives.map(({ task }) => written.get(task.id) ?? task), ...reshaped];
@@ -48,7 +52,7 @@ export async function writeTasks(
     stored.set(id, relative);
   }
 
-  let lastRow = written.size > stored.size ? ((await db.value<number>(sql`SELECT max(n) FROM task`)) ?? 0) : 0;
+  let lastRow = lastStoredRow ?? 0;
   const writes = [...written.values()].map((task): TaskWrite => {
     const before = stored.get(task.id);
     const attachment: Attachment = attached.get(task.id) ?? (before ? attachmentOf(before.cache) : "top");

@@ -1,5 +1,5 @@
-// Runs in expo-sqlite's worker, in place of its own file layer: metro.config.js makes the swap.
-import { AccessHandlePoolVFS as Original } from "expo-sqlite-original-vfs";
+// SQLite's file layer in a browser: wa-sqlite's own, made to survive a full disk and a page that has just gone.
+import { AccessHandlePoolVFS as Original } from "./wa-sqlite";
 
 const SQLITE_FULL = 13;
 const SQLITE_IOERR = 10;

@@ -1,30 +1,36 @@
-import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from "expo-sqlite";
-import type { Connection, SqlValue } from "@/db/connection";
+import type { Connection, SqlValue, Statement } from "@/db/connection";
 
-const FILE = "updraft.db";
+export const DATABASE_FILE = "updraft.db";
 const MOST_STATEMENTS = 200;
 /** A commit is on disk before it is reported, and a large workspace stays in memory. */
 const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY;";
 
-/** Runs a statement to its end, and gives the first value of its result, if it has one. */
-export type Execute = (statement: SQLiteStatement, params: SqlValue[], database: SQLiteDatabase) => Promise<SqlValue>;
+export interface Prepared {
+  /** Runs the statement to its end, and gives the first value of its result, if it has one. */
+  execute(params: SqlValue[]): Promise<SqlValue>;
+  finalize(): Promise<unknown>;
+}
 
-/** Keeps statements prepared, since each step of one is a round trip to SQLite's thread. */
-export async function connect(platformPragmas: string, execute: Execute): Promise<Connection> {
-  const database = await openDatabaseAsync(FILE);
-  await database.execAsync(platformPragmas + PRAGMAS);
+/** An open database, as the platform's SQLite offers it. */
+export interface Engine extends Omit<Connection, "run"> {
+  prepare(sql: string): Promise<Prepared>;
+}
+
+/** Keeps the statements that were used last prepared. */
+export async function connect(engine: Engine, platformPragmas: string): Promise<Connection> {
+  await engine.exec(platformPragmas + PRAGMAS);
   /** Least recently used first. */
-  const prepared = new Map<string, SQLiteStatement>();
+  const prepared = new Map<string, Prepared>();
 
   // Finalizing repeats the error of the statement's last run, which its caller has already had.
-  const discard = (statement: SQLiteStatement) => statement.finalizeAsync().catch(() => {});
+  const discard = (statement: Prepared) => statement.finalize().catch(() => {});
 
-  async function value(sql: string, params: SqlValue[] = []): Promise<SqlValue> {
-    const statement = prepared.get(sql) ?? (await database.prepareAsync(sql));
+  async function value([sql, params]: Statement): Promise<SqlValue> {
+    const statement = prepared.get(sql) ?? (await engine.prepare(sql));
     prepared.delete(sql);
     let result: SqlValue;
     try {
-      result = await execute(statement, params, database);
+      result = await statement.execute(params);
     } catch (error) {
       await discard(statement);
       throw error;
@@ -39,13 +45,16 @@ export async function connect(platformPragmas: string, execute: Execute): Promis
   }
 
   return {
-    exec: (sql) => database.execAsync(sql),
-    value,
-    run: async (sql, params) => void (await value(sql, params)),
+    exec: engine.exec,
+    async run(statements) {
+      const results = [];
+      for (const statement of statements) results.push(await value(statement));
+      return results;
+    },
     async close() {
       await Promise.all([...prepared.values()].map(discard));
       prepared.clear();
-      await database.closeAsync();
+      await engine.close();
     },
   };
 }

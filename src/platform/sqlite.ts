@@ -1,11 +1,20 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
 import type { Connection, SqlValue } from "@/db/connection";
-import { connect, type Execute } from "./sqlite-connection";
+import { connect, DATABASE_FILE, type Prepared } from "./sqlite-connection";
 
-const execute: Execute = async (statement, params) => {
-  const [row = {}] = await (await statement.executeAsync<Record<string, SqlValue>>(params)).getAllAsync();
-  return Object.values(row)[0] ?? null;
-};
-
-export function openConnection(): Promise<Connection> {
-  return connect("PRAGMA journal_mode = WAL;", execute);
+export async function openConnection(): Promise<Connection> {
+  const database = await openDatabaseAsync(DATABASE_FILE);
+  async function prepare(sql: string): Promise<Prepared> {
+    const statement = await database.prepareAsync(sql);
+    return {
+      async execute(params) {
+        const [row = {}] = await (await statement.executeAsync<Record<string, SqlValue>>(params)).getAllAsync();
+        return Object.values(row)[0] ?? null;
+      },
+      finalize: () => statement.finalizeAsync(),
+    };
+  }
+  const engine = { prepare, exec: (sql: string) => database.execAsync(sql), close: () => database.closeAsync() };
+  return connect(engine, "PRAGMA journal_mode = WAL;");
 }

@@ -1,27 +1,30 @@
 import type { SqlValue } from "@/db/connection";
 import type * as native from "./sqlite";
-import { connect, type Execute } from "./sqlite-connection";
+import type { Reply, Request } from "./sqlite-worker";
 
-/** The part of expo-sqlite's statement that speaks to its worker. */
-interface WorkerStatement {
-  runAsync(database: object, params: SqlValue[], blobs: [], byPosition: true): Promise<{ firstRowValues: SqlValue[] }>;
-  resetAsync(database: object): Promise<void>;
+let worker: Worker | undefined;
+
+/** The worker takes one request at a time, so the next message is the reply. */
+function ask(request: Request): Promise<SqlValue[]> {
+  const asked = (worker ??= new Worker(new URL("./sqlite-worker", window.location.href)));
+  return new Promise((resolve, reject) => {
+    asked.onmessage = ({ data }: MessageEvent<Reply>) =>
+      "error" in data ? reject(new Error(data.error)) : resolve(data.results);
+    asked.onerror = () => {
+      asked.terminate();
+      worker = undefined;
+      reject(new Error("SQLite's worker could not be loaded."));
+    };
+    asked.postMessage(request);
+  });
 }
-
-/**
- * The library's own reads take three round trips to the worker, and each answer queues behind rendering.
- * The call beneath them takes one. The worker keeps the order of messages, so the reset need not be waited for.
- */
-const execute: Execute = async (statement, params, { nativeDatabase }) => {
-  const inWorker: WorkerStatement = statement["nativeStatement"];
-  const { firstRowValues } = await inWorker.runAsync(nativeDatabase, params, [], true);
-  if (firstRowValues.length > 0) void inWorker.resetAsync(nativeDatabase);
-  return firstRowValues[0] ?? null;
-};
 
 export const openConnection: typeof native.openConnection = async () => {
   if (!isSecureContext) throw new Error("A browser keeps Updraft's data only on https or localhost.");
-  // One tab has the file to itself, so it can keep its lock and its journal file. A page ends without closing the
-  // database, so a write-ahead log would be read through again at every start.
-  return connect("PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE;", execute);
+  await ask({ type: "open" });
+  return {
+    exec: async (sql) => void (await ask({ type: "exec", sql })),
+    run: (statements) => ask({ type: "run", statements }),
+    close: async () => void (await ask({ type: "close" })),
+  };
 };

@@ -160,9 +160,14 @@ export class Participant {
 
   private watchStatements(): void {
     const { connection } = this.device;
-    const { run, value } = connection;
-    const tick = () => --this.statementsToLive === 0 && connection.sqlite.close();
-    connection.run = (...statement) => (tick(), run(...statement));
-    connection.value = (...query) => (tick(), value(...query));
+    const { run } = connection;
+    connection.run = async (statements) => {
+      const results = [];
+      for (const statement of statements) {
+        if (--this.statementsToLive === 0) connection.sqlite.close();
+        results.push(...(await run([statement])));
+      }
+      return results;
+    };
   }
 }

@@ -10,8 +10,13 @@ export function openSqlite(file = ":memory:"): Connection & { sqlite: Sqlite.Dat
   return {
     sqlite,
     exec: async (sql) => void sqlite.exec(sql),
-    run: async (sql, params = []) => void prepared(sql).run(params),
-    value: async (sql, params = []) => (prepared(sql).pluck().get(params) ?? null) as SqlValue,
+    run: async (batch) =>
+      batch.map(([sql, params]) => {
+        const statement = prepared(sql);
+        if (statement.reader) return (statement.pluck().get(params) ?? null) as SqlValue;
+        statement.run(params);
+        return null;
+      }),
     close: async () => void sqlite.close(),
   };
 }

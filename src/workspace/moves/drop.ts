@@ -23,10 +23,14 @@ export interface Drop {
 /** Learns from a drop, puts the task where it was dropped, and logs the move. */
 export async function drop(change: Change, { list, task, passed, direction, teaches }: Drop): Promise<Lesson | null> {
   const { db } = change;
-  const shortOf = await walk(db, list, { direction, from: passed, limit: LOGGED_SHORT_OF, without: task.id });
-  if (teaches) change.log("moved", task.id, await detailOf(db, { list, task, passed, direction, teaches }, shortOf));
+  const [shortOf, before, settings] = await Promise.all([
+    walk(db, list, { direction, from: passed, limit: LOGGED_SHORT_OF, without: task.id }),
+    teaches ? walk(db, list, { direction: opposite(direction), from: passed, limit: LOGGED_PASSED - 1 }) : [],
+    readSettings(db),
+  ]);
+  if (teaches) change.log("moved", task.id, detailOf({ list, task, passed, direction, teaches }, before, shortOf));
 
-  const rate = LEARNING_RATES[(await readSettings(db)).learningRate];
+  const rate = LEARNING_RATES[settings.learningRate];
   const changes = teaches ? learn(task, passed, direction, rate, db.keywords.elevations) : [];
   let lesson: Lesson | null = null;
   let spot: Spot = { anchor: passed, side: direction };
@@ -61,8 +65,10 @@ async function spotAfterLesson(db: Reader, after: Drop, shortOf: Rank | undefine
     const [end = passed] = await walk(db, list, { direction: opposite(direction), limit: 1, without: task.id });
     return { anchor: end, side: direction };
   }
-  const passedIndex = await indexWithout(db, list, passed, task);
-  const shortOfIndex = await indexWithout(db, list, shortOf, task);
+  const [passedIndex, shortOfIndex] = await Promise.all([
+    indexWithout(db, list, passed, task),
+    indexWithout(db, list, shortOf, task),
+  ]);
   return followsRowItStoppedShortOf({ direction, dropIndex, passedIndex, shortOfIndex })
     ? { anchor: shortOf, side: opposite(direction) }
     : { anchor: passed, side: direction };
@@ -72,8 +78,7 @@ async function indexWithout(db: Reader, list: RankedList, row: Rank, task: Rank)
   return (await indexOf(db, list, row)) - (isAbove(task, row) ? 1 : 0);
 }
 
-async function detailOf(db: Reader, { list, task, passed, direction }: Drop, shortOf: Rank[]): Promise<MoveDetail> {
-  const before = await walk(db, list, { direction: opposite(direction), from: passed, limit: LOGGED_PASSED - 1 });
+function detailOf({ task, passed, direction }: Drop, before: Rank[], shortOf: Rank[]): MoveDetail {
   const wasPassed = (row: Rank): boolean => (direction === "up" ? isAbove(row, task) : isAbove(task, row));
   const logged = ({ keywords, overdue }: Rank): MoveDetail["task"] => ({
     keywords: keywords.slice(0, LOGGED_KEYWORDS),
