@@ -10,8 +10,8 @@ module Updraft
     extend Dry::CLI::Registry
 
     register "accounts", Accounts
-    register "grant", Grant
-    register "revoke", Revoke
+    register "grant", Entitle::Grant
+    register "revoke", Entitle::Revoke
     register "purge", Purge
     register "backup", Backup
     register "restore", Restore
