@@ -68,6 +68,16 @@ RSpec.describe "Bad input" do
     expect(device.post("/auth/login", {email: "x" * 20_000})).to be_refused(413, "too_large")
   end
 
+  it "refuses short changes to more than 16 MiB of stored rows, and takes them in smaller batches" do
+    device = server.sign_up
+    halves = Array.new(900) { "t#{_1}" }.each_slice(450).to_a
+    halves.each { |ids| device.push(ids.map { task(_1, notes: "🙂" * 5000) }).ok! }
+    short = ->(ids) { device.push(ids.map { task(_1, updatedAt: Helpers::LATER) }) }
+
+    expect(short.call(halves.flatten)).to be_refused(413, "too_large")
+    expect(halves.map { short.call(_1)["accepted"].size }).to eq([450, 450])
+  end
+
   it "refuses a flood of values before parsing it, and does not count punctuation in text" do
     expect(device.post("/sync", %({"changes":[#{"{}," * 300_000}{}]}))).to be_refused(413, "too_large", maxValues: 500_000)
     expect(server.sign_up.push(Array.new(200) { task("t#{_1}", notes: '\\",[{' * 1000) }).status).to eq(200)

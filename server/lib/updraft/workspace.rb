@@ -20,9 +20,18 @@ module Updraft
 
     def usage = {tasks: owned(:tasks).where(deleted_at: nil).count, rows: Rows::TABLES.values.sum { |table| owned(table.sql_name).count }}
 
-    def records(table, ids) = with_ids(table, ids).as_hash(:id)
-
-    def rows(table, ids) = rows_of(table, with_ids(table, ids).order(:rev))
+    # The stored records that the changes name, by table and id. Short changes may name very long rows.
+    def records(changes)
+      bytes = 0
+      changes.group_by(&:table).to_h do |table, own|
+        found = {} #: Hash[String, record]
+        with_ids(table, own.map(&:id)).each do |record|
+          found[record[:id]] = record
+          raise too_much_named if (bytes += record[:bytes] - Rows::Table::ROW_BYTES) > Rows::Batch::MAX_BYTES
+        end
+        [table, found]
+      end
+    end
 
     # The last rev of the page after `since`: at most `limit` rows, and fewer if they would pass `max_bytes`.
     # Rows written since the account was read are left to the next pull, so that `head` covers the page.
@@ -82,6 +91,11 @@ module Updraft
     end
 
     private
+
+    def too_much_named
+      limit = Rows::Batch::MAX_BYTES
+      Refusal.new(:too_large, "The rows that this batch changes hold over #{limit} bytes. Send fewer at a time.", maxBytes: limit)
+    end
 
     def owned(sql_name) = @db[sql_name].where(user_id: account.id)
 

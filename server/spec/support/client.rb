@@ -30,9 +30,13 @@ class Client
     close
     uri = URI(url)
     @http = Net::HTTP.new(uri.host, uri.port, nil)
-    @http.read_timeout = 10
+    self.timeout = 10
     @http.keep_alive_timeout = 15
     @http.max_retries = 0
+  end
+
+  def timeout=(seconds)
+    @http.read_timeout = seconds
   end
 
   def close = @http&.started? && @http.finish

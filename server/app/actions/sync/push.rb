@@ -6,11 +6,20 @@ module Updraft
       class Push < SignedInAction
         include Deps["operations.sync.push"]
 
+        SMALL_BYTES = 8 * 1024
+        LARGE_PUSH = Mutex.new
+
         private
 
         def answer(request)
           session = syncing_session_of(request)
-          push.call(session, Rows::Batch.new(json(request, limit: Rows::Batch::MAX_BYTES)))
+          in_turn(request.env) { push.call(session, Rows::Batch.new(json(request, limit: Rows::Batch::MAX_BYTES))) }
+        end
+
+        # Side by side, large pushes would be little faster under Ruby's global lock, and their memory would add up.
+        def in_turn(env, &work)
+          small = env["CONTENT_LENGTH"].to_i <= SMALL_BYTES && !env.key?("HTTP_CONTENT_ENCODING")
+          small ? yield : LARGE_PUSH.synchronize(&work)
         end
       end
     end

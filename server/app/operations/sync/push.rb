@@ -21,8 +21,7 @@ module Updraft
         private
 
         def commit(workspace, batch, session)
-          stored = batch.changes.group_by(&:table).to_h { |table, changes| [table, workspace.records(table, changes.map(&:id))] }
-          commit = Rows::Commit.new(workspace.account, stored, Instant.now_ms)
+          commit = Rows::Commit.new(workspace.account, workspace.records(batch.changes), Instant.now_ms)
           batch.changes.each { |change| commit.add(change) }
           check_storage(workspace.account, commit)
 
@@ -35,11 +34,10 @@ module Updraft
         end
 
         def answer(workspace, commit, head)
-          lost, missing = commit.refused
           {
             accepted: commit.accepted,
-            conflicts: lost.group_by(&:table).flat_map { |table, changes| workspace.rows(table, changes.map(&:id)) },
-            missing: missing.map { |change| {table: change.table.name, id: change.id} },
+            conflicts: commit.conflicts,
+            missing: commit.missing,
             head:,
             cursorBefore: Instant.from_ms(workspace.account.rev),
             cursorAfter: Instant.from_ms(commit.rev)

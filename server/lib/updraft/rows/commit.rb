@@ -35,10 +35,14 @@ module Updraft
 
       def deletes? = @deletes
 
-      # The changes that lost, once for each row: those with a stored row to show, and those with none.
-      def refused = @refused.uniq { |change| [change.table, change.id] }.partition { |change| current(change) }
+      # The stored row for each change that lost to one.
+      def conflicts = refused.filter_map { |change| current(change)&.then { |record| change.table.row_of(record) } }
+
+      def missing = refused.reject { |change| current(change) }.map { |change| {table: change.table.name, id: change.id} }
 
       private
+
+      def refused = @refused.uniq { |change| [change.table, change.id] }
 
       def current(change) = @written[change.table]&.[](change.id) || @stored.fetch(change.table)[change.id]
     end

@@ -33,6 +33,8 @@ module Updraft
       # Selects columns under their names on the wire, so that the hash from the database becomes the row without a copy.
       def selection = [:id, :rev, :purged, :unknown_fields, *@fields.map { |field| Sequel.as(field.column, field.key) }]
 
+      def row_of(record) = row_from(record.slice(:id, :rev, :purged, :unknown_fields).merge(@fields.to_h { |field| [field.key, record[field.column]] }))
+
       def row_from(selected)
         selected[:table] = name
         selected[:rev] = Instant.from_ms(selected[:rev])
