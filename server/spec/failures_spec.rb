@@ -26,20 +26,23 @@ RSpec.describe "Failures" do
   end
 
   it "answers the request in hand on SIGTERM, then ends with status 0" do
-    device.get("/account").ok!
-    pushing = stopping = nil
+    body = JSON.generate(changes: [task])
+    head = ["POST /sync HTTP/1.1", "Host: localhost", "Authorization: Bearer #{device.access_token}", "Content-Length: #{body.bytesize}"]
+    socket = TCPSocket.new("127.0.0.1", server.env["PORT"])
+    socket.write([*head, "Expect: 100-continue", "", ""].join("\r\n"))
+    expect(socket.gets("\r\n\r\n")).to include("100 Continue")
+    stopping = nil
+    # The lock keeps the request unanswered until the server has begun to stop.
     server.db do |db|
       db.transaction do
         db[:accounts].update(pro_sync: true)
-        pushing = Thread.new { device.push(task) }
-        wait_until { pushing.status == "sleep" }
-        sleep 0.3
+        socket.write(body)
         stopping = Thread.new { server.stop }
-        sleep 0.3
+        wait_until { server.log.include?("Gracefully stopping") }
       end
     end
 
-    expect(pushing.value.status).to eq(200)
+    expect(socket.read).to start_with("HTTP/1.1 200")
     expect(stopping.value.exitstatus).to eq(0)
     expect(server.db { _1[:tasks].count }).to eq(1)
   end

@@ -5,7 +5,7 @@ import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { get } from "node:http";
-import { type AddressInfo, createServer } from "node:net";
+import { type AddressInfo, connect, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -44,7 +44,7 @@ export class SyncServer {
       await server.onPostgres(`CREATE DATABASE ${server.scratchName}`);
     }
     for (let count = options.postgres ? 2 : 1; count > 0; count--) {
-      server.urls.push(`http://localhost:${await freePort()}`);
+      server.urls.push(`http://localhost:${await reservePort()}`);
     }
     await server.launch();
     return server;
@@ -123,17 +123,18 @@ export class SyncServer {
   }
 }
 
-/** `TEST_PORTS=4600-4699` keeps to a range, as in the server's specs. Otherwise the system picks. */
-export async function freePort(): Promise<number> {
-  const [first = 0, last = 0] = process.env.TEST_PORTS?.split("-").map(Number) ?? [];
-  const probe = createServer().listen(first + Math.floor(Math.random() * (last - first + 1)), "127.0.0.1");
-  try {
-    await once(probe, "listening");
-  } catch {
-    return freePort();
-  }
+/**
+ * A port for a server that is yet to start, or will start again. An idle connection stays on it, so the system gives it
+ * to no other process meanwhile, and the server can still listen there.
+ */
+export async function reservePort(): Promise<number> {
+  const probe = createServer().listen(0, "127.0.0.1");
+  await once(probe, "listening");
   const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
+  connect(port, "127.0.0.1").unref();
+  const [accepted] = await once(probe, "connection");
+  accepted.unref();
+  probe.close();
   return port;
 }
 

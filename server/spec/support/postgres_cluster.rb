@@ -16,7 +16,7 @@ class PostgresCluster
 
   def initialize(folder = Server.scratch_folder, settings: [])
     @data = File.join(folder, "postgres")
-    @port = Server.free_port
+    @port = Server.reserve_port
     @settings = ["listen_addresses=127.0.0.1", "port=#{@port}", "unix_socket_directories=''", *settings]
     FileUtils.chown("postgres", nil, folder) if Process.uid.zero?
     run("initdb", "--no-sync", "--auth=trust", "--username=postgres", "--encoding=UTF8", "--locale=C.UTF-8", @data)

@@ -13,17 +13,19 @@ Sequel.default_timezone = :utc
 # A real server process on loopback, with a folder and a database of its own.
 class Server
   ROOT = File.expand_path("../..", __dir__)
-  QUICK = {"PASSWORD_COST" => "4", "RATE_LIMIT_FACTOR" => "100000", "BILLING" => "local", "MALLOC_ARENA_MAX" => "1"}.freeze
+  QUICK = {"PASSWORD_COST" => "4", "RATE_LIMIT_FACTOR" => "100000", "BILLING" => "local"}.freeze
+  # The memory settings of bin/start, which itself would add Bundler's start-up to every launch.
+  MEMORY = File.read(File.join(ROOT, "bin/start")).scan(/(\w*MALLOC\w+)(?:=|:-)(\d+)/).to_h.freeze
   INHERITED = %w[HANAMI_ENV DATABASE_URL SECRET PUBLIC_URL APP_URL SMTP_URL MAIL_DIR HOST NEW_RELIC_LICENSE_KEY].to_h { [_1, nil] }.freeze
 
   attr_reader :env, :pid
 
-  # TEST_PORTS=4500-4599 keeps to a range; otherwise the system picks.
-  def self.free_port
-    @ports ||= (ENV["TEST_PORTS"] ? Range.new(*ENV["TEST_PORTS"].split("-").map(&:to_i)).to_a.shuffle : [0]).cycle
-    TCPServer.open("127.0.0.1", @ports.next) { _1.addr[1] }
-  rescue Errno::EADDRINUSE
-    retry
+  # An idle connection stays on the port, so the system gives it to no other process, and a server can still listen there.
+  def self.reserve_port
+    TCPServer.open("127.0.0.1", 0) do |probe|
+      (@reservations ||= []) << [TCPSocket.new("127.0.0.1", probe.addr[1]), probe.accept]
+      probe.addr[1]
+    end
   end
 
   def self.running = @running ||= []
@@ -43,7 +45,7 @@ class Server
   end
 
   def initialize(postgres: ENV["TEST_DATABASE_URL"], **settings)
-    @env = INHERITED.merge(QUICK, "DATA_DIR" => Server.scratch_folder, "WEB_DIR" => Server.scratch_folder, "PORT" => Server.free_port.to_s)
+    @env = INHERITED.merge(QUICK, MEMORY, "DATA_DIR" => Server.scratch_folder, "WEB_DIR" => Server.scratch_folder, "PORT" => Server.reserve_port.to_s)
     # Far from UTC, so that a deadline read in local time fails.
     @env["TZ"] = "JST-9"
     @env["DATABASE_URL"] = Server.create_database(postgres) if postgres
