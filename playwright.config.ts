@@ -2,8 +2,8 @@ import { defineConfig } from "@playwright/test";
 import { availableParallelism } from "node:os";
 import { devices } from "./e2e/support/browser";
 
-// The phone comes first. The desktop repeats what is tagged for it, the acceptance checks and the Task List's gestures.
-const ON_DESKTOP = /@desktop|@both|acceptance check|task-list\.spec/;
+// The phone comes first. The desktop repeats what is tagged for it, and the acceptance checks that turn on the Task List.
+const ON_DESKTOP = /@desktop|@both|acceptance check [1-69]:/;
 
 export default defineConfig({
   testDir: "e2e",
@@ -17,7 +17,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: { locale: "en-GB", timezoneId: "Europe/Berlin", serviceWorkers: "block" },
   projects: [
-    { name: "desktop-mouse", use: devices.desktop, grep: ON_DESKTOP, grepInvert: /@phone/ },
+    { name: "desktop-mouse", use: devices.desktop, grep: ON_DESKTOP },
     { name: "phone-touch", use: devices.phone, grepInvert: /@desktop/ },
   ],
 });

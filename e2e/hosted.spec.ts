@@ -1,7 +1,7 @@
 import { SyncServer } from "../test/support/sync-server";
 import { expect, test as base } from "./support";
-import { buyPro } from "./support/pro";
-import { button, PASSWORD } from "./support/sync";
+import { button } from "./support/editor";
+import { accountWith, followMail } from "./support/sync";
 import { addTasks, expectOrder } from "./support/tasks";
 
 const test = base.extend<{ host: SyncServer }>({
@@ -16,7 +16,10 @@ const test = base.extend<{ host: SyncServer }>({
 
 test.use({ serviceWorkers: "allow" });
 
-test("the sync server hosts the web app, and its security policy blocks nothing @desktop", async ({ page, host }) => {
+test("the sync server hosts the app, which signs in there by a magic link, with nothing set or blocked @desktop", async ({
+  page,
+  host,
+}) => {
   const blocked: string[] = [];
   page.on("console", (message) => message.text().includes("Content Security Policy") && blocked.push(message.text()));
 
@@ -25,18 +28,15 @@ test("the sync server hosts the web app, and its security policy blocks nothing 
   await addTasks(page, "Call plumber @home");
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
-  await buyPro(page, "Pro+Sync, monthly");
+  const email = await accountWith(host);
   await page.goto("/account");
   await expect(page.getByRole("textbox", { name: "Server address" })).toHaveValue(host.url);
-  await page.getByRole("textbox", { name: "E-mail" }).fill("me@example.com");
-  await button(page, "Create account").click();
-  await expect(page.getByText("Check your e-mail")).toBeVisible();
-  await page.goto(host.linkFor("me@example.com").url);
-  await page.getByRole("link", { name: "Open the web app" }).click();
-  await page.getByLabel("Password").fill(PASSWORD);
-  await button(page, "Create account").click();
+  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
+  await button(page, "E-mail me a sign-in link").click();
+  await followMail(page, host, email);
   await button(page, "Merge").click();
   await expect(page.getByText("Up to date")).toBeVisible();
+  await expect(page).toHaveURL("/account");
   await page.goto("/insights");
   await expect(page.getByRole("heading", { name: "Insights" })).toBeVisible();
 

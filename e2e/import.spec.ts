@@ -1,12 +1,12 @@
-import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
 import { expect, test } from "./support";
+import { violationsIn } from "./support/axe";
+import { button } from "./support/editor";
+import { downloadExport } from "./support/export";
 import { expectOrder, textsIn, taskList, toasts } from "./support/tasks";
 
 test.use({ now: "2027-03-10T09:00:00+01:00", timezoneId: "Europe/Berlin" });
-
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 
 async function choose(page: Page, ...paths: string[]) {
   const chooser = page.waitForEvent("filechooser");
@@ -14,7 +14,7 @@ async function choose(page: Page, ...paths: string[]) {
   await (await chooser).setFiles(paths);
 }
 
-test("files from other apps arrive in one step, and our own export restores them elsewhere @both", async ({
+test("files from other apps arrive in one step, and our own export restores them elsewhere", async ({
   page,
   newDevice,
 }) => {
@@ -26,7 +26,7 @@ test("files from other apps arrive in one step, and our own export restores them
   const preview = page.getByRole("dialog");
   await expect(preview).toContainText("21 tasks: 16 open, 5 done");
   await expect(preview).toContainText("Garden.csv, Row 11: This row has more cells");
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await violationsIn(page)).toEqual([]);
   await button(page, "Import").click();
   await expect(toasts(page)).toContainText("Imported 21 tasks");
   await expect(taskList(page)).toContainText("Order seeds");
@@ -35,9 +35,7 @@ test("files from other apps arrive in one step, and our own export restores them
   const order = await textsIn(taskList(page));
 
   await page.goto("/settings");
-  const download = page.waitForEvent("download");
-  await button(page, "Export JSON").click();
-  const backup = await (await download).path();
+  const backup = (await downloadExport(page, "JSON")).path;
   await choose(page, backup);
   await expect(preview).toContainText("Nothing new to import");
 

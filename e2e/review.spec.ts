@@ -1,11 +1,11 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support";
+import { button } from "./support/editor";
 import { addTasks, checkboxOf, chooseFromRowMenu, expectOrder, pasteTasks, rowOf, toasts } from "./support/tasks";
 
 test.use({ now: "2027-03-10T10:00:00+01:00" });
 
 const list = (page: Page, name: string) => page.getByRole("list", { name, exact: true });
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 
 test("acceptance check 5: a task snoozed until tomorrow leaves the list, and shows in Upcoming under tomorrow", async ({
   page,
@@ -66,6 +66,7 @@ test("a deleted task is restored with its subtasks", async ({ page }) => {
   await pasteTasks(page, ["Plan the trip", "  Book flights"]);
   await chooseFromRowMenu(page, "Plan the trip", "Delete");
   await button(page, "Delete").click();
+  await expect(toasts(page)).toContainText(/deleted/i);
   await expectOrder(page, []);
   await page.goto("/deleted");
   await button(page, "Restore Plan the trip").click();

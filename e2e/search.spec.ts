@@ -1,11 +1,11 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support";
+import { button } from "./support/editor";
 import { buyPro, endSubscription } from "./support/pro";
 import { addTasks, checkboxOf, drag, expectOrder, pasteTasks, quickAdd, rowOf, textsIn, toasts } from "./support/tasks";
 
 const box = (page: Page) => page.getByRole("textbox", { name: "Search" });
 const chip = (page: Page, name: string) => page.getByRole("checkbox", { name, exact: true });
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const results = (page: Page) => page.getByRole("list", { name: "Search results" });
 const expectResults = (page: Page, texts: string[]) => expectOrder(page, texts, results(page));
 

@@ -2,7 +2,7 @@ import Papa from "papaparse";
 import { expect, test } from "./support";
 import { downloadExport } from "./support/export";
 import { buyPro } from "./support/pro";
-import { addTasks, rowOf } from "./support/tasks";
+import { addTasks, rowOf, toasts } from "./support/tasks";
 
 test.use({ now: "2027-03-10T10:00:00+01:00" });
 
@@ -14,7 +14,7 @@ test("acceptance check 11: Export JSON gives a file with every task, keyword, ta
   await page.getByRole("button", { name: "Save as view" }).click();
   await page.getByRole("dialog").getByRole("textbox").fill("Errands");
   await page.getByRole("dialog").getByRole("textbox").press("Enter");
-  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(toasts(page)).toContainText("View saved");
 
   await page.goto("/settings");
   await expect(page.getByText("Never")).toBeVisible();
@@ -40,6 +40,7 @@ test("a CSV reader gets quotes, separators and line breaks back in one row", { t
   await rowOf(page, task.text).getByText(task.text).click();
   await page.getByRole("textbox", { name: "Notes" }).fill(task.notes);
   await page.getByRole("button", { name: "Save", exact: true }).click();
+  await expect(toasts(page)).toContainText("Changes saved");
   await page.getByRole("link", { name: "Settings" }).click();
 
   const { name, text } = await downloadExport(page, "CSV");
@@ -48,7 +49,7 @@ test("a CSV reader gets quotes, separators and line breaks back in one row", { t
   expect(data.filter(({ kind }) => kind === "task")).toMatchObject([task]);
 });
 
-test("the theme changes at once and outlasts a reload", { tag: "@phone" }, async ({ page }) => {
+test("the theme changes at once and outlasts a reload", async ({ page }) => {
   await page.goto("/settings");
   await page.getByRole("radio", { name: "Dark" }).click();
   await expect(page.locator("body")).toHaveCSS("background-color", "rgb(17, 23, 29)");

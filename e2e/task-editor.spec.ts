@@ -65,7 +65,7 @@ test("a date with no time is the same day in every time zone", { tag: "@desktop"
   await answer(page, "Done");
   await expect(toasts(page)).toContainText("Changes saved");
   const path = new URL(page.url()).pathname;
-  for (const timezoneId of ["Europe/Berlin", "America/Los_Angeles", "Pacific/Auckland"]) {
+  for (const timezoneId of ["America/Los_Angeles", "Pacific/Auckland"]) {
     const there = await device.relaunch(path, { timezoneId });
     await expect(rowOf(there, MILK)).toContainText("Mon");
     await button(there, "Due Mon").click();

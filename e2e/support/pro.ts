@@ -15,5 +15,5 @@ export async function endSubscription(page: Page) {
   await page.goto("/subscription");
   await page.getByRole("button", { name: "End subscription" }).click();
   await page.getByRole("button", { name: "End it now" }).click();
-  await expect(page.getByRole("button", { name: "End subscription" })).toBeHidden();
+  await expect(page.getByText("Free", { exact: true })).toBeVisible();
 }

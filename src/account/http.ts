@@ -1,7 +1,7 @@
 import ky from "ky";
 import * as v from "valibot";
 
-export const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 
 export interface Call<Answer> {
   method?: "get" | "post" | "put";

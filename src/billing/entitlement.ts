@@ -2,7 +2,7 @@ import type { Instant } from "@/domain/records";
 
 import { isSubscription, type Product } from "./billing";
 
-export const CACHE_DAYS = 7;
+const CACHE_DAYS = 7;
 const CACHE_MS = CACHE_DAYS * 24 * 60 * 60 * 1000;
 
 /** What each source said when it last answered. */

@@ -12,7 +12,7 @@ import { type Device, openDevice } from "./workspace";
 /** Contents by file name. */
 export type Chosen = Record<string, string | Uint8Array>;
 
-export const filesOf = (chosen: Chosen) =>
+const filesOf = (chosen: Chosen) =>
   Object.entries(chosen).map(([name, contents]) => fileOfBytes(name, Buffer.from(contents)));
 
 export const previewOf = ({ workspace }: Device, chosen: Chosen, dayFirst = false) =>
