@@ -146,14 +146,8 @@ test.describe("leaving with an unsaved edit", () => {
     await expectOrder(page, ["Buy tea @home", "Other"]);
   });
 
-  test("keeps it through a reload", async ({ page }) => {
-    await notesField(page).fill("Half a thou");
-    await page.reload();
-    await expect(notesField(page)).toHaveValue("Half a thou");
-  });
-
   test(
-    "keeps it when another tab takes over, and when that tab is closed",
+    "keeps it when another tab takes over, when that tab is closed, and through a reload",
     { tag: "@desktop" },
     async ({ page, context }) => {
       const address = page.url();

@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import { expect, test } from "./support";
 import { elevationField, leaveEditor, openTask, titleField } from "./support/editor";
 import {
