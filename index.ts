@@ -1,3 +1,5 @@
+// First, because in a browser this starts SQLite's thread.
+import "@/platform/sqlite";
 import "react-native-get-random-values";
 import "@/runtime/background-work";
 // Before the router, because loading it starts to open the database.

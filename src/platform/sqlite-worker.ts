@@ -16,11 +16,12 @@ const FOLDER = "expo-sqlite";
 // A page ends without closing the database, so a write-ahead log would be read through again at every start.
 const PRAGMAS = "PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = PERSIST; PRAGMA journal_size_limit = 2000000;";
 
+const loading = loadModule({ locateFile: () => wasmAddress });
 let sqlite: Api | undefined;
 let connection: Connection | undefined;
 
 async function load(): Promise<Api> {
-  const module = await loadModule({ locateFile: () => wasmAddress });
+  const module = await loading;
   const api = apiOf(module);
   api.vfs_register(await AccessHandlePoolVFS.create(FOLDER, module), true);
   return api;

@@ -2,11 +2,18 @@ import type { SqlValue } from "@/db/connection";
 import type * as native from "./sqlite";
 import type { Reply, Request } from "./sqlite-worker";
 
-let worker: Worker | undefined;
+function startWorker(): Worker {
+  const started = new Worker(new URL("./sqlite-worker", window.location.href));
+  started.onerror = () => (worker = undefined);
+  return started;
+}
+
+/** It boots while the rest of the code loads, and touches no file until it is asked to. */
+let worker: Worker | undefined = startWorker();
 
 /** The worker takes one request at a time, so the next message is the reply. */
 function ask(request: Request): Promise<SqlValue[]> {
-  const asked = (worker ??= new Worker(new URL("./sqlite-worker", window.location.href)));
+  const asked = (worker ??= startWorker());
   return new Promise((resolve, reject) => {
     asked.onmessage = ({ data }: MessageEvent<Reply>) =>
       "error" in data ? reject(new Error(data.error)) : resolve(data.results);

@@ -7,6 +7,7 @@ import type { Connection } from "@/db/connection";
 import { notifier } from "@/platform/notifier";
 import { Reminders } from "@/workspace/reminders";
 import { settingsQuery } from "@/workspace/settings";
+import { attentionCountsQuery, rankedQuery } from "@/workspace/task-queries";
 import { Workspace } from "@/workspace/workspace";
 
 import { keepUpWithClock } from "./clock";
@@ -14,6 +15,7 @@ import { keepCheckingEntitlement } from "./entitlement-checks";
 import { createQueryCache, queryOptionsOf } from "./query-cache";
 import { keepRemindersScheduled } from "./reminder-upkeep";
 import { SyncService } from "./sync-service";
+import { FIRST_RANGE } from "./use-paged";
 
 export { NewerDatabaseError } from "@/db/migrations";
 
@@ -31,10 +33,13 @@ export interface Services {
 export async function createServices(connection: Connection): Promise<Services> {
   const workspace = await Workspace.open({ connection, now: () => Date.now(), newId: nanoid });
   const queryCache = createQueryCache(workspace);
-  // Loaded first, so that the first frame has the right theme.
-  await queryCache.fetchQuery(queryOptionsOf(workspace, settingsQuery));
-
-  const entitlements = await Entitlements.open(workspace, localBilling(workspace));
+  // With these at hand, the first frame has the right theme and a whole Task List.
+  const [entitlements] = await Promise.all([
+    Entitlements.open(workspace, localBilling(workspace)),
+    queryCache.fetchQuery(queryOptionsOf(workspace, settingsQuery)),
+    queryCache.prefetchQuery(queryOptionsOf(workspace, rankedQuery(null, FIRST_RANGE))),
+    queryCache.prefetchQuery(queryOptionsOf(workspace, attentionCountsQuery)),
+  ]);
   const sync = new SyncService(workspace, entitlements);
   const reminders = new Reminders(workspace, notifier);
 

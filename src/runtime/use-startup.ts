@@ -1,12 +1,9 @@
 import { useEffect, useState } from "react";
 import { instance } from "@/platform/instance";
 import { persistence } from "@/platform/persistence";
-import { attentionCountsQuery, rankedQuery } from "@/workspace/task-queries";
 import { reportError } from "./monitoring";
-import { queryOptionsOf } from "./query-cache";
-import { NewerDatabaseError, type Services } from "./services";
+import { NewerDatabaseError } from "./services";
 import { type Held, holdServices } from "./shared-services";
-import { FIRST_RANGE } from "./use-paged";
 
 type Stage =
   | { stage: "opening" }
@@ -16,14 +13,6 @@ type Stage =
   | ({ stage: "ready" } & Held);
 
 export type Startup = Stage & { takeOver(): void; retry(): void };
-
-/** With its rows at hand, the Task List is whole in the app's first frame. */
-function preloadTaskList({ workspace, queryCache }: Services): Promise<unknown> {
-  return Promise.all([
-    queryCache.prefetchQuery(queryOptionsOf(workspace, rankedQuery(null, FIRST_RANGE))),
-    queryCache.prefetchQuery(queryOptionsOf(workspace, attentionCountsQuery)),
-  ]);
-}
 
 async function openServices(): Promise<Held> {
   const { services, release } = await holdServices();
@@ -35,7 +24,6 @@ async function openServices(): Promise<Held> {
     stop();
     persistence.request().catch(() => {});
   });
-  await preloadTaskList(services);
   return { services, release };
 }
 
