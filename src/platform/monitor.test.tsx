@@ -1,3 +1,5 @@
+import { waitFor } from "@testing-library/react-native";
+
 // New Relic's own JavaScript runs here, over a stand-in for its native module.
 const TOKEN = `EXPO_PUBLIC_NEW_RELIC_${process.env.EXPO_OS!.toUpperCase()}_TOKEN`;
 const settled = () => new Promise((resolve) => setTimeout(resolve, 20));
@@ -43,17 +45,18 @@ test.each([{}, { token: "stand-in", inExpoGo: true }])("with %j the agent is lef
 test("with a token, errors and crashes are reported with no text, and nothing else is captured", async () => {
   const before = { ...console };
   const { monitor, calls, crash } = await launch({ token: "stand-in" });
+  const reports = () => calls.filter(([name]) => name === "recordHandledException").map(([, report]) => report);
   monitor.report(new RangeError("Buy milk"), "command");
-  await settled();
+  await waitFor(() => expect(reports()).toHaveLength(1));
   ErrorUtils.getGlobalHandler()(new TypeError("Buy milk"), true);
-  await settled();
+  await waitFor(() => expect([reports().length, crash.mock.calls.length]).toEqual([2, 1]));
 
   expect(calls.find(([name]) => name === "startAgent")?.at(-1)).toMatchObject({
     offlineStorageEnabled: false,
     httpResponseBodyCaptureEnabled: false,
     networkRequestEnabled: false,
   });
-  expect(calls.filter(([name]) => name === "recordHandledException").map(([, report]) => report)).toMatchObject([
+  expect(reports()).toMatchObject([
     { name: "RangeError", message: "command", isFatal: false },
     { name: "TypeError", message: "uncaught", isFatal: true },
   ]);
