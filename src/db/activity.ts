@@ -5,25 +5,27 @@ import { dayEnd, dayOf } from "@/domain/due";
 import { type Insights, sum } from "@/domain/insights";
 import type { ActivityEvent, EventType, Instant } from "@/domain/records";
 
+import { worthSeeking } from "./bulk";
+import { IS_LIFE_EVENT } from "./layers";
 import type { Reader } from "./reader";
-import { each, type Session } from "./session";
+import { inOrder, insertRows } from "./rows";
+import { batchesOf, each, type Session } from "./session";
 
 /** In every time zone, a day starts on a quarter of an hour. */
 const SLOT_MS = 15 * 60_000;
 const slotOf = (at: Instant): number => Math.floor(at / SLOT_MS);
 
-/** The condition of the index `eventByTask`. */
-export const IS_LIFE_EVENT = `deletedAt IS NULL AND type IN (${LIFE_EVENTS.map((type) => `'${type}'`).join(", ")})`;
 const LIFE_TYPES = new Set<EventType>(LIFE_EVENTS);
 
 /** Brings the totals behind Insights up to date with events that are about to be stored. */
 export async function rollUpEvents(db: Session, events: readonly ActivityEvent[]): Promise<void> {
   const arriving = new Map<string, ActivityEvent[]>();
-  for (const event of new Map(events.map((given) => [given.id, given])).values()) {
+  await db.turns.each(events, (event) => {
     if (event.taskId !== null && LIFE_TYPES.has(event.type)) append(arriving, event.taskId, event);
-  }
+  });
   if (arriving.size === 0) return;
-  const stored = await lifeEventsOf(db, [...arriving.keys()]);
+  const taskIds = [...arriving.keys()];
+  const stored = await lifeEventsOf(db, await worthSeeking(db, taskIds, "activityEvent", "taskId"));
 
   const slots = new Map<number, [slot: number, completed: number, opened: number]>();
   const hours = new Map<number, number>();
@@ -40,35 +42,33 @@ export async function rollUpEvents(db: Session, events: readonly ActivityEvent[]
     const hourOfWeek = completion.weekday * 24 + completion.localHour;
     hours.set(hourOfWeek, (hours.get(hourOfWeek) ?? 0) + sign);
   };
-  for (const [taskId, written] of arriving) {
+  await db.turns.each(taskIds, (taskId) => {
     const before = stored.get(taskId) ?? [];
     const after = new Map(before.map((event) => [event.id, event]));
-    for (const event of written) {
+    for (const event of arriving.get(taskId) ?? []) {
       if (event.deletedAt === null) after.set(event.id, event);
       else after.delete(event.id);
     }
     count(before, -1);
     count([...after.values()], 1);
-  }
+  });
 
   const changed = [...slots.values()].filter(([, completed, opened]) => completed !== 0 || opened !== 0);
-  if (changed.length > 0) {
-    await db.run(sql`INSERT INTO activitySlot SELECT value ->> 0, value ->> 1, value ->> 2 FROM ${each(changed)} WHERE true
-      ON CONFLICT DO UPDATE SET completed = completed + excluded.completed, opened = opened + excluded.opened`);
-  }
-  if (hours.size > 0) {
-    await db.run(sql`INSERT INTO activityHour SELECT value ->> 0, value ->> 1 FROM ${each([...hours])} WHERE true
-      ON CONFLICT DO UPDATE SET completed = completed + excluded.completed`);
-  }
+  const addCompleted = "DO UPDATE SET completed = completed + excluded.completed";
+  const addBoth = `${addCompleted}, opened = opened + excluded.opened`;
+  await insertRows(db, "activitySlot", inOrder("slot", "completed", "opened"), changed, addBoth);
+  await insertRows(db, "activityHour", inOrder("hourOfWeek", "completed"), [...hours], addCompleted);
 }
 
 async function lifeEventsOf(db: Session, taskIds: readonly string[]): Promise<Map<string, LifeEvent[]>> {
-  const events = await db.jsonRows<LifeEvent & { taskId: string }>(sql`
-    SELECT json_object('taskId', taskId, 'id', e.id, 'type', e.type, 'at', at, 'localHour', localHour, 'weekday', weekday) AS item
-    FROM (SELECT value FROM ${each(taskIds)}) CROSS JOIN activityEvent e INDEXED BY eventByTask
-    WHERE taskId = value AND ${raw(IS_LIFE_EVENT)}`);
   const byTask = new Map<string, LifeEvent[]>();
-  for (const event of events) append(byTask, event.taskId, event);
+  for (const batch of batchesOf(taskIds)) {
+    const events = await db.jsonRows<LifeEvent & { taskId: string }>(sql`
+      SELECT json_object('taskId', taskId, 'id', e.id, 'type', e.type, 'at', at, 'localHour', localHour, 'weekday', weekday) AS item
+      FROM (SELECT value FROM ${each(batch)}) CROSS JOIN activityEvent e INDEXED BY eventByTask
+      WHERE taskId = value AND ${raw(IS_LIFE_EVENT)}`);
+    for (const event of events) append(byTask, event.taskId, event);
+  }
   return byTask;
 }
 

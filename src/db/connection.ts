@@ -1,9 +1,18 @@
 export type SqlValue = string | number | null;
 
-export type Statement = [sql: string, params: SqlValue[]];
+/** Further runs of a statement, each with the next of the values as its parameters at these places. */
+export interface Repeats {
+  times: number;
+  places: number[];
+  values: SqlValue[];
+}
+
+export type Statement = [sql: string, params: SqlValue[], repeats?: Repeats];
 
 /** One connection to SQLite. `Database` is its only user, and never overlaps two calls. */
 export interface Connection {
+  /** Whether a statement may have `Repeats`. */
+  canRepeat: boolean;
   /** Runs several statements, without parameters. */
   exec(sql: string): Promise<void>;
   /**

@@ -10,6 +10,7 @@ import {
   type RecordKind,
 } from "@/domain/export-format";
 
+import { lastRowNumber } from "./bulk";
 import { carriedTags } from "./keywords";
 import { asBoolean, asExactNumber, listOf, type Session } from "./session";
 
@@ -45,7 +46,7 @@ export async function exportSlices(db: Session): Promise<Slice[]> {
   const slices: Slice[] = [];
   for (const kind of RECORD_KINDS) {
     const table = kind === "taskKeyword" || kind === "taskTag" ? "task" : kind;
-    const last = (await db.value<number>(sql`SELECT max(rowid) FROM ${raw(table)}`)) ?? 0;
+    const last = await lastRowNumber(db, table);
     for (let first = 1; first <= last; first += ROWS_PER_SLICE) {
       slices.push({ kind, source: sourceOf(kind, first, tags) });
     }

@@ -1,5 +1,7 @@
 import { raw } from "sql-template-tag";
 
+import { LIFE_EVENTS } from "@/domain/activity";
+
 /** Where a live task is kept in the ranking index. A deleted task has no layer. */
 export const LAYER = { top: 0, nested: 1, done: 2 } as const;
 
@@ -10,3 +12,6 @@ export const IS_OPEN = raw(`t.layer < ${LAYER.done}`);
 export const IS_DONE = raw(`t.layer = ${LAYER.done}`);
 /** The snooze is a person's, and not a repeat's own. */
 export const SNOOZED_BY_HAND = raw("t.snoozedUntil IS NOT (t.repeat ->> 'wakesAt')");
+
+/** The condition of the index `eventByTask`. */
+export const IS_LIFE_EVENT = `deletedAt IS NULL AND type IN (${LIFE_EVENTS.map((type) => `'${type}'`).join(", ")})`;

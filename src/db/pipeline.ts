@@ -2,6 +2,15 @@ import type { Connection, SqlValue, Statement } from "./connection";
 
 /** Writes of this many characters are worth a trip of their own: SQLite stores them while the next are prepared. */
 const LARGE_WRITE = 50_000;
+/** Beyond this many, the writer waits for SQLite to catch up. */
+const LARGEST_BACKLOG = 2_000_000;
+
+const TYPICAL_VALUE = 16;
+
+function sizeOf([, params, repeats]: Statement): number {
+  const texts = params.reduce<number>((size, param) => size + (typeof param === "string" ? param.length : 0), 0);
+  return texts + TYPICAL_VALUE * (repeats?.values.length ?? 0);
+}
 
 /**
  * Sends statements to SQLite's thread in order and in few trips, since each answer queues behind rendering.
@@ -14,9 +23,14 @@ export class Pipeline {
   /** The trip that will take what is waiting, once one has been asked for. */
   private next: Promise<SqlValue[]> | undefined;
   private last: Promise<unknown> = Promise.resolve();
+  private running: Promise<unknown> | undefined;
   private isOver = false;
 
   constructor(private readonly connection: Connection) {}
+
+  get canRepeat(): boolean {
+    return this.connection.canRepeat;
+  }
 
   async read(statement: Statement): Promise<SqlValue> {
     const index = this.waiting.push(statement) - 1;
@@ -26,11 +40,13 @@ export class Pipeline {
   /** Its failure shows in a later call, and at the latest in the next read. */
   async write(statement: Statement): Promise<void> {
     this.waiting.push(statement);
-    for (const param of statement[1]) if (typeof param === "string") this.waitingSize += param.length;
-    if (this.waitingSize < LARGE_WRITE) return;
-    const previous = this.last;
+    this.waitingSize += sizeOf(statement);
+    if (this.waitingSize > LARGE_WRITE) this.sendWrites();
+    if (this.waitingSize > LARGEST_BACKLOG) await this.running;
+  }
+
+  sendWrites(): void {
     this.send().catch(() => undefined);
-    await previous;
   }
 
   /** Waits until SQLite is running none of its statements, and refuses any more. */
@@ -44,7 +60,7 @@ export class Pipeline {
       if (this.isOver) throw new Error("This turn in the database's queue is over.");
       const statements = this.waiting;
       [this.waiting, this.waitingSize, this.next] = [[], 0, undefined];
-      return this.connection.run(statements);
+      return (this.running = this.connection.run(statements));
     });
     this.last = this.next;
     return this.next;

@@ -2,15 +2,20 @@ import sql, { raw } from "sql-template-tag";
 
 import type { Table } from "@/domain/records";
 
-import { IS_LIFE_EVENT } from "./activity";
-import { asBoolean, each, type Session } from "./session";
+import { worthSeeking } from "./bulk";
+import { IS_LIFE_EVENT } from "./layers";
+import { asBoolean, batchesOf, each, type Session } from "./session";
 
 /** For each of the ids that is stored, whether its record is live. */
 export async function livenessOf(db: Session, table: Table, ids: readonly string[]): Promise<Map<string, boolean>> {
-  return new Map(
-    await db.jsonRows<[string, boolean]>(sql`SELECT json_array(t.id, ${raw(asBoolean("t.deletedAt IS NULL"))}) AS item
-      FROM ${each(ids)} given CROSS JOIN ${raw(table)} t ON t.id = given.value`),
-  );
+  const isLive = new Map<string, boolean>();
+  for (const batch of batchesOf(await worthSeeking(db, ids, table, "id"))) {
+    const stored = await db.jsonRows<[string, boolean]>(sql`
+      SELECT json_array(t.id, ${raw(asBoolean("t.deletedAt IS NULL"))}) AS item
+      FROM ${each(batch)} given CROSS JOIN ${raw(table)} t ON t.id = given.value`);
+    for (const [id, live] of stored) isLive.set(id, live);
+  }
+  return isLive;
 }
 
 /** Those of the tasks whose history says that somebody deleted them. An undo deletes without a word. */

@@ -3,9 +3,11 @@ import type { Task } from "@/domain/records";
 import { expectCachesRight } from "@test/support/cache-check";
 import { NOW, openDevice } from "@test/support/workspace";
 
-// A few rows and many take different statements, as do values that all rows share and values that differ.
-test.each([3, 150])("%i tasks come back exactly as they were put, new or changed", async (count) => {
-  const device = await openDevice();
+// Statements differ with the number of rows, with the connection, and between values that all rows share and others.
+const cases = [1, 3, 150].flatMap((count) => [false, true].map((canRepeat) => ({ count, canRepeat })));
+
+test.each(cases)("tasks come back exactly as they were put, new or changed: %j", async ({ count, canRepeat }) => {
+  const device = await openDevice({ canRepeat });
   const expectStored = async (tasks: Task[]) => {
     await device.workspace.database.write((tx) => tx.put("task", tasks));
     const ids = tasks.map(({ id }) => id);

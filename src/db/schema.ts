@@ -1,4 +1,6 @@
-import { IS_LIFE_EVENT } from "./activity";
+import type { Table } from "@/domain/records";
+
+import { IS_LIFE_EVENT } from "./layers";
 
 /** The columns of `Synced` in domain/records.ts, other than `id`. */
 const SYNCED = `
@@ -14,11 +16,27 @@ const syncIndexes = (table: string): string => `
 CREATE INDEX ${table}Pending ON ${table} (pending) WHERE pending;
 CREATE INDEX ${table}Deleted ON ${table} (deletedAt) WHERE deletedAt IS NOT NULL;`;
 
+/**
+ * The indexes to which new rows bring keys in no order, by name. A large load builds them anew (bulk.ts). They come last
+ * in the schema, as they then do, since the order of indexes can tip SQLite's choice of plan.
+ */
+export const SCATTERED_INDEXES: Partial<Record<Table, Record<string, string>>> = {
+  task: {
+    taskById: "CREATE UNIQUE INDEX taskById ON task (id)",
+    taskByRank: "CREATE INDEX taskByRank ON task (groupId, layer, sortKey, createdAt DESC, id, asleep)",
+  },
+  activityEvent: {
+    eventById: "CREATE UNIQUE INDEX eventById ON activityEvent (id)",
+    eventByType: "CREATE INDEX eventByType ON activityEvent (type, at) WHERE deletedAt IS NULL",
+    eventByTask: `CREATE INDEX eventByTask ON activityEvent (taskId) WHERE ${IS_LIFE_EVENT}`,
+  },
+};
+
 /** There are no foreign keys, because synced rows may arrive before the rows that they name. */
 export const FIRST_SCHEMA = `
 CREATE TABLE task (
   n INTEGER PRIMARY KEY,
-  id TEXT NOT NULL UNIQUE,
+  id TEXT NOT NULL,
   -- Derived by task-writer.ts, and neither synced nor exported.
   groupId INTEGER,
   layer INTEGER,
@@ -41,7 +59,6 @@ CREATE TABLE task (
   text TEXT NOT NULL,
   notes TEXT NOT NULL
 );
-CREATE INDEX taskByRank ON task (groupId, layer, sortKey, createdAt DESC, id, asleep);
 CREATE INDEX taskByParent ON task (parentId, nested, layer, overdue) WHERE parentId IS NOT NULL;
 CREATE INDEX taskByDeadline ON task (overdue, deadline, sortKey, asleep, snoozedUntil) WHERE deadline IS NOT NULL AND layer < 2;
 CREATE INDEX taskBySnooze ON task (asleep, snoozedUntil, deadline) WHERE snoozedUntil IS NOT NULL AND layer < 2;
@@ -100,16 +117,14 @@ CREATE TABLE savedView (
 );${syncIndexes("savedView")}
 
 CREATE TABLE activityEvent (
-  id TEXT NOT NULL UNIQUE,
+  id TEXT NOT NULL,
   type TEXT NOT NULL,
   taskId TEXT,
   at INTEGER NOT NULL,
   localHour INTEGER NOT NULL,
   weekday INTEGER NOT NULL,
   detail TEXT,${SYNCED}
-);
-CREATE INDEX eventByType ON activityEvent (type, at) WHERE deletedAt IS NULL;
-CREATE INDEX eventByTask ON activityEvent (taskId) WHERE ${IS_LIFE_EVENT};${syncIndexes("activityEvent")}
+);${syncIndexes("activityEvent")}
 
 -- Totals for Insights, derived from the events by activity.ts. A slot is a quarter of an hour since 1970.
 CREATE TABLE activitySlot (slot INTEGER PRIMARY KEY, completed INTEGER NOT NULL, opened INTEGER NOT NULL);
@@ -135,4 +150,8 @@ CREATE TABLE unsentDelete (
 
 -- Values that belong to this device, as JSON.
 CREATE TABLE localValue (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
+
+${Object.values(SCATTERED_INDEXES)
+  .flatMap((indexes) => Object.values(indexes))
+  .join(";\n")};
 `;

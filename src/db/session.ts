@@ -1,15 +1,39 @@
 import sql, { join, raw, type Sql } from "sql-template-tag";
 
-import type { SqlValue } from "./connection";
+import type { SqlValue, Statement } from "./connection";
 import type { Pipeline } from "./pipeline";
+import { Turns } from "./turns";
 
 /** Runs statements on the connection. Only code inside the database's queue holds one. */
 export class Session {
+  readonly turns = new Turns();
+
   constructor(private readonly pipeline: Pipeline) {}
 
+  get canRepeat(): boolean {
+    return this.pipeline.canRepeat;
+  }
+
   /** A write that fails rejects a later call, and at the latest the commit. */
+  write(statement: Statement): Promise<void> {
+    return this.pipeline.write(statement);
+  }
+
   run(statement: Sql): Promise<void> {
-    return this.pipeline.write([statement.sql, statement.values as SqlValue[]]);
+    return this.write([statement.sql, statement.values as SqlValue[]]);
+  }
+
+  /** Has SQLite start on the writes so far, for when they are short to say and long to do. */
+  sendWrites(): void {
+    this.pipeline.sendWrites();
+  }
+
+  /** Lets input through between batches. */
+  async inBatches<Item>(items: readonly Item[], work: (batch: Item[]) => Promise<void>): Promise<void> {
+    for (const [index, batch] of batchesOf(items).entries()) {
+      if (index > 0) await this.turns.breathe();
+      await work(batch);
+    }
   }
 
   /** The result of a query that has one column and at most one row. */
@@ -47,7 +71,7 @@ export const asBoolean = (expression: string): string => `json(iif(${expression}
 export const asExactNumber = (expression: string): string => `json(printf('%!.17g', ${expression}))`;
 
 /** Rows per statement in a bulk write: few enough that preparing one never holds up input. */
-const BATCH_SIZE = 2000;
+export const BATCH_SIZE = 2000;
 
 export function batchesOf<Item>(items: readonly Item[]): Item[][] {
   const count = Math.ceil(items.length / BATCH_SIZE);

@@ -19,6 +19,7 @@ export function reportingStorageErrors(connection: Connection): Connection {
     throw new StorageError(cause);
   };
   return {
+    canRepeat: connection.canRepeat,
     exec: (sql) => connection.exec(sql).catch(fail),
     run: (statements) => connection.run(statements).catch(fail),
     close: () => connection.close(),

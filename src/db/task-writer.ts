@@ -1,17 +1,17 @@
-import sql, { type Sql } from "sql-template-tag";
+import sql from "sql-template-tag";
 
 import { searchable } from "@/domain/filter";
-import type { Elevations } from "@/domain/keywords";
-import type { Instant, Task } from "@/domain/records";
+import type { Task } from "@/domain/records";
 import { namesIn } from "@/domain/tokens";
-import { type Attachment, attachments } from "@/domain/tree";
 
-import { adjustGroups, type GroupCounts, parseGroupKey } from "./groups";
-import { LAYER } from "./layers";
-import { type Column, differing, insertRows, updateRows } from "./rows";
+import { lastRowNumber, loading } from "./bulk";
+import { GroupTally } from "./group-tally";
+import { mendTree } from "./mend-tree";
+import type { Reader } from "./reader";
+import { type Column, differing, inOrder, insertRows, updateRows, upsertRows } from "./rows";
 import { each, listOf, type Session } from "./session";
-import { columnNames, hasIdIn } from "./tables";
-import { attachmentOf, type CachedTask, cachedTasksWhere, deriveCache } from "./task-cache";
+import { columnNames } from "./tables";
+import { type CachedTask, deriveCache } from "./task-cache";
 
 interface TaskWrite extends CachedTask {
   before: CachedTask | undefined;
@@ -27,50 +27,38 @@ const COLUMNS: Column<CachedTask>[] = [
 
 /**
  * The only way that tasks are stored. It keeps all that is derived from them in step: groups, links, search words
- * and the shape of the tree. Gives the keywords that gained or lost a task.
+ * and the shape of the tree. `stored` holds those of them that exist. Gives the keywords that gained or lost a task.
  */
 export async function writeTasks(
-  db: Session,
+  db: Reader,
   tasks: readonly Task[],
-  elevations: Elevations,
-  now: Instant,
+  stored: ReadonlyMap<string, CachedTask>,
+  onStored?: (count: number) => void,
 ): Promise<Set<string>> {
-  const written = new Map(tasks.map((task) => [task.id, task]));
-  const [found, lastStoredRow] = await Promise.all([
-    cachedTasksWhere(db, hasIdIn("task", [...written.keys()])),
-    db.value<number>(sql`SELECT max(n) FROM task`),
+  // All reading comes first, so that SQLite can store one batch while the next is prepared.
+  const [tree, groups, lastStoredRow] = await Promise.all([
+    mendTree(db, tasks, stored),
+    GroupTally.open(db, tasks.length),
+    lastRowNumber(db, "task"),
   ]);
-  const stored = byId(found);
-  const reshaped = tasks.filter((task) => reshapesTree(task, stored.get(task.id)?.task));
-  const relatives = await relativesOf(db, reshaped);
-  const affected = [...relatives.map(({ task }) => written.get(task.id) ?? task), ...reshaped];
-  const attached = attachments(new Map(affected.map((task) => [task.id, task])));
-  for (const relative of relatives) {
-    const { id } = relative.task;
-    if (written.has(id) || attached.get(id) === attachmentOf(relative.cache)) continue;
-    written.set(id, relative.task);
-    stored.set(id, relative);
-  }
-
-  let lastRow = lastStoredRow ?? 0;
-  const writes = [...written.values()].map((task): TaskWrite => {
-    const before = stored.get(task.id);
-    const attachment: Attachment = attached.get(task.id) ?? (before ? attachmentOf(before.cache) : "top");
+  let lastRow = lastStoredRow;
+  const writeOf = (task: Task): TaskWrite => {
+    const before = stored.get(task.id) ?? tree.rehung.get(task.id);
     const { keyword, tag } = namesIn(task.text);
-    return {
-      task,
-      before,
-      tags: tag,
-      cache: deriveCache(task, before?.cache.n ?? ++lastRow, keyword, attachment, now),
-    };
-  });
-
-  const deltas = groupDeltas(writes);
-  const groupIds = await adjustGroups(db, deltas, elevations);
-  for (const { cache } of writes) cache.groupId = groupIds.get(cache.groupKey ?? "") ?? null;
-  await reindexText(db, writes);
-  await storeRows(db, writes);
-  return new Set([...deltas].flatMap(([key, { live }]) => (live === 0 ? [] : parseGroupKey(key).keywords)));
+    const cache = deriveCache(task, before?.cache.n ?? ++lastRow, keyword, tree.attachmentOf(task, before), db.now);
+    return { task, before, tags: tag, cache };
+  };
+  const written = tasks.concat([...tree.rehung.values()].map(({ task }) => task));
+  await loading(db, "task", tasks.length - stored.size, () =>
+    db.inBatches(written, async (batch) => {
+      const writes = batch.map(writeOf);
+      await groups.move(writes);
+      await reindexText(db, writes);
+      await storeRows(db, writes);
+      onStored?.(batch.length);
+    }),
+  );
+  return groups.store(db.keywords.elevations);
 }
 
 async function storeRows(db: Session, writes: readonly TaskWrite[]): Promise<void> {
@@ -79,50 +67,9 @@ async function storeRows(db: Session, writes: readonly TaskWrite[]): Promise<voi
     COLUMNS,
     edited.map((write) => [write, write.before ?? write]),
   );
-  if (changed.length > 0) await db.run(updateRows("task", [ROW_NUMBER, ...changed], edited));
+  await updateRows(db, "task", [ROW_NUMBER, ...changed], edited);
   const added = writes.filter(({ before }) => !before);
-  if (added.length > 0) await db.run(insertRows("task", [ROW_NUMBER, ...COLUMNS], added));
-}
-
-function byId(tasks: readonly CachedTask[]): Map<string, CachedTask> {
-  return new Map(tasks.map((cached) => [cached.task.id, cached]));
-}
-
-function reshapesTree(task: Task, before: Task | undefined): boolean {
-  return before?.parentId !== task.parentId || before.status !== task.status || before.deletedAt !== task.deletedAt;
-}
-
-/** The tasks' children and ancestors, and every loop of parents, since a change may have opened one. */
-async function relativesOf(db: Session, tasks: readonly Task[]): Promise<CachedTask[]> {
-  if (tasks.length === 0) return [];
-  const parentIds = tasks.flatMap(({ parentId }) => parentId ?? []);
-  return cachedTasksWhere(
-    db,
-    sql`t.n IN (
-      WITH RECURSIVE above(id) AS (
-        SELECT value FROM ${each(parentIds)}
-        UNION SELECT id FROM task WHERE looped
-        UNION SELECT p.parentId FROM above CROSS JOIN task p ON p.id = above.id WHERE p.parentId IS NOT NULL)
-      SELECT p.n FROM above CROSS JOIN task p ON p.id = above.id
-      UNION ALL SELECT c.n FROM ${each(tasks.map(({ id }) => id))} given CROSS JOIN task c ON c.parentId = given.value)`,
-  );
-}
-
-function groupDeltas(writes: readonly TaskWrite[]): Map<string, GroupCounts> {
-  const deltas = new Map<string, GroupCounts>();
-  const count = ({ groupKey, layer, asleep }: CachedTask["cache"], sign: 1 | -1): void => {
-    if (groupKey === null) return;
-    const delta = deltas.get(groupKey) ?? { listed: 0, open: 0, live: 0 };
-    if (layer === LAYER.top && !asleep) delta.listed += sign;
-    if (layer !== LAYER.done) delta.open += sign;
-    delta.live += sign;
-    deltas.set(groupKey, delta);
-  };
-  for (const { before, cache } of writes) {
-    if (before) count(before.cache, -1);
-    count(cache, 1);
-  }
-  return deltas;
+  await insertRows(db, "task", [ROW_NUMBER, ...COLUMNS], added);
 }
 
 /** Only live tasks have tag links and search words. */
@@ -130,7 +77,7 @@ async function reindexText(db: Session, writes: readonly TaskWrite[]): Promise<v
   const staleTags: [string, number][] = [];
   const staleWords: number[] = [];
   const tags: [string, number][] = [];
-  const words: Record<number, string> = {};
+  const words: [number, string][] = [];
   for (const { task, before, cache, tags: names } of writes) {
     const old = before?.task.deletedAt === null ? before.task : undefined;
     const isLive = task.deletedAt === null;
@@ -139,12 +86,14 @@ async function reindexText(db: Session, writes: readonly TaskWrite[]): Promise<v
     if (old && !isLive) staleWords.push(cache.n);
     if (!isLive) continue;
     for (const name of names) tags.push([name, cache.n]);
-    words[cache.n] = searchable(task.notes === "" ? task.text : `${task.text}\n${task.notes}`);
+    words.push([cache.n, searchable(task.notes === "" ? task.text : `${task.text}\n${task.notes}`)]);
   }
-  const pairs = (rows: unknown[]): Sql => sql`SELECT value ->> 0, value ->> 1 FROM ${each(rows)}`;
-  if (staleTags.length > 0) await db.run(sql`DELETE FROM taskTag WHERE (tag, task) IN (${pairs(staleTags)})`);
+  if (staleTags.length > 0) {
+    await db.run(
+      sql`DELETE FROM taskTag WHERE (tag, task) IN (SELECT value ->> 0, value ->> 1 FROM ${each(staleTags)})`,
+    );
+  }
   if (staleWords.length > 0) await db.run(sql`DELETE FROM taskWords WHERE task IN ${listOf(staleWords)}`);
-  if (tags.length > 0) await db.run(sql`INSERT OR IGNORE INTO taskTag ${pairs(tags)}`);
-  if (Object.keys(words).length === 0) return;
-  await db.run(sql`INSERT OR REPLACE INTO taskWords SELECT key, value FROM json_each(${JSON.stringify(words)})`);
+  await insertRows(db, "taskTag", inOrder("tag", "task"), tags, "DO NOTHING");
+  await upsertRows(db, "taskWords", inOrder("task", "words"), words);
 }

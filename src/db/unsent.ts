@@ -93,10 +93,6 @@ export async function markMissing(db: Session, table: Table, ids: readonly strin
   await db.run(sql`UPDATE unsentDelete SET rev = NULL WHERE tableName = ${table} AND id IN ${listOf(ids)}`);
 }
 
-export async function lastRowNumber(db: Session, table: Table): Promise<number> {
-  return (await db.value<number>(sql`SELECT max(rowid) FROM ${raw(table)}`)) ?? 0;
-}
-
 /**
  * Marks a range of rows as unknown to the server. `remember` keeps each row's revision and synced stamps in its base,
  * for a server that has only been put back. Running it twice does no harm.

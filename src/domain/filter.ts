@@ -31,6 +31,7 @@ const PLAIN_LETTERS: Record<string, string> = { ß: "ss", ø: "o", ł: "l", đ: 
 
 /** The form in which search compares text: without case or accents. */
 export function searchable(text: string): string {
+  if (!/[^\n -~]/.test(text)) return text.toLowerCase();
   return text
     .normalize("NFD")
     .toLowerCase()

@@ -1,13 +1,13 @@
-import type { Connection, SqlValue, Statement } from "@/db/connection";
+import type { Connection, Repeats, SqlValue, Statement } from "@/db/connection";
 
 export const DATABASE_FILE = "updraft.db";
 const MOST_STATEMENTS = 200;
-/** A commit is on disk before it is reported, and a large workspace stays in memory. */
-const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY;";
+/** A commit is on disk before it is reported, and the indexes of a large workspace stay in memory. */
+const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY;";
 
 export interface Prepared {
   /** Runs the statement to its end, and gives the first value of its result, if it has one. */
-  execute(params: SqlValue[]): Promise<SqlValue>;
+  execute(params: SqlValue[], repeats?: Repeats): Promise<SqlValue>;
   finalize(): Promise<unknown>;
 }
 
@@ -25,12 +25,12 @@ export async function connect(engine: Engine, platformPragmas: string): Promise<
   // Finalizing repeats the error of the statement's last run, which its caller has already had.
   const discard = (statement: Prepared) => statement.finalize().catch(() => {});
 
-  async function value([sql, params]: Statement): Promise<SqlValue> {
+  async function value([sql, params, repeats]: Statement): Promise<SqlValue> {
     const statement = prepared.get(sql) ?? (await engine.prepare(sql));
     prepared.delete(sql);
     let result: SqlValue;
     try {
-      result = await statement.execute(params);
+      result = await statement.execute(params, repeats);
     } catch (error) {
       await discard(statement);
       throw error;
@@ -45,6 +45,7 @@ export async function connect(engine: Engine, platformPragmas: string): Promise<
   }
 
   return {
+    canRepeat: engine.canRepeat,
     exec: engine.exec,
     async run(statements) {
       const results = [];

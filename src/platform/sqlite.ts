@@ -15,6 +15,6 @@ export async function openConnection(): Promise<Connection> {
       finalize: () => statement.finalizeAsync(),
     };
   }
-  const engine = { prepare, exec: (sql: string) => database.execAsync(sql), close: () => database.closeAsync() };
-  return connect(engine, "PRAGMA journal_mode = WAL;");
+  const exec = (sql: string): Promise<void> => database.execAsync(sql);
+  return connect({ canRepeat: false, prepare, exec, close: () => database.closeAsync() }, "PRAGMA journal_mode = WAL;");
 }

@@ -30,6 +30,7 @@ export const openConnection: typeof native.openConnection = async () => {
   if (!isSecureContext) throw new Error("A browser keeps Updraft's data only on https or localhost.");
   await ask({ type: "open" });
   return {
+    canRepeat: true,
     exec: async (sql) => void (await ask({ type: "exec", sql })),
     run: (statements) => ask({ type: "run", statements }),
     close: async () => void (await ask({ type: "close" })),

@@ -1,10 +1,24 @@
 import type { SqlValue } from "@/db/connection";
 
+export const SQLITE_DONE: number;
 export const SQLITE_ROW: number;
 export const wasmAddress: string;
 
-export function loadModule(options: { locateFile: () => string }): Promise<unknown>;
-export function apiOf(module: unknown): Api;
+export function loadModule(options: { locateFile: () => string }): Promise<Module>;
+export function apiOf(module: Module): Api;
+
+/** SQLite's C functions. */
+export interface Module {
+  HEAPU8: Uint8Array;
+  _sqlite3_malloc(bytes: number): number;
+  _sqlite3_free(address: number): void;
+  _sqlite3_bind_null(statement: number, index: number): number;
+  _sqlite3_bind_int(statement: number, index: number, value: number): number;
+  _sqlite3_bind_double(statement: number, index: number, value: number): number;
+  _sqlite3_bind_text(statement: number, index: number, address: number, bytes: number, destructor: number): number;
+  _sqlite3_step(statement: number): number;
+  _sqlite3_reset(statement: number): number;
+}
 
 /** Databases and statements are addresses in WebAssembly's memory. */
 export interface Api {
@@ -13,9 +27,7 @@ export interface Api {
   exec(database: number, sql: string): Promise<number>;
   close(database: number): Promise<number>;
   statements(database: number, sql: string, options: { unscoped: boolean }): AsyncIterable<number>;
-  bind_collection(statement: number, values: (SqlValue | bigint)[]): number;
   clear_bindings(statement: number): number;
-  step(statement: number): Promise<number>;
   column(statement: number, index: number): SqlValue;
   reset(statement: number): Promise<number>;
   finalize(statement: number): Promise<number>;

@@ -2,7 +2,8 @@ import { ownerOf, SIGNED_IN } from "@/account/state";
 import { eraseRecords } from "@/db/contents";
 import { TABLES } from "@/db/tables";
 import type { Transaction } from "@/db/transaction";
-import { lastRowNumber, markDeletesUnsynced, markUnsynced } from "@/db/unsent";
+import { lastRowNumber } from "@/db/bulk";
+import { markDeletesUnsynced, markUnsynced } from "@/db/unsent";
 import type { Workspace } from "@/workspace/workspace";
 
 import { BATCH } from "./batch";

@@ -68,7 +68,7 @@ const FIELDS = Object.fromEntries(
   TABLES.map((table) => [table, columnNames(table).filter((field) => !NEVER_SENT.has(field)) as string[]]),
 ) as Record<Table, string[]>;
 
-export const isTable = (name: string): name is Table => (TABLES as string[]).includes(name);
+const isTable = (name: string): name is Table => (TABLES as string[]).includes(name);
 
 export function toUpload(table: Table, record: Synced): Upload {
   const row: Upload = { ...record.extra, table, id: record.id, baseRev: record.rev };

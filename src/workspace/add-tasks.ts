@@ -1,7 +1,7 @@
 import { lineageOf } from "@/db/tree";
 import { newTask } from "@/domain/new-records";
 import { parseOutline } from "@/domain/outline";
-import type { Task } from "@/domain/records";
+import type { Filter, Task } from "@/domain/records";
 import { Refusal } from "@/domain/refusal";
 import { checkedRepeat } from "@/domain/repeat/checked";
 import { checkDepth, checkedDue, checkedNotes, checkedText } from "@/domain/task-input";
@@ -12,11 +12,22 @@ import { reopenLineages } from "./completion";
 import { taskIsGone } from "./find-task";
 import { type Linked, linkTokens } from "./link-tokens";
 import { seedSortKeys } from "./seed-sort-keys";
+import { positionOf } from "./task-queries";
 import type { Outcome, Workspace } from "./workspace";
 
 export type TaskInput = Pick<Task, "text"> & Partial<Pick<Task, "parentId" | "notes" | "dueAt" | "repeat">>;
 
-export function addTask(workspace: Workspace, input: TaskInput): Promise<Outcome<Linked & { id: string }>> {
+export interface AddedTask extends Linked {
+  id: string;
+  /** Where it landed in the list that was asked about, from 1. Null if that does not show it, or none was. */
+  position: number | null;
+}
+
+export function addTask(
+  workspace: Workspace,
+  input: TaskInput,
+  list?: { filter?: Filter },
+): Promise<Outcome<AddedTask>> {
   return workspace.change("Add task", async (change) => {
     const { parentId = null, notes = "", dueAt = null, repeat = null } = input;
     const [createdAt = change.now] = workspace.creationTimes(1, change.now);
@@ -28,7 +39,8 @@ export function addTask(workspace: Workspace, input: TaskInput): Promise<Outcome
       repeat: checkedRepeat(repeat),
     };
     checkDepth((await openParent(change, parentId)) + 1);
-    return { id: task.id, ...(await insertTasks(change, [task])) };
+    const linked = await insertTasks(change, [task]);
+    return { id: task.id, ...linked, position: list ? await positionOf(change.db, task.id, list.filter) : null };
   });
 }
 
@@ -98,7 +110,7 @@ async function openParent(change: Change, id: string | null): Promise<number> {
 }
 
 /** Stores new tasks with their sort keys, keywords, tags and events. */
-export async function insertTasks(change: Change, tasks: readonly Task[]): Promise<Linked> {
+async function insertTasks(change: Change, tasks: readonly Task[]): Promise<Linked> {
   const linked = await linkTokens(
     change,
     tasks.map(({ text }) => text),

@@ -1,5 +1,5 @@
 import type { Reader } from "@/db/reader";
-import type { Transaction } from "@/db/transaction";
+import type { PutOptions, Transaction } from "@/db/transaction";
 import { newEvent } from "@/domain/new-records";
 import type { ActivityEvent, EventType, Instant, JsonObject, Patch, Records, Synced, Table } from "@/domain/records";
 import { applyPatch, changedFields, type WriteKind } from "@/domain/stamps";
@@ -31,11 +31,15 @@ export class Change {
     return this.db.now;
   }
 
-  /** The records must not exist yet. */
-  async create<T extends Table>(table: T, records: readonly Records[T][]): Promise<void> {
+  /** The records must not exist yet, and no two may share an id. */
+  async create<T extends Table>(
+    table: T,
+    records: readonly Records[T][],
+    onStored?: PutOptions["onStored"],
+  ): Promise<void> {
     if (records.length === 0) return;
     this.steps.push({ table, kind: "create", ids: records.map(({ id }) => id) });
-    await this.db.put(table, records);
+    await this.db.put(table, records, { areNew: true, onStored });
   }
 
   /** Each record must have been read since it was last written. Fields that already hold their value are left alone. */

@@ -142,13 +142,13 @@ export class Participant {
     const write = database.write.bind(database);
     const watch = (tx: Transaction): Transaction => {
       const put = tx.put.bind(tx);
-      tx.put = async (table, records) => {
+      tx.put = async (table, records, options) => {
         const stored = await tx.get(
           table,
           records.map(({ id }) => id),
         );
         const before = new Map(stored.map((record) => [record.id, record]));
-        await put(table, records);
+        await put(table, records, options);
         tx.afterCommit.push(() => {
           for (const after of records) this.scene.ledger.wrote(this.name, tx.now, table, before.get(after.id), after);
         });

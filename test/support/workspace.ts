@@ -12,9 +12,9 @@ import { openSqlite } from "./sqlite";
 export const NOW = Date.parse("2027-03-10T10:00:00+01:00");
 
 /** A device of its own: real SQLite, a clock that the test sets, and ids that repeat from run to run. */
-export async function openDevice({ file = ":memory:", now = NOW, pro = false, name = "id" } = {}) {
+export async function openDevice({ file = ":memory:", now = NOW, pro = false, name = "id", canRepeat = false } = {}) {
   const clock = { now };
-  const connection = openSqlite(file);
+  const connection = openSqlite(file, canRepeat);
   let lastId = 0;
   const newId = () => `${name}${String(++lastId).padStart(6, "0")}`;
   const workspace = await Workspace.open({ connection, now: () => clock.now, newId });

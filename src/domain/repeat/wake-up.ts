@@ -21,7 +21,7 @@ export function withWakeUp(
 }
 
 /** Whether the task's snooze is its repeat's doing, and not a person's. */
-export function sleepsForRepeat({ repeat, snoozedUntil }: Pick<Task, "repeat" | "snoozedUntil">): boolean {
+function sleepsForRepeat({ repeat, snoozedUntil }: Pick<Task, "repeat" | "snoozedUntil">): boolean {
   return snoozedUntil !== null && repeat?.wakesAt === snoozedUntil;
 }
 

@@ -56,7 +56,7 @@ function ending({ count, until }: Rule): string {
 }
 
 /** "2nd", "last", "2nd last". */
-export function place(nth: number): string {
+function place(nth: number): string {
   if (nth > 0) return ordinal(nth);
   return nth === -1 ? "last" : `${ordinal(-nth)} last`;
 }

@@ -1,5 +1,4 @@
 import { livenessOf } from "@/db/presence";
-import { batchesOf } from "@/db/session";
 import type { Table } from "@/domain/records";
 import type { IncomingFile } from "@/platform/picker.types";
 import type { Workspace } from "@/workspace/workspace";
@@ -67,23 +66,21 @@ export async function previewImport(
       ),
     );
 
-  for (const batch of batchesOf(tasks)) {
-    const isLive = await liveness("task", batch);
-    job.throwIfCancelled();
-    for (const task of batch) {
-      const here = isLive.get(task.id);
-      if (here || (here === false && task.deletedAt !== null)) counts.present++;
-      else if (task.deletedAt !== null) counts.deleted++;
-      else {
-        counts[task.status]++;
-        counts.subtasks += Number(task.parentId !== null);
-        counts.returning += Number(here === false);
-        countNames(census, task);
-        const samples = task.status === "open" && task.parentId === null ? openSamples : otherSamples;
-        if (samples.length < SAMPLES) samples.push(task);
-      }
+  const isLive = await liveness("task", tasks);
+  await job.each(tasks, (task) => {
+    const here = isLive.get(task.id);
+    if (here || (here === false && task.deletedAt !== null)) counts.present++;
+    else if (task.deletedAt !== null) counts.deleted++;
+    else {
+      counts[task.status]++;
+      counts.subtasks += Number(task.parentId !== null);
+      counts.returning += Number(here === false);
+      countNames(census, task);
+      const samples = task.status === "open" && task.parentId === null ? openSamples : otherSamples;
+      if (samples.length < SAMPLES) samples.push(task);
     }
-  }
+  });
+  job.throwIfCancelled();
   for (const table of ["keyword", "savedView"] as const) {
     const live = backup?.records[table].filter(({ deletedAt }) => deletedAt === null) ?? [];
     if (live.length > 0)

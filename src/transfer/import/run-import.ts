@@ -1,14 +1,14 @@
 import type { Reader } from "@/db/reader";
 import { batchesOf } from "@/db/session";
 import { newEvent } from "@/domain/new-records";
-import type { ActivityEvent, Due, Task } from "@/domain/records";
+import type { ActivityEvent, Due, EventType, Instant, Task } from "@/domain/records";
 import { SORT_KEY_STEP, undatedSortKey } from "@/domain/sort-key";
 import type { Change } from "@/workspace/change";
 import { linkKeywords, linkTags } from "@/workspace/link-tokens";
 import { seedSortKeys } from "@/workspace/seed-sort-keys";
 import type { Outcome, Workspace } from "@/workspace/workspace";
 
-import { bring, bringTasks } from "./bring";
+import { bring, bringTasks, progressOf } from "./bring";
 import type { Job } from "../job";
 import { type Choices, chosenText, namesOfKind, trackedNames } from "./names";
 import { restore } from "./own/restore";
@@ -59,22 +59,18 @@ async function addTasks(change: Change, { tasks, census }: Preview, choices: Cho
     base: null,
     extra: null,
   });
-  const historyOf = ({ id, createdAt, completedAt, isTimeless }: Incoming): ActivityEvent[] => {
-    const events = isTimeless ? [] : [newEvent(`${id}.c`, "created", id, createdAt)];
-    if (!isTimeless && completedAt !== null) events.push(newEvent(`${id}.d`, "completed", id, completedAt));
-    for (const event of events) Object.assign(event, { updatedAt: now, stamps });
-    return events;
-  };
+  const { ofTasks, ofEvents } = progressOf(job, tasks.length, tasks.length);
+  const { arrived, staying } = await bringTasks(change, await job.map(tasks, recordOf), ofTasks);
 
-  let [done, arrived] = [0, 0];
-  for (const batch of batchesOf(tasks)) {
-    const { added, revived } = await bringTasks(change, batch.map(recordOf));
-    const ids = added.length === batch.length ? null : new Set([...added, ...revived].map(({ id }) => id));
-    await bring(change, "activityEvent", batch.filter(({ id }) => ids?.has(id) ?? true).flatMap(historyOf));
-    arrived += added.length + revived.length;
-    job.onProgress((done += batch.length) / tasks.length);
-    job.throwIfCancelled();
-  }
+  const events: ActivityEvent[] = [];
+  const log = (id: string, type: EventType, taskId: string, at: Instant): unknown =>
+    events.push(Object.assign(newEvent(id, type, taskId, at), { updatedAt: now, stamps }));
+  await job.each(tasks, ({ id, createdAt, completedAt, isTimeless }) => {
+    if (isTimeless || staying.has(id)) return;
+    log(`${id}.c`, "created", id, createdAt);
+    if (completedAt !== null) log(`${id}.d`, "completed", id, completedAt);
+  });
+  await bring(change, "activityEvent", events, ofEvents);
   return arrived;
 }
 

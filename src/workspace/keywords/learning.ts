@@ -60,7 +60,7 @@ export function orderKeywords(workspace: Workspace, names: readonly string[]): P
   return workspace.change("Order keywords", (change) => setElevations(change, spread, "order"));
 }
 
-export const TREND_DAYS = 7;
+const TREND_DAYS = 7;
 
 /** How far each keyword has risen or fallen in the last week. Keys have their `@`, so no name can pass for a built-in property. */
 export const keywordTrendsQuery: Query<Record<string, number>> = {

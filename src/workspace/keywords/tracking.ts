@@ -7,7 +7,7 @@ import { keepScores, scoresOf } from "../moves/hold";
 import type { Outcome, Workspace } from "@/workspace/workspace";
 import { liveKeyword, saveKeywords } from "./save";
 
-export class KeywordLimitRefusal extends Refusal {
+class KeywordLimitRefusal extends Refusal {
   constructor(limit: number | null) {
     super(`The free plan tracks ${limit} keywords. Untrack one first, or get Pro.`);
   }

@@ -6,6 +6,7 @@ import type { Due, Synced, Task } from "@/domain/records";
 import { sameValue } from "@/domain/stamps";
 
 import type { Change } from "../change";
+import { distinct } from "../find-task";
 import { childrenByParent, nextRound, withSortKeys } from "./rounds";
 
 const idsOf = (tasks: readonly Task[]): string[] => tasks.map(({ id }) => id);
@@ -37,7 +38,7 @@ export async function openSuccessors(change: Change, completed: readonly Task[])
   });
 
   const made = rounds.map(({ copies }) => copies);
-  await store(change, await withSortKeys(change, made.flat()));
+  await store(change, await withSortKeys(change, distinct(made.flat())));
   if (made.length > 0) change.spareOnUndo((db) => changedRounds(db, made));
   return rounds.map(({ dueAt }) => dueAt);
 }

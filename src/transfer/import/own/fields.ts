@@ -35,7 +35,7 @@ const EVENT_TYPES = Object.keys({
 
 export const isBlank = (value: unknown): boolean => value == null || value === "";
 
-export const orElse =
+const orElse =
   (check: Check, fallback: unknown): Check =>
   (value, dates) =>
     isBlank(value) ? fallback : check(value, dates);

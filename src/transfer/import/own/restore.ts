@@ -1,4 +1,3 @@
-import { batchesOf } from "@/db/session";
 import { DEFAULT_ELEVATION } from "@/domain/keywords";
 import { newRecord } from "@/domain/new-records";
 import type { Keyword, Records, Table } from "@/domain/records";
@@ -8,13 +7,10 @@ import type { Change } from "@/workspace/change";
 import { linkKeywords, linkTags } from "@/workspace/link-tokens";
 import { CHOSEN_SETTINGS } from "@/workspace/settings";
 
-import { bring, bringTasks } from "../bring";
+import { bring, bringTasks, progressOf } from "../bring";
 import type { Job } from "../../job";
 import { type Census, namesFrom } from "../names";
 import type { Backup, Bare } from "./backup";
-
-/** An event takes about this share of a task's time to store. */
-const EVENT_COST = 0.4;
 
 /** With no stamp, nothing in an old export outranks an edit or a delete made since. */
 function unsynced<T extends Table>(record: Bare<T>): Records[T] {
@@ -39,27 +35,16 @@ export async function restore(
   await linkTags(change, without(namesFrom(census, ["tag"]), records.tag));
   await bring(change, "savedView", records.savedView.map(unsynced<"savedView">));
 
-  let [done, arrived, hasRevived] = [0, 0, false];
-  const total = records.task.length + records.activityEvent.length * EVENT_COST;
-  const advance = (by: number): void => {
-    job.onProgress((done += by) / total);
-    job.throwIfCancelled();
-  };
-  /** The history of a task that stays as it is here would no longer match it. */
-  const staying = new Set<string | null>();
-  for (const batch of batchesOf(records.task)) {
-    const { added, revived } = await bringTasks(change, batch.map(unsynced<"task">));
-    const moving = new Set([...added, ...revived].map(({ id }) => id));
-    for (const { id } of batch) if (!moving.has(id)) staying.add(id);
-    arrived += revived.length + added.filter(({ deletedAt }) => deletedAt === null).length;
-    hasRevived ||= revived.length > 0;
-    advance(batch.length);
-  }
-  for (const batch of batchesOf(records.activityEvent)) {
-    const events = batch.filter(({ taskId }) => !staying.has(taskId)).map(unsynced<"activityEvent">);
-    await bring(change, "activityEvent", events, hasRevived);
-    advance(batch.length * EVENT_COST);
-  }
+  const { ofTasks, ofEvents } = progressOf(job, records.task.length, records.activityEvent.length);
+  const { arrived, revived, staying } = await bringTasks(
+    change,
+    await job.map(records.task, unsynced<"task">),
+    ofTasks,
+  );
+  // The history of a task that stays as it is here would no longer match it.
+  const history = records.activityEvent.filter(({ taskId }) => !staying.has(taskId));
+  const events = await job.map(history, unsynced<"activityEvent">);
+  await bring(change, "activityEvent", events, { ...ofEvents, mayRevive: revived.length > 0 });
   const copies = records.textCopy.filter(({ taskId }) => !staying.has(taskId));
   await bring(change, "textCopy", copies.map(unsynced<"textCopy">));
   await restoreSettings(change, settings);

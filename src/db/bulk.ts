@@ -1,0 +1,42 @@
+// Short cuts for a write that dwarfs its table, such as a first import.
+import sql, { raw } from "sql-template-tag";
+
+import type { Table } from "@/domain/records";
+
+import { SCATTERED_INDEXES } from "./schema";
+import { BATCH_SIZE, type Session } from "./session";
+
+const TIMES_THE_TABLE = 4;
+
+/** No table has more rows than this. */
+export async function lastRowNumber(db: Session, table: Table | "taskGroup"): Promise<number> {
+  return (await db.value<number>(sql`SELECT max(rowid) FROM ${raw(table)}`)) ?? 0;
+}
+
+export async function dwarfs(db: Session, count: number, table: Table): Promise<boolean> {
+  return count > BATCH_SIZE && count > TIMES_THE_TABLE * (await lastRowNumber(db, table));
+}
+
+/** The values that are worth looking up in a column. If they dwarf the table, it is cheaper to read the column. */
+export async function worthSeeking(
+  db: Session,
+  values: readonly string[],
+  table: Table,
+  column: "id" | "parentId" | "taskId",
+): Promise<readonly string[]> {
+  if (!(await dwarfs(db, values.length, table))) return values;
+  const held = new Set(await db.jsonRows(sql`SELECT json_quote(${raw(column)}) AS item FROM ${raw(table)}`));
+  return values.filter((value) => held.has(value));
+}
+
+/**
+ * Runs the writes of `count` new rows. If they dwarf the table, its scattered indexes are built after them, which is
+ * several times as quick as keeping those up to date. So `write` must not read the table.
+ */
+export async function loading(db: Session, table: Table, count: number, write: () => Promise<void>): Promise<void> {
+  const indexes = Object.entries((await dwarfs(db, count, table)) ? (SCATTERED_INDEXES[table] ?? {}) : {});
+  for (const [name] of indexes) await db.run(raw(`DROP INDEX ${name}`));
+  await write();
+  for (const [, create] of indexes) await db.run(raw(create));
+  if (indexes.length > 0) db.sendWrites();
+}

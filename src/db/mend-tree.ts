@@ -1,0 +1,65 @@
+import sql from "sql-template-tag";
+
+import type { Task } from "@/domain/records";
+import { type Attachment, attachments } from "@/domain/tree";
+
+import { worthSeeking } from "./bulk";
+import { each, type Session } from "./session";
+import { attachmentOf, type CachedTask, cachedTasksWhere } from "./task-cache";
+
+/** The shape that the tree will have once some tasks are written. */
+export interface MendedTree {
+  /** Other tasks, which come to show under their parent or cease to. */
+  rehung: Map<string, CachedTask>;
+  attachmentOf(task: Task, before: CachedTask | undefined): Attachment;
+}
+
+export async function mendTree(
+  db: Session,
+  tasks: readonly Task[],
+  stored: ReadonlyMap<string, CachedTask>,
+): Promise<MendedTree> {
+  const reshaped = tasks.filter((task) => reshapesTree(task, stored.get(task.id)?.task));
+  const relatives = await relativesOf(db, reshaped);
+  const nodes = new Map(relatives.map(({ task }) => [task.id, task]));
+  const parentIds = new Set(parentIdsOf([...nodes.values()]).concat(parentIdsOf(reshaped)));
+  for (const task of reshaped) {
+    if (task.parentId !== null || parentIds.has(task.id) || nodes.has(task.id)) nodes.set(task.id, task);
+  }
+  const attached = attachments(nodes);
+  const rehung = relatives.filter(
+    ({ task, cache }) => !stored.has(task.id) && attached.get(task.id) !== attachmentOf(cache),
+  );
+  return {
+    rehung: new Map(rehung.map((relative) => [relative.task.id, relative])),
+    attachmentOf: ({ id, parentId }, before) =>
+      parentId === null ? "top" : (attached.get(id) ?? (before ? attachmentOf(before.cache) : "top")),
+  };
+}
+
+const parentIdsOf = (tasks: readonly Task[]): string[] =>
+  tasks.map(({ parentId }) => parentId).filter((id) => id !== null);
+
+function reshapesTree(task: Task, before: Task | undefined): boolean {
+  return before?.parentId !== task.parentId || before.status !== task.status || before.deletedAt !== task.deletedAt;
+}
+
+/** The tasks' children and ancestors, and every loop of parents, since a change may have opened one. */
+async function relativesOf(db: Session, tasks: readonly Task[]): Promise<CachedTask[]> {
+  if (tasks.length === 0) return [];
+  const ids = tasks.map(({ id }) => id);
+  const [parentIds, withChildren] = await Promise.all([
+    worthSeeking(db, parentIdsOf(tasks), "task", "id"),
+    worthSeeking(db, ids, "task", "parentId"),
+  ]);
+  return cachedTasksWhere(
+    db,
+    sql`t.n IN (
+      WITH RECURSIVE above(id) AS (
+        SELECT value FROM ${each(parentIds)}
+        UNION SELECT id FROM task WHERE looped
+        UNION SELECT p.parentId FROM above CROSS JOIN task p ON p.id = above.id WHERE p.parentId IS NOT NULL)
+      SELECT p.n FROM above CROSS JOIN task p ON p.id = above.id
+      UNION ALL SELECT c.n FROM ${each(withChildren)} given CROSS JOIN task c ON c.parentId = given.value)`,
+  );
+}
