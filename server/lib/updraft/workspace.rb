@@ -4,6 +4,8 @@ module Updraft
   # One account's synced data. Every query on it is made here, so none can forget whose data it reads.
   class Workspace
     BATCHES_KEPT_PER_SESSION = 20
+    # PostgreSQL's driver holds a whole result at once.
+    ROWS_A_READ = 500
 
     attr_reader :account
 
@@ -25,9 +27,11 @@ module Updraft
       bytes = 0
       changes.group_by(&:table).to_h do |table, own|
         found = {} #: Hash[String, record]
-        with_ids(table, own.map(&:id)).each do |record|
-          found[record[:id]] = record
-          raise too_much_named if (bytes += record[:bytes] - Rows::Table::ROW_BYTES) > Rows::Batch::MAX_BYTES
+        own.map(&:id).uniq.each_slice(ROWS_A_READ) do |ids|
+          with_ids(table, ids).each do |record|
+            found[record[:id]] = record
+            raise too_much_named if (bytes += record[:bytes] - Rows::Table::ROW_BYTES) > Rows::Batch::MAX_BYTES
+          end
         end
         [table, found]
       end
@@ -105,7 +109,7 @@ module Updraft
       return owned(table.sql_name).where(id: ids) unless Database.postgres?(@db)
 
       # Given a long IN list, PostgreSQL reads all of an account that has outgrown its statistics. This is one probe an id.
-      wanted = Sequel.function(:json_array_elements_text, JSON.generate(ids.uniq)).as(:wanted)
+      wanted = Sequel.function(:json_array_elements_text, JSON.generate(ids)).as(:wanted)
       found = owned(table.sql_name).where(id: Sequel[:wanted][:value]).limit(1).lateral.as(:found)
       @db.from(wanted, found).select_all(:found).from_self
     end

@@ -5,6 +5,8 @@ module Updraft
     # Writes many synced rows at once, by each database's fastest route that keeps doubles exact.
     module Upsert
       KEY = %i[user_id id].freeze
+      # Each PostgreSQL connection keeps a buffer as large as the largest statement that it has sent.
+      STATEMENT_BYTES = 1024 * 1024
 
       class << self
         def call(db, table, records)
@@ -15,13 +17,18 @@ module Updraft
 
           if Database.postgres?(db)
             source = "SELECT #{names.join(", ")} FROM json_populate_recordset(NULL::#{table.sql_name}, $1)"
-            db.execute("#{insert} #{source} #{on_conflict}", arguments: [JSON.generate(records)])
+            slices_of(records).each { |slice| db.execute("#{insert} #{source} #{on_conflict}", arguments: [JSON.generate(slice)]) }
           else
             step_through(db, "#{insert} VALUES (#{names.map { "?" }.join(", ")}) #{on_conflict}", table.columns, records)
           end
         end
 
         private
+
+        def slices_of(records)
+          bytes = 0
+          records.group_by { |record| (bytes += record[:bytes]) / STATEMENT_BYTES }.values
+        end
 
         def step_through(db, sql, columns, records)
           db.synchronize do |connection|
