@@ -1,10 +1,10 @@
 import { useState } from "react";
 import type { Page, TaskRow } from "@/domain/task-row";
-import { useWorkspace } from "@/runtime/provider";
+import { useServices } from "@/runtime/provider";
 import type { Paged } from "@/runtime/use-paged";
 import type { Moves } from "./use-moves";
 
-type Held = Page<TaskRow | undefined> & { lifted?: TaskRow };
+type Held = Page<TaskRow | undefined> & { lifted?: TaskRow; dropped?: { id: string; index: number } };
 
 export interface DragOrder {
   total: number;
@@ -18,9 +18,10 @@ export interface DragOrder {
  * the dropped order until the committed one has been read.
  */
 export function useDragOrder(paged: Paged<TaskRow>, moves: Moves): DragOrder {
-  const workspace = useWorkspace();
+  const { queryCache } = useServices();
   const [held, setHeld] = useState<Held | null>(null);
   const { page } = paged;
+  if (held?.dropped && paged.rowAt(held.dropped.index)?.id === held.dropped.id) setHeld(null);
   const heldIds = new Set(held?.rows.map((row) => row?.id));
 
   const rowAt = (index: number): TaskRow | undefined => {
@@ -34,18 +35,20 @@ export function useDragOrder(paged: Paged<TaskRow>, moves: Moves): DragOrder {
     const step = Math.sign(to - from);
     const isBetween = (index: number) => index >= Math.min(from, to) && index <= Math.max(from, to);
     const droppedAt = (index: number) => (index === to ? moved : rowAt(isBetween(index) ? index + step : index));
-    const dropped = { ...page, rows: page.rows.map((_, place) => droppedAt(page.offset + place)) };
-    setHeld(dropped);
+    const rows = page.rows.map((_, place) => droppedAt(page.offset + place));
+    const shown = { ...page, rows, dropped: { id: moved.id, index: to } };
+    setHeld(shown);
+    // The task may also fail to move, or end up elsewhere.
     void moves
       .past(moved.id, passed.id, step < 0 ? "up" : "down")
-      // The list's own read was queued by the commit, so it is done when this one gets its turn.
-      .then(() => workspace.read(async () => setHeld((now) => (now === dropped ? null : now))));
+      .then(() => queryCache.refetchQueries({ fetchStatus: "fetching" }, { cancelRefetch: false }))
+      .then(() => setHeld((now) => (now === shown ? null : now)));
   };
 
   return {
     total: (held ?? page)?.total ?? 0,
     rowAt,
-    onLift: (index) => setHeld(page ? { ...(held ?? page), lifted: rowAt(index) } : null),
+    onLift: (index) => setHeld(page ? { ...(held ?? page), lifted: rowAt(index), dropped: undefined } : null),
     onDrop,
   };
 }
