@@ -40,7 +40,7 @@ export function AddField({ label, parentId = null, start = "", filter, inline, o
   const [text, setDraft] = useDraft(`add:${parentId ?? ""}`);
   const [focused, setFocused] = useState(false);
   const [error, setError] = useState<string | null>(null);
-  const { addOne, addLines } = useAddTasks(parentId);
+  const { addOne, addLines } = useAddTasks(parentId, filter);
   const hasKeyboard = useWide() && process.env.EXPO_OS === "web";
   const { explain } = useCommand();
 

@@ -1,8 +1,9 @@
+import type { Filter } from "@/domain/records";
 import { namesIn } from "@/domain/tokens";
 import { countOf } from "@/domain/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { useToast } from "@/ui";
-import { addOutline, addTask, type TaskInput } from "@/workspace/add-tasks";
+import { addOutline, addTask, type AddedTask, type TaskInput } from "@/workspace/add-tasks";
 import { setLocalValue, type LocalValue } from "@/workspace/settings";
 import type { Outcome } from "@/workspace/workspace";
 import { useCommand } from "./use-command";
@@ -10,7 +11,7 @@ import { useKeywordLimit } from "./use-keyword-limit";
 
 const TAG_HINT_SHOWN: LocalValue<boolean> = { key: "tagHintShown", initial: false };
 
-export type Added = Outcome<{ id: string }>;
+export type Added = Outcome<AddedTask>;
 
 export interface AddTasks {
   /** Both reject if nothing was added. */
@@ -19,7 +20,7 @@ export interface AddTasks {
 }
 
 /** Adding, with what the person needs to hear about the keywords and tags that they used. */
-export function useAddTasks(parentId: string | null): AddTasks {
+export function useAddTasks(parentId: string | null, filter?: Filter): AddTasks {
   const workspace = useWorkspace();
   const toast = useToast();
   const { announce } = useCommand();
@@ -37,7 +38,7 @@ export function useAddTasks(parentId: string | null): AddTasks {
 
   return {
     async addOne(input) {
-      const added = await addTask(workspace, { ...input, parentId });
+      const added = await addTask(workspace, { ...input, parentId }, { filter });
       keywordLimit.offer(added.untracked);
       // The task is saved, and the hint can wait for another.
       hintIfOnlyTagged(input.text).catch(() => undefined);

@@ -18,16 +18,14 @@ export function useLanding(
   const { announce } = useCommand();
   const moves = useMoves(filter);
   const openTask = useOpenTask();
-  const locate = (id: string) => workspace.read((db) => positionOf(db, id, filter)).catch(() => null);
 
   async function show(id: string): Promise<void> {
-    const position = await locate(id);
+    const position = await workspace.read((db) => positionOf(db, id, filter)).catch(() => null);
     if (position === null || !list.current?.show(id, position - 1)) openTask(id);
   }
 
-  return async (added) => {
-    const { id } = added;
-    const position = await locate(id);
+  return (added) => {
+    const { id, position } = added;
     const isInView = position !== null && (list.current?.isInView(position - 1) ?? true);
     const toTop = { label: "Move to top", onPress: () => void moves.toTop(id).then((moved) => moved && show(id)) };
     announce(added, {
