@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support";
 import { violationsIn } from "./support/axe";
+import { answer } from "./support/editor";
 import { buyPro } from "./support/pro";
 import { checkboxOf, chooseFromRowMenu, pasteTasks, quickAdd, rowOf, toasts } from "./support/tasks";
 
@@ -49,6 +50,17 @@ async function visitEverything(page: Page, check: (place: string) => Promise<voi
   await rowOf(page, DRAFT).getByRole("button").first().press("Enter");
   await page.getByRole("list", { name: "Subtasks", exact: true }).getByRole("listitem").waitFor();
   await check("the editor");
+  const sheet = page.getByRole("dialog");
+  await button("Due date").click();
+  await sheet.getByRole("group", { name: "The coming weeks" }).waitFor();
+  await check("the due date");
+  await answer(page, "Pick a date", "Add time");
+  await check("a date and time");
+  await answer(page, "Cancel");
+  await button("Repeat").click();
+  await answer(page, "Custom");
+  await sheet.getByRole("radio", { name: "On a date" }).click();
+  await check("a custom repeat");
 
   await page.goto("/search");
   await page.getByRole("textbox", { name: "Search" }).fill("@home");

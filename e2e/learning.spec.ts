@@ -1,4 +1,5 @@
 import { expect, test } from "./support";
+import { violationsIn } from "./support/axe";
 import { addTasks, checkboxOf, chooseFromRowMenu, drag, expectOrder, pasteTasks, toasts } from "./support/tasks";
 
 test.beforeEach(({ page }) => page.goto("/"));
@@ -37,6 +38,7 @@ test("Keywords offers a fit of the moves, with a preview and one undo @desktop",
   await expect(page.getByRole("list", { name: "Before and after" }).getByRole("listitem").first()).toContainText(
     "@work",
   );
+  expect(await violationsIn(page)).toEqual([]);
   await page.getByRole("button", { name: "Accept" }).click();
   await expect(first).toContainText("@work");
   await page.getByRole("button", { name: "Undo" }).click();

@@ -1,5 +1,5 @@
 import Check from "lucide-react-native/icons/check";
-import type { KeyboardEvent } from "react";
+import { Fragment, type KeyboardEvent, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Answering, Question } from "./dialog-forms";
 import { Icon, type Glyph } from "./icon";
@@ -19,8 +19,11 @@ export interface Choice {
   disabled?: boolean;
 }
 
+export type Option<T> = Choice & { value: T };
+
 export interface ChooseOptions<T> extends Question {
-  options: readonly (Choice & { value: T })[];
+  /** A function draws choices of its own in that place, such as a calendar. */
+  options: readonly (Option<T> | ((answer: (value: T) => void) => ReactNode))[];
   anchor?: Anchor;
 }
 
@@ -36,20 +39,24 @@ export function ChooseDialog<T>({ title, message, options, anchor, answer }: Cho
 export function Choices<T>({ options, answer }: Pick<ChooseOptions<T>, "options"> & Answering<T>) {
   return (
     <View style={styles.options} {...(process.env.EXPO_OS === "web" && { onKeyDown: moveFocusWithArrows })}>
-      {options.map((option, index) => (
-        <ListRow
-          key={index}
-          title={option.label}
-          value={option.detail}
-          icon={option.icon}
-          destructive={option.destructive}
-          disabled={option.disabled}
-          aria-current={option.selected}
-          trailing={option.selected && <Icon icon={Check} color="accent" />}
-          onPress={() => answer(option.value)}
-          style={styles.option}
-        />
-      ))}
+      {options.map((option, index) =>
+        typeof option === "function" ? (
+          <Fragment key={index}>{option(answer)}</Fragment>
+        ) : (
+          <ListRow
+            key={index}
+            title={option.label}
+            value={option.detail}
+            icon={option.icon}
+            destructive={option.destructive}
+            disabled={option.disabled}
+            aria-current={option.selected}
+            trailing={option.selected && <Icon icon={Check} color="accent" />}
+            onPress={() => answer(option.value)}
+            style={styles.option}
+          />
+        ),
+      )}
     </View>
   );
 }
@@ -57,7 +64,7 @@ export function Choices<T>({ options, answer }: Pick<ChooseOptions<T>, "options"
 function moveFocusWithArrows(event: KeyboardEvent<HTMLElement>) {
   if (event.key !== "ArrowDown" && event.key !== "ArrowUp") return;
   event.preventDefault();
-  const buttons = [...event.currentTarget.querySelectorAll<HTMLElement>("button:enabled")];
+  const buttons = [...event.currentTarget.querySelectorAll<HTMLElement>("button:enabled:not([tabindex='-1'])")];
   const next = buttons.indexOf(event.target as HTMLElement) + (event.key === "ArrowDown" ? 1 : -1);
   buttons.at(next % buttons.length)?.focus();
 }

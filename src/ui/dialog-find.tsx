@@ -1,13 +1,13 @@
 import Search from "lucide-react-native/icons/search";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Choices, type ChooseOptions } from "./dialog-choose";
+import { Choices, type Option } from "./dialog-choose";
 import type { Answering } from "./dialog-forms";
 import { SheetFrame } from "./sheet-frame";
 import { Text } from "./text";
 import { TextField } from "./text-field";
 
-type Options<T> = ChooseOptions<T>["options"];
+type Options<T> = readonly Option<T>[];
 
 export interface FindOptions<T> {
   title: string;

@@ -8,6 +8,7 @@ import { useReducedMotion } from "./reduced-motion";
 import { Heading } from "./text";
 import { makeStyles, radius, space, useWide } from "./theme";
 import { usePresenting } from "./use-presenting";
+import { usePullDown } from "./use-pull-down";
 
 /** A point in the window. */
 export interface Anchor {
@@ -17,7 +18,7 @@ export interface Anchor {
 
 export interface SheetFrameProps {
   title: string;
-  /** Called for the close button, a press outside, Escape and Back. */
+  /** Called for the close button, a press outside, a pull down, Escape and Back. */
   onClose: () => void;
   children?: ReactNode;
   /** Buttons, kept in view below the content. */
@@ -41,6 +42,7 @@ function Presented({ title, onClose, children, footer, scroll = true, anchor, ou
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const entrance = useEntrance();
+  const { pulled, grip } = usePullDown(onClose);
   const popover = wide && anchor;
   const [contentHeight, setContentHeight] = useState(0);
   const scroller = useRef<ScrollView>(null);
@@ -62,13 +64,16 @@ function Presented({ title, onClose, children, footer, scroll = true, anchor, ou
             styles.panel,
             wide ? styles.dialog : { paddingBottom: insets.bottom },
             popover && [styles.popover, placePopover(popover, contentHeight, window)],
-            { transform: [{ translateY: rise }] },
+            { transform: [{ translateY: rise }, { translateY: pulled }] },
           ]}
         >
           {!popover && (
-            <Heading numberOfLines={3} style={styles.title}>
-              {title}
-            </Heading>
+            <View {...(!wide && { ...grip, style: styles.grip })}>
+              {!wide && <View style={styles.grabber} />}
+              <Heading numberOfLines={3} style={styles.title}>
+                {title}
+              </Heading>
+            </View>
           )}
           {scroll ? (
             <ScrollView
@@ -129,6 +134,17 @@ const useStyles = makeStyles(({ colors, shadow }) => ({
   },
   dialog: { maxWidth: 460, borderRadius: radius.lg },
   popover: { position: "absolute", width: POPOVER_WIDTH, overflow: "hidden" },
+  // A browser would otherwise take the pull for a scroll, or for a reload.
+  grip: process.env.EXPO_OS === "web" ? { touchAction: "none", userSelect: "none" } : {},
+  grabber: {
+    position: "absolute",
+    top: 6,
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.line,
+  },
   title: { marginLeft: space.gutter, marginRight: 56, marginTop: space.gutter, marginBottom: space.sm },
   close: { position: "absolute", top: 10, right: space.sm },
   scroller: { flexGrow: 0 },

@@ -135,6 +135,21 @@ test("the system's pickers set a day and a time, and another day keeps the time"
   await app.expectStored({ snoozedUntil: Date.parse("2027-03-15T09:00:00+01:00") });
 });
 
+test("a day of the coming weeks is one tap, and days that have gone are not offered", async () => {
+  const app = await openEditor();
+  const day = (date: number, month: string) => new RegExp(`(, ${month} ${date}| ${date} ${month})$`);
+  await press("Due date");
+  await screen.findByRole("button", { name: day(10, "March") });
+  expect(screen.queryByRole("button", { name: day(9, "March") })).toBeNull();
+  await press(day(4, "April"));
+  await app.expectStored({ dueAt: "2027-04-04" });
+  await press("Snooze");
+  await screen.findByRole("button", { name: day(11, "March") });
+  expect(screen.queryByRole("button", { name: day(10, "March") })).toBeNull();
+  await press(day(28, "March"));
+  await app.expectStored({ snoozedUntil: Date.parse("2027-03-28T09:00:00+02:00") });
+});
+
 test("the score is explained term by term, and the adjustment can be reset", async () => {
   await openEditor({ dueAt: "2027-03-09", manualBias: -1.125, movedAt: NOW });
   for (const term of ["@home elevation", "5.0", "+2.0", "−1.125", "5.875"]) await screen.findByText(term);

@@ -2,13 +2,14 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import Clock from "lucide-react-native/icons/clock";
 import Sunrise from "lucide-react-native/icons/sunrise";
-import { dayEnd, dayOf } from "@/domain/due";
+import { dayEnd, dayOf, parseDue } from "@/domain/due";
 import type { Instant } from "@/domain/records";
 import { morningOf, snoozeChoices } from "@/domain/snooze";
 import { checkedSnooze } from "@/domain/task-input";
 import { useWorkspace } from "@/runtime/provider";
 import { useDialog, type Glyph } from "@/ui";
 import { readSettings } from "@/workspace/settings";
+import { ComingWeeks } from "./coming-weeks";
 import { instantWords, timeWords } from "./date-words";
 
 const ICONS: Record<string, Glyph> = { "Later today": Clock, Tomorrow: Sunrise, "Next week": CalendarRange };
@@ -27,7 +28,20 @@ export function useSnoozePicker(): (current?: Instant | null) => Promise<Instant
       value: until,
     }));
     const custom = { label: "Pick a date…", icon: CalendarClock, value: "custom" as const };
-    const chosen = await dialog.choose<Instant | "custom">({ title: "Snooze until", options: [...choices, custom] });
+    const chosen = await dialog.choose<Instant | "custom">({
+      title: "Snooze until",
+      options: [
+        ...choices,
+        (answer) => (
+          <ComingWeeks
+            first={dayOf(dayEnd(now, 1))}
+            chosen={current ? dayOf(current) : undefined}
+            onPick={(day) => answer(morningOf(parseDue(day)))}
+          />
+        ),
+        custom,
+      ],
+    });
     if (chosen !== "custom") return chosen;
     const picked = await dialog.pickDate({
       title: "Snooze until",

@@ -6,6 +6,7 @@ import { dayEnd, dayOf, isPlainDate, onDay, parseDue } from "@/domain/due";
 import type { Due } from "@/domain/records";
 import { useWorkspace } from "@/runtime/provider";
 import { useDialog, type Glyph } from "@/ui";
+import { ComingWeeks } from "./coming-weeks";
 import { timeWords } from "./date-words";
 
 export const NO_DUE_DATE = "none";
@@ -28,11 +29,18 @@ export function useDuePicker(): (question?: DueQuestion) => Promise<Due | null> 
       const value = onDay(current, dayIn(days));
       return { label, icon, value, detail: isPlainDate(value) ? undefined : timeWords(parseDue(value)) };
     };
-    const chosen = await dialog.choose({
+    const chosen = await dialog.choose<Due>({
       title,
       options: [
         quick("Today", Sun, 0),
         quick("Tomorrow", Sunrise, 1),
+        (answer) => (
+          <ComingWeeks
+            first={dayIn(0)}
+            chosen={current ? dayOf(parseDue(current)) : undefined}
+            onPick={(day) => answer(onDay(current, day))}
+          />
+        ),
         { label: "Pick a date and time…", icon: CalendarClock, value: "custom" },
         ...(removable ? [{ label: "No due date", icon: CalendarX, value: NO_DUE_DATE }] : []),
       ],
