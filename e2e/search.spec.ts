@@ -105,7 +105,7 @@ test("acceptance check 8: a saved filter appears in Saved views, and shows only 
   await expect.poll(() => textsIn(page.getByRole("main"))).toEqual(matching);
 
   await drag(rowOf(page, matching[1]!), rowOf(page, matching[0]!));
-  await expectOrder(page, [matching[1]!, matching[0]!]);
+  await expectOrder(page, [matching[1]!, matching[0]!, ...matching.slice(2)]);
   await expect(toasts(page)).toContainText("@home");
 });
 

@@ -37,7 +37,7 @@ export interface AddFieldProps {
 export function AddField({ label, parentId = null, start = "", filter, inline, onAdded, ref }: AddFieldProps) {
   const styles = useStyles();
   const input = useRef<TextInput>(null);
-  const [text, setDraft] = useDraft(`add:${parentId ?? ""}`);
+  const [text, setDraft] = useDraft(`add:${parentId ?? ""}`, start);
   const [focused, setFocused] = useState(false);
   const [error, setError] = useState<string | null>(null);
   const { addOne, addLines } = useAddTasks(parentId, filter);
@@ -96,7 +96,11 @@ export function AddField({ label, parentId = null, start = "", filter, inline, o
     const typed = latest.current;
     // Left in place, the start would hide the first line's bullet.
     const kept = typed.startsWith(start) ? start : "";
-    if (countLines(typed) > 1) save(typed, () => addLines(typed.slice(kept.length), kept));
+    const isBlank = typed.trim() === start.trim();
+    // A phone's keyboard has no other key that puts it away.
+    if (isBlank && process.env.EXPO_OS !== "web") input.current?.blur();
+    else if (isBlank) save(typed, () => addOne({ text: "" }));
+    else if (countLines(typed) > 1) save(typed, () => addLines(typed.slice(kept.length), kept));
     else save(typed, () => typedDate.take(typed).then(addOne).then(onAdded));
   };
 

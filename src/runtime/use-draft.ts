@@ -1,11 +1,14 @@
 import { useState } from "react";
 import { drafts } from "@/platform/drafts";
 
-/** State for half-typed text that outlasts a reload, an update and a move to another tab. Empty text forgets it. */
-export function useDraft(key: string): [text: string, setText: (text: string) => void] {
+/**
+ * State for half-typed text that outlasts a reload, an update and a move to another tab. It forgets text that is
+ * only `prefilled`, which nobody typed.
+ */
+export function useDraft(key: string, prefilled = ""): [text: string, setText: (text: string) => void] {
   const [draft, setDraft] = useState(() => ({ key, text: drafts.read(key) ?? "" }));
   const setText = (text: string) => {
-    drafts.write(key, text || null);
+    drafts.write(key, text.trim() === prefilled.trim() ? null : text);
     setDraft({ key, text });
   };
   return [draft.key === key ? draft.text : (drafts.read(key) ?? ""), setText];

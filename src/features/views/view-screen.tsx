@@ -3,6 +3,7 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import { StyleSheet } from "react-native";
 import { AddField } from "@/components/add-field";
 import { filterWords, tokenWords } from "@/components/filter-words";
+import { goBack } from "@/components/go-back";
 import { useCommand } from "@/components/use-command";
 import type { SavedView } from "@/domain/records";
 import { useEntitlement } from "@/runtime/use-entitlement";
@@ -12,8 +13,6 @@ import { viewsQuery } from "@/workspace/views";
 import { ReadOnlyNotice } from "./read-only-notice";
 import { useViewActions } from "./use-view-actions";
 import { ViewTasks } from "./view-tasks";
-
-const showAllViews = () => router.navigate("/views");
 
 export function ViewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -28,7 +27,7 @@ export function ViewScreen() {
         <Loading />
       ) : (
         <Empty icon={Bookmark} title="No such view" message="It may have been deleted. Its tasks are untouched.">
-          <Button label="Show all views" onPress={showAllViews} />
+          <Button label="Show all views" onPress={() => router.navigate("/views")} />
         </Empty>
       )}
     </Screen>
@@ -38,7 +37,7 @@ export function ViewScreen() {
 function OpenView({ view }: { view: SavedView }) {
   const { pro } = useEntitlement();
   const { announce } = useCommand();
-  const actionsOf = useViewActions(showAllViews);
+  const actionsOf = useViewActions(goBack);
   const tokens = tokenWords(view.filter);
   return (
     <Screen

@@ -1,6 +1,8 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { NO_FILTER } from "@/domain/filter";
+import { drafts } from "@/platform/drafts";
 import { addOutline } from "@/workspace/add-tasks";
+import { matchCountQuery } from "@/workspace/search";
 import { saveView, viewsQuery } from "@/workspace/views";
 import { renderApp, type AppOptions } from "@test/support/app";
 import { buyPro, lapse } from "@test/support/pro";
@@ -29,6 +31,16 @@ test.each([
   expect(screen.getAllByRole("checkbox")).toHaveLength(texts.length);
 });
 
+test("a task dropped among the subtasks and done tasks goes to the end of the ranked ones", async () => {
+  await renderApp("/views", { seed: (...given) => seed(...given).then(() => addOutline(given[0], "Bank #errand")) });
+  await press(/^Errands/);
+  fireEvent(await screen.findByRole("button", { name: "Bank #errand" }), "longPress");
+  const [list] = screen.UNSAFE_root.findAll(({ props }) => props.onReorder && props["aria-label"] === "Tasks");
+  await act(async () => list.props.onReorder({ from: 0, to: 3 }));
+  await screen.findByText("Moved to 2nd");
+  expect(screen.getByLabelText("Tasks")).toHaveTextContent(/^Stamps.*Bank.*SubtasksMap.*DoneBulbs/);
+});
+
 test("a view is moved, renamed and deleted from its menu", async () => {
   const { workspace } = await renderApp("/views", { seed });
   const expectNames = (...names: string[]) =>
@@ -44,6 +56,21 @@ test("a view is moved, renamed and deleted from its menu", async () => {
   await press("Actions for Finished");
   await press("Delete view");
   await expectNames("Town");
+});
+
+test("quick-add makes no task or draft of a view's own tag, and Back never returns to a deleted view", async () => {
+  const app = await renderApp("/more", { seed });
+  await press("Saved views");
+  await press(/^Errands/);
+  await screen.findByRole("checkbox", { name: "Complete Bulbs #errand" });
+  fireEvent(screen.getByLabelText("Add a task"), "submitEditing");
+  expect(drafts.read("add:")).toBeNull();
+  await press("View actions");
+  await press("Delete view");
+  await screen.findByRole("heading", { name: "Saved views" });
+  await press("Back");
+  await screen.findByRole("heading", { name: "More" });
+  expect(await app.workspace.read(matchCountQuery({ filter: NO_FILTER }).run)).toBe(4);
 });
 
 test("after a lapse the views stay, and offer no change", async () => {
