@@ -1,6 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
-import { createContext, use, useRef, type ReactNode } from "react";
+import { createContext, use, useRef, type ReactNode, type WheelEvent } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
@@ -54,7 +54,13 @@ export function Screen({ title, subtitle, compact, actions, onBack, scroll, foot
 
   return (
     <AboveKeyboard style={[styles.screen, beside && styles.pane]}>
-      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }]}>
+      <View
+        style={[
+          styles.fill,
+          { paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : Math.max(insets.bottom, space.xs) },
+        ]}
+        {...(process.env.EXPO_OS === "web" && { onWheel: scrollListFromMargin })}
+      >
         <View style={[styles.column, styles.header, compact && !beside && styles.compactHeader]}>
           {back && !beside && (
             <IconButton label="Back" icon={ChevronLeft} size={26} color="accent" onPress={back} style={styles.back} />
@@ -100,6 +106,11 @@ export function Screen({ title, subtitle, compact, actions, onBack, scroll, foot
       </View>
     </AboveKeyboard>
   );
+}
+
+/** A list is only as wide as the column, and the wheel should turn it from the empty room beside it too. */
+function scrollListFromMargin({ target, currentTarget, deltaY }: WheelEvent): void {
+  if (target === currentTarget) currentTarget.querySelector("[role=list]")?.closest("[tabindex]")?.scrollBy(0, deltaY);
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -1,5 +1,6 @@
-import { createContext, use, type ReactNode } from "react";
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from "react-native";
+import { createContext, use, useEffect, type ReactNode } from "react";
+import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from "react-native";
+import { useStore } from "@/use-store";
 
 const lightColors = {
   background: "#fbfaf8",
@@ -85,8 +86,18 @@ export function elevationColor(elevation: number): ColorName {
 
 const ThemeContext = createContext(themes.light);
 
+function watchAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
 export function ThemeProvider({ preference, children }: { preference: ThemePreference; children: ReactNode }) {
-  const system = useColorScheme() === "dark" ? "dark" : "light";
+  // Not useColorScheme, which on the web misses a change that comes while the app is starting.
+  const system = useStore(watchAppearance, Appearance.getColorScheme) === "dark" ? "dark" : "light";
+  // What the system draws for the app, such as pickers and the share sheet, follows the choice too.
+  useEffect(() => {
+    if (process.env.EXPO_OS !== "web") Appearance.setColorScheme(preference === "system" ? "unspecified" : preference);
+  }, [preference]);
   return <ThemeContext value={themes[preference === "system" ? system : preference]}>{children}</ThemeContext>;
 }
 

@@ -50,6 +50,7 @@ test("sign-up goes through the mailed deep link, and the tokens go to the keycha
   await fill("Password", "short");
   await press("Create account");
   await screen.findByText("Choose a password of at least 8 characters.");
+  expect(screen.queryByLabelText("Server address")).toBeNull();
   await fill("Password", PASSWORD);
   await press("Create account");
   await screen.findByText("Up to date");

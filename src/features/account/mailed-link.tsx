@@ -27,14 +27,16 @@ export function MailedLink({ action: kind, linkKey: key, who, onDone }: MailedLi
   const address = useServerAddress();
   const [password, setPassword] = useState("");
   const [replaces] = useState(who?.expired ? null : who);
-  const [hasFailed, setHasFailed] = useState(false);
   const { busy, errors } = action;
+  // A link that fails may belong to another server. Once offered, the field stays while it is typed in.
+  const [offersAddress, setOffersAddress] = useState(false);
+  if ((errors.form || errors.address) && !offersAddress) setOffersAddress(true);
 
   function spend(): void {
     const credentials = kind === "email-auth" ? { action: kind, key } : { action: kind, key, password };
     void action
       .run("spend", (client) => address.save(client).then(() => client.signIn(credentials)))
-      .then((worked) => (worked ? onDone() : setHasFailed(true)));
+      .then((worked) => worked && onDone());
   }
 
   // A link must not switch accounts unasked.
@@ -69,7 +71,7 @@ export function MailedLink({ action: kind, linkKey: key, who, onDone }: MailedLi
       {!!errors.form && <FieldError>{errors.form}</FieldError>}
       <Button variant="primary" label={WORDS[kind].button} busy={busy === "spend"} onPress={spend} />
       <Button variant="quiet" label="Cancel" onPress={onDone} />
-      {hasFailed && <ServerAddressField address={address} action={action} />}
+      {offersAddress && <ServerAddressField address={address} action={action} />}
     </>
   );
 }

@@ -54,6 +54,8 @@ export function MergePrompt({ who }: { who: SignedIn }) {
     );
   }
   if (!counts) return <Loading />;
+  // On a new account, replacing the device's tasks leaves none, and the button must say so.
+  const isEmpty = counts.account === 0;
 
   return (
     <>
@@ -72,19 +74,22 @@ export function MergePrompt({ who }: { who: SignedIn }) {
           onPress={() => void run("merge", (client) => client.answerMerge("merge"))}
         />
         <Text variant="caption" color="dim" center>
-          Keeps the tasks from both, on all your devices.
+          {isEmpty
+            ? "Puts these tasks in the account, for all your devices."
+            : "Keeps the tasks from both, on all your devices."}
         </Text>
       </View>
       <View style={styles.choice}>
         <Button
-          label="Use the account's tasks"
+          variant={isEmpty ? "plain" : "secondary"}
+          label={isEmpty ? "Start with no tasks" : "Use the account's tasks"}
           disabled={!who.proSync}
           busy={busy === "replace"}
           onPress={() => void run("replace", replaceWorkspace)}
         />
         <Text variant="caption" color="dim" center>
           {who.proSync
-            ? "Saves this device's tasks to a file, then replaces them."
+            ? `Saves this device's tasks to a file, then ${isEmpty ? "removes" : "replaces"} them.`
             : "Needs Pro+Sync, which this account does not have."}
         </Text>
       </View>

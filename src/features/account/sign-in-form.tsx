@@ -59,7 +59,7 @@ export function SignInForm({ expired }: { expired: SignedIn | null }) {
       <Text color="dim">
         {expired
           ? "You have been signed out, so sync has stopped. Your tasks are safe here. Sign in again to carry on."
-          : "Sign in to keep your tasks the same on all your devices. Everything else works without an account."}
+          : "With Pro+Sync, an account keeps your tasks the same on all your devices. Everything else works without one."}
       </Text>
       <TextField
         label="E-mail"

@@ -9,6 +9,8 @@ interface ChartCardProps {
   /** The figure that matters most, and dim words after it. */
   figure?: string;
   note: string;
+  /** How to read the chart. */
+  footnote?: string;
   /** What a screen reader says in place of the picture. */
   description: string;
   /** Every number in the picture, as a name and a value. */
@@ -17,7 +19,7 @@ interface ChartCardProps {
 }
 
 /** A chart, which a button turns into the same numbers as text. */
-export function ChartCard({ title, figure, note, description, numbers, children }: ChartCardProps) {
+export function ChartCard({ title, figure, note, footnote, description, numbers, children }: ChartCardProps) {
   const styles = useStyles();
   const [asText, setAsText] = useState(false);
   const [measured, setMeasured] = useState(0);
@@ -64,6 +66,11 @@ export function ChartCard({ title, figure, note, description, numbers, children 
             {children(measured || likely)}
           </View>
         </View>
+      )}
+      {!!footnote && (
+        <Text variant="caption" color="dim">
+          {footnote}
+        </Text>
       )}
     </Card>
   );

@@ -49,7 +49,7 @@ function MostProductive({ insights: { hours, completions } }: { insights: Insigh
     <Card title="Most productive">
       <Text variant="heading">{peakWords(peak)}</Text>
       <Text variant="caption" color="dim">
-        You finished {withCommas(peak.count)} of your {countOf(completions, "task")} then.
+        All time: you finished {withCommas(peak.count)} of {countOf(completions, "task")} then.
       </Text>
     </Card>
   );

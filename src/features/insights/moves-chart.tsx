@@ -29,6 +29,7 @@ export function MovesChart() {
       title="Moves per 100 tasks added"
       figure={recent === null ? undefined : withCommas(recent)}
       note={note}
+      footnote="The better your list ranks itself, the fewer moves it needs."
       description={`Bar chart by week: ${recent === null ? "" : `${countOf(recent, "move")} per 100 tasks added `}${note}.`}
       numbers={() => weeks.map((week) => [`Week of ${longDay(week.day)}`, inWords(week)])}
     >

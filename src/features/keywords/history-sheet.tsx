@@ -32,7 +32,7 @@ export function HistorySheet({ name, onClose }: { name: string; onClose: () => v
       {history && history.length > 0 && (
         <>
           <HistoryLine history={history} />
-          <View role="list" aria-label="Changes, newest first" tabIndex={0}>
+          <View role="list" aria-label="Changes, newest first" tabIndex={0} style={styles.entries}>
             {history.slice(0, LISTED).map((entry, index) => (
               <View key={index} role="listitem" accessible style={styles.entry}>
                 <Text variant="label" weight="regular" style={styles.cause}>
@@ -86,6 +86,7 @@ function HistoryLine({ history }: { history: HistoryEntry[] }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  entries: { outlineOffset: space.xs },
   entry: {
     flexDirection: "row",
     flexWrap: "wrap",

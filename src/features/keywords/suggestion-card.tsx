@@ -88,7 +88,7 @@ function Preview({ suggestion, onClose }: { suggestion: Suggestion; onClose: () 
 const styles = StyleSheet.create({
   card: { marginHorizontal: space.lg, marginBottom: space.sm },
   review: { alignSelf: "flex-start" },
-  changes: { gap: space.md },
+  changes: { gap: space.md, outlineOffset: space.xs },
   change: { gap: 6 },
   words: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.md },
   name: { flexGrow: 1, flexShrink: 1 },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useServices } from "@/runtime/provider";
+import { useSignedIn } from "@/runtime/use-sync";
 import { Button, Failed, Loading, Screen, space, Text } from "@/ui";
 
 import { PlanCard } from "./plan-card";
@@ -10,6 +11,7 @@ import { useOffers } from "./use-offers";
 export function PaywallScreen() {
   const { terms } = useServices().entitlements.billing;
   const { data: offers, isError, refetch } = useOffers();
+  const isSignedOut = useSignedIn() === null;
   const checkout = useCheckout();
 
   return (
@@ -36,7 +38,7 @@ export function PaywallScreen() {
             busy={checkout.busyWith === RESTORE}
             onPress={() => void checkout.restore()}
           />
-          <Button variant="plain" label="Sign in" onPress={openAccount} />
+          {isSignedOut && <Button variant="plain" label="Sign in" onPress={openAccount} />}
         </View>
         <Text variant="caption" color="dim" center>
           {terms}

@@ -5,7 +5,7 @@ import { type Offer, PERIOD_NAMES, planName, priceWords, type Product } from "@/
 import { coverage } from "@/billing/entitlement";
 import { FREE_KEYWORD_LIMIT } from "@/domain/keywords";
 import { useEntitlement } from "@/runtime/use-entitlement";
-import { Card, Heading, Icon, makeStyles, radius, space, Text, Touchable } from "@/ui";
+import { Card, type ColorName, Heading, Icon, makeStyles, radius, space, Text, Touchable } from "@/ui";
 
 import type { Checkout } from "./use-checkout";
 
@@ -51,22 +51,33 @@ function OfferButton({ offer, checkout }: { offer: Offer; checkout: Checkout }) 
   const covered = coverage(useEntitlement(), offer);
   const period = PERIOD_NAMES[offer.period];
   const price = covered ? COVERAGE_WORDS[covered] : priceWords(offer);
-  const ink = covered ? "text" : "onAccent";
-  return (
-    <Touchable
-      aria-label={`${planName(offer)}, ${period.toLowerCase()}: ${price}`}
-      aria-busy={checkout.busyWith === offer.productId}
-      feedback="fade"
-      disabled={covered !== null}
-      onPress={() => checkout.busyWith === null && void checkout.buy(offer.productId)}
-      style={[styles.offer, covered && styles.covered]}
-    >
+  const words = (ink: ColorName) => (
+    <>
       <Text variant="caption" color={ink} center>
         {period}
       </Text>
       <Text weight="semibold" color={ink} center style={styles.price}>
         {price}
       </Text>
+    </>
+  );
+  const label = `${planName(offer)}, ${period.toLowerCase()}: ${price}`;
+  if (covered) {
+    return (
+      <View role="group" accessible aria-label={label} style={[styles.offer, styles[covered]]}>
+        {words(covered === "held" ? "accent" : "dim")}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={checkout.busyWith === offer.productId}
+      feedback="fade"
+      onPress={() => checkout.busyWith === null && void checkout.buy(offer.productId)}
+      style={styles.offer}
+    >
+      {words("onAccent")}
     </Touchable>
   );
 }
@@ -82,6 +93,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.accent,
   },
-  covered: { backgroundColor: colors.line },
+  held: { backgroundColor: colors.softAccent },
+  included: { backgroundColor: colors.background },
   price: { fontSize: 15 },
 }));

@@ -1,8 +1,10 @@
+import Constants from "expo-constants";
 import { router } from "expo-router";
 
 import { tierName } from "@/billing/entitlement";
 import { useEntitlement } from "@/runtime/use-entitlement";
-import { ListRow, ListSection, Screen } from "@/ui";
+import { useSignedIn } from "@/runtime/use-sync";
+import { ListRow, ListSection, Screen, Text } from "@/ui";
 
 import { DataSection } from "./data-section";
 import { PreferencesSection } from "./preferences-section";
@@ -10,6 +12,7 @@ import { RemindersSection } from "./reminders-section";
 
 export function SettingsScreen() {
   const entitlement = useEntitlement();
+  const who = useSignedIn();
   return (
     <Screen title="Settings" scroll>
       <PreferencesSection />
@@ -22,8 +25,11 @@ export function SettingsScreen() {
           chevron
           onPress={() => router.navigate("/subscription")}
         />
-        <ListRow title="Account" chevron onPress={() => router.navigate("/account")} />
+        <ListRow title="Account" subtitle={who?.email} chevron onPress={() => router.navigate("/account")} />
       </ListSection>
+      <Text variant="caption" color="dim" center>
+        Updraft {Constants.expoConfig?.version}
+      </Text>
     </Screen>
   );
 }

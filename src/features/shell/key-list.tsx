@@ -25,7 +25,7 @@ export function KeyList({ onClose }: { onClose: () => void }) {
   const styles = useStyles();
   return (
     <Sheet title="Keyboard shortcuts" onClose={onClose}>
-      <View role="list" tabIndex={0}>
+      <View role="list" tabIndex={0} style={styles.keys}>
         {KEYS.map(([action, ...keys]) => (
           <View key={action} role="listitem" style={styles.line}>
             <Text variant="label" weight="regular" style={styles.action}>
@@ -44,6 +44,7 @@ export function KeyList({ onClose }: { onClose: () => void }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  keys: { outlineOffset: space.xs },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs, paddingVertical: space.xs },
   action: { flexGrow: 1, flexShrink: 1 },
   key: {

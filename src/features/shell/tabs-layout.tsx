@@ -16,7 +16,8 @@ export function TabsLayout() {
   const { colors } = useTheme();
   return (
     <Tabs
-      backBehavior="fullHistory"
+      // A browser retraces every step. Android's Back would then need as many presses to leave the app.
+      backBehavior={process.env.EXPO_OS === "web" ? "fullHistory" : "history"}
       screenOptions={{
         headerShown: false,
         tabBarPosition: wide ? "left" : "bottom",

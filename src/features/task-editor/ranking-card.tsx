@@ -11,7 +11,8 @@ import type { TaskDetail } from "@/workspace/task-queries";
 
 /** One to three decimals: enough to show what a drag did. */
 const figure = (points: number): string =>
-  points
+  // Rounded in whole millionths, or 6.4875 + 2 would read 6.487 + 2 = 8.488.
+  (Math.round(Math.round(points * 1e6) / 1000) / 1000)
     .toFixed(3)
     .replace(/0{1,2}$/, "")
     .replace("-", "−");

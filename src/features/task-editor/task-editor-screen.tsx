@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
+import { useRanked } from "@/components/ranked-list";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { Button, Empty, Failed, Loading, Screen } from "@/ui";
 import { taskDetailQuery } from "@/workspace/task-queries";
@@ -7,8 +8,15 @@ import { TaskEditor } from "./task-editor";
 
 export function TaskEditorScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
+  return <TaskOrWhyNot key={id} id={id} />;
+}
+
+function TaskOrWhyNot({ id }: { id: string }) {
+  // The fields scroll with the subtasks and wait for them, so both are asked for at once.
+  const subtasks = useRanked(id);
   const { data: detail, error, refetch } = useLiveQuery(taskDetailQuery(id));
-  if (detail) return <TaskEditor key={id} detail={detail} reload={() => refetch({ cancelRefetch: false })} />;
+  if (detail)
+    return <TaskEditor detail={detail} subtasks={subtasks} reload={() => refetch({ cancelRefetch: false })} />;
   return (
     <Screen compact title="Task">
       {error ? (

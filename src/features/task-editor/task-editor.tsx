@@ -3,10 +3,12 @@ import Trash from "lucide-react-native/icons/trash";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AddField } from "@/components/add-field";
 import { goBack } from "@/components/go-back";
-import { RankedList } from "@/components/ranked-list";
+import { RankedRows } from "@/components/ranked-list";
 import { useBulkActions } from "@/components/use-bulk-actions";
 import { useTaskActions } from "@/components/use-task-actions";
+import type { TaskRow } from "@/domain/task-row";
 import { withCommas } from "@/domain/wording";
+import type { Paged } from "@/runtime/use-paged";
 import { IconButton, Screen, SectionTitle, space } from "@/ui";
 import type { TaskDetail } from "@/workspace/task-queries";
 import { AncestorPath } from "./ancestor-path";
@@ -20,7 +22,13 @@ import { TextCopies } from "./text-copies";
 import { NotesField, TitleField } from "./text-fields";
 import { useTaskForm } from "./use-task-form";
 
-export function TaskEditor({ detail, reload }: { detail: TaskDetail; reload: () => Promise<unknown> }) {
+interface TaskEditorProps {
+  detail: TaskDetail;
+  subtasks: Paged<TaskRow>;
+  reload: () => Promise<unknown>;
+}
+
+export function TaskEditor({ detail, subtasks, reload }: TaskEditorProps) {
   const { task, row, ancestors, ranking } = detail;
   const form = useTaskForm(task, reload);
   const actions = useTaskActions();
@@ -84,7 +92,7 @@ export function TaskEditor({ detail, reload }: { detail: TaskDetail; reload: () 
       footer={<EditorButtons task={task} form={form} />}
     >
       {isLive ? (
-        <RankedList parentId={task.id} label="Subtasks" header={fields} footer={afterSubtasks} />
+        <RankedRows paged={subtasks} parentId={task.id} label="Subtasks" header={fields} footer={afterSubtasks} />
       ) : (
         <ScrollView>{fields}</ScrollView>
       )}
