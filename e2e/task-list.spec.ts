@@ -80,6 +80,40 @@ test("a row dragged to the edge scrolls the list, past the rows first loaded @bo
   await expect.poll(async () => (await textsIn(taskList(page))).slice(-2)).toEqual(["Task 90", "Task 2"]);
 });
 
+test("a jump reaches the last row, and the way back through rows of many heights is steady", async ({ page }) => {
+  await pasteTasks(
+    page,
+    Array.from({ length: 300 }, (_, n) => `Task ${n + 1}${" with more to say".repeat(3 * (n % 4))}`),
+  );
+  const scroller = taskList(page).locator("..");
+  await scroller.evaluate((element) => element.scrollTo(0, element.scrollHeight));
+  await expect(taskList(page).locator("[aria-posinset='300']")).toBeInViewport({ ratio: 0.99 });
+
+  const slips = await scroller.evaluate(async (element) => {
+    // An observer made now is called after the list's own, and so sees what is about to be painted.
+    const topAsPainted = (row: Element) =>
+      new Promise<number>((resolve) =>
+        new ResizeObserver((_, observer) => {
+          observer.disconnect();
+          resolve(row.getBoundingClientRect().top);
+        }).observe(element),
+      );
+    const slips = [];
+    for (let step = 0; step < 40; step++) {
+      const rows = () => [...element.querySelectorAll("[role=listitem]")];
+      do await new Promise(requestAnimationFrame);
+      while (rows()[0]!.getBoundingClientRect().top > -200);
+      const row = rows().find((one) => one.getBoundingClientRect().top > 300)!;
+      const before = await topAsPainted(row);
+      await new Promise(requestAnimationFrame);
+      element.scrollTop -= 70;
+      slips.push(Math.abs((await topAsPainted(row)) - before - 70));
+    }
+    return slips;
+  });
+  expect(Math.max(...slips)).toBeLessThan(2);
+});
+
 test("a task that wakes during a drag waits for the drop @both", async ({ page }) => {
   await pasteTasks(page, ["Sleeper @a", "First", "Second"]);
   await chooseFromRowMenu(page, "Sleeper @a", "Snooze");

@@ -12,6 +12,7 @@ export class RowWindow {
   private observer: ResizeObserver | undefined;
   private shown: { list: HTMLElement; count: number; drawn: Drawn } | undefined;
   private wanted: Drawn | undefined;
+  private isAtEnd = false;
 
   constructor(
     estimate: number,
@@ -30,15 +31,18 @@ export class RowWindow {
 
   /** Gives the function that stops it. */
   watch(): () => void {
-    const list = this.shown?.list;
-    const scroller = list?.parentElement;
-    const follow = () => this.follow();
+    const scroller = this.shown?.list.parentElement;
+    if (!scroller) return () => {};
+    const follow = () => {
+      this.isAtEnd = scroller.scrollTop > 0 && scroller.scrollHeight - scroller.scrollTop - scroller.clientHeight < 1;
+      this.follow();
+    };
     const observer = (this.observer = new ResizeObserver(() => this.measure()));
-    for (const part of scroller ? [scroller, ...scroller.children] : []) observer.observe(part);
-    scroller?.addEventListener("scroll", follow, { passive: true });
+    for (const part of [scroller, ...scroller.children]) observer.observe(part);
+    scroller.addEventListener("scroll", follow, { passive: true });
     return () => {
       observer.disconnect();
-      scroller?.removeEventListener("scroll", follow);
+      scroller.removeEventListener("scroll", follow);
       this.observer = undefined;
     };
   }
@@ -71,19 +75,21 @@ export class RowWindow {
     this.draw(this.wanted, first < drawn.start || last > drawn.end);
   }
 
-  /** After a layout. What is in view stays still when a row above it turns out to have another height. */
+  /** After a layout. When rows turn out to have other heights, what is in view stays still, or stays at the end. */
   private measure(): void {
     const view = this.view();
     if (!this.shown || !view) return;
     const { list, drawn } = this.shown;
     const firstInView = this.heights.indexAt(view.top);
-    let growthAbove = 0;
+    let [growthAbove, hasChanged] = [0, false];
     [...list.children].forEach((row, place) => {
       const growth = this.heights.set(drawn.start + place, row.getBoundingClientRect().height);
       if (drawn.start + place < firstInView) growthAbove += growth;
+      hasChanged ||= growth !== 0;
     });
     this.heights.forgetFrom(drawn.start + list.children.length);
-    if (Math.abs(growthAbove) >= 1) view.scroller.scrollTop += growthAbove;
+    if (this.isAtEnd && hasChanged) view.scroller.scrollTop = view.scroller.scrollHeight;
+    else if (Math.abs(growthAbove) >= 1) view.scroller.scrollTop += growthAbove;
     this.follow();
   }
 
