@@ -3,10 +3,11 @@ import sql, { raw } from "sql-template-tag";
 import { LIFE_EVENTS, type LifeEvent, lifeOf } from "@/domain/activity";
 import { dayEnd, dayOf } from "@/domain/due";
 import { type Insights, sum } from "@/domain/insights";
-import type { ActivityEvent, EventType, Instant } from "@/domain/records";
+import type { EventType, Instant } from "@/domain/records";
 
 import { worthSeeking } from "./bulk";
 import { IS_LIFE_EVENT } from "./layers";
+import type { Load, Outline } from "./load";
 import type { Reader } from "./reader";
 import { inOrder, insertRows } from "./rows";
 import { batchesOf, each, type Session } from "./session";
@@ -17,16 +18,20 @@ const slotOf = (at: Instant): number => Math.floor(at / SLOT_MS);
 
 const LIFE_TYPES = new Set<EventType>(LIFE_EVENTS);
 
-/** Brings the totals behind Insights up to date with events that are about to be stored. */
-export async function rollUpEvents(db: Session, events: readonly ActivityEvent[]): Promise<void> {
-  const arriving = new Map<string, ActivityEvent[]>();
-  await db.turns.each(events, (event) => {
-    if (event.taskId !== null && LIFE_TYPES.has(event.type)) append(arriving, event.taskId, event);
-  });
-  if (arriving.size === 0) return;
-  const taskIds = [...arriving.keys()];
-  const stored = await lifeEventsOf(db, await worthSeeking(db, taskIds, "activityEvent", "taskId"));
+type Arrival = Outline<"activityEvent"> & { taskId: string };
 
+const isLifeEvent = (event: Outline<"activityEvent">): event is Arrival =>
+  event.taskId !== null && LIFE_TYPES.has(event.type);
+
+/** Runs the write of some events, and brings the totals behind Insights up to date with them. */
+export async function rollingUp(db: Session, events: Load<"activityEvent">, write: () => Promise<void>): Promise<void> {
+  const ofLife = events.outlines.filter(isLifeEvent);
+  const taskIds = ofLife.map(({ taskId }) => taskId);
+  const stored = await lifeEventsOf(db, [...new Set(await worthSeeking(db, taskIds, "activityEvent", "taskId"))]);
+  await write();
+
+  const arriving = new Map<string, Arrival[]>();
+  await db.turns.each(ofLife, (event) => append(arriving, event.taskId, event));
   const slots = new Map<number, [slot: number, completed: number, opened: number]>();
   const hours = new Map<number, number>();
   const addToSlot = (at: Instant, completed: number, opened: number): void => {
@@ -42,10 +47,10 @@ export async function rollUpEvents(db: Session, events: readonly ActivityEvent[]
     const hourOfWeek = completion.weekday * 24 + completion.localHour;
     hours.set(hourOfWeek, (hours.get(hourOfWeek) ?? 0) + sign);
   };
-  await db.turns.each(taskIds, (taskId) => {
+  await db.turns.each([...arriving.keys()], (taskId) => {
     const before = stored.get(taskId) ?? [];
     const after = new Map(before.map((event) => [event.id, event]));
-    for (const event of arriving.get(taskId) ?? []) {
+    for (const event of arriving.get(taskId)?.map(events.make) ?? []) {
       if (event.deletedAt === null) after.set(event.id, event);
       else after.delete(event.id);
     }

@@ -2,6 +2,8 @@ import { newEvent, newTask } from "@/domain/new-records";
 import { expectCachesRight } from "@test/support/cache-check";
 import { NOW, openDevice } from "@test/support/workspace";
 
+import { loadOf } from "./load";
+
 const COUNT = 2100;
 
 /** Each task's parent comes later, and for some in another batch. The last hangs under a task that is stored. */
@@ -21,7 +23,7 @@ async function deviceWithStrays(canRepeat: boolean) {
   const load = (onStored?: () => void) =>
     device.workspace.change("Load", async (change) => {
       await change.create("task", tasks);
-      await change.create("activityEvent", events, onStored);
+      await change.createAll("activityEvent", { ...loadOf<"activityEvent">(events), onStored });
     });
   return { device, schema, load };
 }

@@ -1,11 +1,6 @@
-export type SqlValue = string | number | null;
+import type { Repeats } from "./repeats";
 
-/** Further runs of a statement, each with the next of the values as its parameters at these places. */
-export interface Repeats {
-  times: number;
-  places: number[];
-  values: SqlValue[];
-}
+export type SqlValue = string | number | null;
 
 export type Statement = [sql: string, params: SqlValue[], repeats?: Repeats];
 

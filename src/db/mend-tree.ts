@@ -1,27 +1,29 @@
 import sql from "sql-template-tag";
 
-import type { Task } from "@/domain/records";
 import { type Attachment, attachments } from "@/domain/tree";
 
 import { worthSeeking } from "./bulk";
+import type { Outline } from "./load";
 import { each, type Session } from "./session";
 import { attachmentOf, type CachedTask, cachedTasksWhere } from "./task-cache";
+
+type Node = Outline<"task">;
 
 /** The shape that the tree will have once some tasks are written. */
 export interface MendedTree {
   /** Other tasks, which come to show under their parent or cease to. */
   rehung: Map<string, CachedTask>;
-  attachmentOf(task: Task, before: CachedTask | undefined): Attachment;
+  attachmentOf(task: Node, before: CachedTask | undefined): Attachment;
 }
 
 export async function mendTree(
   db: Session,
-  tasks: readonly Task[],
+  tasks: readonly Node[],
   stored: ReadonlyMap<string, CachedTask>,
 ): Promise<MendedTree> {
   const reshaped = tasks.filter((task) => reshapesTree(task, stored.get(task.id)?.task));
   const relatives = await relativesOf(db, reshaped);
-  const nodes = new Map(relatives.map(({ task }) => [task.id, task]));
+  const nodes = new Map<string, Node>(relatives.map(({ task }) => [task.id, task]));
   const parentIds = new Set(parentIdsOf([...nodes.values()]).concat(parentIdsOf(reshaped)));
   for (const task of reshaped) {
     if (task.parentId !== null || parentIds.has(task.id) || nodes.has(task.id)) nodes.set(task.id, task);
@@ -37,15 +39,15 @@ export async function mendTree(
   };
 }
 
-const parentIdsOf = (tasks: readonly Task[]): string[] =>
+const parentIdsOf = (tasks: readonly Node[]): string[] =>
   tasks.map(({ parentId }) => parentId).filter((id) => id !== null);
 
-function reshapesTree(task: Task, before: Task | undefined): boolean {
+function reshapesTree(task: Node, before: Node | undefined): boolean {
   return before?.parentId !== task.parentId || before.status !== task.status || before.deletedAt !== task.deletedAt;
 }
 
 /** The tasks' children and ancestors, and every loop of parents, since a change may have opened one. */
-async function relativesOf(db: Session, tasks: readonly Task[]): Promise<CachedTask[]> {
+async function relativesOf(db: Session, tasks: readonly Node[]): Promise<CachedTask[]> {
   if (tasks.length === 0) return [];
   const ids = tasks.map(({ id }) => id);
   const [parentIds, withChildren] = await Promise.all([

@@ -3,13 +3,11 @@ import type { Connection, SqlValue, Statement } from "./connection";
 /** Writes of this many characters are worth a trip of their own: SQLite stores them while the next are prepared. */
 const LARGE_WRITE = 50_000;
 /** Beyond this many, the writer waits for SQLite to catch up. */
-const LARGEST_BACKLOG = 2_000_000;
-
-const TYPICAL_VALUE = 16;
+const LARGEST_BACKLOG = 1_000_000;
 
 function sizeOf([, params, repeats]: Statement): number {
-  const texts = params.reduce<number>((size, param) => size + (typeof param === "string" ? param.length : 0), 0);
-  return texts + TYPICAL_VALUE * (repeats?.values.length ?? 0);
+  const size = params.reduce<number>((sum, param) => sum + (typeof param === "string" ? param.length : 0), 0);
+  return repeats ? size + repeats.text.length + repeats.numbers.byteLength : size;
 }
 
 /**

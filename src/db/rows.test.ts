@@ -16,7 +16,7 @@ test.each(cases)("tasks come back exactly as they were put, new or changed: %j",
     await expectCachesRight(device);
   };
   const tasks = Array.from({ length: count }, (_, index) => ({
-    ...newTask(`${index}`, `'); -- "${index}" \\ 🎈 @k${index % 3}`, NOW + index),
+    ...newTask(`${index}`, `'); -- "${index}" \\ é € 🎈 @k${index % 3}`, NOW + index),
     notes: '["looks like JSON"]',
     extra: { shared: [1, null] },
     sortKey: 8_200_000_000_000.01 + index,

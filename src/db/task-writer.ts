@@ -6,6 +6,7 @@ import { namesIn } from "@/domain/tokens";
 
 import { lastRowNumber, loading } from "./bulk";
 import { GroupTally } from "./group-tally";
+import type { Load } from "./load";
 import { mendTree } from "./mend-tree";
 import type { Reader } from "./reader";
 import { type Column, differing, inOrder, insertRows, updateRows, upsertRows } from "./rows";
@@ -27,18 +28,18 @@ const COLUMNS: Column<CachedTask>[] = [
 
 /**
  * The only way that tasks are stored. It keeps all that is derived from them in step: groups, links, search words
- * and the shape of the tree. `stored` holds those of them that exist. Gives the keywords that gained or lost a task.
+ * and the shape of the tree. `found` holds those of them that exist. Gives the keywords that gained or lost a task.
  */
 export async function writeTasks(
   db: Reader,
-  tasks: readonly Task[],
-  stored: ReadonlyMap<string, CachedTask>,
-  onStored?: (count: number) => void,
+  { outlines, make, onStored }: Load<"task">,
+  found: readonly CachedTask[],
 ): Promise<Set<string>> {
+  const stored = new Map(found.map((cached) => [cached.task.id, cached]));
   // All reading comes first, so that SQLite can store one batch while the next is prepared.
   const [tree, groups, lastStoredRow] = await Promise.all([
-    mendTree(db, tasks, stored),
-    GroupTally.open(db, tasks.length),
+    mendTree(db, outlines, stored),
+    GroupTally.open(db, outlines.length),
     lastRowNumber(db, "task"),
   ]);
   let lastRow = lastStoredRow;
@@ -48,13 +49,16 @@ export async function writeTasks(
     const cache = deriveCache(task, before?.cache.n ?? ++lastRow, keyword, tree.attachmentOf(task, before), db.now);
     return { task, before, tags: tag, cache };
   };
-  const written = tasks.concat([...tree.rehung.values()].map(({ task }) => task));
-  await loading(db, "task", tasks.length - stored.size, () =>
-    db.inBatches(written, async (batch) => {
-      const writes = batch.map(writeOf);
-      await groups.move(writes);
-      await reindexText(db, writes);
-      await storeRows(db, writes);
+  const store = async (tasks: readonly Task[]): Promise<void> => {
+    const writes = tasks.map(writeOf);
+    await groups.move(writes);
+    await reindexText(db, writes);
+    await storeRows(db, writes);
+  };
+  await db.inBatches([...tree.rehung.values()], (batch) => store(batch.map(({ task }) => task)));
+  await loading(db, "task", outlines.length - stored.size, () =>
+    db.inBatches(outlines, async (batch) => {
+      await store(batch.map(make));
       onStored?.(batch.length);
     }),
   );

@@ -1,11 +1,12 @@
 import { FREE_KEYWORD_LIMIT } from "@/domain/keywords";
-import type { ActivityEvent, Records, Table, Task } from "@/domain/records";
+import type { Records, Table, Task } from "@/domain/records";
 
-import { rollUpEvents } from "./activity";
+import { rollingUp } from "./activity";
 import { loading } from "./bulk";
 import type { Statement } from "./connection";
 import { rescoreGroups, type Shift } from "./groups";
 import { readKeywords } from "./keywords";
+import { type Load, loadOf } from "./load";
 import { type LocalValue, writeLocalValue } from "./local-values";
 import { Reader } from "./reader";
 import { fieldsOf, upsertRows } from "./rows";
@@ -20,13 +21,6 @@ export const topicOf = ({ key }: { key: string }): Topic => `local:${key}`;
 
 /** The limit under which the cached scores were worked out. */
 export const KEYWORD_LIMIT: LocalValue<number | null> = { key: "keywordLimit", initial: FREE_KEYWORD_LIMIT };
-
-export interface PutOptions {
-  /** None of the records is stored, and no two share an id. */
-  areNew?: boolean;
-  /** Hears of each further batch. By throwing it calls the transaction off. */
-  onStored?: (count: number) => void;
-}
 
 /** The one write path, for changes made here and changes received alike. */
 export class Transaction extends Reader {
@@ -49,19 +43,21 @@ export class Transaction extends Reader {
   }
 
   /** Stores records exactly as given, and brings all that is derived from them up to date. */
-  async put<T extends Table>(table: T, records: readonly Records[T][], options: PutOptions = {}): Promise<void> {
-    if (records.length === 0) return;
-    this.changed.add(table);
-    if (table === "task") return this.putTasks(records as readonly Task[], options);
-    if (table === "activityEvent") await rollUpEvents(this, records as readonly ActivityEvent[]);
-    const columns = fieldsOf<Records[T]>(columnNames(table));
-    await loading(this, table, options.areNew ? records.length : 0, () =>
-      this.inBatches(records, async (batch) => {
-        await upsertRows(this, table, columns, batch);
-        options.onStored?.(batch.length);
-      }),
-    );
-    if (table === "keyword") await this.reloadKeywords();
+  async put<T extends Table>(table: T, records: readonly Records[T][]): Promise<void> {
+    if (table !== "task") return this.store(table, loadOf(records), 0);
+    const names = new Set<string>();
+    await this.inBatches(records as readonly Task[], async (batch) => {
+      const latest = new Map(batch.map((task) => [task.id, task]));
+      const stored = await this.cachedTasks([...latest.keys()]);
+      for (const name of await writeTasks(this, loadOf([...latest.values()]), stored)) names.add(name);
+    });
+    if (records.length > 0) await this.tasksChanged(names);
+  }
+
+  /** As `put`, for records that are known not to be stored. Nothing is read between their batches. */
+  async add<T extends Table>(table: T, load: Load<T>): Promise<void> {
+    if (table !== "task") return this.store(table, load, load.outlines.length);
+    if (load.outlines.length > 0) await this.tasksChanged(await writeTasks(this, load as unknown as Load<"task">, []));
   }
 
   async setLocal<Value>(local: LocalValue<Value>, value: Value): Promise<void> {
@@ -88,18 +84,25 @@ export class Transaction extends Reader {
     if (this.lastShifts.length > 0) this.changed.add("task");
   }
 
-  private async putTasks(tasks: readonly Task[], { areNew, onStored }: PutOptions): Promise<void> {
-    let livenessMayDiffer = false;
-    const write = async (some: readonly Task[], stored: readonly CachedTask[]): Promise<void> => {
-      const names = await writeTasks(this, some, new Map(stored.map((found) => [found.task.id, found])), onStored);
-      livenessMayDiffer ||= [...names].some((name) => this.keywords.byName.get(name)?.onlyCarried !== false);
-    };
-    const overwrite = async (batch: readonly Task[]): Promise<void> => {
-      const latest = new Map(batch.map((task) => [task.id, task]));
-      await write([...latest.values()], await this.cachedTasks([...latest.keys()]));
-    };
-    await (areNew ? write(tasks, []) : this.inBatches(tasks, overwrite));
-    if (livenessMayDiffer) await this.reloadKeywords();
+  private async store<T extends Table>(table: T, load: Load<T>, newCount: number): Promise<void> {
+    if (load.outlines.length === 0) return;
+    this.changed.add(table);
+    const columns = fieldsOf<Records[T]>(columnNames(table));
+    const write = (): Promise<void> =>
+      loading(this, table, newCount, () =>
+        this.inBatches(load.outlines, async (batch) => {
+          await upsertRows(this, table, columns, batch.map(load.make));
+          load.onStored?.(batch.length);
+        }),
+      );
+    await (table === "activityEvent" ? rollingUp(this, load as unknown as Load<"activityEvent">, write) : write());
+    if (table === "keyword") await this.reloadKeywords();
+  }
+
+  /** `names` are the keywords that gained or lost a task, which may make them live or end that. */
+  private async tasksChanged(names: ReadonlySet<string>): Promise<void> {
+    this.changed.add("task");
+    if ([...names].some((name) => this.keywords.byName.get(name)?.onlyCarried !== false)) await this.reloadKeywords();
   }
 
   private async cachedTasks(ids: readonly string[]): Promise<CachedTask[]> {

@@ -24,12 +24,6 @@ export class Turns {
     }
   }
 
-  async map<Item, Result>(items: readonly Item[], step: (item: Item) => Result): Promise<Result[]> {
-    const results: Result[] = [];
-    await this.each(items, (item) => results.push(step(item)));
-    return results;
-  }
-
   private isOver(): boolean {
     return performance.now() - this.start > TURN_MS;
   }

@@ -32,7 +32,8 @@ export function dayEnd(at: Instant | Date, daysAhead = 0): Instant {
 
 /** The last moment at which the task is on time: for a plain date, the end of that local day. */
 export function deadlineOf(due: Due): Instant {
-  return isPlainDate(due) ? dayEnd(parseDue(due)) : Date.parse(due);
+  // A time with no offset is read in the device's zone.
+  return Date.parse(isPlainDate(due) ? `${due}T23:59:59.999` : due);
 }
 
 /** Moves a due date to another day, and keeps its time of day. */

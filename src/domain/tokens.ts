@@ -26,7 +26,8 @@ const CLOCK_TIME = new RegExp(
 );
 
 export function normalName(name: string): string {
-  return name.toLowerCase().normalize("NFC");
+  const lower = name.toLowerCase();
+  return /^[\w-]*$/.test(lower) ? lower : lower.normalize("NFC");
 }
 
 /** Every sigil that may start a token, whatever follows it. */

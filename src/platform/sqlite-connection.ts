@@ -1,9 +1,10 @@
-import type { Connection, Repeats, SqlValue, Statement } from "@/db/connection";
+import type { Connection, SqlValue, Statement } from "@/db/connection";
+import type { Repeats } from "@/db/repeats";
 
 export const DATABASE_FILE = "updraft.db";
 const MOST_STATEMENTS = 200;
 /** A commit is on disk before it is reported, and the indexes of a large workspace stay in memory. */
-const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY;";
+const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -24576; PRAGMA temp_store = MEMORY;";
 
 export interface Prepared {
   /** Runs the statement to its end, and gives the first value of its result, if it has one. */

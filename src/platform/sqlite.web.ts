@@ -22,7 +22,11 @@ function ask(request: Request): Promise<SqlValue[]> {
       worker = undefined;
       reject(new Error("SQLite's worker could not be loaded."));
     };
-    asked.postMessage(request);
+    const repeats = request.type === "run" ? request.statements.flatMap((statement) => statement[2] ?? []) : [];
+    asked.postMessage(
+      request,
+      repeats.flatMap(({ lengths, numbers }) => [lengths.buffer, numbers.buffer]),
+    );
   });
 }
 

@@ -1,13 +1,14 @@
-import type { Repeats, SqlValue } from "@/db/connection";
+import type { SqlValue } from "@/db/connection";
+import { endOfText, IS_NULL, IS_NUMBER, type Repeats } from "@/db/repeats";
 
 import { AccessHandlePoolVFS } from "./opfs-vfs";
 import type { Engine, Prepared } from "./sqlite-connection";
 import { type Api, apiOf, loadModule, type Module, SQLITE_DONE, SQLITE_ROW, wasmAddress } from "./wa-sqlite";
 
-/** Tells SQLite to make its own copy of a text. */
-const TRANSIENT = -1;
+/** Whether SQLite must make its own copy of a text, or the text stays in place for as long as it is bound. */
+const [TRANSIENT, STATIC] = [-1, 0];
 const MOST_BYTES_PER_UNIT = 3;
-const LEAST_SCRATCH_BYTES = 64 * 1024;
+const SPARE_BYTES = 64 * 1024;
 
 const encoder = new TextEncoder();
 // Begun as the worker starts, before the page has asked for the database.
@@ -15,9 +16,8 @@ const loading = loadModule({ locateFile: () => wasmAddress });
 
 /** SQLite in WebAssembly. Rows go through its C functions, since wa-sqlite's wrappers cost more than storing them. */
 export class WasmSqlite {
-  /** Where a text is encoded on its way in. */
-  private scratch: Uint8Array = new Uint8Array(0);
-  private scratchAddress = 0;
+  /** Where in WebAssembly's memory a text is encoded on its way in. */
+  private scratch = { address: 0, size: 0 };
 
   private constructor(
     private readonly module: Module,
@@ -49,7 +49,9 @@ export class WasmSqlite {
       return {
         execute: async (params, repeats) => {
           params.forEach((param, place) => this.bind(statement, place, param));
-          const value = this.step(statement, repeats) === SQLITE_ROW ? api.column(statement, 0) : null;
+          const code = this.module._sqlite3_step(statement);
+          if (repeats && code === SQLITE_DONE) this.repeat(statement, repeats);
+          const value = code === SQLITE_ROW ? api.column(statement, 0) : null;
           // It throws the error of a step that failed.
           await api.reset(statement);
           api.clear_bindings(statement);
@@ -61,41 +63,52 @@ export class WasmSqlite {
     throw new Error("There is no statement to prepare.");
   }
 
-  /** Gives SQLite's code for the last run, and starts none after a failure. */
-  private step(statement: number, repeats: Repeats = { times: 0, places: [], values: [] }): number {
+  /** Stops at the first run that fails. */
+  private repeat(statement: number, { times, places, lengths, numbers, text }: Repeats): void {
     const { module } = this;
-    const { times, places, values } = repeats;
-    let code = module._sqlite3_step(statement);
-    for (let time = 0, next = 0; time < times && code === SQLITE_DONE; time++) {
+    this.encode(text);
+    for (let time = 0, index = 0, start = this.scratch.address; time < times; time++) {
       module._sqlite3_reset(statement);
-      for (const place of places) this.bind(statement, place, values[next++] ?? null);
-      code = module._sqlite3_step(statement);
+      for (const place of places) {
+        const length = lengths[index] as number;
+        if (length === IS_NULL) this.bind(statement, place, null);
+        else if (length === IS_NUMBER) this.bind(statement, place, numbers[index] as number);
+        else {
+          const end = endOfText(module.HEAPU8, start, length);
+          checkBound(module._sqlite3_bind_text(statement, place + 1, start, end - start, STATIC));
+          start = end + 1;
+        }
+        index++;
+      }
+      if (module._sqlite3_step(statement) !== SQLITE_DONE) return;
     }
-    return code;
   }
 
   private bind(statement: number, place: number, value: SqlValue): void {
     const { module } = this;
-    const index = place + 1;
-    let code: number;
-    if (value === null) code = module._sqlite3_bind_null(statement, index);
+    if (value === null) checkBound(module._sqlite3_bind_null(statement, place + 1));
     else if (typeof value === "string") {
-      const { written } = encoder.encodeInto(value, this.scratchFor(value.length * MOST_BYTES_PER_UNIT));
-      code = module._sqlite3_bind_text(statement, index, this.scratchAddress, written, TRANSIENT);
-    } else if (value === (value | 0)) code = module._sqlite3_bind_int(statement, index, value);
-    else code = module._sqlite3_bind_double(statement, index, value);
-    if (code !== 0) throw new Error(`SQLite refused a parameter with code ${code}.`);
+      const bytes = this.encode(value);
+      checkBound(module._sqlite3_bind_text(statement, place + 1, this.scratch.address, bytes, TRANSIENT));
+    } else if (value === (value | 0)) checkBound(module._sqlite3_bind_int(statement, place + 1, value));
+    else checkBound(module._sqlite3_bind_double(statement, place + 1, value));
   }
 
-  private scratchFor(bytes: number): Uint8Array {
-    // The view is also emptied whenever WebAssembly's memory grows.
-    if (this.scratch.length > bytes) return this.scratch;
+  /** Puts a text in the scratch space, and gives its length in bytes. */
+  private encode(text: string): number {
     const { module } = this;
-    const size = bytes + LEAST_SCRATCH_BYTES;
-    const address = module._sqlite3_malloc(size);
-    if (address === 0) throw new Error("SQLite is out of memory.");
-    module._sqlite3_free(this.scratchAddress);
-    this.scratchAddress = address;
-    return (this.scratch = module.HEAPU8.subarray(address, address + size));
+    const most = text.length * MOST_BYTES_PER_UNIT;
+    if (this.scratch.size <= most) {
+      const address = module._sqlite3_malloc(most + SPARE_BYTES);
+      if (address === 0) throw new Error("SQLite is out of memory.");
+      module._sqlite3_free(this.scratch.address);
+      this.scratch = { address, size: most + SPARE_BYTES };
+    }
+    const { address, size } = this.scratch;
+    return encoder.encodeInto(text, module.HEAPU8.subarray(address, address + size)).written;
   }
+}
+
+function checkBound(code: number): void {
+  if (code !== 0) throw new Error(`SQLite refused a parameter with code ${code}.`);
 }

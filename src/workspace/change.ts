@@ -1,5 +1,6 @@
+import { type Load, loadOf } from "@/db/load";
 import type { Reader } from "@/db/reader";
-import type { PutOptions, Transaction } from "@/db/transaction";
+import type { Transaction } from "@/db/transaction";
 import { newEvent } from "@/domain/new-records";
 import type { ActivityEvent, EventType, Instant, JsonObject, Patch, Records, Synced, Table } from "@/domain/records";
 import { applyPatch, changedFields, type WriteKind } from "@/domain/stamps";
@@ -32,14 +33,14 @@ export class Change {
   }
 
   /** The records must not exist yet, and no two may share an id. */
-  async create<T extends Table>(
-    table: T,
-    records: readonly Records[T][],
-    onStored?: PutOptions["onStored"],
-  ): Promise<void> {
-    if (records.length === 0) return;
-    this.steps.push({ table, kind: "create", ids: records.map(({ id }) => id) });
-    await this.db.put(table, records, { areNew: true, onStored });
+  create<T extends Table>(table: T, records: readonly Records[T][]): Promise<void> {
+    return this.createAll(table, loadOf(records));
+  }
+
+  async createAll<T extends Table>(table: T, load: Load<T>): Promise<void> {
+    if (load.outlines.length === 0) return;
+    this.steps.push({ table, kind: "create", ids: load.outlines.map(({ id }) => id) });
+    await this.db.add(table, load);
   }
 
   /** Each record must have been read since it was last written. Fields that already hold their value are left alone. */

@@ -3,6 +3,7 @@ import { join } from "node:path";
 
 import { TABLES } from "@/db/tables";
 import type { Transaction } from "@/db/transaction";
+import type { Records, Table } from "@/domain/records";
 import { Refusal } from "@/domain/refusal";
 import { recordsOf } from "@test/support/contents";
 import { memorySecrets, openSyncDevice, type SyncDevice, type Wire } from "@test/support/sync-device";
@@ -141,18 +142,19 @@ export class Participant {
     const { database } = this.device.workspace;
     const write = database.write.bind(database);
     const watch = (tx: Transaction): Transaction => {
-      const put = tx.put.bind(tx);
-      tx.put = async (table, records, options) => {
+      const [put, add] = [tx.put.bind(tx), tx.add.bind(tx)];
+      const note = async (table: Table, records: readonly Records[Table][]) => {
         const stored = await tx.get(
           table,
           records.map(({ id }) => id),
         );
         const before = new Map(stored.map((record) => [record.id, record]));
-        await put(table, records, options);
         tx.afterCommit.push(() => {
           for (const after of records) this.scene.ledger.wrote(this.name, tx.now, table, before.get(after.id), after);
         });
       };
+      tx.put = (table, records) => note(table, records).then(() => put(table, records));
+      tx.add = (table, load) => note(table, load.outlines.map(load.make)).then(() => add(table, load));
       return tx;
     };
     database.write = (work) => (inPerson.getStore() ? write((tx) => work(watch(tx))) : write(work));

@@ -82,7 +82,8 @@ export function compose(item: Item, parent: Item | null, nameOf: (label: string)
     text = `${kept}…`;
   }
   for (const mark of added) mark.at += text.length;
-  return { text: text + tail, notes: fittedNotes(item), marks: marks.length === 0 ? added : [...marks, ...added] };
+  // These are kept for every task. A join and a concat give them no spare room or parts, unlike `+` and `push`.
+  return { text: [text, tail].join(""), notes: fittedNotes(item), marks: marks.concat(added) };
 }
 
 function withInlineLabels(item: Item, marks: Mark[], nameOf: (label: string) => string): string {

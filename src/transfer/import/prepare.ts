@@ -73,7 +73,7 @@ export async function prepare(sources: readonly Source[], job: Job, now: Instant
 function idOf({ source, uid, identity, title }: Item, twins: Map<string, number>): string {
   const { code } = source.format;
   const own = uid.endsWith(OWN_UID_SUFFIX) ? OWN_UID.exec(uid)?.[1] : undefined;
-  const ready = own ?? (GLOBAL_ID.test(uid) ? `${code}-${uid}` : undefined);
+  const ready = own ?? (GLOBAL_ID.test(uid) ? [code, uid].join("-") : undefined);
   const key = ready ?? (uid.length > 40 ? `${code}\n${uid}` : `${code}\n${uid}\n${identity}\n${title}`);
   const count = twins.get(key) ?? 0;
   twins.set(key, count + 1);

@@ -1,7 +1,7 @@
 import type { Reader } from "@/db/reader";
 import { batchesOf } from "@/db/session";
 import { newEvent } from "@/domain/new-records";
-import type { ActivityEvent, Due, EventType, Instant, Task } from "@/domain/records";
+import type { ActivityEvent, Due, Instant, Task } from "@/domain/records";
 import { SORT_KEY_STEP, undatedSortKey } from "@/domain/sort-key";
 import type { Change } from "@/workspace/change";
 import { linkKeywords, linkTags } from "@/workspace/link-tokens";
@@ -28,6 +28,28 @@ export function runImport(
     job.throwIfCancelled();
     return { arrived };
   });
+}
+
+/** An event that a task's dates imply. There is one for nearly every task, so it holds no more than it must. */
+class PastEvent {
+  readonly deletedAt = null;
+
+  constructor(
+    private readonly task: Incoming,
+    readonly type: "created" | "completed",
+  ) {}
+
+  get id(): string {
+    return this.task.id + (this.type === "created" ? ".c" : ".d");
+  }
+
+  get taskId(): string {
+    return this.task.id;
+  }
+
+  get at(): Instant {
+    return (this.type === "completed" ? this.task.completedAt : null) ?? this.task.createdAt;
+  }
 }
 
 async function addTasks(change: Change, { tasks, census }: Preview, choices: Choices, job: Job): Promise<number> {
@@ -60,17 +82,17 @@ async function addTasks(change: Change, { tasks, census }: Preview, choices: Cho
     extra: null,
   });
   const { ofTasks, ofEvents } = progressOf(job, tasks.length, tasks.length);
-  const { arrived, staying } = await bringTasks(change, await job.map(tasks, recordOf), ofTasks);
+  const { arrived, staying } = await bringTasks(change, { outlines: tasks, make: recordOf, onStored: ofTasks });
 
-  const events: ActivityEvent[] = [];
-  const log = (id: string, type: EventType, taskId: string, at: Instant): unknown =>
-    events.push(Object.assign(newEvent(id, type, taskId, at), { updatedAt: now, stamps }));
-  await job.each(tasks, ({ id, createdAt, completedAt, isTimeless }) => {
-    if (isTimeless || staying.has(id)) return;
-    log(`${id}.c`, "created", id, createdAt);
-    if (completedAt !== null) log(`${id}.d`, "completed", id, completedAt);
+  const history: PastEvent[] = [];
+  await job.each(tasks, (task) => {
+    if (task.isTimeless || staying.has(task.id)) return;
+    history.push(new PastEvent(task, "created"));
+    if (task.completedAt !== null) history.push(new PastEvent(task, "completed"));
   });
-  await bring(change, "activityEvent", events, ofEvents);
+  const eventOf = ({ id, type, taskId, at }: PastEvent): ActivityEvent =>
+    Object.assign(newEvent(id, type, taskId, at), { updatedAt: now, stamps });
+  await bring(change, "activityEvent", { outlines: history, make: eventOf, onStored: ofEvents });
   return arrived;
 }
 

@@ -26,8 +26,13 @@ export async function eachSlice(
   take: (bytes: Uint8Array, isLast: boolean) => void,
   sliceBytes = SLICE_BYTES,
 ): Promise<void> {
+  const readFrom = (offset: number): Promise<Uint8Array> => file.read(offset, Math.min(READ_BYTES, file.size - offset));
+  let next: Promise<Uint8Array> | undefined;
   for (let offset = 0; offset < file.size; offset += READ_BYTES) {
-    const bytes = await file.read(offset, Math.min(READ_BYTES, file.size - offset));
+    const bytes = await (next ?? readFrom(offset));
+    // The next part is read while this one is worked through. If that fails, its outcome is of no interest.
+    next = offset + READ_BYTES < file.size ? readFrom(offset + READ_BYTES) : undefined;
+    next?.catch(() => undefined);
     for (let start = 0; start < bytes.length; start += sliceBytes) {
       take(bytes.subarray(start, start + sliceBytes), offset + start + sliceBytes >= file.size);
       await job.breathe();

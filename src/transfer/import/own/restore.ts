@@ -1,3 +1,4 @@
+import { type Load, loadOf, type Outline } from "@/db/load";
 import { DEFAULT_ELEVATION } from "@/domain/keywords";
 import { newRecord } from "@/domain/new-records";
 import type { Keyword, Records, Table } from "@/domain/records";
@@ -17,6 +18,10 @@ function unsynced<T extends Table>(record: Bare<T>): Records[T] {
   return Object.assign(newRecord("", 0), record) as unknown as Records[T];
 }
 
+function asLoad<T extends Table>(outlines: readonly (Bare<T> & Outline<T>)[]): Load<T, Bare<T> & Outline<T>> {
+  return { outlines, make: unsynced };
+}
+
 /** Gives how many tasks arrived. */
 export async function restore(
   change: Change,
@@ -25,7 +30,7 @@ export async function restore(
   job: Job,
 ): Promise<number> {
   await restoreKeywords(change, records.keyword);
-  await bring(change, "tag", records.tag.map(unsynced<"tag">));
+  await bring(change, "tag", asLoad<"tag">(records.tag));
   // A title that was changed in a spreadsheet may have names that no row has.
   const without = (names: string[], known: readonly { id: string }[]): string[] => {
     const ids = new Set(known.map(({ id }) => id));
@@ -33,20 +38,18 @@ export async function restore(
   };
   await linkKeywords(change, without(namesFrom(census, ["keyword"]), records.keyword));
   await linkTags(change, without(namesFrom(census, ["tag"]), records.tag));
-  await bring(change, "savedView", records.savedView.map(unsynced<"savedView">));
+  await bring(change, "savedView", asLoad<"savedView">(records.savedView));
 
   const { ofTasks, ofEvents } = progressOf(job, records.task.length, records.activityEvent.length);
-  const { arrived, revived, staying } = await bringTasks(
-    change,
-    await job.map(records.task, unsynced<"task">),
-    ofTasks,
-  );
+  const { arrived, revived, staying } = await bringTasks(change, {
+    ...asLoad<"task">(records.task),
+    onStored: ofTasks,
+  });
   // The history of a task that stays as it is here would no longer match it.
-  const history = records.activityEvent.filter(({ taskId }) => !staying.has(taskId));
-  const events = await job.map(history, unsynced<"activityEvent">);
-  await bring(change, "activityEvent", events, { ...ofEvents, mayRevive: revived.length > 0 });
+  const history = asLoad<"activityEvent">(records.activityEvent.filter(({ taskId }) => !staying.has(taskId)));
+  await bring(change, "activityEvent", { ...history, onStored: ofEvents }, revived.length > 0);
   const copies = records.textCopy.filter(({ taskId }) => !staying.has(taskId));
-  await bring(change, "textCopy", copies.map(unsynced<"textCopy">));
+  await bring(change, "textCopy", asLoad<"textCopy">(copies));
   await restoreSettings(change, settings);
   return arrived;
 }
@@ -58,7 +61,7 @@ async function restoreKeywords(change: Change, keywords: readonly Bare<"keyword"
       keyword.elevation === DEFAULT_ELEVATION ? {} : { elevation: 1, [editStampName("elevation")]: 0 };
     return { ...unsynced<"keyword">(keyword), stamps };
   });
-  await bring(change, "keyword", records);
+  await bring(change, "keyword", loadOf<"keyword">(records));
   const fromFile = new Map(keywords.map((keyword) => [keyword.id, keyword.elevation]));
   const unlearned = (await change.db.get("keyword", [...fromFile.keys()])).filter(({ stamps }) => !stamps.elevation);
   const edits = unlearned.map((record) => ({ record, patch: { elevation: fromFile.get(record.id) } }));
