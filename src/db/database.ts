@@ -18,6 +18,7 @@ export class Database {
   private queue: Promise<unknown> = Promise.resolve();
   /** The turn at the end of the queue, if it is for reading and has not begun. */
   private readTurn: { reader: Promise<Reader>; reads: Promise<unknown>[] } | undefined;
+  private waiting = 0;
   private readonly listeners = new Set<ChangeListener>();
 
   private constructor(
@@ -57,6 +58,11 @@ export class Database {
     });
   }
 
+  /** Whether any other work is waiting behind the turn that is running. */
+  get isAwaited(): boolean {
+    return this.waiting > 0;
+  }
+
   /** The listener hears of each commit. Gives the function that ends the subscription. */
   subscribe(listener: ChangeListener): () => void {
     this.listeners.add(listener);
@@ -81,7 +87,11 @@ export class Database {
 
   private enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
     this.readTurn = undefined;
-    const result = this.queue.then(job);
+    this.waiting++;
+    const result = this.queue.then(() => {
+      this.waiting--;
+      return job();
+    });
     this.queue = result.catch(() => undefined);
     return result;
   }

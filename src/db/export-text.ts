@@ -14,7 +14,8 @@ import { lastRowNumber } from "./bulk";
 import { carriedTags } from "./keywords";
 import { asBoolean, asExactNumber, listOf, type Session } from "./session";
 
-const ROWS_PER_SLICE = 4000;
+/** An event is much shorter than a task. */
+const rowsPerSlice = (kind: RecordKind): number => (kind === "activityEvent" ? 10_000 : 4000);
 
 /** A run of records of one kind that is small enough to hold in memory as text. */
 export interface Slice {
@@ -24,7 +25,7 @@ export interface Slice {
 }
 
 function sourceOf(kind: RecordKind, first: number, tags: readonly string[]): Sql {
-  const inRange = sql`BETWEEN ${first} AND ${first + ROWS_PER_SLICE - 1}`;
+  const inRange = sql`BETWEEN ${first} AND ${first + rowsPerSlice(kind) - 1}`;
   switch (kind) {
     case "taskKeyword":
       return sql`(SELECT task.id AS taskId, k.value AS keywordId FROM task
@@ -47,7 +48,7 @@ export async function exportSlices(db: Session): Promise<Slice[]> {
   for (const kind of RECORD_KINDS) {
     const table = kind === "taskKeyword" || kind === "taskTag" ? "task" : kind;
     const last = await lastRowNumber(db, table);
-    for (let first = 1; first <= last; first += ROWS_PER_SLICE) {
+    for (let first = 1; first <= last; first += rowsPerSlice(kind)) {
       slices.push({ kind, source: sourceOf(kind, first, tags) });
     }
   }
@@ -59,7 +60,7 @@ type Writers = Record<FieldType, (column: string) => string>;
 const itself = (column: string): string => column;
 // Several times as quick as strftime.
 const isoTime = (column: string): string =>
-  `replace(datetime(${column} / 1000.0, 'unixepoch', 'subsec'), ' ', 'T') || 'Z'`;
+  `iif(${column} IS NULL, NULL, replace(datetime(${column} / 1000.0, 'unixepoch', 'subsec'), ' ', 'T') || 'Z')`;
 
 const JSON_VALUE: Writers = {
   text: itself,
@@ -88,22 +89,19 @@ const CSV_CELL: Writers = {
 
 const fieldsOf = (kind: RecordKind): Record<string, FieldType> => EXPORTED[kind];
 
-/**
- * SQLite builds the text, so JavaScript never parses a record. It is not read as a BLOB: in a browser, expo-sqlite
- * sends the whole of SQLite's memory along with each one.
- */
-function joined(db: Session, line: string, separator: string, source: Sql): Promise<string | null> {
-  return db.value(sql`SELECT group_concat(${raw(line)}, ${separator}) FROM ${source}`);
+/** SQLite builds the file's bytes, so JavaScript never parses a record or encodes a text. */
+function joined(db: Session, line: string, separator: string, source: Sql): Promise<Uint8Array | null> {
+  return db.value(sql`SELECT CAST(group_concat(${raw(line)}, ${separator}) AS BLOB) FROM ${source}`);
 }
 
 /** JSON objects with `separator` between them. Null if the slice is empty. */
-export function sliceAsJson(db: Session, { kind, source }: Slice, separator: string): Promise<string | null> {
+export function sliceAsJson(db: Session, { kind, source }: Slice, separator: string): Promise<Uint8Array | null> {
   const pairs = Object.entries(fieldsOf(kind)).map(([name, type]) => `'${name}', ${JSON_VALUE[type](`t.${name}`)}`);
   return joined(db, `json_object(${pairs.join(", ")})`, separator, source);
 }
 
 /** CSV rows with `separator` between them. Null if the slice is empty. */
-export function sliceAsCsv(db: Session, { kind, source }: Slice, separator: string): Promise<string | null> {
+export function sliceAsCsv(db: Session, { kind, source }: Slice, separator: string): Promise<Uint8Array | null> {
   const fields = fieldsOf(kind);
   const template = CSV_COLUMNS.map((name) => (name === "kind" ? kind : name in fields ? "%s" : "")).join();
   const cells = CSV_COLUMNS.flatMap((name) => (fields[name] ? CSV_CELL[fields[name]](`t.${name}`) : []));

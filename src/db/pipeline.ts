@@ -1,4 +1,4 @@
-import type { Connection, SqlValue, Statement } from "./connection";
+import type { Connection, SqlResult, Statement } from "./connection";
 
 /** Writes of this many characters are worth a trip of their own: SQLite stores them while the next are prepared. */
 const LARGE_WRITE = 50_000;
@@ -19,7 +19,7 @@ export class Pipeline {
   private waiting: Statement[] = [];
   private waitingSize = 0;
   /** The trip that will take what is waiting, once one has been asked for. */
-  private next: Promise<SqlValue[]> | undefined;
+  private next: Promise<SqlResult[]> | undefined;
   private last: Promise<unknown> = Promise.resolve();
   private running: Promise<unknown> | undefined;
   private isOver = false;
@@ -30,7 +30,7 @@ export class Pipeline {
     return this.connection.canRepeat;
   }
 
-  async read(statement: Statement): Promise<SqlValue> {
+  async read(statement: Statement): Promise<SqlResult> {
     const index = this.waiting.push(statement) - 1;
     return (await this.send())[index] ?? null;
   }
@@ -53,7 +53,7 @@ export class Pipeline {
     await this.last.catch(() => undefined);
   }
 
-  private send(): Promise<SqlValue[]> {
+  private send(): Promise<SqlResult[]> {
     this.next ??= this.last.then(() => {
       if (this.isOver) throw new Error("This turn in the database's queue is over.");
       const statements = this.waiting;

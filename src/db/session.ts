@@ -28,6 +28,11 @@ export class Session {
     this.pipeline.sendWrites();
   }
 
+  /** Waits until SQLite has run the writes so far. */
+  async written(): Promise<void> {
+    await this.value(sql`SELECT 1`);
+  }
+
   /** Lets input through between batches. */
   async inBatches<Item>(items: readonly Item[], work: (batch: Item[]) => Promise<void>): Promise<void> {
     for (const [index, batch] of batchesOf(items).entries()) {
@@ -67,8 +72,11 @@ export function allOf(conditions: readonly Sql[]): Sql {
 
 export const asBoolean = (expression: string): string => `json(iif(${expression}, 'true', 'false'))`;
 
-/** SQLite's JSON keeps 15 digits of a number, and a double needs 17. */
-export const asExactNumber = (expression: string): string => `json(printf('%!.17g', ${expression}))`;
+/** SQLite's JSON keeps 15 digits of a number, and a double needs 17. A whole number is far quicker to write. */
+export function asExactNumber(expression: string): string {
+  const whole = `CAST(${expression} AS INTEGER)`;
+  return `json(iif(${expression} = ${whole}, ${whole}, printf('%!.17g', ${expression})))`;
+}
 
 /** Rows per statement in a bulk write: few enough that preparing one never holds up input. */
 export const BATCH_SIZE = 2000;

@@ -5,14 +5,11 @@ const STEPS_PER_LOOK = 64;
 /** Cuts long work into turns, between which input and drawing get through. */
 export class Turns {
   private start = performance.now();
-  private pause: Promise<unknown> | undefined;
 
   /** Ends the turn if it is over. */
   async breathe(): Promise<void> {
     if (!this.isOver()) return;
-    await (this.pause ?? timer());
-    // Set now, a timer has served its least delay by the time that it is waited for.
-    this.pause = timer();
+    await nextTurn();
     this.start = performance.now();
   }
 
@@ -29,4 +26,12 @@ export class Turns {
   }
 }
 
-const timer = (): Promise<unknown> => new Promise((resolve) => setTimeout(resolve));
+/** Lets input and drawing through. A browser delays timers, by a second in a hidden tab, and a phone has no channels. */
+export function nextTurn(): Promise<void> {
+  return new Promise((resolve) => {
+    if (typeof MessageChannel === "undefined") return void setTimeout(resolve);
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => resolve(port1.close());
+    port2.postMessage(null);
+  });
+}

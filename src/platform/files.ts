@@ -25,7 +25,7 @@ export const files: Files = {
     file.create();
     const handle = file.open();
     return {
-      write: (text) => handle.writeBytes(new TextEncoder().encode(text)),
+      write: (part) => handle.writeBytes(typeof part === "string" ? new TextEncoder().encode(part) : part),
       deliver() {
         handle.close();
         return share(file, mimeType);

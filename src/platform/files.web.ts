@@ -8,8 +8,9 @@ export const files: Files = {
     // The browser keeps a Blob outside the page's heap, and on disk if it is large.
     const parts: Promise<Blob>[] = [];
     return {
-      // Encoding waits a turn, so that it runs while SQLite's worker is making the next part.
-      write: (text) => void parts.push(new Promise((resolve) => setTimeout(() => resolve(new Blob([text]))))),
+      // Copying waits a turn, so that it runs while SQLite's worker is making the next part.
+      write: (part) =>
+        void parts.push(new Promise((resolve) => setTimeout(() => resolve(new Blob([part as BlobPart]))))),
       discard: () => void parts.splice(0),
       async deliver() {
         const href = URL.createObjectURL(new Blob(await Promise.all(parts), { type }));

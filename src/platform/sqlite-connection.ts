@@ -1,4 +1,4 @@
-import type { Connection, SqlValue, Statement } from "@/db/connection";
+import type { Connection, SqlResult, SqlValue, Statement } from "@/db/connection";
 import type { Repeats } from "@/db/repeats";
 
 export const DATABASE_FILE = "updraft.db";
@@ -8,7 +8,7 @@ const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -24576; PRAGMA t
 
 export interface Prepared {
   /** Runs the statement to its end, and gives the first value of its result, if it has one. */
-  execute(params: SqlValue[], repeats?: Repeats): Promise<SqlValue>;
+  execute(params: SqlValue[], repeats?: Repeats): Promise<SqlResult>;
   finalize(): Promise<unknown>;
 }
 
@@ -26,10 +26,10 @@ export async function connect(engine: Engine, platformPragmas: string): Promise<
   // Finalizing repeats the error of the statement's last run, which its caller has already had.
   const discard = (statement: Prepared) => statement.finalize().catch(() => {});
 
-  async function value([sql, params, repeats]: Statement): Promise<SqlValue> {
+  async function value([sql, params, repeats]: Statement): Promise<SqlResult> {
     const statement = prepared.get(sql) ?? (await engine.prepare(sql));
     prepared.delete(sql);
-    let result: SqlValue;
+    let result: SqlResult;
     try {
       result = await statement.execute(params, repeats);
     } catch (error) {

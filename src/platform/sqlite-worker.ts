@@ -1,13 +1,13 @@
 // SQLite's thread in a browser. expo-sqlite's own worker needs up to four messages for one statement; this one takes
 // any number of statements in one.
-import type { Connection, SqlValue, Statement } from "@/db/connection";
+import type { Connection, SqlResult, Statement } from "@/db/connection";
 
 import { connect, DATABASE_FILE } from "./sqlite-connection";
 import { WasmSqlite } from "./wasm-sqlite";
 
 export type Request =
   { type: "open" | "close" } | { type: "exec"; sql: string } | { type: "run"; statements: readonly Statement[] };
-export type Reply = { results: SqlValue[] } | { error: string };
+export type Reply = { results: SqlResult[] } | { error: string };
 
 const FOLDER = "expo-sqlite";
 // One tab has the file to itself, so it can keep its lock, and a journal file that need not grow again for each commit.
@@ -25,7 +25,7 @@ async function open(): Promise<Connection> {
   });
 }
 
-async function answer(request: Request): Promise<SqlValue[]> {
+async function answer(request: Request): Promise<SqlResult[]> {
   if (request.type === "open") connection = await open();
   if (!connection) throw new Error("The database is closed.");
   if (request.type === "run") return connection.run(request.statements);
@@ -37,8 +37,10 @@ async function answer(request: Request): Promise<SqlValue[]> {
   return [];
 }
 
+const bufferOf = (result: SqlResult): Transferable[] => (result instanceof Uint8Array ? [result.buffer] : []);
+
 self.onmessage = ({ data }: MessageEvent<Request>) =>
   answer(data).then(
-    (results) => self.postMessage({ results } satisfies Reply),
+    (results) => self.postMessage({ results } satisfies Reply, { transfer: results.flatMap(bufferOf) }),
     (error: unknown) => self.postMessage({ error: String(error) } satisfies Reply),
   );

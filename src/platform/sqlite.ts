@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
-import type { Connection, SqlValue } from "@/db/connection";
+import type { Connection, SqlResult } from "@/db/connection";
 import { connect, DATABASE_FILE, type Prepared } from "./sqlite-connection";
 
 export async function openConnection(): Promise<Connection> {
@@ -9,7 +9,7 @@ export async function openConnection(): Promise<Connection> {
     const statement = await database.prepareAsync(sql);
     return {
       async execute(params) {
-        const [row = {}] = await (await statement.executeAsync<Record<string, SqlValue>>(params)).getAllAsync();
+        const [row = {}] = await (await statement.executeAsync<Record<string, SqlResult>>(params)).getAllAsync();
         return Object.values(row)[0] ?? null;
       },
       finalize: () => statement.finalizeAsync(),

@@ -1,4 +1,4 @@
-import type { SqlValue } from "@/db/connection";
+import type { SqlResult } from "@/db/connection";
 import type * as native from "./sqlite";
 import type { Reply, Request } from "./sqlite-worker";
 
@@ -12,7 +12,7 @@ function startWorker(): Worker {
 let worker: Worker | undefined = startWorker();
 
 /** The worker takes one request at a time, so the next message is the reply. */
-function ask(request: Request): Promise<SqlValue[]> {
+function ask(request: Request): Promise<SqlResult[]> {
   const asked = (worker ??= startWorker());
   return new Promise((resolve, reject) => {
     asked.onmessage = ({ data }: MessageEvent<Reply>) =>

@@ -1,4 +1,4 @@
-import type { SqlValue } from "@/db/connection";
+import type { SqlResult } from "@/db/connection";
 
 export const SQLITE_DONE: number;
 export const SQLITE_ROW: number;
@@ -28,7 +28,8 @@ export interface Api {
   close(database: number): Promise<number>;
   statements(database: number, sql: string, options: { unscoped: boolean }): AsyncIterable<number>;
   clear_bindings(statement: number): number;
-  column(statement: number, index: number): SqlValue;
+  /** Bytes are a view of SQLite's memory. */
+  column(statement: number, index: number): SqlResult;
   reset(statement: number): Promise<number>;
   finalize(statement: number): Promise<number>;
 }

@@ -51,7 +51,8 @@ export class WasmSqlite {
           params.forEach((param, place) => this.bind(statement, place, param));
           const code = this.module._sqlite3_step(statement);
           if (repeats && code === SQLITE_DONE) this.repeat(statement, repeats);
-          const value = code === SQLITE_ROW ? api.column(statement, 0) : null;
+          const column = code === SQLITE_ROW ? api.column(statement, 0) : null;
+          const value = column instanceof Uint8Array ? column.slice() : column;
           // It throws the error of a step that failed.
           await api.reset(statement);
           api.clear_bindings(statement);

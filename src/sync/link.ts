@@ -38,9 +38,9 @@ export async function detach(round: Round, stage: Link["stage"]): Promise<void> 
   for (const table of TABLES) {
     const last = await round.database.read((db) => lastRowNumber(db, table));
     if (last > round.strides.marking.rows) round.report({ step: "preparing", done: 0, total: null });
-    await inPieces(round, round.strides.marking, last, (tx, start, end) =>
-      markUnsynced(tx, table, start, end, stage === "put-back"),
-    );
+    await inPieces(round, round.strides.marking, [
+      { count: last, work: (tx, start, end) => markUnsynced(tx, table, start, end, stage === "put-back") },
+    ]);
   }
   await round.database.write(async (tx) => {
     await markDeletesUnsynced(tx);

@@ -1,9 +1,11 @@
 import { Unreachable } from "@/account/http";
 
 import { receive } from "./receive";
-import { inPieces, type Round, updateLink } from "./round";
+import { inPieces, type Round, type Rows, updateLink } from "./round";
 import { LINK } from "./state";
 import { Page } from "./wire";
+
+const MOST_PAGES_AHEAD = 10;
 
 /** Reads all that is new on the server. Gives whether there was anything. */
 export async function pull(round: Round): Promise<boolean> {
@@ -16,25 +18,50 @@ export async function pull(round: Round): Promise<boolean> {
   const isEmpty = page.changes.length === 0;
   if (isEmpty && !isFirst && page.head === link.head) return false;
 
-  for (;;) {
-    const { changes, head } = page;
-    // The next page downloads while this one is stored. If storing fails, its outcome is of no interest.
-    const next = page.more ? fetchPage(round, page) : undefined;
-    next?.catch(() => undefined);
-    await inPieces(round, round.strides.storing, changes.length, async (tx, start, end) => {
+  const rowsOf = ({ changes, head }: Page): Rows => ({
+    count: changes.length,
+    async work(tx, start, end) {
       if (isLong) round.report({ step: "receiving", done: received, total });
       await receive(tx, changes.slice(start, end));
       received += end - start;
       await updateLink(tx, { cursor: changes[end - 1]?.rev, head, received: isFirst ? received : 0 });
-    });
-    if (!next) break;
-    page = await next;
+    },
+  });
+  for (let pages = [page]; pages.length > 0;) {
+    page = pages.at(-1) ?? page;
+    let isStoring = true;
+    const ahead = fetchAhead(round, page, () => isStoring);
+    await inPieces(round, round.strides.storing, pages.map(rowsOf)).finally(() => (isStoring = false));
+    const { fetched, failure } = await ahead;
+    if (failure) {
+      await inPieces(round, round.strides.storing, fetched.map(rowsOf));
+      throw failure.error;
+    }
+    pages = fetched;
   }
   const { cursor, head } = page;
   if (isFirst || page.changes.at(-1)?.rev !== cursor) {
     await round.database.write((tx) => updateLink(tx, { stage: "linked", cursor, head, received: 0 }));
   }
   return !isEmpty;
+}
+
+/** Downloads the pages after one while others are being stored: at least one, if there is any. It never rejects. */
+async function fetchAhead(
+  round: Round,
+  after: Page,
+  isStoring: () => boolean,
+): Promise<{ fetched: Page[]; failure?: { error: unknown } }> {
+  const fetched: Page[] = [];
+  try {
+    for (let page = after; page.more && fetched.length < MOST_PAGES_AHEAD;) {
+      fetched.push((page = await fetchPage(round, page)));
+      if (!isStoring()) break;
+    }
+    return { fetched };
+  } catch (error) {
+    return { fetched, failure: { error } };
+  }
 }
 
 async function fetchPage(

@@ -1,10 +1,10 @@
 import { type Call, isRejection, Unreachable } from "@/account/http";
+import { nextTurn } from "@/db/turns";
 import { countUnsent, tablesWithUnsent } from "@/db/unsent";
 
 import { type Batch, BATCH, closeBatch, openBatch, setAsideChange } from "./batch";
 import { Interrupted, type Round } from "./round";
 import { LINK } from "./state";
-import { breathe } from "./stride";
 import { Receipt } from "./wire";
 
 /** A batch this small fails for other reasons than its size. It is neither compressed nor split. */
@@ -82,7 +82,7 @@ async function gzip(text: string): Promise<Uint8Array<ArrayBuffer>> {
   const parts: Uint8Array[] = [];
   const stream = new Gzip({ level: 1 }, (part) => parts.push(part));
   for (let start = 0; start < bytes.length; start += GZIP_STEP_BYTES) {
-    if (start > 0) await breathe();
+    if (start > 0) await nextTurn();
     stream.push(bytes.subarray(start, start + GZIP_STEP_BYTES), start + GZIP_STEP_BYTES >= bytes.length);
   }
   const whole = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));

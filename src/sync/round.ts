@@ -1,19 +1,17 @@
 import type { Call } from "@/account/http";
 import type { Database } from "@/db/database";
 import type { Transaction } from "@/db/transaction";
+import { nextTurn } from "@/db/turns";
 import type { Instant } from "@/domain/records";
 
 import { type Link, LINK } from "./state";
 import type { Progress } from "./status";
-import { breathe, Stride } from "./stride";
+import { Stride } from "./stride";
 
 /** What a device has learned of its own speed and its link's. */
 export class Strides {
-  /**
-   * Rows in one transaction, which the screen's reads and the person's edits wait behind, for each kind of work.
-   * Each commit also costs a flush and a redraw, so much smaller ones would only make a slow device slower.
-   */
-  readonly storing = new Stride(400, 2000, 150, 400);
+  /** Rows in one piece of work, which the screen's reads and the person's edits wait behind, for each kind of work. */
+  readonly storing = new Stride(400, 2000, 80, 400);
   readonly marking = new Stride(1000, 20_000, 60, 100);
   readonly packing = new Stride(500, 2000, 60, 400);
   /** Rows in one request, which has to fit the timeout. */
@@ -39,21 +37,39 @@ export class Interrupted extends Error {
   override readonly name = "Interrupted";
 }
 
-/** Works through `count` rows in transactions that are short enough to leave the app usable. */
+/** Some rows, and what to do with a range of them. */
+export interface Rows {
+  count: number;
+  work: (tx: Transaction, start: number, end: number) => Promise<void>;
+}
+
+/**
+ * Works through rows in pieces that are short enough to leave the app usable. A commit rewrites every index page that
+ * its rows touched, which is most of them, so pieces share a transaction until something else waits for the database.
+ */
 export async function inPieces(
   { database, now, signal }: Round,
   stride: Stride,
-  count: number,
-  work: (tx: Transaction, start: number, end: number) => Promise<void>,
+  lists: readonly Rows[],
 ): Promise<void> {
-  for (let start = 0; start < count;) {
-    if (start > 0) await breathe();
-    if (signal.aborted) throw new Interrupted();
-    const end = Math.min(count, start + stride.rows);
-    // Timed from the start of the transaction, so that waiting behind the screen's reads does not count.
-    const began = await database.write((tx) => work(tx, start, end).then(() => tx.now));
+  const left = lists.filter(({ count }) => count > 0);
+  let start = 0;
+  async function doPiece(tx: Transaction, { count, work }: Rows): Promise<void> {
+    const [end, began] = [Math.min(count, start + stride.rows), now()];
+    await work(tx, start, end);
+    await tx.written();
     stride.took(end - start, now() - began);
-    start = end;
+    start = end < count ? end : 0;
+    if (end === count) left.shift();
+  }
+
+  while (left.length > 0) {
+    if (signal.aborted) throw new Interrupted();
+    await database.write(async (tx) => {
+      do await doPiece(tx, left[0] as Rows);
+      while (left.length > 0 && !database.isAwaited && !signal.aborted);
+    });
+    if (left.length > 0) await nextTurn();
   }
 }
 

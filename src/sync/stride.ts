@@ -22,6 +22,3 @@ export class Stride {
     this.rows = Math.max(this.least, Math.min(this.most, Math.floor(rows)));
   }
 }
-
-/** Lets input and drawing have their turn. */
-export const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));

@@ -11,7 +11,7 @@ export function memoryFiles() {
     create(name, mimeType) {
       const parts: string[] = [];
       return {
-        write: (text) => void parts.push(text),
+        write: (part) => void parts.push(Buffer.from(part).toString()),
         discard: () => void parts.splice(0),
         deliver: async () => delivered.push({ name, mimeType, parts, text: parts.join("") }) > 0,
       };

@@ -5,7 +5,7 @@ export interface ExportJob {
   exportedAt: Instant;
   /** Every call sees the same records. */
   read<Result>(query: (db: Reader) => Promise<Result>): Promise<Result>;
-  write(text: string): void;
+  write(part: string | Uint8Array): void;
   /** From 0 to 1. */
   onProgress(done: number): void;
 }

@@ -31,6 +31,30 @@ test("Todoist: the project, sections, labels, comments, nesting and dates in wor
   ]);
 });
 
+test.each([
+  "CONTENT,TYPE,PRIORITY,DESCRIPTION\nRake,task,2,Both paths, then sweep",
+  "DESCRIPTION,TYPE,CONTENT,PRIORITY\nBoth paths, then sweep,task,Rake,2",
+  "PRIORITY,DESCRIPTION,CONTENT,TYPE\n2,Both paths,Rake, then sweep,task",
+  "PRIORITY,DESCRIPTION,CONTENT,TYPE\nBoth paths, then sweep,Rake,task,",
+])("Todoist: a row that is too wide loses no word, whatever the order of the columns: %j", async (csv) => {
+  const { tasks, warnings } = await read({ "Garden.csv": `${csv}\n` });
+  expect(tasks).toHaveLength(1);
+  for (const words of ["Rake", "Both paths", "then sweep"]) expect(tasks[0].text + tasks[0].notes).toContain(words);
+  expect(warnings).toEqual([expect.stringMatching(/^Row 2: .*more cells/)]);
+});
+
+test.each([
+  [",,$", []],
+  ["(text),,[EUR]", []],
+  ["Tea,,$", ["Tea"]],
+  [",Milk,", ["Milk"]],
+  ["(call Jo),,", ["(call Jo)"]],
+])("under a sheet's header, %j is units or a task", async (row, texts) => {
+  const preview = await read({ "sheet.csv": `Task,Notes,Cost\n${row}\nPay rent,,900\n` });
+  expect(preview.texts).toEqual([...texts, "Pay rent"]);
+  expect(preview.warnings).toEqual(texts.length === 0 ? [expect.stringMatching(/^Row 2: .*units/)] : []);
+});
+
 test("a Todoist backup brings each project, and names what it passes over", async () => {
   const project = strToU8("TYPE,CONTENT,PRIORITY,INDENT\ntask,Review,4,1\n");
   const zip = zipSync({ "Work [12].csv": project, "b/Home [34].csv": project, "other.json": strToU8("{}") });

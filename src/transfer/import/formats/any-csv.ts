@@ -79,6 +79,9 @@ export function anyCsvReader(source: Source, { names, titles, delimiter }: Heade
       columns.has(field) ? unescapeFormula(row.get(columns.get(field) ?? "")) : "";
     if (FOOTER.test(cell("title")))
       return source.warn(row.number, `${quoted(cell("title"))} is no task, and is left out.`);
+    if (source.items.length === 0 && holdsUnits(row, [cell("title"), cell("notes")])) {
+      return source.warn(row.number, `${quoted(row.cells.filter(Boolean).join(" "))} reads as units, and is left out.`);
+    }
     const item = source.add(row.number, cell("title"));
     // A sheet's ids are often row numbers, so they tell a task only together with the rest.
     item.identity = (["id", "notes", "createdAt", "due", "deadline", ...SINGLE_GROUPS] as const).map(cell).join("\n");
@@ -108,6 +111,18 @@ export function anyCsvReader(source: Source, { names, titles, delimiter }: Heade
       source.warn(row.number, "This row has more cells than the header. The extra ones go into the notes.");
     }
   };
+}
+
+/** Such as "$" or "(days)", which some sheets have under their header. A short word in `texts` is a task's own. */
+function holdsUnits({ cells }: Row, texts: readonly string[]): boolean {
+  const isBracketed = (cell: string): boolean => /^(?:[([].{1,12}[)\]]|-|)$/.test(cell.trim());
+  const isUnit = (cell: string): boolean => isBracketed(cell) || /^[^\s\d]{1,5}$/.test(cell.trim());
+  return (
+    cells.length > 1 &&
+    texts.every(isBracketed) &&
+    cells.every(isUnit) &&
+    cells.some((cell) => cell !== texts[0] && cell !== "")
+  );
 }
 
 /** What a column says outright counts for more than a completion time. */

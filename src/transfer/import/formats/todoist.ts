@@ -6,6 +6,7 @@ import { dueOf } from "../input/dates";
 import { type Item, label, note, quoted, type Source } from "../source";
 
 const PRIORITIES = new Map(Object.entries({ 1: BIAS.high, 2: BIAS.medium, 3: BIAS.low }));
+const TYPES = new Set(["task", "note", "section", "meta"]);
 const NOTED = { responsible: "Assigned to", reminderdate: "Reminder" };
 
 type When = Pick<Item, "dueAt" | "repeat">;
@@ -30,10 +31,16 @@ export async function todoistReader(source: Source, header: Header): Promise<(ro
   };
 
   return (row) => {
-    if (realign(row, header)) {
-      source.warn(row.number, "This row has more cells than the header. The extra ones were joined to its text.");
+    const written = [...row.cells];
+    const isTooWide = realign(row, header);
+    // With the columns in another order, there may be no telling which cells belong together.
+    const isJumbled = isTooWide && !TYPES.has(columnName(row.get("type")));
+    if (isJumbled) row.cells = written;
+    if (isTooWide) {
+      const outcome = isJumbled ? "All of it goes into the notes of a task" : "The extra ones were joined to its text";
+      source.warn(row.number, `This row has more cells than the header. ${outcome}.`);
     }
-    const [type, content] = [columnName(row.get("type")), row.get("content")];
+    const [type, content] = [isJumbled ? "task" : columnName(row.get("type")), row.get("content")];
     const above = lineage.at(-1)?.item;
     if (type === "meta") return;
     if (type === "section") return void ([section, lineage] = [content, []]);
@@ -50,7 +57,7 @@ export async function todoistReader(source: Source, header: Header): Promise<(ro
     item.parent = parent ?? null;
     lineage.push({ item, indent });
     item.identity = [fileName, section, parent?.title, row.get("description")].join("\n");
-    note(item, "", row.get("description"));
+    note(item, "", isJumbled ? written.filter(Boolean).join(header.delimiter) : row.get("description"));
     item.bias = PRIORITIES.get(String(parseInt(row.get("priority").replace(/^p/i, ""), 10))) ?? BIAS.none;
     label(item, "Projects", [project]);
     label(item, "Sections", [section]);
