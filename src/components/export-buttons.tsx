@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { ExportFormat } from "@/transfer/export/export-workspace";
 import { Button, ProgressBar, space } from "@/ui";
 
-import { useExport } from "./use-export";
+import type { Exporter } from "./use-export";
 
 const LABELS: Record<ExportFormat, string> = {
   json: "Export JSON",
@@ -13,8 +13,13 @@ const LABELS: Record<ExportFormat, string> = {
   icalendar: "Export iCalendar",
 };
 
-export function ExportButtons({ formats }: { formats: readonly ExportFormat[] }) {
-  const { save, progress } = useExport();
+interface ExportButtonsProps {
+  formats: readonly ExportFormat[];
+  /** All of a screen's buttons share one, because on a phone a new export removes the file of the last. */
+  exporter: Exporter;
+}
+
+export function ExportButtons({ formats, exporter: { save, progress } }: ExportButtonsProps) {
   return (
     <View>
       <View style={styles.buttons}>
@@ -30,7 +35,9 @@ export function ExportButtons({ formats }: { formats: readonly ExportFormat[] })
           />
         ))}
       </View>
-      {progress && <ProgressBar label="Exporting" value={progress.done} height={3} style={styles.progress} />}
+      {progress && formats.includes(progress.format) && (
+        <ProgressBar label="Exporting" value={progress.done} height={3} style={styles.progress} />
+      )}
     </View>
   );
 }

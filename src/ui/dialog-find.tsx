@@ -1,6 +1,6 @@
 import Search from "lucide-react-native/icons/search";
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Choices, type Option } from "./dialog-choose";
 import type { Answering } from "./dialog-forms";
 import { SheetFrame } from "./sheet-frame";
@@ -21,6 +21,8 @@ export interface FindOptions<T> {
 export function FindDialog<T>({ title, label, find, answer }: FindOptions<T> & Answering<T>) {
   const [typed, setTyped] = useState("");
   const [found, setFound] = useState<{ options: Options<T>; error?: string } | null>(null);
+  // The sheet never shrinks, or the field would move under the typing.
+  const [tallest, setTallest] = useState(180);
 
   useEffect(() => {
     let isCurrent = true;
@@ -54,12 +56,13 @@ export function FindDialog<T>({ title, label, find, answer }: FindOptions<T> & A
         onChangeText={setTyped}
         onSubmitEditing={takeFirst}
       />
-      <View style={styles.results}>
+      <View
+        style={{ minHeight: tallest }}
+        onLayout={({ nativeEvent }) => setTallest(Math.max(tallest, nativeEvent.layout.height))}
+      >
         {found && <Choices options={found.options} answer={answer} />}
         {found?.options.length === 0 && !found.error && typed !== "" && <Text color="dim">Nothing matches.</Text>}
       </View>
     </SheetFrame>
   );
 }
-
-const styles = StyleSheet.create({ results: { minHeight: 180 } });

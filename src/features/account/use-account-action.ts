@@ -2,7 +2,6 @@ import { useState } from "react";
 
 import { useCommand } from "@/components/use-command";
 import { Refusal } from "@/domain/refusal";
-import { reportError } from "@/runtime/monitoring";
 import { useServices } from "@/runtime/provider";
 import type { SyncClient } from "@/sync/client";
 
@@ -26,7 +25,6 @@ export function useAccountAction(): AccountAction {
   const [errors, setErrors] = useState<AccountAction["errors"]>({});
 
   function fail(error: unknown): false {
-    reportError(error, "sync");
     const field = FIELDS.find((name) => error instanceof Refusal && error.field === name);
     setErrors({ [field ?? "form"]: explain(error) });
     return false;

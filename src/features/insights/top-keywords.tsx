@@ -6,7 +6,7 @@ import { Card, elevationColor, ProgressBar, space, Text } from "@/ui";
 const SHOWN = 5;
 
 export function TopKeywords() {
-  const top = [...useKeywords().elevations].sort((a, b) => b[1] - a[1]).slice(0, SHOWN);
+  const top = [...useKeywords().elevations].sort((a, b) => b[1] - a[1] || (a[0] < b[0] ? -1 : 1)).slice(0, SHOWN);
   return (
     <Card title="Top keywords">
       {top.length === 0 ? (

@@ -11,7 +11,7 @@ import { useOffers } from "./use-offers";
 export function PaywallScreen() {
   const { terms } = useServices().entitlements.billing;
   const { data: offers, isError, refetch } = useOffers();
-  const isSignedOut = useSignedIn() === null;
+  const isSignedIn = useSignedIn()?.expired === false;
   const checkout = useCheckout();
 
   return (
@@ -38,7 +38,7 @@ export function PaywallScreen() {
             busy={checkout.busyWith === RESTORE}
             onPress={() => void checkout.restore()}
           />
-          {isSignedOut && <Button variant="plain" label="Sign in" onPress={openAccount} />}
+          {!isSignedIn && <Button variant="plain" label="Sign in" onPress={openAccount} />}
         </View>
         <Text variant="caption" color="dim" center>
           {terms}

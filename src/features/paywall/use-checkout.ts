@@ -6,6 +6,7 @@ import { useCommand } from "@/components/use-command";
 import { countOf } from "@/domain/wording";
 import { reportError } from "@/runtime/monitoring";
 import { useServices } from "@/runtime/provider";
+import { useSignedIn } from "@/runtime/use-sync";
 import { useDialog, useToast } from "@/ui";
 import { trackKeywords } from "@/workspace/keywords/tracking";
 
@@ -28,6 +29,7 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
   const { confirm } = useDialog();
   const toast = useToast();
   const { run } = useCommand();
+  const isSignedIn = useSignedIn()?.expired === false;
   const [busyWith, setBusyWith] = useState<string | null>(null);
 
   async function attempt(subject: string, failure: string, work: () => Promise<void>): Promise<void> {
@@ -55,8 +57,8 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
   function welcome(hadPro: boolean): void {
     onGranted();
     toast.dismiss();
-    const { proSync, fromAccount } = entitlements.current;
-    if (proSync && !fromAccount) {
+    const { proSync } = entitlements.current;
+    if (proSync && !isSignedIn) {
       toast.show("You have Pro+Sync. It syncs through your account.", {
         duration: TIME_TO_DECIDE_MS,
         actions: [{ label: "Open Account", onPress: () => router.navigate("/account") }],

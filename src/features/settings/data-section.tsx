@@ -1,6 +1,7 @@
 import { instantWords } from "@/components/date-words";
 import { ExportButtons } from "@/components/export-buttons";
 import { ImportButton } from "@/components/import/import-button";
+import { useExport } from "@/components/use-export";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useToday } from "@/runtime/use-workspace-state";
 import { LAST_EXPORT } from "@/transfer/export/export-workspace";
@@ -13,16 +14,17 @@ import { SettingRow } from "./setting-row";
 export function DataSection() {
   const lastExport = useLiveQuery(localValueQuery(LAST_EXPORT)).data;
   const today = useToday();
+  const exporter = useExport();
   return (
     <ListSection title="Your data">
       <SettingRow title="Bring your tasks" note="From an Updraft export, Todoist, TickTick, Google Tasks and more.">
         <ImportButton />
       </SettingRow>
       <SettingRow title="Export everything" note="JSON for a backup, CSV for a spreadsheet.">
-        <ExportButtons formats={["json", "csv"]} />
+        <ExportButtons formats={["json", "csv"]} exporter={exporter} />
       </SettingRow>
       <SettingRow title="Export for another app" note="Tasks only, in forms that most apps read.">
-        <ExportButtons formats={["todoTxt", "icalendar"]} />
+        <ExportButtons formats={["todoTxt", "icalendar"]} exporter={exporter} />
       </SettingRow>
       <ListRow
         title="Last export"

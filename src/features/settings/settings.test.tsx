@@ -56,6 +56,14 @@ test("export hands the share sheet a file named by date, and keeps only the late
   expect([...cache.keys()]).toEqual([JSON_FILE.replace(".json", ".csv")]);
 });
 
+test("no second export starts while the share sheet still has the first one's file", async () => {
+  jest.mocked(Share.open).mockReturnValue(new Promise(() => undefined));
+  await openSettings();
+  await press("Export JSON");
+  await waitFor(() => expect(Share.open).toHaveBeenCalled());
+  expect(screen.getByRole("button", { name: "Export todo.txt" })).toBeDisabled();
+});
+
 test("in Expo Go, export goes through Expo's share sheet", async () => {
   jest.mocked(expo.isRunningInExpoGo).mockReturnValue(true);
   await openSettings();

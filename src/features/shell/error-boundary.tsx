@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from "react";
 
 import { ExportButtons } from "@/components/export-buttons";
+import { useExport } from "@/components/use-export";
 import { reloadApp, reportError } from "@/runtime/monitoring";
 import { Button, Failed, Screen } from "@/ui";
 
@@ -17,14 +18,18 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
   }
 
   override render(): ReactNode {
-    if (!this.state.hasFailed) return this.props.children;
-    return (
-      <Screen title="Updraft" compact scroll>
-        <Failed message="Your tasks are safe on this device. Reload to carry on, or export a copy of them first.">
-          <Button variant="primary" label="Reload" onPress={reloadApp} />
-          <ExportButtons formats={["json"]} />
-        </Failed>
-      </Screen>
-    );
+    return this.state.hasFailed ? <WayOut /> : this.props.children;
   }
+}
+
+function WayOut() {
+  const exporter = useExport();
+  return (
+    <Screen title="Updraft" compact scroll>
+      <Failed message="Your tasks are safe on this device. Reload to carry on, or export a copy of them first.">
+        <Button variant="primary" label="Reload" onPress={reloadApp} />
+        <ExportButtons formats={["json"]} exporter={exporter} />
+      </Failed>
+    </Screen>
+  );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ComponentType } from "react";
-import { Failed, Loading } from "@/ui";
+import { Failed, Loading, Screen } from "@/ui";
 
 interface Source {
   load: () => Promise<ComponentType>;
@@ -33,9 +33,11 @@ function LazyScreen({ source }: { source: Source }) {
   if (Loaded) return <Loaded />;
   if (!failed) return <Loading />;
   return (
-    <Failed
-      message="This screen could not be loaded. Check your connection."
-      onRetry={() => setState({ Loaded: undefined, failed: false })}
-    />
+    <Screen title="Updraft" compact>
+      <Failed
+        message="This screen could not be loaded. Check your connection."
+        onRetry={() => setState({ Loaded: undefined, failed: false })}
+      />
+    </Screen>
   );
 }
