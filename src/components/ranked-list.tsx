@@ -16,9 +16,9 @@ export interface RankedListHandle {
 }
 
 export interface RankedListProps {
-  /** Null for top-level tasks. */
-  parentId: string | null;
-  /** Left out, the Task List hides snoozed tasks and a list of subtasks hides nothing. */
+  /** From `useRanked`. */
+  paged: Paged<TaskRow>;
+  /** The one that the rows were read with. */
   filter?: Filter;
   /** The accessible name. */
   label: string;
@@ -31,25 +31,13 @@ export interface RankedListProps {
 
 const HIGHLIGHT_MS = 2500;
 
+/** With no filter, the Task List (`parentId` null) hides snoozed tasks and a list of subtasks hides nothing. */
 export function useRanked(parentId: string | null, filter?: Filter): Paged<TaskRow> {
   return usePaged((range) => rankedQuery(parentId, range, filter));
 }
 
 /** Open tasks in ranked order, where a drag teaches. Give it a `key` that changes with the parent and the filter. */
-export function RankedList(props: RankedListProps) {
-  return <RankedRows {...props} paged={useRanked(props.parentId, props.filter)} />;
-}
-
-/** For a screen that needs the rows too, and so calls `useRanked` itself. */
-export function RankedRows({
-  paged,
-  filter,
-  label,
-  header,
-  footer,
-  onOpen,
-  ref,
-}: RankedListProps & { paged: Paged<TaskRow> }) {
+export function RankedList({ paged, filter, label, header, footer, onOpen, ref }: RankedListProps) {
   const list = useRef<SortableListHandle>(null);
   const moves = useMoves(filter);
   const { total, rowAt, ...dragging } = useDragOrder(paged, moves);

@@ -1,5 +1,5 @@
 import ChartColumn from "lucide-react-native/icons/chart-column";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { FEWEST_COMPLETIONS, peakOf, PERIODS, type Insights, type Period } from "@/domain/insights";
 import { countOf, withCommas } from "@/domain/wording";
 import { useLiveQuery, useSettings } from "@/runtime/use-live-query";
@@ -15,7 +15,9 @@ const PERIOD_OPTIONS = PERIODS.map((days) => ({ value: days, label: `${days} day
 
 export function InsightsScreen() {
   const [period, setPeriod] = useState<Period>(7);
-  const { data, error, refetch } = useLiveQuery(insightsQuery(period), { keepPrevious: true });
+  const { data: latest, error, refetch } = useLiveQuery(insightsQuery(period), { keepPrevious: true });
+  // The charts are slow to render, and this lets input through meanwhile.
+  const data = useDeferredValue(latest);
   return (
     <Screen title="Insights" scroll>
       {error ? (

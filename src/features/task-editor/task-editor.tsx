@@ -3,7 +3,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AddField } from "@/components/add-field";
 import { goBack } from "@/components/go-back";
-import { RankedRows } from "@/components/ranked-list";
+import { RankedList } from "@/components/ranked-list";
 import { useBulkActions } from "@/components/use-bulk-actions";
 import { useTaskActions } from "@/components/use-task-actions";
 import type { TaskRow } from "@/domain/task-row";
@@ -92,7 +92,7 @@ export function TaskEditor({ detail, subtasks, reload }: TaskEditorProps) {
       footer={<EditorButtons task={task} form={form} />}
     >
       {isLive ? (
-        <RankedRows paged={subtasks} parentId={task.id} label="Subtasks" header={fields} footer={afterSubtasks} />
+        <RankedList paged={subtasks} label="Subtasks" header={fields} footer={afterSubtasks} />
       ) : (
         <ScrollView>{fields}</ScrollView>
       )}

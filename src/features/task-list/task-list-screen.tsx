@@ -3,7 +3,7 @@ import { useRoute } from "expo-router/react-navigation";
 import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { AddField, type AddFieldHandle } from "@/components/add-field";
-import { RankedRows, useRanked, type RankedListHandle } from "@/components/ranked-list";
+import { RankedList, useRanked, type RankedListHandle } from "@/components/ranked-list";
 import { SyncBadge } from "@/components/sync-badge";
 import { AWAKE, withToken } from "@/domain/filter";
 import { normalName, SIGILS } from "@/domain/tokens";
@@ -59,11 +59,10 @@ export function TaskListScreen() {
           />
         </View>
       )}
-      <RankedRows
+      <RankedList
         key={token}
         ref={list}
         paged={paged}
-        parentId={null}
         filter={filter}
         label="Tasks"
         header={
