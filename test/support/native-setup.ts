@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import { runInThisContext } from "node:vm";
 import { Animated, Dimensions, FlatList, Modal, ScrollView, TextInput } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 import { centre } from "./expo-notifications";
@@ -35,3 +36,7 @@ beforeEach(() => {
   disk.wipe();
   centre.reset();
 });
+
+// Jest gives a worker half a second to end, and on a busy machine Node needs longer to take apart the heap that these
+// tests leave. This skips that. It waits for an empty event loop, so a leaked timer is still reported.
+runInThisContext(`if (!process.listeners("beforeExit").includes(process.exit)) process.on("beforeExit", process.exit)`);
