@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import { pickNatively } from "@test/support/native-picker";
 import { Button, Screen, Sheet, UiProvider, useDialog, useToast, type Dialogs, type Toaster } from "@/ui";
 
@@ -21,6 +21,8 @@ async function open<T>(start: (dialog: Dialogs, toast: Toaster) => T, { inSheet 
 }
 
 const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole("button", { name }));
+
+afterEach(() => jest.useRealTimers());
 
 test.each([
   ["Delete", true],
@@ -85,4 +87,38 @@ test("a toast replaces the last, leaves an error beside it, and goes with its ac
   expect(undo).toHaveBeenCalledTimes(1);
   expect(screen.queryByRole("status")).toBeNull();
   expect(screen.getByRole("alert")).toHaveTextContent("Not saved");
+});
+
+test("a sheet that is pulled down closes, and one that is only nudged stays", async () => {
+  const result = await open((dialog) => dialog.confirm({ title: "Sure?", confirmLabel: "Delete" }));
+  const title = await screen.findByText("Sure?");
+  const pull = (distance: number) =>
+    act(async () => {
+      fireEvent(title, "responderGrant", { nativeEvent: { pageY: 500 } });
+      fireEvent(title, "responderRelease", { nativeEvent: { pageY: 500 + distance } });
+    });
+  await pull(30);
+  expect(result).not.toHaveBeenCalled();
+  await pull(120);
+  expect(result).toHaveBeenCalledWith(false);
+});
+
+test("a toast's time runs on when another screen takes it over", () => {
+  jest.useFakeTimers();
+  const Saver = () => {
+    const toast = useToast();
+    return <Button label="Save" onPress={() => toast.show("Saved", { duration: 4000 })} />;
+  };
+  const app = (title: string) => (
+    <UiProvider theme="light">
+      <Screen key={title} title={title} footer={<Saver />} />
+    </UiProvider>
+  );
+  render(app("First"));
+  fireEvent.press(screen.getByText("Save"));
+  act(() => jest.advanceTimersByTime(3000));
+  screen.rerender(app("Second"));
+  expect(screen.getByText("Saved")).toBeOnTheScreen();
+  act(() => jest.advanceTimersByTime(1000));
+  expect(screen.queryByText("Saved")).toBeNull();
 });
