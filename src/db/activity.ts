@@ -26,8 +26,8 @@ const isLifeEvent = (event: Outline<"activityEvent">): event is Arrival =>
 /** Runs the write of some events, and brings the totals behind Insights up to date with them. */
 export async function rollingUp(db: Session, events: Load<"activityEvent">, write: () => Promise<void>): Promise<void> {
   const ofLife = events.outlines.filter(isLifeEvent);
-  const taskIds = ofLife.map(({ taskId }) => taskId);
-  const stored = await lifeEventsOf(db, [...new Set(await worthSeeking(db, taskIds, "activityEvent", "taskId"))]);
+  const taskIds = await worthSeeking(db, ofLife, ({ taskId }) => taskId, ["activityEvent", "taskId"]);
+  const stored = await lifeEventsOf(db, taskIds);
   await write();
 
   const arriving = new Map<string, Arrival[]>();
@@ -36,8 +36,10 @@ export async function rollingUp(db: Session, events: Load<"activityEvent">, writ
   const hours = new Map<number, number>();
   const addToSlot = (at: Instant, completed: number, opened: number): void => {
     const slot = slotOf(at);
-    const before = slots.get(slot) ?? [slot, 0, 0];
-    slots.set(slot, [slot, before[1] + completed, before[2] + opened]);
+    const sums = slots.get(slot) ?? [slot, 0, 0];
+    sums[1] += completed;
+    sums[2] += opened;
+    slots.set(slot, sums);
   };
   const count = (history: readonly LifeEvent[], sign: 1 | -1): void => {
     const { workload, completion } = lifeOf(history);

@@ -17,16 +17,22 @@ export async function dwarfs(db: Session, count: number, table: Table): Promise<
   return count > BATCH_SIZE && count > TIMES_THE_TABLE * (await lastRowNumber(db, table));
 }
 
-/** The values that are worth looking up in a column. If they dwarf the table, it is cheaper to read the column. */
-export async function worthSeeking(
+/** The items' values that are worth looking up in a column. If they dwarf the table, it is cheaper to read the column. */
+export async function worthSeeking<Item>(
   db: Session,
-  values: readonly string[],
-  table: Table,
-  column: "id" | "parentId" | "taskId",
-): Promise<readonly string[]> {
-  if (!(await dwarfs(db, values.length, table))) return values;
-  const held = new Set(await db.jsonRows(sql`SELECT json_quote(${raw(column)}) AS item FROM ${raw(table)}`));
-  return values.filter((value) => held.has(value));
+  items: readonly Item[],
+  valueOf: (item: Item) => string | null,
+  [table, column]: [Table, "id" | "parentId" | "taskId"],
+): Promise<string[]> {
+  const held = (await dwarfs(db, items.length, table))
+    ? new Set(await db.jsonRows(sql`SELECT json_quote(${raw(column)}) AS item FROM ${raw(table)}`))
+    : undefined;
+  const values = new Set<string>();
+  await db.turns.each(items, (item) => {
+    const value = valueOf(item);
+    if (value !== null && (held?.has(value) ?? true)) values.add(value);
+  });
+  return [...values];
 }
 
 /**

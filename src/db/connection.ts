@@ -1,13 +1,18 @@
-import type { Repeats } from "./repeats";
-
 export type SqlValue = string | number | null;
 
 export type SqlResult = SqlValue | Uint8Array;
 
-export type Statement = [sql: string, params: SqlValue[], repeats?: Repeats];
+/** Further runs of a statement, each with the next of the values as its parameters at these places. */
+export interface Repeats {
+  times: number;
+  places: number[];
+  values: SqlValue[];
+}
+
+export type Statement<Form = Repeats> = [sql: string, params: SqlValue[], repeats?: Form];
 
 /** One connection to SQLite. `Database` is its only user, and never overlaps two calls. */
-export interface Connection {
+export interface Connection<Form = Repeats> {
   /** Whether a statement may have `Repeats`. */
   canRepeat: boolean;
   /** Runs several statements, without parameters. */
@@ -16,6 +21,6 @@ export interface Connection {
    * Runs statements in order, and none after one that fails. Gives the result of each, which has one column and at
    * most one row. Anything larger is read as one JSON text.
    */
-  run(statements: readonly Statement[]): Promise<SqlResult[]>;
+  run(statements: readonly Statement<Form>[]): Promise<SqlResult[]>;
   close(): Promise<void>;
 }

@@ -1,8 +1,8 @@
-import type { Keywords } from "@/domain/keywords";
+import { applyLimit, type Keywords } from "@/domain/keywords";
 import type { Instant } from "@/domain/records";
 
 import type { Connection } from "./connection";
-import { readKeywords } from "./keywords";
+import { storedKeywords } from "./keywords";
 import { readLocalValues } from "./local-values";
 import { migrate } from "./migrations";
 import { inTransaction, Pipeline } from "./pipeline";
@@ -32,8 +32,8 @@ export class Database {
     const guarded = reportingStorageErrors(connection);
     await migrate(guarded);
     const session = new Session(new Pipeline(guarded));
-    const [limit] = await readLocalValues(session, KEYWORD_LIMIT);
-    return new Database(guarded, clock, await readKeywords(session, limit));
+    const [stored, [limit]] = await Promise.all([storedKeywords(session), readLocalValues(session, KEYWORD_LIMIT)]);
+    return new Database(guarded, clock, applyLimit(stored, limit));
   }
 
   /** Reads that wait next to each other run together, so their statements share trips and their results a render. */

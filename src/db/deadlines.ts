@@ -13,21 +13,24 @@ import type { Transaction } from "./transaction";
 const CACHED_ZONE: LocalValue<string> = { key: "zone", initial: "" };
 
 /** Both directions count, because a device's clock can also go back. */
-async function staleTaskIds(db: Reader, zoneChanged: boolean): Promise<string[]> {
+function staleTaskIds(db: Reader): Promise<string[]> {
   const open = sql`SELECT json_quote(t.id) AS item FROM task t WHERE ${IS_OPEN}`;
-  const plainDated = sql`UNION SELECT json_quote(id) FROM task WHERE length(dueAt) = 10`;
   return db.jsonRows(sql`${open} AND t.overdue = 0 AND t.deadline < ${db.now}
     UNION ${open} AND t.overdue = 1 AND t.deadline >= ${db.now}
     UNION ${open} AND t.asleep = 1 AND t.snoozedUntil <= ${db.now}
-    UNION ${open} AND t.asleep = 0 AND t.snoozedUntil > ${db.now} ${zoneChanged ? plainDated : sql``}`);
+    UNION ${open} AND t.asleep = 0 AND t.snoozedUntil > ${db.now}`);
 }
 
 /** Re-ranks the tasks whose due time or snooze has passed, or whose day moved with the time zone. No record changes. */
 export async function catchUpWithClock(tx: Transaction): Promise<void> {
+  const [cachedZone, stale] = await Promise.all([tx.local(CACHED_ZONE), staleTaskIds(tx)]);
   const zone = zoneSignature();
-  const zoneChanged = zone !== (await tx.local(CACHED_ZONE));
-  if (zoneChanged) await tx.setLocal(CACHED_ZONE, zone);
-  for (const ids of batchesOf(await staleTaskIds(tx, zoneChanged))) await tx.put("task", await tx.get("task", ids));
+  let plainDated: string[] = [];
+  if (zone !== cachedZone) {
+    await tx.setLocal(CACHED_ZONE, zone);
+    plainDated = await tx.jsonRows(sql`SELECT json_quote(id) AS item FROM task WHERE length(dueAt) = 10`);
+  }
+  for (const ids of batchesOf([...new Set([...stale, ...plainDated])])) await tx.put("task", await tx.get("task", ids));
 }
 
 /** When the next task turns overdue or wakes. */

@@ -27,7 +27,7 @@ const ADD_COUNTS =
 export class GroupTally {
   private readonly ids = new Map<string, number>();
   private readonly gains = new Map<string, Gain>();
-  private knowsAll = false;
+  knowsAll = false;
 
   private constructor(
     private readonly db: Session,

@@ -1,6 +1,6 @@
 import sql, { raw, type Sql } from "sql-template-tag";
 
-import { applyLimit, DEFAULT_ELEVATION, type Keywords, type StoredKeyword } from "@/domain/keywords";
+import { DEFAULT_ELEVATION, type StoredKeyword } from "@/domain/keywords";
 import type { Task } from "@/domain/records";
 
 import { IS_OPEN } from "./layers";
@@ -16,15 +16,14 @@ function carriedNames(table: "groupKeyword" | "taskTag", column: "keyword" | "ta
 }
 
 /** A keyword is live while its record is, and also while a live task carries it. */
-export async function readKeywords(db: Session, limit: number | null): Promise<Keywords> {
-  const stored = await db.jsonRows<StoredKeyword>(sql`
+export function storedKeywords(db: Session): Promise<StoredKeyword[]> {
+  return db.jsonRows(sql`
     SELECT json_object('name', live.name, 'elevation', coalesce(k.elevation, ${DEFAULT_ELEVATION}),
       'storedTracked', ${raw(asBoolean("k.tracked"))}, 'createdAt', coalesce(k.createdAt, 0),
       'onlyCarried', ${raw(asBoolean("k.id IS NULL OR k.deletedAt IS NOT NULL"))}) AS item
     FROM (SELECT id AS name FROM keyword WHERE deletedAt IS NULL
       UNION SELECT name FROM (${carriedNames("groupKeyword", "keyword")})) live
     LEFT JOIN keyword k ON k.id = live.name ORDER BY k.createdAt, live.name LIMIT -1`);
-  return applyLimit(stored, limit);
 }
 
 /** The tags that live tasks carry, in alphabetical order. */
@@ -53,9 +52,10 @@ export async function isCarried(db: Session, name: string): Promise<boolean> {
   return (await db.value(sql`SELECT 1 FROM groupKeyword WHERE keyword = ${name} LIMIT 1`)) !== null;
 }
 
+/** In the order of the table, so that each batch of them lies on few pages. */
 export function idsOfTasksCarrying(db: Session, name: string): Promise<string[]> {
   return db.jsonRows(sql`SELECT json_quote(t.id) AS item
-    FROM groupKeyword k CROSS JOIN task t ON t.groupId = k.groupId WHERE k.keyword = ${name}`);
+    FROM groupKeyword k CROSS JOIN task t ON t.groupId = k.groupId WHERE k.keyword = ${name} ORDER BY t.n LIMIT -1`);
 }
 
 export function biasedTasksCarrying(db: Session, name: string): Promise<Task[]> {

@@ -49,10 +49,9 @@ function reshapesTree(task: Node, before: Node | undefined): boolean {
 /** The tasks' children and ancestors, and every loop of parents, since a change may have opened one. */
 async function relativesOf(db: Session, tasks: readonly Node[]): Promise<CachedTask[]> {
   if (tasks.length === 0) return [];
-  const ids = tasks.map(({ id }) => id);
   const [parentIds, withChildren] = await Promise.all([
-    worthSeeking(db, parentIdsOf(tasks), "task", "id"),
-    worthSeeking(db, ids, "task", "parentId"),
+    worthSeeking(db, tasks, ({ parentId }) => parentId, ["task", "id"]),
+    worthSeeking(db, tasks, ({ id }) => id, ["task", "parentId"]),
   ]);
   return cachedTasksWhere(
     db,

@@ -5,9 +5,11 @@ const LARGE_WRITE = 50_000;
 /** Beyond this many, the writer waits for SQLite to catch up. */
 const LARGEST_BACKLOG = 1_000_000;
 
+const TYPICAL_VALUE = 16;
+
 function sizeOf([, params, repeats]: Statement): number {
   const size = params.reduce<number>((sum, param) => sum + (typeof param === "string" ? param.length : 0), 0);
-  return repeats ? size + repeats.text.length + repeats.numbers.byteLength : size;
+  return size + TYPICAL_VALUE * (repeats?.values.length ?? 0);
 }
 
 /**

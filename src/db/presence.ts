@@ -6,10 +6,14 @@ import { worthSeeking } from "./bulk";
 import { IS_LIFE_EVENT } from "./layers";
 import { asBoolean, batchesOf, each, type Session } from "./session";
 
-/** For each of the ids that is stored, whether its record is live. */
-export async function livenessOf(db: Session, table: Table, ids: readonly string[]): Promise<Map<string, boolean>> {
+/** By id, for each of these that is stored, whether it is live there. */
+export async function livenessOf(
+  db: Session,
+  table: Table,
+  records: readonly { id: string }[],
+): Promise<Map<string, boolean>> {
   const isLive = new Map<string, boolean>();
-  for (const batch of batchesOf(await worthSeeking(db, ids, table, "id"))) {
+  for (const batch of batchesOf(await worthSeeking(db, records, ({ id }) => id, [table, "id"]))) {
     const stored = await db.jsonRows<[string, boolean]>(sql`
       SELECT json_array(t.id, ${raw(asBoolean("t.deletedAt IS NULL"))}) AS item
       FROM ${each(batch)} given CROSS JOIN ${raw(table)} t ON t.id = given.value`);

@@ -1,22 +1,24 @@
 import sql, { empty, raw, type Sql } from "sql-template-tag";
 
-import { withTypedTokens } from "@/domain/filter";
+import { searchWords, withTypedTokens } from "@/domain/filter";
 import type { Direction } from "@/domain/learn";
 import type { Filter, Instant } from "@/domain/records";
 import type { Millionths, Scored } from "@/domain/score";
 import type { Page, Range, TaskRow } from "@/domain/task-row";
 
-import { groupCarries, matches } from "./filter";
+import { groupCarries, hasWords, matches } from "./filter";
 import { parseGroupKey } from "./groups";
 import { IS_NESTED, IS_OPEN, IS_TOP } from "./layers";
 import type { Reader } from "./reader";
-import { asBoolean, asExactNumber, listOf } from "./session";
+import { asBoolean, asExactNumber, each, listOf } from "./session";
 import { taskRows } from "./task-rows";
 
 /** The open tasks under one parent, or at top level, that match a filter. */
 export interface RankedList {
   parentId: string | null;
   filter: Filter;
+  /** The row numbers of a few tasks, among which all of its tasks are. */
+  among?: readonly number[];
 }
 
 /** An open task's place in the order. */
@@ -36,11 +38,14 @@ const REVERSE_ORDER = sql`g.score, t.sortKey DESC, t.createdAt, t.id DESC`;
 const WITH_GROUP = sql`CROSS JOIN taskGroup g ON g.id = t.groupId`;
 
 /** FROM and WHERE for a list, led by whichever index narrows it most. */
-function rowsOf({ parentId, filter }: RankedList, now: Instant): Sql {
+function rowsOf({ parentId, filter, among }: RankedList, now: Instant): Sql {
   const matching = matches(filter, now);
   if (parentId !== null) {
     return sql`FROM task t INDEXED BY taskByParent ${WITH_GROUP}
       WHERE t.parentId = ${parentId} AND t.nested = 1 AND ${IS_NESTED} AND ${matching}`;
+  }
+  if (among) {
+    return sql`FROM ${each(among)} known CROSS JOIN task t ON t.n = known.value ${WITH_GROUP} WHERE ${IS_TOP} AND ${matching}`;
   }
   const [tag] = withTypedTokens(filter).tagIds;
   if (tag !== undefined) {
@@ -49,6 +54,19 @@ function rowsOf({ parentId, filter }: RankedList, now: Instant): Sql {
   }
   return sql`FROM taskGroup g INDEXED BY groupByScore CROSS JOIN task t INDEXED BY taskByRank ON t.groupId = g.id
     WHERE g.open > 0 AND ${IS_TOP} AND ${matching}`;
+}
+
+/** With more matches than this, a walk down the ranking soon meets one. */
+const SCARCE = 200;
+
+/** Looks for a list's words once. If few tasks have them, the list need not be walked for each question about it. */
+export async function narrowed(db: Reader, list: RankedList): Promise<RankedList> {
+  const words = searchWords(withTypedTokens(list.filter).query);
+  if (list.parentId !== null || words.length === 0) return list;
+  const among = await db.jsonRows<number>(
+    sql`SELECT task AS item FROM taskWords WHERE ${hasWords(words)} LIMIT ${SCARCE}`,
+  );
+  return among.length < SCARCE ? { ...list, among } : list;
 }
 
 /** FROM and WHERE for the groups whose `listed` counts add up to this list, if there are such groups. */

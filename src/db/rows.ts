@@ -3,7 +3,6 @@
 import { sameValue } from "@/domain/stamps";
 
 import type { SqlValue, Statement } from "./connection";
-import { packRepeats } from "./repeats";
 import type { Session } from "./session";
 
 /** A column's name, and how to get its value from an item. */
@@ -40,12 +39,12 @@ function asSqlValue(value: unknown): SqlValue {
 
 /** `sql` has a parameter for each column, in order. */
 function repeated<Item>(sql: string, columns: readonly Column<Item>[], items: readonly Item[]): Statement {
-  const getters = columns.map(([, valueOf]) => valueOf);
-  const valueAt = (row: number, place: number): SqlValue => asSqlValue(getters[place]?.(items[row] as Item));
-  const params = columns.map((_, place) => valueAt(0, place));
+  const params = columns.map(([, valueOf]) => asSqlValue(valueOf(items[0] as Item)));
   if (items.length === 1) return [sql, params];
-  const places = varyingOf(columns, items).map((column) => columns.indexOf(column));
-  return [sql, params, packRepeats(items.length - 1, places, (time, place) => valueAt(time + 1, place))];
+  const varying = varyingOf(columns, items);
+  const values: SqlValue[] = [];
+  for (const item of items.slice(1)) for (const column of varying) values.push(asSqlValue(column[1](item)));
+  return [sql, params, { times: items.length - 1, places: varying.map((column) => columns.indexOf(column)), values }];
 }
 
 /** A query that gives the rows. */

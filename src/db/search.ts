@@ -5,7 +5,7 @@ import type { Filter, Instant } from "@/domain/records";
 import type { Page, Range, TaskRow } from "@/domain/task-row";
 
 import { DUE, groupCarries, hasWords, matches } from "./filter";
-import { IS_DONE, IS_NESTED, IS_OPEN, IS_TOP, LAYER } from "./layers";
+import { IS_DONE, IS_NESTED, IS_OPEN, IS_TOP } from "./layers";
 import { openEndedPage } from "./pages";
 import { RANK_ORDER } from "./ranked";
 import type { Reader } from "./reader";
@@ -15,8 +15,6 @@ import { taskRows } from "./task-rows";
 /** Results come in three parts: open top-level tasks by rank, open subtasks by rank, and done tasks, newest first. */
 export interface Search {
   filter: Filter;
-  /** A saved view reads the first part, in which tasks can be moved, apart from the others. */
-  only?: "topLevel" | "others";
 }
 
 /** How far past the wanted rows a part is walked, before the matches are taken to be scarce there. */
@@ -30,15 +28,14 @@ interface Part {
   order: Sql;
 }
 
-function partsOf({ filter, only }: Search): Part[] {
+function partsOf({ filter }: Search): Part[] {
   const { keywordIds, status } = withTypedTokens(filter);
   const ranked = (layer: Sql): Part => ({
     rows: sql`FROM taskGroup g INDEXED BY groupByScore CROSS JOIN task t INDEXED BY taskByRank ON t.groupId = g.id
       WHERE g.open > 0 AND ${groupCarries(keywordIds)} AND ${layer}`,
     order: RANK_ORDER,
   });
-  if (only === "topLevel") return status.join() === "done" ? [] : [ranked(IS_TOP)];
-  const open = only ? [ranked(IS_NESTED)] : [ranked(IS_TOP), ranked(IS_NESTED)];
+  const open = [ranked(IS_TOP), ranked(IS_NESTED)];
   const done = {
     rows: sql`FROM task t INDEXED BY taskByCompletion WHERE ${IS_DONE}`,
     order: sql`t.completedAt DESC, t.n`,
@@ -50,10 +47,9 @@ function partsOf({ filter, only }: Search): Part[] {
 const RESULT_ORDER = sql`t.layer, iif(${IS_DONE}, t.completedAt, NULL) DESC, iif(${IS_DONE}, t.n, NULL), ${RANK_ORDER}`;
 
 /** FROM and WHERE for the matches among the tasks picked by a query that selects `n`. */
-function matchesAmong(picked: Sql, { filter, only }: Search, now: Instant): Sql {
-  const isWanted = only === "topLevel" ? IS_TOP : sql`t.layer >= ${only ? LAYER.nested : LAYER.top}`;
+function matchesAmong(picked: Sql, { filter }: Search, now: Instant): Sql {
   return sql`FROM (${picked}) candidate CROSS JOIN task t ON t.n = candidate.n CROSS JOIN taskGroup g ON g.id = t.groupId
-    WHERE ${isWanted} AND ${matches(filter, now)}`;
+    WHERE ${matches(filter, now)}`;
 }
 
 /** The plan for common matches: the first ones lie near the top. Null if they do not. */
@@ -120,7 +116,7 @@ export async function countMatches(db: Reader, search: Search): Promise<number> 
   const { query, keywordIds, tagIds, status, due } = withTypedTokens(search.filter);
   const conditions = [query, ...keywordIds, ...tagIds].filter(Boolean);
   // Words alone, or one token alone, are counted without reading a task.
-  const allMatch = conditions.length <= 1 && status.length === 0 && due === "any" && !search.only;
+  const allMatch = conditions.length <= 1 && status.length === 0 && due === "any";
   const rows = allMatch ? sql`FROM (${candidates})` : matchesAmong(candidates, search, db.now);
   return (await db.value<number>(sql`SELECT count(*) ${rows}`)) ?? 0;
 }

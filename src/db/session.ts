@@ -34,10 +34,14 @@ export class Session {
   }
 
   /** Lets input through between batches. */
-  async inBatches<Item>(items: readonly Item[], work: (batch: Item[]) => Promise<void>): Promise<void> {
-    for (const [index, batch] of batchesOf(items).entries()) {
-      if (index > 0) await this.turns.breathe();
-      await work(batch);
+  async inBatches<Item>(
+    items: readonly Item[],
+    work: (batch: Item[]) => Promise<void>,
+    size = WRITE_BATCH_SIZE,
+  ): Promise<void> {
+    for (let start = 0; start < items.length; start += size) {
+      if (start > 0) await this.turns.breathe();
+      await work(items.slice(start, start + size));
     }
   }
 
@@ -78,8 +82,10 @@ export function asExactNumber(expression: string): string {
   return `json(iif(${expression} = ${whole}, ${whole}, printf('%!.17g', ${expression})))`;
 }
 
-/** Rows per statement in a bulk write: few enough that preparing one never holds up input. */
+/** Rows that are read and written back together: few enough that working through them never holds up input. */
 export const BATCH_SIZE = 2000;
+/** Writing alone waits for no answer, and what a small batch leaves behind is freed by the quickest collection. */
+const WRITE_BATCH_SIZE = 400;
 
 export function batchesOf<Item>(items: readonly Item[]): Item[][] {
   const count = Math.ceil(items.length / BATCH_SIZE);

@@ -6,11 +6,11 @@ import { namesIn } from "@/domain/tokens";
 
 import { lastRowNumber, loading } from "./bulk";
 import { GroupTally } from "./group-tally";
-import type { Load } from "./load";
+import type { Load, Outline } from "./load";
 import { mendTree } from "./mend-tree";
 import type { Reader } from "./reader";
 import { type Column, differing, inOrder, insertRows, updateRows, upsertRows } from "./rows";
-import { each, listOf, type Session } from "./session";
+import { BATCH_SIZE, each, listOf, type Session } from "./session";
 import { columnNames } from "./tables";
 import { type CachedTask, deriveCache } from "./task-cache";
 
@@ -56,12 +56,13 @@ export async function writeTasks(
     await storeRows(db, writes);
   };
   await db.inBatches([...tree.rehung.values()], (batch) => store(batch.map(({ task }) => task)));
-  await loading(db, "task", outlines.length - stored.size, () =>
-    db.inBatches(outlines, async (batch) => {
-      await store(batch.map(make));
-      onStored?.(batch.length);
-    }),
-  );
+  const storeOutlined = async (batch: readonly Outline<"task">[]): Promise<void> => {
+    await store(batch.map(make));
+    onStored?.(batch.length);
+  };
+  // A batch that has to ask for its groups waits for an answer, so there are fewer of those.
+  const size = groups.knowsAll ? undefined : BATCH_SIZE;
+  await loading(db, "task", outlines.length - stored.size, () => db.inBatches(outlines, storeOutlined, size));
   return groups.store(db.keywords.elevations);
 }
 
@@ -86,10 +87,11 @@ async function reindexText(db: Session, writes: readonly TaskWrite[]): Promise<v
     const old = before?.task.deletedAt === null ? before.task : undefined;
     const isLive = task.deletedAt === null;
     if (isLive && old?.text === task.text && old.notes === task.notes) continue;
-    if (old) for (const name of namesIn(old.text).tag) staleTags.push([name, cache.n]);
+    const [had, has] = [old ? namesIn(old.text).tag : [], isLive ? names : []];
+    for (const name of had) if (!has.includes(name)) staleTags.push([name, cache.n]);
+    for (const name of has) if (!had.includes(name)) tags.push([name, cache.n]);
     if (old && !isLive) staleWords.push(cache.n);
     if (!isLive) continue;
-    for (const name of names) tags.push([name, cache.n]);
     words.push([cache.n, searchable(task.notes === "" ? task.text : `${task.text}\n${task.notes}`)]);
   }
   if (staleTags.length > 0) {

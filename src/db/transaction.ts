@@ -1,15 +1,16 @@
-import { FREE_KEYWORD_LIMIT } from "@/domain/keywords";
-import type { Records, Table, Task } from "@/domain/records";
+import { applyLimit, FREE_KEYWORD_LIMIT, type Keywords, withEdits } from "@/domain/keywords";
+import type { Keyword, Records, Table, Task } from "@/domain/records";
 
 import { rollingUp } from "./activity";
 import { loading } from "./bulk";
 import type { Statement } from "./connection";
 import { rescoreGroups, type Shift } from "./groups";
-import { readKeywords } from "./keywords";
+import { storedKeywords } from "./keywords";
 import { type Load, loadOf } from "./load";
 import { type LocalValue, writeLocalValue } from "./local-values";
 import { Reader } from "./reader";
 import { fieldsOf, upsertRows } from "./rows";
+import { BATCH_SIZE } from "./session";
 import { columnNames, hasIdIn } from "./tables";
 import { type CachedTask, cachedTasksWhere } from "./task-cache";
 import { writeTasks } from "./task-writer";
@@ -46,11 +47,12 @@ export class Transaction extends Reader {
   async put<T extends Table>(table: T, records: readonly Records[T][]): Promise<void> {
     if (table !== "task") return this.store(table, loadOf(records), 0);
     const names = new Set<string>();
-    await this.inBatches(records as readonly Task[], async (batch) => {
+    const overwrite = async (batch: readonly Task[]): Promise<void> => {
       const latest = new Map(batch.map((task) => [task.id, task]));
       const stored = await this.cachedTasks([...latest.keys()]);
       for (const name of await writeTasks(this, loadOf([...latest.values()]), stored)) names.add(name);
-    });
+    };
+    await this.inBatches(records as readonly Task[], overwrite, BATCH_SIZE);
     if (records.length > 0) await this.tasksChanged(names);
   }
 
@@ -71,10 +73,14 @@ export class Transaction extends Reader {
     await this.reloadKeywords(limit);
   }
 
-  /** Rescores the groups of every keyword whose elevation, or whether it counts, has changed. */
   async reloadKeywords(limit = this.keywords.limit): Promise<void> {
+    await this.useKeywords(applyLimit(await storedKeywords(this), limit));
+  }
+
+  /** Rescores the groups of every keyword whose elevation, or whether it counts, has changed. */
+  private async useKeywords(keywords: Keywords): Promise<void> {
     const before = this.keywords.elevations;
-    this.keywords = await readKeywords(this, limit);
+    this.keywords = keywords;
     this.changed.add("keyword");
     const after = this.keywords.elevations;
     const names = [...new Set([...before.keys(), ...after.keys()])].filter(
@@ -96,7 +102,9 @@ export class Transaction extends Reader {
         }),
       );
     await (table === "activityEvent" ? rollingUp(this, load as unknown as Load<"activityEvent">, write) : write());
-    if (table === "keyword") await this.reloadKeywords();
+    if (table !== "keyword") return;
+    const edited = withEdits(this.keywords, load.outlines.map(load.make) as Keyword[]);
+    await (edited ? this.useKeywords(edited) : this.reloadKeywords());
   }
 
   /** `names` are the keywords that gained or lost a task, which may make them live or end that. */

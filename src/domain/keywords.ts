@@ -1,4 +1,4 @@
-import type { Instant } from "./records";
+import type { Instant, Keyword } from "./records";
 import { Refusal } from "./refusal";
 
 export const FREE_KEYWORD_LIMIT = 10;
@@ -40,6 +40,17 @@ export function applyLimit(oldestFirst: readonly StoredKeyword[], limit: number 
     byName.set(keyword.name, { ...keyword, tracked });
   }
   return { byName, elevations, limit };
+}
+
+/** The keywords once these records are stored. Null if that may change which of them are live, or their order. */
+export function withEdits({ byName, limit }: Keywords, records: readonly Keyword[]): Keywords | null {
+  const edited = new Map<string, StoredKeyword>(byName);
+  for (const { id, elevation, tracked, createdAt, deletedAt } of records) {
+    const known = byName.get(id);
+    if (!known || known.onlyCarried || deletedAt !== null || createdAt !== known.createdAt) return null;
+    edited.set(id, { ...known, elevation, storedTracked: tracked });
+  }
+  return applyLimit([...edited.values()], limit);
 }
 
 /** The tracked first, then by elevation. */

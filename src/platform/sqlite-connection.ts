@@ -1,32 +1,31 @@
 import type { Connection, SqlResult, SqlValue, Statement } from "@/db/connection";
-import type { Repeats } from "@/db/repeats";
 
 export const DATABASE_FILE = "updraft.db";
 const MOST_STATEMENTS = 200;
 /** A commit is on disk before it is reported, and the indexes of a large workspace stay in memory. */
-const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -24576; PRAGMA temp_store = MEMORY;";
+const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY;";
 
-export interface Prepared {
+export interface Prepared<Repeats = unknown> {
   /** Runs the statement to its end, and gives the first value of its result, if it has one. */
   execute(params: SqlValue[], repeats?: Repeats): Promise<SqlResult>;
   finalize(): Promise<unknown>;
 }
 
 /** An open database, as the platform's SQLite offers it. */
-export interface Engine extends Omit<Connection, "run"> {
-  prepare(sql: string): Promise<Prepared>;
+export interface Engine<Repeats> extends Omit<Connection, "run"> {
+  prepare(sql: string): Promise<Prepared<Repeats>>;
 }
 
 /** Keeps the statements that were used last prepared. */
-export async function connect(engine: Engine, platformPragmas: string): Promise<Connection> {
+export async function connect<Repeats>(engine: Engine<Repeats>, platformPragmas: string): Promise<Connection<Repeats>> {
   await engine.exec(platformPragmas + PRAGMAS);
   /** Least recently used first. */
-  const prepared = new Map<string, Prepared>();
+  const prepared = new Map<string, Prepared<Repeats>>();
 
   // Finalizing repeats the error of the statement's last run, which its caller has already had.
-  const discard = (statement: Prepared) => statement.finalize().catch(() => {});
+  const discard = (statement: Prepared<Repeats>) => statement.finalize().catch(() => {});
 
-  async function value([sql, params, repeats]: Statement): Promise<SqlResult> {
+  async function value([sql, params, repeats]: Statement<Repeats>): Promise<SqlResult> {
     const statement = prepared.get(sql) ?? (await engine.prepare(sql));
     prepared.delete(sql);
     let result: SqlResult;

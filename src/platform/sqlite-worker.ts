@@ -1,13 +1,11 @@
 // SQLite's thread in a browser. expo-sqlite's own worker needs up to four messages for one statement; this one takes
 // any number of statements in one.
-import type { Connection, SqlResult, Statement } from "@/db/connection";
+import type { Connection, SqlResult } from "@/db/connection";
 
+import type { PackedRepeats } from "./packed-repeats";
 import { connect, DATABASE_FILE } from "./sqlite-connection";
+import type { Reply, Request } from "./sqlite-messages";
 import { WasmSqlite } from "./wasm-sqlite";
-
-export type Request =
-  { type: "open" | "close" } | { type: "exec"; sql: string } | { type: "run"; statements: readonly Statement[] };
-export type Reply = { results: SqlResult[] } | { error: string };
 
 const FOLDER = "expo-sqlite";
 // One tab has the file to itself, so it can keep its lock, and a journal file that need not grow again for each commit.
@@ -15,9 +13,9 @@ const FOLDER = "expo-sqlite";
 const PRAGMAS = "PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = PERSIST; PRAGMA journal_size_limit = 2000000;";
 
 let sqlite: WasmSqlite | undefined;
-let connection: Connection | undefined;
+let connection: Connection<PackedRepeats> | undefined;
 
-async function open(): Promise<Connection> {
+async function open(): Promise<Connection<PackedRepeats>> {
   const engine = await (sqlite ??= await WasmSqlite.load(FOLDER)).open(DATABASE_FILE);
   return connect(engine, PRAGMAS).catch(async (error: unknown) => {
     await engine.close();
@@ -37,10 +35,13 @@ async function answer(request: Request): Promise<SqlResult[]> {
   return [];
 }
 
-const bufferOf = (result: SqlResult): Transferable[] => (result instanceof Uint8Array ? [result.buffer] : []);
-
-self.onmessage = ({ data }: MessageEvent<Request>) =>
-  answer(data).then(
-    (results) => self.postMessage({ results } satisfies Reply, { transfer: results.flatMap(bufferOf) }),
-    (error: unknown) => self.postMessage({ error: String(error) } satisfies Reply),
-  );
+self.onmessage = async ({ data }: MessageEvent<Request>) => {
+  try {
+    const results = await answer(data);
+    const carrier = data.type === "run" ? data.carrier : undefined;
+    const buffers = results.flatMap((result) => (result instanceof Uint8Array ? result.buffer : []));
+    self.postMessage({ results, carrier } satisfies Reply, { transfer: carrier ? [...buffers, carrier] : buffers });
+  } catch (error) {
+    self.postMessage({ error: String(error) } satisfies Reply);
+  }
+};

@@ -1,6 +1,6 @@
 import type { SqlResult } from "@/db/connection";
 import type * as native from "./sqlite";
-import type { Reply, Request } from "./sqlite-worker";
+import { type Reply, type Request, runOf } from "./sqlite-messages";
 
 function startWorker(): Worker {
   const started = new Worker(new URL("./sqlite-worker", window.location.href));
@@ -10,23 +10,24 @@ function startWorker(): Worker {
 
 /** It boots while the rest of the code loads, and touches no file until it is asked to. */
 let worker: Worker | undefined = startWorker();
+let spareCarrier: ArrayBuffer | undefined;
 
 /** The worker takes one request at a time, so the next message is the reply. */
 function ask(request: Request): Promise<SqlResult[]> {
   const asked = (worker ??= startWorker());
+  spareCarrier = undefined;
   return new Promise((resolve, reject) => {
-    asked.onmessage = ({ data }: MessageEvent<Reply>) =>
-      "error" in data ? reject(new Error(data.error)) : resolve(data.results);
+    asked.onmessage = ({ data }: MessageEvent<Reply>) => {
+      if ("error" in data) return reject(new Error(data.error));
+      spareCarrier = data.carrier;
+      resolve(data.results);
+    };
     asked.onerror = () => {
       asked.terminate();
       worker = undefined;
       reject(new Error("SQLite's worker could not be loaded."));
     };
-    const repeats = request.type === "run" ? request.statements.flatMap((statement) => statement[2] ?? []) : [];
-    asked.postMessage(
-      request,
-      repeats.flatMap(({ lengths, numbers }) => [lengths.buffer, numbers.buffer]),
-    );
+    asked.postMessage(request, request.type === "run" ? [request.carrier] : []);
   });
 }
 
@@ -36,7 +37,7 @@ export const openConnection: typeof native.openConnection = async () => {
   return {
     canRepeat: true,
     exec: async (sql) => void (await ask({ type: "exec", sql })),
-    run: (statements) => ask({ type: "run", statements }),
+    run: (statements) => ask(runOf(statements, spareCarrier)),
     close: async () => void (await ask({ type: "close" })),
   };
 };

@@ -40,8 +40,11 @@ export class AccessHandlePoolVFS {
   close(): Promise<void>;
   getCapacity(): number;
   addCapacity(files: number): Promise<number>;
+  removeCapacity(files: number): Promise<number>;
   jRead(file: number, data: Uint8Array, offset: number): number;
   jWrite(file: number, data: Uint8Array, offset: number): number;
+  jFileSize(file: number, size: DataView): number;
+  jClose(file: number): number;
   jTruncate(file: number, size: number): number;
   jSync(file: number, flags: number): number;
 }

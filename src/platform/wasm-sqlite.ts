@@ -1,13 +1,12 @@
 import type { SqlValue } from "@/db/connection";
-import { endOfText, IS_NULL, IS_NUMBER, type Repeats } from "@/db/repeats";
 
 import { AccessHandlePoolVFS } from "./opfs-vfs";
+import { endOfText, IS_NULL, IS_NUMBER, MOST_BYTES_PER_UNIT, type PackedRepeats } from "./packed-repeats";
 import type { Engine, Prepared } from "./sqlite-connection";
 import { type Api, apiOf, loadModule, type Module, SQLITE_DONE, SQLITE_ROW, wasmAddress } from "./wa-sqlite";
 
 /** Whether SQLite must make its own copy of a text, or the text stays in place for as long as it is bound. */
 const [TRANSIENT, STATIC] = [-1, 0];
-const MOST_BYTES_PER_UNIT = 3;
 const SPARE_BYTES = 64 * 1024;
 
 const encoder = new TextEncoder();
@@ -16,7 +15,7 @@ const loading = loadModule({ locateFile: () => wasmAddress });
 
 /** SQLite in WebAssembly. Rows go through its C functions, since wa-sqlite's wrappers cost more than storing them. */
 export class WasmSqlite {
-  /** Where in WebAssembly's memory a text is encoded on its way in. */
+  /** Where in WebAssembly's memory texts are put on their way in. */
   private scratch = { address: 0, size: 0 };
 
   private constructor(
@@ -32,7 +31,7 @@ export class WasmSqlite {
     return new WasmSqlite(module, api);
   }
 
-  async open(file: string): Promise<Engine> {
+  async open(file: string): Promise<Engine<PackedRepeats>> {
     const { api } = this;
     const database = await api.open_v2(file);
     return {
@@ -43,7 +42,7 @@ export class WasmSqlite {
     };
   }
 
-  private async prepare(database: number, sql: string): Promise<Prepared> {
+  private async prepare(database: number, sql: string): Promise<Prepared<PackedRepeats>> {
     const { api } = this;
     for await (const statement of api.statements(database, sql, { unscoped: true })) {
       return {
@@ -65,9 +64,9 @@ export class WasmSqlite {
   }
 
   /** Stops at the first run that fails. */
-  private repeat(statement: number, { times, places, lengths, numbers, text }: Repeats): void {
+  private repeat(statement: number, { times, places, lengths, numbers, texts }: PackedRepeats): void {
     const { module } = this;
-    this.encode(text);
+    this.scratchFor(texts.length).set(texts);
     for (let time = 0, index = 0, start = this.scratch.address; time < times; time++) {
       module._sqlite3_reset(statement);
       for (const place of places) {
@@ -89,16 +88,14 @@ export class WasmSqlite {
     const { module } = this;
     if (value === null) checkBound(module._sqlite3_bind_null(statement, place + 1));
     else if (typeof value === "string") {
-      const bytes = this.encode(value);
+      const bytes = encoder.encodeInto(value, this.scratchFor(value.length * MOST_BYTES_PER_UNIT)).written;
       checkBound(module._sqlite3_bind_text(statement, place + 1, this.scratch.address, bytes, TRANSIENT));
     } else if (value === (value | 0)) checkBound(module._sqlite3_bind_int(statement, place + 1, value));
     else checkBound(module._sqlite3_bind_double(statement, place + 1, value));
   }
 
-  /** Puts a text in the scratch space, and gives its length in bytes. */
-  private encode(text: string): number {
+  private scratchFor(most: number): Uint8Array {
     const { module } = this;
-    const most = text.length * MOST_BYTES_PER_UNIT;
     if (this.scratch.size <= most) {
       const address = module._sqlite3_malloc(most + SPARE_BYTES);
       if (address === 0) throw new Error("SQLite is out of memory.");
@@ -106,7 +103,7 @@ export class WasmSqlite {
       this.scratch = { address, size: most + SPARE_BYTES };
     }
     const { address, size } = this.scratch;
-    return encoder.encodeInto(text, module.HEAPU8.subarray(address, address + size)).written;
+    return module.HEAPU8.subarray(address, address + size);
   }
 }
 

@@ -1,7 +1,6 @@
 import Sqlite from "better-sqlite3";
 
 import type { Connection, SqlValue, Statement } from "@/db/connection";
-import { endOfText, IS_NULL, IS_NUMBER } from "@/db/repeats";
 
 /** Real SQLite for tests and benchmarks on Node. It works as a phone's connection does, or else as a browser's. */
 export function openSqlite(file = ":memory:", canRepeat = false): Connection & { sqlite: Sqlite.Database } {
@@ -12,16 +11,10 @@ export function openSqlite(file = ":memory:", canRepeat = false): Connection & {
     const statement = prepared(sql);
     if (statement.reader) return (statement.pluck().get(params) ?? null) as SqlValue;
     statement.run(params);
-    if (!repeats) return null;
-    const { times, places, lengths, numbers, text } = repeats;
-    const [row, bytes] = [[...params], Buffer.from(text)];
-    for (let time = 0, index = 0, start = 0; time < times; time++) {
-      for (const place of places) {
-        const [length, number] = [lengths[index]!, numbers[index++]!];
-        const end = endOfText(bytes, start, length);
-        row[place] = length === IS_NULL ? null : length === IS_NUMBER ? number : bytes.toString("utf8", start, end);
-        if (length >= 0) start = end + 1;
-      }
+    const { times = 0, places = [], values = [] } = repeats ?? {};
+    const row = [...params];
+    for (let time = 0, next = 0; time < times; time++) {
+      for (const place of places) row[place] = values[next++]!;
       statement.run(row);
     }
     return null;

@@ -25,7 +25,7 @@ export async function bring<T extends Table, Seed extends Outline<T>>(
   load: Load<T, Seed>,
   mayRevive = true,
 ): Promise<Brought<Seed>> {
-  const isLive = await livenessOf(change.db, table, idsOf(load.outlines));
+  const isLive = await livenessOf(change.db, table, load.outlines);
   const [added, revived, staying] = [[] as Seed[], [] as Seed[], new Set<string>()];
   await change.db.turns.each(load.outlines, (outline) => {
     const here = isLive.get(outline.id);

@@ -58,13 +58,7 @@ export async function previewImport(
   const census: Census = new Map();
   const [openSamples, otherSamples] = [[] as Incoming[], [] as Incoming[]];
   const liveness = (table: Table, records: readonly { id: string }[]): Promise<Map<string, boolean>> =>
-    workspace.read((db) =>
-      livenessOf(
-        db,
-        table,
-        records.map(({ id }) => id),
-      ),
-    );
+    workspace.read((db) => livenessOf(db, table, records));
 
   const isLive = await liveness("task", tasks);
   await job.each(tasks, (task) => {

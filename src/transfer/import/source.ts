@@ -150,5 +150,11 @@ export function note(item: Item, field: string, value: string): void {
 }
 
 export function label(item: Item, group: Group, names: readonly string[]): void {
-  for (const name of names) if (name.trim() !== "") item.labels.push([group, name.trim()]);
+  for (const name of names) {
+    if (name.trim() === "") continue;
+    const added: Item["labels"][number] = [group, name.trim()];
+    // Most tasks have a label or two, and a push would leave room for 16 more in each.
+    if (item.labels.length < 4) item.labels = item.labels.concat([added]);
+    else item.labels.push(added);
+  }
 }

@@ -1,4 +1,4 @@
-import { indexOf, type Rank, type RankedList, ranksById, walk } from "@/db/ranked";
+import { indexOf, narrowed, type Rank, type RankedList, ranksById, walk } from "@/db/ranked";
 import type { Transaction } from "@/db/transaction";
 import { type Direction, opposite, signOf } from "@/domain/learn";
 import type { Lesson } from "@/domain/lesson";
@@ -38,7 +38,7 @@ async function carryOut(workspace: Workspace, tx: Transaction, plan: Plan): Prom
   const { id, filter, teaches = true } = plan;
   const [task] = await ranksById(tx, [id]);
   if (!task) throw new Refusal("That task is no longer open, so it was not moved.");
-  const list = siblingsUnder(task.parentId, filter);
+  const list = await narrowed(tx, siblingsUnder(task.parentId, filter));
   const { passed, direction } = await plan.target(task, list);
   return workspace.record(tx, "Move", async (change) => {
     const isMove = passed !== undefined && passed.id !== id;

@@ -25,7 +25,11 @@ export async function placement(
 
   // Hidden siblings count, so that the task is still beside its anchor when they show.
   const siblingsBeyond = (limit: number): Promise<Rank[]> =>
-    walk(change.db, { ...list, filter: NO_FILTER }, { direction: side, from: anchor, limit, without: task.id });
+    walk(
+      change.db,
+      { parentId: list.parentId, filter: NO_FILTER },
+      { direction: side, from: anchor, limit, without: task.id },
+    );
   const [next] = await siblingsBeyond(1);
   const score = scoreBeside(anchor.score, side, next?.score);
   const manualBias = biasFor(task, score, change.db.keywords.elevations);
