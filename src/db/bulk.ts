@@ -27,6 +27,7 @@ export async function worthSeeking<Item>(
   const held = (await dwarfs(db, items.length, table))
     ? new Set(await db.jsonRows(sql`SELECT json_quote(${raw(column)}) AS item FROM ${raw(table)}`))
     : undefined;
+  if (held?.size === 0) return [];
   const values = new Set<string>();
   await db.turns.each(items, (item) => {
     const value = valueOf(item);

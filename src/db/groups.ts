@@ -32,7 +32,7 @@ export interface Shift {
 
 export async function rescoreGroups(db: Session, names: readonly string[], elevations: Elevations): Promise<Shift[]> {
   const groups = await db.jsonRows<[id: number, key: GroupKey, score: Millionths, listed: number]>(
-    sql`SELECT '[' || id || ',' || key || ',' || score || ',' || listed || ']' AS item FROM taskGroup
+    sql`SELECT concat('[', id, ',', key, ',', score, ',', listed, ']') AS item FROM taskGroup
       WHERE id IN (SELECT groupId FROM groupKeyword WHERE keyword IN ${listOf(names)})`,
   );
   const shifts: Shift[] = [];

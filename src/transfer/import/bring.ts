@@ -28,7 +28,8 @@ export async function bring<T extends Table, Seed extends Outline<T>>(
   const isLive = await livenessOf(change.db, table, load.outlines);
   const [added, revived, staying] = [[] as Seed[], [] as Seed[], new Set<string>()];
   await change.db.turns.each(load.outlines, (outline) => {
-    const here = isLive.get(outline.id);
+    // Looking up an id costs as much as making it, even in an empty map.
+    const here = isLive.size === 0 ? undefined : isLive.get(outline.id);
     if (here === undefined) added.push(outline);
     else if (!here && mayRevive && outline.deletedAt === null) revived.push(outline);
     else staying.add(outline.id);

@@ -94,6 +94,22 @@ test("a new workspace's first drag teaches, and the toast shows enough decimals"
   });
 });
 
+test.each([3, 250])("a move among %i tasks with some words counts only those", async (count) => {
+  const device = await openDevice();
+  const lines = Array.from({ length: count }, (_, index) => `Pay bill ${index}\nOther ${index}`);
+  await addOutline(device.workspace, lines.join("\n"));
+  const filter = { ...AWAKE, query: "BILL" };
+  expect(await drag(device, 0, 2, filter)).toMatchObject({ position: 3 });
+  expect((await device.texts()).slice(0, 6)).toEqual([
+    "Other 0",
+    "Pay bill 1",
+    "Other 1",
+    "Pay bill 2",
+    "Pay bill 0",
+    "Other 2",
+  ]);
+});
+
 test("an order chosen among equal tasks outlasts a new task", async () => {
   const device = await deviceWith({}, ["a @home", "b @home", "c @home"]);
   await drag(device, 2, 0);
