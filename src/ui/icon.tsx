@@ -17,4 +17,5 @@ export function Icon({ icon: Drawing, size = 20, color = "dim", strokeWidth = 1.
   return <Drawing aria-hidden size={size} color={colors[color]} strokeWidth={strokeWidth} style={keepSize} />;
 }
 
-const keepSize = { flexShrink: 0 };
+// A drawing that clips is more work to paint, and none of these reaches its edge.
+const keepSize = { flexShrink: 0, overflow: "visible" } as const;

@@ -1,5 +1,8 @@
 import { RowHeights } from "./row-heights";
-import { DEFAULT_ROW_HEIGHT, OVERSCAN, type RowRange } from "./windowed-list.types";
+import { DEFAULT_ROW_HEIGHT, type RowRange } from "./windowed-list.types";
+
+/** Rows are kept ready this far beyond each edge of the view. */
+const MARGIN = 360;
 
 /** The rows to draw, and the room that those above them take. */
 export interface Drawn extends RowRange {
@@ -24,6 +27,7 @@ export class RowWindow {
 
   /** After each render. Observing anew asks for a call after the next layout, so that none is forced. */
   show(list: HTMLElement, count: number, drawn: Drawn): void {
+    if (count > (this.shown?.count ?? 0)) this.isAtEnd = false;
     this.shown = { list, count, drawn };
     this.observer?.unobserve(list);
     this.observer?.observe(list);
@@ -42,8 +46,8 @@ export class RowWindow {
     scroller.addEventListener("scroll", follow, { passive: true });
     return () => {
       observer.disconnect();
-      scroller.removeEventListener("scroll", follow);
       this.observer = undefined;
+      scroller.removeEventListener("scroll", follow);
     };
   }
 
@@ -65,14 +69,16 @@ export class RowWindow {
     const view = this.view();
     if (!this.shown || !view) return;
     const { count, drawn } = this.shown;
-    const first = Math.min(this.heights.indexAt(view.top), Math.max(0, count - 1));
-    const last = Math.min(this.heights.indexAt(view.bottom) + 1, count);
-    const [start, end] = [Math.max(0, first - OVERSCAN), Math.min(count, last + OVERSCAN)];
+    const rowAt = (distance: number) => Math.min(this.heights.indexAt(distance), count - 1);
+    const [first, last] = [rowAt(view.top), rowAt(view.bottom)];
+    // At least one row beyond, for the arrow keys to step to.
+    const start = Math.max(0, Math.min(first - 1, rowAt(view.top - MARGIN)));
+    const end = Math.min(count, Math.max(last + 1, rowAt(view.bottom + MARGIN)) + 1);
     const { wanted = drawn } = this;
     // Rows leave only as others arrive, which halves the frames that have a layout.
     if (start >= wanted.start && end <= wanted.end && wanted.top === this.heights.topOf(wanted.start)) return;
     this.wanted = { start, end, top: this.heights.topOf(start) };
-    this.draw(this.wanted, first < drawn.start || last > drawn.end);
+    this.draw(this.wanted, first < drawn.start || last >= drawn.end);
   }
 
   /** After a layout. When rows turn out to have other heights, what is in view stays still, or stays at the end. */

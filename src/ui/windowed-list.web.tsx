@@ -29,7 +29,7 @@ export function WindowedList({ label, count, renderRow, rowKey, onRangeChange, r
 
   useLayoutEffect(() => {
     if (list.current) rows.show(list.current, count, { start, end, top: wanted.top });
-  }, [rows, count, start, end, wanted.top]);
+  });
   useLayoutEffect(() => rows.watch(), [rows]);
 
   const reportRange = useEffectEvent(() => onRangeChange?.({ start, end }));
