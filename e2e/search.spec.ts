@@ -40,6 +40,25 @@ test("search takes every character as it is, and ignores case and accents, in no
   await expect(page.getByText("No tasks match")).toBeVisible();
 });
 
+test("scrolling to the end of what a view has read so far skips no row", async ({ page }) => {
+  await buyPro(page);
+  await page.goto("/");
+  await pasteTasks(
+    page,
+    Array.from({ length: 400 }, (_, n) => `[x] Done ${n}`),
+  );
+  await page.goto("/search?q=Done");
+  await saveAs(page, "All done");
+  await page.goto("/views");
+  await page.getByRole("button", { name: /^All done/ }).click();
+  const rows = page.getByRole("list", { name: "Tasks", exact: true }).getByRole("listitem");
+  const known = Number(await rows.first().getAttribute("aria-setsize"));
+  expect(known).toBeLessThan(400);
+  await rows.first().evaluate((row) => row.parentElement!.parentElement!.scrollTo(0, 1e6));
+  await expect(rows.first()).not.toHaveAttribute("aria-setsize", String(known));
+  await expect(rows.and(page.locator(`[aria-posinset="${known - 3}"]`))).toBeInViewport();
+});
+
 test("a search survives a reload, a look at a task and a visit to another screen", async ({ page }) => {
   await page.goto("/");
   await pasteTasks(page, ["Pay 50%25 & more @home", "Pay rent @home", "Pay 50%25 & less"]);

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import type { Page, TaskRow } from "@/domain/task-row";
-import { useServices } from "@/runtime/provider";
+import { useReadsOnScreen } from "@/runtime/use-live-query";
 import type { Paged } from "@/runtime/use-paged";
 import type { Moves } from "./use-moves";
 
@@ -18,7 +18,7 @@ export interface DragOrder {
  * the dropped order until the committed one has been read.
  */
 export function useDragOrder(paged: Paged<TaskRow>, moves: Moves): DragOrder {
-  const { queryCache } = useServices();
+  const readsOnScreen = useReadsOnScreen();
   const [held, setHeld] = useState<Held | null>(null);
   const { page } = paged;
   if (held?.dropped && paged.rowAt(held.dropped.index)?.id === held.dropped.id) setHeld(null);
@@ -41,7 +41,7 @@ export function useDragOrder(paged: Paged<TaskRow>, moves: Moves): DragOrder {
     // The task may also fail to move, or end up elsewhere.
     void moves
       .past(moved.id, passed.id, step < 0 ? "up" : "down")
-      .then(() => queryCache.refetchQueries({ fetchStatus: "fetching" }, { cancelRefetch: false }))
+      .then(readsOnScreen)
       .then(() => setHeld((now) => (now === shown ? null : now)));
   };
 

@@ -4,7 +4,7 @@ import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings";
 import type { Query } from "@/workspace/query";
 import { settingsQuery } from "@/workspace/settings";
 
-import { useWorkspace } from "./provider";
+import { useServices, useWorkspace } from "./provider";
 import { queryOptionsOf } from "./query-cache";
 
 export interface LiveQueryOptions {
@@ -20,6 +20,12 @@ export function useLiveQuery<Result>(query: Query<Result>, options: LiveQueryOpt
   const { keepPrevious, ...rest } = options;
   const placeholderData = keepPrevious ? keepPreviousData : undefined;
   return useQuery({ ...queryOptionsOf(useWorkspace(), query), ...rest, placeholderData });
+}
+
+/** Gives a wait for the reads that a commit has just started, for a screen that shows its own value until then. */
+export function useReadsOnScreen(): () => Promise<void> {
+  const { queryCache } = useServices();
+  return () => queryCache.refetchQueries({ fetchStatus: "fetching" }, { cancelRefetch: false });
 }
 
 export function useSettings(): Settings {

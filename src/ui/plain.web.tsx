@@ -6,7 +6,8 @@ import type { PlainPressableProps } from "./plain.types";
 
 /** What react-native-web's components call to turn styles into class names and an inline rest. */
 const resolve = StyleSheet as unknown as (styles: unknown[]) => [classes: string, inline: object | null];
-const FOR_THE_PAGE = /^(aria-|data-|on(Key|Mouse|ContextMenu|Focus|Blur)|(children|role|ref|id|dir|href|tabIndex)$)/;
+const FOR_THE_PAGE =
+  /^(aria-|data-|on(Key|Mouse|Pointer|ContextMenu|Focus|Blur)|(children|role|ref|id|dir|href|tabIndex)$)/;
 
 /** Props that only a phone knows, such as a long press, are left out. */
 function element(tag: string, base: string, styles: unknown[], props: object, own?: object): ReactElement {

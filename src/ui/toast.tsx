@@ -3,6 +3,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { IconButton } from "./button";
 import { OutletStore, useOutlet } from "./outlet";
+import { PlainView } from "./plain";
 import { Text } from "./text";
 import { makeStyles, radius, space, TARGET } from "./theme";
 import { Touchable } from "./touchable";
@@ -113,7 +114,7 @@ function ToastBar({ toast }: { toast: Toast }) {
   // A browser needs the status role on the lasting region above; a phone needs it on the text that it focuses.
   const statusRole = process.env.EXPO_OS === "web" ? undefined : "status";
   return (
-    <View
+    <PlainView
       style={[styles.bar, isError && styles.errorBar]}
       onPointerEnter={() => setHeld(true)}
       onPointerLeave={() => setHeld(false)}
@@ -135,7 +136,7 @@ function ToastBar({ toast }: { toast: Toast }) {
           </Text>
         )}
       </Text>
-      <View style={[styles.actions, toast.detail !== "" && styles.belowDetail]}>
+      <PlainView style={[styles.actions, toast.detail !== "" && styles.belowDetail]}>
         {toast.actions.map((action) => (
           <Touchable
             key={action.label}
@@ -154,8 +155,8 @@ function ToastBar({ toast }: { toast: Toast }) {
         {(isError || duration === Infinity) && (
           <IconButton label="Dismiss" icon={X} size={16} color={ink} onPress={() => toaster.dismiss(key)} />
         )}
-      </View>
-    </View>
+      </PlainView>
+    </PlainView>
   );
 }
 

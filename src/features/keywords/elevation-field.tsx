@@ -4,6 +4,7 @@ import { useCommand } from "@/components/use-command";
 import { checkedElevation, type LiveKeyword } from "@/domain/keywords";
 import { describeChange } from "@/domain/lesson";
 import { useWorkspace } from "@/runtime/provider";
+import { useReadsOnScreen } from "@/runtime/use-live-query";
 import { Input, makeStyles, radius, space, TARGET, Text } from "@/ui";
 import { setElevation } from "@/workspace/keywords/elevation";
 
@@ -18,12 +19,15 @@ interface ElevationForm {
 
 export function useElevationForm({ name, elevation }: LiveKeyword): ElevationForm {
   const workspace = useWorkspace();
+  const readsOnScreen = useReadsOnScreen();
   const { announce, explain } = useCommand();
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
 
   async function save(text: string): Promise<void> {
     const outcome = await setElevation(workspace, name, text);
+    // Until the keyword has been read again, the field would go back to its old value.
+    await readsOnScreen();
     setTyped((current) => (current === text ? null : current));
     setError(null);
     if (outcome.entry) announce(outcome, describeChange({ name, before: elevation, after: checkedElevation(text) }));

@@ -3,7 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import ListTodo from "lucide-react-native/icons/list-todo";
 import Wind from "lucide-react-native/icons/wind";
-import { useEffect, useRef, useState } from "react";
+import { useDeferredValue, useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLiveQuery } from "@/runtime/use-live-query";
@@ -22,6 +22,8 @@ export function Sidebar({ route, viewId }: { route: string; viewId?: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const follow = useFollowAfterClosingPane();
+  // The tasks get the first frame to themselves.
+  const isDrawn = useDeferredValue(true, false);
   const saved = (useLiveQuery(viewsQuery).data ?? []).map(({ id, name }) => ({
     route: `views/${id}`,
     href: `/views/${id}`,
@@ -59,39 +61,41 @@ export function Sidebar({ route, viewId }: { route: string; viewId?: string }) {
       aria-label="Main"
       style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.brand}>
-          <Icon icon={Wind} size={22} color="accent" strokeWidth={2.2} />
-          <Text variant="heading" color="accent">
-            Updraft
-          </Text>
-        </View>
-        {upper.map(link)}
-        {saved.length === 0 ? (
-          link(views)
-        ) : (
-          <NavLink
-            href={views.href}
-            current={route === views.route}
-            onFollow={follow}
-            style={[styles.link, styles.section, route === views.route && styles.current]}
-          >
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={route === views.route ? "accent" : "dim"}
-              style={styles.fill}
-            >
-              {views.label}
+      {isDrawn && (
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.brand}>
+            <Icon icon={Wind} size={22} color="accent" strokeWidth={2.2} />
+            <Text variant="heading" color="accent">
+              Updraft
             </Text>
-            <Icon icon={ChevronRight} size={14} />
-          </NavLink>
-        )}
-        {saved.map(link)}
-        <View style={styles.spacer} />
-        {lower.map(link)}
-        {process.env.EXPO_OS === "web" && <KeysButton />}
-      </ScrollView>
+          </View>
+          {upper.map(link)}
+          {saved.length === 0 ? (
+            link(views)
+          ) : (
+            <NavLink
+              href={views.href}
+              current={route === views.route}
+              onFollow={follow}
+              style={[styles.link, styles.section, route === views.route && styles.current]}
+            >
+              <Text
+                variant="caption"
+                weight="semibold"
+                color={route === views.route ? "accent" : "dim"}
+                style={styles.fill}
+              >
+                {views.label}
+              </Text>
+              <Icon icon={ChevronRight} size={14} />
+            </NavLink>
+          )}
+          {saved.map(link)}
+          <View style={styles.spacer} />
+          {lower.map(link)}
+          {process.env.EXPO_OS === "web" && <KeysButton />}
+        </ScrollView>
+      )}
     </View>
   );
 }

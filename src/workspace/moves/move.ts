@@ -50,11 +50,13 @@ async function carryOut(workspace: Workspace, tx: Transaction, plan: Plan): Prom
 }
 
 function planOf(tx: Transaction, { id, passedId, direction, filter }: Move): Plan {
+  // Asked for now, so that it shares a trip with the task's own rank. A failure shows there too.
+  const passing = ranksById(tx, [passedId]).catch(() => []);
   return {
     id,
     filter,
     target: async (task) => {
-      const [passed] = await ranksById(tx, [passedId]);
+      const [passed] = await passing;
       if (passed?.parentId !== task.parentId) throw new Refusal("The list changed during the move. Try again.");
       return { passed, direction };
     },
