@@ -43,10 +43,11 @@ export function unsentRecords<T extends Table>(
   table: T,
   limit: number,
   except: readonly [id: string, updatedAt: Instant][],
+  offset = 0,
 ): Promise<Records[T][]> {
   const skipped = sql`SELECT value ->> 0, value ->> 1 FROM ${each(except)}`;
   const isWanted = except.length === 0 ? raw("1") : sql`(t.id, t.updatedAt) NOT IN (${skipped})`;
-  return recordsWhere(db, table, sql`t.pending AND ${isWanted} LIMIT ${limit}`);
+  return recordsWhere(db, table, sql`t.pending AND ${isWanted} LIMIT ${limit} OFFSET ${offset}`);
 }
 
 const DELETE_JSON = raw("json_object('table', tableName, 'id', id, 'deletedAt', deletedAt, 'rev', rev)");

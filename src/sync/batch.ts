@@ -1,4 +1,5 @@
 import type { LocalValue } from "@/db/local-values";
+import type { Reader } from "@/db/reader";
 import type { Transaction } from "@/db/transaction";
 import {
   forgetDeletes,
@@ -28,6 +29,11 @@ export const BATCH: LocalValue<Batch | null> = { key: "sync.batch", initial: nul
 /** Long notes end a batch early, far below the server's limit of 16 MB. */
 const MOST_CHARACTERS = 1_000_000;
 
+function charactersIn(record: Synced): number {
+  const { text = "", notes = "", value = "" } = record as Typed & { value?: string };
+  return text.length + notes.length + value.length;
+}
+
 /** Gathers unsent changes, and keeps them as the batch. Null if there are none. */
 export async function openBatch(tx: Transaction, batchId: string, limit: number): Promise<Batch | null> {
   const setAside = await tx.local(SET_ASIDE);
@@ -40,8 +46,7 @@ export async function openBatch(tx: Transaction, batchId: string, limit: number)
       .map(({ id, updatedAt }): [string, number] => [id, updatedAt]);
     for (const record of await unsentRecords(tx, table, limit - changes.length, refused)) {
       if (characters > MOST_CHARACTERS) break;
-      const { text = "", notes = "", value = "" } = record as Typed & { value?: string };
-      characters += text.length + notes.length + value.length;
+      characters += charactersIn(record);
       changes.push(toUpload(table, record));
     }
     changes.push(...(await unsentDeletes(tx, table, limit - changes.length)).map(toPurgedUpload));
@@ -49,6 +54,24 @@ export async function openBatch(tx: Transaction, batchId: string, limit: number)
   if (changes.length === 0) return null;
   await tx.setLocal(BATCH, { batchId, changes });
   return { batchId, changes };
+}
+
+/**
+ * The records that come after those of a batch that is still on its way, in the same table. It has none of that batch's,
+ * whose revisions are about to change. Null where `openBatch` must do it.
+ */
+export async function batchAfter(db: Reader, sent: Batch, batchId: string, limit: number): Promise<Batch | null> {
+  const table = sent.changes.at(-1)?.table;
+  if (!table || (await db.local(SET_ASIDE)).length > 0) return null;
+  const onTheirWay = new Set(sent.changes.flatMap((change) => (change.table === table ? change.id : [])));
+  const changes: Upload[] = [];
+  let characters = 0;
+  for (const record of await unsentRecords(db, table, limit, [], onTheirWay.size)) {
+    if (characters > MOST_CHARACTERS) break;
+    characters += charactersIn(record);
+    if (!onTheirWay.has(record.id)) changes.push(toUpload(table, record));
+  }
+  return changes.length > 0 ? { batchId, changes } : null;
 }
 
 /** Takes in the server's answer. Gives whether the device now has all that the server has. */

@@ -1,56 +1,82 @@
-import { type Call, isRejection, Unreachable } from "@/account/http";
-import { nextTurn } from "@/db/turns";
+import { isRejection, Unreachable } from "@/account/http";
 import { countUnsent, tablesWithUnsent } from "@/db/unsent";
 
-import { type Batch, BATCH, closeBatch, openBatch, setAsideChange } from "./batch";
+import { type Batch, BATCH, batchAfter, closeBatch, openBatch, setAsideChange } from "./batch";
+import { type Parcel, wrap } from "./parcel";
 import { Interrupted, type Round } from "./round";
 import { LINK } from "./state";
 import { Receipt } from "./wire";
 
-/** A batch this small fails for other reasons than its size. It is neither compressed nor split. */
-const SMALL_BYTES = 8 * 1024;
-const GZIP_STEP_BYTES = 256 * 1024;
+/** Time for a request to leave before the thread is busy with the next. */
+const HEAD_START_MS = 4;
+
+const rowLimit = ({ strides }: Round): number => Math.min(strides.batch.rows, strides.packing.rows);
 
 /** Sends all unsent changes. Gives whether the answers showed that there is nothing to pull. */
 export async function push(round: Round): Promise<boolean> {
-  const { database, strides, signal } = round;
+  const { database, signal } = round;
   let isLevel = false;
   let done = 0;
   let total: number | null = null;
+  let ahead: Parcel | null = null;
   while (!signal.aborted) {
-    const [kept, hasUnsent] = await database.read(
-      async (db) => [await db.local(BATCH), (await tablesWithUnsent(db)).length > 0] as const,
-    );
-    const limit = Math.min(strides.batch.rows, strides.packing.rows);
-    const batch = kept ?? (hasUnsent ? await pack(round, limit) : null);
-    if (!batch) return isLevel;
+    const limit = rowLimit(round);
+    const { parcel, isRepeat }: Due = ahead ? { parcel: ahead, isRepeat: false } : await due(round, limit);
+    if (!parcel) return isLevel;
+    const batch: Batch = parcel.batch;
     if (batch.changes.length >= limit) total ??= done + (await database.read(countUnsent)).rows;
     if (total !== null) round.report({ step: "sending", done, total });
-    const receipt = await send(round, batch);
+    const [receipt, next]: [Receipt | null, Parcel | null] = await Promise.all([
+      send(round, parcel),
+      total === null ? null : prepareAfter(round, batch),
+    ]);
+    // The link may have just turned out slower than the next batch needs.
+    ahead = receipt && next && next.batch.changes.length <= round.strides.batch.rows ? next : null;
     if (!receipt) continue;
-    // The answer to a repeat tells how things stood at the first attempt.
-    isLevel = (await database.write((tx) => closeBatch(tx, batch, receipt))) && !kept;
+    await database.write(async (tx) => {
+      // The answer to a repeat tells how things stood at the first attempt.
+      isLevel = (await closeBatch(tx, batch, receipt)) && !isRepeat;
+      if (ahead) await tx.setLocal(BATCH, ahead.batch);
+    });
     done += receipt.accepted.length;
   }
   throw new Interrupted();
 }
 
-function pack({ database, newId, now, strides }: Round, limit: number): Promise<Batch | null> {
-  return database.write(async (tx) => {
-    const batch = await openBatch(tx, newId(), limit);
-    strides.packing.took(batch?.changes.length ?? 0, now() - tx.now);
-    return batch;
+interface Due {
+  parcel: Parcel | null;
+  isRepeat: boolean;
+}
+
+/** The batch that was never answered, or else a new one. */
+async function due({ database, newId, now, strides }: Round, limit: number): Promise<Due> {
+  const [kept, hasUnsent] = await database.read(
+    async (db) => [await db.local(BATCH), (await tablesWithUnsent(db)).length > 0] as const,
+  );
+  if (kept || !hasUnsent) return { parcel: kept && (await wrap(kept)), isRepeat: true };
+  const batch = await database.write(async (tx) => {
+    const opened = await openBatch(tx, newId(), limit);
+    strides.packing.took(opened?.changes.length ?? 0, now() - tx.now);
+    return opened;
   });
+  return { parcel: batch && (await wrap(batch)), isRepeat: false };
+}
+
+/** Makes the next batch while the server works on this one. */
+async function prepareAfter(round: Round, sent: Batch): Promise<Parcel | null> {
+  await new Promise((resolve) => setTimeout(resolve, HEAD_START_MS));
+  const batch = await round.database.read(async (db) => {
+    const next = await batchAfter(db, sent, round.newId(), rowLimit(round));
+    round.strides.packing.took(next?.changes.length ?? 0, round.now() - db.now);
+    return next;
+  });
+  return batch && wrap(batch);
 }
 
 /** Null if a change was refused and has been set aside. */
-async function send(round: Round, batch: Batch): Promise<Receipt | null> {
+async function send(round: Round, { batch, isSmall, seal }: Parcel): Promise<Receipt | null> {
   const { database, strides, now } = round;
-  const { head } = await database.read((db) => db.local(LINK));
-  const json = { ...batch, head: head ?? undefined };
-  const text = JSON.stringify(json);
-  const isSmall = text.length <= SMALL_BYTES;
-  const body: Pick<Call<Receipt>, "json" | "gzipped"> = isSmall ? { json } : { gzipped: await gzip(text) };
+  const body = seal((await database.read((db) => db.local(LINK))).head);
   const began = now();
   try {
     const receipt = await round.call({ method: "post", path: "/sync", ...body, answer: Receipt });
@@ -72,20 +98,4 @@ async function send(round: Round, batch: Batch): Promise<Receipt | null> {
     }
     throw error;
   }
-}
-
-/** In steps, with a pause after each, since it runs on the thread that takes input. */
-async function gzip(text: string): Promise<Uint8Array<ArrayBuffer>> {
-  // Import uses it too, and what two lazy parts both import statically is loaded at start.
-  const { Gzip, strToU8 } = await import("fflate");
-  const bytes = strToU8(text);
-  const parts: Uint8Array[] = [];
-  const stream = new Gzip({ level: 1 }, (part) => parts.push(part));
-  for (let start = 0; start < bytes.length; start += GZIP_STEP_BYTES) {
-    if (start > 0) await nextTurn();
-    stream.push(bytes.subarray(start, start + GZIP_STEP_BYTES), start + GZIP_STEP_BYTES >= bytes.length);
-  }
-  const whole = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  parts.reduce((offset, part) => (whole.set(part, offset), offset + part.length), 0);
-  return whole;
 }

@@ -320,6 +320,28 @@ describe("a bad network", () => {
     expect(await a.standing()).toMatchObject({ kind: "waiting", changes: 1 });
   });
 
+  test("edits during a long push all arrive, whether their batch is on its way or being prepared", async () => {
+    const { a, b } = await openPair(server);
+    const ids = [...(await addOutline(a.workspace, lines(900), null, "")).ids];
+    ids.push(...(await addOutline(a.workspace, lines(900, "Later"), null, "")).ids);
+    let requests = 0;
+    a.net.wire = async (request, pass) => {
+      if (!isPush(request) || ++requests > 4) return pass(request);
+      const edit = (at: number) => editTask(a.workspace, ids[at + requests]!, { text: `Edited ${at + requests}` });
+      await edit(0);
+      const response = await pass(request);
+      for (const at of [10, 600, 1600]) await edit(at);
+      return response;
+    };
+    await syncAll(a, b);
+    expect(requests).toBeGreaterThan(4);
+    expect(await contentsOf(b)).toEqual(await contentsOf(a));
+    for (const at of [1, 11, 601, 1602]) {
+      expect(await b.workspace.read((db) => db.get("task", [ids[at]!]))).toMatchObject([{ text: `Edited ${at}` }]);
+      expect(await copiesOf(a, ids[at]!)).toEqual([]);
+    }
+  });
+
   test("a full account says so, keeps the queue and still receives", async () => {
     const { a, b } = await openPair(server);
     await a.add("Too much");
