@@ -13,7 +13,7 @@ export async function lastRowNumber(db: Session, table: Table | "taskGroup"): Pr
   return (await db.value<number>(sql`SELECT max(rowid) FROM ${raw(table)}`)) ?? 0;
 }
 
-export async function dwarfs(db: Session, count: number, table: Table): Promise<boolean> {
+async function dwarfs(db: Session, count: number, table: Table): Promise<boolean> {
   return count > BATCH_SIZE && count > TIMES_THE_TABLE * (await lastRowNumber(db, table));
 }
 

@@ -3,7 +3,8 @@ import type { Connection, SqlResult, SqlValue, Statement } from "@/db/connection
 export const DATABASE_FILE = "updraft.db";
 const MOST_STATEMENTS = 200;
 /** A commit is on disk before it is reported, and the indexes of a large workspace stay in memory. */
-const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY;";
+export const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY;";
+export const PHONE_PRAGMAS = "PRAGMA journal_mode = WAL;";
 
 export interface Prepared<Repeats = unknown> {
   /** Runs the statement to its end, and gives the first value of its result, if it has one. */

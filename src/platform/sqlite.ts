@@ -1,7 +1,7 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
 import type { Connection, SqlResult } from "@/db/connection";
-import { connect, DATABASE_FILE, type Prepared } from "./sqlite-connection";
+import { connect, DATABASE_FILE, PHONE_PRAGMAS, type Prepared } from "./sqlite-connection";
 
 export async function openConnection(): Promise<Connection> {
   const database = await openDatabaseAsync(DATABASE_FILE);
@@ -16,5 +16,5 @@ export async function openConnection(): Promise<Connection> {
     };
   }
   const exec = (sql: string): Promise<void> => database.execAsync(sql);
-  return connect({ canRepeat: false, prepare, exec, close: () => database.closeAsync() }, "PRAGMA journal_mode = WAL;");
+  return connect({ canRepeat: false, prepare, exec, close: () => database.closeAsync() }, PHONE_PRAGMAS);
 }
