@@ -10,7 +10,7 @@ import {
   unsentDeletes,
   unsentRecords,
 } from "@/db/unsent";
-import type { Synced } from "@/domain/records";
+import type { Synced, Table } from "@/domain/records";
 import { type Base, baseOf, type Typed } from "@/domain/stamps";
 
 import { receive } from "./receive";
@@ -29,26 +29,36 @@ export const BATCH: LocalValue<Batch | null> = { key: "sync.batch", initial: nul
 /** Long notes end a batch early, far below the server's limit of 16 MB. */
 const MOST_CHARACTERS = 1_000_000;
 
-function charactersIn(record: Synced): number {
-  const { text = "", notes = "", value = "" } = record as Typed & { value?: string };
-  return text.length + notes.length + value.length;
+/** A batch's changes as they are gathered. */
+class Gathering {
+  readonly changes: Upload[] = [];
+  private characters = 0;
+
+  get isTooLong(): boolean {
+    return this.characters > MOST_CHARACTERS;
+  }
+
+  add(table: Table, records: readonly Synced[]): void {
+    for (const record of records) {
+      if (this.isTooLong) return;
+      const { text = "", notes = "", value = "" } = record as Typed & { value?: string };
+      this.characters += text.length + notes.length + value.length;
+      this.changes.push(toUpload(table, record));
+    }
+  }
 }
 
 /** Gathers unsent changes, and keeps them as the batch. Null if there are none. */
 export async function openBatch(tx: Transaction, batchId: string, limit: number): Promise<Batch | null> {
   const setAside = await tx.local(SET_ASIDE);
-  const changes: Upload[] = [];
-  let characters = 0;
+  const gathering = new Gathering();
+  const { changes } = gathering;
   for (const table of await tablesWithUnsent(tx)) {
-    if (changes.length >= limit || characters > MOST_CHARACTERS) break;
+    if (changes.length >= limit || gathering.isTooLong) break;
     const refused = setAside
       .filter((row) => row.table === table)
       .map(({ id, updatedAt }): [string, number] => [id, updatedAt]);
-    for (const record of await unsentRecords(tx, table, limit - changes.length, refused)) {
-      if (characters > MOST_CHARACTERS) break;
-      characters += charactersIn(record);
-      changes.push(toUpload(table, record));
-    }
+    gathering.add(table, await unsentRecords(tx, table, limit - changes.length, refused));
     changes.push(...(await unsentDeletes(tx, table, limit - changes.length)).map(toPurgedUpload));
   }
   if (changes.length === 0) return null;
@@ -64,14 +74,13 @@ export async function batchAfter(db: Reader, sent: Batch, batchId: string, limit
   const table = sent.changes.at(-1)?.table;
   if (!table || (await db.local(SET_ASIDE)).length > 0) return null;
   const onTheirWay = new Set(sent.changes.flatMap((change) => (change.table === table ? change.id : [])));
-  const changes: Upload[] = [];
-  let characters = 0;
-  for (const record of await unsentRecords(db, table, limit, [], onTheirWay.size)) {
-    if (characters > MOST_CHARACTERS) break;
-    characters += charactersIn(record);
-    if (!onTheirWay.has(record.id)) changes.push(toUpload(table, record));
-  }
-  return changes.length > 0 ? { batchId, changes } : null;
+  const following = await unsentRecords(db, table, limit, [], onTheirWay.size);
+  const gathering = new Gathering();
+  gathering.add(
+    table,
+    following.filter(({ id }) => !onTheirWay.has(id)),
+  );
+  return gathering.changes.length > 0 ? { batchId, changes: gathering.changes } : null;
 }
 
 /** Takes in the server's answer. Gives whether the device now has all that the server has. */
