@@ -25,8 +25,8 @@ export interface AddFieldProps {
   parentId?: string | null;
   /** What each new task starts with, such as the keyword that the list is filtered by. */
   start?: string;
-  /** The filter of the list that shows the new task, for saying where it will land. */
-  filter?: Filter;
+  /** The list that shows the new task, for saying where it lands. Without one, `onAdded` gets no position. */
+  list?: { filter?: Filter };
   /** No frame, for the end of a list of subtasks. */
   inline?: boolean;
   onAdded?: (added: Added) => void;
@@ -34,13 +34,13 @@ export interface AddFieldProps {
 }
 
 /** Quick-add. Enter clears the field at once, so that typing never waits; text that could not be saved comes back. */
-export function AddField({ label, parentId = null, start = "", filter, inline, onAdded, ref }: AddFieldProps) {
+export function AddField({ label, parentId = null, start = "", list, inline, onAdded, ref }: AddFieldProps) {
   const styles = useStyles();
   const input = useRef<TextInput>(null);
   const [text, setDraft] = useDraft(`add:${parentId ?? ""}`, start);
   const [focused, setFocused] = useState(false);
   const [error, setError] = useState<string | null>(null);
-  const { addOne, addLines } = useAddTasks(parentId, filter);
+  const { addOne, addLines } = useAddTasks(parentId, list);
   const hasKeyboard = useWide() && process.env.EXPO_OS === "web";
   const { explain } = useCommand();
 
@@ -141,7 +141,12 @@ export function AddField({ label, parentId = null, start = "", filter, inline, o
         )}
       </View>
       {typedDate.reading && (
-        <TypedDateChip reading={typedDate.reading} parentId={parentId} filter={filter} onDismiss={typedDate.dismiss} />
+        <TypedDateChip
+          reading={typedDate.reading}
+          parentId={parentId}
+          filter={list?.filter}
+          onDismiss={typedDate.dismiss}
+        />
       )}
       {lineCount > 1 && (
         <View style={[styles.extra, styles.offer]} {...keepFocus}>

@@ -20,7 +20,7 @@ export interface AddTasks {
 }
 
 /** Adding, with what the person needs to hear about the keywords and tags that they used. */
-export function useAddTasks(parentId: string | null, filter?: Filter): AddTasks {
+export function useAddTasks(parentId: string | null, list?: { filter?: Filter }): AddTasks {
   const workspace = useWorkspace();
   const toast = useToast();
   const { announce } = useCommand();
@@ -38,7 +38,7 @@ export function useAddTasks(parentId: string | null, filter?: Filter): AddTasks 
 
   return {
     async addOne(input) {
-      const added = await addTask(workspace, { ...input, parentId }, { filter });
+      const added = await addTask(workspace, { ...input, parentId }, list);
       keywordLimit.offer(added.untracked);
       // The task is saved, and the hint can wait for another.
       hintIfOnlyTagged(input.text).catch(() => undefined);

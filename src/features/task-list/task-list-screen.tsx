@@ -47,7 +47,7 @@ export function TaskListScreen() {
         </>
       }
       footer={
-        <AddField ref={field} label="Add a task" start={token && `${token} `} filter={filter} onAdded={onAdded} />
+        <AddField ref={field} label="Add a task" start={token && `${token} `} list={{ filter }} onAdded={onAdded} />
       }
     >
       {token && (
