@@ -79,6 +79,18 @@ async function pointerOf(page: Page) {
   };
 }
 
+/** dnd-kit swallows every click until 50 ms after a drop. No hand is that quick, but a test is. */
+function clicksGetThrough(page: Page) {
+  return page.waitForFunction(() => {
+    let isHeard = false;
+    const probe = document.head.appendChild(document.createElement("meta"));
+    probe.onclick = () => (isHeard = true);
+    probe.click();
+    probe.remove();
+    return isHeard;
+  });
+}
+
 export async function middleOf(row: Locator): Promise<Point> {
   await row.page().evaluate(() => Promise.allSettled(document.getAnimations().map(({ finished }) => finished)));
   const box = (await row.boundingBox())!;
@@ -102,6 +114,7 @@ export async function drag(row: Locator, target: Locator) {
   await pointer.moveTo(end);
   await expect(target.locator("[data-row]")).not.toHaveCSS("transform", /none|matrix\(1, 0, 0, 1, 0, 0\)/);
   await pointer.up();
+  await clicksGetThrough(row.page());
 }
 
 export async function swipe(row: Locator, direction: "left" | "right", distance = 130) {
