@@ -10,6 +10,8 @@ export type Column<Item> = readonly [name: string, valueOf: (item: Item) => unkn
 
 /** From this many rows on, it pays to look for values that they all share, and to send those once. */
 const MANY = 100;
+/** For each run of an INSERT SQLite opens all of the table's indexes, which costs as much as storing a row. */
+const ROWS_PER_RUN = 16;
 
 export const fieldsOf = <Item>(names: readonly (keyof Item & string)[]): Column<Item>[] =>
   names.map((name) => [name, (item) => item[name]]);
@@ -37,14 +39,16 @@ function asSqlValue(value: unknown): SqlValue {
   return value === null || value === undefined ? null : JSON.stringify(value);
 }
 
-/** `sql` has a parameter for each column, in order. */
-function repeated<Item>(sql: string, columns: readonly Column<Item>[], items: readonly Item[]): Statement {
-  const params = columns.map(([, valueOf]) => asSqlValue(valueOf(items[0] as Item)));
-  if (items.length === 1) return [sql, params];
+/** `sql` has a parameter for each column of `perRun` rows, in order. The items make whole runs. */
+function repeated<Item>(sql: string, columns: readonly Column<Item>[], items: readonly Item[], perRun = 1): Statement {
+  const firstRun = items.slice(0, perRun);
+  const params = firstRun.flatMap((item) => columns.map(([, valueOf]) => asSqlValue(valueOf(item))));
+  if (items.length === perRun) return [sql, params];
   const varying = varyingOf(columns, items);
+  const places = firstRun.flatMap((_, row) => varying.map((column) => row * columns.length + columns.indexOf(column)));
   const values: SqlValue[] = [];
-  for (const item of items.slice(1)) for (const column of varying) values.push(asSqlValue(column[1](item)));
-  return [sql, params, { times: items.length - 1, places: varying.map((column) => columns.indexOf(column)), values }];
+  for (const item of items.slice(perRun)) for (const column of varying) values.push(asSqlValue(column[1](item)));
+  return [sql, params, { times: items.length / perRun - 1, places, values }];
 }
 
 /** A query that gives the rows. */
@@ -76,11 +80,16 @@ export async function insertRows<Item>(
   // A failure ends the whole transaction, so SQLite need keep no copy of the pages that each statement changes.
   const insert = (rows: string): string =>
     `INSERT OR FAIL INTO ${table} (${namesOf(columns).join(", ")}) ${rows}${onConflict ? ` ON CONFLICT ${onConflict}` : ""}`;
-  if (db.canRepeat || items.length === 1) {
-    return db.write(repeated(insert(`VALUES (${columns.map(() => "?").join(", ")})`), columns, items));
+  if (!db.canRepeat && items.length > 1) {
+    const [rows, params] = fromJson(columns, items);
+    return db.write([insert(rows), params]);
   }
-  const [rows, params] = fromJson(columns, items);
-  return db.write([insert(rows), params]);
+  const row = `(${columns.map(() => "?").join(", ")})`;
+  const inRuns = (some: readonly Item[], perRun: number): Promise<void> =>
+    db.write(repeated(insert(`VALUES ${Array(perRun).fill(row).join()}`), columns, some, perRun));
+  const inFullRuns = items.length < MANY ? 0 : items.length - (items.length % ROWS_PER_RUN);
+  if (inFullRuns > 0) await inRuns(items.slice(0, inFullRuns), ROWS_PER_RUN);
+  if (inFullRuns < items.length) await inRuns(items.slice(inFullRuns), 1);
 }
 
 /** A row whose key, the first column, is taken overwrites the stored one. */

@@ -1,6 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { endOfDay } from "date-fns/endOfDay";
-import { lightFormat } from "date-fns/lightFormat";
+import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 
 import type { Due, Instant } from "./records";
@@ -18,7 +18,7 @@ export function parseDue(due: Due): Date {
 
 /** The device's calendar day at an instant, as a plain date. */
 export function dayOf(at: Instant | Date): string {
-  return lightFormat(at, "yyyy-MM-dd");
+  return formatISO(at, { representation: "date" });
 }
 
 export function shiftDay(day: string, days: number): string {
