@@ -3,6 +3,8 @@ import { DEFAULT_ROW_HEIGHT, type RowRange } from "./windowed-list.types";
 
 /** Rows are kept ready this far beyond each edge of the view. */
 const MARGIN = 360;
+/** While scrolling, rows arrive for this much more at once, since much of a layout's cost is the same for one or several. */
+const STRIDE = 480;
 
 /** The rows to draw, and the room that those above them take. */
 export interface Drawn extends RowRange {
@@ -39,7 +41,7 @@ export class RowWindow {
     if (!scroller) return () => {};
     const follow = () => {
       this.isAtEnd = scroller.scrollTop > 0 && scroller.scrollHeight - scroller.scrollTop - scroller.clientHeight < 1;
-      this.follow();
+      this.follow(STRIDE);
     };
     const observer = (this.observer = new ResizeObserver(() => this.measure()));
     for (const part of [scroller, ...scroller.children]) observer.observe(part);
@@ -65,20 +67,24 @@ export class RowWindow {
     view.scroller.scrollTop += top + height / 2 - (view.top + view.bottom) / 2;
   }
 
-  private follow(): void {
+  private follow(stride = 0): void {
     const view = this.view();
     if (!this.shown || !view) return;
     const { count, drawn } = this.shown;
     const rowAt = (distance: number) => Math.min(this.heights.indexAt(distance), count - 1);
     const [first, last] = [rowAt(view.top), rowAt(view.bottom)];
     // At least one row beyond, for the arrow keys to step to.
-    const start = Math.max(0, Math.min(first - 1, rowAt(view.top - MARGIN)));
-    const end = Math.min(count, Math.max(last + 1, rowAt(view.bottom + MARGIN)) + 1);
+    const startFor = (margin: number) => Math.max(0, Math.min(first - 1, rowAt(view.top - margin)));
+    const endFor = (margin: number) => Math.min(count, Math.max(last + 1, rowAt(view.bottom + margin)) + 1);
     const { wanted = drawn } = this;
+    const [lacksAbove, lacksBelow] = [startFor(MARGIN) < wanted.start, endFor(MARGIN) > wanted.end];
     // Rows leave only as others arrive, which halves the frames that have a layout.
-    if (start >= wanted.start && end <= wanted.end && wanted.top === this.heights.topOf(wanted.start)) return;
+    if (!lacksAbove && !lacksBelow && wanted.top === this.heights.topOf(wanted.start)) return;
+    const isUrgent = first < drawn.start || last >= drawn.end;
+    const further = MARGIN + (isUrgent ? 0 : stride);
+    const [start, end] = [startFor(lacksAbove ? further : MARGIN), endFor(lacksBelow ? further : MARGIN)];
     this.wanted = { start, end, top: this.heights.topOf(start) };
-    this.draw(this.wanted, first < drawn.start || last >= drawn.end);
+    this.draw(this.wanted, isUrgent);
   }
 
   /** After a layout. When rows turn out to have other heights, what is in view stays still, or stays at the end. */
