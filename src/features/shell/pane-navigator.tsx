@@ -3,6 +3,7 @@ import { Activity } from "react";
 import { View } from "react-native";
 import { goBack } from "@/components/go-back";
 import { makeStyles, PlacementContext, useWide } from "@/ui";
+import { NavigatorContent } from "./navigator-content";
 import { TabsCoveredContext } from "./tabs-layout";
 
 const TABS = "(tabs)";
@@ -12,19 +13,10 @@ const PANES = ["task/[id]", "paywall", "keyword-order"];
 export function PaneNavigator() {
   return (
     <Navigator initialRouteName={TABS}>
-      <Content />
+      <NavigatorContent>
+        <Panes />
+      </NavigatorContent>
     </Navigator>
-  );
-}
-
-/** Apart from Panes, because NavigationContent throws if it renders when its navigator has not. */
-function Content() {
-  "use no memo";
-  const { NavigationContent } = Navigator.useContext();
-  return (
-    <NavigationContent>
-      <Panes />
-    </NavigationContent>
   );
 }
 

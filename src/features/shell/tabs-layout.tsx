@@ -1,50 +1,57 @@
-import { router } from "expo-router";
-import { Tabs } from "expo-router/js-tabs";
-import { useNavigationState } from "expo-router/react-navigation";
-import { Activity, createContext, use, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { PlacementContext, useTheme, useWide } from "@/ui";
+import { Navigator, router, TabRouter } from "expo-router";
+import { Activity, createContext, use, useState } from "react";
+import { View } from "react-native";
+import { makeStyles, PlacementContext, useWide } from "@/ui";
 import { destinations, isTab } from "./destinations";
+import { NavigatorContent } from "./navigator-content";
 import { Sidebar } from "./sidebar";
 import { TabBar } from "./tab-bar";
 
 /** Whether another screen fills the window in front of the tabs. */
 export const TabsCoveredContext = createContext(false);
 
+// A browser retraces every step. Android's Back would then need as many presses to leave the app.
+const ROUTER_OPTIONS = { backBehavior: process.env.EXPO_OS === "web" ? "fullHistory" : "history" } as const;
+
+/** Expo's `Tabs` has the same router, with headers, animations and a bar that would only slow the start. */
 export function TabsLayout() {
-  const wide = useWide();
-  const { colors } = useTheme();
   return (
-    <Tabs
-      // A browser retraces every step. Android's Back would then need as many presses to leave the app.
-      backBehavior={process.env.EXPO_OS === "web" ? "fullHistory" : "history"}
-      screenOptions={{
-        headerShown: false,
-        tabBarPosition: wide ? "left" : "bottom",
-        sceneStyle: { backgroundColor: colors.background },
-      }}
-      screenLayout={({ route, children }) => <TabScene route={route.name}>{children}</TabScene>}
-      tabBar={({ state }) => {
-        const { name: route = destinations.tasks.route, params } = state.routes[state.index] ?? {};
-        const viewId = route === "views/[id]" ? (params as { id?: string } | undefined)?.id : undefined;
-        return wide ? <Sidebar route={route} viewId={viewId} /> : <TabBar route={route} />;
-      }}
-    />
+    <Navigator router={TabRouter} routerOptions={ROUTER_OPTIONS}>
+      <NavigatorContent>
+        <Tabs />
+      </NavigatorContent>
+    </Navigator>
   );
 }
 
 /** A screen that is out of sight keeps its state but runs no effects, so its queries cost nothing. */
-function TabScene({ route, children }: { route: string; children: ReactNode }) {
+function Tabs() {
+  const styles = useStyles();
   const wide = useWide();
   const covered = use(TabsCoveredContext);
-  const current = useNavigationState((state) => state.routes[state.index]?.name === route);
-  const onBack = wide || isTab(route) ? undefined : backToMore;
+  const { state, descriptors } = Navigator.useContext();
+  const { name: route = destinations.tasks.route, params } = state.routes[state.index] ?? {};
+  const viewId = route === "views/[id]" ? (params as { id?: string } | undefined)?.id : undefined;
+  const [visited, setVisited] = useState([route]);
+  if (!visited.includes(route)) setVisited([...visited, route]);
+
+  const screens = state.routes
+    .filter(({ name }) => visited.includes(name))
+    .map(({ key, name }) => (
+      <Activity key={key} mode={name === route && !covered ? "visible" : "hidden"}>
+        <View role="main" style={styles.screen}>
+          <PlacementContext value={wide ? BESIDE_SIDEBAR : isTab(name) ? A_TAB : UNDER_MORE}>
+            {descriptors[key]?.render()}
+          </PlacementContext>
+        </View>
+      </Activity>
+    ));
   return (
-    <Activity mode={current && !covered ? "visible" : "hidden"}>
-      <View role="main" style={styles.fill}>
-        <PlacementContext value={{ aboveTabs: !wide, onBack }}>{children}</PlacementContext>
-      </View>
-    </Activity>
+    <View style={[styles.tabs, wide && styles.wide]}>
+      {wide && <Sidebar route={route} viewId={viewId} />}
+      {screens}
+      {!wide && <TabBar route={route} />}
+    </View>
   );
 }
 
@@ -53,4 +60,12 @@ function backToMore() {
   else router.navigate(destinations.more.href);
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const BESIDE_SIDEBAR = {};
+const A_TAB = { aboveTabs: true };
+const UNDER_MORE = { aboveTabs: true, onBack: backToMore };
+
+const useStyles = makeStyles(({ colors }) => ({
+  tabs: { flex: 1, backgroundColor: colors.background },
+  wide: { flexDirection: "row" },
+  screen: { flex: 1, overflow: "hidden" },
+}));
