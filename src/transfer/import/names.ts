@@ -38,8 +38,14 @@ export function countNames(census: Census, task: Incoming): void {
   const { text, marks = [] } = task;
   for (const { group, name } of marks) count(group, name);
   // Most texts have no sigil but their marks, and need no parsing.
-  if (!text.includes("@") && text.split("#").length - 1 === marks.length) return;
+  if (!text.includes("@") && hashesIn(text) === marks.length) return;
   for (const { kind, name, start } of findTokens(text)) if (!marks.some(({ at }) => at === start)) count(kind, name);
+}
+
+function hashesIn(text: string): number {
+  let count = 0;
+  for (let at = text.indexOf("#"); at >= 0; at = text.indexOf("#", at + 1)) count++;
+  return count;
 }
 
 export const groupsIn = (census: Census): Group[] =>
@@ -80,7 +86,8 @@ export function trackedNames(census: Census, choices: Choices, keywords: Keyword
 export function chosenText({ text, marks = [] }: Incoming, { kinds }: Choices): string {
   let chosen = text;
   for (const { group, at } of marks) {
-    if (kinds[group] === "keyword") chosen = `${chosen.slice(0, at)}@${chosen.slice(at + 1)}`;
+    // Unlike `+`, a join gives a text in one piece, which is quicker to parse and to encode.
+    if (kinds[group] === "keyword") chosen = [chosen.slice(0, at), chosen.slice(at + 1)].join("@");
   }
   return chosen;
 }

@@ -78,9 +78,9 @@ function monthNumber(name = ""): number {
 }
 
 /** NaN for a day that does not exist. */
-function dayAt(...[writtenYear, writtenMonth, writtenDay]: (string | number | undefined)[]): number {
+function dayAt(writtenYear = "", writtenMonth?: string | number, writtenDay?: string): number {
   const [year, month, day] = [Number(writtenYear), Number(writtenMonth), Number(writtenDay)];
-  const fullYear = String(writtenYear).length > 2 ? year : year + (year < 70 ? 2000 : 1900);
+  const fullYear = writtenYear.length > 2 ? year : year + (year < 70 ? 2000 : 1900);
   const wall = Date.UTC(fullYear, month - 1, day);
   const exists = fullYear >= 1000 && month >= 1 && month <= 12 && day >= 1;
   return exists && (day <= 28 || wall < Date.UTC(fullYear, month, 1)) ? wall : NaN;
