@@ -4,7 +4,7 @@ import { expectCachesRight } from "@test/support/cache-check";
 import { NOW, openDevice } from "@test/support/workspace";
 
 // Statements differ with the number of rows, with the connection, and between values that all rows share and others.
-const cases = [1, 3, 401].flatMap((count) => [false, true].map((canRepeat) => ({ count, canRepeat })));
+const cases = [1, 3, 104, 401, 509].flatMap((count) => [false, true].map((canRepeat) => ({ count, canRepeat })));
 
 test.each(cases)("tasks come back exactly as they were put, new or changed: %j", async ({ count, canRepeat }) => {
   const device = await openDevice({ canRepeat });

@@ -11,7 +11,7 @@ export type Column<Item> = readonly [name: string, valueOf: (item: Item) => unkn
 /** From this many rows on, it pays to look for values that they all share, and to send those once. */
 const MANY = 100;
 /** For each run of an INSERT SQLite opens all of the table's indexes, which costs as much as storing a row. */
-const ROWS_PER_RUN = 16;
+const ROWS_PER_RUN = 8;
 
 export const fieldsOf = <Item>(names: readonly (keyof Item & string)[]): Column<Item>[] =>
   names.map((name) => [name, (item) => item[name]]);
