@@ -14,11 +14,8 @@ import { lastRowNumber } from "./bulk";
 import { carriedTags } from "./keywords";
 import { asBoolean, asExactNumber, listOf, type Session } from "./session";
 
-/** An event is much shorter than a task, and a group holds many tasks. */
-const ROWS_PER_SLICE: Partial<Record<RecordKind, number>> = { activityEvent: 10_000, taskKeyword: 200 };
-const rowsPerSlice = (kind: RecordKind): number => ROWS_PER_SLICE[kind] ?? 4000;
-/** The table by whose rows a kind of link is sliced. */
-const LINKS_BY = { taskKeyword: "taskGroup", taskTag: "task" } as const;
+/** An event is much shorter than a task. */
+const rowsPerSlice = (kind: RecordKind): number => (kind === "activityEvent" ? 10_000 : 4000);
 
 /** A run of records of one kind that is small enough to hold in memory as text. */
 export interface Slice {
@@ -31,8 +28,8 @@ function sourceOf(kind: RecordKind, first: number, tags: readonly string[]): Sql
   const inRange = sql`BETWEEN ${first} AND ${first + rowsPerSlice(kind) - 1}`;
   switch (kind) {
     case "taskKeyword":
-      return sql`(SELECT task.id AS taskId, k.value AS keywordId FROM taskGroup g
-        CROSS JOIN json_each(g.key, '$[0]') k CROSS JOIN task ON task.groupId = g.id WHERE g.id ${inRange}) t`;
+      return sql`(SELECT task.id AS taskId, k.value AS keywordId FROM task
+        CROSS JOIN taskGroup g ON g.id = task.groupId CROSS JOIN json_each(g.key, '$[0]') k WHERE task.n ${inRange}) t`;
     case "taskTag":
       // Naming the tags lets the primary key find the range.
       return sql`(SELECT task.id AS taskId, l.tag AS tagId FROM taskTag l
@@ -49,7 +46,7 @@ export async function exportSlices(db: Session): Promise<Slice[]> {
   const tags = await carriedTags(db);
   const slices: Slice[] = [];
   for (const kind of RECORD_KINDS) {
-    const table = kind === "taskKeyword" || kind === "taskTag" ? LINKS_BY[kind] : kind;
+    const table = kind === "taskKeyword" || kind === "taskTag" ? "task" : kind;
     const last = await lastRowNumber(db, table);
     for (let first = 1; first <= last; first += rowsPerSlice(kind)) {
       slices.push({ kind, source: sourceOf(kind, first, tags) });

@@ -37,15 +37,18 @@ function Tabs() {
 
   const screens = state.routes
     .filter(({ name }) => visited.includes(name))
-    .map(({ key, name }) => (
-      <Activity key={key} mode={name === route && !covered ? "visible" : "hidden"}>
-        <View role="main" style={styles.screen}>
-          <PlacementContext value={wide ? BESIDE_SIDEBAR : isTab(name) ? A_TAB : UNDER_MORE}>
-            {descriptors[key]?.render()}
-          </PlacementContext>
+    .map(({ key, name }) => {
+      const shown = name === route && !covered;
+      return (
+        <View key={key} role="main" style={shown ? styles.screen : styles.hidden}>
+          <Activity mode={shown ? "visible" : "hidden"}>
+            <PlacementContext value={wide ? BESIDE_SIDEBAR : isTab(name) ? A_TAB : UNDER_MORE}>
+              {descriptors[key]?.render()}
+            </PlacementContext>
+          </Activity>
         </View>
-      </Activity>
-    ));
+      );
+    });
   return (
     <View style={[styles.tabs, wide && styles.wide]}>
       {wide && <Sidebar route={route} viewId={viewId} />}
@@ -68,4 +71,5 @@ const useStyles = makeStyles(({ colors }) => ({
   tabs: { flex: 1, backgroundColor: colors.background },
   wide: { flexDirection: "row" },
   screen: { flex: 1, overflow: "hidden" },
+  hidden: { display: "none" },
 }));
