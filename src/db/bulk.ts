@@ -3,10 +3,13 @@ import sql, { raw } from "sql-template-tag";
 
 import type { Table } from "@/domain/records";
 
+import type { Database } from "./database";
 import { SCATTERED_INDEXES } from "./schema";
 import { BATCH_SIZE, type Session } from "./session";
 
 const TIMES_THE_TABLE = 4;
+/** The pages that a phone's write-ahead log holds before they are copied to the database. The first is SQLite's own. */
+const LOG_PAGES = { usual: 1000, inBulk: 4000 };
 
 /** No table has more rows than this. */
 export async function lastRowNumber(db: Session, table: Table | "taskGroup"): Promise<number> {
@@ -46,4 +49,15 @@ export async function loading(db: Session, table: Table, count: number, write: (
   await write();
   for (const [, create] of indexes) await db.run(raw(create));
   if (indexes.length > 0) db.sendWrites();
+}
+
+/**
+ * For a run of large commits, each of which rewrites most index pages: a longer log copies those less often. It is not
+ * the rule, because a start after the app was killed reads the whole log.
+ */
+export async function withLongLog<Result>(database: Database, work: () => Promise<Result>): Promise<Result> {
+  const limitTo = (pages: number): Promise<unknown> =>
+    database.read((db) => db.value(raw(`PRAGMA wal_autocheckpoint = ${pages}`)));
+  await limitTo(LOG_PAGES.inBulk);
+  return work().finally(() => limitTo(LOG_PAGES.usual));
 }

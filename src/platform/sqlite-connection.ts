@@ -4,7 +4,7 @@ export const DATABASE_FILE = "updraft.db";
 const MOST_STATEMENTS = 200;
 /** A commit is on disk before it is reported, and the indexes of a large workspace stay in memory. */
 export const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY;";
-export const PHONE_PRAGMAS = "PRAGMA journal_mode = WAL;";
+export const PHONE_PRAGMAS = "PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 10000000;";
 
 export interface Prepared<Repeats = unknown> {
   /** Runs the statement to its end, and gives the first value of its result, if it has one. */

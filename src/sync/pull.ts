@@ -1,4 +1,5 @@
 import { Unreachable } from "@/account/http";
+import { withLongLog } from "@/db/bulk";
 
 import { receive } from "./receive";
 import { inPieces, type Round, type Rows, updateLink } from "./round";
@@ -11,12 +12,12 @@ const MOST_PAGES_AHEAD = 10;
 export async function pull(round: Round): Promise<boolean> {
   const link = await round.database.read((db) => db.local(LINK));
   const isFirst = link.stage === "first-pull";
-  let page = await fetchPage(round, link);
-  const total = page.more && isFirst ? await round.countRows() : null;
-  const isLong = page.more;
+  const first = await fetchPage(round, link);
+  const isLong = first.more;
+  const total = isLong && isFirst ? await round.countRows() : null;
   let received = link.received;
-  const isEmpty = page.changes.length === 0;
-  if (isEmpty && !isFirst && page.head === link.head) return false;
+  const isEmpty = first.changes.length === 0;
+  if (isEmpty && !isFirst && first.head === link.head) return false;
 
   const rowsOf = ({ changes, head }: Page): Rows => ({
     count: changes.length,
@@ -27,6 +28,17 @@ export async function pull(round: Round): Promise<boolean> {
       await updateLink(tx, { cursor: changes[end - 1]?.rev, head, received: isFirst ? received : 0 });
     },
   });
+  const store = (): Promise<Page> => storeFrom(round, first, rowsOf);
+  const { changes, cursor, head } = await (isLong ? withLongLog(round.database, store) : store());
+  if (isFirst || changes.at(-1)?.rev !== cursor) {
+    await round.database.write((tx) => updateLink(tx, { stage: "linked", cursor, head, received: 0 }));
+  }
+  return !isEmpty;
+}
+
+/** Stores a page and all that follow it. Gives the last. */
+async function storeFrom(round: Round, first: Page, rowsOf: (page: Page) => Rows): Promise<Page> {
+  let page = first;
   for (let pages = [page]; pages.length > 0;) {
     page = pages.at(-1) ?? page;
     let isStoring = true;
@@ -39,11 +51,7 @@ export async function pull(round: Round): Promise<boolean> {
     }
     pages = fetched;
   }
-  const { cursor, head } = page;
-  if (isFirst || page.changes.at(-1)?.rev !== cursor) {
-    await round.database.write((tx) => updateLink(tx, { stage: "linked", cursor, head, received: 0 }));
-  }
-  return !isEmpty;
+  return page;
 }
 
 /** Downloads the pages after one while others are being stored: at least one, if there is any. It never rejects. */

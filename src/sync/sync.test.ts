@@ -381,6 +381,7 @@ describe("a bad network", () => {
     const kept = (await c.texts()).length;
     expect(kept).toBeGreaterThan(0);
     expect(kept).toBeLessThan(2000);
+    expect(c.connection.sqlite.pragma("wal_autocheckpoint", { simple: true })).toBe(1000);
 
     const seen: unknown[] = [];
     c.status.subscribe(() => seen.push(c.status.current.progress));
