@@ -13,7 +13,7 @@ export const TabsCoveredContext = createContext(false);
 // A browser retraces every step. Android's Back would then need as many presses to leave the app.
 const ROUTER_OPTIONS = { backBehavior: process.env.EXPO_OS === "web" ? "fullHistory" : "history" } as const;
 
-/** Expo's `Tabs` has the same router, with headers, animations and a bar that would only slow the start. */
+/** Expo's `Tabs` has the same router, with headers, animations and a bar that this app has no use for. */
 export function TabsLayout() {
   return (
     <Navigator router={TabRouter} routerOptions={ROUTER_OPTIONS}>
