@@ -14,8 +14,13 @@ import { lastRowNumber } from "./bulk";
 import { carriedTags } from "./keywords";
 import { asBoolean, asExactNumber, listOf, type Session } from "./session";
 
-/** An event is much shorter than a task. */
-const rowsPerSlice = (kind: RecordKind): number => (kind === "activityEvent" ? 10_000 : 4000);
+/** Events and links are much shorter than the other records. */
+const LONG_SLICES: Partial<Record<RecordKind, number>> = {
+  activityEvent: 10_000,
+  taskKeyword: 20_000,
+  taskTag: 40_000,
+};
+const rowsPerSlice = (kind: RecordKind): number => LONG_SLICES[kind] ?? 4000;
 
 /** A run of records of one kind that is small enough to hold in memory as text. */
 export interface Slice {
