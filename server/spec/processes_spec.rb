@@ -2,7 +2,7 @@
 
 RSpec.describe "Two processes on one database" do
   # Started together on an empty database, they race to migrate it.
-  before(:context) { @servers = Server.new(RATE_LIMIT_FACTOR: "1").then { [_1, _1.twin] }.each(&:launch).each(&:await) }
+  before(:context) { (@servers = Server.new(RATE_LIMIT_FACTOR: "1").then { [_1, _1.twin] }).each(&:launch).each(&:await) }
   after(:context) { @servers.each(&:stop) }
 
   def server = @servers.first

@@ -54,14 +54,24 @@ module Updraft
       def tune_sqlite(connection)
         # SQLite's own busy handler would sleep holding Ruby's global lock, which the writer needs.
         connection.busy_handler_timeout = WAIT_MS
+        switch_to_wal(connection, Process.clock_gettime(Process::CLOCK_MONOTONIC, :millisecond) + WAIT_MS)
         connection.execute_batch(<<~SQL)
-          PRAGMA journal_mode = WAL;
           PRAGMA synchronous = FULL;
           PRAGMA secure_delete = ON;
           PRAGMA wal_autocheckpoint = 4000;
           PRAGMA journal_size_limit = #{32 * 1024 * 1024};
           PRAGMA cache_size = -8000;
         SQL
+      end
+
+      # While another process is setting up a new file, SQLite refuses this at once instead of waiting.
+      def switch_to_wal(connection, deadline_ms)
+        connection.execute("PRAGMA journal_mode = WAL")
+      rescue SQLite3::BusyException
+        raise if Process.clock_gettime(Process::CLOCK_MONOTONIC, :millisecond) > deadline_ms
+
+        sleep 0.01
+        retry
       end
     end
   end
