@@ -3,7 +3,7 @@ import sql, { raw } from "sql-template-tag";
 import { LIFE_EVENTS, type LifeEvent, lifeOf } from "@/domain/activity";
 import { dayEnd, dayOf } from "@/domain/due";
 import { type Insights, sum } from "@/domain/insights";
-import type { EventType, Instant } from "@/domain/records";
+import type { EventType } from "@/domain/records";
 
 import { worthSeeking } from "./bulk";
 import { IS_LIFE_EVENT } from "./layers";
@@ -11,10 +11,7 @@ import type { Load, Outline } from "./load";
 import type { Reader } from "./reader";
 import { inOrder, insertRows } from "./rows";
 import { batchesOf, each, type Session } from "./session";
-
-/** In every time zone, a day starts on a quarter of an hour. */
-const SLOT_MS = 15 * 60_000;
-const slotOf = (at: Instant): number => Math.floor(at / SLOT_MS);
+import { slotOf, SlotTally } from "./slot-tally";
 
 const LIFE_TYPES = new Set<EventType>(LIFE_EVENTS);
 
@@ -32,20 +29,13 @@ export async function rollingUp(db: Session, events: Load<"activityEvent">, writ
 
   const arriving = new Map<string, Arrival[]>();
   await db.turns.each(ofLife, (event) => append(arriving, event.taskId, event));
-  const slots = new Map<number, [slot: number, completed: number, opened: number]>();
+  const slots = new SlotTally();
   const hours = new Map<number, number>();
-  const addToSlot = (at: Instant, completed: number, opened: number): void => {
-    const slot = slotOf(at);
-    const sums = slots.get(slot) ?? [slot, 0, 0];
-    sums[1] += completed;
-    sums[2] += opened;
-    slots.set(slot, sums);
-  };
   const count = (history: readonly LifeEvent[], sign: 1 | -1): void => {
     const { workload, completion } = lifeOf(history);
-    for (const { at, by } of workload) addToSlot(at, 0, sign * by);
+    for (const { at, by } of workload) slots.add(at, 0, sign * by);
     if (!completion) return;
-    addToSlot(completion.at, sign, 0);
+    slots.add(completion.at, sign, 0);
     const hourOfWeek = completion.weekday * 24 + completion.localHour;
     hours.set(hourOfWeek, (hours.get(hourOfWeek) ?? 0) + sign);
   };
@@ -60,10 +50,8 @@ export async function rollingUp(db: Session, events: Load<"activityEvent">, writ
     count([...after.values()], 1);
   });
 
-  const changed = [...slots.values()].filter(([, completed, opened]) => completed !== 0 || opened !== 0);
+  await slots.store(db);
   const addCompleted = "DO UPDATE SET completed = completed + excluded.completed";
-  const addBoth = `${addCompleted}, opened = opened + excluded.opened`;
-  await insertRows(db, "activitySlot", inOrder("slot", "completed", "opened"), changed, addBoth);
   await insertRows(db, "activityHour", inOrder("hourOfWeek", "completed"), [...hours], addCompleted);
 }
 
@@ -71,7 +59,8 @@ async function lifeEventsOf(db: Session, taskIds: readonly string[]): Promise<Ma
   const byTask = new Map<string, LifeEvent[]>();
   for (const batch of batchesOf(taskIds)) {
     const events = await db.jsonRows<LifeEvent & { taskId: string }>(sql`
-      SELECT json_object('taskId', taskId, 'id', e.id, 'type', e.type, 'at', at, 'localHour', localHour, 'weekday', weekday) AS item
+      SELECT json_object('taskId', taskId, 'id', e.id, 'type', e.type, 'at', at, 'localHour', localHour, 'weekday', weekday,
+        'detail', json(detail)) AS item
       FROM (SELECT value FROM ${each(batch)}) CROSS JOIN activityEvent e INDEXED BY eventByTask
       WHERE taskId = value AND ${raw(IS_LIFE_EVENT)}`);
     for (const event of events) append(byTask, event.taskId, event);

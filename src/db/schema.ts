@@ -126,7 +126,7 @@ CREATE TABLE activityEvent (
   detail TEXT,${SYNCED}
 );${syncIndexes("activityEvent")}
 
--- Totals for Insights, derived from the events by activity.ts. A slot is a quarter of an hour since 1970.
+-- Totals for Insights, derived from open tasks and from events. A slot is a quarter of an hour since 1970.
 CREATE TABLE activitySlot (slot INTEGER PRIMARY KEY, completed INTEGER NOT NULL, opened INTEGER NOT NULL);
 CREATE TABLE activityHour (hourOfWeek INTEGER PRIMARY KEY, completed INTEGER NOT NULL);
 

@@ -11,6 +11,7 @@ import { mendTree } from "./mend-tree";
 import type { Reader } from "./reader";
 import { type Column, differing, inOrder, insertRows, updateRows, upsertRows } from "./rows";
 import { BATCH_SIZE, each, listOf, type Session } from "./session";
+import { SlotTally } from "./slot-tally";
 import { columnNames } from "./tables";
 import { type CachedTask, deriveCache } from "./task-cache";
 
@@ -26,9 +27,11 @@ const COLUMNS: Column<CachedTask>[] = [
   ...columnNames("task").map((name): Column<CachedTask> => [name, ({ task }) => task[name]]),
 ];
 
+const isOpen = ({ status, deletedAt }: Task): boolean => status === "open" && deletedAt === null;
+
 /**
- * The only way that tasks are stored. It keeps all that is derived from them in step: groups, links, search words
- * and the shape of the tree. `found` holds those of them that exist. Gives the keywords that gained or lost a task.
+ * The only way that tasks are stored. It keeps all that is derived from them in step: groups, links, search words,
+ * the workload and the shape of the tree. `found` holds those of them that exist. Gives the keywords that gained or lost a task.
  */
 export async function writeTasks(
   db: Reader,
@@ -42,6 +45,7 @@ export async function writeTasks(
     GroupTally.open(db, outlines.length),
     lastRowNumber(db, "task"),
   ]);
+  const workload = new SlotTally();
   let lastRow = lastStoredRow;
   const writeOf = (task: Task): TaskWrite => {
     const before = stored.get(task.id) ?? tree.rehung.get(task.id);
@@ -51,6 +55,10 @@ export async function writeTasks(
   };
   const store = async (tasks: readonly Task[]): Promise<void> => {
     const writes = tasks.map(writeOf);
+    for (const { before, task } of writes) {
+      if (before && isOpen(before.task)) workload.add(before.task.createdAt, 0, -1);
+      if (isOpen(task)) workload.add(task.createdAt, 0, 1);
+    }
     await groups.move(writes);
     await reindexText(db, writes);
     await storeRows(db, writes);
@@ -63,6 +71,7 @@ export async function writeTasks(
   // A batch that has to ask for its groups waits for an answer, so there are fewer of those.
   const size = groups.knowsAll ? undefined : BATCH_SIZE;
   await loading(db, "task", outlines.length - stored.size, () => db.inBatches(outlines, storeOutlined, size));
+  await workload.store(db);
   return groups.store(db.keywords.elevations);
 }
 

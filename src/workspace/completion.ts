@@ -26,7 +26,7 @@ export function completeTasks(
     const open = distinct([...chosen, ...below]).filter(({ status }) => status === "open");
     const nextDues = await openSuccessors(change, open);
     await change.editAll("task", open, { status: "done", completedAt: change.now });
-    for (const { id } of open) change.log("completed", id);
+    for (const { id, createdAt } of open) change.log("completed", id, { createdAt });
     return { count: open.length, nextDues };
   });
 }

@@ -11,7 +11,7 @@ export function deleteTasks(workspace: Workspace, ids: readonly string[]): Promi
   return workspace.change("Delete", async (change) => {
     const tasks = distinct([...(await liveTasks(change.db, ids)), ...(await descendantsOf(change.db, ids))]);
     await change.editAll("task", tasks, { deletedAt: change.now });
-    for (const { id, status } of tasks) change.log("deleted", id, { status });
+    for (const { id, status, createdAt } of tasks) change.log("deleted", id, { status, createdAt });
     return { count: tasks.length };
   });
 }
@@ -28,7 +28,7 @@ export function restoreTask(workspace: Workspace, id: string): Promise<Outcome<{
       tasks.map(({ text }) => text),
     );
     await change.editAll("task", tasks, { deletedAt: null });
-    for (const restored of tasks) change.log("restored", restored.id, { status: restored.status });
+    for (const { id, status, createdAt } of tasks) change.log("restored", id, { status, createdAt });
     if (task.status === "open") await reopenLineages(change, [id]);
     return { count: tasks.length };
   });

@@ -92,7 +92,7 @@ export async function applyTaskEdits(
   for (const { record, patch } of edits) {
     if (patch.snoozedUntil && !patch.repeat?.wakesAt) change.log("snoozed", record.id);
     if (record.deletedAt !== null && Object.keys(patch).length > 0)
-      change.log("restored", record.id, { status: record.status });
+      change.log("restored", record.id, { status: record.status, createdAt: record.createdAt });
   }
   return linked;
 }

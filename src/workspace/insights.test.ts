@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { DAY_MS, dayEnd, dayOf } from "@/domain/due";
 import { peakOf, type Period } from "@/domain/insights";
-import { newEvent } from "@/domain/new-records";
+import { newEvent, newTask } from "@/domain/new-records";
 import type { ActivityEvent, Task } from "@/domain/records";
 import { Refusal } from "@/domain/refusal";
 import { type Device, NOW, openDevice } from "@test/support/workspace";
@@ -54,6 +54,7 @@ const ACTIONS = [
   "add",
   "add",
   "subtask",
+  "import",
   "complete",
   "complete",
   "reopen",
@@ -79,12 +80,20 @@ test("the figures equal a brute-force count, after any history, in any zone and 
         const device = await openDevice();
         const { workspace, clock } = device;
         const ids = [await device.add("First")];
+        const impliedCreations: ActivityEvent[] = [];
+        const importTask = async (createdAt: number) => {
+          const id = `imported${ids.length}`;
+          await workspace.database.write((tx) => tx.put("task", [newTask(id, "Imported", createdAt)]));
+          impliedCreations.push(newEvent(id, "created", id, createdAt));
+          ids.push(id);
+        };
         for (const { action, pick, minutes } of steps) {
           await device.travelTo(clock.now + minutes * 60_000);
           const id = ids[pick % ids.length]!;
           const commands = {
             add: async () => ids.push(await device.add("Task")),
             subtask: async () => ids.push(await device.add("Subtask", { parentId: id })),
+            import: () => importTask(clock.now - (pick % 20) * DAY_MS),
             complete: () => completeTasks(workspace, [id]),
             reopen: () => reopenTask(workspace, id),
             delete: () => deleteTasks(workspace, [id]),
@@ -108,7 +117,7 @@ test("the figures equal a brute-force count, after any history, in any zone and 
 
         await inZone(zone, async () => {
           const insights = await device.ask(insightsQuery(period));
-          expect(insights).toEqual(bruteForce(events, period, clock.now));
+          expect(insights).toEqual(bruteForce([...impliedCreations, ...events], period, clock.now));
           expect(await other.ask(insightsQuery(period))).toEqual(insights);
           const isOpen = ({ status, deletedAt }: Task) => status === "open" && deletedAt === null;
           expect(insights.days.at(-1)?.open).toBe(tasks.filter(isOpen).length);

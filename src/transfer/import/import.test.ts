@@ -1,6 +1,7 @@
 import { completeTasks } from "@/workspace/completion";
 import { deleteTasks } from "@/workspace/deletion";
 import { editTask } from "@/workspace/edit-tasks";
+import { insightsQuery } from "@/workspace/insights";
 import { setElevation } from "@/workspace/keywords/elevation";
 import { expectCachesRight } from "@test/support/cache-check";
 import { contentsOf, eventsOf, recordsOf } from "@test/support/contents";
@@ -41,8 +42,26 @@ test("ties keep the written order, across batches, and history is dated as in th
   const line = (index: number) => `2027-0${(index % 2) + 1}-01 Task ${index}${index < 2200 ? " due:2027-06-01" : ""}`;
   await importInto(device, many(2300, line));
   expect(await device.texts()).toEqual(Array.from({ length: 2300 }, (_, index) => `Task ${index}`));
-  const days = (await recordsOf(device, "activityEvent")).map(({ at }) => new Date(at).toISOString());
-  expect(new Set(days)).toEqual(new Set(["2026-12-31T23:00:00.000Z", "2027-01-31T23:00:00.000Z"]));
+  const { days } = await device.ask(insightsQuery(90));
+  const openOn = (wanted: string) => days.find(({ day }) => day === wanted)?.open;
+  expect(["2026-12-31", "2027-01-01", "2027-01-31", "2027-02-01"].map(openOn)).toEqual([0, 1150, 1150, 2300]);
+});
+
+test("Insights counts an imported task from its creation until it is closed, there or here", async () => {
+  const device = await openDevice();
+  const lines = ["2027-03-05 Sweep", "2027-03-06 Dust", "2027-03-07 Mop", "x 2027-03-08 2027-03-05 Air", "x Undated"];
+  const { entry } = await importInto(device, { "todo.txt": lines.join("\n") });
+  const workload = async () => (await device.ask(insightsQuery(7))).days.map(({ open }) => open);
+  expect(await workload()).toEqual([0, 2, 3, 4, 3, 3, 3]);
+  await device.workspace.undo(entry!);
+  expect(await workload()).toEqual([0, 0, 0, 0, 0, 0, 0]);
+  await device.workspace.redo();
+
+  const tasks = await recordsOf(device, "task");
+  const idsOf = (...texts: string[]) => tasks.filter(({ text }) => texts.includes(text)).map(({ id }) => id);
+  await completeTasks(device.workspace, idsOf("Sweep"));
+  await deleteTasks(device.workspace, idsOf("Dust", "Air", "Undated"));
+  expect(await workload()).toEqual([0, 2, 3, 4, 3, 3, 1]);
 });
 
 test("Undo takes it all back, and importing again brings it back under the new choices", async () => {
@@ -55,7 +74,7 @@ test("Undo takes it all back, and importing again brings it back under the new c
   const { preview, entry } = await importInto(device, file, { kinds: { Contexts: "tag" } });
   expect(preview.counts).toMatchObject({ open: 1, done: 1, returning: 2 });
   expect(await device.texts()).toEqual(["Sweep #home"]);
-  expect((await eventsOf(device)).sort()).toEqual(["completed", "created", "created"]);
+  expect((await eventsOf(device)).sort()).toEqual(["completed"]);
   await expectCachesRight(device);
   expect(await device.workspace.undo(entry!)).toMatchObject({ skipped: 0 });
   expect(await contentsOf(device)).toEqual(nothing);

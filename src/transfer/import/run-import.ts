@@ -1,3 +1,4 @@
+import type { Outline } from "@/db/load";
 import type { Reader } from "@/db/reader";
 import { batchesOf } from "@/db/session";
 import { newEvent } from "@/domain/new-records";
@@ -30,26 +31,10 @@ export function runImport(
   });
 }
 
-/** An event that a task's dates imply. There is one for nearly every task, so it holds no more than it must. */
-class PastEvent {
-  readonly deletedAt = null;
-
-  constructor(
-    private readonly task: Incoming,
-    readonly type: "created" | "completed",
-  ) {}
-
-  get id(): string {
-    return this.task.id + (this.type === "created" ? ".c" : ".d");
-  }
-
-  get taskId(): string {
-    return this.task.id;
-  }
-
-  get at(): Instant {
-    return (this.type === "completed" ? this.task.completedAt : null) ?? this.task.createdAt;
-  }
+/** A done task's place in the history. An open one needs none. */
+interface Completion extends Outline<"activityEvent"> {
+  at: Instant;
+  task: Incoming;
 }
 
 async function addTasks(change: Change, { tasks, census }: Preview, choices: Choices, job: Job): Promise<number> {
@@ -81,17 +66,18 @@ async function addTasks(change: Change, { tasks, census }: Preview, choices: Cho
     base: null,
     extra: null,
   });
-  const { ofTasks, ofEvents } = progressOf(job, tasks.length, tasks.length);
+  const completions: Completion[] = [];
+  await job.each(tasks, (task) => {
+    const { id, completedAt: at, isTimeless } = task;
+    if (at === null || isTimeless) return;
+    completions.push({ id: `${id}.d`, type: "completed", taskId: id, at, deletedAt: null, task });
+  });
+  const { ofTasks, ofEvents } = progressOf(job, tasks.length, completions.length);
   const { arrived, staying } = await bringTasks(change, { outlines: tasks, make: recordOf, onStored: ofTasks });
 
-  const history: PastEvent[] = [];
-  await job.each(tasks, (task) => {
-    if (task.isTimeless || staying.has(task.id)) return;
-    history.push(new PastEvent(task, "created"));
-    if (task.completedAt !== null) history.push(new PastEvent(task, "completed"));
-  });
-  const eventOf = ({ id, type, taskId, at }: PastEvent): ActivityEvent =>
-    Object.assign(newEvent(id, type, taskId, at), { updatedAt: now, stamps });
+  const history = completions.filter(({ taskId }) => !staying.has(taskId));
+  const eventOf = ({ id, type, taskId, at, task }: Completion): ActivityEvent =>
+    Object.assign(newEvent(id, type, taskId, at, { createdAt: task.createdAt }), { updatedAt: now, stamps });
   await bring(change, "activityEvent", { outlines: history, make: eventOf, onStored: ofEvents });
   return arrived;
 }

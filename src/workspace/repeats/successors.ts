@@ -73,7 +73,8 @@ async function store(change: Change, copies: readonly Task[]): Promise<void> {
   await change.create("task", fresh);
   await change.edit("task", revived);
   for (const { id } of fresh) change.log("created", id);
-  for (const { record } of revived) change.log("restored", record.id, { status: "open" });
+  for (const { record, patch } of revived)
+    change.log("restored", record.id, { status: "open", createdAt: patch.createdAt });
 }
 
 function contentOf(task: Task): Omit<Task, keyof Synced | "createdAt"> {
