@@ -79,7 +79,7 @@ export const asBoolean = (expression: string): string => `json(iif(${expression}
 /** SQLite's JSON keeps 15 digits of a number, and a double needs 17. A whole number is far quicker to write. */
 export function asExactNumber(expression: string): string {
   const whole = `CAST(${expression} AS INTEGER)`;
-  return `json(iif(${expression} = ${whole}, ${whole}, printf('%!.17g', ${expression})))`;
+  return `iif(${expression} = ${whole}, ${whole}, json(printf('%!.17g', ${expression})))`;
 }
 
 /** Rows that are read and written back together: few enough that working through them never holds up input. */

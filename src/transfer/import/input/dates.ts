@@ -13,7 +13,7 @@ export interface WrittenDate {
 }
 
 const MONTHS = "january february march april may june july august september october november december".split(" ");
-const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:T(\d\d)(\d\d)(\d\d)(Z)?)?$/i;
+const COMPACT = /^\d{8}(?:T\d{6}Z?)?$/i;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)(.*)$/;
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d)(.*)$/;
 const YEAR = String.raw`(?:,?[ /-](\d{4}|\d\d)(?![\d:]| ?[ap]m))?`;
@@ -22,6 +22,7 @@ const MONTH_THEN_DAY = new RegExp(String.raw`^([a-z]{3,9})\.? (\d\d?)(?:st|nd|rd
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const TIME =
   /^(?:T|,? (?:at |@ ?)?)(\d\d?)(?::(\d\d)(?::(\d\d)(?:[.,](\d+))?)?)? ?(?:([ap])\.?m\.?)? ?(?:(Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?)$/i;
+const ZERO = "0".charCodeAt(0);
 /** Spreadsheets count days from the end of 1899. */
 const SERIAL_OF_1970 = 25_569;
 const [EARLIEST, LATEST] = [Date.UTC(1000, 0, 3), Date.UTC(9999, 11, 29)];
@@ -77,25 +78,29 @@ function monthNumber(name = ""): number {
   return MONTHS.findIndex((month) => month.startsWith(name.toLowerCase())) + 1;
 }
 
+function dayAt(writtenYear = "", month?: string | number, day?: string): number {
+  const year = Number(writtenYear);
+  return startOf(writtenYear.length > 2 ? year : year + (year < 70 ? 2000 : 1900), Number(month), Number(day));
+}
+
 /** NaN for a day that does not exist. */
-function dayAt(writtenYear = "", writtenMonth?: string | number, writtenDay?: string): number {
-  const [year, month, day] = [Number(writtenYear), Number(writtenMonth), Number(writtenDay)];
-  const fullYear = writtenYear.length > 2 ? year : year + (year < 70 ? 2000 : 1900);
-  const wall = Date.UTC(fullYear, month - 1, day);
-  const exists = fullYear >= 1000 && month >= 1 && month <= 12 && day >= 1;
-  return exists && (day <= 28 || wall < Date.UTC(fullYear, month, 1)) ? wall : NaN;
+function startOf(year: number, month: number, day: number): number {
+  const wall = Date.UTC(year, month - 1, day);
+  const exists = year >= 1000 && month >= 1 && month <= 12 && day >= 1;
+  return exists && (day <= 28 || wall < Date.UTC(year, month, 1)) ? wall : NaN;
 }
 
 function timeOfDay(hour: number, minute: number, second: number): number {
   return hour < 24 && minute < 60 && second <= 60 ? ((hour * 60 + minute) * 60 + second) * 1000 : NaN;
 }
 
+/** A large file has this form several times for each task, so no part of it is copied. */
 function compact(text: string): WrittenDate | null {
-  const parts = COMPACT.exec(text);
-  if (!parts) return null;
-  const hasTime = parts[4] !== undefined;
-  const time = hasTime ? timeOfDay(Number(parts[4]), Number(parts[5]), Number(parts[6])) : 0;
-  return { wall: dayAt(parts[1], parts[2], parts[3]) + time, hasTime, offset: parts[7] ? 0 : null };
+  if (!COMPACT.test(text)) return null;
+  const pair = (at: number): number => (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
+  const hasTime = text.length > 8;
+  const time = hasTime ? timeOfDay(pair(9), pair(11), pair(13)) : 0;
+  return { wall: startOf(pair(0) * 100 + pair(2), pair(4), pair(6)) + time, hasTime, offset: text[15] ? 0 : null };
 }
 
 function withTime(day: number, text = ""): WrittenDate | null {
