@@ -114,6 +114,21 @@ test("a jump reaches the last row, and the way back through rows of many heights
   expect(Math.max(...slips)).toBeLessThan(2);
 });
 
+test("rows that arrive while the list scrolls are rendered behind its frames", async ({ page }) => {
+  await pasteTasks(
+    page,
+    Array.from({ length: 60 }, (_, index) => `Task ${index}`),
+  );
+  await expect(rowOf(page, "Task 0")).toBeVisible();
+  await page.evaluate(`{
+    const post = scheduler.postTask.bind(scheduler);
+    window.priorities = new Set();
+    scheduler.postTask = (task, options) => (priorities.add(options.priority), post(task, options));
+  }`);
+  await taskList(page).evaluate((list) => list.parentElement!.scrollTo({ top: 2000, behavior: "smooth" }));
+  await expect.poll(() => page.evaluate("[...priorities]")).toContain("background");
+});
+
 test("a task that wakes during a drag waits for the drop @both", async ({ page }) => {
   await pasteTasks(page, ["Sleeper @a", "First", "Second"]);
   await chooseFromRowMenu(page, "Sleeper @a", "Snooze");

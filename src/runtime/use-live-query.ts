@@ -15,11 +15,14 @@ export interface LiveQueryOptions {
   structuralSharing?: (previous: unknown, next: unknown) => unknown;
 }
 
+/** Only a selected result shares its parts with that of the arguments before. */
+const itself = <Result>(result: Result): Result => result;
+
 /** The committed result of a query, read again whenever a commit may have changed it. */
 export function useLiveQuery<Result>(query: Query<Result>, options: LiveQueryOptions = {}): UseQueryResult<Result> {
   const { keepPrevious, ...rest } = options;
-  const placeholderData = keepPrevious ? keepPreviousData : undefined;
-  return useQuery({ ...queryOptionsOf(useWorkspace(), query), ...rest, placeholderData });
+  const keeping = keepPrevious && { placeholderData: keepPreviousData, select: itself<Result> };
+  return useQuery({ ...queryOptionsOf(useWorkspace(), query), ...rest, ...keeping });
 }
 
 /** Gives a wait for the reads that a commit has just started, for a screen that shows its own value until then. */
