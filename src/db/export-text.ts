@@ -33,8 +33,8 @@ function sourceOf(kind: RecordKind, first: number, tags: readonly string[]): Sql
   const inRange = sql`BETWEEN ${first} AND ${first + rowsPerSlice(kind) - 1}`;
   switch (kind) {
     case "taskKeyword":
-      return sql`(SELECT task.id AS taskId, k.value AS keywordId FROM task
-        CROSS JOIN taskGroup g ON g.id = task.groupId CROSS JOIN json_each(g.key, '$[0]') k WHERE task.n ${inRange}) t`;
+      return sql`(SELECT task.id AS taskId, k.keyword AS keywordId FROM task
+        CROSS JOIN groupKeyword k ON k.groupId = task.groupId WHERE task.n ${inRange}) t`;
     case "taskTag":
       // Naming the tags lets the primary key find the range.
       return sql`(SELECT task.id AS taskId, l.tag AS tagId FROM taskTag l

@@ -80,11 +80,12 @@ CREATE TABLE taskGroup (
 CREATE INDEX groupByScore ON taskGroup (score, listed, open) WHERE open > 0;
 
 CREATE TABLE groupKeyword (keyword TEXT NOT NULL, groupId INTEGER NOT NULL, PRIMARY KEY (keyword, groupId)) WITHOUT ROWID;
+CREATE INDEX keywordByGroup ON groupKeyword (groupId);
 CREATE TRIGGER linkGroup AFTER INSERT ON taskGroup BEGIN
   INSERT INTO groupKeyword SELECT value, new.id FROM json_each(new.key, '$[0]');
 END;
 CREATE TRIGGER unlinkGroup AFTER DELETE ON taskGroup BEGIN
-  DELETE FROM groupKeyword WHERE groupId = old.id AND keyword IN (SELECT value FROM json_each(old.key, '$[0]'));
+  DELETE FROM groupKeyword WHERE groupId = old.id;
 END;
 CREATE VIEW taskKeyword AS
   SELECT k.keyword AS keyword, t.n AS task FROM groupKeyword k CROSS JOIN task t ON t.groupId = k.groupId;
