@@ -1,6 +1,6 @@
 import sql, { raw } from "sql-template-tag";
 
-import { LIFE_EVENTS, type LifeEvent, lifeOf } from "@/domain/activity";
+import { hasTimeOfDay, LIFE_EVENTS, type LifeEvent, lifeOf } from "@/domain/activity";
 import { dayEnd, dayOf } from "@/domain/due";
 import { type Insights, sum } from "@/domain/insights";
 import type { EventType } from "@/domain/records";
@@ -14,6 +14,8 @@ import { batchesOf, each, type Session } from "./session";
 import { slotOf, SlotTally } from "./slot-tally";
 
 const LIFE_TYPES = new Set<EventType>(LIFE_EVENTS);
+/** The hour of the week under which completions with no time of day are counted. */
+const NO_HOUR = -1;
 
 type Arrival = Outline<"activityEvent"> & { taskId: string };
 
@@ -36,7 +38,7 @@ export async function rollingUp(db: Session, events: Load<"activityEvent">, writ
     for (const { at, by } of workload) slots.add(at, 0, sign * by);
     if (!completion) return;
     slots.add(completion.at, sign, 0);
-    const hourOfWeek = completion.weekday * 24 + completion.localHour;
+    const hourOfWeek = hasTimeOfDay(completion) ? completion.weekday * 24 + completion.localHour : NO_HOUR;
     hours.set(hourOfWeek, (hours.get(hourOfWeek) ?? 0) + sign);
   };
   await db.turns.each([...arriving.keys()], (taskId) => {
@@ -95,5 +97,5 @@ export async function readInsights(db: Reader, dayCount: number): Promise<Insigh
   const hours = Array.from({ length: 7 }, (_, weekday) =>
     Array.from({ length: 24 }, (_, hour) => byHour.get(weekday * 24 + hour) ?? 0),
   );
-  return { days, hours, completions: sum(hours.flat()) };
+  return { days, hours, completions: sum([...byHour.values()]) };
 }

@@ -1,10 +1,9 @@
+import { SLOT_MS } from "@/domain/activity";
 import type { Instant } from "@/domain/records";
 
 import { inOrder, insertRows } from "./rows";
 import type { Session } from "./session";
 
-/** In every time zone, a day starts on a quarter of an hour. */
-const SLOT_MS = 15 * 60_000;
 export const slotOf = (at: Instant): number => Math.floor(at / SLOT_MS);
 
 const COLUMNS = inOrder("slot", "completed", "opened");

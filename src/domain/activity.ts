@@ -5,6 +5,17 @@ export const LIFE_EVENTS = ["created", "completed", "reopened", "deleted", "rest
 
 export type LifeEvent = Pick<ActivityEvent, "id" | "type" | "at" | "localHour" | "weekday" | "detail">;
 
+/** In every time zone, a day starts on a quarter of an hour. */
+export const SLOT_MS = 15 * 60_000;
+
+/**
+ * A date that a file gave with no time is stored as the start of that day, and says nothing of when the person works.
+ * The event keeps no zone, so any exact quarter in the day's first hour is taken for that.
+ */
+export function hasTimeOfDay({ at, localHour }: LifeEvent): boolean {
+  return localHour !== 0 || at % SLOT_MS !== 0;
+}
+
 /** What one task's events add to Insights. While it is open, the task itself adds one from its `createdAt`. */
 export interface Life {
   /** The changes in the number of open tasks. */

@@ -17,8 +17,9 @@ export interface DayFigures {
 export interface Insights {
   /** The days of the period, ending with today. */
   days: DayFigures[];
-  /** All completions by weekday (0 is Sunday) and hour, as the clock showed where each was made. */
+  /** Completions by weekday (0 is Sunday) and hour, as the clock showed where each was made. */
   hours: number[][];
+  /** All of them, including those with no time of day, which `hours` leaves out. */
   completions: number;
 }
 

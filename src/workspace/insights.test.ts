@@ -77,7 +77,8 @@ test("the figures equal a brute-force count, after any history, in any zone and 
       fc.constantFrom(...ZONES),
       fc.constantFrom<Period>(7, 30, 90),
       async (steps, zone, period) => {
-        const device = await openDevice();
+        // Off the whole minute, as a person's completions are.
+        const device = await openDevice({ now: NOW + 1234 });
         const { workspace, clock } = device;
         const ids = [await device.add("First")];
         const impliedCreations: ActivityEvent[] = [];

@@ -3,9 +3,9 @@ import { addOutline } from "@/workspace/add-tasks";
 import { changeSettings } from "@/workspace/settings";
 import { renderApp } from "@test/support/app";
 
-const withCompletions = (count: number) =>
+const withCompletions = (count: number, now = "2027-03-09T10:20:00+01:00") =>
   renderApp("/insights", {
-    now: "2027-03-09T10:20:00+01:00",
+    now,
     seed: (workspace) => addOutline(workspace, `Open @home\n${"- [x] Done\n".repeat(count)}`),
   });
 
@@ -22,6 +22,13 @@ test("from five on, each chart says what it shows", async () => {
   expect(screen.getByText("@home")).toBeOnTheScreen();
   await userEvent.press(screen.getByRole("radio", { name: "30 days" }));
   await screen.findByRole("img", { name: /^Bar chart: 5 tasks completed in the last 30 days/ });
+});
+
+test("completions with no time of day are charted by day, and name no hour", async () => {
+  await withCompletions(5, "2027-03-09T00:00:00+01:00");
+  await screen.findByRole("img", { name: /^Bar chart: 5 tasks completed/ });
+  expect(screen.queryByText("Most productive")).toBeNull();
+  expect(screen.queryByText("When you finish things")).toBeNull();
 });
 
 test("the heatmap's numbers follow the week start", async () => {

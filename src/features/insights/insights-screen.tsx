@@ -1,6 +1,6 @@
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import { useDeferredValue, useState } from "react";
-import { FEWEST_COMPLETIONS, peakOf, PERIODS, type Insights, type Period } from "@/domain/insights";
+import { FEWEST_COMPLETIONS, peakOf, PERIODS, sum, type Insights, type Period } from "@/domain/insights";
 import { countOf, withCommas } from "@/domain/wording";
 import { useLiveQuery, useSettings } from "@/runtime/use-live-query";
 import { Card, Empty, Failed, Loading, Screen, Segmented, Text } from "@/ui";
@@ -18,6 +18,7 @@ export function InsightsScreen() {
   const { data: latest, error, refetch } = useLiveQuery(insightsQuery(period), { keepPrevious: true });
   // The charts are slow to render, and this lets input through meanwhile.
   const data = useDeferredValue(latest);
+  const showsHours = sum(data?.hours.flat() ?? []) >= FEWEST_COMPLETIONS;
   return (
     <Screen title="Insights" scroll>
       {error ? (
@@ -32,11 +33,11 @@ export function InsightsScreen() {
         />
       ) : (
         <>
-          <MostProductive insights={data} />
+          {showsHours && <MostProductive hours={data.hours} />}
           <Segmented label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
           <CompletedChart days={data.days} />
           <WorkloadChart days={data.days} />
-          <Heatmap hours={data.hours} />
+          {showsHours && <Heatmap hours={data.hours} />}
           <TopKeywords />
           <MovesChart />
         </>
@@ -45,13 +46,13 @@ export function InsightsScreen() {
   );
 }
 
-function MostProductive({ insights: { hours, completions } }: { insights: Insights }) {
+function MostProductive({ hours }: Pick<Insights, "hours">) {
   const peak = peakOf(hours, useSettings().weekStart);
   return (
     <Card title="Most productive">
       <Text variant="heading">{peakWords(peak)}</Text>
       <Text variant="caption" color="dim">
-        All time: you finished {withCommas(peak.count)} of {countOf(completions, "task")} then.
+        All time: you finished {withCommas(peak.count)} of {countOf(sum(hours.flat()), "task")} then.
       </Text>
     </Card>
   );

@@ -47,6 +47,20 @@ test("ties keep the written order, across batches, and history is dated as in th
   expect(["2026-12-31", "2027-01-01", "2027-01-31", "2027-02-01"].map(openOn)).toEqual([0, 1150, 1150, 2300]);
 });
 
+test.each([
+  ["todo.txt", "x 2027-03-08 Air", []],
+  ["tasks.csv", "Title,Completed at\nAir,2027-03-08", []],
+  ["tasks.csv", "Title,Completed at\nAir,2027-03-08 00:00", []],
+  ["tasks.csv", "Title,Completed at\nAir,2027-03-08 00:20", [0]],
+  ["tasks.csv", "Title,Completed at\nAir,2027-03-08 14:00", [14]],
+])("a completion counts for its day, and for an hour only if the file gives one: %s %j", async (name, text, wanted) => {
+  const device = await openDevice();
+  await importInto(device, { [name]: text });
+  const { days, hours, completions } = await device.ask(insightsQuery(7));
+  expect([completions, days.find(({ completed }) => completed)?.day]).toEqual([1, "2027-03-08"]);
+  expect(hours.flat().flatMap((count, hour) => (count > 0 ? hour % 24 : []))).toEqual(wanted);
+});
+
 test("Insights counts an imported task from its creation until it is closed, there or here", async () => {
   const device = await openDevice();
   const lines = ["2027-03-05 Sweep", "2027-03-06 Dust", "2027-03-07 Mop", "x 2027-03-08 2027-03-05 Air", "x Undated"];
