@@ -3,25 +3,36 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import reactHooks from "eslint-plugin-react-hooks";
 import ts from "typescript-eslint";
 
-const services = ["workspace", "sync", "account", "billing", "transfer"];
-const layers = ["app", "features", "components", "ui", "runtime", ...services, "db", "domain", "platform"];
+const services = ["workspace", "sync", "account", "billing", "transfer", "upkeep", "backups"].map(
+  (name) => `core/${name}`,
+);
+const foundations = ["core/ports", "core/db", "core/domain"];
+const layers = ["app", "features", "components", "ui", "runtime", "platform", ...services, ...foundations];
+/** What the core offers to the layers above it, besides `@/core` itself. */
+const entryPoints = "core/transfer/(import|export)$";
 
 const everywhere = [
   { regex: "^react$", importNames: ["useSyncExternalStore"], message: "Use @/use-store, which hidden screens need." },
   { regex: "^lucide-react-native$", allowTypeImports: true, message: "Import lucide-react-native/icons/<name>." },
   { regex: "^date-fns$", allowTypeImports: true, message: "Import date-fns/<function>: Metro bundles whole modules." },
-  { regex: `^(\\.\\./)+(${layers.join("|")})(/|$)`, message: "Reach another layer through the @/ alias." },
+  {
+    regex: `^(\\.\\./)+(${layers.join("|").replaceAll("core/", "")})/`,
+    message: "Reach another layer through the @/ alias.",
+  },
 ];
 
 const noReactNative = [
-  { regex: "^(react|expo|@expo|@react-native)", message: "Services run anywhere: take this as an argument." },
-  { regex: "^@/platform/(?!.*\\.types$)", message: "Only runtime picks a platform module; import its .types file." },
+  { regex: "^(react|expo|@expo|@react-native)", message: "The core runs anywhere: take this as a port." },
+  { regex: "^@/core$", message: "That is the way in from outside: import the module itself." },
 ];
 
 /** Holds the files of one layer to the layers that they may import. */
 function layer(name, allowed, extra = []) {
   const forbidden = layers.filter((other) => other !== name && !allowed.includes(other));
-  const oneWay = { regex: `^@/(${forbidden.join("|")})(/|$)`, message: `${name} may import: ${allowed.join(", ")}.` };
+  const oneWay = {
+    regex: `^@/(?!${entryPoints})(${forbidden.join("|")})(/|$)`,
+    message: `${name} may import: ${allowed.join(", ")}.`,
+  };
   return {
     files: [`src/${name}/**`],
     ignores: ["**/*.test.*"],
@@ -29,7 +40,7 @@ function layer(name, allowed, extra = []) {
   };
 }
 
-const belowScreens = ["ui", "runtime", ...services, "domain"];
+const belowScreens = ["ui", "runtime", "core/domain"];
 
 export default defineConfig(
   globalIgnores(["dist", ".cache", ".expo", "android", "ios", "server", "test-results"]),
@@ -54,10 +65,10 @@ export default defineConfig(
     [{ regex: "^(@/features/|\\.\\./)", message: "Features never import each other: share through components." }],
   ),
   layer("components", belowScreens),
-  layer("ui", []),
-  layer("runtime", [...services, "db", "domain", "platform"]),
-  ...services.map((name) => layer(name, [...services, "db", "domain", "platform"], noReactNative)),
-  layer("db", ["domain"], noReactNative),
-  layer("domain", [], noReactNative),
-  layer("platform", ["db", "domain"]),
+  layer("ui", [], [{ regex: "^@/core", message: "The kit knows nothing of tasks." }]),
+  layer("runtime", ["platform", "core/ports", "core/domain"]),
+  layer("platform", foundations),
+  layer("core", [...services, ...foundations], noReactNative),
+  layer("core/db", foundations, noReactNative),
+  layer("core/domain", [], noReactNative),
 );

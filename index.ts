@@ -1,7 +1,7 @@
 // First, because in a browser this starts SQLite's thread.
-import "@/platform/sqlite";
+import "@/platform/sqlite/sqlite";
 // Before React, which looks for it as it loads.
-import "@/platform/render-turns";
+import "@/platform/lifecycle/render-turns";
 import "react-native-get-random-values";
 import "@/runtime/background-work";
 // Before the router, because loading it starts to open the database.

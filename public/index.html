@@ -42,7 +42,7 @@
       * {
         scrollbar-width: thin;
       }
-      /* In a layer, so that a component's own styles win. The classes are those of src/ui/plain.web.tsx. */
+      /* In a layer, so that a component's own styles win. The classes are those of src/ui/controls/plain.web.tsx. */
       @layer {
         .view,
         .text {

@@ -5,7 +5,7 @@ import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { generateSW } from "workbox-build";
 import { filesUnder, root } from "../run.mjs";
 
-/** Turns Expo's export into an app that installs, starts offline and is served compressed. */
+/** TimeSlicer Expo's export into an app that installs, starts offline and is served compressed. */
 export async function finish(folder) {
   rmSync(join(folder, "metadata.json"));
   addFonts(folder);
@@ -64,7 +64,7 @@ function writeServiceWorker(folder) {
 }
 
 function addBrowserAgent(folder) {
-  const entryPoints = [join(root, "src/platform/browser-agent.ts")];
+  const entryPoints = [join(root, "src/platform/monitoring/browser-agent.ts")];
   buildSync({ entryPoints, outdir: folder, bundle: true, minify: true, format: "esm", target: "es2022" });
 }
 

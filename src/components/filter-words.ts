@@ -1,4 +1,4 @@
-import type { DueRange, Filter, StatusChip } from "@/domain/records";
+import type { DueRange, Filter, StatusChip } from "@/core/domain/records/records";
 
 export const STATUS_LABELS: Record<StatusChip, string> = { open: "Open", snoozed: "Snoozed", done: "Done" };
 

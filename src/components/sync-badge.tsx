@@ -6,12 +6,11 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import type { SignedIn } from "@/account/state";
+import type { SignedIn, SyncSummary } from "@/core";
 import { useSignedIn, useStanding } from "@/runtime/use-sync";
-import type { Standing } from "@/sync/standing";
 import { type Glyph, Icon, radius, space, TARGET, Text, Touchable } from "@/ui";
 
-export const STANDING_ICONS: Record<Standing["kind"], Glyph> = {
+export const STANDING_ICONS: Record<SyncSummary["kind"], Glyph> = {
   level: CloudCheck,
   working: RefreshCw,
   waiting: CloudOff,
@@ -28,11 +27,11 @@ export function SyncBadge() {
 }
 
 function WhileNotLevel({ who }: { who: SignedIn }) {
-  const standing = useStanding(who);
-  return standing.kind === "level" ? null : <Badge standing={standing} />;
+  const summary = useStanding(who);
+  return summary.kind === "level" ? null : <Badge summary={summary} />;
 }
 
-function Badge({ standing: { kind, brief } }: { standing: Standing }) {
+function Badge({ summary: { kind, brief } }: { summary: SyncSummary }) {
   const [hasLasted, setHasLasted] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setHasLasted(true), QUIET_MS);

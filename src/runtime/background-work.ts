@@ -1,5 +1,4 @@
-import { background } from "@/platform/background";
-import { catchUp } from "@/workspace/upkeep";
+import { background } from "@/platform/lifecycle/background";
 
 import { holdServices } from "./shared-services";
 
@@ -7,9 +6,7 @@ import { holdServices } from "./shared-services";
 background.define(async () => {
   const { services, release } = await holdServices();
   try {
-    await services.sync.syncOnce();
-    await catchUp(services.workspace);
-    await services.reminders.refresh();
+    await services.refresh();
   } finally {
     await release();
   }

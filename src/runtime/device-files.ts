@@ -1,2 +1,2 @@
-export { files } from "@/platform/files";
-export { persistence } from "@/platform/persistence";
+export { files } from "@/platform/files/files";
+export { persistence } from "@/platform/storage/persistence";

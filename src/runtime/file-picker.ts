@@ -1,2 +1,2 @@
-export { pickFiles } from "@/platform/picker";
-export type { Picked } from "@/platform/picker.types";
+export { pickFiles } from "@/platform/files/picker";
+export type { Picked } from "@/core/ports/picker";

@@ -1,8 +1,8 @@
 import { reloadAppAsync } from "expo";
 
-import { Refusal } from "@/domain/refusal";
-import { monitor } from "@/platform/monitor";
-import type { ErrorSource } from "@/platform/monitor.types";
+import { Refusal } from "@/core/domain/refusal";
+import { monitor } from "@/platform/monitoring/monitor";
+import type { ErrorSource } from "@/platform/monitoring/monitor.types";
 
 export const startMonitoring = monitor.start;
 

@@ -1,9 +1,8 @@
 import { QueryClientProvider, useQuery } from "@tanstack/react-query";
 import { createContext, type ReactNode, use } from "react";
 
-import { dayOf } from "@/domain/due";
-import type { Query } from "@/workspace/query";
-import type { Workspace } from "@/workspace/workspace";
+import { dayOf } from "@/core/domain/dates/due";
+import type { Query, Workspace } from "@/core";
 
 import { queryOptionsOf } from "./query-cache";
 import type { Services } from "./services";

@@ -1,8 +1,6 @@
 import { notifyManager, QueryClient, queryOptions, type UseQueryOptions } from "@tanstack/react-query";
 
-import type { Topic } from "@/db/transaction";
-import type { Query } from "@/workspace/query";
-import type { Workspace } from "@/workspace/workspace";
+import type { Query, Topic, Workspace } from "@/core";
 
 const UNUSED_RESULT_MS = 20_000;
 

@@ -1,1 +1,1 @@
-export { quickAction } from "@/platform/quick-action";
+export { quickAction } from "@/platform/lifecycle/quick-action";

@@ -1,4 +1,4 @@
-import { openConnection } from "@/platform/sqlite";
+import { openConnection } from "@/platform/sqlite/sqlite";
 
 import { createServices, type Services } from "./services";
 

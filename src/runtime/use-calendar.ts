@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
-import { type Calendar, loadCalendar } from "@/domain/load-calendar";
+import { type Calendar, loadCalendar } from "@/core/domain/dates/load-calendar";
 
 /** Time for the first rows to be drawn. */
 const AFTER_FIRST_ROWS_MS = 250;

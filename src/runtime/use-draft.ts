@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { drafts } from "@/platform/drafts";
+import { drafts } from "@/platform/storage/drafts";
 
 /**
  * State for half-typed text that outlasts a reload, an update and a move to another tab. It forgets text that is

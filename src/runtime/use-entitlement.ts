@@ -1,4 +1,4 @@
-import type { Entitlement } from "@/billing/entitlement";
+import type { Entitlement } from "@/core";
 import { useStore } from "@/use-store";
 
 import { useServices } from "./provider";

@@ -1,8 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings";
-import type { Query } from "@/workspace/query";
-import { settingsQuery } from "@/workspace/settings";
+import { DEFAULT_SETTINGS, type Settings } from "@/core/domain/records/settings";
+import { type Query, settingsQuery } from "@/core";
 
 import { useServices, useWorkspace } from "./provider";
 import { queryOptionsOf } from "./query-cache";

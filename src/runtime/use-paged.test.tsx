@@ -1,6 +1,6 @@
 import { act, renderHook, waitFor } from "@testing-library/react-native";
-import { addOutline } from "@/workspace/add-tasks";
-import { rankedQuery } from "@/workspace/task-queries";
+import { addOutline } from "@/core/workspace/tasks/add-tasks";
+import { rankedQuery } from "@/core/workspace/lists/task-queries";
 import { openSqlite } from "@test/support/sqlite";
 import { ServicesProvider } from "./provider";
 import { createServices } from "./services";

@@ -1,15 +1,13 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { useLayoutEffect, useRef, useState } from "react";
 
-import type { Page, Range } from "@/domain/task-row";
-import type { Query } from "@/workspace/query";
+import type { Page, Range } from "@/core/domain/records/task-row";
+import type { Query } from "@/core";
 
+import { FIRST_RANGE, windowAround } from "./page-window";
 import { useWorkspace } from "./provider";
 import { useLiveQuery } from "./use-live-query";
 
-/** The window moves in steps of this many rows, and reaches at least half a step past what is drawn. */
-const STEP = 20;
-export const FIRST_RANGE: Range = { offset: 0, limit: 3 * STEP };
 const SELECTABLE_RANGE: Range = { offset: 0, limit: 5000 };
 
 export interface Paged<Row> {
@@ -57,13 +55,7 @@ export function usePaged<Row extends { id: string }>(queryFor: (range: Range) =>
     total: page?.total,
     rowAt: (index) => page?.rows[index - page.offset],
     page,
-    onRangeChange: ({ start, end }) =>
-      setRange((current) => {
-        const [first, last] = [Math.max(0, start - STEP / 2), end + STEP / 2];
-        if (first >= current.offset && last <= current.offset + current.limit) return current;
-        const offset = Math.max(0, Math.floor(first / STEP - 1) * STEP);
-        return { offset, limit: Math.ceil((last - offset) / STEP + 1) * STEP };
-      }),
+    onRangeChange: (drawn) => setRange((current) => windowAround(drawn, current)),
     readIds,
     error,
     retry: () => void refetch(),

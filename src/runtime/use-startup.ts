@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
-import { instance } from "@/platform/instance";
-import { persistence } from "@/platform/persistence";
+import { instance } from "@/platform/lifecycle/instance";
+import { persistence } from "@/platform/storage/persistence";
 import { reportError } from "./monitoring";
-import { NewerDatabaseError } from "./services";
+import { NewerDatabaseError } from "@/core";
 import { type Held, holdServices } from "./shared-services";
 
 type Stage =

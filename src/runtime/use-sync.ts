@@ -1,7 +1,4 @@
-import type { SignedIn } from "@/account/state";
-import { backlogQuery, signedInQuery } from "@/sync/queries";
-import { type Standing, standingOf } from "@/sync/standing";
-import type { SyncStatus } from "@/sync/status";
+import { backlogQuery, type SignedIn, signedInQuery, summarizeSync, type SyncStatus, type SyncSummary } from "@/core";
 import { useStore } from "@/use-store";
 
 import { useServices } from "./provider";
@@ -17,12 +14,12 @@ export function useSyncStatus<Key extends keyof SyncStatus>(key: Key): SyncStatu
   return useStore(status.subscribe, () => status.current[key]);
 }
 
-export function useStanding(who: SignedIn): Standing {
+export function useStanding(who: SignedIn): SyncSummary {
   const backlog = useLiveQuery(backlogQuery).data;
   const status = {
     progress: useSyncStatus("progress"),
     trouble: useSyncStatus("trouble"),
     isPaused: useSyncStatus("isPaused"),
   };
-  return standingOf(who, status, backlog ?? { changes: 0, refused: [] });
+  return summarizeSync(who, status, backlog ?? { changes: 0, refused: [] });
 }

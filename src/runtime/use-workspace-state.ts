@@ -1,8 +1,8 @@
 import { use } from "react";
 
-import type { Keywords } from "@/domain/keywords";
+import type { Keywords } from "@/core/domain/ranking/keywords";
 import { useStore } from "@/use-store";
-import type { Workspace } from "@/workspace/workspace";
+import type { Workspace } from "@/core";
 
 import { TodayContext, useWorkspace } from "./provider";
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { DialogProvider } from "./dialog";
-import { SystemChrome } from "./document";
-import { InputRoot } from "./keyboard";
-import { ThemeProvider, type ThemePreference } from "./theme";
-import { ToastProvider } from "./toast";
+import { DialogProvider } from "./overlays/dialog";
+import { SystemChrome } from "./layout/document";
+import { InputRoot } from "./layout/keyboard";
+import { ThemeProvider, type ThemePreference } from "./theme/theme";
+import { ToastProvider } from "./overlays/toast";
 
 export function UiProvider({ theme, children }: { theme: ThemePreference; children: ReactNode }) {
   return (

@@ -1,5 +1,5 @@
-import type { Records, Synced, Table, Task, TextCopy } from "@/domain/records";
-import { stampName, TYPED_FIELDS } from "@/domain/stamps";
+import type { Records, Synced, Table, Task, TextCopy } from "@/core/domain/records/records";
+import { stampName, TYPED_FIELDS } from "@/core/domain/merge/stamps";
 
 import { MARK } from "./edits";
 

@@ -1,10 +1,10 @@
 import { AsyncLocalStorage } from "node:async_hooks";
 import { join } from "node:path";
 
-import { TABLES } from "@/db/tables";
-import type { Transaction } from "@/db/transaction";
-import type { Records, Table } from "@/domain/records";
-import { Refusal } from "@/domain/refusal";
+import { TABLES } from "@/core/db/tables";
+import type { Transaction } from "@/core/db/write/transaction";
+import type { Records, Table } from "@/core/domain/records/records";
+import { Refusal } from "@/core/domain/refusal";
 import { recordsOf } from "@test/support/contents";
 import { memorySecrets, openSyncDevice, type SyncDevice, type Wire } from "@test/support/sync-device";
 import type { SyncServer } from "@test/support/sync-server";

@@ -1,5 +1,5 @@
 // SIM_EDITS and SIM_SEED make a longer or another run; docs/sync.md describes it.
-import type * as merge from "@/domain/merge";
+import type * as merge from "@/core/domain/merge/merge";
 import { SyncServer } from "@test/support/sync-server";
 
 import { type Episode, World } from "./world";
@@ -62,7 +62,10 @@ test("the simulation catches a merge that takes the later record whole", async (
     lost: [],
   });
   jest.resetModules();
-  jest.doMock("@/domain/merge", () => ({ ...jest.requireActual("@/domain/merge"), mergeRecords }));
+  jest.doMock("@/core/domain/merge/merge", () => ({
+    ...jest.requireActual("@/core/domain/merge/merge"),
+    mergeRecords,
+  }));
   const world: World = new (require("./world").World)(server, emptyCopy, SEED, new Map());
 
   await world.begin();

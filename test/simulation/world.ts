@@ -1,6 +1,6 @@
-import { DAY_MS } from "@/domain/due";
-import type { Synced, TextCopy } from "@/domain/records";
-import { purge } from "@/workspace/upkeep";
+import { DAY_MS } from "@/core/domain/dates/due";
+import type { Synced, TextCopy } from "@/core/domain/records/records";
+import { purge } from "@/core/workspace/upkeep";
 import { expectCachesRight } from "@test/support/cache-check";
 import { newEmail } from "@test/support/sync-device";
 import type { SyncServer } from "@test/support/sync-server";

@@ -4,7 +4,7 @@ import { store } from "expo-router/build/global-state/router-store";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 import requireContext from "expo-router/build/testing-library/require-context-ponyfill";
 import * as runtime from "@/runtime/services";
-import type { Workspace } from "@/workspace/workspace";
+import type { Workspace } from "@/core/workspace/workspace";
 
 export { disk } from "./expo-sqlite";
 export { pickNatively } from "./native-picker";

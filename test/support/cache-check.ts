@@ -1,8 +1,8 @@
-import { deadlineOf } from "@/domain/due";
-import { searchable } from "@/domain/filter";
-import { scoreOf } from "@/domain/score";
-import { namesIn } from "@/domain/tokens";
-import { attachments } from "@/domain/tree";
+import { deadlineOf } from "@/core/domain/dates/due";
+import { searchable } from "@/core/domain/records/filter";
+import { scoreOf } from "@/core/domain/ranking/score";
+import { namesIn } from "@/core/domain/text/tokens";
+import { attachments } from "@/core/domain/records/tree";
 
 import type { Device } from "./workspace";
 

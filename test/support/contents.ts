@@ -1,5 +1,5 @@
-import { TABLES } from "@/db/tables";
-import type { Records, Table } from "@/domain/records";
+import { TABLES } from "@/core/db/tables";
+import type { Records, Table } from "@/core/domain/records/records";
 
 import type { Device } from "./workspace";
 

@@ -1,8 +1,8 @@
 import Papa from "papaparse";
 
-import type { Files } from "@/platform/files.types";
-import { type ExportFormat, exportWorkspace } from "@/transfer/export/export-workspace";
-import type { Workspace } from "@/workspace/workspace";
+import type { Files } from "@/core/ports/files";
+import { type ExportFormat, exportWorkspace } from "@/core/transfer/export/export-workspace";
+import type { Workspace } from "@/core/workspace/workspace";
 
 /** Keeps each file that is handed over, with the parts in which it was written. */
 export function memoryFiles() {

@@ -1,11 +1,11 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { fileOfBytes } from "@/transfer/import/input/zip";
-import { type Choices, chosenText, firstChoices } from "@/transfer/import/names";
-import { previewImport } from "@/transfer/import/preview";
-import { runImport } from "@/transfer/import/run-import";
-import { Job } from "@/transfer/job";
+import { fileOfBytes } from "@/core/transfer/import/input/zip";
+import { type Choices, chosenText, firstChoices } from "@/core/transfer/import/names";
+import { previewImport } from "@/core/transfer/import/preview";
+import { runImport } from "@/core/transfer/import/run-import";
+import { Job } from "@/core/transfer/job";
 
 import { type Device, openDevice } from "./workspace";
 

@@ -22,7 +22,7 @@ jest.mock("expo-linking", () => ({
   createURL: (path: string) => `updraft://${path}`,
   addEventListener: () => ({ remove() {} }),
 }));
-jest.mock("@/ui/reduced-motion", () => ({ useReducedMotion: () => true }));
+jest.mock("@/ui/theme/reduced-motion", () => ({ useReducedMotion: () => true }));
 
 // React Native loads these at their first use, which on a cold cache would be slow in the middle of a test.
 void [Animated.View, FlatList, Modal, ScrollView, TextInput];

@@ -1,6 +1,6 @@
-import { Entitlements } from "@/billing/entitlements";
-import { localBilling } from "@/billing/local-billing";
-import type { Workspace } from "@/workspace/workspace";
+import { Entitlements } from "@/core/billing/entitlements";
+import { localBilling } from "@/core/billing/local-billing";
+import type { Workspace } from "@/core/workspace/workspace";
 
 type Holder = { entitlements: Entitlements };
 const agree = async () => true;

@@ -1,9 +1,9 @@
 import Sqlite from "better-sqlite3";
 
-import type { Connection, SqlValue, Statement } from "@/db/connection";
+import type { Connection, SqlValue, Statement } from "@/core/db/engine/connection";
 
 /** Real SQLite for tests and benchmarks on Node. It works as a phone's connection does, or else as a browser's. */
-export function openSqlite(file = ":memory:", canRepeat = false): Connection & { sqlite: Sqlite.Database } {
+export function openSqlite(file = ":memory:", canBindMany = false): Connection & { sqlite: Sqlite.Database } {
   const sqlite = new Sqlite(file);
   const statements = new Map<string, Sqlite.Statement>();
   const prepared = (sql: string) => statements.get(sql) ?? statements.set(sql, sqlite.prepare(sql)).get(sql)!;
@@ -21,7 +21,7 @@ export function openSqlite(file = ":memory:", canRepeat = false): Connection & {
   }
   return {
     sqlite,
-    canRepeat,
+    canBindMany,
     exec: async (sql) => void sqlite.exec(sql),
     run: async (batch) => batch.map(run),
     close: async () => void sqlite.close(),

@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 
-import { createHttp } from "@/account/http";
-import { SIGNED_IN } from "@/account/state";
-import type { Secrets } from "@/platform/secrets.types";
-import { SyncClient } from "@/sync/client";
-import { backlogQuery } from "@/sync/queries";
-import { standingOf } from "@/sync/standing";
-import { StatusStore } from "@/sync/status";
-import type { Workspace } from "@/workspace/workspace";
+import { createHttp } from "@/core/account/http";
+import { SIGNED_IN } from "@/core/account/state";
+import type { Secrets } from "@/core/ports/secrets";
+import { SyncClient } from "@/core/sync/client";
+import { backlogQuery } from "@/core/sync/queries";
+import { summarizeSync } from "@/core/sync/summary";
+import { StatusStore } from "@/core/sync/status";
+import type { Workspace } from "@/core/workspace/workspace";
 
 import { buyProSync, openEntitlements } from "./pro";
 import type { SyncServer } from "./sync-server";
@@ -55,7 +55,7 @@ export async function syncStackOn(workspace: Workspace, server: SyncServer, opti
     entitlements,
     secrets,
     who,
-    standing: async () => standingOf((await who())!, status.current, await workspace.read(backlogQuery.run)),
+    standing: async () => summarizeSync((await who())!, status.current, await workspace.read(backlogQuery.run)),
     /** One sync. Gives its outcome, and throws what the engine would have reported as a fault. */
     async sync() {
       const { outcome } = await client.sync();

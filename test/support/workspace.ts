@@ -1,10 +1,10 @@
-import type { Filter } from "@/domain/records";
-import { addTask, type TaskInput } from "@/workspace/add-tasks";
-import type { Query } from "@/workspace/query";
-import { setPro } from "@/workspace/settings";
-import { rankedQuery } from "@/workspace/task-queries";
-import { catchUp } from "@/workspace/upkeep";
-import { Workspace } from "@/workspace/workspace";
+import type { Filter } from "@/core/domain/records/records";
+import { addTask, type TaskInput } from "@/core/workspace/tasks/add-tasks";
+import type { Query } from "@/core/workspace/query";
+import { setPro } from "@/core/workspace/settings";
+import { rankedQuery } from "@/core/workspace/lists/task-queries";
+import { catchUp } from "@/core/workspace/upkeep";
+import { Workspace } from "@/core/workspace/workspace";
 
 import { openSqlite } from "./sqlite";
 
@@ -12,9 +12,9 @@ import { openSqlite } from "./sqlite";
 export const NOW = Date.parse("2027-03-10T10:00:00+01:00");
 
 /** A device of its own: real SQLite, a clock that the test sets, and ids that repeat from run to run. */
-export async function openDevice({ file = ":memory:", now = NOW, pro = false, name = "id", canRepeat = false } = {}) {
+export async function openDevice({ file = ":memory:", now = NOW, pro = false, name = "id", canBindMany = false } = {}) {
   const clock = { now };
-  const connection = openSqlite(file, canRepeat);
+  const connection = openSqlite(file, canBindMany);
   let lastId = 0;
   const newId = () => `${name}${String(++lastId).padStart(6, "0")}`;
   const workspace = await Workspace.open({ connection, now: () => clock.now, newId });

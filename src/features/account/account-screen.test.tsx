@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { runInThisContext } from "node:vm";
 
-import { addTask } from "@/workspace/add-tasks";
+import { addTask } from "@/core/workspace/tasks/add-tasks";
 import { renderApp } from "@test/support/app";
 import { buyProSync } from "@test/support/pro";
 import { newEmail, openPair, PASSWORD } from "@test/support/sync-device";

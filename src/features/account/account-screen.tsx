@@ -1,9 +1,8 @@
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
-import { LINK_ACTIONS } from "@/account/credentials";
+import { LINK_ACTIONS, signedInQuery } from "@/core";
 import { useLiveQuery } from "@/runtime/use-live-query";
-import { signedInQuery } from "@/sync/queries";
 import { Failed, Loading, Screen, space } from "@/ui";
 
 import { MailedLink } from "./mailed-link";

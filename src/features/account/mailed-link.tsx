@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-import { type LinkAction, MIN_PASSWORD } from "@/account/credentials";
-import type { SignedIn } from "@/account/state";
+import { type LinkAction, MIN_PASSWORD, type SignedIn } from "@/core";
 import { Button, FieldError, Heading, Text } from "@/ui";
 
 import { PasswordField } from "./password-field";

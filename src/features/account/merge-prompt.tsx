@@ -1,13 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import { StyleSheet, View } from "react-native";
 
-import type { SignedIn } from "@/account/state";
-import { useCommand } from "@/components/use-command";
-import { useExport } from "@/components/use-export";
-import { Refusal } from "@/domain/refusal";
-import { countOf } from "@/domain/wording";
+import type { SignedIn, SyncClient } from "@/core";
+import { useCommand } from "@/components/commands/use-command";
+import { useExport } from "@/components/transfer/use-export";
+import { Refusal } from "@/core/domain/refusal";
+import { countOf } from "@/core/domain/text/wording";
 import { useServices } from "@/runtime/provider";
-import type { SyncClient } from "@/sync/client";
 import { Button, Failed, FieldError, Heading, ListRow, ListSection, Loading, space, Text } from "@/ui";
 
 import { useAccountAction } from "./use-account-action";

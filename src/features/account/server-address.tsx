@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { useServices } from "@/runtime/provider";
-import type { SyncClient } from "@/sync/client";
+import type { SyncClient } from "@/core";
 import { TextField } from "@/ui";
 
 import type { AccountAction } from "./use-account-action";

@@ -2,9 +2,7 @@ import MailCheck from "lucide-react-native/icons/mail-check";
 import { useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 
-import type { MailRequest } from "@/account/credentials";
-import type { SignedIn } from "@/account/state";
-import type { SyncClient } from "@/sync/client";
+import type { MailRequest, SignedIn, SyncClient } from "@/core";
 import { Button, Card, Empty, FieldError, makeStyles, space, Text, TextField } from "@/ui";
 
 import { PasswordField } from "./password-field";

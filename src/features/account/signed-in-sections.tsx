@@ -2,8 +2,8 @@ import CircleUser from "lucide-react-native/icons/circle-user";
 import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
 
-import type { SignedIn } from "@/account/state";
-import { countOf } from "@/domain/wording";
+import type { SignedIn } from "@/core";
+import { countOf } from "@/core/domain/text/wording";
 import { useStanding } from "@/runtime/use-sync";
 import { FieldError, ListRow, ListSection, useDialog, useToast } from "@/ui";
 
@@ -13,13 +13,13 @@ import { useAccountAction } from "./use-account-action";
 export function SignedInSections({ who }: { who: SignedIn }) {
   const dialog = useDialog();
   const toast = useToast();
-  const standing = useStanding(who);
+  const summary = useStanding(who);
   const { busy, errors, run } = useAccountAction();
 
   async function signOut(): Promise<void> {
-    const message = `${countOf(standing.changes, "change")} will stay on this device only, until you sign in again.`;
+    const message = `${countOf(summary.changes, "change")} will stay on this device only, until you sign in again.`;
     const question = { title: "Sign out before syncing?", message, confirmLabel: "Sign out" };
-    if (standing.changes > 0 && !(await dialog.confirm(question))) return;
+    if (summary.changes > 0 && !(await dialog.confirm(question))) return;
     if (await run("out", (client) => client.signOut())) toast.show("Signed out. Your tasks are still on this device.");
   }
 
@@ -37,7 +37,7 @@ export function SignedInSections({ who }: { who: SignedIn }) {
 
   return (
     <>
-      <SyncSection who={who} standing={standing} />
+      <SyncSection who={who} summary={summary} />
       <ListSection title="Signed in">
         <ListRow title={who.email} subtitle={who.address} icon={CircleUser} />
         <ListRow title="Sign out" icon={LogOut} disabled={busy !== null} onPress={() => void signOut()} />

@@ -1,25 +1,23 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
-import type { SignedIn } from "@/account/state";
+import { lastSyncedQuery, type SignedIn, type SyncSummary } from "@/core";
 import { instantWords } from "@/components/date-words";
 import { STANDING_ICONS } from "@/components/sync-badge";
-import { withCommas } from "@/domain/wording";
+import { withCommas } from "@/core/domain/text/wording";
 import { useServices } from "@/runtime/provider";
 import { useEntitlement } from "@/runtime/use-entitlement";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useSyncStatus } from "@/runtime/use-sync";
 import { useToday } from "@/runtime/use-workspace-state";
-import { lastSyncedQuery } from "@/sync/queries";
-import type { Standing } from "@/sync/standing";
 import { Button, FieldError, Icon, ListRow, ListSection, ProgressBar, space, Text } from "@/ui";
 
 import { useAccountAction } from "./use-account-action";
 
 const MOST_REFUSED_SHOWN = 10;
 
-export function SyncSection({ who, standing }: { who: SignedIn; standing: Standing }) {
-  const { kind, brief, message, done, changes, refused } = standing;
+export function SyncSection({ who, summary }: { who: SignedIn; summary: SyncSummary }) {
+  const { kind, brief, message, done, changes, refused } = summary;
   const syncedAt = useLastSynced();
   const today = useToday();
   const isFirst = kind === "level" && syncedAt === null;

@@ -1,9 +1,9 @@
 import { useState } from "react";
 
-import { useCommand } from "@/components/use-command";
-import { Refusal } from "@/domain/refusal";
+import { useCommand } from "@/components/commands/use-command";
+import { Refusal } from "@/core/domain/refusal";
 import { useServices } from "@/runtime/provider";
-import type { SyncClient } from "@/sync/client";
+import type { SyncClient } from "@/core";
 
 const FIELDS = ["email", "password", "address"] as const;
 type Field = (typeof FIELDS)[number];

@@ -1,5 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { addOutline } from "@/workspace/add-tasks";
+import { addOutline } from "@/core/workspace/tasks/add-tasks";
 import { renderApp } from "@test/support/app";
 
 test("a done task shows under its day until it is reopened, which can be undone", async () => {

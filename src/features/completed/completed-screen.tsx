@@ -1,12 +1,12 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { DayList } from "@/components/day-list";
-import { TaskRowView } from "@/components/task-row-view";
-import { useTaskActions } from "@/components/use-task-actions";
-import type { TaskRow } from "@/domain/task-row";
-import { countOf } from "@/domain/wording";
+import { DayList } from "@/components/lists/day-list";
+import { TaskRowView } from "@/components/task-row/task-row-view";
+import { useTaskActions } from "@/components/commands/use-task-actions";
+import type { TaskRow } from "@/core/domain/records/task-row";
+import { countOf } from "@/core/domain/text/wording";
 import { usePaged } from "@/runtime/use-paged";
 import { Button, Empty, Screen } from "@/ui";
-import { completedQuery } from "@/workspace/day-queries";
+import { completedQuery } from "@/core";
 
 export function CompletedScreen() {
   const paged = usePaged(completedQuery);

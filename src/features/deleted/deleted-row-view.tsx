@@ -1,11 +1,11 @@
 import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import ListTree from "lucide-react-native/icons/list-tree";
 import { View } from "react-native";
-import { TaskFacts, type Fact } from "@/components/task-facts";
-import { TokenText } from "@/components/token-text";
-import { useTaskActions } from "@/components/use-task-actions";
-import type { DeletedRow } from "@/domain/day-groups";
-import { countOf } from "@/domain/wording";
+import { TaskFacts, type Fact } from "@/components/task-row/task-facts";
+import { TokenText } from "@/components/task-row/token-text";
+import { useTaskActions } from "@/components/commands/use-task-actions";
+import type { DeletedRow } from "@/core/domain/dates/day-groups";
+import { countOf } from "@/core/domain/text/wording";
 import { Button, makeStyles, space } from "@/ui";
 
 export function DeletedRowView({ row: { id, text, parentText, subtasks } }: { row: DeletedRow }) {

@@ -1,6 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { addOutline } from "@/workspace/add-tasks";
-import { deleteTasks } from "@/workspace/deletion";
+import { addOutline } from "@/core/workspace/tasks/add-tasks";
+import { deleteTasks } from "@/core/workspace/tasks/deletion";
 import { renderApp } from "@test/support/app";
 
 test("a deleted task says how long it will wait, and is restored with its subtasks", async () => {

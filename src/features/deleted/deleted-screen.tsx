@@ -1,12 +1,12 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import Trash from "lucide-react-native/icons/trash";
-import { DayHeading, DayList } from "@/components/day-list";
-import { parseDue } from "@/domain/due";
-import { countOf } from "@/domain/wording";
+import { DayHeading, DayList } from "@/components/lists/day-list";
+import { parseDue } from "@/core/domain/dates/due";
+import { countOf } from "@/core/domain/text/wording";
 import { usePaged } from "@/runtime/use-paged";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Empty, Screen } from "@/ui";
-import { deletedQuery, KEEP_DELETED_DAYS } from "@/workspace/day-queries";
+import { deletedQuery, KEEP_DELETED_DAYS } from "@/core";
 import { DeletedRowView } from "./deleted-row-view";
 
 export function DeletedScreen() {

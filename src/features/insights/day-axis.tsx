@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { parseDue } from "@/domain/due";
+import { parseDue } from "@/core/domain/dates/due";
 import { useSettings } from "@/runtime/use-live-query";
 import { Text } from "@/ui";
 import { shortDay, weekdayName } from "./words";

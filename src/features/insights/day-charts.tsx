@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { BarChart, LineChart } from "react-native-gifted-charts";
-import { sum, type DayFigures } from "@/domain/insights";
-import { countOf, withCommas } from "@/domain/wording";
+import { sum, type DayFigures } from "@/core/domain/activity/insights";
+import { countOf, withCommas } from "@/core/domain/text/wording";
 import { makeStyles, space, Text, useTheme } from "@/ui";
 import { ChartCard } from "./chart-card";
 import { DayAxis } from "./day-axis";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { dailyPeaks, weekdaysFrom, type Insights } from "@/domain/insights";
-import { withCommas } from "@/domain/wording";
+import { dailyPeaks, weekdaysFrom, type Insights } from "@/core/domain/activity/insights";
+import { withCommas } from "@/core/domain/text/wording";
 import { useSettings } from "@/runtime/use-live-query";
 import { Text, useTheme } from "@/ui";
 import { ChartCard } from "./chart-card";

@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
-import { addOutline } from "@/workspace/add-tasks";
-import { changeSettings } from "@/workspace/settings";
+import { addOutline } from "@/core/workspace/tasks/add-tasks";
+import { changeSettings } from "@/core/workspace/settings";
 import { renderApp } from "@test/support/app";
 
 const withCompletions = (count: number, now = "2027-03-09T10:20:00+01:00") =>

@@ -1,10 +1,10 @@
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import { useDeferredValue, useState } from "react";
-import { FEWEST_COMPLETIONS, peakOf, PERIODS, sum, type Insights, type Period } from "@/domain/insights";
-import { countOf, withCommas } from "@/domain/wording";
+import { FEWEST_COMPLETIONS, peakOf, PERIODS, sum, type Insights, type Period } from "@/core/domain/activity/insights";
+import { countOf, withCommas } from "@/core/domain/text/wording";
 import { useLiveQuery, useSettings } from "@/runtime/use-live-query";
 import { Card, Empty, Failed, Loading, Screen, Segmented, Text } from "@/ui";
-import { insightsQuery } from "@/workspace/insights";
+import { insightsQuery } from "@/core";
 import { CompletedChart, WorkloadChart } from "./day-charts";
 import { Heatmap } from "./heatmap";
 import { MovesChart } from "./moves-chart";

@@ -1,7 +1,7 @@
-import { sum } from "@/domain/insights";
-import { countOf, withCommas } from "@/domain/wording";
+import { sum } from "@/core/domain/activity/insights";
+import { countOf, withCommas } from "@/core/domain/text/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
-import { movesByWeekQuery, type WeekOfMoves } from "@/workspace/keywords/learning";
+import { movesByWeekQuery, type WeekOfMoves } from "@/core";
 import { ChartCard } from "./chart-card";
 import { Bars } from "./day-charts";
 import { longDay } from "./words";

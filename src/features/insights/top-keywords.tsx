@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { MAX_ELEVATION } from "@/domain/keywords";
+import { MAX_ELEVATION } from "@/core/domain/ranking/keywords";
 import { useKeywords } from "@/runtime/use-workspace-state";
 import { Card, elevationColor, ProgressBar, space, Text } from "@/ui";
 

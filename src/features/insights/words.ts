@@ -1,7 +1,7 @@
 import { formatter, timeWords } from "@/components/date-words";
-import { parseDue } from "@/domain/due";
-import type { Peak } from "@/domain/insights";
-import { WEEKDAYS } from "@/domain/settings";
+import { parseDue } from "@/core/domain/dates/due";
+import type { Peak } from "@/core/domain/activity/insights";
+import { WEEKDAYS } from "@/core/domain/records/settings";
 
 export const weekdayName = (weekday: number): string => WEEKDAYS[weekday] ?? "";
 

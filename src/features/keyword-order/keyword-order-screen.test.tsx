@@ -1,6 +1,6 @@
 import { renderApp } from "@test/support/app";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { addOutline } from "@/workspace/add-tasks";
+import { addOutline } from "@/core/workspace/tasks/add-tasks";
 
 const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole("button", { name }));
 

@@ -1,14 +1,13 @@
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { goBack } from "@/components/go-back";
-import { useCommand } from "@/components/use-command";
-import { elevationByOrder } from "@/domain/refit";
+import { goBack } from "@/components/navigation/go-back";
+import { useCommand } from "@/components/commands/use-command";
+import { elevationByOrder } from "@/core/domain/learning/refit";
 import { useWorkspace } from "@/runtime/provider";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { Button, Empty, Failed, Loading, Screen, SortableList, space, Text } from "@/ui";
-import { orderKeywords } from "@/workspace/keywords/learning";
-import { keywordRowsQuery, type KeywordRow } from "@/workspace/keywords/queries";
+import { type KeywordRow, keywordRowsQuery, orderKeywords } from "@/core";
 import { OrderRow } from "./order-row";
 
 /** More than this is a chore, and the rest are learned from moves as usual. */

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useCommand } from "@/components/use-command";
-import { checkedElevation, type LiveKeyword } from "@/domain/keywords";
-import { describeChange } from "@/domain/lesson";
+import { useCommand } from "@/components/commands/use-command";
+import { checkedElevation, type LiveKeyword } from "@/core/domain/ranking/keywords";
+import { describeChange } from "@/core/domain/learning/lesson";
 import { useWorkspace } from "@/runtime/provider";
 import { useReadsOnScreen } from "@/runtime/use-live-query";
 import { Input, makeStyles, radius, space, TARGET, Text } from "@/ui";
-import { setElevation } from "@/workspace/keywords/elevation";
+import { setElevation } from "@/core";
 
 interface ElevationForm {
   value: string;

@@ -1,15 +1,15 @@
 import { View } from "react-native";
 import Svg, { Line, Polyline } from "react-native-svg";
 import { dayWords } from "@/components/date-words";
-import { MAX_ELEVATION } from "@/domain/keywords";
-import type { HistoryEntry } from "@/domain/learning-log";
-import { describeShift } from "@/domain/lesson";
-import type { ElevationCause } from "@/domain/move-detail";
-import { countOf } from "@/domain/wording";
+import { MAX_ELEVATION } from "@/core/domain/ranking/keywords";
+import type { HistoryEntry } from "@/core/domain/learning/learning-log";
+import { describeShift } from "@/core/domain/learning/lesson";
+import type { ElevationCause } from "@/core/domain/ranking/move-detail";
+import { countOf } from "@/core/domain/text/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useToday } from "@/runtime/use-workspace-state";
 import { elevationColor, Empty, Failed, Loading, makeStyles, Sheet, space, Text, useTheme } from "@/ui";
-import { keywordHistoryQuery } from "@/workspace/keywords/learning";
+import { keywordHistoryQuery } from "@/core";
 
 const CAUSES: Partial<Record<ElevationCause, string>> = {
   move: "A move",

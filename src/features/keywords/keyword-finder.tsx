@@ -1,6 +1,6 @@
 import Search from "lucide-react-native/icons/search";
 import { StyleSheet } from "react-native";
-import { searchable } from "@/domain/filter";
+import { searchable } from "@/core/domain/records/filter";
 import { space, TextField } from "@/ui";
 
 /** A list this short is quicker to read than to search. */

@@ -1,10 +1,10 @@
 import Check from "lucide-react-native/icons/check";
 import { StyleSheet, View } from "react-native";
-import { showToken } from "@/components/show-token";
-import { MAX_ELEVATION } from "@/domain/keywords";
-import { countOf, withCommas } from "@/domain/wording";
+import { showToken } from "@/components/navigation/show-token";
+import { MAX_ELEVATION } from "@/core/domain/ranking/keywords";
+import { countOf, withCommas } from "@/core/domain/text/wording";
 import { elevationColor, FieldError, IconButton, Menu, type MenuItem, ProgressBar, space, Text, Touchable } from "@/ui";
-import type { KeywordRow } from "@/workspace/keywords/queries";
+import type { KeywordRow } from "@/core";
 import { ElevationField, useElevationForm } from "./elevation-field";
 import { Trend, trendWords } from "./trend";
 

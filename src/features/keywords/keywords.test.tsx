@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { addOutline } from "@/workspace/add-tasks";
-import { editTask } from "@/workspace/edit-tasks";
+import { addOutline } from "@/core/workspace/tasks/add-tasks";
+import { editTask } from "@/core/workspace/tasks/edit-tasks";
 import { disk, renderApp } from "@test/support/app";
 import { buyPro } from "@test/support/pro";
 

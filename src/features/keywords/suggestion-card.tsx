@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useCommand } from "@/components/use-command";
-import { MAX_ELEVATION } from "@/domain/keywords";
-import type { Suggestion } from "@/domain/refit";
-import { countOf } from "@/domain/wording";
+import { useCommand } from "@/components/commands/use-command";
+import { MAX_ELEVATION } from "@/core/domain/ranking/keywords";
+import type { Suggestion } from "@/core/domain/learning/refit";
+import { countOf } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { Button, Card, elevationColor, ProgressBar, Sheet, space, Text, useToast } from "@/ui";
-import { acceptSuggestion, declineSuggestion, suggestionQuery } from "@/workspace/keywords/learning";
+import { acceptSuggestion, declineSuggestion, suggestionQuery } from "@/core";
 import { Trend } from "./trend";
 
 /** A keyword whose elevation would change by this much is named as out of place. */

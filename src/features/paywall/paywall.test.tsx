@@ -1,8 +1,8 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import type { Billing } from "@/billing/billing";
-import { addTask } from "@/workspace/add-tasks";
+import type { Billing } from "@/core/billing/billing";
+import { addTask } from "@/core/workspace/tasks/add-tasks";
 import { type AppOptions, renderApp } from "@test/support/app";
 import { buyPro } from "@test/support/pro";
 

@@ -1,9 +1,8 @@
 import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 
-import { type Offer, PERIOD_NAMES, planName, priceWords, type Product } from "@/billing/billing";
-import { coverage } from "@/billing/entitlement";
-import { FREE_KEYWORD_LIMIT } from "@/domain/keywords";
+import { coverage, type Offer, PERIOD_NAMES, planName, priceWords, type Product } from "@/core";
+import { FREE_KEYWORD_LIMIT } from "@/core/domain/ranking/keywords";
 import { useEntitlement } from "@/runtime/use-entitlement";
 import { Card, type ColorName, Heading, Icon, makeStyles, radius, space, Text, Touchable } from "@/ui";
 

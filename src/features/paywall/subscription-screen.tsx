@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 
-import { isSubscription, PERIOD_NAMES, planName, priceWords } from "@/billing/billing";
-import { goBack } from "@/components/go-back";
-import { FREE_KEYWORD_LIMIT } from "@/domain/keywords";
+import { isSubscription, PERIOD_NAMES, planName, priceWords } from "@/core";
+import { goBack } from "@/components/navigation/go-back";
+import { FREE_KEYWORD_LIMIT } from "@/core/domain/ranking/keywords";
 import { useServices } from "@/runtime/provider";
 import { useEntitlement } from "@/runtime/use-entitlement";
 import { ListRow, ListSection, Screen, Text } from "@/ui";

@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { useState } from "react";
 
-import { goBack } from "@/components/go-back";
-import { useCommand } from "@/components/use-command";
-import { countOf } from "@/domain/wording";
+import { goBack } from "@/components/navigation/go-back";
+import { useCommand } from "@/components/commands/use-command";
+import { countOf } from "@/core/domain/text/wording";
 import { reportError } from "@/runtime/monitoring";
 import { useServices } from "@/runtime/provider";
 import { useSignedIn } from "@/runtime/use-sync";
 import { useDialog, useToast } from "@/ui";
-import { trackKeywords } from "@/workspace/keywords/tracking";
+import { trackKeywords } from "@/core";
 
 export const RESTORE = "restore";
 const TIME_TO_DECIDE_MS = 20_000;

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import type { Offer } from "@/billing/billing";
+import type { Offer } from "@/core";
 import { useServices } from "@/runtime/provider";
 
 export function useOffers(): UseQueryResult<Offer[]> {

@@ -3,10 +3,10 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { DUE_LABELS, STATUS_LABELS } from "@/components/filter-words";
-import { keepFocusInField } from "@/components/use-token-completion";
-import { withToken, withTypedTokens } from "@/domain/filter";
-import type { Filter, StatusChip } from "@/domain/records";
-import { SIGILS, type TokenKind } from "@/domain/tokens";
+import { keepFocusInField } from "@/components/quick-add/use-token-completion";
+import { withToken, withTypedTokens } from "@/core/domain/records/filter";
+import type { Filter, StatusChip } from "@/core/domain/records/records";
+import { SIGILS, type TokenKind } from "@/core/domain/text/tokens";
 import { Chip, makeStyles, space, useWide } from "@/ui";
 import { finished, withoutName, type HalfTyped, type KnownNames } from "./typed-filter";
 

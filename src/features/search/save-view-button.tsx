@@ -2,12 +2,12 @@ import { router } from "expo-router";
 import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
 import Lock from "lucide-react-native/icons/lock";
 import { filterWords } from "@/components/filter-words";
-import { useCommand } from "@/components/use-command";
-import type { Filter } from "@/domain/records";
+import { useCommand } from "@/components/commands/use-command";
+import type { Filter } from "@/core/domain/records/records";
 import { useWorkspace } from "@/runtime/provider";
 import { useEntitlement } from "@/runtime/use-entitlement";
 import { Button, useDialog } from "@/ui";
-import { saveView } from "@/workspace/views";
+import { saveView } from "@/core";
 
 export function SaveViewButton({ filter }: { filter: Filter }) {
   const workspace = useWorkspace();

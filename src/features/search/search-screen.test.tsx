@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor, within } from "@testing-library/react-native";
-import { addOutline } from "@/workspace/add-tasks";
-import { viewsQuery } from "@/workspace/views";
-import type { Workspace } from "@/workspace/workspace";
+import { addOutline } from "@/core/workspace/tasks/add-tasks";
+import { viewsQuery } from "@/core/workspace/views/views";
+import type { Workspace } from "@/core/workspace/workspace";
 import { disk, renderApp } from "@test/support/app";
 import { buyPro } from "@test/support/pro";
 

@@ -3,13 +3,13 @@ import X from "lucide-react-native/icons/x";
 import { useEffect, useRef } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 import { filterWords } from "@/components/filter-words";
-import { ListIdsContext } from "@/components/selection";
-import { TaskRowView } from "@/components/task-row-view";
-import { NO_FILTER, withTypedTokens } from "@/domain/filter";
-import { namesByElevation } from "@/domain/keywords";
-import type { Filter } from "@/domain/records";
-import { MAX_TEXT } from "@/domain/task-input";
-import { withCommas } from "@/domain/wording";
+import { ListIdsContext } from "@/components/lists/selection";
+import { TaskRowView } from "@/components/task-row/task-row-view";
+import { NO_FILTER, withTypedTokens } from "@/core/domain/records/filter";
+import { namesByElevation } from "@/core/domain/ranking/keywords";
+import type { Filter } from "@/core/domain/records/records";
+import { MAX_TEXT } from "@/core/domain/records/task-input";
+import { withCommas } from "@/core/domain/text/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { usePaged } from "@/runtime/use-paged";
 import { useKeywords } from "@/runtime/use-workspace-state";
@@ -26,8 +26,7 @@ import {
   WindowedList,
   type WindowedListHandle,
 } from "@/ui";
-import { tagNamesQuery } from "@/workspace/keywords/queries";
-import { matchCountQuery, searchQuery } from "@/workspace/search";
+import { matchCountQuery, searchQuery, tagNamesQuery } from "@/core";
 import { FilterChips } from "./filter-chips";
 import { SaveViewButton } from "./save-view-button";
 import { bestGuess, finished, halfTypedIn } from "./typed-filter";

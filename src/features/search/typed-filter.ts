@@ -1,7 +1,7 @@
-import { withToken } from "@/domain/filter";
-import type { Filter } from "@/domain/records";
-import { suggestNames } from "@/domain/suggestions";
-import { findTokens, type Token, tokenAtCaret, type TokenKind, withoutTokens } from "@/domain/tokens";
+import { withToken } from "@/core/domain/records/filter";
+import type { Filter } from "@/core/domain/records/records";
+import { suggestNames } from "@/core/domain/learning/suggestions";
+import { findTokens, type Token, tokenAtCaret, type TokenKind, withoutTokens } from "@/core/domain/text/tokens";
 
 export type KnownNames = Record<TokenKind, readonly string[]>;
 

@@ -1,9 +1,9 @@
 import { useNavigation } from "expo-router";
 import { useRoute } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useState } from "react";
-import { fromParams, toParams, type FilterParams } from "@/components/filter-address";
-import { NO_FILTER } from "@/domain/filter";
-import type { Filter } from "@/domain/records";
+import { fromParams, toParams, type FilterParams } from "@/components/navigation/filter-address";
+import { NO_FILTER } from "@/core/domain/records/filter";
+import type { Filter } from "@/core/domain/records/records";
 
 /** A new address renders every navigator again, so it waits for a pause in the typing. */
 const PAUSE_MS = 250;

@@ -1,12 +1,12 @@
 import { instantWords } from "@/components/date-words";
-import { ExportButtons } from "@/components/export-buttons";
-import { ImportButton } from "@/components/import/import-button";
-import { useExport } from "@/components/use-export";
+import { ExportButtons } from "@/components/transfer/export-buttons";
+import { ImportButton } from "@/components/transfer/import-button";
+import { useExport } from "@/components/transfer/use-export";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useToday } from "@/runtime/use-workspace-state";
-import { LAST_EXPORT } from "@/transfer/export/export-workspace";
+import { LAST_EXPORT } from "@/core/transfer/export";
 import { ListRow, ListSection } from "@/ui";
-import { localValueQuery } from "@/workspace/query";
+import { localValueQuery } from "@/core";
 
 import { PersistenceRow } from "./persistence-row";
 import { SettingRow } from "./setting-row";

@@ -1,9 +1,9 @@
-import { useCommand } from "@/components/use-command";
-import { WEEKDAYS, type Settings, type WeekStart } from "@/domain/settings";
+import { useCommand } from "@/components/commands/use-command";
+import { WEEKDAYS, type Settings, type WeekStart } from "@/core/domain/records/settings";
 import { useWorkspace } from "@/runtime/provider";
 import { useSettings } from "@/runtime/use-live-query";
 import { ListRow, ListSection, Segmented, useDialog, useToast } from "@/ui";
-import { changeSettings } from "@/workspace/settings";
+import { changeSettings } from "@/core";
 
 import { SettingRow } from "./setting-row";
 

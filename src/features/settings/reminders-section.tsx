@@ -2,14 +2,12 @@ import { useEffect, useState } from "react";
 import { AppState, Linking } from "react-native";
 
 import { timeWords } from "@/components/date-words";
-import { useCommand } from "@/components/use-command";
-import { morningOf } from "@/domain/snooze";
+import { useCommand } from "@/components/commands/use-command";
+import { morningOf } from "@/core/domain/dates/snooze";
 import { useServices } from "@/runtime/provider";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { Button, ListRow, ListSection, Switch, useToast } from "@/ui";
-import { localValueQuery } from "@/workspace/query";
-import { type Permission, REMINDERS_ON } from "@/workspace/reminders";
-import { setLocalValue } from "@/workspace/settings";
+import { localValueQuery, type Permission, REMINDERS_ON, setLocalValue } from "@/core";
 
 const ON_A_PHONE = {
   unasked: "Reminders cannot ring until you allow notifications.",

@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
 
-import { tierName } from "@/billing/entitlement";
+import { tierName } from "@/core";
 import { useEntitlement } from "@/runtime/use-entitlement";
 import { useSignedIn } from "@/runtime/use-sync";
 import { ListRow, ListSection, Screen, Text } from "@/ui";

@@ -3,8 +3,8 @@ import * as expo from "expo";
 import { shareAsync } from "expo-sharing";
 import Share from "react-native-share";
 
-import { addTask } from "@/workspace/add-tasks";
-import { readSettings } from "@/workspace/settings";
+import { addTask } from "@/core/workspace/tasks/add-tasks";
+import { readSettings } from "@/core/workspace/settings";
 import { disk, renderApp } from "@test/support/app";
 import { cache, readCached } from "@test/support/expo-file-system";
 import { buyPro } from "@test/support/pro";

@@ -1,9 +1,9 @@
 import { router, useSegments } from "expo-router";
 import { useEffect, useRef, useState } from "react";
-import { goBack } from "@/components/go-back";
-import { focusRow, rowAround, rowsNear, shownElement } from "@/components/row-focus";
-import { useSelection } from "@/components/selection";
-import { useCommand } from "@/components/use-command";
+import { goBack } from "@/components/navigation/go-back";
+import { focusRow, rowAround, rowsNear, shownElement } from "@/components/task-row/row-focus";
+import { useSelection } from "@/components/lists/selection";
+import { useCommand } from "@/components/commands/use-command";
 import { useMenu } from "@/ui";
 import { destinations } from "./destinations";
 import { KeyList } from "./key-list";

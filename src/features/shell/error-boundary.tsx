@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from "react";
 
-import { ExportButtons } from "@/components/export-buttons";
-import { useExport } from "@/components/use-export";
+import { ExportButtons } from "@/components/transfer/export-buttons";
+import { useExport } from "@/components/transfer/use-export";
 import { reloadApp, reportError } from "@/runtime/monitoring";
 import { Button, Failed, Screen } from "@/ui";
 

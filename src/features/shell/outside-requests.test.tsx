@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "@test/support/app";
 import { centre } from "@test/support/expo-notifications";
-import { addTask } from "@/workspace/add-tasks";
-import { completeTasks } from "@/workspace/completion";
-import { editTask } from "@/workspace/edit-tasks";
+import { addTask } from "@/core/workspace/tasks/add-tasks";
+import { completeTasks } from "@/core/workspace/tasks/completion";
+import { editTask } from "@/core/workspace/tasks/edit-tasks";
 
 const mockPhone = { backgroundWork: async () => 0, pressQuickAction: (_: object) => {} };
 jest.mock("expo-task-manager", () => ({ defineTask: (_, work) => (mockPhone.backgroundWork = work) }));

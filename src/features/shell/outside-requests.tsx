@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
-import { useOpenTask } from "@/components/use-open-task";
-import { useTaskActions } from "@/components/use-task-actions";
+import { useOpenTask } from "@/components/navigation/use-open-task";
+import { useTaskActions } from "@/components/commands/use-task-actions";
 import { useServices } from "@/runtime/provider";
 import { quickAction } from "@/runtime/quick-action";
 import { useToast } from "@/ui";
-import type { ReminderResponse } from "@/workspace/reminders";
+import type { ReminderResponse } from "@/core";
 
 const REMINDER_ON_SCREEN_MS = 60_000;
 

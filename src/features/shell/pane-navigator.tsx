@@ -1,7 +1,7 @@
 import { Navigator } from "expo-router";
 import { Activity } from "react";
 import { View } from "react-native";
-import { goBack } from "@/components/go-back";
+import { goBack } from "@/components/navigation/go-back";
 import { makeStyles, PlacementContext, useWide } from "@/ui";
 import { NavigatorContent } from "./navigator-content";
 import { TabsCoveredContext } from "./tabs-layout";

@@ -1,8 +1,8 @@
 import { SplashScreen } from "expo-router";
 import { useEffect, type ReactNode } from "react";
-import { RowToolsProvider } from "@/components/row-tools";
-import { SelectionProvider } from "@/components/selection";
-import { OpenTaskIdContext, useAddressedTaskId } from "@/components/use-open-task";
+import { RowToolsProvider } from "@/components/task-row/row-tools";
+import { SelectionProvider } from "@/components/lists/selection";
+import { OpenTaskIdContext, useAddressedTaskId } from "@/components/navigation/use-open-task";
 import { startMonitoring } from "@/runtime/monitoring";
 import { ServicesProvider } from "@/runtime/provider";
 import { useSettings } from "@/runtime/use-live-query";

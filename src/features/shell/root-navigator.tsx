@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import { useState } from "react";
 import { Dimensions } from "react-native";
-import { goBack } from "@/components/go-back";
+import { goBack } from "@/components/navigation/go-back";
 import { PlacementContext, useTheme } from "@/ui";
 import { PaneNavigator } from "./pane-navigator";
 

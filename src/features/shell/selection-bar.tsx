@@ -10,10 +10,10 @@ import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
 import { BackHandler, View } from "react-native";
-import { useSelected, useSelection } from "@/components/selection";
-import { useBulkActions } from "@/components/use-bulk-actions";
-import { useTaskActions } from "@/components/use-task-actions";
-import { withCommas } from "@/domain/wording";
+import { useSelected, useSelection } from "@/components/lists/selection";
+import { useBulkActions } from "@/components/commands/use-bulk-actions";
+import { useTaskActions } from "@/components/commands/use-task-actions";
+import { withCommas } from "@/core/domain/text/wording";
 import { IconButton, makeStyles, radius, space, Text, useMenu, type Glyph } from "@/ui";
 import { useKeyDown } from "./use-key-down";
 

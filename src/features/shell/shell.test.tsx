@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { disk, launchApp, renderApp } from "@test/support/app";
-import { addTask } from "@/workspace/add-tasks";
+import { addTask } from "@/core/workspace/tasks/add-tasks";
 
 const heading = (name: string) => screen.findByRole("heading", { name });
 

@@ -8,7 +8,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { Icon, makeStyles, radius, space, TARGET, Text, Touchable } from "@/ui";
-import { viewsQuery } from "@/workspace/views";
+import { viewsQuery } from "@/core";
 import { destinations, type Destination } from "./destinations";
 import { KeyList } from "./key-list";
 import { NavLink } from "./nav-link";

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
-import { keyOf } from "@/components/key-of";
+import { keyOf } from "@/components/lists/key-of";
 
 export interface KeyPress {
   /** Letters are in lower case. */

@@ -1,8 +1,8 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
-import { useOpenTask } from "@/components/use-open-task";
+import { useOpenTask } from "@/components/navigation/use-open-task";
 import { Icon, radius, space, TARGET, Text, Touchable } from "@/ui";
-import type { TaskDetail } from "@/workspace/task-queries";
+import type { TaskDetail } from "@/core";
 
 export function AncestorPath({ ancestors }: Pick<TaskDetail, "ancestors">) {
   const openTask = useOpenTask();

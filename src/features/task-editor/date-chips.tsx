@@ -2,11 +2,11 @@ import Calendar from "lucide-react-native/icons/calendar";
 import Moon from "lucide-react-native/icons/moon";
 import { StyleSheet, View } from "react-native";
 import { dueWords, instantWords } from "@/components/date-words";
-import { useDuePicker } from "@/components/use-due-picker";
-import { useSnoozePicker } from "@/components/use-snooze-picker";
+import { useDuePicker } from "@/components/commands/use-due-picker";
+import { useSnoozePicker } from "@/components/commands/use-snooze-picker";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Chip, FieldError, space } from "@/ui";
-import type { TaskDetail } from "@/workspace/task-queries";
+import type { TaskDetail } from "@/core";
 import { RepeatChip } from "./repeat-chip";
 import type { TaskForm } from "./use-task-form";
 

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { TaskRowView } from "@/components/task-row-view";
-import { useOpenTask } from "@/components/use-open-task";
-import { withCommas } from "@/domain/wording";
+import { TaskRowView } from "@/components/task-row/task-row-view";
+import { useOpenTask } from "@/components/navigation/use-open-task";
+import { withCommas } from "@/core/domain/text/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { usePaged } from "@/runtime/use-paged";
 import { Button, makeStyles, Sheet, space, WindowedList } from "@/ui";
-import { doneSubtasksQuery } from "@/workspace/task-queries";
+import { doneSubtasksQuery } from "@/core";
 
 const LATEST = { offset: 0, limit: 8 };
 

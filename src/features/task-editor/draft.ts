@@ -1,6 +1,6 @@
-import type { Task } from "@/domain/records";
-import { sameValue } from "@/domain/stamps";
-import type { TaskEdit } from "@/workspace/edit-tasks";
+import type { Task } from "@/core/domain/records/records";
+import { sameValue } from "@/core/domain/merge/stamps";
+import type { TaskEdit } from "@/core";
 
 export type Values = Required<TaskEdit>;
 export type Field = keyof Values;

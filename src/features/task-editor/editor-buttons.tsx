@@ -2,9 +2,9 @@ import Check from "lucide-react-native/icons/check";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { use } from "react";
 import { View } from "react-native";
-import { goBack } from "@/components/go-back";
-import { useTaskActions } from "@/components/use-task-actions";
-import type { Task } from "@/domain/records";
+import { goBack } from "@/components/navigation/go-back";
+import { useTaskActions } from "@/components/commands/use-task-actions";
+import type { Task } from "@/core/domain/records/records";
 import { Button, FieldError, makeStyles, PlacementContext, space, useToast } from "@/ui";
 import type { TaskForm } from "./use-task-form";
 

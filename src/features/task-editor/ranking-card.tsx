@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { TokenText } from "@/components/token-text";
-import { useCommand } from "@/components/use-command";
-import { toPoints } from "@/domain/score";
-import { ordinal } from "@/domain/wording";
+import { TokenText } from "@/components/task-row/token-text";
+import { useCommand } from "@/components/commands/use-command";
+import { toPoints } from "@/core/domain/ranking/score";
+import { ordinal } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { Button, Card, makeStyles, space, Text } from "@/ui";
-import { resetBias } from "@/workspace/edit-tasks";
-import type { TaskDetail } from "@/workspace/task-queries";
+import { resetBias, type TaskDetail } from "@/core";
 
 /** One to three decimals: enough to show what a drag did. */
 const figure = (points: number): string =>

@@ -3,16 +3,16 @@ import RepeatIcon from "lucide-react-native/icons/repeat";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useState } from "react";
-import { useCommand } from "@/components/use-command";
-import { useTaskActions } from "@/components/use-task-actions";
-import { dayOf, parseDue } from "@/domain/due";
-import type { Repeat, Task } from "@/domain/records";
-import { commonRepeats } from "@/domain/repeat/form";
-import { repeatInWords } from "@/domain/repeat/words";
+import { useCommand } from "@/components/commands/use-command";
+import { useTaskActions } from "@/components/commands/use-task-actions";
+import { dayOf, parseDue } from "@/core/domain/dates/due";
+import type { Repeat, Task } from "@/core/domain/records/records";
+import { commonRepeats } from "@/core/domain/dates/repeat/form";
+import { repeatInWords } from "@/core/domain/dates/repeat/words";
 import { useWorkspace } from "@/runtime/provider";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Chip, type MenuItem, useMenu } from "@/ui";
-import { setRepeat } from "@/workspace/repeats/commands";
+import { setRepeat } from "@/core";
 import { RepeatSheet } from "./repeat-sheet";
 
 export function RepeatChip({ task: { id, dueAt, repeat } }: { task: Task }) {

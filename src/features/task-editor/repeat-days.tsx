@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { monthlyRules, ruleOnDay } from "@/domain/repeat/form";
-import { formatRule, namesItsDays, onWeekdays, type Rule } from "@/domain/repeat/rule";
-import { repeatInWords, WEEKDAY_NAMES } from "@/domain/repeat/words";
+import { monthlyRules, ruleOnDay } from "@/core/domain/dates/repeat/form";
+import { formatRule, namesItsDays, onWeekdays, type Rule } from "@/core/domain/dates/repeat/rule";
+import { repeatInWords, WEEKDAY_NAMES } from "@/core/domain/dates/repeat/words";
 import { useSettings } from "@/runtime/use-live-query";
 import { Chip, makeStyles, radius, space, TARGET, Text, Touchable } from "@/ui";
 

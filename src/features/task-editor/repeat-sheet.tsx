@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Repeat } from "@/domain/records";
-import { Refusal } from "@/domain/refusal";
-import { formOf, type RepeatForm, repeatOf, withBasis } from "@/domain/repeat/form";
-import { UNITS } from "@/domain/repeat/rule";
+import type { Repeat } from "@/core/domain/records/records";
+import { Refusal } from "@/core/domain/refusal";
+import { formOf, type RepeatForm, repeatOf, withBasis } from "@/core/domain/dates/repeat/form";
+import { UNITS } from "@/core/domain/dates/repeat/rule";
 import { Button, DateInput, FieldError, FieldLabel, Segmented, Sheet, space, TextField } from "@/ui";
 import { RepeatDays } from "./repeat-days";
 import { RepeatSummary } from "./repeat-summary";

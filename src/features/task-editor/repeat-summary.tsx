@@ -1,10 +1,10 @@
 import { View } from "react-native";
 import { fullDueWords } from "@/components/date-words";
-import { parseDue } from "@/domain/due";
-import type { Calendar } from "@/domain/load-calendar";
-import type { Repeat } from "@/domain/records";
-import { parseRule } from "@/domain/repeat/rule";
-import { repeatInWords } from "@/domain/repeat/words";
+import { parseDue } from "@/core/domain/dates/due";
+import type { Calendar } from "@/core/domain/dates/load-calendar";
+import type { Repeat } from "@/core/domain/records/records";
+import { parseRule } from "@/core/domain/dates/repeat/rule";
+import { repeatInWords } from "@/core/domain/dates/repeat/words";
 import { useCalendar } from "@/runtime/use-calendar";
 import { useToday } from "@/runtime/use-workspace-state";
 import { makeStyles, radius, space, Text } from "@/ui";

@@ -1,8 +1,6 @@
-import { Refusal } from "@/domain/refusal";
-import { checkedNotes, checkedText } from "@/domain/task-input";
-import { editTask, type TaskEdit } from "@/workspace/edit-tasks";
-import type { Linked } from "@/workspace/link-tokens";
-import type { Outcome, Workspace } from "@/workspace/workspace";
+import { Refusal } from "@/core/domain/refusal";
+import { checkedNotes, checkedText } from "@/core/domain/records/task-input";
+import { editTask, type Linked, type Outcome, type TaskEdit, type Workspace } from "@/core";
 import { type Draft, type Field, fieldsOf, only, unsavedFields } from "./draft";
 
 /** `form` is for a failure that belongs to no field. */

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useRanked } from "@/components/ranked-list";
+import { useRanked } from "@/components/lists/ranked-list";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { Button, Empty, Failed, Loading, Screen } from "@/ui";
-import { taskDetailQuery } from "@/workspace/task-queries";
+import { taskDetailQuery } from "@/core";
 import { TaskEditor } from "./task-editor";
 
 export function TaskEditorScreen() {

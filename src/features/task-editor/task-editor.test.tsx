@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { AppState } from "react-native";
-import { newTask } from "@/domain/new-records";
-import type { Task } from "@/domain/records";
-import { linkTokens } from "@/workspace/link-tokens";
-import { deleteTasks } from "@/workspace/deletion";
-import { editTask, type TaskEdit } from "@/workspace/edit-tasks";
+import { newTask } from "@/core/domain/records/new-records";
+import type { Task } from "@/core/domain/records/records";
+import { linkTokens } from "@/core/workspace/tasks/link-tokens";
+import { deleteTasks } from "@/core/workspace/tasks/deletion";
+import { editTask, type TaskEdit } from "@/core/workspace/tasks/edit-tasks";
 import { disk, pickNatively, renderApp } from "@test/support/app";
 import { NOW } from "@test/support/workspace";
 

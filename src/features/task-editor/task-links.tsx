@@ -1,8 +1,8 @@
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Mail from "lucide-react-native/icons/mail";
 import { StyleSheet, View } from "react-native";
-import { openLink } from "@/components/token-text";
-import { findLinks } from "@/domain/links";
+import { openLink } from "@/components/task-row/token-text";
+import { findLinks } from "@/core/domain/text/links";
 import { Chip, space } from "@/ui";
 
 const MOST = 20;

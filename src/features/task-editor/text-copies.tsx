@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { useCommand } from "@/components/use-command";
-import { useKeywordLimit } from "@/components/use-keyword-limit";
+import { useCommand } from "@/components/commands/use-command";
+import { useKeywordLimit } from "@/components/commands/use-keyword-limit";
 import { useWorkspace } from "@/runtime/provider";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { Button, Card, space, Text } from "@/ui";
-import { dismissCopy, restoreCopy, textCopiesQuery } from "@/workspace/text-copies";
+import { dismissCopy, restoreCopy, textCopiesQuery } from "@/core";
 
 /** The versions of the text or the notes that another edit replaced. */
 export function TextCopies({ taskId, saveForm }: { taskId: string; saveForm: () => Promise<boolean> }) {

@@ -1,7 +1,7 @@
 import { useId, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { TokenInput } from "@/components/token-input";
-import { useTokenCompletion } from "@/components/use-token-completion";
+import { TokenInput } from "@/components/quick-add/token-input";
+import { useTokenCompletion } from "@/components/quick-add/use-token-completion";
 import { FieldError, Input, space, TARGET, Text, typography } from "@/ui";
 import type { TaskForm } from "./use-task-form";
 

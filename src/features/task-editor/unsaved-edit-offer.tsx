@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
-import { useOpenTaskId } from "@/components/use-open-task";
+import { useOpenTaskId } from "@/components/navigation/use-open-task";
 import { useWorkspace } from "@/runtime/provider";
 import { useDraft } from "@/runtime/use-draft";
 import { type ToastAction, useToast } from "@/ui";

@@ -1,11 +1,11 @@
 import { useRef, useState } from "react";
-import { useCommand } from "@/components/use-command";
-import { useKeywordLimit } from "@/components/use-keyword-limit";
-import type { Task } from "@/domain/records";
+import { useCommand } from "@/components/commands/use-command";
+import { useKeywordLimit } from "@/components/commands/use-keyword-limit";
+import type { Task } from "@/core/domain/records/records";
 import { useWorkspace } from "@/runtime/provider";
 import { useDraft } from "@/runtime/use-draft";
 import { useToast } from "@/ui";
-import type { TaskEdit } from "@/workspace/edit-tasks";
+import type { TaskEdit } from "@/core";
 import * as drafts from "./draft";
 import { type Errors, errorsIn, saveDraft } from "./save-draft";
 import { openTaskAction, UNSAVED_TOAST } from "./unsaved-edit-offer";

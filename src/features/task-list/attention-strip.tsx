@@ -3,18 +3,13 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { View } from "react-native";
-import { RescheduleButton } from "@/components/reschedule-button";
-import { TaskRowView } from "@/components/task-row-view";
-import { useMoves } from "@/components/use-moves";
-import { withCommas } from "@/domain/wording";
+import { RescheduleButton } from "@/components/commands/reschedule-button";
+import { TaskRowView } from "@/components/task-row/task-row-view";
+import { useMoves } from "@/components/commands/use-moves";
+import { withCommas } from "@/core/domain/text/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { Button, Heading, Icon, makeStyles, radius, space, TARGET, Text, Touchable } from "@/ui";
-import {
-  ATTENTION_KINDS,
-  attentionCountsQuery,
-  attentionRowsQuery,
-  type AttentionKind,
-} from "@/workspace/task-queries";
+import { ATTENTION_KINDS, attentionCountsQuery, type AttentionKind, attentionRowsQuery } from "@/core";
 
 const WORDS: Record<AttentionKind, { counted: string; heading: string }> = {
   overdue: { counted: "overdue", heading: "Overdue" },

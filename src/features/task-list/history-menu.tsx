@@ -1,6 +1,6 @@
 import Redo2 from "lucide-react-native/icons/redo-2";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { useCommand } from "@/components/use-command";
+import { useCommand } from "@/components/commands/use-command";
 import { useWorkspace } from "@/runtime/provider";
 import { Menu } from "@/ui";
 

@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import Wind from "lucide-react-native/icons/wind";
 import { StyleSheet, View } from "react-native";
-import { ImportButton } from "@/components/import/import-button";
+import { ImportButton } from "@/components/transfer/import-button";
 import { instantWords } from "@/components/date-words";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useSignedIn } from "@/runtime/use-sync";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Button, Empty } from "@/ui";
-import { offListQuery } from "@/workspace/day-queries";
+import { offListQuery } from "@/core";
 
 /** `token` is the keyword or tag that the list is filtered by. */
 export function NoTasks({ token }: { token?: string }) {

@@ -1,14 +1,12 @@
 import { router } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
-import { useCommand } from "@/components/use-command";
+import { useCommand } from "@/components/commands/use-command";
 import { useWorkspace } from "@/runtime/provider";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useWorkspaceState } from "@/runtime/use-workspace-state";
 import { Button, IconButton, makeStyles, radius, space, Text, useToast } from "@/ui";
-import { isReadyForQuickStart, QUICK_START_OFFERED } from "@/workspace/keywords/quick-start";
-import { localValueQuery } from "@/workspace/query";
-import { setLocalValue } from "@/workspace/settings";
+import { isReadyForQuickStart, localValueQuery, QUICK_START_OFFERED, setLocalValue } from "@/core";
 
 /** Stays above the list until it is answered, once, either way. */
 export function QuickStartOffer() {

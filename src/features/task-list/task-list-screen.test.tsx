@@ -4,8 +4,8 @@ import * as Haptics from "expo-haptics";
 import { Linking } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { addOutline, addTask } from "@/workspace/add-tasks";
-import { setElevation } from "@/workspace/keywords/elevation";
+import { addOutline, addTask } from "@/core/workspace/tasks/add-tasks";
+import { setElevation } from "@/core/workspace/keywords/elevation";
 
 const NOW = "2027-03-10T10:00:00+01:00";
 const listWith = (...lines: string[]) =>

@@ -1,13 +1,13 @@
 import type { RefObject } from "react";
-import type { RankedListHandle } from "@/components/ranked-list";
-import type { Added } from "@/components/use-add-tasks";
-import { useCommand } from "@/components/use-command";
-import { useMoves } from "@/components/use-moves";
-import { useOpenTask } from "@/components/use-open-task";
-import type { Filter } from "@/domain/records";
-import { ordinal } from "@/domain/wording";
+import type { RankedListHandle } from "@/components/lists/ranked-list";
+import type { Added } from "@/components/quick-add/use-add-tasks";
+import { useCommand } from "@/components/commands/use-command";
+import { useMoves } from "@/components/commands/use-moves";
+import { useOpenTask } from "@/components/navigation/use-open-task";
+import type { Filter } from "@/core/domain/records/records";
+import { ordinal } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
-import { positionOf } from "@/workspace/task-queries";
+import { positionOf } from "@/core";
 
 /** Says where a new task landed, and offers ways to it if that is out of sight. */
 export function useLanding(

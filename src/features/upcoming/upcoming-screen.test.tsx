@@ -1,5 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { addTask } from "@/workspace/add-tasks";
+import { addTask } from "@/core/workspace/tasks/add-tasks";
 import { renderApp } from "@test/support/app";
 
 test("overdue tasks come first, a subtask names its parent, and ticking the last task empties the screen", async () => {

@@ -1,13 +1,13 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { StyleSheet } from "react-native";
-import { DayHeading, DayList, GroupHeading } from "@/components/day-list";
-import { RescheduleButton } from "@/components/reschedule-button";
-import { TaskRowView } from "@/components/task-row-view";
-import { OVERDUE, UPCOMING_DAYS } from "@/domain/day-groups";
-import { countOf } from "@/domain/wording";
+import { DayHeading, DayList, GroupHeading } from "@/components/lists/day-list";
+import { RescheduleButton } from "@/components/commands/reschedule-button";
+import { TaskRowView } from "@/components/task-row/task-row-view";
+import { OVERDUE, UPCOMING_DAYS } from "@/core/domain/dates/day-groups";
+import { countOf } from "@/core/domain/text/wording";
 import { usePaged } from "@/runtime/use-paged";
 import { Empty, Screen, space, Text } from "@/ui";
-import { upcomingQuery, type UpcomingPage } from "@/workspace/day-queries";
+import { type UpcomingPage, upcomingQuery } from "@/core";
 
 export function UpcomingScreen() {
   const paged = usePaged(upcomingQuery);

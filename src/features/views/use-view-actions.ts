@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import Search from "lucide-react-native/icons/search";
 import Trash from "lucide-react-native/icons/trash";
-import { toParams } from "@/components/filter-address";
-import { useCommand } from "@/components/use-command";
-import type { SavedView } from "@/domain/records";
+import { toParams } from "@/components/navigation/filter-address";
+import { useCommand } from "@/components/commands/use-command";
+import type { SavedView } from "@/core/domain/records/records";
 import { useWorkspace } from "@/runtime/provider";
 import { useEntitlement } from "@/runtime/use-entitlement";
 import { useDialog, type MenuItem } from "@/ui";
-import { deleteView, renameView } from "@/workspace/views";
+import { deleteView, renameView } from "@/core";
 
 /** A view's menu, with `moves` in the middle. Without Pro it offers nothing that changes the view. */
 export function useViewActions(onDeleted?: () => void): (view: SavedView, moves?: MenuItem[]) => MenuItem[] {

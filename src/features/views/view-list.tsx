@@ -5,8 +5,8 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import { useState } from "react";
 import { View } from "react-native";
 import { filterWords } from "@/components/filter-words";
-import { useCommand } from "@/components/use-command";
-import type { SavedView } from "@/domain/records";
+import { useCommand } from "@/components/commands/use-command";
+import type { SavedView } from "@/core/domain/records/records";
 import { useWorkspace } from "@/runtime/provider";
 import { useEntitlement } from "@/runtime/use-entitlement";
 import {
@@ -20,7 +20,7 @@ import {
   WindowedList,
   type MenuItem,
 } from "@/ui";
-import { moveView } from "@/workspace/views";
+import { moveView } from "@/core";
 import { ReadOnlyNotice } from "./read-only-notice";
 import { useViewActions } from "./use-view-actions";
 

@@ -1,14 +1,14 @@
 import Bookmark from "lucide-react-native/icons/bookmark";
-import { GroupHeading } from "@/components/day-list";
-import { ListIdsContext } from "@/components/selection";
-import { TaskRowView } from "@/components/task-row-view";
-import { useDragOrder } from "@/components/use-drag-order";
-import { useMoves } from "@/components/use-moves";
-import type { Filter } from "@/domain/records";
-import type { TaskRow } from "@/domain/task-row";
+import { GroupHeading } from "@/components/lists/day-list";
+import { ListIdsContext } from "@/components/lists/selection";
+import { TaskRowView } from "@/components/task-row/task-row-view";
+import { useDragOrder } from "@/components/lists/use-drag-order";
+import { useMoves } from "@/components/commands/use-moves";
+import type { Filter } from "@/core/domain/records/records";
+import type { TaskRow } from "@/core/domain/records/task-row";
 import { usePaged } from "@/runtime/use-paged";
 import { Empty, Failed, Loading, SortableList } from "@/ui";
-import { searchQuery } from "@/workspace/search";
+import { searchQuery } from "@/core";
 
 /** The heading that a row is under. Open top-level tasks come first, under none. */
 function groupOf(row: TaskRow): string | null {

@@ -3,7 +3,7 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import { useEntitlement } from "@/runtime/use-entitlement";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { Button, Empty, Failed, Loading, Screen } from "@/ui";
-import { viewsQuery } from "@/workspace/views";
+import { viewsQuery } from "@/core";
 import { ViewList } from "./view-list";
 
 export function ViewsScreen() {

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { NO_FILTER } from "@/domain/filter";
-import { drafts } from "@/platform/drafts";
-import { addOutline } from "@/workspace/add-tasks";
-import { matchCountQuery } from "@/workspace/search";
-import { saveView, viewsQuery } from "@/workspace/views";
+import { NO_FILTER } from "@/core/domain/records/filter";
+import { drafts } from "@/platform/storage/drafts";
+import { addOutline } from "@/core/workspace/tasks/add-tasks";
+import { matchCountQuery } from "@/core/workspace/lists/search";
+import { saveView, viewsQuery } from "@/core/workspace/views/views";
 import { renderApp, type AppOptions } from "@test/support/app";
 import { buyPro, lapse } from "@test/support/pro";
 

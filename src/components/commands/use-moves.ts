@@ -1,0 +1,40 @@
+import type { Direction } from "@/core/domain/learning/learn";
+import { describeLesson } from "@/core/domain/learning/lesson";
+import type { Filter } from "@/core/domain/records/records";
+import { ordinal } from "@/core/domain/text/wording";
+import { useWorkspace } from "@/runtime/provider";
+import { type Moved, moveTask, moveToEnd, moveWithoutLesson, nudgeTask, type Workspace } from "@/core";
+import { useCommand, type Commands, type Report } from "./use-command";
+
+export interface Moves {
+  past(id: string, passedId: string, direction: Direction): Promise<Moved | undefined>;
+  nudge(id: string, direction: Direction): Promise<Moved | undefined>;
+  toTop(id: string): Promise<Moved | undefined>;
+}
+
+/** Moves within the list that `filter` shows. The toast says where the task went, and what was learned. */
+export function useMoves(filter?: Filter): Moves {
+  return movesOf(useWorkspace(), useCommand(), filter);
+}
+
+// Outside the hook: the compiler gives up on a function that calls itself, and every row would then render anew.
+function movesOf(workspace: Workspace, { run }: Commands, filter: Filter | undefined): Moves {
+  function report(moved: Moved | null): Report {
+    if (!moved) return null;
+    const place = moved.position === 1 ? "the top" : ordinal(moved.position);
+    if (!moved.move) return moved.position === 1 ? "At the top" : `In ${place} place`;
+    if (!moved.lesson) return `Moved to ${place}`;
+    const { headline, detail } = describeLesson(moved.lesson);
+    return {
+      message: headline,
+      detail: `Moved to ${place} · ${detail}`,
+      actions: [{ label: "Only this task", onPress: () => void run(moveWithoutLesson(workspace, moved), report) }],
+    };
+  }
+
+  return {
+    past: (id, passedId, direction) => run(moveTask(workspace, { id, passedId, direction, filter }), report),
+    nudge: (id, direction) => run(nudgeTask(workspace, { id, direction, filter }), report),
+    toTop: (id) => run(moveToEnd(workspace, id, "up", filter), report),
+  };
+}

@@ -1,0 +1,93 @@
+import CheckCheck from "lucide-react-native/icons/check-check";
+import Check from "lucide-react-native/icons/check";
+import { dayOf } from "@/core/domain/dates/due";
+import type { Due } from "@/core/domain/records/records";
+import { countOf } from "@/core/domain/text/wording";
+import { useWorkspace } from "@/runtime/provider";
+import { haptics, useDialog } from "@/ui";
+import {
+  completeTasks,
+  countOpenSubtasks,
+  deleteTasks,
+  type OpenSubtasks,
+  reopenTask,
+  restoreTask,
+  skipOccurrence,
+  snoozeTasks,
+} from "@/core";
+import { dueWords, instantWords } from "../date-words";
+import { useCommand } from "./use-command";
+import { useSnoozePicker } from "./use-snooze-picker";
+
+/** Each asks what it needs to, reports with a toast that offers Undo, and resolves to whether it was done. */
+export interface TaskActions {
+  complete(ids: readonly string[]): Promise<boolean>;
+  reopen(id: string): Promise<boolean>;
+  snooze(ids: readonly string[]): Promise<boolean>;
+  wake(ids: readonly string[]): Promise<boolean>;
+  skip(id: string): Promise<boolean>;
+  remove(ids: readonly string[]): Promise<boolean>;
+  restore(id: string): Promise<boolean>;
+}
+
+/** "Completed", or "3 tasks completed". */
+function didTo(count: number, verb: string): string {
+  return count === 1 ? verb : `${countOf(count, "task")} ${verb.toLowerCase()}`;
+}
+
+export function useTaskActions(): TaskActions {
+  const workspace = useWorkspace();
+  const dialog = useDialog();
+  const { run } = useCommand();
+  const pickSnooze = useSnoozePicker();
+
+  async function askAboutSubtasks(ids: readonly string[]): Promise<OpenSubtasks | null> {
+    const open = await countOpenSubtasks(workspace, ids).catch(() => 0);
+    if (open === 0) return "keep";
+    return dialog.choose<OpenSubtasks>({
+      title: `Complete ${countOf(open, "open subtask")} too?`,
+      message: "Subtasks that stay open move to your task list.",
+      options: [
+        { label: "Complete all", icon: CheckCheck, value: "complete" },
+        { label: ids.length === 1 ? "Only this task" : "Only the selected tasks", icon: Check, value: "keep" },
+      ],
+    });
+  }
+
+  function whenNext([due, ...others]: readonly Due[]): string {
+    if (due === undefined) return "";
+    if (others.length > 0) return `. ${others.length + 1} will repeat`;
+    return `. Next: ${dueWords(due, dayOf(workspace.now()))}`;
+  }
+
+  return {
+    async complete(ids) {
+      const openSubtasks = await askAboutSubtasks(ids);
+      if (openSubtasks === null) return false;
+      const done = await run(completeTasks(workspace, ids, openSubtasks), ({ count, nextDues }) =>
+        count > 0 ? didTo(count, "Completed") + whenNext(nextDues) : null,
+      );
+      if (done) haptics.success();
+      return !!done;
+    },
+    reopen: async (id) => !!(await run(reopenTask(workspace, id), "Reopened")),
+    async snooze(ids) {
+      const until = await pickSnooze();
+      if (until === null) return false;
+      const report = `${didTo(ids.length, "Snoozed")} until ${instantWords(until, dayOf(workspace.now()))}`;
+      return !!(await run(snoozeTasks(workspace, ids, until), report));
+    },
+    wake: async (ids) => !!(await run(snoozeTasks(workspace, ids, null), "Back on your list")),
+    skip: async (id) => !!(await run(skipOccurrence(workspace, id), ({ nextDue }) => `Skipped${whenNext([nextDue])}`)),
+    async remove(ids) {
+      const confirmed = await dialog.confirm({
+        title: ids.length === 1 ? "Delete this task?" : `Delete ${countOf(ids.length, "task")}?`,
+        message: "Any subtasks go too. You can restore them from Recently deleted for 30 days.",
+        confirmLabel: "Delete",
+        destructive: true,
+      });
+      return confirmed && !!(await run(deleteTasks(workspace, ids), ({ count }) => didTo(count, "Deleted")));
+    },
+    restore: async (id) => !!(await run(restoreTask(workspace, id), ({ count }) => didTo(count, "Restored"))),
+  };
+}

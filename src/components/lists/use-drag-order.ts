@@ -1,0 +1,54 @@
+import { useState } from "react";
+import type { Page, TaskRow } from "@/core/domain/records/task-row";
+import { useReadsOnScreen } from "@/runtime/use-live-query";
+import type { Paged } from "@/runtime/use-paged";
+import type { Moves } from "../commands/use-moves";
+
+type Held = Page<TaskRow | undefined> & { lifted?: TaskRow; dropped?: { id: string; index: number } };
+
+export interface DragOrder {
+  total: number;
+  rowAt: (index: number) => TaskRow | undefined;
+  onLift: (index: number) => void;
+  onDrop: (from: number, to: number) => void;
+}
+
+/**
+ * The rows as a drag sees them. From the lift on they are held still, whatever arrives, and after the drop they show
+ * the dropped order until the committed one has been read.
+ */
+export function useDragOrder(paged: Paged<TaskRow>, moves: Moves): DragOrder {
+  const readsOnScreen = useReadsOnScreen();
+  const [held, setHeld] = useState<Held | null>(null);
+  const { page } = paged;
+  if (held?.dropped && paged.rowAt(held.dropped.index)?.id === held.dropped.id) setHeld(null);
+  const heldIds = new Set(held?.rows.map((row) => row?.id));
+
+  const rowAt = (index: number): TaskRow | undefined => {
+    const live = paged.rowAt(index);
+    return held?.rows[index - held.offset] ?? (heldIds.has(live?.id) ? undefined : live);
+  };
+
+  const onDrop = (from: number, to: number): void => {
+    const [moved, passed] = [held?.lifted ?? rowAt(from), rowAt(to)];
+    if (!page || !moved || !passed || from === to) return setHeld(null);
+    const step = Math.sign(to - from);
+    const isBetween = (index: number) => index >= Math.min(from, to) && index <= Math.max(from, to);
+    const droppedAt = (index: number) => (index === to ? moved : rowAt(isBetween(index) ? index + step : index));
+    const rows = page.rows.map((_, place) => droppedAt(page.offset + place));
+    const shown = { ...page, rows, dropped: { id: moved.id, index: to } };
+    setHeld(shown);
+    // The task may also fail to move, or end up elsewhere.
+    void moves
+      .past(moved.id, passed.id, step < 0 ? "up" : "down")
+      .then(readsOnScreen)
+      .then(() => setHeld((now) => (now === shown ? null : now)));
+  };
+
+  return {
+    total: (held ?? page)?.total ?? 0,
+    rowAt,
+    onLift: (index) => setHeld(page ? { ...(held ?? page), lifted: rowAt(index), dropped: undefined } : null),
+    onDrop,
+  };
+}

@@ -1,0 +1,59 @@
+import type { Filter } from "@/core/domain/records/records";
+import { namesIn } from "@/core/domain/text/tokens";
+import { countOf } from "@/core/domain/text/wording";
+import { useWorkspace } from "@/runtime/provider";
+import { useToast } from "@/ui";
+import {
+  type AddedTask,
+  addOutline,
+  addTask,
+  type LocalValue,
+  type Outcome,
+  setLocalValue,
+  type TaskInput,
+} from "@/core";
+import { useCommand } from "../commands/use-command";
+import { useKeywordLimit } from "../commands/use-keyword-limit";
+
+const TAG_HINT_SHOWN: LocalValue<boolean> = { key: "tagHintShown", initial: false };
+
+export type Added = Outcome<AddedTask>;
+
+export interface AddTasks {
+  /** Both reject if nothing was added. */
+  addOne(input: Omit<TaskInput, "parentId">): Promise<Added>;
+  addLines(pasted: string, start: string): Promise<void>;
+}
+
+/** Adding, with what the person needs to hear about the keywords and tags that they used. */
+export function useAddTasks(parentId: string | null, list?: { filter?: Filter }): AddTasks {
+  const workspace = useWorkspace();
+  const toast = useToast();
+  const { announce } = useCommand();
+  const keywordLimit = useKeywordLimit();
+
+  async function hintIfOnlyTagged(text: string): Promise<void> {
+    const { keyword, tag } = namesIn(text);
+    if (keyword.length > 0 || tag.length === 0 || (await workspace.read((db) => db.local(TAG_HINT_SHOWN)))) return;
+    await setLocalValue(workspace, TAG_HINT_SHOWN, true);
+    toast.show(`#${tag[0]} only labels a task. To rank it, write a keyword such as @${tag[0]}.`, {
+      key: "offer",
+      duration: 10_000,
+    });
+  }
+
+  return {
+    async addOne(input) {
+      const added = await addTask(workspace, { ...input, parentId }, list);
+      keywordLimit.offer(added.untracked);
+      // The task is saved, and the hint can wait for another.
+      hintIfOnlyTagged(input.text).catch(() => undefined);
+      return added;
+    },
+    async addLines(pasted, start) {
+      const added = await addOutline(workspace, pasted, parentId, start);
+      keywordLimit.offer(added.untracked);
+      announce(added, `${countOf(added.ids.length, "task")} added`);
+    },
+  };
+}

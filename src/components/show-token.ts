@@ -1,7 +1,0 @@
-import { router } from "expo-router";
-import type { Token } from "@/domain/tokens";
-
-/** Filters the Task List by a keyword or tag, for now. */
-export function showToken({ kind, name }: Pick<Token, "kind" | "name">): void {
-  router.navigate({ pathname: "/", params: { [kind]: name } });
-}

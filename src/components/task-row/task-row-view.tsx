@@ -1,0 +1,217 @@
+import Check from "lucide-react-native/icons/check";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import Moon from "lucide-react-native/icons/moon";
+import { memo, use, useState, type ReactNode } from "react";
+import type { GestureResponderEvent } from "react-native";
+import type { TaskRow } from "@/core/domain/records/task-row";
+import { useToday } from "@/runtime/use-workspace-state";
+import {
+  Checkbox,
+  Icon,
+  LONG_PRESS_MS,
+  makeStyles,
+  PlainPressable,
+  PlainView,
+  radius,
+  space,
+  Swipeable,
+  TARGET,
+  Touchable,
+  useLift,
+  useTheme,
+  type Anchor,
+} from "@/ui";
+import { useRowKeys } from "./row-keys";
+import { useRowTools } from "./row-tools";
+import { ScoreMark } from "./score-mark";
+import { ListIdsContext, useSelected, useSelection } from "../lists/selection";
+import { showToken } from "../navigation/show-token";
+import { factsOf, TaskFacts } from "./task-facts";
+import { TokenText } from "./token-text";
+import type { Moves } from "../commands/use-moves";
+import { useOpenTaskId } from "../navigation/use-open-task";
+import type { RowActionName } from "./use-row-actions";
+
+export interface TaskRowViewProps {
+  row: TaskRow;
+  /** For lists that mix subtasks with top-level tasks. */
+  showParent?: boolean;
+  /** Takes the place of the score and the menu. */
+  trailing?: ReactNode;
+  /** Given in a ranked list, where the row can be moved. */
+  moves?: Moves;
+  /** Tinted, as when it has just been pointed out. */
+  highlighted?: boolean;
+  /** Replaces opening the task in the usual way. */
+  onOpen?: (id: string) => void;
+}
+
+/** A longer text would fill a phone's screen, so its row shows only the start. */
+const LONG_TEXT = 200;
+
+export const TaskRowView = memo(function TaskRowView({
+  row,
+  showParent = false,
+  trailing,
+  moves,
+  highlighted,
+  onOpen,
+}: TaskRowViewProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { actionsOf, openMenu, openTask } = useRowTools();
+  const lift = useLift();
+  const isOpenBeside = useOpenTaskId() === row.id;
+  const [isPressed, setPressed] = useState(false);
+  const facts = factsOf(row, useToday(), showParent);
+  const selection = useSelection();
+  const list = use(ListIdsContext);
+  const actions = () => actionsOf(row, moves, list);
+  const isSelected = useSelected((ids) => (ids.size > 0 ? ids.has(row.id) : null));
+  const isSelecting = isSelected !== null;
+  const isMarked = isSelected ?? (highlighted || isOpenBeside);
+  const isLive = row.deletedAt === null;
+  const isOpen = isLive && row.status === "open";
+
+  // The tick shows from the press on, until the row has been read again or the completion is called off.
+  const [ticked, setTicked] = useState<TaskRow | null>(null);
+  const isTicked = ticked === row;
+  if (ticked && !isTicked) setTicked(null);
+
+  const perform = (wanted: string) => {
+    const doing = actions()
+      .find(({ name }) => name === wanted)
+      ?.onPress();
+    if (wanted !== "toggle" || !isOpen) return doing;
+    setTicked(row);
+    return doing?.then((done) => done || setTicked(null));
+  };
+  const swipe = (name: RowActionName, icon: typeof Check, color: string) =>
+    isOpen && !isSelecting
+      ? { color, content: <Icon icon={icon} size={22} color="onAccent" />, onSwipe: () => perform(name) }
+      : undefined;
+  const showMenu = (at?: Anchor) => void openMenu(row.text, actions(), at);
+  const keys = useRowKeys({ id: row.id, perform, showMenu });
+
+  const press = (event?: GestureResponderEvent) => {
+    const { shiftKey, ctrlKey, metaKey } = (event?.nativeEvent ?? {}) as Partial<MouseEvent>;
+    if (isLive && shiftKey) void selection.extendTo(row.id, list);
+    else if (isLive && (isSelecting || ctrlKey || metaKey)) selection.toggle(row.id, list);
+    else (onOpen ?? openTask)(row.id);
+  };
+
+  return (
+    <Swipeable
+      testID={`swipe ${row.text}`}
+      leaving={isTicked}
+      right={swipe("toggle", Check, colors.accent)}
+      left={swipe("snooze", Moon, colors.elevationHigh)}
+    >
+      <PlainView
+        {...keys}
+        data-feedback={isMarked ? undefined : "row"}
+        style={[styles.row, isPressed && styles.pressed, isMarked && styles.marked]}
+      >
+        {isLive && isSelecting && (
+          <Checkbox
+            shape="square"
+            label={`Select ${row.text}`}
+            checked={isSelected}
+            onChange={() => press()}
+            style={styles.check}
+          />
+        )}
+        {isLive && !isSelecting && (
+          <Checkbox
+            label={`Complete ${row.text}`}
+            checked={isTicked || row.status === "done"}
+            onChange={() => perform("toggle")}
+            style={styles.check}
+          />
+        )}
+        <PlainPressable
+          role="button"
+          aria-label={[row.text, ...facts.map(({ spoken }) => spoken)].join(", ")}
+          accessibilityActions={
+            process.env.EXPO_OS === "web" ? undefined : actions().map(({ name, label }) => ({ name, label }))
+          }
+          onAccessibilityAction={({ nativeEvent }) => perform(nativeEvent.actionName)}
+          data-opens=""
+          onPress={press}
+          onLongPress={lift}
+          delayLongPress={LONG_PRESS_MS}
+          onPressIn={() => setPressed(true)}
+          onPressOut={() => setPressed(false)}
+          style={[styles.body, !isLive && styles.bodyAlone]}
+        >
+          <TokenText
+            text={row.text}
+            color={isOpen && !isTicked && row.asleepUntil === null ? "text" : "dim"}
+            numberOfLines={row.text.length > LONG_TEXT ? 5 : undefined}
+            style={styles.text}
+            inert={isSelecting}
+            onTokenPress={isLive && !isSelecting ? showToken : undefined}
+          />
+          <TaskFacts facts={facts} />
+        </PlainPressable>
+        {trailing ? (
+          <PlainView style={styles.trailing}>{trailing}</PlainView>
+        ) : (
+          <Touchable
+            aria-label={`Actions for ${row.text}`}
+            aria-haspopup="dialog"
+            onPress={(event) => showMenu(pointOf(event))}
+            style={styles.menu}
+          >
+            {row.score !== null && (row.parent === null || row.score !== 0) && <ScoreMark score={row.score} />}
+            <Icon icon={EllipsisVertical} size={16} color="outline" />
+          </Touchable>
+        )}
+      </PlainView>
+    </Swipeable>
+  );
+});
+
+/** Where a press was. A key press is nowhere. */
+function pointOf(event: GestureResponderEvent | undefined): Anchor | undefined {
+  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  return x && y ? { x, y } : undefined;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    paddingLeft: 9,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  marked: { backgroundColor: colors.softAccent },
+  check: { marginTop: 3 },
+  body: {
+    flex: 1,
+    alignSelf: "stretch",
+    paddingVertical: 14,
+    paddingLeft: 2,
+    borderRadius: radius.sm,
+    outlineOffset: -2,
+  },
+  // Right-to-left text too stays beside its checkbox and above its date.
+  text: { textAlign: "left" },
+  bodyAlone: { paddingLeft: 11 },
+  trailing: { marginTop: 3, paddingHorizontal: space.sm },
+  menu: {
+    minWidth: TARGET,
+    minHeight: TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: 6,
+    marginTop: 3,
+    marginRight: space.xs,
+    paddingLeft: space.sm,
+    paddingRight: 6,
+    borderRadius: radius.sm,
+  },
+}));

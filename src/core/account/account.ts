@@ -1,0 +1,204 @@
+import * as v from "valibot";
+
+import type { Entitlements } from "@/core/billing/entitlements";
+import type { LocalValue } from "@/core/db/engine/local-values";
+import type { Transaction } from "@/core/db/write/transaction";
+import { Refusal } from "@/core/domain/refusal";
+import type { Secrets } from "@/core/ports/secrets";
+import { setLocalValue } from "@/core/workspace/settings";
+import type { Workspace } from "@/core/workspace/workspace";
+
+import { checkedCredentials, checkedEmail, type Credentials, type MailRequest } from "./credentials";
+import { type Call, type Http, isRejection, Rejection, Unreachable } from "./http";
+import { checkedServerAddress } from "./server-address";
+import { Session, SessionEnded, Tokens } from "./session";
+import { CHOSEN_ADDRESS, ownerOf, SIGNED_IN, type SignedIn } from "./state";
+
+export interface AccountParts {
+  workspace: Workspace;
+  entitlements: Pick<Entitlements, "boughtSync" | "heardFromAccount">;
+  secrets: Secrets;
+  http: Http;
+  /** Empty if this build knows no server. */
+  defaultAddress: () => Promise<string>;
+}
+
+const Details = v.object({ userId: v.pipe(v.unknown(), v.transform(String)), email: v.string(), proSync: v.boolean() });
+const Message = v.object({ message: v.string() });
+const Usage = v.object({ tasks: v.number(), rows: v.number() });
+
+/** The account that has been told of this device's purchase of Pro+Sync, and must be told when it ends. */
+const TOLD_OF_PURCHASE: LocalValue<string | null> = { key: "purchaseReportedTo", initial: null };
+
+/** Puts a failed request in words for the person. */
+export async function asking<Answer>(unreachable: string, request: () => Promise<Answer>): Promise<Answer> {
+  try {
+    return await request();
+  } catch (error) {
+    if (error instanceof Unreachable || (error instanceof Rejection && error.status >= 500))
+      throw new Refusal(unreachable);
+    if (error instanceof Rejection) throw new Refusal(error.message, error.problem.field ?? undefined);
+    throw error instanceof SessionEnded ? new Refusal(error.message) : error;
+  }
+}
+
+const CANT_SIGN_IN = "Can't sign in right now";
+
+/** Signing in and out, and the requests that are made as the signed-in person. */
+export class Account {
+  private readonly session: Session;
+
+  constructor(private readonly parts: AccountParts) {
+    this.session = new Session(parts.http, parts.secrets);
+  }
+
+  current(): Promise<SignedIn | null> {
+    return this.parts.workspace.read((db) => db.local(SIGNED_IN));
+  }
+
+  /** An empty address goes back to the default. */
+  async setAddress(typed: string): Promise<void> {
+    const address = typed.trim() === "" ? null : checkedServerAddress(typed);
+    await setLocalValue(this.parts.workspace, CHOSEN_ADDRESS, address);
+    const signedIn = await this.current();
+    if (signedIn && signedIn.address !== (await this.address())) await this.signOut();
+  }
+
+  /** The server to sign in at. Empty if none is known. */
+  async address(): Promise<string> {
+    return (await this.parts.workspace.read((db) => db.local(CHOSEN_ADDRESS))) ?? this.parts.defaultAddress();
+  }
+
+  async requestMail(request: MailRequest, email: string): Promise<void> {
+    const call = {
+      method: "post",
+      path: `/auth/${request}`,
+      json: { email: checkedEmail(email) },
+      answer: Message,
+    } as const;
+    await asking(CANT_SIGN_IN, async () => this.parts.http(await this.neededAddress(), call));
+  }
+
+  /**
+   * Renewing a session that had run out keeps the person's answer to the merge prompt.
+   * `alongside` is stored with the sign-in, so that closing the app cannot leave one without the other.
+   */
+  async signIn(credentials: Credentials, alongside: (tx: Transaction) => Promise<void>): Promise<void> {
+    const { http, workspace, entitlements } = this.parts;
+    const { action, ...json } = checkedCredentials(credentials);
+    const address = await this.neededAddress();
+    const [tokens, details] = await asking(CANT_SIGN_IN, async () => {
+      const issued = await http(address, { method: "post", path: `/auth/${action}`, json, answer: Tokens });
+      const headers = { Authorization: `Bearer ${issued.access_token}` };
+      return [issued, await http(address, { path: "/account", headers, answer: Details })] as const;
+    });
+    const before = await this.current();
+    const who = { address, ...details };
+    const signedIn = { ...who, expired: false, approved: !!before?.approved && ownerOf(before) === ownerOf(who) };
+    await this.session.begin(who, tokens);
+    await workspace.database.write(async (tx) => {
+      await tx.setLocal(SIGNED_IN, signedIn);
+      if (entitlements.boughtSync && !details.proSync) await tx.setLocal(TOLD_OF_PURCHASE, null);
+      await alongside(tx);
+    });
+    await entitlements.heardFromAccount(details.proSync);
+    // The account is signed in either way, and each sync tries again.
+    await this.reportPurchase(signedIn).catch(() => undefined);
+  }
+
+  /** Works offline too: the tokens are forgotten here whether or not the server hears of it. */
+  async signOut(): Promise<void> {
+    const who = await this.current();
+    if (who && !who.expired) {
+      const patience = new AbortController();
+      const timer = setTimeout(() => patience.abort(), 2000);
+      const logout = {
+        method: "post",
+        path: "/auth/logout",
+        json: {},
+        signal: patience.signal,
+        answer: Message,
+      } as const;
+      await this.session.call(who, logout).catch(() => undefined);
+      clearTimeout(timer);
+    }
+    await this.forget();
+  }
+
+  async delete(): Promise<void> {
+    const call = { method: "post", path: "/auth/close-account", json: {}, answer: Message } as const;
+    await asking("The server cannot be reached, so the account may not have been deleted. Try again.", () =>
+      this.call(call),
+    );
+    await this.forget();
+  }
+
+  usage(signal?: AbortSignal): Promise<v.InferOutput<typeof Usage>> {
+    return this.call({ path: "/account/usage", signal, answer: Usage });
+  }
+
+  /** Asks whether the account has Pro+Sync now. */
+  async check(who: SignedIn, signal?: AbortSignal): Promise<SignedIn> {
+    const { proSync } = await this.call({ path: "/account", signal, answer: Details }, who);
+    return this.heard(who, proSync);
+  }
+
+  /** Tells the server of a purchase or cancellation made on this device, once, or `again`. */
+  async reportPurchase(
+    who: SignedIn,
+    { again = false, signal }: { again?: boolean; signal?: AbortSignal } = {},
+  ): Promise<SignedIn> {
+    const { workspace, entitlements } = this.parts;
+    const proSync = entitlements.boughtSync;
+    const wasTold = (await workspace.read((db) => db.local(TOLD_OF_PURCHASE))) === ownerOf(who);
+    if (proSync === wasTold && !again) return who;
+    let details: { proSync: boolean } = who;
+    try {
+      details = await this.call(
+        { method: "put", path: "/account/entitlement", json: { proSync }, signal, answer: Details },
+        who,
+      );
+    } catch (error) {
+      if (again || !isRejection(error, "billing_not_local")) throw error;
+    }
+    await setLocalValue(workspace, TOLD_OF_PURCHASE, proSync ? ownerOf(who) : null);
+    return this.heard(who, details.proSync);
+  }
+
+  /** Notes what the server has just shown about the account's Pro+Sync. */
+  async heard(who: SignedIn, proSync: boolean): Promise<SignedIn> {
+    if (proSync !== who.proSync) await this.update(who, { proSync });
+    await this.parts.entitlements.heardFromAccount(proSync);
+    return { ...who, proSync };
+  }
+
+  async call<Answer>(call: Call<Answer>, as?: SignedIn): Promise<Answer> {
+    const who = as ?? (await this.current());
+    if (!who) throw new SessionEnded();
+    try {
+      return await this.session.call(who, call);
+    } catch (error) {
+      if (error instanceof SessionEnded) await this.update(who, { expired: true });
+      throw error;
+    }
+  }
+
+  private update(who: SignedIn, changes: Partial<SignedIn>): Promise<void> {
+    return this.parts.workspace.database.write(async (tx) => {
+      const stored = await tx.local(SIGNED_IN);
+      if (stored && ownerOf(stored) === ownerOf(who)) await tx.setLocal(SIGNED_IN, { ...stored, ...changes });
+    });
+  }
+
+  private async forget(): Promise<void> {
+    await this.session.end();
+    await setLocalValue(this.parts.workspace, SIGNED_IN, null);
+    await this.parts.entitlements.heardFromAccount(false);
+  }
+
+  private async neededAddress(): Promise<string> {
+    const address = await this.address();
+    if (address === "") throw new Refusal("Enter the address of your sync server first.", "address");
+    return address;
+  }
+}

@@ -1,0 +1,21 @@
+import type { LocalValue } from "@/core/db/engine/local-values";
+
+/** Who is signed in on this device. Tokens are kept apart, among the platform's secrets. */
+export interface SignedIn {
+  address: string;
+  userId: string;
+  email: string;
+  proSync: boolean;
+  /** Whether the person has agreed to sync this device's workspace with the account. Until then no row is sent. */
+  approved: boolean;
+  /** The server no longer accepts this device's session. */
+  expired: boolean;
+}
+
+export const SIGNED_IN: LocalValue<SignedIn | null> = { key: "account", initial: null };
+
+/** Null stands for the app's default. */
+export const CHOSEN_ADDRESS: LocalValue<string | null> = { key: "serverAddress", initial: null };
+
+/** Tokens and sync state belong to one account on one server. */
+export const ownerOf = ({ address, userId }: Pick<SignedIn, "address" | "userId">): string => `${address} ${userId}`;

@@ -1,0 +1,48 @@
+import sql from "sql-template-tag";
+
+import type { Elevations } from "@/core/domain/ranking/keywords";
+import { type Millionths, type Scored, scoreOf, sixDecimals } from "@/core/domain/ranking/score";
+
+import { inOrder, updateRows } from "../write/rows";
+import { listOf, type Session } from "../engine/session";
+
+type GroupKey = [keywords: string[], manualBias: number, overdue: 0 | 1];
+
+export function groupKey({ keywords, manualBias, overdue }: Scored): string {
+  return JSON.stringify([[...keywords].sort(), sixDecimals(manualBias), overdue ? 1 : 0] satisfies GroupKey);
+}
+
+function fromKey([keywords, manualBias, overdue]: GroupKey): Scored {
+  return { keywords, manualBias, overdue: overdue === 1 };
+}
+
+export function parseGroupKey(key: string): Scored {
+  return fromKey(JSON.parse(key) as GroupKey);
+}
+
+/** The groups, called `g`, whose key starts with an empty list of keywords. */
+export const HAS_NO_KEYWORD = sql`g.key >= '[[],' AND g.key < '[[]-'`;
+
+/** A group whose score changed. */
+export interface Shift {
+  keywords: readonly string[];
+  listed: number;
+  by: Millionths;
+}
+
+export async function rescoreGroups(db: Session, names: readonly string[], elevations: Elevations): Promise<Shift[]> {
+  const groups = await db.jsonRows<[id: number, key: GroupKey, score: Millionths, listed: number]>(
+    sql`SELECT concat('[', id, ',', key, ',', score, ',', listed, ']') AS item FROM taskGroup
+      WHERE id IN (SELECT groupId FROM groupKeyword WHERE keyword IN ${listOf(names)})`,
+  );
+  const shifts: Shift[] = [];
+  const scores: [id: number, score: Millionths][] = [];
+  for (const [id, key, score, listed] of groups) {
+    const by = scoreOf(fromKey(key), elevations) - score;
+    if (by === 0) continue;
+    shifts.push({ keywords: key[0], listed, by });
+    scores.push([id, score + by]);
+  }
+  await updateRows(db, "taskGroup", inOrder("id", "score"), scores);
+  return shifts;
+}

@@ -1,0 +1,98 @@
+import { applyLimit, type Keywords } from "@/core/domain/ranking/keywords";
+import type { Instant } from "@/core/domain/records/records";
+
+import type { Connection } from "./connection";
+import { storedKeywords } from "../derived/keywords";
+import { readLocalValues } from "./local-values";
+import { migrate } from "../migrations/migrations";
+import { inTransaction, Pipeline } from "./pipeline";
+import { Reader } from "./reader";
+import { Session } from "./session";
+import { reportingStorageErrors } from "./storage-error";
+import { KEYWORD_LIMIT, type Topic, Transaction } from "../write/transaction";
+
+export type ChangeListener = (changed: ReadonlySet<Topic>) => void;
+
+/** One connection behind one queue. So transactions never overlap, and a read sees only what is committed. */
+export class Database {
+  private queue: Promise<unknown> = Promise.resolve();
+  /** The turn at the end of the queue, if it is for reading and has not begun. */
+  private readTurn: { reader: Promise<Reader>; reads: Promise<unknown>[] } | undefined;
+  private waiting = 0;
+  private readonly listeners = new Set<ChangeListener>();
+
+  private constructor(
+    private readonly connection: Connection,
+    private readonly clock: () => Instant,
+    /** As last committed. */
+    public keywords: Keywords,
+  ) {}
+
+  static async open(connection: Connection, clock: () => Instant): Promise<Database> {
+    const guarded = reportingStorageErrors(connection);
+    await migrate(guarded);
+    const session = new Session(new Pipeline(guarded));
+    const [stored, [limit]] = await Promise.all([storedKeywords(session), readLocalValues(session, KEYWORD_LIMIT)]);
+    return new Database(guarded, clock, applyLimit(stored, limit));
+  }
+
+  /** Reads that wait next to each other run together, so their statements share trips and their results a render. */
+  read<Result>(query: (db: Reader) => Promise<Result>): Promise<Result> {
+    const { reader, reads } = this.readTurn ?? this.addReadTurn();
+    const result = reader.then(query);
+    reads.push(result);
+    return result;
+  }
+
+  /** All of the work is stored, or none of it. It must not call `read` or `write`, which would wait for it. */
+  write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    return this.enqueue(async () => {
+      const [tx, result] = await inTransaction(this.connection, async (pipeline) => {
+        const begun = new Transaction(pipeline, this.clock(), this.keywords);
+        return [begun, await work(begun)] as const;
+      });
+      this.keywords = tx.keywords;
+      for (const effect of tx.afterCommit) effect();
+      if (tx.changed.size > 0) for (const listener of this.listeners) listener(tx.changed);
+      return result;
+    });
+  }
+
+  /** Whether any other work is waiting behind the turn that is running. */
+  get isAwaited(): boolean {
+    return this.waiting > 0;
+  }
+
+  /** The listener hears of each commit. Gives the function that ends the subscription. */
+  subscribe(listener: ChangeListener): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  /** Finishes the work that is queued first. */
+  close(): Promise<void> {
+    return this.enqueue(() => this.connection.close());
+  }
+
+  private addReadTurn(): NonNullable<Database["readTurn"]> {
+    const reads: Promise<unknown>[] = [];
+    const pipeline = new Pipeline(this.connection);
+    const reader = this.enqueue(async () => {
+      if (this.readTurn?.reads === reads) this.readTurn = undefined;
+      return new Reader(pipeline, this.clock(), this.keywords);
+    });
+    void this.enqueue(() => Promise.allSettled(reads).then(() => pipeline.end()));
+    return (this.readTurn = { reader, reads });
+  }
+
+  private enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
+    this.readTurn = undefined;
+    this.waiting++;
+    const result = this.queue.then(() => {
+      this.waiting--;
+      return job();
+    });
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+}

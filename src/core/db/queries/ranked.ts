@@ -1,0 +1,175 @@
+import sql, { empty, raw, type Sql } from "sql-template-tag";
+
+import { searchWords, withTypedTokens } from "@/core/domain/records/filter";
+import type { Direction } from "@/core/domain/learning/learn";
+import type { Filter, Instant } from "@/core/domain/records/records";
+import type { Millionths, Scored } from "@/core/domain/ranking/score";
+import type { Page, Range, TaskRow } from "@/core/domain/records/task-row";
+
+import { groupCarries, hasWords, matches } from "./filter";
+import { parseGroupKey } from "../derived/groups";
+import { IS_NESTED, IS_OPEN, IS_TOP } from "../derived/layers";
+import type { Reader } from "../engine/reader";
+import { asBoolean, asExactNumber, each, listOf } from "../engine/session";
+import { taskRows } from "./task-rows";
+
+/** The open tasks under one parent, or at top level, that match a filter. */
+export interface RankedList {
+  parentId: string | null;
+  filter: Filter;
+  /** The row numbers of a few tasks, among which all of its tasks are. */
+  among?: readonly number[];
+}
+
+/** An open task's place in the order. */
+export interface Rank extends Scored {
+  id: string;
+  /** The parent that it shows under. */
+  parentId: string | null;
+  score: Millionths;
+  sortKey: number;
+  createdAt: Instant;
+  movedAt: Instant | null;
+  asleep: boolean;
+}
+
+export const RANK_ORDER = sql`g.score DESC, t.sortKey, t.createdAt DESC, t.id`;
+const REVERSE_ORDER = sql`g.score, t.sortKey DESC, t.createdAt, t.id DESC`;
+const WITH_GROUP = sql`CROSS JOIN taskGroup g ON g.id = t.groupId`;
+
+/** FROM and WHERE for a list, led by whichever index narrows it most. */
+function rowsOf({ parentId, filter, among }: RankedList, now: Instant): Sql {
+  const matching = matches(filter, now);
+  if (parentId !== null) {
+    return sql`FROM task t INDEXED BY taskByParent ${WITH_GROUP}
+      WHERE t.parentId = ${parentId} AND t.nested = 1 AND ${IS_NESTED} AND ${matching}`;
+  }
+  if (among) {
+    return sql`FROM ${each(among)} known CROSS JOIN task t ON t.n = known.value ${WITH_GROUP} WHERE ${IS_TOP} AND ${matching}`;
+  }
+  const [tag] = withTypedTokens(filter).tagIds;
+  if (tag !== undefined) {
+    return sql`FROM taskTag link CROSS JOIN task t ON t.n = link.task ${WITH_GROUP}
+      WHERE link.tag = ${tag} AND ${IS_TOP} AND ${matching}`;
+  }
+  return sql`FROM taskGroup g INDEXED BY groupByScore CROSS JOIN task t INDEXED BY taskByRank ON t.groupId = g.id
+    WHERE g.open > 0 AND ${IS_TOP} AND ${matching}`;
+}
+
+/** With more matches than this, a walk down the ranking soon meets one. */
+const SCARCE = 200;
+
+/** Looks for a list's words once. If few tasks have them, the list need not be walked for each question about it. */
+export async function narrowed(db: Reader, list: RankedList): Promise<RankedList> {
+  const words = searchWords(withTypedTokens(list.filter).query);
+  if (list.parentId !== null || words.length === 0) return list;
+  const among = await db.jsonRows<number>(
+    sql`SELECT task AS item FROM taskWords WHERE ${hasWords(words)} LIMIT ${SCARCE}`,
+  );
+  return among.length < SCARCE ? { ...list, among } : list;
+}
+
+/** FROM and WHERE for the groups whose `listed` counts add up to this list, if there are such groups. */
+function groupsOf({ parentId, filter }: RankedList): Sql | undefined {
+  const { query, keywordIds, tagIds, status, due } = withTypedTokens(filter);
+  if (parentId !== null || query !== "" || tagIds.length > 0 || due !== "any" || status.join() !== "open")
+    return undefined;
+  return sql`FROM taskGroup g INDEXED BY groupByScore WHERE g.open > 0 AND ${groupCarries(keywordIds)}`;
+}
+
+/** The rows on one side of a rank. The middle condition lets the index seek among equal scores. */
+function beyond({ score, sortKey, createdAt, id }: Rank, direction: Direction): Sql {
+  const [higher, lower, farthest] =
+    direction === "up" ? [raw(">"), raw("<"), raw("9e999")] : [raw("<"), raw(">"), raw("-9e999")];
+  return sql`g.score ${higher}= ${score} AND t.sortKey ${lower}= iif(g.score = ${score}, ${sortKey}, ${farthest})
+    AND (g.score <> ${score} OR (t.sortKey, -t.createdAt, t.id) ${lower} (${sortKey}, ${-createdAt}, ${id}))`;
+}
+
+async function countRanked(db: Reader, list: RankedList): Promise<number> {
+  const groups = groupsOf(list);
+  const query = groups ? sql`SELECT sum(g.listed) ${groups}` : sql`SELECT count(*) ${rowsOf(list, db.now)}`;
+  return (await db.value<number>(query)) ?? 0;
+}
+
+export async function rankedPage(db: Reader, list: RankedList, range: Range): Promise<Page<TaskRow>> {
+  const groups = groupsOf(list);
+  // Group counts say at which score the range starts, so the rows above that are never read.
+  const [start] =
+    groups && range.offset > 0
+      ? await db.jsonRows<{ score: Millionths; above: number }>(sql`
+          SELECT json_object('score', score, 'above', through - size) AS item FROM (
+            SELECT g.score, sum(g.listed) AS size, sum(sum(g.listed)) OVER (ORDER BY g.score DESC) AS through
+            ${groups} GROUP BY g.score)
+          WHERE through > ${range.offset} ORDER BY score DESC LIMIT 1`)
+      : [];
+  const ordered = sql`SELECT t.n ${rowsOf(list, db.now)} ${start ? sql`AND g.score <= ${start.score}` : empty}
+    ORDER BY ${RANK_ORDER}`;
+  const [rows, counted] = await Promise.all([
+    taskRows(db, ordered, { ...range, offset: range.offset - (start?.above ?? 0) }),
+    groups && countRanked(db, list),
+  ]);
+  const isLastPage = rows.length < range.limit && (rows.length > 0 || range.offset === 0);
+  const total = counted ?? (isLastPage ? range.offset + rows.length : await countRanked(db, list));
+  return { offset: range.offset, rows, total };
+}
+
+/** How many rows of the list stand above a rank. */
+export async function indexOf(db: Reader, list: RankedList, rank: Rank): Promise<number> {
+  const groups = groupsOf(list);
+  const above = sql`SELECT count(*) ${rowsOf(list, db.now)} AND ${beyond(rank, "up")}`;
+  const query = groups
+    ? sql`SELECT (SELECT total(g.listed) ${groups} AND g.score > ${rank.score}) + (${above} AND g.score = ${rank.score})`
+    : above;
+  return (await db.value<number>(query)) ?? 0;
+}
+
+const RANK_JSON =
+  raw(`json_object('id', t.id, 'parentId', iif(t.nested, t.parentId, NULL), 'score', g.score, 'key', g.key,
+  'sortKey', ${asExactNumber("t.sortKey")}, 'createdAt', t.createdAt, 'movedAt', t.movedAt, 'asleep', ${asBoolean("t.asleep")})`);
+
+/** The ranks of the tasks picked by a query that selects `t.n`. */
+async function ranksOf(db: Reader, picked: Sql): Promise<Rank[]> {
+  const rows = await db.jsonRows<Omit<Rank, keyof Scored> & { key: string }>(
+    sql`SELECT ${RANK_JSON} AS item FROM (${picked}) picked CROSS JOIN task t ON t.n = picked.n ${WITH_GROUP}`,
+  );
+  return rows.map(({ key, ...rank }) => ({ ...rank, ...parseGroupKey(key) }));
+}
+
+/** The open tasks that meet a condition on `t`, in no order. */
+export function ranksWhere(db: Reader, condition: Sql): Promise<Rank[]> {
+  return ranksOf(db, sql`SELECT t.n FROM task t WHERE ${IS_OPEN} AND ${condition}`);
+}
+
+/** The ranks of those tasks that are open, in the order of `ids`. */
+export async function ranksById(db: Reader, ids: readonly string[]): Promise<(Rank | undefined)[]> {
+  const ranks = new Map((await ranksWhere(db, sql`t.id IN ${listOf(ids)}`)).map((rank) => [rank.id, rank]));
+  return ids.map((id) => ranks.get(id));
+}
+
+export async function rankIfMatching(db: Reader, id: string, filter: Filter): Promise<Rank | undefined> {
+  const matching = sql`SELECT t.n FROM task t ${WITH_GROUP} WHERE t.id = ${id} AND ${IS_OPEN} AND ${matches(filter, db.now)}`;
+  return (await ranksOf(db, matching))[0];
+}
+
+export interface Walk {
+  direction: Direction;
+  /** The rank to start after. Without one, the walk starts at the end of the list that it leads away from. */
+  from?: Rank;
+  limit: number;
+  /** A task to pass over. */
+  without?: string;
+}
+
+/** The next rows of a list in one direction, nearest first. */
+export function walk(db: Reader, list: RankedList, { direction, from, limit, without = "" }: Walk): Promise<Rank[]> {
+  return ranksOf(
+    db,
+    sql`SELECT t.n ${rowsOf(list, db.now)} ${from ? sql`AND ${beyond(from, direction)}` : empty} AND t.id <> ${without}
+      ORDER BY ${direction === "down" ? RANK_ORDER : REVERSE_ORDER} LIMIT ${limit}`,
+  );
+}
+
+export function isAbove(a: Rank, b: Rank): boolean {
+  const difference = b.score - a.score || a.sortKey - b.sortKey || b.createdAt - a.createdAt;
+  return difference === 0 ? a.id < b.id : difference < 0;
+}

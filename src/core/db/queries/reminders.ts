@@ -1,0 +1,35 @@
+import sql, { raw, type Sql } from "sql-template-tag";
+
+import { dayEnd } from "@/core/domain/dates/due";
+import { type Moment, MOST_AT_ONCE, MOST_REMINDERS } from "@/core/domain/dates/reminders";
+
+import { IS_OPEN, SNOOZED_BY_HAND } from "../derived/layers";
+import type { Reader } from "../engine/reader";
+
+/** The soonest deadlines and ends of snoozes: enough for a full plan of reminders, and each read by its index. */
+export async function comingMoments(db: Reader): Promise<Moment[]> {
+  const due = sql`FROM task t INDEXED BY taskByDeadline WHERE ${IS_OPEN} AND t.overdue = 0`;
+  const asleep = sql`FROM task t INDEXED BY taskBySnooze WHERE ${IS_OPEN} AND t.asleep = 1 AND ${SNOOZED_BY_HAND}`;
+  return [
+    ...(await momentsOf(db, "due", due, raw("t.deadline"))),
+    ...(await momentsOf(db, "wake", asleep, raw("t.snoozedUntil"))),
+  ];
+}
+
+async function momentsOf(db: Reader, kind: Moment["kind"], tasks: Sql, time: Sql): Promise<Moment[]> {
+  // One more than is needed, since the morning of today's plain dates may be over.
+  const last = await db.value<number>(sql`
+    WITH RECURSIVE next(at, step) AS (
+      SELECT ${db.now}, 0
+      UNION ALL SELECT (SELECT min(${time}) ${tasks} AND ${time} > next.at), step + 1
+        FROM next WHERE at IS NOT NULL AND step <= ${MOST_REMINDERS})
+    SELECT max(at) FROM next`);
+  // A plain date rings before the times of its day, though its deadline follows them. So the last day is read whole.
+  return db.jsonRows(sql`
+    SELECT json_object('kind', ${kind}, 'at', at, 'count', size, 'tasks', json((
+      SELECT json_group_array(json_object('id', id, 'text', text, 'dueAt', dueAt))
+      FROM (SELECT t.id, t.text, t.dueAt ${tasks} AND ${time} = moment.at LIMIT ${MOST_AT_ONCE})))) AS item
+    FROM (
+      SELECT ${time} AS at, count(*) AS size ${tasks} AND ${time} > ${db.now} AND ${time} <= ${dayEnd(last ?? db.now)}
+      GROUP BY ${time}) moment`);
+}

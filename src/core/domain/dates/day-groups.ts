@@ -1,0 +1,18 @@
+import type { Instant } from "../records/records";
+
+/** The group of Upcoming that comes before the days. Every other group is a plain date. */
+export const OVERDUE = "overdue";
+
+export const UPCOMING_DAYS = 30;
+
+/** The first row of a group names it. */
+export type Grouped<Row> = Row & { startsGroup: string | null };
+
+export interface DeletedRow {
+  id: string;
+  text: string;
+  deletedAt: Instant;
+  parentText: string | null;
+  /** The subtasks, at any depth, that went with it and come back with it. */
+  subtasks: number;
+}

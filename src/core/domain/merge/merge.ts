@@ -1,0 +1,145 @@
+import type { Instant, JsonObject, Synced } from "../records/records";
+import {
+  type Base,
+  baseOf,
+  editStamp,
+  editStampName,
+  sameValue,
+  stampName,
+  type Typed,
+  TYPED_FIELDS,
+  type TypedField,
+} from "./stamps";
+
+/** Text or notes that somebody typed, and that lost to an edit made without sight of it. */
+export interface LostText {
+  field: TypedField;
+  value: string;
+  typedAt: Instant;
+}
+
+export interface Merged<R extends Synced> {
+  /** Pending if it holds anything that the server's row lacks. */
+  record: R;
+  lost: LostText[];
+}
+
+type Values = Record<string, unknown>;
+
+/**
+ * Merges the server's row into a record that has unsent changes, field by field. The later edit wins, then the later
+ * write on the side, then the greater value, so every device that merges the same two rows gets the same result.
+ */
+export function mergeRecords<R extends Synced>(local: R, remote: R, now: Instant): Merged<R> {
+  const base = commonBase(local, remote);
+  const [ours, theirs] = [valuesOf(local), valuesOf(remote)];
+  const record: R = { ...remote, stamps: { ...remote.stamps } };
+
+  for (const [name, fields] of fieldsByStamp({ ...ours, ...theirs })) {
+    // A client that sends no stamps changes a value and leaves its stamp as it was.
+    const isUntouched = name !== "deletedAt" && base !== null && base.stamps[name] === local.stamps[name];
+    const lead = stampLead(local, remote, name) || (isUntouched ? 0 : valueLead(ours, theirs, fields));
+    if (lead > 0) takeFields(record, local, name, fields);
+  }
+
+  const lost = TYPED_FIELDS.flatMap((field) => settleClash(record, local, remote, base, field) ?? []);
+  const survivor = [local, remote].find(({ deletedAt }) => deletedAt === null);
+  const isTask = "text" in record;
+  if (isTask && record.deletedAt !== null && survivor && hasEditsSince(survivor, base) && record.deletedAt < now) {
+    // An edit lost to the delete, so its author gets the whole time to find it in Recently deleted.
+    record.deletedAt = now;
+    record.pending = true;
+  }
+  if (!record.pending) return { record: remote, lost };
+  const updatedAt = Math.max(local.updatedAt, remote.updatedAt) + 1;
+  return { record: { ...record, updatedAt, base: baseOf(remote) }, lost };
+}
+
+/** Whether a record must be uploaded whole although the server purged it at `purgedRev`, or else dropped. */
+export function outlivesPurge(local: Synced, purgedRev: string): boolean {
+  const base = local.base as Base | null;
+  const cameBackLater = local.rev === null && base?.rev !== undefined && base.rev > purgedRev;
+  return local.pending && (cameBackLater || hasEditsSince(local, base));
+}
+
+/** The copy that both rows descend from, if that is known. */
+function commonBase(local: Synced & Typed, remote: Synced): Base | null {
+  const base = local.base as Base | null;
+  if (local.rev !== null) return base && { ...baseOf(local), ...base };
+  // The server was put back. A row from before this device's last sight of it is an ancestor of this device's.
+  return base?.rev !== undefined && remote.rev !== null && remote.rev <= base.rev ? baseOf(remote) : null;
+}
+
+function valuesOf(record: Synced): Values {
+  const { id, updatedAt, stamps, pending, rev, base, extra, ...fields } = record;
+  return extra ? { ...extra, ...fields } : fields;
+}
+
+function fieldsByStamp(values: Values): Map<string, string[]> {
+  const groups = new Map<string, string[]>();
+  for (const field of Object.keys(values).sort()) {
+    groups.set(stampName(field), [...(groups.get(stampName(field)) ?? []), field]);
+  }
+  return groups;
+}
+
+function stampLead(a: Synced, b: Synced, name: string): number {
+  return editStamp(a, name) - editStamp(b, name) || (a.stamps[name] ?? 0) - (b.stamps[name] ?? 0);
+}
+
+/** Any value beats none, so a delete wins a tie. Of two creation times, the earlier wins. */
+function valueLead(ours: Values, theirs: Values, fields: readonly string[]): number {
+  const field = fields.find((name) => !sameValue(ours[name] ?? null, theirs[name] ?? null));
+  if (field === undefined) return 0;
+  const [a, b] = [ours[field], theirs[field]];
+  if (a == null || b == null) return a == null ? -1 : 1;
+  if (typeof a === "number" && typeof b === "number") return field === "createdAt" ? b - a : a - b;
+  return JSON.stringify(a) > JSON.stringify(b) ? 1 : -1;
+}
+
+function takeFields<R extends Synced>(record: R, source: R, name: string, fields: readonly string[]): void {
+  for (const field of fields) {
+    if (field in source) record[field as keyof R] = source[field as keyof R];
+    else if (source.extra && field in source.extra) {
+      record.extra = { ...record.extra, [field]: source.extra[field] } as JsonObject;
+    }
+  }
+  for (const key of [name, editStampName(name)]) {
+    const stamp = source.stamps[key];
+    if (stamp === undefined) delete record.stamps[key];
+    else record.stamps[key] = stamp;
+  }
+  record.pending = true;
+}
+
+/** Gives the losing side's value if it was typed without the winner having seen it. */
+function settleClash(
+  record: Synced & Typed,
+  local: Synced & Typed,
+  remote: Synced & Typed,
+  base: Base | null,
+  field: TypedField,
+): LostText | undefined {
+  const loser = record[field] === local[field] ? remote : local;
+  const value = loser[field];
+  if (!value || value === record[field]) return undefined;
+  const known = base ?? record;
+  const differsUnstamped = loser.stamps[field] === known.stamps[field] && value !== known[field];
+  if (editStamp(loser, field) === (base ? editStamp(base, field) : 0) && !differsUnstamped) return undefined;
+
+  if (loser === remote && editStamp(local, field) === editStamp(remote, field)) {
+    // On the server one edit stamp stands for one typed text, or a third device could not tell this one from the last.
+    record.stamps[field] = (record.stamps[field] ?? 0) + 1;
+    delete record.stamps[editStampName(field)];
+  }
+  return { field, value, typedAt: editStamp(loser, field) || loser.updatedAt };
+}
+
+/** Writes on the side do not count. */
+function hasEditsSince(record: Synced, base: Base | null): boolean {
+  if (base === null) return true;
+  const markers = new Set(Object.keys(record.stamps).map(editStampName));
+  return Object.keys(record.stamps).some(
+    (name) => !markers.has(name) && editStamp(record, name) !== editStamp(base, name),
+  );
+}

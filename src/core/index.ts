@@ -1,0 +1,42 @@
+// What a program may use of the core, besides the pure functions in domain/. Import and export have entry points of
+// their own under transfer/, so that they load only when used.
+export * from "./updraft";
+export type * from "./ports";
+export { NewerDatabaseError } from "./db/migrations/migrations";
+export type { Topic } from "./db/write/transaction";
+
+export * from "./account/credentials";
+export * from "./account/state";
+export * from "./billing/billing";
+export * from "./billing/entitlement";
+export type * from "./sync/client";
+export * from "./sync/queries";
+export * from "./sync/status";
+export * from "./sync/summary";
+export * from "./workspace/keywords/elevation";
+export * from "./workspace/keywords/learning";
+export * from "./workspace/keywords/queries";
+export * from "./workspace/keywords/quick-start";
+export * from "./workspace/keywords/rename";
+export * from "./workspace/keywords/tracking";
+export * from "./workspace/lists/day-queries";
+export * from "./workspace/lists/insights";
+export * from "./workspace/lists/search";
+export * from "./workspace/lists/task-queries";
+export * from "./workspace/moves/move";
+export * from "./workspace/query";
+export * from "./workspace/reminders/reminders";
+export * from "./workspace/repeats/commands";
+export * from "./workspace/settings";
+export * from "./workspace/tasks/add-tasks";
+export * from "./workspace/tasks/bulk-edits";
+export * from "./workspace/tasks/completion";
+export * from "./workspace/tasks/deletion";
+export * from "./workspace/tasks/edit-tasks";
+export * from "./workspace/tasks/landing";
+export * from "./workspace/tasks/link-tokens";
+export * from "./workspace/tasks/reparent";
+export * from "./workspace/tasks/text-copies";
+export * from "./workspace/undo/history";
+export * from "./workspace/views/views";
+export * from "./workspace/workspace";

@@ -1,0 +1,80 @@
+import { lightFormat } from "date-fns/lightFormat";
+import type ICAL from "ical.js";
+
+import type { ShownTask } from "@/core/db/queries/export-tasks";
+import { dayOf, deadlineOf, isPlainDate, parseDue } from "@/core/domain/dates/due";
+import { OWN_UID_SUFFIX } from "@/core/domain/records/export-format";
+import type { Due, Instant } from "@/core/domain/records/records";
+import { formatRule, parseRule, withClampSpelledOut } from "@/core/domain/dates/repeat/rule";
+import { namesIn } from "@/core/domain/text/tokens";
+
+import { priorityOf } from "../priority";
+import { writeEachTask } from "./each-task";
+import type { ExportWriter } from "./writer";
+
+const PRIORITIES = { high: 1, medium: 5, low: 9, none: 0 };
+
+const lines = (all: readonly (string | false | null)[]): string => `${all.filter(Boolean).join("\r\n")}\r\n`;
+const inUtc = (at: Instant): string => new Date(at).toISOString().replace(/[-:]|\.\d+/g, "");
+const asDay = (day: string): string => `;VALUE=DATE:${day.replaceAll("-", "")}`;
+
+export const icalendarWriter: ExportWriter = {
+  extension: "ics",
+  mimeType: "text/calendar",
+  async run(job) {
+    const { default: ical } = await import("ical.js");
+    job.write(lines(["BEGIN:VCALENDAR", "VERSION:2.0", "PRODID:-//Updraft//Updraft//EN"]));
+    await writeEachTask(job, (task) => todoOf(ical, task, job.exportedAt));
+    job.write(lines(["END:VCALENDAR"]));
+  },
+};
+
+function todoOf({ stringify, design, helpers }: typeof ICAL, task: ShownTask, now: Instant): string {
+  const text = (name: string, ...values: string[]): string | false =>
+    values.join("") !== "" &&
+    stringify.property(
+      [name, {}, "text", ...values.map((value) => value.replace(/\r\n?/g, "\n"))],
+      design.icalendar,
+      false,
+    );
+  const { keyword, tag } = namesIn(task.text);
+  const priority = PRIORITIES[priorityOf(task.manualBias)];
+  return lines([
+    "BEGIN:VTODO",
+    text("uid", task.id + OWN_UID_SUFFIX),
+    `DTSTAMP:${inUtc(task.updatedAt)}`,
+    `CREATED:${inUtc(task.createdAt)}`,
+    text("summary", task.text),
+    text("description", task.notes),
+    text("categories", ...new Set([...keyword, ...tag])),
+    `STATUS:${task.status === "done" ? "COMPLETED" : "NEEDS-ACTION"}`,
+    task.completedAt !== null && `COMPLETED:${inUtc(task.completedAt)}`,
+    priority > 0 && `PRIORITY:${priority}`,
+    task.parentId && text("related-to", task.parentId + OWN_UID_SUFFIX),
+    ...(repeatLines(task, now) ?? dateLines(task, now)).map((line) => helpers.foldline(line)),
+    "END:VTODO",
+  ]);
+}
+
+/** A start must be of the due date's kind, and before it. */
+function dateLines({ dueAt, snoozedUntil }: ShownTask, now: Instant): string[] {
+  const isDay = dueAt !== null && isPlainDate(dueAt);
+  const due = dueAt === null ? [] : [`DUE${isDay ? asDay(dueAt) : `:${inUtc(Date.parse(dueAt))}`}`];
+  if (snoozedUntil === null || snoozedUntil <= now || (dueAt !== null && snoozedUntil >= deadlineOf(dueAt))) return due;
+  return [`DTSTART${isDay ? asDay(dayOf(snoozedUntil)) : `:${inUtc(snoozedUntil)}`}`, ...due];
+}
+
+/** A rule counts from DTSTART. The time is in no zone, so that it stays on the clock when the clocks change. */
+function repeatLines({ repeat, dueAt, status }: ShownTask, now: Instant): string[] | null {
+  const parsed = repeat && status === "open" ? parseRule(repeat.rule) : null;
+  if (!parsed) return null;
+  const start: Due = dueAt ?? dayOf(now);
+  const rule = formatRule(withClampSpelledOut({ ...parsed, usualTime: null }));
+  const date = isPlainDate(start) ? asDay(start) : `:${lightFormat(parseDue(start), "yyyyMMdd'T'HHmmss")}`;
+  return [
+    `DTSTART${date}`,
+    ...(dueAt === null ? [] : [`DUE${date}`]),
+    `RRULE:${isPlainDate(start) ? rule : rule.replace(/UNTIL=\d+/, "$&T235959")}`,
+    ...(repeat?.from === "completion" ? ["X-UPDRAFT-REPEAT-FROM:COMPLETION"] : []),
+  ];
+}

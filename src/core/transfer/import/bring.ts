@@ -1,0 +1,80 @@
+import type { Load, RecordKeys } from "@/core/db/write/load";
+import { livenessOf, withLoggedDelete } from "@/core/db/derived/liveness";
+import { batchesOf } from "@/core/db/engine/session";
+import type { Table } from "@/core/domain/records/records";
+import { editStamp, stampName } from "@/core/domain/merge/stamps";
+import type { Change } from "@/core/workspace/change";
+
+import type { Job } from "../job";
+import { CARRIED_FIELDS } from "./prepare";
+
+interface Brought<Seed> {
+  /** How many are live now, and were not. */
+  arrived: number;
+  revived: Seed[];
+  /** The ids of those that are left as they are here. */
+  staying: Set<string | null>;
+}
+
+const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
+
+/** Stores the records that are not here, and brings back those that were deleted. A live record is left as it is. */
+export async function bring<T extends Table, Seed extends RecordKeys<T>>(
+  change: Change,
+  table: T,
+  load: Load<T, Seed>,
+  mayRevive = true,
+): Promise<Brought<Seed>> {
+  const isLive = await livenessOf(change.db, table, load.outlines);
+  const [added, revived, staying] = [[] as Seed[], [] as Seed[], new Set<string>()];
+  await change.db.slicer.each(load.outlines, (outline) => {
+    // Looking up an id costs as much as making it, even in an empty map.
+    const here = isLive.size === 0 ? undefined : isLive.get(outline.id);
+    if (here === undefined) added.push(outline);
+    else if (!here && mayRevive && outline.deletedAt === null) revived.push(outline);
+    else staying.add(outline.id);
+  });
+  load.onStored?.(staying.size);
+  await change.createAll(table, { ...load, outlines: added });
+  for (const batch of batchesOf(revived)) {
+    await change.editAll<Table>(table, await change.db.get(table, idsOf(batch)), { deletedAt: null });
+    load.onStored?.(batch.length);
+  }
+  return { arrived: revived.length + added.filter(({ deletedAt }) => deletedAt === null).length, revived, staying };
+}
+
+/** A task that comes back keeps what a person edited. The rest is as the file and its preview have it now. */
+export async function bringTasks<Seed extends RecordKeys<"task">>(
+  change: Change,
+  load: Load<"task", Seed>,
+): Promise<Brought<Seed>> {
+  const brought = await bring(change, "task", load);
+  for (const batch of batchesOf(brought.revived)) {
+    const fromFile = new Map(batch.map((outline) => [outline.id, load.make(outline)]));
+    const ids = [...fromFile.keys()];
+    const edits = (await change.db.get("task", ids)).map((record) => {
+      const unedited = CARRIED_FIELDS.filter((field) => editStamp(record, stampName(field)) === 0);
+      return { record, patch: Object.fromEntries(unedited.map((field) => [field, fromFile.get(record.id)?.[field]])) };
+    });
+    await change.edit("task", edits, "automatic");
+    for (const id of await withLoggedDelete(change.db, ids)) change.log("restored", id);
+    load.onStored?.(0);
+  }
+  return brought;
+}
+
+type OnStored = (count: number) => void;
+
+/** An event takes about this share of a task's time to store. */
+const EVENT_COST = 0.6;
+
+/** Reports how far the storing of so many tasks and events is, and stops it if the job is cancelled. */
+export function progressOf(job: Job, tasks: number, events: number): Record<"ofTasks" | "ofEvents", OnStored> {
+  const total = Math.max(1, tasks + events * EVENT_COST);
+  let done = 0;
+  const costing = (cost: number) => (count: number) => {
+    job.onProgress(Math.min(1, (done += count * cost) / total));
+    job.throwIfCancelled();
+  };
+  return { ofTasks: costing(1), ofEvents: costing(EVENT_COST) };
+}

@@ -1,0 +1,175 @@
+import { parseDue } from "@/core/domain/dates/due";
+import { OWN_UID_SUFFIX } from "@/core/domain/records/export-format";
+import { type Calendar, loadCalendar } from "@/core/domain/dates/load-calendar";
+import type { Instant } from "@/core/domain/records/records";
+
+import { BIAS } from "@/core/transfer/priority";
+import { dueOf, instantOf } from "../input/dates";
+import { definedZone, eachComponent, type Ical } from "../input/icalendar";
+import { textOf } from "../input/json";
+import type { Zone } from "../input/zones";
+import { MAX_TASKS, tooManyTasks } from "../refusals";
+import { type Item, label, note, quoted, type Source } from "../source";
+
+const READ =
+  /^(?:UID|SUMMARY|DESCRIPTION|COMMENT|LOCATION|URL|STATUS|COMPLETED|PERCENT-COMPLETE|CREATED|DUE|DTSTART|DURATION|RRULE|RECURRENCE-ID|PRIORITY|RELATED-TO|CATEGORIES|X-UPDRAFT-REPEAT-FROM)(?=[:;])/i;
+/** These are read as written: the library would pad or reject a value that is a little off. */
+const VERBATIM = /^(?:COMPLETED|CREATED|DUE|DTSTART|RECURRENCE-ID|RRULE|PRIORITY|PERCENT-COMPLETE)$/;
+const NOTED = { DESCRIPTION: "", COMMENT: "", LOCATION: "Location", URL: "Link" };
+
+interface Property {
+  parameters: Record<string, unknown>;
+  values: string[];
+}
+
+/** A VTODO's own properties, by name. */
+class Todo extends Map<string, Property[]> {
+  text(name: string): string {
+    return this.get(name)?.[0]?.values[0]?.trim() ?? "";
+  }
+}
+
+/** An occurrence of a repeat that has a VTODO of its own. */
+interface Exception {
+  at: Instant;
+  item: Item;
+}
+
+export async function readIcalendar(source: Source): Promise<void> {
+  source.format = { name: "iCalendar", code: "ic", unit: "Task", spansFiles: true };
+  const { default: ical } = await import("ical.js");
+  const todos: string[] = [];
+  const definitions = new Map<string, string[]>();
+  let list = "";
+  await eachComponent(source, (kind, lines) => {
+    if (kind === "VTODO" && todos.push(lines.join("\n")) > MAX_TASKS) throw tooManyTasks();
+    if (kind === "VEVENT") source.leaveOut("calendar event");
+    if (kind === "VJOURNAL") source.leaveOut("journal page");
+    if (kind === "VTIMEZONE") {
+      const trimmed = lines.map((line) => line.trim());
+      definitions.set(trimmed.find((line) => /^TZID:/i.test(line))?.slice("TZID:".length) ?? "", trimmed);
+    }
+    if (kind === "") list = /^X-WR-CALNAME(?:;[^:]*)?:(.*)/i.exec(lines[0] ?? "")?.[1] ?? list;
+  });
+
+  const zones = new Map<string, Zone | null>();
+  const zoneOf = (id: string): Zone | null => {
+    if (!zones.has(id)) {
+      const named = source.zoneNamed(id) ?? source.zoneNamed(id.split("/").slice(-2).join("/"));
+      const lines = definitions.get(id);
+      zones.set(id, named ?? (lines ? definedZone(ical, lines) : null));
+    }
+    return zones.get(id) ?? null;
+  };
+
+  const exceptions = new Map<string, Exception[]>();
+  const parents = new Map<string, Item>();
+  await source.job.each(todos, (lines, index) => {
+    const item = source.add(index + 1, "");
+    const todo = parseTodo(ical, item, lines.split("\n"));
+    const at = readTodo(ical, item, todo, zoneOf);
+    label(item, "Lists", [list]);
+    for (const { parameters, values } of todo.get("RELATED-TO") ?? []) {
+      const [relation, uid = ""] = [textOf(parameters.reltype).toUpperCase(), values[0]?.trim()];
+      if (relation === "" || relation === "PARENT") item.parent = uid || null;
+      if (relation === "CHILD") parents.set(uid, item);
+    }
+    if (at === null) return;
+    const uid = todo.text("UID");
+    if (!exceptions.get(uid)?.push({ at, item })) exceptions.set(uid, [{ at, item }]);
+  });
+
+  const calendar = exceptions.size > 0 ? await loadCalendar() : null;
+  await source.job.each(source.items, (item) => {
+    item.parent ??= parents.get(item.ref) ?? null;
+    if (calendar) passExceptions(calendar, item, exceptions.get(item.ref) ?? []);
+  });
+}
+
+function parseTodo(ical: Ical, item: Item, lines: readonly string[]): Todo {
+  const todo = new Todo();
+  let isInAlarm = false;
+  for (const line of lines) {
+    if (/^(?:BEGIN|END):/i.test(line)) isInAlarm = /^B/i.test(line);
+    const name = isInAlarm ? undefined : READ.exec(line)?.[0].toUpperCase();
+    if (!name) continue;
+    try {
+      const isVerbatim = VERBATIM.test(name);
+      const [, parameters, , ...values] = ical.parse.property(
+        isVerbatim ? `X-${line.replace(/;VALUE=[\w-]+/i, "")}` : line,
+      ) as [string, Property["parameters"], string, ...unknown[]];
+      const property = { parameters, values: values.map(textOf) };
+      if (!todo.get(name)?.push(property)) todo.set(name, [property]);
+    } catch {
+      item.source.unreadable(item, "Line", line);
+    }
+  }
+  return todo;
+}
+
+/** Gives the time of the occurrence that this VTODO stands in for, if it does. */
+function readTodo(ical: Ical, item: Item, todo: Todo, zoneOf: (id: string) => Zone | null): Instant | null {
+  const { source } = item;
+  const when = (name: string, field: string) => {
+    const date = source.date(item, field, todo.text(name));
+    const zoneId = date?.hasTime ? textOf(todo.get(name)?.[0]?.parameters.tzid) : "";
+    const zone = zoneId ? zoneOf(zoneId) : null;
+    if (zoneId && !zone)
+      source.warn(item.place, `The time zone ${quoted(zoneId)} is unknown, so this device’s is used.`);
+    return date && { due: dueOf(date, zone), at: instantOf(date, zone) };
+  };
+
+  const [uid, occurrence] = [todo.text("UID"), todo.text("RECURRENCE-ID")];
+  const isOwn = uid.endsWith(OWN_UID_SUFFIX);
+  item.title = todo.text("SUMMARY");
+  item.uid = item.ref = occurrence ? `${uid} ${occurrence}` : uid;
+  item.identity = todo.text("CREATED");
+  for (const [name, field] of Object.entries(NOTED)) {
+    for (const { values } of todo.get(name) ?? []) note(item, field, values.join(", "));
+  }
+  // Our own export repeats there what its titles say.
+  if (!isOwn) for (const { values } of todo.get("CATEGORIES") ?? []) label(item, "Categories", values);
+
+  const status = todo.text("STATUS").toUpperCase();
+  const looksDone = todo.text("COMPLETED") !== "" || todo.text("PERCENT-COMPLETE") === "100";
+  item.isDone = status === "" ? looksDone : status === "COMPLETED" || status === "CANCELLED";
+  if (status === "CANCELLED") note(item, "Status", "cancelled");
+  item.createdAt = when("CREATED", "Created")?.at ?? null;
+  item.completedAt = when("COMPLETED", "Completed")?.at ?? null;
+  const priority = Number(todo.text("PRIORITY"));
+  item.bias = !(priority >= 1) ? BIAS.none : priority < 5 ? BIAS.high : priority === 5 ? BIAS.medium : BIAS.low;
+  const from = todo.text("X-UPDRAFT-REPEAT-FROM").toUpperCase() === "COMPLETION" ? "completion" : "due";
+  item.repeat = occurrence ? null : source.repeat(item, todo.text("RRULE"), from);
+
+  const [start, due] = [when("DTSTART", "Start date"), when("DUE", "Due date")];
+  const duration = todo.text("DURATION");
+  item.dueAt = due?.due ?? (start && duration ? dueAfter(ical, item, start, duration) : null);
+  // A repeat counts from its start, and some apps write the due date there again.
+  if (item.repeat && !isOwn) item.dueAt ??= start?.due ?? null;
+  if (start && start.due !== item.dueAt) item.hiddenUntil = start.at;
+  return when("RECURRENCE-ID", "Occurrence")?.at ?? null;
+}
+
+function dueAfter(ical: Ical, item: Item, start: { due: string; at: Instant }, duration: string): string | null {
+  try {
+    const length = ical.Duration.fromString(duration).toSeconds() * 1000;
+    const isDays = start.due.length === 10 && !duration.includes("T");
+    const end = new Date((isDays ? Date.parse(start.due) : start.at) + length).toISOString();
+    return item.source.due(item, "Due date", isDays ? end.slice(0, 10) : end);
+  } catch {
+    return item.source.unreadable(item, "Duration", duration);
+  }
+}
+
+/** The series keeps its first due date while occurrences are finished or moved, so it is moved on past those. */
+function passExceptions({ nextOccurrence }: Calendar, series: Item, exceptions: Exception[]): void {
+  for (const { at, item } of exceptions.sort((a, b) => a.at - b.at)) {
+    if (!series.repeat || series.dueAt === null) return;
+    const due = parseDue(series.dueAt).getTime();
+    if (item.isDone ? at < due : at !== due) continue;
+    const next = nextOccurrence(series, at);
+    series.isDone ||= next === null;
+    series.dueAt = next?.dueAt ?? series.dueAt;
+    series.repeat = next && { rule: next.repeat.rule, from: next.repeat.from };
+  }
+}

@@ -1,0 +1,58 @@
+import { Entitlements } from "./billing/entitlements";
+import { localBilling } from "./billing/local-billing";
+import type { Ports } from "./ports";
+import { SyncService } from "./sync/sync-service";
+import { keepUpWithClock } from "./upkeep/clock";
+import { keepCheckingEntitlement } from "./upkeep/entitlement-checks";
+import { keepRemindersScheduled } from "./upkeep/reminder-upkeep";
+import { Reminders } from "./workspace/reminders/reminders";
+import { catchUp } from "./workspace/upkeep";
+import { Workspace } from "./workspace/workspace";
+
+/** One device's tasks, with the services around them. */
+export interface Updraft {
+  workspace: Workspace;
+  entitlements: Entitlements;
+  reminders: Reminders;
+  sync: SyncService;
+  /** Starts the timers of a program that stays open: re-ranking, purging, reminders, entitlement checks and sync. */
+  startUpkeep(onNewDay: () => void): void;
+  /** Syncs, re-ranks and plans reminders once, as when the system wakes the app in the background. */
+  refresh(): Promise<void>;
+  /** Stops all background work, finishes the queued writes and closes the database. */
+  close(): Promise<void>;
+}
+
+/** Opens the database, migrating it if need be. Nothing runs by itself until `startUpkeep`. */
+export async function openUpdraft(ports: Ports): Promise<Updraft> {
+  const workspace = await Workspace.open(ports);
+  const entitlements = await Entitlements.open(workspace, localBilling(workspace));
+  const sync = new SyncService(workspace, entitlements, ports);
+  const reminders = new Reminders(workspace, ports.notifier);
+  let stops: (() => void)[] = [];
+
+  return {
+    workspace,
+    entitlements,
+    reminders,
+    sync,
+    startUpkeep(onNewDay) {
+      sync.startSchedule();
+      stops = [
+        keepRemindersScheduled(workspace, reminders, ports),
+        keepCheckingEntitlement(entitlements, ports.lifecycle),
+        keepUpWithClock(workspace, ports.lifecycle, onNewDay),
+      ];
+    },
+    async refresh() {
+      await sync.syncOnce();
+      await catchUp(workspace);
+      await reminders.refresh();
+    },
+    async close() {
+      for (const stop of stops) stop();
+      await sync.stop();
+      await workspace.database.close();
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import type { Ports } from "@/core/ports";
+import { topicOf } from "@/core/db/write/transaction";
+import { type Reminders, REMINDERS_ON } from "@/core/workspace/reminders/reminders";
+import type { Workspace } from "@/core/workspace/workspace";
+
+/** A burst of changes is planned once, after the screen's own reads. */
+const SETTLE_MS = 700;
+
+/**
+ * Plans reminders again after launch, after tasks change (by an edit, a sync, the clock or a new time zone), and when
+ * the app is left or returned to. Gives the function that stops it.
+ */
+export function keepRemindersScheduled(
+  workspace: Workspace,
+  reminders: Reminders,
+  { lifecycle, reportError }: Ports,
+): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
+
+  function refresh(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    reminders.refresh().catch((error: unknown) => isStopped || reportError(error, "reminders"));
+  }
+
+  function refreshSoon(): void {
+    // Timers stop in the background, and the app may never be woken.
+    if (!lifecycle.isVisible()) refresh();
+    else timer ??= setTimeout(refresh, SETTLE_MS);
+  }
+
+  const unsubscribe = workspace.database.subscribe((changed) => {
+    if (changed.has("task") || changed.has(topicOf(REMINDERS_ON))) refreshSoon();
+  });
+  const stopWatching = lifecycle.onVisibilityChange(refreshSoon);
+  timer = setTimeout(refresh, 2 * SETTLE_MS);
+
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+    unsubscribe();
+    stopWatching();
+  };
+}

@@ -1,0 +1,82 @@
+import { idsOfTasksCarrying, isCarried } from "@/core/db/derived/keywords";
+import { batchesOf } from "@/core/db/engine/session";
+import { liveViews } from "@/core/db/queries/views";
+import { withKeywordRenamed } from "@/core/domain/records/filter";
+import type { ElevationDetail } from "@/core/domain/ranking/move-detail";
+import type { Keyword, Patch } from "@/core/domain/records/records";
+import { Refusal } from "@/core/domain/refusal";
+import { characterCount, MAX_TEXT } from "@/core/domain/records/task-input";
+import { checkedName, renameToken } from "@/core/domain/text/tokens";
+
+import type { Change } from "../change";
+import type { Outcome, Workspace } from "../workspace";
+import { liveKeyword, saveKeywords } from "./save";
+
+/**
+ * Renaming is a merge into the new name. A name that exists keeps its own elevation, and a new one takes over the
+ * old one's. Task texts and saved views are rewritten, and biases are left alone.
+ */
+export function renameKeyword(
+  workspace: Workspace,
+  from: string,
+  typed: string,
+): Promise<Outcome<{ name: string; merged: boolean; count: number }>> {
+  return workspace.change("Rename keyword", async (change) => {
+    const name = checkedName(typed, "keyword");
+    const source = liveKeyword(change, from);
+    if (name === from) return { name, merged: false, count: 0 };
+    const target = change.db.keywords.byName.get(name);
+    // The age goes with the slot, since after a lapse the oldest keywords are those that count.
+    const slot = { tracked: source.storedTracked, createdAt: source.createdAt };
+    const inherited: Patch<Keyword> = target
+      ? { ...(source.tracked && !target.tracked && slot) }
+      : { ...slot, elevation: source.elevation };
+    await saveKeywords(
+      change,
+      new Map([
+        [name, { ...inherited, deletedAt: null }],
+        [from, { deletedAt: change.now }],
+      ]),
+    );
+
+    const detail = {
+      cause: target ? "merge" : "rename",
+      changes: [],
+      renamed: { from, to: name },
+    } satisfies ElevationDetail;
+    change.log("elevation", null, detail);
+
+    const count = await rewriteTasks(change, from, name);
+    const views = await liveViews(change.db);
+    const rewritten = views.map((record) => ({
+      record,
+      patch: { filter: withKeywordRenamed(record.filter, from, name) },
+    }));
+    await change.edit("savedView", rewritten, "automatic");
+    return { name, merged: target !== undefined, count };
+  });
+}
+
+async function rewriteTasks(change: Change, from: string, to: string): Promise<number> {
+  const ids = await idsOfTasksCarrying(change.db, from);
+  for (const batch of batchesOf(ids)) {
+    const tasks = await change.db.get("task", batch);
+    const edits = tasks.map((record) => ({ record, patch: { text: renameToken(record.text, "keyword", from, to) } }));
+    if (edits.some(({ patch }) => characterCount(patch.text) > MAX_TEXT)) {
+      throw new Refusal(
+        `That name would make a task longer than ${MAX_TEXT} characters. Choose a shorter one.`,
+        "name",
+      );
+    }
+    await change.edit("task", edits, "automatic");
+  }
+  return ids.length;
+}
+
+export function deleteKeyword(workspace: Workspace, name: string): Promise<Outcome> {
+  return workspace.change("Delete keyword", async (change) => {
+    if (await isCarried(change.db, name))
+      throw new Refusal(`Some tasks still carry @${name}, so it cannot be deleted.`);
+    await change.editAll("keyword", await change.db.get("keyword", [name]), { deletedAt: change.now });
+  });
+}

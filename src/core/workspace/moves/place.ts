@@ -1,0 +1,61 @@
+import { type Rank, type RankedList, walk } from "@/core/db/queries/ranked";
+import { NO_FILTER } from "@/core/domain/records/filter";
+import { type Direction, signOf } from "@/core/domain/learning/learn";
+import { scoreBeside } from "@/core/domain/ranking/place";
+import type { Patch, Task } from "@/core/domain/records/records";
+import { biasFor } from "@/core/domain/ranking/score";
+import { keysBetween, SORT_KEY_STEP } from "@/core/domain/ranking/sort-key";
+
+import type { Change } from "../change";
+
+export interface Spot {
+  anchor: Rank;
+  side: Direction;
+}
+
+/** The bias and sort key that put a task directly beside its anchor. Nothing, if the list shows it there already. */
+export async function placement(
+  change: Change,
+  list: RankedList,
+  task: Rank,
+  { anchor, side }: Spot,
+): Promise<Patch<Task>> {
+  const [beside] = await walk(change.db, list, { direction: side, from: anchor, limit: 1 });
+  if (beside?.id === task.id) return {};
+
+  // Hidden siblings count, so that the task is still beside its anchor when they show.
+  const siblingsBeyond = (limit: number): Promise<Rank[]> =>
+    walk(
+      change.db,
+      { parentId: list.parentId, filter: NO_FILTER },
+      { direction: side, from: anchor, limit, without: task.id },
+    );
+  const [next] = await siblingsBeyond(1);
+  const score = scoreBeside(anchor.score, side, next?.score);
+  const manualBias = biasFor(task, score, change.db.keywords.elevations);
+  if (score !== anchor.score) return { manualBias };
+  return { manualBias, sortKey: await keyBeside(change, { anchor, side }, siblingsBeyond) };
+}
+
+/** A sort key next to the anchor's. If no number is left there, the nearest tied siblings are spread out to make room. */
+async function keyBeside(
+  change: Change,
+  { anchor, side }: Spot,
+  siblingsBeyond: (limit: number) => Promise<Rank[]>,
+): Promise<number> {
+  for (let limit = 1; ; limit *= 4) {
+    const tied = (await siblingsBeyond(limit)).filter(({ score }) => score === anchor.score);
+    const bound = tied.length === limit ? tied.pop() : undefined;
+    const farthest = (tied.at(-1) ?? anchor).sortKey - signOf(side) * SORT_KEY_STEP * (tied.length + 2);
+    const [key, ...respaced] = keysBetween(anchor.sortKey, bound?.sortKey ?? farthest, tied.length + 1) ?? [];
+    if (key === undefined) continue;
+    const keys = new Map(tied.map(({ id }, index) => [id, respaced[index]]));
+    const tasks = await change.db.get("task", [...keys.keys()]);
+    await change.edit(
+      "task",
+      tasks.map((record) => ({ record, patch: { sortKey: keys.get(record.id) } })),
+      "automatic",
+    );
+    return key;
+  }
+}

@@ -1,0 +1,66 @@
+import { type Device, openDevice } from "@test/support/workspace";
+import { inZone } from "@test/support/zone";
+
+import { MOST_REMINDERS } from "@/core/domain/dates/reminders";
+
+import { completeTasks } from "../tasks/completion";
+import { deleteTasks } from "../tasks/deletion";
+import { snoozeTasks } from "../tasks/edit-tasks";
+import { plannedReminders } from "./reminders";
+
+const iso = (time: string) => new Date(time).toISOString();
+
+let device: Device;
+beforeEach(async () => void (device = await openDevice()));
+
+async function plan() {
+  const reminders = await device.workspace.read(plannedReminders);
+  return reminders.map(({ at, title, body }) => `${new Date(at).toISOString().slice(5, 16)} ${title}: ${body}`);
+}
+
+test("a due time, the morning of a plain date and the end of a snooze ring, and nothing past or closed does", async () => {
+  const parentId = await device.add("Report", { dueAt: "2027-03-11" });
+  await device.add("Figures", { parentId, dueAt: iso("2027-03-10T15:30") });
+  await snoozeTasks(device.workspace, [await device.add("Garden")], Date.parse("2027-03-12T18:00"));
+  await device.add("This morning's", { dueAt: "2027-03-10" });
+  await device.add("Late", { dueAt: iso("2027-03-10T09:59") });
+  await completeTasks(device.workspace, [await device.add("Done", { dueAt: "2027-03-11" })]);
+  await deleteTasks(device.workspace, [await device.add("Gone", { dueAt: "2027-03-11" })]);
+  expect(await plan()).toEqual([
+    "03-10T14:30 Figures: Due now",
+    "03-11T08:00 Report: Due today",
+    "03-12T17:00 Garden: Back from snooze",
+  ]);
+});
+
+test("a task that wakes as it falls due rings once", async () => {
+  const id = await device.add("Rent", { dueAt: "2027-03-11" });
+  await snoozeTasks(device.workspace, [id], Date.parse("2027-03-11T09:00"));
+  expect(await plan()).toEqual(["03-11T08:00 Rent: Due today"]);
+});
+
+test("a repeat's own wake-up rings nothing, and mornings follow the time zone", async () => {
+  const id = await device.add("Bins", { dueAt: "2027-03-10", repeat: { rule: "FREQ=WEEKLY", from: "due" } });
+  await completeTasks(device.workspace, [id]);
+  expect(await plan()).toEqual(["03-17T08:00 Bins: Due today"]);
+  await inZone("America/Los_Angeles", async () => {
+    await device.travelTo(device.clock.now);
+    expect(await plan()).toEqual(["03-17T16:00 Bins: Due today"]);
+  });
+});
+
+test("many tasks at one moment ring once", async () => {
+  for (const text of "ABCDE") await device.add(text, { dueAt: "2027-03-11" });
+  expect(await plan()).toEqual(["03-11T08:00 5 tasks due today: E\nD\nC\n…"]);
+});
+
+test("only the soonest are planned, and a plain date comes before the times of its day", async () => {
+  const noon = Date.parse("2027-03-11T12:00");
+  for (let minute = 0; minute < 80; minute++) {
+    await device.add(`At ${minute}`, { dueAt: new Date(noon + minute * 60_000).toISOString() });
+  }
+  await device.add("All day", { dueAt: "2027-03-11" });
+  const reminders = await plan();
+  expect(reminders).toHaveLength(MOST_REMINDERS);
+  expect([reminders[0], reminders.at(-1)]).toEqual(["03-11T08:00 All day: Due today", "03-11T11:58 At 58: Due now"]);
+});

@@ -1,0 +1,56 @@
+import type { LocalValue } from "@/core/db/engine/local-values";
+import type { Reader } from "@/core/db/engine/reader";
+import { comingMoments } from "@/core/db/queries/reminders";
+import { planReminders, type Reminder } from "@/core/domain/dates/reminders";
+import type { Notifier } from "@/core/ports/notifier";
+
+import { setLocalValue } from "../settings";
+import type { Workspace } from "../workspace";
+
+export type { Permission, ReminderResponse } from "@/core/ports/notifier";
+
+export const REMINDERS_ON: LocalValue<boolean> = { key: "remindersOn", initial: true };
+/** The app asks by itself only once. After that it waits to be told to, in Settings. */
+const HAS_ASKED: LocalValue<boolean> = { key: "askedToNotify", initial: false };
+
+export async function plannedReminders(db: Reader): Promise<Reminder[]> {
+  return (await db.local(REMINDERS_ON)) ? planReminders(await comingMoments(db), db.now) : [];
+}
+
+/** Keeps the device's notifications in step with the tasks. */
+export class Reminders {
+  private queue: Promise<unknown> = Promise.resolve();
+  private isAsking = false;
+
+  constructor(
+    private readonly workspace: Workspace,
+    readonly notifier: Notifier,
+  ) {}
+
+  /** Schedules what should ring. Calls take turns, so an older plan never overwrites a newer one. */
+  refresh(): Promise<void> {
+    const turn = this.queue.then(async () => {
+      const plan = await this.workspace.read(plannedReminders);
+      const permission = await this.notifier.permission();
+      await this.notifier.schedule(permission === "granted" || this.notifier.needsOpenApp ? plan : []);
+      return plan.length > 0 && permission === "unasked";
+    });
+    this.queue = turn.catch(() => undefined);
+    // A prompt can stay up for long, so it waits outside the queue.
+    return turn.then(async (needsPermission) => {
+      if (needsPermission && !(await this.workspace.read((db) => db.local(HAS_ASKED)))) await this.ask();
+    });
+  }
+
+  async ask(): Promise<void> {
+    if (this.isAsking) return;
+    this.isAsking = true;
+    try {
+      if ((await this.notifier.ask()) === null) return;
+      await setLocalValue(this.workspace, HAS_ASKED, true);
+    } finally {
+      this.isAsking = false;
+    }
+    await this.refresh();
+  }
+}

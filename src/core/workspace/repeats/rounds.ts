@@ -1,0 +1,57 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+
+import { dayOf, onDay, parseDue, shiftDay } from "@/core/domain/dates/due";
+import type { Calendar } from "@/core/domain/dates/load-calendar";
+import type { Instant, Task } from "@/core/domain/records/records";
+import type { Occurrence } from "@/core/domain/dates/repeat/occurrences";
+
+import type { Change } from "../change";
+import { seedSortKeys } from "../tasks/seed-sort-keys";
+
+export function childrenByParent(tasks: readonly Task[]): Map<string | null, Task[]> {
+  const children = new Map<string | null, Task[]>();
+  for (const task of tasks) {
+    const siblings = children.get(task.parentId) ?? [];
+    children.set(task.parentId, siblings);
+    siblings.push(task);
+  }
+  return children;
+}
+
+/**
+ * A task and its subtasks as they are in the next round, under their old ids. Subtasks are open again, and their due
+ * dates move by as many days as the task's. Of a subtask that repeats by itself, only the latest occurrence goes along.
+ */
+export function nextRound(
+  { successorId }: Calendar,
+  task: Task,
+  children: ReadonlyMap<string | null, Task[]>,
+  occurrence: Occurrence,
+  now: Instant,
+): Task[] {
+  const days = differenceInCalendarDays(parseDue(occurrence.dueAt), task.dueAt === null ? now : parseDue(task.dueAt));
+  const below = (parent: Task): Task[] => {
+    const siblings = children.get(parent.id) ?? [];
+    const ids = new Set(siblings.map(({ id }) => id));
+    return siblings
+      .filter(({ id, repeat }) => repeat === null || !ids.has(successorId(id)))
+      .flatMap((child) => [
+        {
+          ...child,
+          dueAt: child.dueAt && onDay(child.dueAt, shiftDay(dayOf(parseDue(child.dueAt)), days)),
+          snoozedUntil: null,
+          repeat: child.repeat && { rule: child.repeat.rule, from: child.repeat.from },
+        },
+        ...below(child),
+      ]);
+  };
+  return [{ ...task, ...occurrence }, ...below(task)].map((each) => ({ ...each, status: "open", completedAt: null }));
+}
+
+/** A dated task takes its place among equals from its new date, unless a person chose its place. */
+export async function withSortKeys({ db }: Change, tasks: readonly Task[]): Promise<Task[]> {
+  const keys = await seedSortKeys(db, tasks);
+  return tasks.map((task, index) =>
+    task.dueAt === null || task.movedAt !== null ? task : { ...task, sortKey: keys[index] ?? task.sortKey },
+  );
+}

@@ -1,0 +1,128 @@
+import { lineageOf } from "@/core/db/queries/tree";
+import { newTask } from "@/core/domain/records/new-records";
+import { parseOutline } from "@/core/domain/text/outline";
+import type { Filter, Task } from "@/core/domain/records/records";
+import { Refusal } from "@/core/domain/refusal";
+import { checkedRepeat } from "@/core/domain/dates/repeat/checked";
+import { checkDepth, checkedDue, checkedNotes, checkedText } from "@/core/domain/records/task-input";
+import { findTokens } from "@/core/domain/text/tokens";
+
+import type { Change } from "../change";
+import { reopenLineages } from "./completion";
+import { taskIsGone } from "./find-task";
+import { type Linked, linkTokens } from "./link-tokens";
+import { seedSortKeys } from "./seed-sort-keys";
+import { positionOf } from "../lists/task-queries";
+import type { Outcome, Workspace } from "../workspace";
+
+export type TaskInput = Pick<Task, "text"> & Partial<Pick<Task, "parentId" | "notes" | "dueAt" | "repeat">>;
+
+export interface AddedTask extends Linked {
+  id: string;
+  /** Where it landed in the list that was asked about, from 1. Null if that does not show it, or none was. */
+  position: number | null;
+}
+
+export function addTask(
+  workspace: Workspace,
+  input: TaskInput,
+  list?: { filter?: Filter },
+): Promise<Outcome<AddedTask>> {
+  return workspace.change("Add task", async (change) => {
+    const { parentId = null, notes = "", dueAt = null, repeat = null } = input;
+    const [createdAt = change.now] = workspace.creationTimes(1, change.now);
+    const task: Task = {
+      ...newTask(change.newId(), checkedText(input.text), createdAt),
+      parentId,
+      notes: checkedNotes(notes),
+      dueAt: checkedDue(dueAt),
+      repeat: checkedRepeat(repeat),
+    };
+    checkDepth((await openParent(change, parentId)) + 1);
+    const linked = await insertTasks(change, [task]);
+    return { id: task.id, ...linked, position: list ? await positionOf(change.db, task.id, list.filter) : null };
+  });
+}
+
+/**
+ * One task for each pasted line, in the written order. All arrive, or none. Lines that are not nested start
+ * with `start` unless they have its tokens, so that a filtered list shows them all.
+ */
+export function addOutline(
+  workspace: Workspace,
+  pasted: string,
+  parentId: string | null = null,
+  start = "",
+): Promise<Outcome<Linked & { ids: string[] }>> {
+  return workspace.change("Add tasks", async (change) => {
+    const items = parseOutline(pasted);
+    if (items.length === 0) checkedText("");
+    const baseDepth = await openParent(change, parentId);
+    const times = workspace.creationTimes(items.length, change.now);
+    const lineage: Task[] = [];
+    const tasks = items.map(({ text, depth, done, line }, index) => {
+      const task = onLine(line, () => {
+        checkDepth(baseDepth + depth);
+        return newTask(
+          change.newId(),
+          checkedText(depth === 1 ? withTokensOf(start, text) : text),
+          times[index] ?? change.now,
+        );
+      });
+      lineage.length = depth - 1;
+      task.parentId = lineage.at(-1)?.id ?? parentId;
+      lineage.push(task);
+      // An unticked line keeps all above it open, as adding a subtask does.
+      for (const member of done ? [task] : lineage) {
+        member.status = done ? "done" : "open";
+        member.completedAt = done ? change.now : null;
+      }
+      return task;
+    });
+    return { ids: tasks.map(({ id }) => id), ...(await insertTasks(change, tasks)) };
+  });
+}
+
+function withTokensOf(start: string, text: string): string {
+  if (start === "") return text;
+  const own = findTokens(text);
+  const lacking = findTokens(start).filter(
+    ({ kind, name }) => !own.some((has) => has.kind === kind && has.name === name),
+  );
+  return [...lacking.map((token) => start.slice(token.start, token.end)), text].join(" ");
+}
+
+function onLine<Result>(line: number, check: () => Result): Result {
+  try {
+    return check();
+  } catch (error) {
+    throw error instanceof Refusal ? new Refusal(`Line ${line}: ${error.message}`, error.field) : error;
+  }
+}
+
+/** Gives its depth once it is reopened: an open task under a done one shows at top level only until then. */
+async function openParent(change: Change, id: string | null): Promise<number> {
+  if (id === null) return 0;
+  await reopenLineages(change, [id]);
+  const { length } = await lineageOf(change.db, id);
+  if (length === 0) throw taskIsGone();
+  return length;
+}
+
+/** Stores new tasks with their sort keys, keywords, tags and events. */
+async function insertTasks(change: Change, tasks: readonly Task[]): Promise<Linked> {
+  const linked = await linkTokens(
+    change,
+    tasks.map(({ text }) => text),
+  );
+  const sortKeys = await seedSortKeys(change.db, tasks);
+  await change.create(
+    "task",
+    tasks.map((task, index) => ({ ...task, sortKey: sortKeys[index] ?? task.sortKey })),
+  );
+  for (const { id, status } of tasks) {
+    change.log("created", id);
+    if (status === "done") change.log("completed", id);
+  }
+  return linked;
+}

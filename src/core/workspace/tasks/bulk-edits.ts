@@ -1,0 +1,101 @@
+import { overdueTaskIds } from "@/core/db/queries/overdue";
+import { batchesOf } from "@/core/db/engine/session";
+import { deadlineOf, isPlainDate, onDay } from "@/core/domain/dates/due";
+import type { Due, Instant, Task } from "@/core/domain/records/records";
+import { Refusal } from "@/core/domain/refusal";
+import { characterCount, checkedDue, MAX_TEXT } from "@/core/domain/records/task-input";
+import { checkedName, findTokens, namesIn, SIGILS, type Token, withoutTokens } from "@/core/domain/text/tokens";
+
+import type { Change } from "../change";
+import { applyTaskEdits, type TaskEdit } from "./edit-tasks";
+import { liveTasks } from "./find-task";
+import type { Linked } from "./link-tokens";
+import type { Outcome, Workspace } from "../workspace";
+
+export type TokenName = Pick<Token, "kind" | "name">;
+export type BulkEdited = Outcome<Linked & { count: number }>;
+
+/** `editOf` gives nothing for a task that stays as it is. */
+async function editEach(change: Change, ids: readonly string[], editOf: (task: Task) => TaskEdit | undefined) {
+  const result = { untracked: [] as string[], count: 0 };
+  // Last batch first, since tasks that get a due date go above those that already have it.
+  for (const batch of batchesOf(ids).reverse()) {
+    const edits = (await liveTasks(change.db, batch)).flatMap((record) => {
+      const patch = editOf(record);
+      return patch ? { record, patch } : [];
+    });
+    result.untracked.push(...(await applyTaskEdits(change, edits)).untracked);
+    result.count += edits.length;
+  }
+  return result;
+}
+
+/** A new day keeps each task's time of day, unless that would leave it overdue on a day that is not over. */
+function redated(task: Task, due: Due | null, now: Instant): Due | null {
+  if (due === null || !isPlainDate(due)) return due;
+  const timed = onDay(task.dueAt, due);
+  return deadlineOf(timed) < now && deadlineOf(due) >= now ? due : timed;
+}
+
+function redate(change: Change, ids: readonly string[], due: Due | null): ReturnType<typeof editEach> {
+  const checked = checkedDue(due);
+  return editEach(change, ids, (task) => ({ dueAt: redated(task, checked, change.now) }));
+}
+
+/** Null takes their due dates away. */
+export function setDueDates(workspace: Workspace, ids: readonly string[], due: Due | null): Promise<BulkEdited> {
+  return workspace.change("Set due date", (change) => redate(change, ids, due));
+}
+
+export function rescheduleOverdue(workspace: Workspace, due: Due): Promise<BulkEdited> {
+  return workspace.change("Reschedule", async (change) => redate(change, await overdueTaskIds(change.db), due));
+}
+
+/** Writes the keyword or tag at the end of each task that lacks it. */
+export function addToken(
+  workspace: Workspace,
+  ids: readonly string[],
+  { kind, name: typed }: TokenName,
+): Promise<BulkEdited> {
+  return workspace.change(`Add ${kind}`, (change) => {
+    const name = checkedName(typed, kind);
+    return editEach(change, ids, ({ text }) => {
+      if (namesIn(text)[kind].includes(name)) return undefined;
+      const longer = `${text} ${SIGILS[kind]}${name}`;
+      if (characterCount(longer) <= MAX_TEXT) return { text: longer };
+      throw new Refusal(`That would make a task longer than ${MAX_TEXT} characters, so none was changed.`, "name");
+    });
+  });
+}
+
+/** A task that is nothing but the token keeps the word, without its sigil. */
+export function removeToken(
+  workspace: Workspace,
+  ids: readonly string[],
+  { kind, name }: TokenName,
+): Promise<BulkEdited> {
+  return workspace.change(`Remove ${kind}`, (change) =>
+    editEach(change, ids, ({ text }) => {
+      const tokens = findTokens(text).filter((token) => token.kind === kind && token.name === name);
+      return tokens.length === 0 ? undefined : { text: withoutTokens(text, tokens) || name };
+    }),
+  );
+}
+
+/** The keywords and tags that these tasks carry, the most common first. */
+export function tokensCarriedBy(
+  workspace: Workspace,
+  ids: readonly string[],
+): Promise<(TokenName & { count: number })[]> {
+  return workspace.read(async (db) => {
+    const found = new Map<string, TokenName & { count: number }>();
+    for (const { text } of await liveTasks(db, ids)) {
+      for (const [key, { kind, name }] of new Map(
+        findTokens(text).map((token) => [SIGILS[token.kind] + token.name, token]),
+      )) {
+        found.set(key, { kind, name, count: (found.get(key)?.count ?? 0) + 1 });
+      }
+    }
+    return [...found.values()].sort((a, b) => b.count - a.count);
+  });
+}

@@ -1,0 +1,58 @@
+import { descendantsOf, doneLineagesOf } from "@/core/db/queries/tree";
+import type { Due } from "@/core/domain/records/records";
+
+import type { Change } from "../change";
+import { distinct, liveTasks } from "./find-task";
+import { openSuccessors, withdrawSuccessors } from "../repeats/successors";
+import type { Outcome, Workspace } from "../workspace";
+
+/** What becomes of open subtasks. Those that are kept show at top level while their parent is done. */
+export type OpenSubtasks = "complete" | "keep";
+
+export interface Completed {
+  count: number;
+  /** When each repeat among them is next due. */
+  nextDues: Due[];
+}
+
+export function completeTasks(
+  workspace: Workspace,
+  ids: readonly string[],
+  openSubtasks: OpenSubtasks = "complete",
+): Promise<Outcome<Completed>> {
+  return workspace.change("Complete", async (change) => {
+    const chosen = await liveTasks(change.db, ids);
+    const below = openSubtasks === "complete" ? await descendantsOf(change.db, ids) : [];
+    const open = distinct([...chosen, ...below]).filter(({ status }) => status === "open");
+    const nextDues = await openSuccessors(change, open);
+    await change.editAll("task", open, { status: "done", completedAt: change.now });
+    for (const { id, createdAt } of open) change.log("completed", id, { createdAt });
+    return { count: open.length, nextDues };
+  });
+}
+
+/** How many open tasks lie under these, at any depth: the number to ask about before completing them. */
+export function countOpenSubtasks(workspace: Workspace, ids: readonly string[]): Promise<number> {
+  return workspace.read(async (db) => (await descendantsOf(db, ids)).filter(({ status }) => status === "open").length);
+}
+
+export function reopenTask(workspace: Workspace, id: string): Promise<Outcome> {
+  return workspace.change("Reopen", async (change) => {
+    await liveTasks(change.db, [id]);
+    await reopenLineages(change, [id]);
+  });
+}
+
+/** Reopens these tasks and every ancestor. */
+export async function reopenLineages(change: Change, ids: readonly string[]): Promise<void> {
+  const done = await doneLineagesOf(change.db, ids);
+  const superseded = await withdrawSuccessors(change, done);
+  await change.edit(
+    "task",
+    done.map((record) => ({
+      record,
+      patch: { status: "open", completedAt: null, repeat: superseded.has(record.id) ? null : record.repeat },
+    })),
+  );
+  for (const { id } of done) change.log("reopened", id);
+}

@@ -1,0 +1,114 @@
+import { newRecord } from "@/core/domain/records/new-records";
+import type { Instant, Patch, Task, TextCopy } from "@/core/domain/records/records";
+import { checkedRepeat } from "@/core/domain/dates/repeat/checked";
+import { withWakeUpFollowing } from "@/core/domain/dates/repeat/wake-up";
+import { changedFields } from "@/core/domain/merge/stamps";
+import { checkedDue, checkedNotes, checkedSnooze, checkedText } from "@/core/domain/records/task-input";
+import { namesIn } from "@/core/domain/text/tokens";
+
+import type { Change, Edit } from "../change";
+import { liveTasks, taskIsGone } from "./find-task";
+import { type Linked, linkTokens } from "./link-tokens";
+import { seedSortKeys } from "./seed-sort-keys";
+import type { Outcome, Workspace } from "../workspace";
+
+export type TaskEdit = Partial<Pick<Task, "text" | "notes" | "dueAt" | "snoozedUntil" | "repeat">>;
+
+export const NO_BIAS: Patch<Task> = { manualBias: 0, movedAt: null };
+
+/**
+ * Saves only the fields given. `loaded` is the text that the form started from: if that has changed since, the
+ * version about to be overwritten is kept as a copy. Saving a task that was deleted meanwhile brings it back.
+ */
+export function editTask(
+  workspace: Workspace,
+  id: string,
+  edit: TaskEdit,
+  loaded: Pick<TaskEdit, "text" | "notes"> = {},
+): Promise<Outcome<Linked>> {
+  return workspace.change("Edit task", async (change) => {
+    const [record] = await change.db.get("task", [id]);
+    if (!record) throw taskIsGone();
+    const written = checkedPatch(record, edit, change.now);
+    const clashing = (["text", "notes"] as const).filter(
+      (field) => field in written && (loaded[field] ?? record[field]) !== record[field],
+    );
+    await keepCopies(change, record, clashing);
+    return applyTaskEdits(change, [{ record, patch: edit }]);
+  });
+}
+
+/** Keeps what these fields hold now, before it is overwritten. */
+export function keepCopies(change: Change, task: Task, fields: readonly TextCopy["field"][]): Promise<void> {
+  const copies = fields
+    .filter((field) => task[field] !== "")
+    .map((field): TextCopy => ({
+      ...newRecord(change.newId(), change.now),
+      taskId: task.id,
+      field,
+      value: task[field],
+      createdAt: change.now,
+    }));
+  return change.create("textCopy", copies);
+}
+
+/** Null wakes them. */
+export function snoozeTasks(workspace: Workspace, ids: readonly string[], until: Instant | null): Promise<Outcome> {
+  return workspace.change(until === null ? "Wake" : "Snooze", async (change) => {
+    const tasks = await liveTasks(change.db, ids);
+    await applyTaskEdits(
+      change,
+      tasks.map((record) => ({ record, patch: { snoozedUntil: until } })),
+    );
+  });
+}
+
+export function resetBias(workspace: Workspace, id: string): Promise<Outcome> {
+  return workspace.change("Reset adjustment", async (change) =>
+    change.editAll("task", await liveTasks(change.db, [id]), NO_BIAS),
+  );
+}
+
+/** Checks what a person changed, and writes it with all that follows from it. */
+export async function applyTaskEdits(
+  change: Change,
+  requested: readonly { record: Task; patch: TaskEdit }[],
+): Promise<Linked> {
+  const edits = requested.map(({ record, patch }): Edit<Task> => ({
+    record,
+    patch: withWakeUpFollowing(record, checkedPatch(record, patch, change.now), change.now),
+  }));
+  const linked = await linkTokens(
+    change,
+    edits.flatMap(({ record, patch }) => patch.text ?? (record.deletedAt === null ? [] : record.text)),
+  );
+  const redated = edits.filter(({ patch }) => patch.dueAt !== undefined);
+  const sortKeys = await seedSortKeys(
+    change.db,
+    redated.map(({ record, patch }) => ({ ...record, ...patch })),
+  );
+  redated.forEach(({ patch }, index) => (patch.sortKey = sortKeys[index]));
+  await change.edit("task", edits);
+  for (const { record, patch } of edits) {
+    if (patch.snoozedUntil && !patch.repeat?.wakesAt) change.log("snoozed", record.id);
+    if (record.deletedAt !== null && Object.keys(patch).length > 0)
+      change.log("restored", record.id, { status: record.status, createdAt: record.createdAt });
+  }
+  return linked;
+}
+
+function checkedPatch(task: Task, edit: TaskEdit, now: Instant): Patch<Task> {
+  const { text, notes, dueAt, snoozedUntil, repeat } = changedFields(task, edit);
+  const patch = changedFields(task, {
+    text: text === undefined ? text : checkedText(text),
+    notes: notes === undefined ? notes : checkedNotes(notes),
+    dueAt: dueAt === undefined ? dueAt : checkedDue(dueAt),
+    snoozedUntil: snoozedUntil === undefined ? snoozedUntil : checkedSnooze(snoozedUntil, now),
+    repeat: repeat && checkedRepeat(repeat),
+  });
+  // The bias made up for the old keywords. Added to new ones, it would throw the task far from where it was put.
+  const keywordsOf = (words: string): string => namesIn(words).keyword.sort().join(" ");
+  const losesBias =
+    task.movedAt !== null && patch.text !== undefined && keywordsOf(patch.text) !== keywordsOf(task.text);
+  return losesBias ? { ...patch, ...NO_BIAS } : patch;
+}

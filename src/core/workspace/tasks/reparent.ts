@@ -1,0 +1,49 @@
+import { descendantsOf, lineageOf } from "@/core/db/queries/tree";
+import type { Task } from "@/core/domain/records/records";
+import { Refusal } from "@/core/domain/refusal";
+import { checkDepth } from "@/core/domain/records/task-input";
+
+import { reopenLineages } from "./completion";
+import { NO_BIAS } from "./edit-tasks";
+import { liveTasks, taskIsGone } from "./find-task";
+import type { Outcome, Workspace } from "../workspace";
+
+/** Moves tasks, with all under them, to another parent or to the top level. A place chosen among the old siblings is dropped. */
+export function moveUnder(
+  workspace: Workspace,
+  ids: readonly string[],
+  parentId: string | null,
+): Promise<Outcome<{ count: number }>> {
+  return workspace.change("Move under", async (change) => {
+    const { db } = change;
+    const tasks = (await liveTasks(db, ids)).filter((task) => task.parentId !== parentId);
+    if (parentId !== null && tasks.some(({ status }) => status === "open")) await reopenLineages(change, [parentId]);
+    const lineage = parentId === null ? [] : await lineageOf(db, parentId);
+    if (parentId !== null && lineage.length === 0) throw taskIsGone();
+
+    const movedIds = new Set(tasks.map(({ id }) => id));
+    if (lineage.some(({ id }) => movedIds.has(id)))
+      throw new Refusal("A task cannot go under itself or its own subtask.");
+    if (parentId !== null) checkDepth(lineage.length + heightOf(movedIds, await descendantsOf(db, [...movedIds])));
+
+    // Read again, because reopening the new parent may have reopened one of them.
+    const edits = (await db.get("task", [...movedIds])).map((record) => ({
+      record,
+      patch: { parentId, ...(record.movedAt !== null && NO_BIAS) },
+    }));
+    await change.edit("task", edits);
+    return { count: edits.length };
+  });
+}
+
+/** How many levels the moved tasks take up. One that lies under another is moved out from under it. */
+function heightOf(movedIds: ReadonlySet<string>, descendants: readonly Task[]): number {
+  let height = 0;
+  for (let level = movedIds; level.size > 0; height++) {
+    const parents = level;
+    level = new Set(
+      descendants.filter(({ id, parentId }) => !movedIds.has(id) && parents.has(parentId ?? "")).map(({ id }) => id),
+    );
+  }
+  return height;
+}

@@ -1,6 +1,0 @@
-import { derivedId } from "../derived-id";
-
-/** Made from the old id alone, so two devices that both complete a task make the same successor. */
-export function successorId(id: string): string {
-  return derivedId(`next:${id}`);
-}

@@ -1,0 +1,39 @@
+import { isRunningInExpoGo } from "expo";
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import type { Files } from "@/core/ports/files";
+
+async function share({ uri, name }: File, mimeType: string): Promise<boolean> {
+  if (isRunningInExpoGo()) {
+    await shareAsync(uri, { mimeType, dialogTitle: name });
+    return true;
+  }
+  // Loaded on use, because importing it throws in Expo Go, which lacks its native module.
+  const { default: Share } = await import("react-native-share");
+  const { dismissedAction } = await Share.open({ url: uri, type: mimeType, title: name, failOnCancel: false });
+  return !dismissedAction;
+}
+
+export const files: Files = {
+  create(name, mimeType) {
+    // Android shares only from the cache. The app that took the last file may read it late, so it stays until now.
+    const folder = new Directory(Paths.cache, "exports");
+    if (folder.exists) folder.delete();
+    folder.create();
+    const file = new File(folder, name);
+    file.create();
+    const handle = file.open();
+    return {
+      write: (part) => handle.writeBytes(typeof part === "string" ? new TextEncoder().encode(part) : part),
+      deliver() {
+        handle.close();
+        return share(file, mimeType);
+      },
+      discard() {
+        handle.close();
+        file.delete();
+      },
+    };
+  },
+};

@@ -1,0 +1,22 @@
+import type { IncomingFile, PickFiles } from "@/core/ports/picker";
+
+const incoming = (file: File): IncomingFile => ({
+  name: file.name,
+  size: file.size,
+  read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+});
+
+export const pickFiles: PickFiles = () =>
+  new Promise((resolve) => {
+    const input = Object.assign(document.createElement("input"), { type: "file", multiple: true, hidden: true });
+    const finish = (): void => {
+      const files = [...(input.files ?? [])].map(incoming);
+      input.remove();
+      resolve(files.length === 0 ? null : { files, release: () => undefined });
+    };
+    input.addEventListener("change", finish);
+    input.addEventListener("cancel", finish);
+    // Safari reports no choice for an input that is outside the page.
+    document.body.append(input);
+    input.click();
+  });

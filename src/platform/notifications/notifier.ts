@@ -1,0 +1,98 @@
+import * as Notifications from "expo-notifications";
+import { AppState } from "react-native";
+
+import type { Reminder } from "@/core/domain/dates/reminders";
+
+import type { Notifier, Permission, ReminderResponse } from "@/core/ports/notifier";
+
+const CHANNEL = "reminders";
+const ONE_TASK = "task";
+
+let preparing: Promise<unknown> | undefined;
+
+/** Android shows its permission prompt only once a channel exists. */
+function prepare(): Promise<unknown> {
+  // A phone runs no code of a closed app for an action unless the action opens it.
+  const options = { opensAppToForeground: true };
+  return (preparing ??= Promise.all([
+    Notifications.setNotificationCategoryAsync(ONE_TASK, [
+      { identifier: "complete", buttonTitle: "Complete", options },
+      { identifier: "snooze", buttonTitle: "Snooze", options },
+    ]),
+    process.env.EXPO_OS === "android" &&
+      Notifications.setNotificationChannelAsync(CHANNEL, {
+        name: "Reminders",
+        importance: Notifications.AndroidImportance.HIGH,
+      }),
+  ]));
+}
+
+function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission {
+  if (granted) return "granted";
+  return canAskAgain ? "unasked" : "refused";
+}
+
+function add({ id, at, taskId, title, body }: Reminder): Promise<string> {
+  return Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, ...(taskId !== null && { data: { taskId }, categoryIdentifier: ONE_TASK }) },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+  });
+}
+
+function responseOf({ actionIdentifier, notification }: Notifications.NotificationResponse): ReminderResponse {
+  const { title, body, data } = notification.request.content;
+  return {
+    action: actionIdentifier === "complete" || actionIdentifier === "snooze" ? actionIdentifier : "open",
+    reminder: { taskId: typeof data?.taskId === "string" ? data.taskId : null, title: title ?? "", body: body ?? "" },
+  };
+}
+
+export const notifier: Notifier = {
+  needsOpenApp: false,
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+
+  async ask() {
+    if (AppState.currentState === "background") return null;
+    await prepare();
+    return permissionOf(await Notifications.requestPermissionsAsync());
+  },
+
+  async schedule(reminders) {
+    if (reminders.length > 0) await prepare();
+    const missing = new Map(reminders.map((reminder) => [reminder.id, reminder]));
+    for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+      const wanted = missing.get(identifier);
+      // Android's inexact alarms run late, so one whose time has come may still be waiting.
+      const isRinging = parseInt(identifier, 10) <= Date.now();
+      if (wanted?.title === content.title && wanted.body === content.body) missing.delete(identifier);
+      else if (!isRinging) await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+    for (const reminder of missing.values()) if (reminder.at > Date.now()) await add(reminder);
+  },
+
+  onResponse(listener) {
+    Notifications.setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    });
+    // The response that started the app can arrive both ways.
+    const heard = new Set<string>();
+    const hear = (response: Notifications.NotificationResponse | null): void => {
+      const id = response?.notification.request.identifier ?? "";
+      if (!response || heard.has(id)) return;
+      heard.add(id);
+      Notifications.clearLastNotificationResponse();
+      // Android leaves a notification up after one of its buttons is pressed.
+      Notifications.dismissNotificationAsync(id).catch(() => undefined);
+      listener(responseOf(response));
+    };
+    const subscription = Notifications.addNotificationResponseReceivedListener(hear);
+    hear(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
+};

@@ -1,8 +1,0 @@
-import type { RankedList } from "@/db/ranked";
-import { AWAKE, NO_FILTER } from "@/domain/filter";
-import type { Filter } from "@/domain/records";
-
-/** The list in which a task shows: the Task List, which hides snoozed tasks, or its parent's subtasks, which do not. */
-export function siblingsUnder(parentId: string | null, filter?: Filter): RankedList {
-  return { parentId, filter: filter ?? (parentId === null ? AWAKE : NO_FILTER) };
-}
