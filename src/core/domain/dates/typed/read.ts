@@ -33,7 +33,7 @@ export function readTypedDate(text: string, circumstances: Circumstances): Typed
 /** Last first. A piece of a longer phrase is no candidate: if the whole is not read, nor is its time alone. */
 function candidatesIn(text: string): Candidate[] {
   const all = PHRASES.flatMap((pattern) =>
-    [...text.matchAll(pattern)].map(({ 0: phrase, index: start, groups }): Candidate => {
+    matchesOf(pattern, text).map(({ 0: phrase, index: start, groups }): Candidate => {
       const parts: Parts = { ...groups };
       // Nobody says "on tomorrow": in "Turn the heating on tomorrow" the word belongs to the title.
       const keepsOn =
@@ -45,6 +45,13 @@ function candidatesIn(text: string): Candidate[] {
   return longestFirst
     .filter((one, index) => !longestFirst.slice(0, index).some(({ start, end }) => start < one.end && one.start < end))
     .sort((a, b) => b.start - a.start);
+}
+
+/** Not `matchAll`, which drops named groups on Hermes. */
+function matchesOf(pattern: RegExp, text: string): RegExpExecArray[] {
+  const matches = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
 }
 
 /** Closes the gap, and drops the punctuation that only set the phrase off. */
