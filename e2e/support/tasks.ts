@@ -36,7 +36,7 @@ export async function pasteTasks(page: Page, lines: string[]) {
 /** The texts of the rows that are drawn, in order. */
 export function textsIn(list: Locator): Promise<string[]> {
   return list
-    .getByRole("checkbox")
+    .getByRole("checkbox", { name: /^(?!Complete next subtask,)/ })
     .evaluateAll((boxes) => boxes.map((box) => box.ariaLabel!.replace(/^Complete /, "")));
 }
 

@@ -1,10 +1,12 @@
 import { createContext, use, type ReactNode } from "react";
 import { useMenu } from "@/ui";
+import { useTaskActions, type TaskActions } from "../commands/use-task-actions";
 import { useOpenTask } from "../navigation/use-open-task";
 import { useRowActions, type ActionsOf } from "./use-row-actions";
 
 interface RowTools {
   actionsOf: ActionsOf;
+  complete: TaskActions["complete"];
   openMenu: ReturnType<typeof useMenu>;
   openTask: (id: string) => void;
 }
@@ -13,7 +15,8 @@ const RowToolsContext = createContext<RowTools | null>(null);
 
 /** What every task row needs, built once: the hooks behind it cost more than drawing a row. */
 export function RowToolsProvider({ children }: { children: ReactNode }) {
-  const tools = { actionsOf: useRowActions(), openMenu: useMenu(), openTask: useOpenTask() };
+  const { complete } = useTaskActions();
+  const tools = { actionsOf: useRowActions(), complete, openMenu: useMenu(), openTask: useOpenTask() };
   return <RowToolsContext value={tools}>{children}</RowToolsContext>;
 }
 

@@ -21,6 +21,7 @@ import {
   useTheme,
   type Anchor,
 } from "@/ui";
+import { NextSubtask } from "./next-subtask";
 import { useRowKeys } from "./row-keys";
 import { useRowTools } from "./row-tools";
 import { ScoreMark } from "./score-mark";
@@ -72,6 +73,8 @@ export const TaskRowView = memo(function TaskRowView({
   const isMarked = isSelected ?? (highlighted || isOpenBeside);
   const isLive = row.deletedAt === null;
   const isOpen = isLive && row.status === "open";
+  // A list that shows parents lists the subtasks themselves.
+  const next = isOpen && !showParent ? row.nextSubtask : null;
 
   // The tick shows from the press on, until the row has been read again or the completion is called off.
   const [ticked, setTicked] = useState<TaskRow | null>(null);
@@ -167,6 +170,7 @@ export const TaskRowView = memo(function TaskRowView({
             <Icon icon={EllipsisVertical} size={16} color="outline" />
           </Touchable>
         )}
+        {next && <NextSubtask key={next.id} subtask={next} disabled={isSelecting} onPress={press} />}
       </PlainView>
     </Swipeable>
   );
@@ -181,6 +185,7 @@ function pointOf(event: GestureResponderEvent | undefined): Anchor | undefined {
 const useStyles = makeStyles(({ colors }) => ({
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "flex-start",
     paddingLeft: 9,
     borderBottomWidth: 1,

@@ -44,6 +44,7 @@ function rowOf(task: Incoming, now: Instant): TaskRow {
     asleepUntil: snoozedUntil !== null && snoozedUntil > now ? snoozedUntil : null,
     score: null,
     subtasks: { done: 0, total: 0 },
+    nextSubtask: null,
     hasOverdueSubtask: false,
   };
 }

@@ -11,9 +11,11 @@ export interface CheckboxProps extends Omit<TouchableProps, "children" | "onPres
   onChange: (checked: boolean) => void;
   /** Round completes something; square selects it. */
   shape?: "round" | "square";
+  /** A smaller box in a target of the same size. */
+  small?: boolean;
 }
 
-export function Checkbox({ label, checked, onChange, shape = "round", style, ...props }: CheckboxProps) {
+export function Checkbox({ label, checked, onChange, shape = "round", small, style, ...props }: CheckboxProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -24,8 +26,10 @@ export function Checkbox({ label, checked, onChange, shape = "round", style, ...
       style={[styles.target, style]}
       {...props}
     >
-      <PlainView style={[styles.box, shape === "square" && styles.square, checked && styles.checked]}>
-        {checked && <Icon icon={Check} size={14} color="onAccent" strokeWidth={3} />}
+      <PlainView
+        style={[styles.box, small && styles.small, shape === "square" && styles.square, checked && styles.checked]}
+      >
+        {checked && <Icon icon={Check} size={small ? 11 : 14} color="onAccent" strokeWidth={3} />}
       </PlainView>
     </Touchable>
   );
@@ -42,6 +46,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.outline,
   },
+  small: { width: 16, height: 16 },
   square: { borderRadius: 6 },
   checked: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

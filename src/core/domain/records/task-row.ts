@@ -15,6 +15,8 @@ export interface TaskRow extends Pick<
   /** Null unless it is open. */
   score: Millionths | null;
   subtasks: { done: number; total: number };
+  /** The first of its subtasks that is open and awake. */
+  nextSubtask: { id: string; text: string } | null;
   /** At any depth. */
   hasOverdueSubtask: boolean;
 }
