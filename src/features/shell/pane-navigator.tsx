@@ -1,9 +1,8 @@
-import { Navigator } from "expo-router";
-import { Activity } from "react";
+import { Stack } from "expo-router";
+import { Activity, type ComponentProps } from "react";
 import { View } from "react-native";
 import { goBack } from "@/components/navigation/go-back";
 import { makeStyles, PlacementContext, useWide } from "@/ui";
-import { NavigatorContent } from "./navigator-content";
 import { TabsCoveredContext } from "./tabs-layout";
 
 const TABS = "(tabs)";
@@ -11,19 +10,14 @@ const PANES = ["task/[id]", "paywall", "keyword-order"];
 
 /** The stack for windows that can be wide: there, the editor or the paywall opens beside the screen that it came from. */
 export function PaneNavigator() {
-  return (
-    <Navigator initialRouteName={TABS}>
-      <NavigatorContent>
-        <Panes />
-      </NavigatorContent>
-    </Navigator>
-  );
+  return <Stack initialRouteName={TABS} layout={(props) => <Panes {...props} />} />;
 }
 
-function Panes() {
+type PanesProps = Parameters<NonNullable<ComponentProps<typeof Stack>["layout"]>>[0];
+
+function Panes({ state, descriptors }: PanesProps) {
   const styles = useStyles();
   const wide = useWide();
-  const { state, descriptors } = Navigator.useContext();
   const names = state.routes.map((route) => route.name);
   const split = wide && PANES.includes(names[state.index] ?? "");
   const behind = split ? names.lastIndexOf(TABS) : -1;

@@ -20,7 +20,11 @@ import { useKeyDown } from "./use-key-down";
 /** What can be done to the selected tasks. The selection ends with the screen that it was made on. */
 export function SelectionBar() {
   const selection = useSelection();
-  useEffect(() => () => selection.clear(), [selection]);
+  useEffect(() => {
+    // On a native stack, the screen that this one covers stays mounted.
+    selection.clear();
+    return () => selection.clear();
+  }, [selection]);
   return useSelected((ids) => ids.size > 0) && <Bar />;
 }
 

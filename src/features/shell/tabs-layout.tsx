@@ -1,58 +1,72 @@
-import { Navigator, router, TabRouter } from "expo-router";
-import { Activity, createContext, use, useState } from "react";
+import { router } from "expo-router";
+import { Tabs } from "expo-router/js-tabs";
+import { Activity, createContext, use, useState, type ComponentProps } from "react";
 import { View } from "react-native";
 import { makeStyles, PlacementContext, useWide } from "@/ui";
 import { destinations, isTab } from "./destinations";
-import { NavigatorContent } from "./navigator-content";
+import { PushedScreens } from "./pushed-screens";
 import { Sidebar } from "./sidebar";
 import { TabBar } from "./tab-bar";
+import { useAndroidBack } from "./use-android-back";
 
 /** Whether another screen fills the window in front of the tabs. */
 export const TabsCoveredContext = createContext(false);
 
-// A browser retraces every step. Android's Back would then need as many presses to leave the app.
-const ROUTER_OPTIONS = { backBehavior: process.env.EXPO_OS === "web" ? "fullHistory" : "history" } as const;
+const IS_WEB = process.env.EXPO_OS === "web";
 
-/** Expo's `Tabs` has the same router, with headers, animations and a bar that this app has no use for. */
+type FrameProps = Parameters<NonNullable<ComponentProps<typeof Tabs>["layout"]>>[0];
+type Route = FrameProps["state"]["routes"][number];
+
 export function TabsLayout() {
-  return (
-    <Navigator router={TabRouter} routerOptions={ROUTER_OPTIONS}>
-      <NavigatorContent>
-        <Tabs />
-      </NavigatorContent>
-    </Navigator>
-  );
+  // A browser retraces every step. A phone's history holds each screen once, as a stack needs.
+  return <Tabs backBehavior={IS_WEB ? "fullHistory" : "history"} layout={(props) => <Frame {...props} />} />;
+}
+
+/** The tab that was open last, followed by the screens opened since. */
+function stackOf({ routes, history }: FrameProps["state"]): Route[] {
+  const more = routes.filter(({ name }) => name === destinations.more.route);
+  const opened = [...more, ...history.flatMap((entry) => routes.filter(({ key }) => key === entry.key))];
+  return opened.slice(opened.map(({ name }) => isTab(name)).lastIndexOf(true));
 }
 
 /** A screen that is out of sight keeps its state but runs no effects, so its queries cost nothing. */
-function Tabs() {
+function Frame({ state, descriptors }: FrameProps) {
   const styles = useStyles();
   const wide = useWide();
   const covered = use(TabsCoveredContext);
-  const { state, descriptors } = Navigator.useContext();
   const { name: route = destinations.tasks.route, params } = state.routes[state.index] ?? {};
-  const viewId = route === "views/[id]" ? (params as { id?: string } | undefined)?.id : undefined;
-  const [visited, setVisited] = useState([route]);
-  if (!visited.includes(route)) setVisited([...visited, route]);
+  const { id, keyword, tag }: { id?: string; keyword?: string; tag?: string } = params ?? {};
+  useAndroidBack(route, !!(keyword ?? tag));
 
+  const isStacked = !IS_WEB && !wide;
+  const stack = isStacked ? stackOf(state) : [];
+  const base = stack[0]?.name ?? route;
+  const [visited, setVisited] = useState([base]);
+  if (!visited.includes(base)) setVisited([...visited, base]);
+
+  const screen = ({ key, name }: Route, shown: boolean) => (
+    <View key={key} role="main" style={shown ? styles.screen : styles.hidden}>
+      <Activity mode={shown ? "visible" : "hidden"}>
+        <PlacementContext value={wide ? BESIDE_SIDEBAR : isTab(name) ? A_TAB : UNDER_MORE}>
+          {descriptors[key]?.render()}
+        </PlacementContext>
+      </Activity>
+    </View>
+  );
   const screens = state.routes
-    .filter(({ name }) => visited.includes(name))
-    .map(({ key, name }) => {
-      const shown = name === route && !covered;
-      return (
-        <View key={key} role="main" style={shown ? styles.screen : styles.hidden}>
-          <Activity mode={shown ? "visible" : "hidden"}>
-            <PlacementContext value={wide ? BESIDE_SIDEBAR : isTab(name) ? A_TAB : UNDER_MORE}>
-              {descriptors[key]?.render()}
-            </PlacementContext>
-          </Activity>
-        </View>
-      );
-    });
+    .filter(({ name }) => visited.includes(name) && (!isStacked || isTab(name)))
+    .map((each) => screen(each, each.name === base && !covered));
+  const pushed = stack.slice(1).map((each) => ({
+    key: each.key,
+    content: screen(each, !covered),
+    // The native stack also reports a screen that the app itself has closed.
+    onDismissed: () => descriptors[each.key]?.navigation.isFocused() && backToMore(),
+  }));
+
   return (
     <View style={[styles.tabs, wide && styles.wide]}>
-      {wide && <Sidebar route={route} viewId={viewId} />}
-      {screens}
+      {wide && <Sidebar route={route} viewId={route === "views/[id]" ? id : undefined} />}
+      {IS_WEB ? screens : <PushedScreens screens={pushed}>{screens}</PushedScreens>}
       {!wide && <TabBar route={route} />}
     </View>
   );
