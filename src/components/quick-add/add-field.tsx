@@ -2,7 +2,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Plus from "lucide-react-native/icons/plus";
 import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState, type Ref } from "react";
 import { ScrollView, View, type TextInput } from "react-native";
-import { countLines } from "@/core/domain/text/outline";
+import { countLines, loneListItem } from "@/core/domain/text/outline";
 import type { Filter } from "@/core/domain/records/records";
 import { countOf } from "@/core/domain/text/wording";
 import { useDraft } from "@/runtime/use-draft";
@@ -97,11 +97,13 @@ export function AddField({ label, parentId = null, start = "", list, inline, onA
     // Left in place, the start would hide the first line's bullet.
     const kept = typed.startsWith(start) ? start : "";
     const isBlank = typed.trim() === start.trim();
+    const listItem = loneListItem(typed.slice(kept.length));
+    const line = listItem ? kept + listItem.text : typed;
     // A phone's keyboard has no other key that puts it away.
     if (isBlank && process.env.EXPO_OS !== "web") input.current?.blur();
     else if (isBlank) save(typed, () => addOne({ text: "" }));
-    else if (countLines(typed) > 1) save(typed, () => addLines(typed.slice(kept.length), kept));
-    else save(typed, () => typedDate.take(typed).then(addOne).then(onAdded));
+    else if (countLines(typed) > 1 || listItem?.done) save(typed, () => addLines(typed.slice(kept.length), kept));
+    else save(typed, () => typedDate.take(line).then(addOne).then(onAdded));
   };
 
   const lineCount = countLines(text);
