@@ -18,7 +18,7 @@ module Updraft
     end
 
     # Returns the account's id.
-    def spend(link, password: nil)
+    def redeem(link, password: nil)
       raise invalid_key unless Link.key?(link.key)
 
       case link.action

@@ -1,7 +1,6 @@
 # frozen_string_literal: true
 
 require_relative "boot"
-require_relative "puma_errors"
 
 # Ruby 3.3 and later.
 RubyVM::YJIT.enable if defined?(RubyVM::YJIT.enable)
@@ -21,6 +20,13 @@ http_content_length_limit 64 * 1024 * 1024
 drain_on_shutdown
 force_shutdown_after 20
 raise_exception_on_sigterm false
+
+# Puma rejects malformed HTTP before the app sees it.
+lowlevel_error_handler do |_error, _env, status|
+  next Updraft::Refusal.new(:bad_request, "The request is not valid HTTP.").to_response if status < 500 || status == 501
+
+  Updraft::Refusal.new(:unavailable, "The server could not read the request. Please try again soon.", retryAfter: 5).to_response
+end
 
 log_formatter { |line| Updraft::Log.line("info", "puma", message: line.strip) }
 

@@ -98,14 +98,15 @@ RSpec.describe "Bad input" do
     expect(device.put("/account/entitlement", {proSync: "yes"})).to be_refused(422, "invalid_field", field: "proSync")
   end
 
-  it "answers in JSON even where Puma refuses the request, and logs no query" do
-    {"x" => "bad_request", "100000000" => "too_large"}.each do |length, code|
-      answer = TCPSocket.open("127.0.0.1", server.env["PORT"]) do |socket|
+  it "refuses malformed HTTP in JSON and a huge body unread, and logs no query" do
+    malformed, huge = %w[x 100000000].map do |length|
+      TCPSocket.open("127.0.0.1", server.env["PORT"]) do |socket|
         socket.write("POST /sync?key=unlogged HTTP/1.1\r\nHost: localhost\r\nContent-Length: #{length}\r\n\r\n")
         socket.read
       end
-      expect(JSON.parse(answer.split("\r\n\r\n").last)).to include("code" => code)
     end
+    expect(JSON.parse(malformed.split("\r\n\r\n").last)).to include("code" => "bad_request")
+    expect(huge).to start_with("HTTP/1.1 413")
     expect(server.log).to include("Puma::HttpParserError")
     expect(server.log).not_to include("unlogged")
   end

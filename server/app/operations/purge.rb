@@ -2,7 +2,7 @@
 
 module Updraft
   module Operations
-    # Removes what has outlived its use. Any number of processes may run it at once.
+    # Deletes expired bookkeeping, and strips rows that were deleted long ago. Any number of processes may run it at once.
     class Purge
       include Deps["repos.account_repo", "repos.rate_limit_repo", "repos.session_repo", "repos.workspace_repo"]
 

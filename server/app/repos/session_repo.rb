@@ -15,7 +15,7 @@ module Updraft
         nil
       end
 
-      # Notes that a refresh token was used. Returns nil if a later one has been, or the session is over.
+      # Records the use of a refresh token. Returns nil if a later one has been used, or the session has ended.
       def advance(id, generation)
         current = db[:sessions].where(id:).where(Sequel[:generation] <= generation)
         find(id) if current.update(generation:, refreshed_ms: Instant.now_ms) == 1
@@ -29,7 +29,7 @@ module Updraft
 
       private
 
-      # An unchanged account's poll is this query and no other.
+      # Prepared, because it is the only query of a poll that finds no changes.
       def lookup
         @lookup ||= db[:accounts].select(*Account::COLUMNS).where(id: db[:sessions].where(id: :$id).select(:user_id)).prepare(:select, :session_account)
       end

@@ -5,8 +5,10 @@ Hanami.app.register_provider(:db) do
     settings = target["settings"]
     # One connection for each request thread, and one for the housekeeper.
     db = Updraft::Database.connect(settings.database_location, connections: settings.threads + 1)
-    Updraft::Database.migrate(db)
+    Updraft::Database::Schema.migrate(db)
     register "db", db
+  rescue Updraft::Database::Unusable => error
+    abort "Updraft cannot start. #{error.message}"
   end
 
   stop { target["db"].disconnect }

@@ -3,9 +3,11 @@
 require "fileutils"
 
 module Updraft
-  # Opens SQLite (given a path) or PostgreSQL (given a URL) so that both keep what they acknowledge.
+  # Opens SQLite (given a path) or PostgreSQL (given a URL) with durable commits.
   module Database
-    MIGRATIONS = File.expand_path("../../config/db/migrate", __dir__.to_s)
+    # A database that this server must not work on. The message tells the operator what to do.
+    class Unusable < StandardError; end
+
     WAIT_MS = 8_000
 
     # Failures of the database itself (stopped, full, busy) rather than of a query.
@@ -13,7 +15,6 @@ module Updraft
     OUTAGE_CAUSES = /\A(SQLite3::(Full|IO|Busy|CantOpen)Exception|PG::(DiskFull|IoError|AdminShutdown|CrashShutdown|QueryCanceled|LockNotAvailable|TRDeadlockDetected))\z/
 
     Sequel.default_timezone = :utc
-    Sequel.extension :migration
 
     class << self
       def connect(location, connections: 1)
@@ -21,11 +22,14 @@ module Updraft
         location.match?(%r{\Apostgres(ql)?://}) ? postgres(location, options) : sqlite(location, options)
       end
 
-      # Safe when several processes start at once.
-      def migrate(db)
-        db.transaction do
-          db.get(Sequel.function(:pg_advisory_xact_lock, Zlib.crc32("updraft migration"))) if postgres?(db)
-          Sequel::Migrator.run(db, MIGRATIONS)
+      # Yields the database, migrated, and closes it.
+      def open(location)
+        db = connect(location)
+        begin
+          Schema.migrate(db)
+          yield db
+        ensure
+          db.disconnect
         end
       end
 

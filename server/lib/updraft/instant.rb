@@ -9,10 +9,9 @@ module Updraft
     DAY_MS = 86_400_000
 
     CLOCK = /(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d/
-    # Canonical, on a day that every year has: nearly all times, and no need to ask the calendar.
-    PLAINLY_VALID = /\A(?!0000|.{5}02-(?:29|30))\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|30)T#{CLOCK}\.\d{3}Z\z/
+    # Fast path: a canonical time on a date that exists in every year needs no calendar check.
+    ALWAYS_VALID = /\A(?!0000|.{5}02-(?:29|30))\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|30)T#{CLOCK}\.\d{3}Z\z/
     ANY_FORM = /\A(\d{4}-\d\d-\d\d)T#{CLOCK}(?:\.\d{1,9})?(?:Z|[+-](?:[01]\d|2[0-3]):[0-5]\d)\z/
-    ENDINGS = Array.new(1000) { |ms| format("%03dZ", ms).freeze }.freeze
 
     class << self
       def now_ms = Process.clock_gettime(Process::CLOCK_REALTIME, :millisecond)
@@ -20,7 +19,7 @@ module Updraft
       # The canonical form, or nil if the value is no instant in the years 0001 to 9999.
       def canonical(value)
         return unless value.is_a?(String) && value.ascii_only?
-        return value if PLAINLY_VALID.match?(value)
+        return value if ALWAYS_VALID.match?(value)
         return unless date?(value[ANY_FORM, 1])
 
         time = Time.iso8601(value).utc
@@ -38,13 +37,7 @@ module Updraft
         time.to_i * 1000 + iso[20, 3].to_i
       end
 
-      def from_ms(ms)
-        # Revs come in runs within one second, so the last second's text is kept.
-        second = ms / 1000
-        last = @last_second
-        last = @last_second = [second, Time.at(second).utc.strftime("%Y-%m-%dT%H:%M:%S.")] unless last && last[0] == second
-        last[1] + ENDINGS.fetch(ms % 1000)
-      end
+      def from_ms(ms) = Time.at(ms / 1000, ms % 1000, :millisecond).utc.strftime("%Y-%m-%dT%H:%M:%S.%LZ")
     end
   end
 end

@@ -20,7 +20,7 @@ module Updraft
       raise Refusal.new(:invalid_json, "The request's body is not UTF-8.") unless text.valid_encoding?
 
       check_values(text)
-      # Ruby would let the remains of several large requests pile up before it collected them.
+      # Otherwise the garbage of several large requests adds up before Ruby collects it.
       GC.start if text.bytesize > LARGE_BYTES
       body = parse(text)
       text.clear
@@ -71,8 +71,8 @@ module Updraft
       # Half an emoji should fail its own row, not the batch. The parser refuses a lone first half, but lets a
       # lone second half through as a broken string, which that row's validation then names.
       if error.message.include?("surrogate pair")
-        mended = text.gsub(ESCAPE) { |escape| Regexp.last_match(1) ? "\\udc00" : escape }
-        return parse(mended) unless mended == text
+        repaired = text.gsub(ESCAPE) { |escape| Regexp.last_match(1) ? "\\udc00" : escape }
+        return parse(repaired) unless repaired == text
       end
       raise Refusal.new(:invalid_json, "The request's body is not valid JSON.")
     end

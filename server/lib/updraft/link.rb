@@ -1,7 +1,7 @@
 # frozen_string_literal: true
 
 module Updraft
-  # A mailed key and what it is for. `action` names the endpoint under /auth that spends it.
+  # A mailed key and what it is for. `action` names the endpoint under /auth that redeems it.
   class Link
     LIFETIMES = {"verify-account" => 24 * 3600, "email-auth" => 15 * 60, "reset-password" => 3600}.freeze
     KEY = /\A\d{1,18}_[\w-]{20,100}\z/

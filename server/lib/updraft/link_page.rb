@@ -3,7 +3,7 @@
 require "erb"
 
 module Updraft
-  # The page that a mailed link opens. It spends nothing, because mail scanners open links before people do.
+  # The page that a mailed link opens. It leaves the key unused, because mail scanners open links before people do.
   module LinkPage
     TITLES = {"verify-account" => "Finish creating your account", "email-auth" => "Sign in to Updraft", "reset-password" => "Choose a new password"}.freeze
     TEMPLATE = ERB.new(File.read(File.join(__dir__.to_s, "link_page/page.html.erb")), trim_mode: "-")

@@ -18,7 +18,7 @@ module Updraft
 
     def self.run(arguments)
       Dry::CLI.new(self).call(arguments:)
-    rescue Failure, SystemCallError, Sequel::DatabaseError => error
+    rescue Failure, Database::Unusable, SystemCallError, Sequel::DatabaseError => error
       abort error.message
     end
   end

@@ -6,7 +6,7 @@ module Updraft
   # The server's one secret, from which each use derives a key of its own.
   class Secret
     # Makes the secret on first use. Processes that start together get the same one.
-    def self.kept_in(folder)
+    def self.read_or_create(folder)
       FileUtils.mkdir_p(folder)
       File.open(File.join(folder, "secret"), File::RDWR | File::CREAT, 0o600) do |file|
         file.flock(File::LOCK_EX)

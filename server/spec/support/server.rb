@@ -59,7 +59,7 @@ class Server
   def start = launch.await
 
   def launch
-    @pid = Process.spawn(env, "puma", "--config", File.join(ROOT, "config/puma.rb"), %i[out err] => [@log_path, "a"])
+    @pid = Process.spawn(env, RbConfig.ruby, File.join(ROOT, "libexec/serve.rb"), %i[out err] => [@log_path, "a"])
     Server.running << self
     self
   end

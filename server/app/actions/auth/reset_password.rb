@@ -10,7 +10,7 @@ module Updraft
 
         def answer(request)
           given = credentials(request)
-          sign_in.resetting(given.key, given.new_password, ip: request.ip)
+          sign_in.reset_password(given.key, given.new_password, ip: request.ip)
         end
       end
     end

@@ -9,7 +9,7 @@ module Updraft
         private
 
         def answer(_request)
-          db[:schema_info].get(:version)
+          Database::Schema.version(db)
           {status: "ok"}
         end
       end

@@ -13,11 +13,11 @@ module Updraft
 
         def answer(request)
           session = syncing_session_of(request)
-          in_turn(request.env) { push.call(session, Rows::Batch.new(json(request, limit: Rows::Batch::MAX_BYTES))) }
+          one_at_a_time_if_large(request.env) { push.call(session, Rows::Batch.new(json(request, limit: Rows::Batch::MAX_BYTES))) }
         end
 
-        # Side by side, large pushes would be little faster under Ruby's global lock, and their memory would add up.
-        def in_turn(env, &work)
+        # In parallel, large pushes would be little faster under Ruby's global lock, and their memory would add up.
+        def one_at_a_time_if_large(env, &work)
           small = env["CONTENT_LENGTH"].to_i <= SMALL_BYTES && !env.key?("HTTP_CONTENT_ENCODING")
           small ? yield : LARGE_PUSH.synchronize(&work)
         end

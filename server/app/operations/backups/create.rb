@@ -24,13 +24,9 @@ module Updraft
         private
 
         def copy_to(path)
-          backup = Database.connect(path)
-          begin
-            Database.migrate(backup)
+          Database.open(path) do |backup|
             Database::Copy.call(from: db, to: backup)
             backup.run("PRAGMA journal_mode = DELETE")
-          ensure
-            backup.disconnect
           end
         end
       end

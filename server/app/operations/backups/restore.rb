@@ -1,5 +1,7 @@
 # frozen_string_literal: true
 
+require "tmpdir"
+
 module Updraft
   module Operations
     module Backups
@@ -13,19 +15,29 @@ module Updraft
           raise Operator::Failure, "#{path} is the database itself." if File.identical?(path, settings.database_location)
           raise Operator::Failure, "The database has accounts. Add --replace to overwrite them." unless replace || db[:accounts].empty?
 
-          Sequel.sqlite(path, readonly: true, test: false, keep_reference: false) do |source|
-            check(source, path)
-            Database::Copy.call(from: source, to: db)
-          end
+          with_migrated_copy(path) { |copy| Database::Copy.call(from: copy, to: db) }
           db[:accounts].count
         end
 
         private
 
+        # A backup may be older than the schema, and must itself stay as it is.
+        def with_migrated_copy(path)
+          FileUtils.mkdir_p(settings.data_dir)
+          Dir.mktmpdir("restore-", settings.data_dir) do |folder|
+            copy_path = File.join(folder, "copy.sqlite3")
+            Sequel.sqlite(path, readonly: true, test: false, keep_reference: false) do |source|
+              check(source, path)
+              source.run(Sequel.lit("VACUUM INTO ?", copy_path))
+            end
+            Database.open(copy_path) { |copy| yield copy }
+          end
+        end
+
         def check(source, path)
-          sound = source.fetch("PRAGMA quick_check").single_value == "ok"
-          raise Operator::Failure, "#{path} is damaged." unless sound
-          raise Operator::Failure, "#{path} comes from another version of Updraft." unless source[:schema_info].all == db[:schema_info].all
+          raise Operator::Failure, "#{path} is damaged." unless source.fetch("PRAGMA quick_check").single_value == "ok"
+
+          Database::Schema.version(source)
         rescue Sequel::DatabaseError
           raise Operator::Failure, "#{path} is damaged, or is not an Updraft database."
         end

@@ -3,8 +3,8 @@
 module Updraft
   module Operations
     module Sessions
-      # Refresh tokens are numbered, and one stays good until its successor has been used. So a lost answer, two
-      # overlapping refreshes and a database put back to an older copy all leave the device signed in.
+      # Refresh tokens are numbered, and one stays good until its successor has been used. So a lost answer or two
+      # overlapping refreshes leave the device signed in.
       class Refresh
         include Deps["tokens", "repos.session_repo"]
 

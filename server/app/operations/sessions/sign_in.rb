@@ -15,18 +15,18 @@ module Updraft
 
         def with_key(key, ip:)
           rate_limiter.count(:attempts_by_ip, ip)
-          start(identity.spend(Link.new("email-auth", key)))
+          start(identity.redeem(Link.new("email-auth", key)))
         end
 
-        def verifying(key, password, ip:)
+        def verify_account(key, password, ip:)
           rate_limiter.count(:attempts_by_ip, ip)
-          start(identity.spend(Link.new("verify-account", key), password:))
+          start(identity.redeem(Link.new("verify-account", key), password:))
         end
 
         # Whoever knew the old password is signed out.
-        def resetting(key, password, ip:)
+        def reset_password(key, password, ip:)
           rate_limiter.count(:attempts_by_ip, ip)
-          account_id = identity.spend(Link.new("reset-password", key), password:)
+          account_id = identity.redeem(Link.new("reset-password", key), password:)
           session_repo.delete_all_of(account_id)
           start(account_id)
         end

@@ -9,7 +9,7 @@ module Updraft
         # A full account must still be able to send its deletes, and the events that travel with them.
         DELETE_HEADROOM = 1.1
 
-        # Returns the answer as JSON text, which for a repeated batch is the text of the first.
+        # Returns the answer as JSON text. A repeated batch gets its stored answer.
         def call(session, batch)
           digest = batch.digest
           workspace_repo.lock(session.account.id) do |workspace|
@@ -26,7 +26,7 @@ module Updraft
           check_storage(workspace.account, commit)
 
           answer = answer(workspace, commit, commit.written.empty? ? workspace.account.head : workspace.store(commit))
-          # Conflicts hold people's text, which must not outlast a purge.
+          # Conflicts quote rows, so they are kept no longer than a deleted row is.
           lifetime_ms = answer[:conflicts].empty? ? Session::IDLE_LIFETIME_MS : Purge::KEEP_DELETED_MS
           JSON.generate(answer).tap do |json|
             batch.digest&.then { |digest| workspace.record_answer(digest, json, session_id: session.id, lifetime_ms:) }

@@ -19,7 +19,7 @@ module Updraft
             source = "SELECT #{names.join(", ")} FROM json_populate_recordset(NULL::#{table.sql_name}, $1)"
             slices_of(records).each { |slice| db.execute("#{insert} #{source} #{on_conflict}", arguments: [JSON.generate(slice)]) }
           else
-            step_through(db, "#{insert} VALUES (#{names.map { "?" }.join(", ")}) #{on_conflict}", table.columns, records)
+            run_prepared(db, "#{insert} VALUES (#{names.map { "?" }.join(", ")}) #{on_conflict}", table.columns, records)
           end
         end
 
@@ -30,7 +30,7 @@ module Updraft
           records.group_by { |record| (bytes += record[:bytes]) / STATEMENT_BYTES }.values
         end
 
-        def step_through(db, sql, columns, records)
+        def run_prepared(db, sql, columns, records)
           db.synchronize do |connection|
             connection.prepare(sql) do |statement|
               records.each do |record|

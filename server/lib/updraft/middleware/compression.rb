@@ -2,7 +2,7 @@
 
 module Updraft
   module Middleware
-    # Gzips the API's answers. Rack::Deflater has no level to set, and at its own it costs as much as reading the rows.
+    # Gzips the API's answers. Rack::Deflater's fixed level takes as long as reading the rows.
     class Compression
       LEVEL = 3
       MIN_BYTES = 400
@@ -18,8 +18,8 @@ module Updraft
         text = body.first
         return [status, headers, body] unless text && text.bytesize >= MIN_BYTES && Compression.accepted_encodings(env).include?("gzip")
 
-        packed = Zlib.gzip(text, level: LEVEL)
-        [status, headers.merge("Content-Encoding" => "gzip", "Content-Length" => packed.bytesize.to_s, "Vary" => "Accept-Encoding"), [packed]]
+        compressed = Zlib.gzip(text, level: LEVEL)
+        [status, headers.merge("Content-Encoding" => "gzip", "Content-Length" => compressed.bytesize.to_s, "Vary" => "Accept-Encoding"), [compressed]]
       end
     end
   end

@@ -8,7 +8,7 @@ module Updraft
       FINGERPRINTED = /[.-]\h{32}(?:@\dx)?\.\w+\z/
       TYPES = {".wasm" => "application/wasm", ".webmanifest" => "application/manifest+json"}.freeze
       # The build leaves compressed copies beside its files.
-      PACKED = {"br" => ".br", "gzip" => ".gz"}.freeze
+      PRECOMPRESSED = {"br" => ".br", "gzip" => ".gz"}.freeze
 
       POLICY = [
         "default-src 'self'",
@@ -37,7 +37,7 @@ module Updraft
         return @app.call(env) unless path
 
         accepted = Compression.accepted_encodings(env)
-        encoding, suffix = PACKED.find { |name, ending| accepted.include?(name) && file?(path + ending) }
+        encoding, suffix = PRECOMPRESSED.find { |name, ending| accepted.include?(name) && file?(path + ending) }
         status, headers, body = @files.call(env.except("HTTP_RANGE").merge("PATH_INFO" => "#{path}#{suffix}"))
         headers["Content-Encoding"] = encoding if encoding
         [status, headers.merge(headers_for(path)), body]
