@@ -35,7 +35,7 @@ test("acceptance check 3: a drag teaches, and the task stays where it was droppe
   await expectOrder(page, ["@work report", "@home dishes"]);
 
   await drag(rowOf(page, "@home dishes"), rowOf(page, "@work report"));
-  await expect(toasts(page)).toContainText("@home 3.0 → 4.0 · @work 7.0 → 6.5");
+  await expect(toasts(page)).toContainText("Moved to the top · 1 other @work task moved down");
   await expect(page).toHaveURL("/");
   await page.reload();
   await expectOrder(page, ["@home dishes", "@work report"]);

@@ -23,6 +23,7 @@ export * from "./workspace/lists/day-queries";
 export * from "./workspace/lists/insights";
 export * from "./workspace/lists/search";
 export * from "./workspace/lists/task-queries";
+export { resetBias, resetBiases, type Restated } from "./workspace/moves/bias";
 export * from "./workspace/moves/move";
 export * from "./workspace/query";
 export * from "./workspace/reminders/reminders";

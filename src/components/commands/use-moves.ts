@@ -24,10 +24,10 @@ function movesOf(workspace: Workspace, { run }: Commands, filter: Filter | undef
     const place = moved.position === 1 ? "the top" : ordinal(moved.position);
     if (!moved.move) return moved.position === 1 ? "At the top" : `In ${place} place`;
     if (!moved.lesson) return `Moved to ${place}`;
-    const { headline, detail } = describeLesson(moved.lesson);
+    const { headline, followed } = describeLesson(moved.lesson);
     return {
       message: headline,
-      detail: `Moved to ${place} · ${detail}`,
+      detail: [`Moved to ${place}`, followed].filter(Boolean).join(" · "),
       actions: [{ label: "Only this task", onPress: () => void run(moveWithoutLesson(workspace, moved), report) }],
     };
   }

@@ -57,7 +57,7 @@ test("a drag teaches and holds, also among rows of several heights after an inse
   const impact = jest.spyOn(Haptics, "impactAsync").mockResolvedValue();
 
   await drag("@home dishes", 2, 0);
-  expect(await screen.findByText(/@home 3.0 → 4.0/)).toBeOnTheScreen();
+  expect(await screen.findByText("@home matters more now")).toBeOnTheScreen();
   await expectOrder("@home dishes", "@work slides", long);
   expect(workspace.database.keywords.elevations.get("home")).toBe(4.025);
   expect(impact).toHaveBeenCalled();

@@ -9,11 +9,15 @@ import { each, type Session } from "../engine/session";
 const eventsOf = (type: EventType) =>
   sql`FROM activityEvent INDEXED BY eventByType WHERE type = ${type} AND deletedAt IS NULL`;
 
-/** The latest moves, newest first. Events come from other programs too, so those of another shape are passed over. */
+/**
+ * The latest moves that say something of keywords, newest first. Events come from other programs too, so those of
+ * another shape are passed over.
+ */
 export function loggedMoves(db: Session, limit: number): Promise<Logged<MoveDetail>[]> {
   return db.jsonRows(sql`SELECT '{"at":' || at || ',"detail":' || detail || '}' AS item ${eventsOf("moved")}
     AND json_type(detail, '$.task.keywords') = 'array' AND json_type(detail, '$.passed') = 'array'
-    AND json_type(detail, '$.shortOf') = 'array' ORDER BY at DESC, rowid DESC LIMIT ${limit}`);
+    AND json_type(detail, '$.shortOf') = 'array' AND detail ->> '$.task.overdue' IS NOT 1
+    ORDER BY at DESC, rowid DESC LIMIT ${limit}`);
 }
 
 const MOST_ELEVATION_EVENTS = 2000;

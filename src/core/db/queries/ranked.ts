@@ -3,6 +3,7 @@ import sql, { empty, raw, type Sql } from "sql-template-tag";
 import { searchWords, withTypedTokens } from "@/core/domain/records/filter";
 import type { Direction } from "@/core/domain/learning/learn";
 import type { Filter, Instant } from "@/core/domain/records/records";
+import type { Place } from "@/core/domain/ranking/order";
 import type { Millionths, Scored } from "@/core/domain/ranking/score";
 import type { Page, Range, TaskRow } from "@/core/domain/records/task-row";
 
@@ -22,13 +23,9 @@ export interface RankedList {
 }
 
 /** An open task's place in the order. */
-export interface Rank extends Scored {
-  id: string;
+export interface Rank extends Place, Scored {
   /** The parent that it shows under. */
   parentId: string | null;
-  score: Millionths;
-  sortKey: number;
-  createdAt: Instant;
   movedAt: Instant | null;
   asleep: boolean;
 }
@@ -78,7 +75,7 @@ function groupsOf({ parentId, filter }: RankedList): Sql | undefined {
 }
 
 /** The rows on one side of a rank. The middle condition lets the index seek among equal scores. */
-function beyond({ score, sortKey, createdAt, id }: Rank, direction: Direction): Sql {
+function beyond({ score, sortKey, createdAt, id }: Place, direction: Direction): Sql {
   const [higher, lower, farthest] =
     direction === "up" ? [raw(">"), raw("<"), raw("9e999")] : [raw("<"), raw(">"), raw("-9e999")];
   return sql`g.score ${higher}= ${score} AND t.sortKey ${lower}= iif(g.score = ${score}, ${sortKey}, ${farthest})
@@ -91,7 +88,8 @@ async function countRanked(db: Reader, list: RankedList): Promise<number> {
   return (await db.value<number>(query)) ?? 0;
 }
 
-export async function rankedPage(db: Reader, list: RankedList, range: Range): Promise<Page<TaskRow>> {
+/** A query for a list's row numbers in order, and the range to take of it. */
+async function seek(db: Reader, list: RankedList, range: Range): Promise<[ordered: Sql, range: Range]> {
   const groups = groupsOf(list);
   // Group counts say at which score the range starts, so the rows above that are never read.
   const [start] =
@@ -104,10 +102,12 @@ export async function rankedPage(db: Reader, list: RankedList, range: Range): Pr
       : [];
   const ordered = sql`SELECT t.n ${rowsOf(list, db.now)} ${start ? sql`AND g.score <= ${start.score}` : empty}
     ORDER BY ${RANK_ORDER}`;
-  const [rows, counted] = await Promise.all([
-    taskRows(db, ordered, { ...range, offset: range.offset - (start?.above ?? 0) }),
-    groups && countRanked(db, list),
-  ]);
+  return [ordered, { ...range, offset: range.offset - (start?.above ?? 0) }];
+}
+
+export async function rankedPage(db: Reader, list: RankedList, range: Range): Promise<Page<TaskRow>> {
+  const [ordered, rest] = await seek(db, list, range);
+  const [rows, counted] = await Promise.all([taskRows(db, ordered, rest), groupsOf(list) && countRanked(db, list)]);
   const isLastPage = rows.length < range.limit && (rows.length > 0 || range.offset === 0);
   const total = counted ?? (isLastPage ? range.offset + rows.length : await countRanked(db, list));
   return { offset: range.offset, rows, total };
@@ -146,30 +146,34 @@ export async function ranksById(db: Reader, ids: readonly string[]): Promise<(Ra
   return ids.map((id) => ranks.get(id));
 }
 
-export async function rankIfMatching(db: Reader, id: string, filter: Filter): Promise<Rank | undefined> {
-  const matching = sql`SELECT t.n FROM task t ${WITH_GROUP} WHERE t.id = ${id} AND ${IS_OPEN} AND ${matches(filter, db.now)}`;
-  return (await ranksOf(db, matching))[0];
+/** The ranks of those tasks that are open and match a filter, in no order. */
+export function ranksMatching(db: Reader, ids: readonly string[], filter: Filter): Promise<Rank[]> {
+  return ranksOf(
+    db,
+    sql`SELECT t.n FROM ${each(ids)} wanted CROSS JOIN task t ON t.id = wanted.value ${WITH_GROUP}
+      WHERE ${IS_OPEN} AND ${matches(filter, db.now)}`,
+  );
+}
+
+export async function ranksAt(db: Reader, list: RankedList, range: Range): Promise<Rank[]> {
+  const [ordered, { offset, limit }] = await seek(db, list, range);
+  return ranksOf(db, sql`${ordered} LIMIT ${limit} OFFSET ${offset}`);
 }
 
 export interface Walk {
   direction: Direction;
   /** The rank to start after. Without one, the walk starts at the end of the list that it leads away from. */
-  from?: Rank;
+  from?: Place;
   limit: number;
-  /** A task to pass over. */
-  without?: string;
+  /** Tasks to pass over. */
+  without?: readonly string[];
 }
 
 /** The next rows of a list in one direction, nearest first. */
-export function walk(db: Reader, list: RankedList, { direction, from, limit, without = "" }: Walk): Promise<Rank[]> {
+export function walk(db: Reader, list: RankedList, { direction, from, limit, without = [] }: Walk): Promise<Rank[]> {
   return ranksOf(
     db,
-    sql`SELECT t.n ${rowsOf(list, db.now)} ${from ? sql`AND ${beyond(from, direction)}` : empty} AND t.id <> ${without}
-      ORDER BY ${direction === "down" ? RANK_ORDER : REVERSE_ORDER} LIMIT ${limit}`,
+    sql`SELECT t.n ${rowsOf(list, db.now)} ${from ? sql`AND ${beyond(from, direction)}` : empty}
+      AND t.id NOT IN ${listOf(without)} ORDER BY ${direction === "down" ? RANK_ORDER : REVERSE_ORDER} LIMIT ${limit}`,
   );
-}
-
-export function isAbove(a: Rank, b: Rank): boolean {
-  const difference = b.score - a.score || a.sortKey - b.sortKey || b.createdAt - a.createdAt;
-  return difference === 0 ? a.id < b.id : difference < 0;
 }

@@ -1,4 +1,3 @@
-import { DAY_MS } from "../dates/due";
 import { type Elevations, MAX_ELEVATION } from "../ranking/keywords";
 import { type Millionths, type Scored, sixDecimals, toPoints, trackedOf } from "../ranking/score";
 
@@ -6,9 +5,6 @@ export type Direction = "up" | "down";
 
 /** How far a moved task is put from its anchor, and what is added to the score difference in a lesson. */
 export const MARGIN: Millionths = 100_000;
-
-/** How long a moved task keeps its score through later lessons. */
-export const HOLD_MS = 30 * DAY_MS;
 
 export interface ElevationChange {
   name: string;

@@ -23,8 +23,7 @@ function overtaking(changes: readonly ElevationChange[]): string | undefined {
   return undefined;
 }
 
-/** A lesson in words, and its numbers. */
-export function describeLesson({ changes, followers }: Lesson): { headline: string; detail: string } {
+export function describeLesson({ changes, followers }: Lesson): { headline: string; followed?: string } {
   const rose = (name: string): boolean =>
     changes.some((change) => change.name === name && change.after > change.before);
   const [most] = [...followers].sort((a, b) => b.count - a.count);
@@ -32,5 +31,5 @@ export function describeLesson({ changes, followers }: Lesson): { headline: stri
     most && `${countOf(most.count, `other @${most.name} task`)} moved ${rose(most.name) ? "up" : "down"}`;
   const first = changes[0]?.name ?? "";
   const headline = overtaking(changes) ?? `@${first} matters ${rose(first) ? "more" : "less"} now`;
-  return { headline, detail: [...changes.map(describeChange), followed].filter(Boolean).join(" · ") };
+  return { headline, followed };
 }

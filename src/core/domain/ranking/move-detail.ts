@@ -6,7 +6,10 @@ export const LOGGED_KEYWORDS = 6;
 
 export type LoggedRow = { keywords: string[]; overdue: boolean };
 
-/** The `detail` of a `moved` event. Both lists of rows start at the gap in which the task was dropped. */
+/**
+ * The `detail` of a `moved` event. Both lists of rows start at the gap in which the task was dropped.
+ * A move that no fit should use has only its direction.
+ */
 export type MoveDetail = { direction: Direction; task: LoggedRow; passed: LoggedRow[]; shortOf: LoggedRow[] };
 
 /** `order` is the quick start, and `fit` an accepted suggestion. */

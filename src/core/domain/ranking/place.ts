@@ -1,5 +1,7 @@
 import { type Direction, MARGIN, signOf } from "../learning/learn";
+import { type Gap, isWithin, type Place } from "./order";
 import type { Millionths } from "./score";
+import { keysBetween, SORT_KEY_STEP } from "./sort-key";
 
 /** The score for a task put on one side of its anchor, short of the next sibling on that side. */
 export function scoreBeside(anchor: Millionths, side: Direction, nextSibling: Millionths | undefined): Millionths {
@@ -7,31 +9,41 @@ export function scoreBeside(anchor: Millionths, side: Direction, nextSibling: Mi
   return anchor + signOf(side) * Math.min(MARGIN, halfGap);
 }
 
-export interface Gap {
-  direction: Direction;
-  /** Where the task was dropped. All indexes leave the moved task out. */
-  dropIndex: number;
-  /** Where the two rows around the gap stand after the lesson. */
-  passedIndex: number;
-  shortOfIndex: number;
-}
-
-/** A lesson can pull the rows around a gap apart. The task follows the one it passed, unless the other is nearer. */
-export function followsRowItStoppedShortOf({ direction, dropIndex, passedIndex, shortOfIndex }: Gap): boolean {
-  const [besidePassed, besideOther] =
-    direction === "up" ? [passedIndex, shortOfIndex + 1] : [passedIndex + 1, shortOfIndex];
-  const keepsSide = (passedIndex - shortOfIndex) * signOf(direction) > 0;
-  return keepsSide && Math.abs(besideOther - dropIndex) < Math.abs(besidePassed - dropIndex);
-}
+/** The places that one task could take, the best first. */
+export type Choices = readonly [Place, ...Place[]];
 
 /**
- * Scores for a run of tasks that must stay between two rows, in order, and each as near its old score as that allows.
- * Null if there is no room between the rows.
+ * Places a run of tasks in a gap, in order. Each takes the first of its choices that fits, or else comes as near to
+ * its first as it can. Null for a task that has no room, because no sort key is left between two tied rows.
  */
-export function scoresBetween(old: readonly Millionths[], upper = Infinity, lower = -Infinity): Millionths[] | null {
-  const spacing = Math.min(MARGIN / 10, Math.floor((upper - lower) / (old.length + 1)));
-  if (spacing === 0) return null;
-  return old.map((score, index) =>
-    Math.min(upper - spacing * (index + 1), Math.max(lower + spacing * (old.length - index), score)),
-  );
+export function placesWithin(run: readonly Choices[], { upper, lower }: Gap, choice = 0): (Place | null)[] {
+  if (run.every((choices) => choices.length <= choice)) {
+    const wanted = run.map(([first]) => first);
+    return spreadWithin(wanted, { upper, lower });
+  }
+  const places: (Place | null)[] = [];
+  let above = upper;
+  run.forEach((choices, index) => {
+    const place = choices[choice];
+    if (!place || !isWithin(place, { upper: above, lower })) return;
+    places.push(...placesWithin(run.slice(places.length, index), { upper: above, lower: place }, choice + 1), place);
+    above = place;
+  });
+  return [...places, ...placesWithin(run.slice(places.length), { upper: above, lower }, choice + 1)];
+}
+
+/** However long the run, it reaches no more than the margin past the row that it is pressed against. */
+function spreadWithin(wanted: readonly Place[], { upper, lower }: Gap): (Place | null)[] {
+  const floor = lower?.score ?? -Infinity;
+  let score = upper?.score ?? Infinity;
+  const spacing = Math.floor(Math.min(MARGIN / wanted.length, (score - floor) / (wanted.length + 1)));
+  if (upper && spacing === 0) {
+    const end = lower?.score === score ? lower.sortKey : upper.sortKey + SORT_KEY_STEP * (wanted.length + 1);
+    const keys = keysBetween(upper.sortKey, end, wanted.length);
+    return wanted.map((place, index) => keys && { ...place, score, sortKey: keys[index] ?? end });
+  }
+  return wanted.map((place, index) => {
+    score = Math.min(score - spacing, Math.max(floor + spacing * (wanted.length - index), place.score));
+    return { ...place, score };
+  });
 }

@@ -5,7 +5,7 @@ import type { ElevationCause, ElevationDetail } from "@/core/domain/ranking/move
 import { sixDecimals } from "@/core/domain/ranking/score";
 
 import type { Change } from "../change";
-import { NO_BIAS } from "../tasks/edit-tasks";
+import { forgetMoves, type Restated, restating } from "../moves/bias";
 import type { Outcome, Workspace } from "../workspace";
 import { liveKeyword, saveKeywords } from "./save";
 
@@ -26,18 +26,19 @@ export async function writeElevations(
   }
 }
 
-/** Biases are left alone. */
-export function setElevation(workspace: Workspace, name: string, typed: string | number): Promise<Outcome> {
-  return workspace.change("Set elevation", (change) => {
+export function setElevation(workspace: Workspace, name: string, typed: string | number): Promise<Outcome<Restated>> {
+  return workspace.change<Restated>("Set elevation", async (change) => {
     const after = sixDecimals(checkedElevation(typed));
-    return writeElevations(change, [{ name, before: liveKeyword(change, name).elevation, after }], "hand");
+    const before = liveKeyword(change, name).elevation;
+    if (after === before) return { standing: [] };
+    return restating(change, [name], () => writeElevations(change, [{ name, before, after }], "hand"));
   });
 }
 
 export function resetBiasesOf(workspace: Workspace, name: string): Promise<Outcome<{ count: number }>> {
   return workspace.change("Reset adjustments", async (change) => {
     const tasks = await biasedTasksCarrying(change.db, name);
-    await change.editAll("task", tasks, NO_BIAS);
+    await forgetMoves(change, tasks);
     return { count: tasks.length };
   });
 }

@@ -75,7 +75,7 @@ describe("the free limit", () => {
     const [gains, loses] = [await addMoved("@eleventh", 6), await addMoved("@k1", 1)];
     await trackKeywords(device.workspace, ["eleventh"], "k1");
     expect([device.keyword("eleventh")!.tracked, device.keyword("k1")!.tracked]).toEqual([true, false]);
-    expect([await scoreOf(gains), await scoreOf(loses)]).toEqual([6, 6]);
+    expect((await device.rows()).slice(0, 2)).toMatchObject([{ id: loses }, { id: gains }]);
   });
 
   test("renaming at the limit keeps the slot", async () => {

@@ -10,7 +10,7 @@ import { elevationByOrder, MOVES_BETWEEN_SUGGESTIONS, suggest, type Suggestion }
 import type { Outcome, Workspace } from "../workspace";
 
 import type { Change } from "../change";
-import { keepingPlaces } from "../moves/keep-places";
+import { type Restated, restating } from "../moves/bias";
 import type { Query } from "../query";
 import { CHOSEN_SETTINGS, type LocalValue, readSettings, setLocalValue } from "../settings";
 import { writeElevations } from "./elevation";
@@ -42,12 +42,13 @@ function setElevations(
   change: Change,
   wanted: readonly { name: string; after: number }[],
   cause: ElevationCause,
-): Promise<void> {
+): Promise<Restated> {
   const changes = wanted.flatMap(({ name, after }) => {
     const before = change.db.keywords.byName.get(name)?.elevation;
     return before === undefined ? [] : { name, before, after };
   });
-  return keepingPlaces(change, () => writeElevations(change, changes, cause));
+  const names = changes.map(({ name }) => name);
+  return restating(change, names, () => writeElevations(change, changes, cause));
 }
 
 export function acceptSuggestion(workspace: Workspace, { changes }: Suggestion): Promise<Outcome> {
@@ -55,7 +56,7 @@ export function acceptSuggestion(workspace: Workspace, { changes }: Suggestion):
 }
 
 /** The quick start: sets elevations from an order, most important first. */
-export function orderKeywords(workspace: Workspace, names: readonly string[]): Promise<Outcome> {
+export function orderKeywords(workspace: Workspace, names: readonly string[]): Promise<Outcome<Restated>> {
   const spread = names.map((name, index) => ({ name, after: elevationByOrder(index, names.length) }));
   return workspace.change("Order keywords", (change) => setElevations(change, spread, "order"));
 }

@@ -1,5 +1,6 @@
 import { idsOfTasksCarrying, isCarried } from "@/core/db/derived/keywords";
 import { batchesOf } from "@/core/db/engine/session";
+import { movedAmong } from "@/core/db/queries/moved";
 import { liveViews } from "@/core/db/queries/views";
 import { withKeywordRenamed } from "@/core/domain/records/filter";
 import type { ElevationDetail } from "@/core/domain/ranking/move-detail";
@@ -9,12 +10,13 @@ import { characterCount, MAX_TEXT } from "@/core/domain/records/task-input";
 import { checkedName, renameToken } from "@/core/domain/text/tokens";
 
 import type { Change } from "../change";
+import { holding } from "../moves/hold";
 import type { Outcome, Workspace } from "../workspace";
 import { liveKeyword, saveKeywords } from "./save";
 
 /**
  * Renaming is a merge into the new name. A name that exists keeps its own elevation, and a new one takes over the
- * old one's. Task texts and saved views are rewritten, and biases are left alone.
+ * old one's. Task texts and saved views are rewritten, and moved tasks keep their rows.
  */
 export function renameKeyword(
   workspace: Workspace,
@@ -31,13 +33,18 @@ export function renameKeyword(
     const inherited: Patch<Keyword> = target
       ? { ...(source.tracked && !target.tracked && slot) }
       : { ...slot, elevation: source.elevation };
-    await saveKeywords(
-      change,
-      new Map([
-        [name, { ...inherited, deletedAt: null }],
-        [from, { deletedAt: change.now }],
-      ]),
-    );
+    // Only a merge changes scores. After a lapse, the slot that it frees can go to any keyword.
+    const tasks = target ? await movedAmong(change.db, [...change.db.keywords.byName.keys()]) : [];
+    const count = await holding(change, { tasks, prefers: "leastBias" }, async () => {
+      await saveKeywords(
+        change,
+        new Map([
+          [name, { ...inherited, deletedAt: null }],
+          [from, { deletedAt: change.now }],
+        ]),
+      );
+      return rewriteTasks(change, from, name);
+    });
 
     const detail = {
       cause: target ? "merge" : "rename",
@@ -46,7 +53,6 @@ export function renameKeyword(
     } satisfies ElevationDetail;
     change.log("elevation", null, detail);
 
-    const count = await rewriteTasks(change, from, name);
     const views = await liveViews(change.db);
     const rewritten = views.map((record) => ({
       record,

@@ -1,9 +1,8 @@
-import { movedCarrying } from "@/core/db/queries/moved";
 import { freeSlots } from "@/core/domain/ranking/keywords";
 import { Refusal } from "@/core/domain/refusal";
 
 import type { Change } from "../change";
-import { keepScores, scoresOf } from "../moves/hold";
+import { type Restated, restating } from "../moves/bias";
 import type { Outcome, Workspace } from "../workspace";
 import { liveKeyword, saveKeywords } from "./save";
 
@@ -13,8 +12,11 @@ class KeywordLimitRefusal extends Refusal {
   }
 }
 
-/** Moved tasks stay where they were put. */
-async function setTracking(change: Change, track: readonly string[], untrack: readonly string[]): Promise<void> {
+export async function setTracking(
+  change: Change,
+  track: readonly string[],
+  untrack: readonly string[],
+): Promise<Restated> {
   const { keywords } = change.db;
   const added = track.filter((name) => !liveKeyword(change, name).tracked);
   const freed = untrack.filter((name) => liveKeyword(change, name).tracked);
@@ -25,19 +27,22 @@ async function setTracking(change: Change, track: readonly string[], untrack: re
   const newest = Math.max(-Infinity, ...track.map((name) => liveKeyword(change, name).createdAt));
   const inTheWay = waiting.filter(({ createdAt }) => createdAt <= newest).map(({ name }) => name);
 
-  const moved = await movedCarrying(change.db, [...added, ...freed, ...waiting.map(({ name }) => name)]);
+  const affected = [...added, ...freed, ...waiting.map(({ name }) => name)];
   const patches = new Map([...untrack, ...inTheWay].map((name) => [name, { tracked: false }]));
   for (const name of track) patches.set(name, { tracked: true });
-  await saveKeywords(change, patches);
-  await keepScores(change, scoresOf(moved));
+  return restating(change, affected, () => saveKeywords(change, patches));
 }
 
-export function trackKeywords(workspace: Workspace, names: readonly string[], insteadOf?: string): Promise<Outcome> {
+export function trackKeywords(
+  workspace: Workspace,
+  names: readonly string[],
+  insteadOf?: string,
+): Promise<Outcome<Restated>> {
   return workspace.change("Track keyword", (change) =>
     setTracking(change, names, insteadOf === undefined ? [] : [insteadOf]),
   );
 }
 
-export function untrackKeyword(workspace: Workspace, name: string): Promise<Outcome> {
+export function untrackKeyword(workspace: Workspace, name: string): Promise<Outcome<Restated>> {
   return workspace.change("Untrack keyword", (change) => setTracking(change, [], [name]));
 }

@@ -1,5 +1,5 @@
 import { ATTENTION_KINDS, attentionCounts, type AttentionKind, attentionRows } from "@/core/db/queries/attention";
-import { indexOf, rankedPage, rankIfMatching, ranksById } from "@/core/db/queries/ranked";
+import { indexOf, rankedPage, ranksById, ranksMatching } from "@/core/db/queries/ranked";
 import type { Reader } from "@/core/db/engine/reader";
 import { taskRow } from "@/core/db/queries/task-rows";
 import { doneSubtasks, lineageOf } from "@/core/db/queries/tree";
@@ -35,7 +35,7 @@ export function attentionRowsQuery(kind: AttentionKind, range: Range): Query<Tas
 
 /** Where a task stands among its siblings, from 1. Null if their list does not show it. */
 export async function positionOf(db: Reader, id: string, filter?: Filter): Promise<number | null> {
-  const rank = await rankIfMatching(db, id, filter ?? NO_FILTER);
+  const [rank] = await ranksMatching(db, [id], filter ?? NO_FILTER);
   return rank ? (await indexOf(db, siblingsUnder(rank.parentId, filter), rank)) + 1 : null;
 }
 

@@ -1,84 +1,52 @@
-import { indexOf, isAbove, type Rank, type RankedList, ranksById, walk } from "@/core/db/queries/ranked";
 import type { Reader } from "@/core/db/engine/reader";
-import { type Direction, learn, opposite } from "@/core/domain/learning/learn";
+import { indexOf, type Rank, ranksById, walk } from "@/core/db/queries/ranked";
+import { dayEnd, deadlineOf } from "@/core/domain/dates/due";
+import { learn, opposite } from "@/core/domain/learning/learn";
 import type { Lesson } from "@/core/domain/learning/lesson";
 import { LOGGED_KEYWORDS, LOGGED_PASSED, LOGGED_SHORT_OF, type MoveDetail } from "@/core/domain/ranking/move-detail";
-import { followsRowItStoppedShortOf } from "@/core/domain/ranking/place";
+import { isAbove } from "@/core/domain/ranking/order";
 import { LEARNING_RATES } from "@/core/domain/records/settings";
 
 import type { Change } from "../change";
 import { readSettings } from "../settings";
+import { type Drop, gapAt } from "./drop-row";
 import { placement, type Spot } from "./place";
 import { teach } from "./teach";
 
-export interface Drop {
-  list: RankedList;
-  task: Rank;
-  /** The last row that the task passed. */
-  passed: Rank;
-  direction: Direction;
-  teaches: boolean;
-}
-
-/** Learns from a drop, puts the task where it was dropped, and logs the move. */
-export async function drop(change: Change, { list, task, passed, direction, teaches }: Drop): Promise<Lesson | null> {
+/** Logs a move, learns from it, and puts the task on the row where it was dropped. */
+export async function drop(change: Change, move: Drop, teaches: boolean): Promise<Lesson | null> {
   const { db } = change;
-  const [shortOf, before, settings] = await Promise.all([
-    walk(db, list, { direction, from: passed, limit: LOGGED_SHORT_OF, without: task.id }),
-    teaches ? walk(db, list, { direction: opposite(direction), from: passed, limit: LOGGED_PASSED - 1 }) : [],
-    readSettings(db),
-  ]);
-  if (teaches) change.log("moved", task.id, detailOf({ list, task, passed, direction, teaches }, before, shortOf));
+  const { list, task, passed, direction } = move;
+  const [evidence, settings] = await Promise.all([teaches ? evidenceOf(db, move) : null, readSettings(db)]);
+  change.log("moved", task.id, evidence ?? { direction });
 
+  const put = async (rank: Rank, spot: Spot): Promise<void> => {
+    const patch = await placement(change, list, rank, spot);
+    await change.editAll("task", await db.get("task", [task.id]), { ...patch, movedAt: change.now });
+  };
   const rate = LEARNING_RATES[settings.learningRate];
   const changes = teaches ? learn(task, passed, direction, rate, db.keywords.elevations) : [];
-  let lesson: Lesson | null = null;
-  let spot: Spot = { anchor: passed, side: direction };
-  let moving = task;
-  if (changes.length > 0) {
-    const [other] = shortOf;
-    const dropIndex = other ? (await indexWithout(db, list, passed, task)) + (direction === "up" ? 0 : 1) : 0;
-    lesson = await teach(change, task, changes);
-    const [taught = task, passedNow = passed, otherNow] = await ranksById(db, [
-      task.id,
-      passed.id,
-      ...(other ? [other.id] : []),
-    ]);
-    moving = taught;
-    spot = await spotAfterLesson(
-      db,
-      { list, task: taught, passed: passedNow, direction, teaches },
-      otherNow,
-      dropIndex,
-    );
+  if (changes.length === 0) {
+    await put(task, { anchor: passed, side: direction });
+    return null;
   }
 
-  const patch = await placement(change, list, moving, spot);
-  await change.editAll("task", await db.get("task", [task.id]), { ...patch, movedAt: change.now });
+  const index = (await indexOf(db, list, passed)) - Number(isAbove(task, passed)) + Number(direction === "down");
+  const lesson = await teach(change, move, index, changes);
+  const [{ upper, lower }, [taught = task]] = await Promise.all([gapAt(db, move, index), ranksById(db, [task.id])]);
+  await put(taught, { anchor: (direction === "up" ? lower : upper) ?? passed, side: direction });
   return lesson;
 }
 
-/** The lesson may have moved the rows around the gap. A drop at an end of the list stays at that end. */
-async function spotAfterLesson(db: Reader, after: Drop, shortOf: Rank | undefined, dropIndex: number): Promise<Spot> {
-  const { list, task, passed, direction } = after;
-  if (!shortOf) {
-    const [end = passed] = await walk(db, list, { direction: opposite(direction), limit: 1, without: task.id });
-    return { anchor: end, side: direction };
-  }
-  const [passedIndex, shortOfIndex] = await Promise.all([
-    indexWithout(db, list, passed, task),
-    indexWithout(db, list, shortOf, task),
+/** What a later fit may use. A task that is due is moved for its date, which says nothing of its keywords. */
+async function evidenceOf(db: Reader, { list, task, passed, direction }: Drop): Promise<MoveDetail | null> {
+  const [[record], shortOf, before] = await Promise.all([
+    db.get("task", [task.id]),
+    walk(db, list, { direction, from: passed, limit: LOGGED_SHORT_OF, without: [task.id] }),
+    walk(db, list, { direction: opposite(direction), from: passed, limit: LOGGED_PASSED - 1 }),
   ]);
-  return followsRowItStoppedShortOf({ direction, dropIndex, passedIndex, shortOfIndex })
-    ? { anchor: shortOf, side: opposite(direction) }
-    : { anchor: passed, side: direction };
-}
+  if (record?.dueAt && deadlineOf(record.dueAt) <= dayEnd(db.now, 0)) return null;
 
-async function indexWithout(db: Reader, list: RankedList, row: Rank, task: Rank): Promise<number> {
-  return (await indexOf(db, list, row)) - (isAbove(task, row) ? 1 : 0);
-}
-
-function detailOf({ task, passed, direction }: Drop, before: Rank[], shortOf: Rank[]): MoveDetail {
   const wasPassed = (row: Rank): boolean => (direction === "up" ? isAbove(row, task) : isAbove(task, row));
   const logged = ({ keywords, overdue }: Rank): MoveDetail["task"] => ({
     keywords: keywords.slice(0, LOGGED_KEYWORDS),

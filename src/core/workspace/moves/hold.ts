@@ -1,79 +1,193 @@
-import { movedSince } from "@/core/db/queries/moved";
-import { type Rank, type RankedList, ranksById, walk } from "@/core/db/queries/ranked";
-import { HOLD_MS, MARGIN } from "@/core/domain/learning/learn";
-import { biasFor, type Millionths, scoreOf } from "@/core/domain/ranking/score";
+import type { Reader } from "@/core/db/engine/reader";
+import { lastDirections } from "@/core/db/queries/moved";
+import { type Rank, type RankedList, ranksById, ranksMatching, walk } from "@/core/db/queries/ranked";
+import { type Direction, MARGIN } from "@/core/domain/learning/learn";
+import { type Claim, HELD_ROWS, settleSlots, type Slot } from "@/core/domain/ranking/hold";
+import { type Gap, isAbove, isWithin, type Place, topDown } from "@/core/domain/ranking/order";
+import { type Choices, placesWithin } from "@/core/domain/ranking/place";
+import { scoreOf } from "@/core/domain/ranking/score";
 
 import type { Change } from "../change";
 import { siblingsUnder } from "./lists";
+import { putBelow, writePlaces } from "./place";
 
-/** Sets the biases that give these tasks these scores, as writes on the side. */
-export async function keepScores(change: Change, scores: ReadonlyMap<Rank, Millionths>): Promise<void> {
-  const { elevations } = change.db.keywords;
-  const biases = new Map(
-    [...scores].flatMap(([rank, score]) =>
-      scoreOf(rank, elevations) === score ? [] : [[rank.id, biasFor(rank, score, elevations)] as const],
-    ),
-  );
-  const tasks = await change.db.get("task", [...biases.keys()]);
-  await change.edit(
-    "task",
-    tasks.map((record) => ({ record, patch: { manualBias: biases.get(record.id) } })),
-    "automatic",
-  );
+/** What a task that is being dropped asks of the held tasks in its list. */
+export interface Barrier {
+  /** The nearest slot that leaves the held task with this index on its side of the drop. */
+  confine(slot: Slot, index: number): Slot;
+  /** The rows around the drop. A filter can show rows that the list itself hides. */
+  rows: Place[];
 }
 
-export const scoresOf = (ranks: readonly Rank[]): Map<Rank, Millionths> =>
-  new Map(ranks.map((rank) => [rank, rank.score]));
+export interface Hold {
+  tasks: readonly Rank[];
+  /** Within its gap, a task keeps its old score if it can, or else takes the smallest bias that leaves it there. */
+  prefers: "oldScore" | "leastBias";
+  /** The task whose move is the cause. It is left out of its list, to be placed afterwards. */
+  dropped?: { task: Rank; barrierFor: (held: readonly Rank[]) => Promise<Barrier> };
+}
 
-/** The held tasks that head a list, and the row that follows them. */
-interface Head {
+/** A held task as it stood before the change, among the others: the rows that are not held. */
+interface HeldRow {
+  task: Rank;
+  othersAbove: number;
+  /** Set if the task must stay on its side of the other row that is next to it. */
+  direction?: Direction;
+}
+
+interface ListBefore {
   list: RankedList;
-  members: Rank[];
-  next: Rank | undefined;
+  rows: HeldRow[];
+  others: Rank[];
+  /** The held tasks that are hidden, or too far down for their rows to be held. */
+  distant: Rank[];
 }
 
-/**
- * Changes elevations while the tasks that were moved in the last month stay put: their scores are kept, and those that
- * head a list stay at its head. `moving` is the task that is being moved, if any. Gives the tasks that were held.
- */
-export async function whileHolding(
-  change: Change,
-  moving: Rank | undefined,
-  changeElevations: () => Promise<void>,
-): Promise<Rank[]> {
-  const held = (await movedSince(change.db, change.now - HOLD_MS)).filter(({ id }) => id !== moving?.id);
-  const heads: Head[] = [];
-  for (const parentId of new Set([null, moving?.parentId ?? null])) {
-    const head = await headOf(change, siblingsUnder(parentId), held, moving);
-    if (head.members.length > 0) heads.push(head);
+const NO_BARRIER: Barrier = { confine: (slot) => slot, rows: [] };
+
+export const idsOf = (rows: readonly Place[]): string[] => rows.map(({ id }) => id);
+
+/** Makes a change to scores, through which moved tasks keep their rows while the others re-sort around them. */
+export async function holding<Result>(change: Change, hold: Hold, rescore: () => Promise<Result>): Promise<Result> {
+  const parentIds = [...new Set(hold.tasks.map(({ parentId }) => parentId))];
+  const lists = await Promise.all(parentIds.map((parentId) => readList(change.db, parentId, hold)));
+  const result = await rescore();
+  for (const before of lists) await restoreRows(change, before, hold);
+  return result;
+}
+
+async function readList(db: Reader, parentId: string | null, { tasks, dropped }: Hold): Promise<ListBefore> {
+  const list = siblingsUnder(parentId);
+  const held = tasks.filter((task) => task.parentId === parentId);
+  const [top, directions] = await Promise.all([
+    walk(db, list, { direction: "down", limit: HELD_ROWS, without: dropped && [dropped.task.id] }),
+    dropped && lastDirections(db, held),
+  ]);
+  const distant = new Map(held.map((task) => [task.id, task]));
+  const rows: HeldRow[] = [];
+  const others: Rank[] = [];
+  for (const task of top) {
+    const direction = directions && (directions.get(task.id) ?? directionOfBias(task));
+    if (distant.delete(task.id)) rows.push({ task, othersAbove: others.length, direction });
+    else others.push(task);
   }
-  await changeElevations();
-  await keepScores(change, scoresOf(held));
-  for (const head of heads) await keepAtHead(change, head, moving);
-  return held;
+  return { list, rows, others, distant: [...distant.values()] };
 }
 
-async function headOf(
-  { db }: Change,
-  list: RankedList,
-  held: readonly Rank[],
-  moving: Rank | undefined,
-): Promise<Head> {
-  const ids = new Set(held.filter(({ parentId }) => parentId === list.parentId).map(({ id }) => id));
-  const top =
-    ids.size === 0 ? [] : await walk(db, list, { direction: "down", limit: ids.size + 1, without: moving?.id });
-  const next = top.find(({ id }) => !ids.has(id));
-  return { list, members: next ? top.slice(0, top.indexOf(next)) : top, next };
+/** For a move that is not in the log, such as one that a repeat's earlier round made. */
+function directionOfBias({ manualBias }: Rank): Direction | undefined {
+  if (manualBias === 0) return undefined;
+  return manualBias > 0 ? "up" : "down";
 }
 
-async function keepAtHead(change: Change, { list, members, next }: Head, moving: Rank | undefined): Promise<void> {
-  const ids = new Set(members.map(({ id }) => id));
-  const top = await walk(change.db, list, { direction: "down", limit: members.length + 1, without: moving?.id });
-  const rival = top.find(({ id }) => !ids.has(id));
-  const lowest = members.at(-1)?.score ?? Infinity;
-  const wasTiedBefore = rival?.id === next?.id && rival?.score === next?.score;
-  if (!rival || rival.score < lowest || wasTiedBefore) return;
-  const rise = rival.score + MARGIN - lowest;
-  const risen = await ranksById(change.db, [...ids]);
-  await keepScores(change, new Map(risen.flatMap((rank) => (rank ? [[rank, rank.score + rise] as const] : []))));
+async function restoreRows(change: Change, before: ListBefore, { prefers, dropped }: Hold): Promise<void> {
+  const { db } = change;
+  const { list, others, distant } = before;
+  const leavingOut = (held: readonly HeldRow[]): string[] =>
+    [...held, ...(dropped ? [dropped] : [])].map(({ task }) => task.id);
+  const resorted = await walk(db, list, {
+    direction: "down",
+    limit: others.length,
+    without: [...leavingOut(before.rows), ...idsOf(distant)],
+  });
+  const rows = [...before.rows, ...(await holdScores(change, before, resorted, prefers))];
+  if (rows.length === 0) return;
+
+  const tasks = rows.map(({ task }) => task);
+  const [rescored, claims, barrier] = await Promise.all([
+    ranksById(db, idsOf(tasks)),
+    claimsOf(db, rows, others, resorted),
+    dropped?.task.parentId === list.parentId ? dropped.barrierFor(tasks) : NO_BARRIER,
+  ]);
+  const slots = settleSlots(
+    claims.map(({ kept, beside, direction }, index) => ({
+      kept: barrier.confine(kept, index),
+      beside: barrier.confine(beside, index),
+      direction,
+    })),
+  );
+
+  const runs = new Map<string | undefined, { upper: Slot; members: Rank[]; choices: Choices[] }>();
+  tasks.forEach((task, index) => {
+    const [upper, now = task] = [slots[index], rescored[index]];
+    const run = runs.get(upper?.id) ?? { upper, members: [], choices: [] };
+    runs.set(upper?.id, run);
+    run.members.push(now);
+    run.choices.push(prefers === "oldScore" ? [task, now] : [withoutBias(db, now)]);
+  });
+  const rowUnder = new Map(resorted.map((row, index) => [resorted[index - 1]?.id, row]));
+  const gapUnder = async (upper: Slot): Promise<Gap> => {
+    const known = rowUnder.get(upper?.id);
+    const next = known
+      ? [known]
+      : await walk(db, list, { direction: "down", from: upper, limit: 1, without: leavingOut(rows) });
+    return { upper, lower: topDown([...next, ...barrier.rows]).find((row) => isWithin(row, { upper })) };
+  };
+  const placed = await Promise.all(
+    [...runs.values()].map(async (run) => ({ ...run, places: placesWithin(run.choices, await gapUnder(run.upper)) })),
+  );
+  await writeRuns(change, placed);
+}
+
+function withoutBias(db: Reader, task: Rank): Place {
+  return { ...task, score: scoreOf({ ...task, manualBias: 0 }, db.keywords.elevations) };
+}
+
+/** Keeps the scores of distant tasks. Gives those that this would lift into the held rows, to be held just under them. */
+async function holdScores(
+  change: Change,
+  { list, distant }: ListBefore,
+  resorted: readonly Rank[],
+  prefers: Hold["prefers"],
+): Promise<HeldRow[]> {
+  if (distant.length === 0) return [];
+  const { db } = change;
+  const [first, last] = [resorted[0], resorted.at(-1)];
+  const rising = distant.filter((task) => last && isAbove(task, last));
+  const [rescored, listed] = await Promise.all([
+    ranksById(db, idsOf(distant)),
+    ranksMatching(db, idsOf(rising), list.filter),
+  ]);
+  const stopped = new Set(idsOf(listed));
+  // A snoozed task must not wake far above everything else.
+  const ceiling = (task: Rank): number =>
+    first && prefers === "leastBias" ? Math.max(first.score + MARGIN, withoutBias(db, task).score) : Infinity;
+  const places = distant.flatMap((task, index): [Rank, Place][] => {
+    const now = rescored[index];
+    return now && !stopped.has(task.id) ? [[now, { ...task, score: Math.min(task.score, ceiling(now)) }]] : [];
+  });
+  await writePlaces(change, places);
+  return topDown(rising.filter(({ id }) => stopped.has(id))).map((task) => ({ task, othersAbove: resorted.length }));
+}
+
+async function claimsOf(
+  db: Reader,
+  rows: readonly HeldRow[],
+  others: readonly Rank[],
+  resorted: readonly Rank[],
+): Promise<Claim[]> {
+  const indexes = new Map(resorted.map(({ id }, index) => [id, index]));
+  const neighbours = rows.map(({ othersAbove, direction }) => others[othersAbove - Number(direction === "down")]);
+  const sunk = neighbours.flatMap((row) => (row && !indexes.has(row.id) ? row.id : []));
+  const ranks = new Map([...resorted, ...(await ranksById(db, sunk))].map((row) => [row?.id, row]));
+  return rows.map(({ othersAbove, direction }, index) => {
+    const [kept, neighbour] = [resorted[othersAbove - 1], neighbours[index]];
+    if (!neighbour) return { kept, beside: kept, direction };
+    const overNeighbour = resorted[(indexes.get(neighbour.id) ?? othersAbove) - 1];
+    return { kept, beside: direction === "up" ? overNeighbour : ranks.get(neighbour.id), direction };
+  });
+}
+
+async function writeRuns(
+  change: Change,
+  runs: readonly { upper: Slot; members: Rank[]; places: (Place | null)[] }[],
+): Promise<void> {
+  const tasks = runs.flatMap(({ upper, members, places }) =>
+    members.map((task, index) => ({ task, place: places[index], above: members[index - 1] ?? upper })),
+  );
+  await writePlaces(
+    change,
+    tasks.flatMap(({ task, place }): [Rank, Place][] => (place ? [[task, place]] : [])),
+  );
+  for (const { task, place, above } of tasks) if (!place && above) await putBelow(change, task.id, above.id);
 }

@@ -42,7 +42,7 @@ async function carryOut(workspace: Workspace, tx: Transaction, plan: Plan): Prom
   const { passed, direction } = await plan.target(task, list);
   return workspace.record(tx, "Move", async (change) => {
     const isMove = passed !== undefined && passed.id !== id;
-    const lesson = isMove ? await drop(change, { list, task, passed, direction, teaches }) : null;
+    const lesson = isMove ? await drop(change, { list, task, passed, direction }, teaches) : null;
     const [placed = task] = await ranksById(tx, [id]);
     const move = isMove ? { id, passedId: passed.id, direction, filter } : null;
     return { move, lesson, position: (await indexOf(tx, list, placed)) + 1 };

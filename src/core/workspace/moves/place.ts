@@ -1,6 +1,7 @@
-import { type Rank, type RankedList, walk } from "@/core/db/queries/ranked";
+import { type Rank, type RankedList, ranksById, walk } from "@/core/db/queries/ranked";
 import { NO_FILTER } from "@/core/domain/records/filter";
 import { type Direction, signOf } from "@/core/domain/learning/learn";
+import type { Place } from "@/core/domain/ranking/order";
 import { scoreBeside } from "@/core/domain/ranking/place";
 import type { Patch, Task } from "@/core/domain/records/records";
 import { biasFor } from "@/core/domain/ranking/score";
@@ -9,7 +10,7 @@ import { keysBetween, SORT_KEY_STEP } from "@/core/domain/ranking/sort-key";
 import type { Change } from "../change";
 
 export interface Spot {
-  anchor: Rank;
+  anchor: Place;
   side: Direction;
 }
 
@@ -28,7 +29,7 @@ export async function placement(
     walk(
       change.db,
       { parentId: list.parentId, filter: NO_FILTER },
-      { direction: side, from: anchor, limit, without: task.id },
+      { direction: side, from: anchor, limit, without: [task.id] },
     );
   const [next] = await siblingsBeyond(1);
   const score = scoreBeside(anchor.score, side, next?.score);
@@ -49,13 +50,34 @@ async function keyBeside(
     const farthest = (tied.at(-1) ?? anchor).sortKey - signOf(side) * SORT_KEY_STEP * (tied.length + 2);
     const [key, ...respaced] = keysBetween(anchor.sortKey, bound?.sortKey ?? farthest, tied.length + 1) ?? [];
     if (key === undefined) continue;
-    const keys = new Map(tied.map(({ id }, index) => [id, respaced[index]]));
-    const tasks = await change.db.get("task", [...keys.keys()]);
-    await change.edit(
-      "task",
-      tasks.map((record) => ({ record, patch: { sortKey: keys.get(record.id) } })),
-      "automatic",
-    );
+    await writeOnTheSide(change, new Map(tied.map(({ id }, index) => [id, { sortKey: respaced[index] }])));
     return key;
   }
+}
+
+/** Puts tasks in new places. One that is there already is not written. */
+export function writePlaces(change: Change, places: readonly (readonly [task: Rank, place: Place])[]): Promise<void> {
+  const { elevations } = change.db.keywords;
+  const patches = places
+    .filter(([task, { score, sortKey }]) => task.score !== score || task.sortKey !== sortKey)
+    .map(([task, { score, sortKey }]) => [task.id, { manualBias: biasFor(task, score, elevations), sortKey }] as const);
+  return writeOnTheSide(change, new Map(patches));
+}
+
+/** Puts a task directly under a sibling, making room if there is none. */
+export async function putBelow(change: Change, id: string, anchorId: string): Promise<void> {
+  const [task, anchor] = await ranksById(change.db, [id, anchorId]);
+  if (!task || !anchor) return;
+  const siblings = { parentId: task.parentId, filter: NO_FILTER };
+  await writeOnTheSide(change, new Map([[id, await placement(change, siblings, task, { anchor, side: "down" })]]));
+}
+
+async function writeOnTheSide(change: Change, patches: ReadonlyMap<string, Patch<Task>>): Promise<void> {
+  if (patches.size === 0) return;
+  const tasks = await change.db.get("task", [...patches.keys()]);
+  await change.edit(
+    "task",
+    tasks.map((record) => ({ record, patch: patches.get(record.id) ?? {} })),
+    "automatic",
+  );
 }

@@ -11,7 +11,7 @@ import type { Change } from "../change";
 import { reopenLineages } from "./completion";
 import { taskIsGone } from "./find-task";
 import { type Linked, linkTokens } from "./link-tokens";
-import { seedSortKeys } from "./seed-sort-keys";
+import { seedSortKeysInLists } from "./seed-sort-keys";
 import { positionOf } from "../lists/task-queries";
 import type { Outcome, Workspace } from "../workspace";
 
@@ -115,7 +115,7 @@ async function insertTasks(change: Change, tasks: readonly Task[]): Promise<Link
     change,
     tasks.map(({ text }) => text),
   );
-  const sortKeys = await seedSortKeys(change.db, tasks);
+  const sortKeys = await seedSortKeysInLists(change.db, tasks);
   await change.create(
     "task",
     tasks.map((task, index) => ({ ...task, sortKey: sortKeys[index] ?? task.sortKey })),

@@ -1,3 +1,5 @@
+import { ranksById } from "@/core/db/queries/ranked";
+import { deadlineOf } from "@/core/domain/dates/due";
 import { newRecord } from "@/core/domain/records/new-records";
 import type { Instant, Patch, Task, TextCopy } from "@/core/domain/records/records";
 import { checkedRepeat } from "@/core/domain/dates/repeat/checked";
@@ -7,14 +9,20 @@ import { checkedDue, checkedNotes, checkedSnooze, checkedText } from "@/core/dom
 import { namesIn } from "@/core/domain/text/tokens";
 
 import type { Change, Edit } from "../change";
+import { positionOf } from "../lists/task-queries";
+import { NO_BIAS } from "../moves/bias";
+import { holding } from "../moves/hold";
 import { liveTasks, taskIsGone } from "./find-task";
 import { type Linked, linkTokens } from "./link-tokens";
-import { seedSortKeys } from "./seed-sort-keys";
+import { seedSortKeysInLists } from "./seed-sort-keys";
 import type { Outcome, Workspace } from "../workspace";
 
 export type TaskEdit = Partial<Pick<Task, "text" | "notes" | "dueAt" | "snoozedUntil" | "repeat">>;
 
-export const NO_BIAS: Patch<Task> = { manualBias: 0, movedAt: null };
+export interface Edited extends Linked {
+  /** Where a moved task went because its keywords changed, from 1. Null for any other edit. */
+  position: number | null;
+}
 
 /**
  * Saves only the fields given. `loaded` is the text that the form started from: if that has changed since, the
@@ -25,7 +33,7 @@ export function editTask(
   id: string,
   edit: TaskEdit,
   loaded: Pick<TaskEdit, "text" | "notes"> = {},
-): Promise<Outcome<Linked>> {
+): Promise<Outcome<Edited>> {
   return workspace.change("Edit task", async (change) => {
     const [record] = await change.db.get("task", [id]);
     if (!record) throw taskIsGone();
@@ -34,7 +42,8 @@ export function editTask(
       (field) => field in written && (loaded[field] ?? record[field]) !== record[field],
     );
     await keepCopies(change, record, clashing);
-    return applyTaskEdits(change, [{ record, patch: edit }]);
+    const linked = await applyTaskEdits(change, [{ record, patch: edit }]);
+    return { ...linked, position: written.movedAt === null ? await positionOf(change.db, id) : null };
   });
 }
 
@@ -63,12 +72,6 @@ export function snoozeTasks(workspace: Workspace, ids: readonly string[], until:
   });
 }
 
-export function resetBias(workspace: Workspace, id: string): Promise<Outcome> {
-  return workspace.change("Reset adjustment", async (change) =>
-    change.editAll("task", await liveTasks(change.db, [id]), NO_BIAS),
-  );
-}
-
 /** Checks what a person changed, and writes it with all that follows from it. */
 export async function applyTaskEdits(
   change: Change,
@@ -82,19 +85,33 @@ export async function applyTaskEdits(
     change,
     edits.flatMap(({ record, patch }) => patch.text ?? (record.deletedAt === null ? [] : record.text)),
   );
-  const redated = edits.filter(({ patch }) => patch.dueAt !== undefined);
-  const sortKeys = await seedSortKeys(
-    change.db,
-    redated.map(({ record, patch }) => ({ ...record, ...patch })),
-  );
-  redated.forEach(({ patch }, index) => (patch.sortKey = sortKeys[index]));
-  await change.edit("task", edits);
+  await writeInPlace(change, edits);
   for (const { record, patch } of edits) {
     if (patch.snoozedUntil && !patch.repeat?.wakesAt) change.log("snoozed", record.id);
     if (record.deletedAt !== null && Object.keys(patch).length > 0)
       change.log("restored", record.id, { status: record.status, createdAt: record.createdAt });
   }
   return linked;
+}
+
+/** With a new due date a task takes its place among its equals anew, unless it was moved: then it keeps its row. */
+async function writeInPlace(change: Change, edits: readonly Edit<Task>[]): Promise<void> {
+  const staysMoved = ({ record, patch }: Edit<Task>): boolean => record.movedAt !== null && patch.movedAt !== null;
+  const unsettled = edits.filter(({ patch }) => patch.dueAt !== undefined || patch.movedAt === null);
+  const reseeded = unsettled.filter((edit) => !staysMoved(edit));
+  const sortKeys = await seedSortKeysInLists(
+    change.db,
+    reseeded.map(({ record, patch }) => ({ ...record, ...patch })),
+  );
+  reseeded.forEach(({ patch }, index) => (patch.sortKey = sortKeys[index]));
+
+  const isOverdue = ({ dueAt }: Patch<Task>): boolean => !!dueAt && deadlineOf(dueAt) < change.now;
+  const rescoredIds = unsettled
+    .filter((edit) => staysMoved(edit) && isOverdue(edit.record) !== isOverdue(edit.patch))
+    .map(({ record }) => record.id);
+  const ranks = rescoredIds.length > 0 ? await ranksById(change.db, rescoredIds) : [];
+  const tasks = ranks.filter((rank) => rank !== undefined);
+  await holding(change, { tasks, prefers: "leastBias" }, () => change.edit("task", edits));
 }
 
 function checkedPatch(task: Task, edit: TaskEdit, now: Instant): Patch<Task> {

@@ -6,7 +6,7 @@ import { scoreOf } from "@/core/domain/ranking/score";
 
 import { siblingsUnder } from "../moves/lists";
 import type { Query } from "../query";
-import { seedSortKeys } from "./seed-sort-keys";
+import { seedSortKeysInLists } from "./seed-sort-keys";
 
 export interface Unsaved {
   parentId: string | null;
@@ -24,7 +24,7 @@ export function landingQuery({ parentId, keywords, dueAt }: Unsaved, filter?: Fi
       const elevations = new Map(db.keywords.elevations);
       for (const name of fresh) elevations.set(name, DEFAULT_ELEVATION);
       const scored = { keywords, manualBias: 0, overdue: deadlineOf(dueAt) < db.now };
-      const [sortKey = 0] = await seedSortKeys(db, [{ dueAt, createdAt: db.now }]);
+      const [sortKey = 0] = await seedSortKeysInLists(db, [{ parentId, dueAt, createdAt: db.now }]);
       const place = { score: scoreOf(scored, elevations), sortKey, createdAt: db.now };
       const rank: Rank = { ...scored, ...place, id: "", parentId, movedAt: null, asleep: false };
       return (await indexOf(db, siblingsUnder(parentId, filter), rank)) + 1;

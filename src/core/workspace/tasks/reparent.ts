@@ -3,8 +3,8 @@ import type { Task } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
 import { checkDepth } from "@/core/domain/records/task-input";
 
+import { NO_BIAS } from "../moves/bias";
 import { reopenLineages } from "./completion";
-import { NO_BIAS } from "./edit-tasks";
 import { liveTasks, taskIsGone } from "./find-task";
 import type { Outcome, Workspace } from "../workspace";
 
