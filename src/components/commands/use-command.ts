@@ -6,7 +6,8 @@ import { useToast, type ToastAction, type Toaster } from "@/ui";
 import type { Entry, Outcome, Reverted, Workspace } from "@/core";
 
 /** What a toast says of a command that worked. Undo is added to its actions. Null says nothing. */
-export type Report = string | { message: string; detail?: string; actions?: readonly ToastAction[] } | null;
+export type Report =
+  string | { message: string; detail?: string; actions?: readonly ToastAction[]; duration?: number } | null;
 
 export interface Commands {
   /** Waits for a command, and shows its report or its error. Resolves to undefined if it failed. */
@@ -53,10 +54,11 @@ function commandsOf(workspace: Workspace, toast: Toaster): Commands {
 
   function announce(outcome: Outcome | null, report: Report): void {
     if (report === null) return;
-    const { message, detail, actions = [] } = typeof report === "string" ? { message: report } : report;
+    const { message, detail, duration, actions = [] } = typeof report === "string" ? { message: report } : report;
     const entry = outcome?.entry;
     toast.show(message, {
       detail,
+      duration,
       actions: entry ? [...actions, { label: "Undo", onPress: () => void undo(entry) }] : actions,
     });
   }

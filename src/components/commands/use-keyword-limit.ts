@@ -5,6 +5,7 @@ import { useWorkspace } from "@/runtime/provider";
 import { useDialog, useToast } from "@/ui";
 import { keywordRowsQuery, trackKeywords } from "@/core";
 import { useCommand } from "./use-command";
+import { useFollowOffer } from "./use-follow-offer";
 
 export interface KeywordLimit {
   /** Says that these keywords found no slot, and offers a swap or Pro. Does nothing if there are none. */
@@ -18,6 +19,7 @@ export function useKeywordLimit(): KeywordLimit {
   const toast = useToast();
   const dialog = useDialog();
   const { run } = useCommand();
+  const withOffer = useFollowOffer();
 
   async function trackInstead(name: string): Promise<void> {
     const tracked = (await workspace.read(keywordRowsQuery.run)).filter((keyword) => keyword.tracked);
@@ -32,7 +34,8 @@ export function useKeywordLimit(): KeywordLimit {
           value,
         })),
     });
-    if (other !== null) await run(trackKeywords(workspace, [name], other), `Tracking @${name} instead of @${other}`);
+    if (other === null) return;
+    await run(trackKeywords(workspace, [name], other), withOffer(`Tracking @${name} instead of @${other}`));
   }
 
   return {

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { goBack } from "@/components/navigation/go-back";
 import { useCommand } from "@/components/commands/use-command";
+import { useFollowOffer } from "@/components/commands/use-follow-offer";
 import { elevationByOrder } from "@/core/domain/learning/refit";
 import { useWorkspace } from "@/runtime/provider";
 import { useLiveQuery } from "@/runtime/use-live-query";
@@ -26,6 +27,7 @@ function startingOrder(keywords: readonly KeywordRow[]): string[] {
 export function KeywordOrderScreen() {
   const workspace = useWorkspace();
   const { run } = useCommand();
+  const withOffer = useFollowOffer();
   const { data: keywords, error, refetch } = useLiveQuery(keywordRowsQuery);
   const [chosen, setChosen] = useState<string[] | null>(null);
   const names = chosen ?? startingOrder(keywords ?? []);
@@ -36,7 +38,9 @@ export function KeywordOrderScreen() {
       setChosen([...others.slice(0, to), ...names.slice(from, from + 1), ...others.slice(to)]);
   };
   const save = () =>
-    void run(orderKeywords(workspace, names), "Your list now ranks by this order").then((done) => done && goBack());
+    void run(orderKeywords(workspace, names), withOffer("Your list now ranks by this order")).then(
+      (done) => done && goBack(),
+    );
 
   return (
     <Screen

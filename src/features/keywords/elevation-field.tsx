@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useCommand } from "@/components/commands/use-command";
+import { useFollowOffer } from "@/components/commands/use-follow-offer";
 import { checkedElevation, type LiveKeyword } from "@/core/domain/ranking/keywords";
 import { describeChange } from "@/core/domain/learning/lesson";
 import { useWorkspace } from "@/runtime/provider";
@@ -21,6 +22,7 @@ export function useElevationForm({ name, elevation }: LiveKeyword): ElevationFor
   const workspace = useWorkspace();
   const readsOnScreen = useReadsOnScreen();
   const { announce, explain } = useCommand();
+  const withOffer = useFollowOffer();
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
 
@@ -30,7 +32,8 @@ export function useElevationForm({ name, elevation }: LiveKeyword): ElevationFor
     await readsOnScreen();
     setTyped((current) => (current === text ? null : current));
     setError(null);
-    if (outcome.entry) announce(outcome, describeChange({ name, before: elevation, after: checkedElevation(text) }));
+    const report = withOffer(describeChange({ name, before: elevation, after: checkedElevation(text) }));
+    if (outcome.entry) announce(outcome, report(outcome));
   }
 
   return {

@@ -9,6 +9,7 @@ import Replace from "lucide-react-native/icons/replace";
 import Trash from "lucide-react-native/icons/trash";
 import { router } from "expo-router";
 import { useCommand } from "@/components/commands/use-command";
+import { useFollowOffer } from "@/components/commands/use-follow-offer";
 import { useKeywordLimit } from "@/components/commands/use-keyword-limit";
 import { FREE_KEYWORD_LIMIT, freeSlots } from "@/core/domain/ranking/keywords";
 import { checkedName } from "@/core/domain/text/tokens";
@@ -30,10 +31,11 @@ export function useKeywordActions(
   const dialog = useDialog();
   const limit = useKeywordLimit();
   const { run, announce, explain } = useCommand();
+  const withOffer = useFollowOffer();
   const keywords = () => workspace.database.keywords;
 
   async function track({ name }: KeywordRow): Promise<unknown> {
-    if (freeSlots(keywords()) > 0) return run(trackKeywords(workspace, [name]), `Tracking @${name}`);
+    if (freeSlots(keywords()) > 0) return run(trackKeywords(workspace, [name]), withOffer(`Tracking @${name}`));
     const way = await dialog.choose({
       title: `All ${FREE_KEYWORD_LIMIT} slots are taken`,
       message: `The free plan ranks by ${FREE_KEYWORD_LIMIT} keywords. Pro has no limit.`,
@@ -108,7 +110,8 @@ export function useKeywordActions(
     return other?.onPress();
   }
 
-  const untrack = ({ name }: KeywordRow) => run(untrackKeyword(workspace, name), `@${name} no longer ranks its tasks`);
+  const untrack = ({ name }: KeywordRow) =>
+    run(untrackKeyword(workspace, name), withOffer(`@${name} no longer ranks its tasks`));
 
   const resetBiases = ({ name }: KeywordRow) =>
     run(resetBiasesOf(workspace, name), ({ count }) => `Reset your adjustments to ${countOf(count, `@${name} task`)}`);

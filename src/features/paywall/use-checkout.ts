@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { goBack } from "@/components/navigation/go-back";
 import { useCommand } from "@/components/commands/use-command";
+import { useFollowOffer } from "@/components/commands/use-follow-offer";
 import { countOf } from "@/core/domain/text/wording";
 import { reportError } from "@/runtime/monitoring";
 import { useServices } from "@/runtime/provider";
@@ -29,6 +30,7 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
   const { confirm } = useDialog();
   const toast = useToast();
   const { run } = useCommand();
+  const withOffer = useFollowOffer();
   const isSignedIn = useSignedIn()?.expired === false;
   const [busyWith, setBusyWith] = useState<string | null>(null);
 
@@ -46,7 +48,7 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
     if (untracked.length === 0) return;
     const names = untracked.map(({ name }) => name);
     const counted = countOf(names.length, "keyword");
-    const track = () => run(trackKeywords(workspace, names), `Now tracking ${counted}`);
+    const track = () => run(trackKeywords(workspace, names), withOffer(`Now tracking ${counted}`));
     toast.show(`${counted} ${names.length === 1 ? "is" : "are"} not tracked yet.`, {
       key: "offer",
       duration: TIME_TO_DECIDE_MS,

@@ -1,6 +1,6 @@
 import { Refusal } from "@/core/domain/refusal";
 import { checkedNotes, checkedText } from "@/core/domain/records/task-input";
-import { editTask, type Linked, type Outcome, type TaskEdit, type Workspace } from "@/core";
+import { type Edited, editTask, type Outcome, type TaskEdit, type Workspace } from "@/core";
 import { type Draft, type Field, fieldsOf, only, unsavedFields } from "./draft";
 
 /** `form` is for a failure that belongs to no field. */
@@ -10,7 +10,7 @@ export interface Attempt {
   /** The entries that the task now holds. */
   saved: TaskEdit;
   errors: Errors;
-  outcome?: Outcome<Linked>;
+  outcome?: Outcome<Edited>;
 }
 
 type Explain = (error: unknown) => string;

@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 import { useCommand } from "@/components/commands/use-command";
 import { useKeywordLimit } from "@/components/commands/use-keyword-limit";
 import type { Task } from "@/core/domain/records/records";
+import { ordinal } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { useDraft } from "@/runtime/use-draft";
 import { useToast } from "@/ui";
@@ -59,7 +60,9 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
     setErrors(attempt.errors);
     if (attempt.outcome) {
       toast.dismiss(UNSAVED_TOAST);
-      announce(attempt.outcome, "Changes saved");
+      const { position } = attempt.outcome;
+      const detail = position === null ? undefined : `It ranks by its keywords again, and is now ${ordinal(position)}`;
+      announce(attempt.outcome, { message: "Changes saved", detail });
       limit.offer(attempt.outcome.untracked);
     }
     return Object.values(attempt.errors)[0];

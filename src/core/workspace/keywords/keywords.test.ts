@@ -125,10 +125,10 @@ describe("renaming and merging", () => {
     );
 
   test("a rename rewrites open and done tasks and saved views, and keeps elevation, biases and links", async () => {
-    const moved = await addMoved("Read https://example.org/@docs/guide#setup @Docs", 1);
     const done = await device.add("@docs done");
     await completeTasks(device.workspace, [done]);
     await setElevation(device.workspace, "docs", 8);
+    const moved = await addMoved("Read https://example.org/@docs/guide#setup @Docs", 1);
     await saveView(["docs"]);
     expect(await renameKeyword(device.workspace, "docs", "@Manual")).toMatchObject({ merged: false, count: 2 });
     expect(await device.texts()).toEqual(["Read https://example.org/@docs/guide#setup @manual"]);

@@ -3,7 +3,8 @@ import { eventsOf, recordsOf, refusal } from "@test/support/contents";
 import { type Device, NOW, openDevice } from "@test/support/workspace";
 
 import { deleteTasks } from "./deletion";
-import { editTask, resetBias, snoozeTasks } from "./edit-tasks";
+import { resetBias } from "../moves/bias";
+import { editTask, snoozeTasks } from "./edit-tasks";
 import { keywordRowsQuery, tagNamesQuery } from "../keywords/queries";
 import { taskDetailQuery } from "../lists/task-queries";
 import { dismissCopy, restoreCopy, textCopiesQuery } from "./text-copies";
