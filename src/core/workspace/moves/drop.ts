@@ -31,10 +31,17 @@ export async function drop(change: Change, move: Drop, teaches: boolean): Promis
     return null;
   }
 
-  const index = (await indexOf(db, list, passed)) - Number(isAbove(task, passed)) + Number(direction === "down");
+  const [passedIndex, [shortOf]] = await Promise.all([
+    indexOf(db, list, passed),
+    walk(db, list, { direction, from: passed, limit: 1, without: [task.id] }),
+  ]);
+  const index = passedIndex - Number(isAbove(task, passed)) + Number(direction === "down");
   const lesson = await teach(change, move, index, changes);
   const [{ upper, lower }, [taught = task]] = await Promise.all([gapAt(db, move, index), ranksById(db, [task.id])]);
-  await put(taught, { anchor: (direction === "up" ? lower : upper) ?? passed, side: direction });
+  const [behind = passed, ahead] = direction === "up" ? [lower, upper] : [upper, lower];
+  // The task sits by the row on the side that it came from, unless only the other is one that it was dropped beside.
+  const staysAhead = ahead && ahead.id === shortOf?.id && behind.id !== passed.id;
+  await put(taught, staysAhead ? { anchor: ahead, side: opposite(direction) } : { anchor: behind, side: direction });
   return lesson;
 }
 
