@@ -1,6 +1,5 @@
-import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from "react";
-import { View, type FlatList, type ScrollView, type ViewToken } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
+import { useImperativeHandle, useRef, useState, type ComponentProps } from "react";
+import type { FlatList, ScrollView } from "react-native";
 import { LinearTransition } from "react-native-reanimated";
 import ReorderableList, { useIsActive, useReorderableDrag } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
@@ -8,112 +7,100 @@ import { haptics } from "../theme/haptics";
 import { useFieldInView } from "../layout/keyboard";
 import { LiftContext } from "../theme/lift";
 import { useReducedMotion } from "../theme/reduced-motion";
-import { LONG_PRESS_MS, type SortableListProps } from "./sortable-list.types";
 import { makeStyles, radius } from "../theme/theme";
-import { DEFAULT_ROW_HEIGHT, OVERSCAN } from "./windowed-list.types";
+import { MeasuredRow } from "./measured-row";
+import type { SortableListProps } from "./sortable-list.types";
+import { useDragPan } from "./use-drag-pan";
+import { SCREENS_DRAWN, useSteadyList } from "./use-steady-list";
+import type { RowRange } from "./windowed-list.types";
 
-/** The list is told of this many more rows each time its end comes near, and never of 100,000 at once. */
-const GROWTH = 200;
-/** A list of rows of unknown heights can only get somewhere by drawing the rows on the way. */
-const FARTHEST_SCROLL = 400;
 const SETTLE_MS = 200;
 const glide = LinearTransition.duration(SETTLE_MS);
 
-export function SortableList({ label, count, renderRow, rowKey, onLift, onDrop, ref, ...props }: SortableListProps) {
-  const { estimatedRowHeight = DEFAULT_ROW_HEIGHT, header, footer, onRangeChange, isFixed } = props;
-  const list = useRef<FlatList<number>>(null);
-  const inView = useRef({ first: 0, last: Infinity });
-  const [reach, setReach] = useState(GROWTH);
+/** The library makes a call to the UI thread for each row that goes. For more than these, a new list is quicker. */
+const MOST_ROWS_REMOVED = 1000;
+
+export function SortableList(props: SortableListProps) {
+  const [{ count, key }, setKnown] = useState({ count: props.count, key: 0 });
+  if (count !== props.count)
+    setKnown({ count: props.count, key: key + Number(count - props.count > MOST_ROWS_REMOVED) });
+  return <List key={key} {...props} />;
+}
+
+function List({ renderRow, isFixed, onLift, onDrop, header, footer, ref, ...props }: SortableListProps) {
+  const list = useRef<FlatList<undefined>>(null);
   const reducedMotion = useReducedMotion();
-  // Until the long press, a vertical pan scrolls and a horizontal one swipes the row.
-  // The pan covers the whole list and cancels every touch under it, so it would take a text field's own long press.
-  const [isOffRows, setOffRows] = useState(false);
-  const pan = useMemo(
-    () =>
-      Gesture.Pan()
-        .activateAfterLongPress(LONG_PRESS_MS + 20)
-        .enabled(!isOffRows),
-    [isOffRows],
-  );
-  const offRows = (part: ReactNode) => <View onTouchStart={() => setOffRows(true)}>{part}</View>;
-  useEffect(() => {
-    if (!isOffRows) return;
-    // Once switched off, a gesture stays out of the touch that is under way.
-    const timer = setTimeout(() => setOffRows(false), LONG_PRESS_MS);
-    return () => clearTimeout(timer);
-  }, [isOffRows]);
+  const { pan, offRows } = useDragPan();
   useFieldInView(() => list.current?.getScrollResponder() as ScrollView | null | undefined);
 
+  // A row that glided while the scroll position is corrected at once would wobble.
+  const [isScrolling, setScrolling] = useState(false);
+  const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  // A lifted row is drawn only as long as the place that it came from is.
+  const lifted = useRef<number>(null);
+  const [screensDragged, setScreensDragged] = useState(0);
+  const onScroll = ({ start, end }: RowRange) => {
+    setScrolling(true);
+    clearTimeout(restTimer.current);
+    restTimer.current = setTimeout(() => setScrolling(false), 2 * SETTLE_MS);
+    if (lifted.current === null) return;
+    setScreensDragged(Math.ceil(Math.max(0, start - lifted.current, lifted.current - end) / (end - start)));
+  };
+
+  const { viewport, blank, listProps } = useSteadyList(
+    { ...props, header: offRows(header), footer: offRows(footer) },
+    onScroll,
+  );
   useImperativeHandle(ref, () => ({
-    isInView: (index) =>
-      index >= inView.current.first && (index <= inView.current.last || inView.current.last >= count - 2),
+    isInView: (index) => viewport.isInView(index),
     scrollToIndex: (index) => {
-      if (index > inView.current.first + FARTHEST_SCROLL) return false;
-      setReach((known) => Math.max(known, index + GROWTH));
-      requestAnimationFrame(() => list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
+      list.current?.scrollToOffset(viewport.aimAt(index));
       return true;
     },
   }));
 
-  // The list refuses a viewability callback that changes between renders.
-  const latestOnRangeChange = useRef(onRangeChange);
-  useLayoutEffect(() => {
-    latestOnRangeChange.current = onRangeChange;
-  });
-  const [reportRange] = useState(() => ({ viewableItems }: { viewableItems: ViewToken<number>[] }) => {
-    const first = viewableItems[0]?.item;
-    if (first === undefined) return;
-    const last = first + viewableItems.length - 1;
-    inView.current = { first, last };
-    setReach((known) => (last + GROWTH / 2 > known ? known + GROWTH : known));
-    latestOnRangeChange.current?.({ start: Math.max(0, first - 2 * OVERSCAN), end: last + 2 * OVERSCAN });
-  });
-
+  const lift = (index: number) => {
+    lifted.current = index;
+    onLift(index);
+  };
+  const drop = (from: number, to: number) => {
+    lifted.current = null;
+    setScreensDragged(0);
+    onDrop(from, to);
+  };
   // The list reports only a drop in a new place, and only once the row has settled there.
   const afterRelease = (from: number, to: number) => {
     haptics.drop();
-    if (from === to) onDrop(from, to);
+    if (from === to) drop(from, to);
   };
 
   return (
-    <ReorderableList<number>
+    <ReorderableList<undefined>
+      {...listProps}
       ref={list}
-      role="list"
-      aria-label={label}
-      data={Array.from({ length: Math.min(count, reach) }, (_, index) => index)}
-      keyExtractor={(index) => rowKey(index) ?? `#${index}`}
+      data={new Array<undefined>(props.count)}
       renderItem={({ index }) => {
         const row = renderRow(index);
-        if (!row) return <View style={{ height: estimatedRowHeight }} />;
-        if (isFixed?.(index)) return <View role="listitem">{row}</View>;
-        return <Row onLift={() => onLift(index)}>{row}</Row>;
+        if (!row) return blank(index);
+        const rowProps = { viewport, index, children: row };
+        return isFixed?.(index) ? <MeasuredRow {...rowProps} /> : <Row {...rowProps} onLift={() => lift(index)} />;
       }}
+      windowSize={SCREENS_DRAWN * (1 + screensDragged)}
       panGesture={pan}
       shouldUpdateActiveItem
       cellAnimations={{ opacity: 1 }}
       animationDuration={reducedMotion ? 1 : SETTLE_MS}
-      itemLayoutAnimation={reducedMotion ? undefined : glide}
+      itemLayoutAnimation={reducedMotion || isScrolling ? undefined : glide}
       onDragEnd={({ from, to }) => {
         "worklet";
         scheduleOnRN(afterRelease, from, to);
       }}
-      onReorder={({ from, to }) => onDrop(from, to)}
-      ListHeaderComponent={offRows(header)}
-      ListFooterComponent={offRows(footer)}
-      initialNumToRender={20}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      onViewableItemsChanged={reportRange}
-      onScrollToIndexFailed={({ index, averageItemLength }) => {
-        list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-        setTimeout(() => index < count && list.current?.scrollToIndex({ index, viewPosition: 0.5 }), 50);
-      }}
+      onReorder={({ from, to }) => drop(from, to)}
     />
   );
 }
 
-function Row({ onLift, children }: { onLift: () => void; children: ReactNode }) {
+function Row({ onLift, children, ...props }: ComponentProps<typeof MeasuredRow> & { onLift: () => void }) {
   const styles = useStyles();
   const drag = useReorderableDrag();
   const lift = () => {
@@ -122,9 +109,9 @@ function Row({ onLift, children }: { onLift: () => void; children: ReactNode }) 
     drag();
   };
   return (
-    <View role="listitem" style={useIsActive() && styles.lifted}>
+    <MeasuredRow {...props} style={useIsActive() && styles.lifted}>
       <LiftContext value={lift}>{children}</LiftContext>
-    </View>
+    </MeasuredRow>
   );
 }
 

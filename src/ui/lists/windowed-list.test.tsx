@@ -17,7 +17,10 @@ test("of 100,000 rows it draws a window, holds a place for those not loaded, and
   screen.rerender(list(100_000));
   expect(screen.getAllByText(/^Row/)).toHaveLength(20);
 
-  const viewableItems = [500, 501, 502].map((item) => ({ item }));
-  fireEvent(screen.getByLabelText("Rows"), "viewableItemsChanged", { viewableItems });
+  const view = { width: 390, height: 140 };
+  fireEvent(screen.getByLabelText("Rows"), "layout", { nativeEvent: { layout: view } });
+  fireEvent.scroll(screen.getByLabelText("Rows"), {
+    nativeEvent: { contentOffset: { y: 500 * 56 }, layoutMeasurement: view, contentSize: { height: 100_000 * 56 } },
+  });
   expect(onRangeChange).toHaveBeenLastCalledWith({ start: 484, end: 519 });
 });

@@ -1,49 +1,32 @@
-import { useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
-import { View, VirtualizedList, type ViewToken } from "react-native";
-import { DEFAULT_ROW_HEIGHT, OVERSCAN, type WindowedListProps } from "./windowed-list.types";
+import { useImperativeHandle, useRef } from "react";
+import { VirtualizedList } from "react-native";
+import { MeasuredRow } from "./measured-row";
+import { useSteadyList } from "./use-steady-list";
+import type { WindowedListProps } from "./windowed-list.types";
 
-export function WindowedList({ label, count, renderRow, rowKey, onRangeChange, ref, ...props }: WindowedListProps) {
-  const { estimatedRowHeight = DEFAULT_ROW_HEIGHT, header, footer } = props;
+export function WindowedList({ renderRow, ref, ...props }: WindowedListProps) {
   const list = useRef<VirtualizedList<number>>(null);
+  const { viewport, blank, listProps } = useSteadyList(props);
   useImperativeHandle(ref, () => ({
-    scrollToIndex: (index) => list.current?.scrollToIndex({ index, viewPosition: 0.5 }),
+    scrollToIndex: (index) => list.current?.scrollToOffset(viewport.aimAt(index)),
   }));
-
-  // The list refuses a viewability callback that changes between renders.
-  const latest = useRef({ count, onRangeChange });
-  useLayoutEffect(() => {
-    latest.current = { count, onRangeChange };
-  });
-  const [reportRange] = useState(() => ({ viewableItems }: { viewableItems: ViewToken<number>[] }) => {
-    const first = viewableItems[0]?.item;
-    if (first === undefined) return;
-    const end = Math.min(latest.current.count, first + viewableItems.length + 2 * OVERSCAN);
-    latest.current.onRangeChange?.({ start: Math.max(0, first - 2 * OVERSCAN), end });
-  });
 
   return (
     <VirtualizedList<number>
+      {...listProps}
       ref={list}
-      role="list"
-      aria-label={label}
-      data={count}
-      getItemCount={() => count}
+      data={props.count}
+      getItemCount={() => props.count}
       getItem={(_, index) => index}
-      keyExtractor={(index) => rowKey?.(index) ?? `#${index}`}
       renderItem={({ index }) => {
         const row = renderRow(index);
-        return row ? <View role="listitem">{row}</View> : <View style={{ height: estimatedRowHeight }} />;
+        if (!row) return blank(index);
+        return (
+          <MeasuredRow viewport={viewport} index={index}>
+            {row}
+          </MeasuredRow>
+        );
       }}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      initialNumToRender={20}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      onViewableItemsChanged={reportRange}
-      onScrollToIndexFailed={({ index, averageItemLength }) =>
-        list.current?.scrollToOffset({ offset: index * averageItemLength })
-      }
     />
   );
 }
