@@ -1,15 +1,14 @@
 import { buildSync } from "esbuild";
-import { copyFileSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
-import { basename, join } from "node:path";
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { generateSW } from "workbox-build";
 import { filesUnder, root } from "../run.mjs";
 
-/** TimeSlicer Expo's export into an app that installs, starts offline and is served compressed. */
+/** Turns Expo's export into an app that installs, starts offline and is served compressed. */
 export async function finish(folder) {
   rmSync(join(folder, "metadata.json"));
   addFonts(folder);
-  importWorkerCode(folder);
   await writeServiceWorker(folder);
   // After the service worker, which must not store it: it is of use only online, and only after an error.
   addBrowserAgent(folder);
@@ -29,17 +28,6 @@ function addFonts(folder) {
   const style = `<style>${faces.replaceAll("./files/", "/fonts/")}</style>`;
   const page = join(folder, "index.html");
   writeFileSync(page, readFileSync(page, "utf8").replace("</head>", `${preload}${style}</head>`));
-}
-
-/** Chromium compiles a worker's own script anew at every start, but keeps the compiled form of what that imports. */
-function importWorkerCode(folder) {
-  const worker = filesUnder(folder).find((file) => /sqlite-worker-\w+\.js$/.test(file));
-  const code = worker.replace("sqlite-worker-", "sqlite-code-");
-  renameSync(worker, code);
-  // The code sets the real handler. The page sends nothing more until its first request is answered.
-  const script = `const loading = import("./${basename(code)}");
-onmessage = (first) => loading.then(() => onmessage(first), reportError);\n`;
-  writeFileSync(worker, script);
 }
 
 function writeServiceWorker(folder) {

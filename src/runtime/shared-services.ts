@@ -1,4 +1,4 @@
-import { openConnection } from "@/platform/sqlite/sqlite";
+import { databaseFile } from "@/platform/sqlite/sqlite";
 
 import { createServices, type Services } from "./services";
 
@@ -12,7 +12,7 @@ let closing: Promise<unknown> = Promise.resolve();
 
 async function open(): Promise<Services> {
   await closing;
-  const connection = await openConnection();
+  const connection = await databaseFile.open();
   return createServices(connection).catch(async (error: unknown) => {
     await connection.close();
     throw error;

@@ -1,7 +1,7 @@
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { addOutline } from "@/core/workspace/tasks/add-tasks";
 import { rankedQuery } from "@/core/workspace/lists/task-queries";
-import { openSqlite } from "@test/support/sqlite";
+import { openSqlite } from "@/platform/sqlite/node/sqlite";
 import { ServicesProvider } from "./provider";
 import { createServices } from "./services";
 import { usePaged } from "./use-paged";

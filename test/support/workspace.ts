@@ -5,8 +5,7 @@ import { setPro } from "@/core/workspace/settings";
 import { rankedQuery } from "@/core/workspace/lists/task-queries";
 import { catchUp } from "@/core/workspace/upkeep";
 import { Workspace } from "@/core/workspace/workspace";
-
-import { openSqlite } from "./sqlite";
+import { openSqlite } from "@/platform/sqlite/node/sqlite";
 
 /** Wednesday, 10:00 in Berlin. */
 export const NOW = Date.parse("2027-03-10T10:00:00+01:00");
@@ -17,7 +16,10 @@ export async function openDevice({ file = ":memory:", now = NOW, pro = false, na
   const connection = openSqlite(file, canBindMany);
   let lastId = 0;
   const newId = () => `${name}${String(++lastId).padStart(6, "0")}`;
-  const workspace = await Workspace.open({ connection, now: () => clock.now, newId });
+  const workspace = await Workspace.open({ connection, now: () => clock.now, newId }).catch(async (error) => {
+    await connection.close();
+    throw error;
+  });
   if (pro) await setPro(workspace, true);
 
   const ask = <Result>(query: Query<Result>) => workspace.read(query.run);

@@ -36,11 +36,16 @@ export const instance: Instance = {
     const patience = new AbortController();
     const granted = holdLock(patience.signal).then(() => true);
     // A busy page can miss the deadline with the lock free, so the timer starts only once somebody is seen to hold it.
-    void navigator.locks.query().then(({ pending }) => {
-      if (pending?.some((lock) => lock.name === NAME)) setTimeout(() => patience.abort(), CLAIM_TIMEOUT_MS);
-    });
+    void navigator.locks.query().then(
+      ({ pending }) => {
+        if (pending?.some((lock) => lock.name === NAME)) setTimeout(() => patience.abort(), CLAIM_TIMEOUT_MS);
+      },
+      () => {},
+    );
     return granted.catch((error: unknown) => {
       if (patience.signal.aborted) return false;
+      // Site data is blocked, which opening the database explains.
+      if (error instanceof DOMException && error.name === "SecurityError") return true;
       throw error;
     });
   },

@@ -1,10 +1,9 @@
 import type { Connection, SqlResult, SqlValue, Statement } from "@/core/db/engine/connection";
 
 export const DATABASE_FILE = "updraft.db";
+/** Journals first: one that outlived its database would be replayed into the next. */
+export const FILE_SUFFIXES = ["-journal", "-wal", "-shm", ""];
 const MOST_STATEMENTS = 200;
-/** A commit is on disk before it is reported, and the indexes of a large workspace stay in memory. */
-export const PRAGMAS = "PRAGMA synchronous = FULL; PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY;";
-export const PHONE_PRAGMAS = "PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 10000000;";
 
 export interface Prepared<Bindings = unknown> {
   /** Runs the statement to its end, and gives the first value of its result, if it has one. */
@@ -17,12 +16,19 @@ export interface Engine<Bindings> extends Omit<Connection, "run"> {
   prepare(sql: string): Promise<Prepared<Bindings>>;
 }
 
+/** Closes the database if it cannot be set up, as when it is damaged. */
+export async function connect<Bindings>(engine: Engine<Bindings>, pragmas: string): Promise<Connection<Bindings>> {
+  try {
+    await engine.exec(pragmas);
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+  return connectionTo(engine);
+}
+
 /** Keeps the statements that were used last prepared. */
-export async function connect<Bindings>(
-  engine: Engine<Bindings>,
-  platformPragmas: string,
-): Promise<Connection<Bindings>> {
-  await engine.exec(platformPragmas + PRAGMAS);
+export function connectionTo<Bindings>(engine: Engine<Bindings>): Connection<Bindings> {
   /** Least recently used first. */
   const prepared = new Map<string, Prepared<Bindings>>();
 

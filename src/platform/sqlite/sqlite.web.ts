@@ -1,5 +1,7 @@
-import type { SqlResult } from "@/core/db/engine/connection";
-import type * as native from "./sqlite";
+import type { Connection, SqlResult } from "@/core/db/engine/connection";
+import type { DatabaseFile } from "@/core/ports/database-file";
+
+import { BROWSER_PRAGMAS, SALVAGE_PRAGMAS } from "./pragmas";
 import { type Reply, type Request, runOf } from "./web/sqlite-messages";
 
 function startWorker(): Worker {
@@ -31,13 +33,24 @@ function ask(request: Request): Promise<SqlResult[]> {
   });
 }
 
-export const openConnection: typeof native.openConnection = async () => {
+async function open(pragmas: string): Promise<Connection> {
   if (!isSecureContext) throw new Error("A browser keeps Updraft's data only on https or localhost.");
-  await ask({ type: "open" });
+  await ask({ type: "open", pragmas });
   return {
     canBindMany: true,
     exec: async (sql) => void (await ask({ type: "exec", sql })),
     run: (statements) => ask(runOf(statements, spareCarrier)),
     close: async () => void (await ask({ type: "close" })),
   };
+}
+
+export const databaseFile: DatabaseFile = {
+  open: () => open(BROWSER_PRAGMAS),
+  openDamaged: () => open(SALVAGE_PRAGMAS),
+  remove: async () => void (await ask({ type: "remove" })),
 };
+
+/** Part of the file as it is on disk, and empty beyond its end. No statement may be running. */
+export async function readDatabaseBytes(offset: number, length: number): Promise<Uint8Array> {
+  return (await ask({ type: "read", offset, length }))[0] as Uint8Array;
+}

@@ -1,10 +1,9 @@
 // SQLite's file layer in a browser: wa-sqlite's own, made to survive a full disk and a page that has just gone.
-import { HeldWrites } from "./held-writes";
-import { AccessHandlePoolVFS as Original } from "./wa-sqlite";
+import { SQLITE_FULL, SQLITE_IOERR, SQLITE_OK, SQLITE_OPEN_READONLY } from "@journeyapps/wa-sqlite";
+import { AccessHandlePoolVFS } from "@journeyapps/wa-sqlite/src/examples/AccessHandlePoolVFS.js";
 
-const SQLITE_OK = 0;
-const SQLITE_FULL = 13;
-const SQLITE_IOERR = 10;
+/** SQLite names an open file by an address in its memory, so never by this. */
+const OWN_FILE_ID = -1;
 /** The database, its journal and a spare. Each is opened at every start. */
 const POOL_SIZE = 3;
 const OPEN_ATTEMPTS = 50;
@@ -19,14 +18,10 @@ function asResultCode(operation: () => number): number {
   }
 }
 
-export class AccessHandlePoolVFS extends Original {
-  private readonly writes = new HeldWrites((file, data, offset) => {
-    if (super.jWrite(file, data, offset) !== SQLITE_OK) throw new Error("A write was cut short.");
-  });
-
-  static async create(name: string, module: unknown): Promise<AccessHandlePoolVFS> {
+export class OpfsVfs extends AccessHandlePoolVFS {
+  static async create(name: string, module: unknown): Promise<OpfsVfs> {
     for (let attempt = 1; ; attempt++) {
-      const vfs = new AccessHandlePoolVFS(name, module);
+      const vfs = new OpfsVfs(name, module);
       try {
         await vfs.isReady();
         // A first visit that was cut short leaves too few files for a database and its journal.
@@ -42,38 +37,46 @@ export class AccessHandlePoolVFS extends Original {
     }
   }
 
+  /** Reads past SQLite, so it works on a damaged file too. */
+  readBytes(name: string, offset: number, most: number): Uint8Array {
+    const answer = new DataView(new ArrayBuffer(BigInt64Array.BYTES_PER_ELEMENT));
+    if (this.jOpen(name, OWN_FILE_ID, SQLITE_OPEN_READONLY, answer) !== SQLITE_OK) throw new Error("There is no file.");
+    super.jFileSize(OWN_FILE_ID, answer);
+    const bytes = new Uint8Array(Math.max(0, Math.min(most, Number(answer.getBigInt64(0, true)) - offset)));
+    super.jRead(OWN_FILE_ID, bytes, offset);
+    super.jClose(OWN_FILE_ID);
+    return bytes;
+  }
+
+  remove(name: string): void {
+    super.jDelete(name, 0);
+  }
+
   override jWrite(file: number, data: Uint8Array, offset: number): number {
-    return asResultCode(() => {
-      // What wa-sqlite passes only looks like an array.
-      this.writes.write(file, data.subarray(), offset);
-      return SQLITE_OK;
-    });
+    return asResultCode(() => super.jWrite(file, data, offset));
   }
 
   override jRead(file: number, data: Uint8Array, offset: number): number {
-    return this.afterWrites(() => super.jRead(file, data, offset));
+    return asResultCode(() => super.jRead(file, data, offset));
   }
 
   override jFileSize(file: number, size: DataView): number {
-    return this.afterWrites(() => super.jFileSize(file, size));
+    return asResultCode(() => super.jFileSize(file, size));
   }
 
   override jTruncate(file: number, size: number): number {
-    return this.afterWrites(() => super.jTruncate(file, size));
+    return asResultCode(() => super.jTruncate(file, size));
   }
 
   override jSync(file: number, flags: number): number {
-    return this.afterWrites(() => super.jSync(file, flags));
+    return asResultCode(() => super.jSync(file, flags));
   }
 
   override jClose(file: number): number {
-    return this.afterWrites(() => super.jClose(file));
+    return asResultCode(() => super.jClose(file));
   }
 
-  private afterWrites(operation: () => number): number {
-    return asResultCode(() => {
-      this.writes.release();
-      return operation();
-    });
+  override jDelete(name: string, syncFolder: number): number {
+    return asResultCode(() => super.jDelete(name, syncFolder));
   }
 }

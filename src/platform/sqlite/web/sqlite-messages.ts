@@ -13,7 +13,12 @@ export interface Run {
   carrier: ArrayBuffer;
 }
 
-export type Request = { type: "open" | "close" } | { type: "exec"; sql: string } | Run;
+export type Request =
+  | { type: "open"; pragmas: string }
+  | { type: "close" | "remove" }
+  | { type: "read"; offset: number; length: number }
+  | { type: "exec"; sql: string }
+  | Run;
 
 export type Reply = { results: SqlResult[]; carrier: ArrayBuffer | undefined } | { error: string };
 

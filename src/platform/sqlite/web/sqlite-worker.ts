@@ -1,36 +1,55 @@
-// SQLite's thread in a browser. expo-sqlite's own worker needs up to four messages for one statement; this one takes
-// any number of statements in one.
+// SQLite's thread in a browser. It takes any number of statements in one message.
+import "./import-meta";
+
 import type { Connection, SqlResult } from "@/core/db/engine/connection";
 
 import type { PackedBindings } from "./packed-bindings";
-import { connect, DATABASE_FILE } from "../sqlite-connection";
+import { connect, DATABASE_FILE, FILE_SUFFIXES } from "../sqlite-connection";
 import type { Reply, Request } from "./sqlite-messages";
 import { WasmSqlite } from "./wasm-sqlite";
 
+/** Where every release has kept the file, in the origin's private file system. */
 const FOLDER = "expo-sqlite";
-// One tab has the file to itself, so it can keep its lock, and a journal file that need not grow again for each commit.
-// A page ends without closing the database, so a write-ahead log would be read through again at every start.
-const PRAGMAS = "PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = PERSIST; PRAGMA journal_size_limit = 2000000;";
+const NO_STORAGE =
+  "This browser is not letting Updraft store anything, as happens in a private window or when site data is blocked. " +
+  "Open Updraft in an ordinary window, or allow this site to keep data.";
 
 let sqlite: WasmSqlite | undefined;
 let connection: Connection<PackedBindings> | undefined;
 
-async function open(): Promise<Connection<PackedBindings>> {
-  const engine = await (sqlite ??= await WasmSqlite.load(FOLDER)).open(DATABASE_FILE);
-  return connect(engine, PRAGMAS).catch(async (error: unknown) => {
-    await engine.close();
-    throw error;
-  });
+async function load(): Promise<WasmSqlite> {
+  try {
+    await navigator.storage.getDirectory();
+  } catch {
+    throw new Error(NO_STORAGE);
+  }
+  return WasmSqlite.load(FOLDER);
+}
+
+function opened(): Connection<PackedBindings> {
+  if (!connection) throw new Error("The database is closed.");
+  return connection;
 }
 
 async function answer(request: Request): Promise<SqlResult[]> {
-  if (request.type === "open") connection = await open();
-  if (!connection) throw new Error("The database is closed.");
-  if (request.type === "run") return connection.run(request.statements);
-  if (request.type === "exec") await connection.exec(request.sql);
-  if (request.type === "close") {
-    await connection.close();
-    connection = undefined;
+  sqlite ??= await load();
+  switch (request.type) {
+    case "run":
+      return opened().run(request.statements);
+    case "read":
+      return [sqlite.files.readBytes(DATABASE_FILE, request.offset, request.length)];
+    case "open":
+      connection = await connect(await sqlite.open(DATABASE_FILE), request.pragmas);
+      break;
+    case "exec":
+      await opened().exec(request.sql);
+      break;
+    case "close":
+      await connection?.close();
+      connection = undefined;
+      break;
+    case "remove":
+      for (const suffix of FILE_SUFFIXES) sqlite.files.remove(DATABASE_FILE + suffix);
   }
   return [];
 }
@@ -42,6 +61,6 @@ self.onmessage = async ({ data }: MessageEvent<Request>) => {
     const buffers = results.flatMap((result) => (result instanceof Uint8Array ? result.buffer : []));
     self.postMessage({ results, carrier } satisfies Reply, { transfer: carrier ? [...buffers, carrier] : buffers });
   } catch (error) {
-    self.postMessage({ error: String(error) } satisfies Reply);
+    self.postMessage({ error: error instanceof Error ? error.message : String(error) } satisfies Reply);
   }
 };

@@ -1,9 +1,25 @@
-import type { SqlValue } from "@/core/db/engine/connection";
+import { Factory, SQLITE_DONE, SQLITE_ROW } from "@journeyapps/wa-sqlite";
+import loadModule from "@journeyapps/wa-sqlite/dist/wa-sqlite.mjs";
+import wasmAddress from "@journeyapps/wa-sqlite/dist/wa-sqlite.wasm";
 
-import { AccessHandlePoolVFS } from "./opfs-vfs";
+import type { SqlResult, SqlValue } from "@/core/db/engine/connection";
+
+import { OpfsVfs } from "./opfs-vfs";
 import { endOfText, IS_NULL, IS_NUMBER, MOST_BYTES_PER_UNIT, type PackedBindings } from "./packed-bindings";
 import type { Engine, Prepared } from "../sqlite-connection";
-import { type Api, apiOf, loadModule, type Module, SQLITE_DONE, SQLITE_ROW, wasmAddress } from "./wa-sqlite";
+
+/** SQLite's C functions, as the build exports them. Statements are addresses in WebAssembly's memory. */
+interface Module {
+  HEAPU8: Uint8Array;
+  _sqlite3_malloc(bytes: number): number;
+  _sqlite3_free(address: number): void;
+  _sqlite3_bind_null(statement: number, index: number): number;
+  _sqlite3_bind_int(statement: number, index: number, value: number): number;
+  _sqlite3_bind_double(statement: number, index: number, value: number): number;
+  _sqlite3_bind_text(statement: number, index: number, address: number, bytes: number, destructor: number): number;
+  _sqlite3_step(statement: number): number;
+  _sqlite3_reset(statement: number): number;
+}
 
 /** Whether SQLite must make its own copy of a text, or the text stays in place for as long as it is bound. */
 const [TRANSIENT, STATIC] = [-1, 0];
@@ -11,7 +27,7 @@ const SPARE_BYTES = 64 * 1024;
 
 const encoder = new TextEncoder();
 // Begun as the worker starts, before the page has asked for the database.
-const loading = loadModule({ locateFile: () => wasmAddress });
+const loading: Promise<Module> = loadModule({ locateFile: () => wasmAddress });
 
 /** SQLite in WebAssembly. Rows go through its C functions, since wa-sqlite's wrappers cost more than storing them. */
 export class WasmSqlite {
@@ -20,15 +36,17 @@ export class WasmSqlite {
 
   private constructor(
     private readonly module: Module,
-    private readonly api: Api,
+    private readonly api: SQLiteAPI,
+    readonly files: OpfsVfs,
   ) {}
 
   /** `folder` is in the origin's private file system. */
   static async load(folder: string): Promise<WasmSqlite> {
     const module = await loading;
-    const api = apiOf(module);
-    api.vfs_register(await AccessHandlePoolVFS.create(folder, module), true);
-    return new WasmSqlite(module, api);
+    const api = Factory(module);
+    const files = await OpfsVfs.create(folder, module);
+    api.vfs_register(files as unknown as SQLiteVFS, true);
+    return new WasmSqlite(module, api, files);
   }
 
   async open(file: string): Promise<Engine<PackedBindings>> {
@@ -50,7 +68,8 @@ export class WasmSqlite {
           params.forEach((param, place) => this.bind(statement, place, param));
           const code = this.module._sqlite3_step(statement);
           if (repeats && code === SQLITE_DONE) this.repeat(statement, repeats);
-          const column = code === SQLITE_ROW ? api.column(statement, 0) : null;
+          const column = code === SQLITE_ROW ? (api.column(statement, 0) as SqlResult) : null;
+          // Bytes are a view of SQLite's memory.
           const value = column instanceof Uint8Array ? column.slice() : column;
           // It throws the error of a step that failed.
           await api.reset(statement);
