@@ -1,9 +1,9 @@
 # frozen_string_literal: true
 
 module Updraft
-  # Proves who someone is, through Rodauth, and turns its errors into refusals that reveal no account.
+  # Proves who someone is, by password or mailed key. Its refusals do not reveal whether an account exists.
   class Identity
-    include Deps["rodauth"]
+    include Deps["passwords", "rodauth", "repos.account_repo"]
 
     def issue(action, email)
       key = case action
@@ -32,12 +32,16 @@ module Updraft
 
     # Returns the account's id.
     def check_password(email, password)
-      rodauth.login(login: email, password:)
-    rescue Rodauth::InternalRequestError
-      raise Refusal.new(:invalid_login, "That e-mail address and password don’t match. Try again, or ask for a sign-in link.")
+      id, hash = account_repo.password_of(email)
+      raise invalid_login unless passwords.match?(hash, password) && id && hash
+
+      account_repo.replace_password_hash(id, hash, passwords.hash_of(password)) if passwords.outdated?(hash)
+      id
     end
 
     private
+
+    def invalid_login = Refusal.new(:invalid_login, "That e-mail address and password don’t match. Try again, or ask for a sign-in link.")
 
     def invalid_key = Refusal.new(:invalid_key, "This link has expired or has been used. Please ask for a new one.")
   end

@@ -6,10 +6,10 @@ module Updraft
   class Monitor
     include Deps["log", "settings"]
 
-    def report(error, request_id: nil)
-      cause = error.cause&.class&.name
-      log.error("failure", id: request_id, class: error.class.name, cause:, backtrace: error.backtrace&.first(12))
-      NewRelicAgent.notice(error, request_id:, cause:) if @started
+    def report(error, request_id: nil, **details)
+      details = {cause: error.cause&.class&.name}.merge(details).compact
+      log.error("failure", id: request_id, class: error.class.name, **details, backtrace: error.backtrace&.first(12))
+      NewRelicAgent.notice(error, request_id:, **details) if @started
     end
 
     def start

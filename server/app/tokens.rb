@@ -13,15 +13,15 @@ module Updraft
       expiry = Time.now.to_i + settings.access_token_seconds
       {
         access_token: JWT.encode({sub: session.account.public_id, sid: session.id, exp: expiry}, access_key, ALGORITHM),
-        refresh_token: JWT.encode({sid: session.id, gen: generation}, refresh_key, ALGORITHM)
+        refresh_token: JWT.encode({sub: session.account.public_id, sid: session.id, gen: generation}, refresh_key, ALGORITHM)
       }
     end
 
     # Returns the session's id.
     def read_access(token) = claims(token, access_key).fetch("sid")
 
-    # Returns the session's id and the token's number.
-    def read_refresh(token) = claims(token, refresh_key).then { |claims| [claims.fetch("sid"), claims.fetch("gen")] }
+    # Returns the session's id, the token's number, and the account's public id, which the first release's tokens lack.
+    def read_refresh(token) = claims(token, refresh_key).then { |claims| [claims.fetch("sid"), claims.fetch("gen"), claims["sub"]] }
 
     private
 

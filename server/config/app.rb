@@ -5,6 +5,7 @@ require "hanami"
 module Updraft
   class App < Hanami::App
     config.root = File.expand_path("..", __dir__)
+    config.inflections { |inflections| inflections.acronym "SMTP" }
     # Components keep no state between requests, so each is built once.
     prepare_container { |container| container.config.component_dirs.memoize = true }
 

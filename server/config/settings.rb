@@ -16,7 +16,7 @@ module Updraft
     setting :app_url, default: ("http://localhost:4400" unless production), constructor: SettingTypes.address
     setting :smtp_url, constructor: SettingTypes.url(%w[smtp smtps], required: production && ENV["MAIL_DIR"].to_s.empty?)
     setting :mail_dir, constructor: SettingTypes.path
-    setting :mail_from
+    setting :mail_from, constructor: SettingTypes.mailbox
     setting :billing, default: "operator", constructor: SettingTypes.one_of(%w[operator local])
     setting :new_relic_license_key
 

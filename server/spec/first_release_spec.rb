@@ -29,8 +29,11 @@ RSpec.describe "What the first release stored" do
       device.sign_in("/auth/jwt-refresh", {refresh_token: released["refreshToken"]})
 
       expect_whole(device)
+      # The first sign-in replaces the old hash.
+      expect([73, 72, 73, 72].map { device.post("/auth/login", {email: "long@example.com", password: "x" * _1}).status }).to eq([401, 200, 401, 200])
       expect(released["links"].map { device.post("/auth/#{_1["action"]}", {key: _1["key"], password: "a new password"}).status }).to eq([200] * 3)
       expect(server.log_in("owner@example.com").pull.status).to eq(200)
+      expect(device.put("/account/entitlement", {proSync: false})["proSync"]).to be(false)
     end
   end
 

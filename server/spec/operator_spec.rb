@@ -9,8 +9,10 @@ RSpec.describe "The operator" do
   it "grants and revokes sync" do
     device = server.sign_up(pro_sync: false)
     server.operator!("grant", device.email.upcase)
+    device.put("/account/entitlement", {proSync: false}).ok!
     expect(device.pull.status).to eq(200)
 
+    device.put("/account/entitlement", {proSync: true}).ok!
     server.operator!("revoke", device.email)
     expect(device.pull.status).to eq(402)
     expect(server.operator!("accounts")).to match(/#{device.email}\t\S+\tfree\t0/)

@@ -50,6 +50,7 @@ RSpec.describe "Sessions" do
     device.post("/auth/logout").ok!
 
     expect([*with_token(device.access_token), refresh]).to all(be_refused(401, "invalid_token"))
+    expect(refresh.json).not_to include("accountDeleted")
     expect(other.pull.status).to eq(200)
   end
 
@@ -62,6 +63,7 @@ RSpec.describe "Sessions" do
     device.post("/auth/close-account").ok!
 
     expect([*with_token(other.access_token), refresh]).to all(be_refused(401, "invalid_token"))
+    expect(refresh(other.refresh_token).json).to include("accountDeleted" => true)
     server.db do |db|
       left = (db.tables - %i[rate_limits schema_info]).reject { db[_1].where((db[_1].columns.include?(:user_id) ? :user_id : :id) => id).empty? }
       expect(left).to be_empty

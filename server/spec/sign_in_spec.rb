@@ -71,7 +71,7 @@ RSpec.describe "Signing in" do
   it "keeps the key when the new password is refused" do
     link = ask("create-account", new_email)
 
-    ["short", "é" * 37].each { expect(spend(link, _1)).to be_refused(422, "invalid_field", field: "password") }
+    ["short", "é" * 1001].each { expect(spend(link, _1)).to be_refused(422, "invalid_field", field: "password") }
     expect(spend(link).status).to eq(200)
   end
 
@@ -83,14 +83,27 @@ RSpec.describe "Signing in" do
     expect(log_in("cafe\u0301 au lait").status).to eq(200)
   end
 
-  it "locks password sign-in after ten wrong tries, until a link is used" do
-    %w[email-auth-request reset-password-request].each do |path|
-      10.times { log_in("wrong") }
-      expect(log_in(Client::PASSWORD)).to be_refused(401, "invalid_login")
+  it "takes a long password, and checks all of it" do
+    ["x" * 72, "🪁" * 999].each do |password|
+      spend(ask("reset-password-request"), password).ok!
 
-      spend(ask(path), Client::PASSWORD).ok!
-      expect(log_in(Client::PASSWORD).status).to eq(200)
+      expect([password, "#{password}!", password.chop].map { log_in(_1).status }).to eq([200, 401, 401])
     end
+  end
+
+  # Processor time, unlike the clock, does not depend on how busy the machine is.
+  it "hashes a wrong password alike for a member, a stranger and an unfinished sign-up" do
+    costly = Server.new(PASSWORD_COST: "12").start
+    member = costly.sign_up
+    unfinished = new_email.tap { member.post("/auth/create-account", {email: _1}).ok! }
+    work = [member.email, new_email, unfinished].map do |address|
+      before = costly.cpu_seconds
+      expect(member.post("/auth/login", {email: address, password: "wrong"})).to be_refused(401, "invalid_login")
+      costly.cpu_seconds - before
+    end
+    costly.stop
+
+    expect(work.min).to be > work.max / 4
   end
 
   describe "the mailed page" do

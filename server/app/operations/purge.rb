@@ -4,7 +4,7 @@ module Updraft
   module Operations
     # Deletes expired bookkeeping, and strips rows that were deleted long ago. Any number of processes may run it at once.
     class Purge
-      include Deps["repos.account_repo", "repos.rate_limit_repo", "repos.session_repo", "repos.workspace_repo"]
+      include Deps["repos.account_repo", "repos.known_network_repo", "repos.rate_limit_repo", "repos.session_repo", "repos.workspace_repo"]
 
       KEEP_DELETED_MS = 30 * Instant::DAY_MS
 
@@ -12,6 +12,7 @@ module Updraft
       def call(now_ms: Instant.now_ms)
         rate_limit_repo.delete_ended(now_ms)
         session_repo.delete_idle(now_ms)
+        known_network_repo.delete_idle(now_ms)
         account_repo.delete_abandoned_sign_ups(now_ms)
         workspace_repo.delete_expired_batches(now_ms)
 

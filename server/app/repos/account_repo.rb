@@ -13,10 +13,12 @@ module Updraft
 
       def each = verified.order(:email).each { |record| yield Account.new(record) }
 
-      def set_pro_sync(email, pro_sync)
-        verified.where(email:).update(pro_sync:)
-        find_by_email(email)
-      end
+      def exists?(public_id) = !db[:accounts].where(public_id:).empty?
+
+      # Returns the account's id and password hash.
+      def password_of(email) = verified.where(email:).get(%i[id password_hash])
+
+      def replace_password_hash(id, old_hash, new_hash) = db[:accounts].where(id:, password_hash: old_hash).update(password_hash: new_hash)
 
       def delete_abandoned_sign_ups(now_ms)
         cutoff = Time.at(now_ms / 1000 - Link::LIFETIMES.fetch("verify-account"))

@@ -18,6 +18,8 @@ module Updraft
         counter.insert(key:, count: 1, ends_ms: now_ms + window_ms).first.values_at(:count, :ends_ms)
       end
 
+      def decrement(key) = db[:rate_limits].where(key:).update(count: Sequel[:count] - 1)
+
       def delete(key) = db[:rate_limits].where(key:).delete
 
       def delete_ended(now_ms) = db[:rate_limits].where(Sequel[:ends_ms] <= now_ms).delete

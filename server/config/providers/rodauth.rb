@@ -1,23 +1,24 @@
 # frozen_string_literal: true
 
-# Rodauth as a library: it hashes passwords, makes and spends mailed keys, and locks accounts out.
-# Identity is its only caller. Sessions and mail are ours.
+# Rodauth as a library: it creates accounts, and issues and redeems mailed keys. Identity is its only caller.
+# Its lockout is off, because it lets anyone lock an owner out; Throttle limits attempts instead.
 Hanami.app.register_provider(:rodauth) do
   prepare { require "rodauth" }
 
   start do
-    database, settings, secret = target["db"], target["settings"], target["secret"]
+    database, settings, secret, passwords = %w[db settings secret passwords].map { |name| target[name] }
     lifetimes = Updraft::Link::LIFETIMES
 
     rodauth = Rodauth.lib(render: false) do
-      enable :login, :create_account, :verify_account, :email_auth, :reset_password, :lockout
+      enable :login, :create_account, :verify_account, :email_auth, :reset_password
 
       db database
       domain URI(settings.server_address).host
       hmac_secret secret.key_for("mailed keys")
       account_password_hash_column :password_hash
-      password_hash_cost settings.password_cost
       password_minimum_length Updraft::Credentials::PASSWORD_MIN_LENGTH
+      # Credentials has limited them already, in characters.
+      max_param_bytesize nil
       use_multi_phase_login? false
       verify_account_set_password? true
       require_mail? false
@@ -26,8 +27,6 @@ Hanami.app.register_provider(:rodauth) do
       set_deadline_values? true
       email_auth_deadline_interval(seconds: lifetimes.fetch("email-auth"))
       reset_password_deadline_interval(seconds: lifetimes.fetch("reset-password"))
-      max_invalid_logins 10
-      account_lockouts_deadline_interval(minutes: 15)
 
       before_create_account { account.merge!(public_id: SecureRandom.uuid, head: Updraft::Head.generate) }
 
@@ -44,26 +43,18 @@ Hanami.app.register_provider(:rodauth) do
 
       # Hashing takes a quarter of a second, so it happens before the transaction that stores the hash.
       before_verify_account_route { password_hash(param("password")) }
-      before_reset_password_route do
-        password_hash(param("password"))
-        @resetting = true
-      end
-      password_hash { |password| @password_hash ||= super(password) }
-      # Someone who resets may choose the old password again.
-      password_match? { |password| !@resetting && super(password) }
-      # An unknown address costs as much time as a wrong password.
-      after_no_matching_login { password_hash("no such account") }
+      before_reset_password_route { password_hash(param("password")) }
+      password_hash { |password| @password_hash ||= passwords.hash_of(password) }
+      # Only a reset asks this, to refuse the old password. Choosing it again is allowed.
+      password_match? { |_password| false }
 
       after_verify_account { _set_internal_request_return_value(account_id) }
-      after_reset_password do
-        unlock_account
-        _set_internal_request_return_value(account_id)
-      end
+      after_reset_password { _set_internal_request_return_value(account_id) }
 
       auth_class_eval do
         def return_key(key) = _set_internal_request_return_value(token_param_value(key))
 
-        # RateLimiter bounds mails, alike for addresses with and without an account.
+        # Throttle limits mails, alike for addresses with and without an account.
         def verify_account_email_recently_sent? = false
 
         def email_auth_email_recently_sent? = false

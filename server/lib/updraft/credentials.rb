@@ -4,8 +4,7 @@ module Updraft
   # Reads the fields of a request to /auth.
   class Credentials
     PASSWORD_MIN_LENGTH = 8
-    # bcrypt ignores whatever follows.
-    PASSWORD_MAX_BYTES = 72
+    MAX_FIELD_LENGTH = 1000
     ATOM = %r{[a-z0-9!\#$%&'*+/=?^_`{|}~-]+}
     # `=?` starts an encoded word, which mail software would decode into another address.
     EMAIL = /\A(?!.*=\?)#{ATOM}(?:\.#{ATOM})*@[a-z0-9-]+(?:\.[a-z0-9-]+)+\z/
@@ -26,7 +25,6 @@ module Updraft
     def new_password
       chosen = password
       refuse("password", "Choose a password of #{PASSWORD_MIN_LENGTH} characters or more.") if chosen.length < PASSWORD_MIN_LENGTH
-      refuse("password", "Choose a password of at most #{PASSWORD_MAX_BYTES} bytes.") if chosen.bytesize > PASSWORD_MAX_BYTES
       chosen
     end
 
@@ -37,7 +35,7 @@ module Updraft
     private
 
     def string(field)
-      Rows::Types::Text.new(0..1000).read(@body[field])
+      Rows::Types::Text.new(0..MAX_FIELD_LENGTH).read(@body[field])
     rescue Rows::Types::Invalid => error
       refuse(field, "The #{field} #{error.message}.")
     end

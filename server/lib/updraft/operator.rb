@@ -15,6 +15,7 @@ module Updraft
     register "purge", Purge
     register "backup", Backup
     register "restore", Restore
+    register "test-mail", TestMail
 
     def self.run(arguments)
       Dry::CLI.new(self).call(arguments:)

@@ -1,7 +1,7 @@
 # frozen_string_literal: true
 
 module Updraft
-  # Reads the optional parameters of /sync, from its query or its body.
+  # Reads optional parameters from a query or a body.
   module Parameters
     class << self
       def id(source, name) = read(source, name) { |value| Rows::Types::ID.read(value) }

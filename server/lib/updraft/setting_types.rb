@@ -1,5 +1,6 @@
 # frozen_string_literal: true
 
+require "mail"
 require "uri"
 
 module Updraft
@@ -28,6 +29,14 @@ module Updraft
       def secret(required:)
         optional(required:) do |value|
           (value.length >= 32) ? value : raise(ArgumentError, "must have 32 characters or more; try `openssl rand -hex 32`")
+        end
+      end
+
+      def mailbox
+        optional do |value|
+          senders = Mail.new(from: value).from
+          valid = senders.is_a?(Array) && senders.one? && URI::MailTo::EMAIL_REGEXP.match?(senders.first)
+          valid ? value : raise(ArgumentError, "must be one address, such as Updraft <updraft@example.com>")
         end
       end
 

@@ -7,12 +7,27 @@ require_relative "server"
 class TLSListener
   attr_reader :port, :certificate_path
 
+  # Returns the paths of a new certificate and its key. 127.1 is loopback in a spelling that the server takes for another host.
+  def self.write_certificate
+    key = OpenSSL::PKey::RSA.new(2048)
+    certificate = OpenSSL::X509::Certificate.new
+    certificate.version = 2
+    certificate.subject = certificate.issuer = OpenSSL::X509::Name.parse("/CN=localhost")
+    certificate.add_extension(OpenSSL::X509::ExtensionFactory.new.create_extension("subjectAltName", "DNS:localhost,DNS:127.1"))
+    certificate.public_key = key
+    certificate.not_before = Time.now - 60
+    certificate.not_after = Time.now + 3600
+    certificate.sign(key, "SHA256")
+    folder = Server.scratch_folder
+    {certificate:, key:}.map { |name, part| File.join(folder, "#{name}.pem").tap { File.write(_1, part.to_pem) } }
+  end
+
+  def self.certificate_and_key = @certificate_and_key ||= write_certificate
+
   def initialize(&serve)
-    key = OpenSSL::PKey::EC.generate("prime256v1")
-    certificate = certificate_for(key)
-    @certificate_path = File.join(Server.scratch_folder, "localhost.pem")
-    File.write(@certificate_path, certificate.to_pem)
-    @context = OpenSSL::SSL::SSLContext.new.tap { _1.add_certificate(certificate, key) }
+    @certificate_path, key_path = TLSListener.certificate_and_key
+    @context = OpenSSL::SSL::SSLContext.new
+    @context.add_certificate(OpenSSL::X509::Certificate.new(File.read(certificate_path)), OpenSSL::PKey.read(File.read(key_path)))
     @listener = TCPServer.new("127.0.0.1", 0)
     @port = @listener.addr[1]
     @thread = Thread.new { loop { Thread.new(@listener.accept) { handle(_1, &serve) } } }
@@ -31,16 +46,5 @@ class TLSListener
     nil
   ensure
     socket.close
-  end
-
-  def certificate_for(key)
-    OpenSSL::X509::Certificate.new.tap do |certificate|
-      certificate.version = 2
-      certificate.subject = certificate.issuer = OpenSSL::X509::Name.parse("/CN=localhost")
-      certificate.public_key = key
-      certificate.not_before = Time.now - 60
-      certificate.not_after = Time.now + 3600
-      certificate.sign(key, "SHA256")
-    end
   end
 end

@@ -9,7 +9,9 @@ module Updraft
         private
 
         def answer(request)
-          report_entitlement.call(session_of(request).account, json(request)["proSync"]).to_wire
+          session = session_of(request)
+          body = json(request)
+          report_entitlement.call(session, body["proSync"], device_id: Parameters.id(body, "deviceId")).to_wire
         end
       end
     end

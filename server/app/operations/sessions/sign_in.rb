@@ -5,37 +5,36 @@ module Updraft
     module Sessions
       # The four ways to begin a session. Each returns its tokens.
       class SignIn
-        include Deps["identity", "rate_limiter", "tokens", "repos.session_repo"]
+        include Deps["identity", "throttle", "tokens", "repos.session_repo"]
 
         def with_password(email, password, ip:)
-          rate_limiter.count(:attempts_by_ip, ip)
-          rate_limiter.count(:passwords_by_email, email)
-          start(identity.check_password(email, password))
+          throttle.password_attempt(email, ip)
+          start(identity.check_password(email, password), ip)
         end
 
         def with_key(key, ip:)
-          rate_limiter.count(:attempts_by_ip, ip)
-          start(identity.redeem(Link.new("email-auth", key)))
+          throttle.key_attempt(ip)
+          start(identity.redeem(Link.new("email-auth", key)), ip)
         end
 
         def verify_account(key, password, ip:)
-          rate_limiter.count(:attempts_by_ip, ip)
-          start(identity.redeem(Link.new("verify-account", key), password:))
+          throttle.key_attempt(ip)
+          start(identity.redeem(Link.new("verify-account", key), password:), ip)
         end
 
         # Whoever knew the old password is signed out.
         def reset_password(key, password, ip:)
-          rate_limiter.count(:attempts_by_ip, ip)
+          throttle.key_attempt(ip)
           account_id = identity.redeem(Link.new("reset-password", key), password:)
           session_repo.delete_all_of(account_id)
-          start(account_id)
+          start(account_id, ip)
         end
 
         private
 
-        def start(account_id)
+        def start(account_id, ip)
           session = session_repo.create(account_id) or raise Refusal.signed_out
-          rate_limiter.forget(:passwords_by_email, session.account.email)
+          throttle.signed_in(session.account, ip)
           tokens.issue(session, 0)
         end
       end

@@ -5,25 +5,26 @@ module Updraft
     class Entitle < Dry::CLI::Command
       argument :email, required: true, desc: "The account's address"
 
-      def call(email:, **_others)
-        Hanami.app["repos.account_repo"].set_pro_sync(email.downcase, pro_sync?) or raise Failure, "No account has the address #{email}."
-        puts "#{email} #{pro_sync? ? "has" : "no longer has"} Pro+Sync."
-      end
-
       private
 
-      def pro_sync? = raise(NotImplementedError)
+      def account_id(email) = Hanami.app["repos.account_repo"].find_by_email(email.downcase)&.id || raise(Failure, "No account has the address #{email}.")
 
       class Grant < Entitle
         desc "Give an account Pro+Sync"
 
-        private def pro_sync? = true
+        def call(email:, **_others)
+          Hanami.app["repos.purchase_repo"].grant(account_id(email))
+          puts "#{email} has Pro+Sync."
+        end
       end
 
       class Revoke < Entitle
         desc "Take Pro+Sync from an account; its data stays"
 
-        private def pro_sync? = false
+        def call(email:, **_others)
+          Hanami.app["repos.purchase_repo"].revoke_all(account_id(email))
+          puts "#{email} no longer has Pro+Sync."
+        end
       end
     end
   end
