@@ -1,11 +1,16 @@
 #!/usr/bin/env node
 import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import { builtApp, serveApp } from "./app-server.mjs";
+import { dataFolder } from "./data-folder.mjs";
+
+const backupFolder = join(dataFolder(), "browser-backups");
 
 const USAGE = `Usage: updraft [--help | --version]
 
 Serves the Updraft web app at http://localhost:4400, or on the port in PORT.
-Tasks are kept by the browser, separately for each address.`;
+Tasks are kept by the browser, separately for each address.
+A daily export of them goes to ${backupFolder}. Set UPDRAFT_HOME to move it.`;
 
 function fail(message) {
   console.error(message);
@@ -15,7 +20,7 @@ function fail(message) {
 async function serve(port) {
   if (!/^\d+$/.test(port) || port < 1 || port > 65535) fail(`PORT must be a number from 1 to 65535, not "${port}".`);
   if (!existsSync(builtApp)) fail("The app is not built. Run `npm start` in its checkout.");
-  await serveApp(Number(port)).catch((error) =>
+  await serveApp(Number(port), builtApp, backupFolder).catch((error) =>
     fail(
       error.code === "EADDRINUSE"
         ? `Port ${port} is in use. Stop what is using it, or set PORT; a browser keeps separate tasks for each port.`

@@ -1,8 +1,10 @@
+import { Backups } from "./backups/backups";
 import { Entitlements } from "./billing/entitlements";
 import { localBilling } from "./billing/local-billing";
 import type { Ports } from "./ports";
 import { SyncService } from "./sync/sync-service";
 import { keepUpWithClock } from "./upkeep/clock";
+import { keepBackingUp } from "./upkeep/daily-backups";
 import { keepCheckingEntitlement } from "./upkeep/entitlement-checks";
 import { keepRemindersScheduled } from "./upkeep/reminder-upkeep";
 import { Reminders } from "./workspace/reminders/reminders";
@@ -15,9 +17,10 @@ export interface Updraft {
   entitlements: Entitlements;
   reminders: Reminders;
   sync: SyncService;
-  /** Starts the timers of a program that stays open: re-ranking, purging, reminders, entitlement checks and sync. */
+  backups: Backups;
+  /** Starts the timers of a program that stays open: re-ranking, purging, reminders, entitlement checks, backups and sync. */
   startUpkeep(onNewDay: () => void): void;
-  /** Syncs, re-ranks and plans reminders once, as when the system wakes the app in the background. */
+  /** Syncs, re-ranks, plans reminders and backs up once, as when the system wakes the app in the background. */
   refresh(): Promise<void>;
   /** Stops all background work, finishes the queued writes and closes the database. */
   close(): Promise<void>;
@@ -29,6 +32,7 @@ export async function openUpdraft(ports: Ports): Promise<Updraft> {
   const entitlements = await Entitlements.open(workspace, localBilling(workspace));
   const sync = new SyncService(workspace, entitlements, ports);
   const reminders = new Reminders(workspace, ports.notifier);
+  const backups = new Backups(workspace, ports);
   let stops: (() => void)[] = [];
 
   return {
@@ -36,22 +40,26 @@ export async function openUpdraft(ports: Ports): Promise<Updraft> {
     entitlements,
     reminders,
     sync,
+    backups,
     startUpkeep(onNewDay) {
       sync.startSchedule();
       stops = [
         keepRemindersScheduled(workspace, reminders, ports),
         keepCheckingEntitlement(entitlements, ports.lifecycle),
         keepUpWithClock(workspace, ports.lifecycle, onNewDay),
+        keepBackingUp(workspace, backups, ports.lifecycle),
       ];
     },
     async refresh() {
       await sync.syncOnce();
       await catchUp(workspace);
       await reminders.refresh();
+      await backups.takeDaily();
     },
     async close() {
       for (const stop of stops) stop();
       await sync.stop();
+      await backups.stop();
       await workspace.database.close();
     },
   };

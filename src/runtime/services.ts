@@ -4,6 +4,8 @@ import { nanoid } from "nanoid";
 import { attentionCountsQuery, openUpdraft, type Ports, rankedQuery, settingsQuery, type Updraft } from "@/core";
 import { lifecycle } from "@/platform/lifecycle/lifecycle";
 import { notifier } from "@/platform/notifications/notifier";
+import { backupMirror } from "@/platform/storage/backup-mirror";
+import { backupStore } from "@/platform/storage/backup-store";
 
 import { reportError } from "./monitoring";
 import { FIRST_RANGE } from "./page-window";
@@ -21,6 +23,8 @@ export async function createServices(connection: Ports["connection"]): Promise<S
     newId: nanoid,
     lifecycle,
     notifier,
+    backupStore,
+    backupMirror,
     loadSyncPorts: async () => (await import("./sync-ports")).syncPorts,
     reportError,
   });

@@ -1,6 +1,7 @@
 import type { Connection } from "@/core/db/engine/connection";
 import type { Instant } from "@/core/domain/records/records";
 
+import type { BackupMirror, BackupStore } from "./backups";
 import type { Lifecycle } from "./lifecycle";
 import type { Network } from "./network";
 import type { Notifier } from "./notifier";
@@ -22,8 +23,10 @@ export interface Ports {
   newId: () => string;
   lifecycle: Lifecycle;
   notifier: Notifier;
+  backupStore: BackupStore;
+  backupMirror?: BackupMirror;
   /** Called once there is an account, so that a start without one loads none of it. */
   loadSyncPorts: () => Promise<SyncPorts>;
   /** Hears of a fault in work that nobody is waiting for. */
-  reportError: (error: unknown, source: "sync" | "reminders") => void;
+  reportError: (error: unknown, source: "sync" | "reminders" | "backup") => void;
 }

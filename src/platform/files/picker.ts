@@ -1,5 +1,7 @@
 import type { PickFiles } from "@/core/ports/picker";
 
+import { incomingFile } from "./incoming-file";
+
 // No type is asked for: phones grey out files whose type they guess differently.
 export const pickFiles: PickFiles = async () => {
   // Loaded on use, since the Task List offers this at every first start.
@@ -11,19 +13,7 @@ export const pickFiles: PickFiles = async () => {
   if (!assets?.length) return null;
   const copies = assets.map(({ name, uri }) => ({ name, copy: new File(uri) }));
   return {
-    files: copies.map(({ name, copy }) => ({
-      name,
-      size: copy.size,
-      async read(offset, length) {
-        const handle = copy.open();
-        try {
-          handle.offset = offset;
-          return handle.readBytes(length);
-        } finally {
-          handle.close();
-        }
-      },
-    })),
+    files: copies.map(({ name, copy }) => incomingFile(name, copy)),
     release() {
       for (const { copy } of copies) if (copy.exists) copy.delete();
     },

@@ -1,16 +1,12 @@
-import type { IncomingFile, PickFiles } from "@/core/ports/picker";
+import type { PickFiles } from "@/core/ports/picker";
 
-const incoming = (file: File): IncomingFile => ({
-  name: file.name,
-  size: file.size,
-  read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-});
+import { incomingBlob } from "./incoming-blob";
 
 export const pickFiles: PickFiles = () =>
   new Promise((resolve) => {
     const input = Object.assign(document.createElement("input"), { type: "file", multiple: true, hidden: true });
     const finish = (): void => {
-      const files = [...(input.files ?? [])].map(incoming);
+      const files = [...(input.files ?? [])].map((file) => incomingBlob(file.name, file));
       input.remove();
       resolve(files.length === 0 ? null : { files, release: () => undefined });
     };

@@ -1,8 +1,13 @@
+import type { Topic } from "@/core/db/write/transaction";
 import type { Workspace } from "@/core/workspace/workspace";
 
 import type { ExportJob } from "./writer";
 
 class RecordsChanged extends Error {}
+
+/** Whether a commit changed more than the device's own values. */
+export const changesRecords = (topics: ReadonlySet<Topic>): boolean =>
+  [...topics].some((topic) => !topic.startsWith("local:"));
 
 /**
  * Runs a long read over one state of the records. It first reads in turns, so that screens and edits go on. If a record
@@ -14,7 +19,7 @@ export async function overSnapshot<Result>(
 ): Promise<Result> {
   let hasChanged = false;
   const unsubscribe = workspace.database.subscribe((topics) => {
-    hasChanged ||= [...topics].some((topic) => !topic.startsWith("local:"));
+    hasChanged ||= changesRecords(topics);
   });
   try {
     return await work((query) =>

@@ -1,7 +1,8 @@
 import Sqlite from "better-sqlite3";
-import { rm } from "node:fs/promises";
+import { copyFile, rm } from "node:fs/promises";
 
 import type { Bindings, Connection, SqlResult, SqlValue } from "@/core/db/engine/connection";
+import { isDamage } from "@/core/db/engine/storage-error";
 import type { DatabaseFile } from "@/core/ports/database-file";
 
 import { SALVAGE_PRAGMAS, WAL_PRAGMAS } from "../pragmas";
@@ -34,6 +35,19 @@ export function databaseFileAt(path: string): DatabaseFile {
       for (const suffix of FILE_SUFFIXES) await rm(path + suffix, { force: true });
     },
   };
+}
+
+/** SQLite does the copying if it can, because closing a file by other means drops this process's locks on it. */
+export async function copySqliteFile(path: string, destination: string): Promise<void> {
+  const sqlite = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
+  try {
+    await sqlite.backup(destination);
+  } catch (error) {
+    if (!isDamage(error)) throw error;
+    await copyFile(path, destination);
+  } finally {
+    sqlite.close();
+  }
 }
 
 /** When two processes switch a new file to WAL together, SQLite refuses one at once, whatever its timeout. */
