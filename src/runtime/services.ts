@@ -1,8 +1,18 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { nanoid } from "nanoid";
 
-import { attentionCountsQuery, openUpdraft, type Ports, rankedQuery, settingsQuery, type Updraft } from "@/core";
+import {
+  attentionCountsQuery,
+  openUpdraft,
+  type Ports,
+  rankedQuery,
+  setDeviceWeekStart,
+  settingsQuery,
+  type Updraft,
+} from "@/core";
+import { now } from "@/platform/lifecycle/clock";
 import { lifecycle } from "@/platform/lifecycle/lifecycle";
+import { deviceWeekStart } from "@/platform/locale/week-start";
 import { notifier } from "@/platform/notifications/notifier";
 import { backupMirror } from "@/platform/storage/backup-mirror";
 import { backupStore } from "@/platform/storage/backup-store";
@@ -19,7 +29,7 @@ export interface Services extends Updraft {
 export async function createServices(connection: Ports["connection"]): Promise<Services> {
   const updraft = await openUpdraft({
     connection,
-    now: () => Date.now(),
+    now,
     newId: nanoid,
     lifecycle,
     notifier,
@@ -29,6 +39,8 @@ export async function createServices(connection: Ports["connection"]): Promise<S
     reportError,
   });
   const { workspace } = updraft;
+  // A full disk must not keep people from reading their tasks.
+  await setDeviceWeekStart(workspace, deviceWeekStart()).catch(() => undefined);
   const queryCache = createQueryCache(workspace);
   // With these at hand, the first frame has the right theme and a whole Task List.
   await Promise.all([
