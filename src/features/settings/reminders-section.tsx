@@ -4,6 +4,7 @@ import { AppState, Linking } from "react-native";
 import { timeWords } from "@/components/date-words";
 import { useCommand } from "@/components/commands/use-command";
 import { morningOf } from "@/core/domain/dates/snooze";
+import { exactAlarms } from "@/runtime/exact-alarms";
 import { useServices } from "@/runtime/provider";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { Button, ListRow, ListSection, Switch, useToast } from "@/ui";
@@ -66,6 +67,14 @@ export function RemindersSection() {
               )
             )
           }
+        />
+      )}
+      {isOn && permission === "granted" && exactAlarms && (
+        <ListRow
+          title="Alarms & reminders"
+          subtitle="Allow Updraft there, or Android may ring up to an hour late."
+          chevron
+          onPress={() => void exactAlarms?.openSettings().catch(fail)}
         />
       )}
     </ListSection>

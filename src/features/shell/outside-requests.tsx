@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { useOpenTask } from "@/components/navigation/use-open-task";
 import { useTaskActions } from "@/components/commands/use-task-actions";
+import { exactAlarms } from "@/runtime/exact-alarms";
 import { useServices } from "@/runtime/provider";
 import { quickAction } from "@/runtime/quick-action";
 import { useToast } from "@/ui";
@@ -34,6 +35,16 @@ export function OutsideRequests() {
     });
   });
 
+  const offerExactAlarms = useEffectEvent(() => {
+    const fail = () => toast.error("Open Android’s Settings, and search for “Alarms & reminders”.");
+    toast.show("To ring on time, Updraft needs “Alarms & reminders”.", {
+      key: "exact alarms",
+      duration: REMINDER_ON_SCREEN_MS,
+      actions: [{ label: "Open settings", onPress: () => void exactAlarms?.openSettings().catch(fail) }],
+    });
+  });
+
+  useEffect(() => exactAlarms?.onNeeded(() => offerExactAlarms()), []);
   useEffect(() => notifier.onResponse((response) => respond(response)), [notifier]);
   useEffect(() => quickAction.onPress(() => router.navigate("/add")), []);
   return null;

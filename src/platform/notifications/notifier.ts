@@ -5,8 +5,20 @@ import type { Reminder } from "@/core/domain/dates/reminders";
 
 import type { Notifier, Permission, ReminderResponse } from "@/core/ports/notifier";
 
+import { suggestExactAlarms } from "./exact-alarms";
+
 const CHANNEL = "reminders";
 const ONE_TASK = "task";
+/** A reminder that is later than this has lost its alarm. */
+const LATEST_RING_MS = 86_400_000;
+
+/**
+ * Android lists what it was asked to schedule, not its live alarms. A force-stop cancels those, and one set before exact
+ * alarms were allowed stays inexact. So there a reminder counts only if it was set since the app last came to the front.
+ */
+const setSinceReturn = new Set<string>();
+const isLive = (id: string): boolean => process.env.EXPO_OS !== "android" || setSinceReturn.has(id);
+AppState.addEventListener("change", (state) => state === "active" && setSinceReturn.clear());
 
 let preparing: Promise<unknown> | undefined;
 
@@ -55,7 +67,9 @@ export const notifier: Notifier = {
   async ask() {
     if (AppState.currentState === "background") return null;
     await prepare();
-    return permissionOf(await Notifications.requestPermissionsAsync());
+    const permission = permissionOf(await Notifications.requestPermissionsAsync());
+    if (permission === "granted") suggestExactAlarms();
+    return permission;
   },
 
   async schedule(reminders) {
@@ -64,11 +78,16 @@ export const notifier: Notifier = {
     for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
       const wanted = missing.get(identifier);
       // Android's inexact alarms run late, so one whose time has come may still be waiting.
-      const isRinging = parseInt(identifier, 10) <= Date.now();
-      if (wanted?.title === content.title && wanted.body === content.body) missing.delete(identifier);
-      else if (!isRinging) await Notifications.cancelScheduledNotificationAsync(identifier);
+      const lateBy = Date.now() - parseInt(identifier, 10);
+      const isRinging = lateBy >= 0 && lateBy < LATEST_RING_MS;
+      const isWanted = wanted?.title === content.title && wanted.body === content.body;
+      if (isWanted && isLive(identifier)) missing.delete(identifier);
+      if (!isWanted && !isRinging) await Notifications.cancelScheduledNotificationAsync(identifier);
     }
-    for (const reminder of missing.values()) if (reminder.at > Date.now()) await add(reminder);
+    for (const reminder of missing.values()) {
+      if (reminder.at > Date.now()) await add(reminder);
+      setSinceReturn.add(reminder.id);
+    }
   },
 
   onResponse(listener) {

@@ -1,0 +1,1 @@
+export { exactAlarms } from "@/platform/notifications/exact-alarms";
