@@ -7,15 +7,23 @@ import { useExport } from "@/components/transfer/use-export";
 import { Refusal } from "@/core/domain/refusal";
 import { countOf } from "@/core/domain/text/wording";
 import { useServices } from "@/runtime/provider";
-import { Button, Failed, FieldError, Heading, ListRow, ListSection, Loading, space, Text } from "@/ui";
+import { Button, Failed, FieldError, Heading, ListRow, ListSection, Loading, space, Text, useDialog } from "@/ui";
 
 import { useAccountAction } from "./use-account-action";
+
+const IS_IT_SAVED = {
+  title: "Did you save the file?",
+  message: "It will be the only copy of this device's tasks.",
+  confirmLabel: "Yes, replace them",
+  destructive: true,
+};
 
 /** Asked before any task leaves a device that had some of its own. */
 export function MergePrompt({ who }: { who: SignedIn }) {
   const { sync, workspace } = useServices();
   const { explain } = useCommand();
   const { busy, errors, run } = useAccountAction();
+  const dialog = useDialog();
   const { save } = useExport();
   const {
     data: counts,
@@ -31,6 +39,8 @@ export function MergePrompt({ who }: { who: SignedIn }) {
   async function replaceWorkspace(client: SyncClient): Promise<void> {
     const { undoable } = workspace.history;
     if (!(await save("json"))) return;
+    // Android does not say whether its share sheet was closed without saving.
+    if (process.env.EXPO_OS === "android" && !(await dialog.confirm(IS_IT_SAVED))) return;
     if (workspace.history.undoable !== undoable) {
       throw new Refusal("Your tasks changed while they were being saved, so nothing was replaced. Try again.");
     }

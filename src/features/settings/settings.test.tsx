@@ -14,6 +14,8 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("react-native-share", () => ({ __esModule: true, default: { open: jest.fn() } }));
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: jest.fn(), reloadAppAsync: jest.fn() }));
 
+/** Android shares as Expo Go does. */
+const testOnIos = process.env.EXPO_OS === "ios" ? test : () => {};
 const JSON_FILE = "file:///cache/exports/updraft-2027-03-10.json";
 const press = async (name: string | RegExp, role = "button") =>
   userEvent.press(await screen.findByRole(role, { name }));
@@ -42,7 +44,7 @@ test("the learning rate, theme and week start are kept", async () => {
   expect(screen.getByRole("radio", { name: "High" })).toBeChecked();
 });
 
-test("export hands the share sheet a file named by date, and keeps only the latest", async () => {
+testOnIos("export hands the share sheet a file named by date, and keeps only the latest", async () => {
   await openSettings();
   await screen.findByText("Never");
   await press("Export JSON");
@@ -56,7 +58,7 @@ test("export hands the share sheet a file named by date, and keeps only the late
   expect([...cache.keys()]).toEqual([JSON_FILE.replace(".json", ".csv")]);
 });
 
-test("no second export starts while the share sheet still has the first one's file", async () => {
+testOnIos("no second export starts while the share sheet still has the first one's file", async () => {
   jest.mocked(Share.open).mockReturnValue(new Promise(() => undefined));
   await openSettings();
   await press("Export JSON");
@@ -73,7 +75,7 @@ test("in Expo Go, export goes through Expo's share sheet", async () => {
   expect(Share.open).not.toHaveBeenCalled();
 });
 
-test("a closed share sheet is no export, and a failure is shown", async () => {
+testOnIos("a closed share sheet is no export, and a failure is shown", async () => {
   jest.mocked(Share.open).mockResolvedValueOnce({ success: false, dismissedAction: true, message: "" });
   jest.mocked(Share.open).mockRejectedValueOnce(new Error("No activity"));
   await openSettings();

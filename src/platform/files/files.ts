@@ -5,7 +5,8 @@ import { shareAsync } from "expo-sharing";
 import type { Files } from "@/core/ports/files";
 
 async function share({ uri, name }: File, mimeType: string): Promise<boolean> {
-  if (isRunningInExpoGo()) {
+  // Android says whether a share succeeded only if the chosen app cares to, so react-native-share calls most dismissed.
+  if (process.env.EXPO_OS === "android" || isRunningInExpoGo()) {
     await shareAsync(uri, { mimeType, dialogTitle: name });
     return true;
   }
