@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { LegalLinks } from "@/components/legal-links";
 import { useServices } from "@/runtime/provider";
 import { useSignedIn } from "@/runtime/use-sync";
 import { Button, Failed, Loading, Screen, space, Text } from "@/ui";
@@ -43,6 +44,7 @@ export function PaywallScreen() {
         <Text variant="caption" color="dim" center>
           {terms}
         </Text>
+        <LegalLinks />
       </View>
     </Screen>
   );

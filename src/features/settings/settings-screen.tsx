@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
 
+import { LegalLinks } from "@/components/legal-links";
 import { tierName } from "@/core";
 import { useEntitlement } from "@/runtime/use-entitlement";
 import { useSignedIn } from "@/runtime/use-sync";
@@ -27,6 +28,7 @@ export function SettingsScreen() {
         />
         <ListRow title="Account" subtitle={who?.email} chevron onPress={() => router.navigate("/account")} />
       </ListSection>
+      <LegalLinks />
       <Text variant="caption" color="dim" center>
         Updraft {Constants.expoConfig?.version}
       </Text>
