@@ -22,6 +22,7 @@ jest.mock("expo-linking", () => ({
   createURL: (path: string) => `updraft://${path}`,
   addEventListener: () => ({ remove() {} }),
 }));
+jest.mock("expo-localization", () => ({ getCalendars: () => [{ firstWeekday: 2 }] }));
 jest.mock("@/ui/theme/reduced-motion", () => ({ useReducedMotion: () => true }));
 
 // React Native loads these at their first use, which on a cold cache would be slow in the middle of a test.
