@@ -1,6 +1,15 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support";
-import { checkboxOf, chooseFromRowMenu, expectOrder, pasteTasks, quickAdd, rowOf, toasts } from "./support/tasks";
+import {
+  checkboxOf,
+  chooseFromRowMenu,
+  expectOrder,
+  paste,
+  pasteTasks,
+  quickAdd,
+  rowOf,
+  toasts,
+} from "./support/tasks";
 
 test.use({ now: "2027-03-10T10:00:00+01:00", timezoneId: "Europe/Berlin", locale: "en-GB" });
 
@@ -14,7 +23,7 @@ async function addDated(page: Page, line: string) {
 
 test("a typed date shows as a chip with the task's place, and dismissing it keeps the words", async ({ page }) => {
   await page.goto("/");
-  await pasteTasks(page, ["Pasted tomorrow @home @work", "No keyword"]);
+  await pasteTasks(page, ["Pasted @home @work", "No keyword"]);
   await quickAdd(page).fill("Pay rent @home friday 9am");
   await expect(page.getByText(/Fri,? 12 Mar, 0?9:00/)).toBeVisible();
   await expect(page.getByText("lands 2nd")).toBeVisible();
@@ -25,7 +34,30 @@ test("a typed date shows as a chip with the task's place, and dismissing it keep
   await keepAsText(page).click();
   await expect(quickAdd(page)).toBeFocused();
   await page.keyboard.press("Enter");
-  await expectOrder(page, ["Pasted tomorrow @home @work", "Pay rent @home", "Scan receipts March 30", "No keyword"]);
+  await expectOrder(page, ["Pasted @home @work", "Pay rent @home", "Scan receipts March 30", "No keyword"]);
+});
+
+test("a pasted list and an edited title offer their dates with the same chip", async ({ page }) => {
+  await page.goto("/");
+  await paste(quickAdd(page), "- Dinner friday 7:30\n- Scan receipts March 30\n- Drops every 12 hours");
+  await expect(page.getByText("This kind of repeat is not supported")).toBeVisible();
+  await page.getByRole("button", { name: /^or 0?7:30/ }).click();
+  await page.getByRole("group", { name: "Date for Scan receipts" }).getByRole("button").click();
+  await page.getByRole("button", { name: "Add 3 tasks" }).click();
+  await expectOrder(page, ["Dinner", "Scan receipts March 30", "Drops every 12 hours"]);
+  await expect(rowOf(page, "Dinner")).toContainText(/Fri 0?7:30/);
+
+  const title = page.getByRole("textbox", { name: "Task text" });
+  await rowOf(page, "Dinner").getByText("Dinner").click();
+  await title.fill("Dinner at 8pm with Al");
+  await expect(page.getByText(/Fri,? 12 Mar, 20:00/)).toBeVisible();
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(rowOf(page, "Dinner with Al")).toContainText("Fri 20:00");
+
+  await page.getByText("Scan receipts March 30").click();
+  await title.fill("Scan all receipts March 30");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(rowOf(page, "Scan all receipts March 30")).toBeVisible();
 });
 
 test(

@@ -2,17 +2,19 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Plus from "lucide-react-native/icons/plus";
 import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState, type Ref } from "react";
 import { ScrollView, View, type TextInput } from "react-native";
-import { countLines, loneListItem } from "@/core/domain/text/outline";
+import { countLines } from "@/core/domain/text/outline";
 import type { Filter } from "@/core/domain/records/records";
 import { countOf } from "@/core/domain/text/wording";
 import { useDraft } from "@/runtime/use-draft";
 import { Button, FieldError, Icon, IconButton, makeStyles, radius, space, TARGET, Text, useWide } from "@/ui";
+import { LineDate, ListDates } from "./date-offers";
+import { type Entry, entryOf } from "./entry";
 import { TokenInput } from "./token-input";
-import { TypedDateChip } from "./typed-date-chip";
+import { dateHighlights } from "./typed-date-chip";
 import { useAddTasks, type Added } from "./use-add-tasks";
 import { useCommand } from "../commands/use-command";
 import { keepFocusInField, useTokenCompletion } from "./use-token-completion";
-import { useTypedDate } from "./use-typed-date";
+import { useTypedDates } from "./use-typed-dates";
 
 export interface AddFieldHandle {
   /** Puts the caret in the field, after adding `words` to whatever is there. */
@@ -58,7 +60,7 @@ export function AddField({ label, parentId = null, start = "", list, inline, onA
     setError(null);
   };
   const { suggestions, inputProps } = useTokenCompletion(text, type, focused);
-  const typedDate = useTypedDate(text, focused);
+  const typedDates = useTypedDates(entryOf(text, start).lines, focused);
 
   const replaceStart = useEffectEvent(
     (from: string, to: string) => latest.current.trim() === from.trim() && setText(to),
@@ -92,21 +94,23 @@ export function AddField({ label, parentId = null, start = "", list, inline, onA
     save(typed, () => addOne({ text: title, notes: notes.join("\n").trim() }).then(onAdded));
   };
 
+  const addEntry = async (entry: Entry) => {
+    const [line] = entry.lines;
+    const taskOf = await typedDates.whenReady();
+    if (entry.list !== null) return addLines(entry.list, entry.start, line === undefined ? undefined : taskOf);
+    return addOne(taskOf(line ?? "")).then(onAdded);
+  };
+
   const submit = () => {
     const typed = latest.current;
-    // Left in place, the start would hide the first line's bullet.
-    const kept = typed.startsWith(start) ? start : "";
     const isBlank = typed.trim() === start.trim();
-    const listItem = loneListItem(typed.slice(kept.length));
-    const line = listItem ? kept + listItem.text : typed;
     // A phone's keyboard has no other key that puts it away.
     if (isBlank && process.env.EXPO_OS !== "web") input.current?.blur();
-    else if (isBlank) save(typed, () => addOne({ text: "" }));
-    else if (countLines(typed) > 1 || listItem?.done) save(typed, () => addLines(typed.slice(kept.length), kept));
-    else save(typed, () => typedDate.take(line).then(addOne).then(onAdded));
+    else save(typed, () => (isBlank ? addOne({ text: "" }) : addEntry(entryOf(typed, start))));
   };
 
   const lineCount = countLines(text);
+  const lineOffer = lineCount > 1 ? undefined : typedDates.offers[0];
   const hasText = text.trim() !== start.trim();
   const keepFocus = process.env.EXPO_OS === "web" && { onMouseDown: keepFocusInField };
   return (
@@ -122,7 +126,7 @@ export function AddField({ label, parentId = null, start = "", list, inline, onA
             label={label}
             placeholder={label}
             value={text}
-            spans={typedDate.spans}
+            spans={dateHighlights(text, lineOffer)}
             enterKeyHint="done"
             aria-invalid={!!error}
             style={styles.input}
@@ -142,14 +146,8 @@ export function AddField({ label, parentId = null, start = "", list, inline, onA
           </Text>
         )}
       </View>
-      {typedDate.reading && (
-        <TypedDateChip
-          reading={typedDate.reading}
-          parentId={parentId}
-          filter={list?.filter}
-          onDismiss={typedDate.dismiss}
-        />
-      )}
+      {lineOffer && <LineDate offer={lineOffer} parentId={parentId} filter={list?.filter} />}
+      {lineCount > 1 && <ListDates offers={typedDates.offers} lineCount={lineCount} />}
       {lineCount > 1 && (
         <View style={[styles.extra, styles.offer]} {...keepFocus}>
           <Button variant="quiet" label="Keep as one" onPress={saveAsOne} />

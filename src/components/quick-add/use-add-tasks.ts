@@ -11,6 +11,7 @@ import {
   type Outcome,
   setLocalValue,
   type TaskInput,
+  type TaskOfLine,
 } from "@/core";
 import { useCommand } from "../commands/use-command";
 import { useKeywordLimit } from "../commands/use-keyword-limit";
@@ -22,7 +23,7 @@ export type Added = Outcome<AddedTask>;
 export interface AddTasks {
   /** Both reject if nothing was added. */
   addOne(input: Omit<TaskInput, "parentId">): Promise<Added>;
-  addLines(pasted: string, start: string): Promise<void>;
+  addLines(pasted: string, start: string, taskOf?: TaskOfLine): Promise<void>;
 }
 
 /** Adding, with what the person needs to hear about the keywords and tags that they used. */
@@ -50,8 +51,8 @@ export function useAddTasks(parentId: string | null, list?: { filter?: Filter })
       hintIfOnlyTagged(input.text).catch(() => undefined);
       return added;
     },
-    async addLines(pasted, start) {
-      const added = await addOutline(workspace, pasted, parentId, start);
+    async addLines(pasted, start, taskOf) {
+      const added = await addOutline(workspace, pasted, parentId, start, taskOf);
       keywordLimit.offer(added.untracked);
       announce(added, `${countOf(added.ids.length, "task")} added`);
     },

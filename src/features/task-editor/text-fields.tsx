@@ -1,6 +1,7 @@
 import { useId, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { TokenInput } from "@/components/quick-add/token-input";
+import { dateHighlights, TypedDateChip } from "@/components/quick-add/typed-date-chip";
 import { useTokenCompletion } from "@/components/quick-add/use-token-completion";
 import { FieldError, Input, space, TARGET, Text, typography } from "@/ui";
 import type { TaskForm } from "./use-task-form";
@@ -33,6 +34,7 @@ export function TitleField({ form, readOnly }: FieldProps) {
         label="Task text"
         placeholder="What needs doing?"
         value={text}
+        spans={dateHighlights(text, form.dateOffer)}
         readOnly={readOnly}
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
@@ -46,6 +48,7 @@ export function TitleField({ form, readOnly }: FieldProps) {
         {...inputProps}
       />
       {suggestions}
+      {form.dateOffer && <TypedDateChip offer={form.dateOffer} note="Set when you save" />}
       {error}
     </View>
   );

@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { useCommand } from "@/components/commands/use-command";
 import { useKeywordLimit } from "@/components/commands/use-keyword-limit";
+import { type DateOffer, useTypedDates } from "@/components/quick-add/use-typed-dates";
 import type { Task } from "@/core/domain/records/records";
 import { ordinal } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
@@ -16,6 +17,8 @@ export interface TaskForm {
   values: drafts.Values;
   errors: Errors;
   hasUnsaved: boolean;
+  /** A date newly typed into the title. Saving moves it out of there. */
+  dateOffer: DateOffer | undefined;
   change(edit: TaskEdit): void;
   /** Changes and saves at once, as a picker does. */
   commit(edit: TaskEdit): void;
@@ -38,6 +41,9 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
   // A save outlasts the render that began it, and even the screen.
   const latest = useRef(draft);
   const saving = useRef<Promise<unknown>>(Promise.resolve());
+  const values = drafts.valuesOf(draft, task);
+  const readsDates = task.status === "open" && task.deletedAt === null;
+  const typedDates = useTypedDates(readsDates && values.text !== task.text ? [values.text] : [], false, task);
 
   function write(next: drafts.Draft): void {
     latest.current = next;
@@ -49,6 +55,14 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
     write(drafts.withEdit(latest.current, task, edit));
     setLastEdited(task.id);
     setErrors((current) => Object.fromEntries(Object.entries(current).filter(([field]) => !(field in edit))));
+  }
+
+  /** A date from the picker wins, and the words then stay. */
+  function takeTypedDate(): void {
+    const unsaved = drafts.only(latest.current.typed, drafts.unsavedFields(latest.current, task));
+    if (!readsDates || unsaved.text === undefined || "dueAt" in unsaved) return;
+    const read = typedDates.taskOf(unsaved.text);
+    if (read.dueAt) change(read);
   }
 
   async function saveNow(): Promise<string | undefined> {
@@ -70,6 +84,7 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
 
   /** One save at a time. Gives why something is still unsaved. */
   function save(): Promise<string | undefined> {
+    takeTypedDate();
     const problem = saving.current.then(saveNow);
     saving.current = problem;
     return problem;
@@ -82,7 +97,8 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
   });
 
   return {
-    values: drafts.valuesOf(draft, task),
+    values,
+    dateOffer: typedDates.offers[0],
     errors,
     hasUnsaved: drafts.unsavedFields(draft, task).length > 0,
     change,

@@ -12,8 +12,11 @@ import { reopenLineages } from "./completion";
 import { taskIsGone } from "./find-task";
 import { type Linked, linkTokens } from "./link-tokens";
 import { seedSortKeysInLists } from "./seed-sort-keys";
+import type { TaskOfLine } from "./typed-lines";
 import { positionOf } from "../lists/task-queries";
 import type { Outcome, Workspace } from "../workspace";
+
+export * from "./typed-lines";
 
 export type TaskInput = Pick<Task, "text"> & Partial<Pick<Task, "parentId" | "notes" | "dueAt" | "repeat">>;
 
@@ -44,15 +47,19 @@ export function addTask(
   });
 }
 
+const asWritten: TaskOfLine = (text) => ({ text });
+
 /**
  * One task for each pasted line, in the written order. All arrive, or none. Lines that are not nested start
- * with `start` unless they have its tokens, so that a filtered list shows them all.
+ * with `start` unless they have its tokens, so that a filtered list shows them all. `taskOf` reads the dates of
+ * lines that are not ticked.
  */
 export function addOutline(
   workspace: Workspace,
   pasted: string,
   parentId: string | null = null,
   start = "",
+  taskOf: TaskOfLine = asWritten,
 ): Promise<Outcome<Linked & { ids: string[] }>> {
   return workspace.change("Add tasks", async (change) => {
     const items = parseOutline(pasted);
@@ -60,14 +67,13 @@ export function addOutline(
     const baseDepth = await openParent(change, parentId);
     const times = workspace.creationTimes(items.length, change.now);
     const lineage: Task[] = [];
-    const tasks = items.map(({ text, depth, done, line }, index) => {
+    const tasks = items.map(({ text: written, depth, done, line }, index) => {
       const task = onLine(line, () => {
         checkDepth(baseDepth + depth);
-        return newTask(
-          change.newId(),
-          checkedText(depth === 1 ? withTokensOf(start, text) : text),
-          times[index] ?? change.now,
-        );
+        const { text, dueAt = null, repeat = null } = (done ? asWritten : taskOf)(written);
+        const title = checkedText(depth === 1 ? withTokensOf(start, text) : text);
+        const blank = newTask(change.newId(), title, times[index] ?? change.now);
+        return { ...blank, dueAt: checkedDue(dueAt), repeat: checkedRepeat(repeat) };
       });
       lineage.length = depth - 1;
       task.parentId = lineage.at(-1)?.id ?? parentId;

@@ -1,118 +1,165 @@
-import { findTokens } from "@/core/domain/text/tokens";
-import { ADVERB, type Parts, SECOND_HALF } from "./phrases";
+import { hasWords, LABEL, wordsIn } from "./mask";
+import type { Phrase, Terms } from "./phrases";
+import { ADVERB } from "./schedules";
+import { BARE_CLOCK } from "./times";
+import { IS_DAY_OF_MONTH, IS_WEEKDAY } from "./vocabulary";
+import {
+  CARRIES_ON,
+  HAPPENS_AT_A_TIME,
+  HAS_A_READING,
+  HAS_A_WEEKLY,
+  MAKES_A_STATEMENT,
+  MAKES_A_SUBJECT,
+  NAMES_A_DAY,
+  TAKES_A_DAY,
+  TAKES_A_NAME,
+  TAKES_A_PERSON,
+  VERBS,
+} from "./word-lists";
 
-/** Stand-ins, letter for letter, for text that is never read: quotations, and tokens and addresses. */
-const QUOTED = "\u0001";
-const LABEL = "\u0002";
+/** What a phrase does in its line: says when the task is due, belongs to the title, or could be either. */
+export type Role = "due" | "title" | "unclear";
 
-const QUOTATION = /(?<=^|[\s([])(?:["“„«`][^"“”»`]*["“”»`]?|['‘](?=\p{L}).*?(?:['’](?!\p{L})|$))/gu;
-const ADDRESS = /(?<=^|\s)(?:\S+:\/\/|www\.|mailto:|[^\s@]+@)\S+/gi;
-
-export function masked(text: string): string {
-  const withoutTokens = findTokens(text).reduce(
-    (rest, { start, end }) => rest.slice(0, start) + LABEL.repeat(end - start) + rest.slice(end),
-    text,
-  );
-  return withoutTokens
-    .replace(ADDRESS, (address) => LABEL.repeat(address.length))
-    .replace(QUOTATION, (quotation) => QUOTED.repeat(quotation.length));
+/** A phrase among the other words of a masked line. */
+interface Setting {
+  terms: Terms;
+  /** Whether the phrase is one term. Two side by side, as in "sun 1pm", vouch for each other. */
+  isLone: boolean;
+  before: string;
+  written: string;
+  /** It has no words if another phrase comes next, as in "tomorrow @home 3pm". */
+  after: string;
+  /** The words before it in lower case, and the last of those. */
+  earlier: string[];
+  previous: string;
+  titleHas(list: Set<string>): boolean;
 }
 
-const words = (list: string): Set<string> => new Set(list.split(/\s+/));
-
-/** After these, a date is what the task is about, and not when it is due. */
-const MAKES_A_SUBJECT = words(`a an the my our your his her their its that last past each every all any per one other
-  for from of about since until till to before after between through than as like into re regarding versus vs and or
-  not no is are was were be it's means says said dated called named titled expires expired ends ended starts opens
-  closes arrives arrived leaves departs due next this on by at`);
-/** Before a day's name, these make a feast or a label of it. */
-const NAMES_A_DAY = words(`good black cyber easter palm ash shrove maundy holy whit giving super taco casual blue
-  pancake bloody fat meatless with in version`);
-/** With nothing in between, the day is the object of these verbs. */
-const TAKES_A_DAY = words(`plan review watch rewatch read stream cancel confirm skip enjoy organise organize schedule
-  prepare block swap`);
-/** These can join the rest of a title on after its date. */
-const CARRIES_ON = words("about with for re regarding to at in if when before after because so via and then or");
-const VERBS_BEFORE_A_NAME = words("call ring phone text email e-mail message meet visit see ask tell pay with to");
-const ALSO_PLAIN_WORDS = /^(?:mon|thu|wed|sat|sun)$/i;
-/** "In 30 days" after one of these is how long something takes. */
-const FEAT = /^(?:learn|master|run|swim|lose|how|get fit|around)\b|\b(?:how to|life)\b/i;
-/** After these the date belongs to something said or asked: "Ask if she is free tomorrow". */
-const REPORTED = /\b(?:why|whether|if|what|how|who|is|are|was|saying|says|(?:note|say|them|him|her) that)\b[^,;:(]*$/i;
-/** Beside these, "at 12:45" is a place in a recording. */
-const RECORDING = /\b(?:video|clip|audio|track|recording|transcript|podcast|episode|timestamp)\b/i;
-/** With one of these in the title, "weekly" is a meeting, a paper or a price plan. */
-const HAS_A_WEEKLY = words(`the a team join attend host lead move reschedule cancel skip prepare prep subscribe renew
-  switch change make set choose compare try billed paid charged is are was why if whether`);
-const CHORES = words("water feed walk clean wash pay empty take call back charge mow hoover vacuum test descale");
-const COUNTS_TIMES = /^(?:once|twice|times|\d+x|bi|semi|half)$/;
-const IS_ADVERB = new RegExp(`^(?:${ADVERB})$`, "i");
-
-const wordsIn = (text: string): string[] => text.replaceAll(LABEL, "").split(/\s+/).filter(Boolean);
-const isCapitalised = (word = ""): boolean => /^\p{Lu}/u.test(word);
-const hasLetters = (text: string): boolean =>
-  /[\p{L}\p{N}\p{Extended_Pictographic}]/u.test(text) || text.includes(QUOTED);
-
-/** Whether a phrase, where it stands in the masked text, can only be saying when the task is due. */
-export function isUnmistakable(before: string, phrase: string, after: string, parts: Parts): boolean {
-  if (!hasLetters(before + after) || SECOND_HALF.test(after)) return false;
-  if (IS_ADVERB.test(parts.schedule ?? "") && !saysHowOften(before, phrase, after)) return false;
-  return standsApart(before, after, parts) && followsPlainly(before, phrase, parts) && isDateLike(before, after, parts);
-}
-
-/** "Water plants daily", but not "Read Publishers Weekly", "Move the design weekly" or "Take twice daily". */
-function saysHowOften(before: string, phrase: string, after: string): boolean {
+export function roleOf({ start, end, terms }: Phrase, line: string, all: readonly Phrase[]): Role {
+  const [before, after] = [line.slice(0, start), line.slice(end)];
+  const untilNextPhrase = line.slice(end, all.find((next) => next.start >= end)?.start);
   const earlier = wordsIn(before.toLowerCase());
-  const verb = earlier[0] ?? "";
-  // After its verb and object, a title can have an article: "Water the plants daily", "Pay the rent monthly".
-  const telling = CHORES.has(verb) ? earlier.filter((word) => word !== "the" && word !== "a") : earlier;
-  const isObject = earlier.length === 1 && TAKES_A_DAY.has(verb);
-  if (hasLetters(after) || isCapitalised(phrase) || isObject || COUNTS_TIMES.test(earlier.at(-1) ?? "")) return false;
-  return !telling.some((word) => HAS_A_WEEKLY.has(word));
+  const others = `${before} ${after}`.toLowerCase().split(/[^a-z]+/);
+  const setting: Setting = {
+    terms,
+    isLone: Object.keys(terms).length === 1,
+    before,
+    written: line.slice(start, end),
+    after: hasWords(untilNextPhrase) ? after : untilNextPhrase,
+    earlier,
+    // A token or an address in between is the object of whatever came before it.
+    previous: before.trimEnd().endsWith(LABEL) ? "" : (earlier.at(-1) ?? ""),
+    titleHas: (list) => others.some((word) => list.has(word)),
+  };
+  if ([isSubject, isName, isPlainWord, isMeasure, isAdjective].some((test) => test(setting))) return "title";
+  const isClear = !isInStatement(setting) && standsApart(setting) && isSurelyTime(setting, all.length > 1);
+  return isClear ? "due" : "unclear";
+}
+
+const IS_BARE_CLOCK = new RegExp(`^${BARE_CLOCK}$`);
+const IS_ADVERB = new RegExp(`^(?:${ADVERB}|\\S+ly|(?:on )?\\w+(?:days|ends))$`);
+
+const isCapitalised = (text = ""): boolean => /^\p{Lu}/u.test(text);
+
+/** "Notes from Monday", "Plan next week", "Essay on 9/11". */
+function isSubject({ terms: { day }, isLone, before, written, earlier, previous }: Setting): boolean {
+  const isLetter = /\p{Ll} A\s+$/u.test(before);
+  if (MAKES_A_SUBJECT.has(previous) && !isLetter) return true;
+  if (/^(?:essay|article|chapter|notes|focus)$/.test(previous) && /^on /i.test(written)) return true;
+  return isLone && day?.lead === "" && !/^in /.test(day.words) && earlier.length === 1 && TAKES_A_DAY.has(previous);
+}
+
+/** "Black Friday", "Watch Freaky Friday", "USA Today". In "Call Anna Friday" only Anna is a name. */
+function isName({ terms: { day, clock }, before, written, earlier, previous }: Setting): boolean {
+  if (clock || previous === "") return false;
+  if (day?.lead === "" && IS_WEEKDAY.test(day.words) && NAMES_A_DAY.has(previous)) return true;
+  const typed = wordsIn(before);
+  const hasOddCapital = /\b(?:To(?:day|morrow|night)|Every|Days?|Weeks?|Minutes|Hours|[A-Z][a-z]+ly)\b/.test(written);
+  const continuesName = isCapitalised(typed.at(-1)) && isCapitalised(written) && !/[,:]$/.test(previous);
+  if (TAKES_A_NAME.has(earlier[0] ?? "")) {
+    return hasOddCapital || (continuesName && typed.length > 1 && !/\d/.test(written));
+  }
+  return continuesName && hasOddCapital && !typed.every(isCapitalised);
+}
+
+/** "Get some sun", "Text Thu", "Came 2nd", "Order plywood 3/4", "Print in 3d". */
+function isPlainWord({ terms: { day, endOfDay }, isLone, written, after, previous }: Setting): boolean {
+  if (!isLone) return false;
+  if (!day) return endOfDay !== undefined && written === "cob";
+  const { lead, words } = day;
+  const [, top, bottom] = /^(\d+)\/(\d+)$/.exec(words)?.map(Number) ?? [];
+  if (top !== undefined && bottom !== undefined) {
+    const isFraction = (top < bottom && [2, 3, 4, 8, 16].includes(bottom)) || words === "24/7";
+    return lead === "" || (isFraction && /^(?:on|by)$/.test(lead));
+  }
+  if (lead !== "") return false;
+  if (/^(?:mon|wed|thu|sat)$/.test(words)) {
+    const opensTitle = previous === "" && /^ \w+ \w+$/.test(after);
+    return written === "SAT" || TAKES_A_PERSON.has(previous) || opensTitle;
+  }
+  return /^(?:sun\.?|in [23]d|yesterday|.* ago)$/.test(words) || IS_DAY_OF_MONTH.test(words);
+}
+
+/** After one of these, "in 30 days" is how long something takes. */
+const FEAT =
+  /^\s*(?:learn|master|lose|solve|get fit|(?:run|swim|row|walk|cycle|ride|do) (?:\d\w*|a mile|a marathon))\b|\b(?:how to|life|\d+km?)\b/i;
+
+/** "Run 5k in 25 minutes", "Sell at 12.50", "Clip video at 1:30". */
+function isMeasure({ terms: { clock }, isLone, before, written, titleHas }: Setting): boolean {
+  if (!isLone) return false;
+  return clock ? !/[a-z]/.test(clock.words) && titleHas(HAS_A_READING) : /^in /i.test(written) && FEAT.test(before);
+}
+
+/** "Write weekly report" and "Move the design weekly", but not "Water the plants weekly". */
+function isAdjective(setting: Setting): boolean {
+  const { terms, isLone, before, earlier, previous } = setting;
+  if (!isLone || !IS_ADVERB.test((terms.schedule ?? terms.unsupported)?.words ?? "")) return false;
+  if (earlier.length === 0) return !/^\s*[:,–—-]/.test(setting.after);
+  const isObject =
+    (earlier.length === 1 && TAKES_A_DAY.has(previous) && previous !== "read") || /\bfor the \w+ $/i.test(before);
+  return isObject || !standsApart(setting) || earlier.some((word) => HAS_A_WEEKLY.has(word));
+}
+
+/** In "Ask if she is free tomorrow" and "Ordered on Monday", the date belongs to something said or done. */
+function isInStatement({ before }: Setting): boolean {
+  const clause =
+    before
+      .toLowerCase()
+      .replaceAll("’", "'")
+      .split(/[,;:(]| [-–] /)
+      .at(-1) ?? "";
+  const isTold = /^\s*[a-z]{2,}[^e\s]ed\b|\b(?:note|say|them|him|her) that \S/.test(clause);
+  return isTold || wordsIn(clause).some((word) => MAKES_A_STATEMENT.has(word));
 }
 
 /** A date closes a title, opens it, or is followed by a word such as "with". Before a noun it describes the noun. */
-function standsApart(before: string, after: string, { schedule, lead, day = "", time }: Parts): boolean {
-  const [next = ""] = wordsIn(after);
-  if (!hasLetters(after)) return true;
-  if (hasLetters(before)) return /^[,;:.)–—-]/.test(next) || CARRIES_ON.has(next);
-  if (/^[,:–—-]$/.test(next)) return !/^, (?:and )?tomorrow/i.test(after);
-  if (/^(?:is|was|and|or|of)$/.test(next)) return false;
-  const hasClock = /\d/.test(time ?? "");
-  return (hasClock && day !== "") || (!isCapitalised(next) && (!!schedule || !!lead || /^to(day|morrow)$/i.test(day)));
+function standsApart({ terms, before, after, earlier, previous }: Setting): boolean {
+  if (!hasWords(after)) return true;
+  const [next = "", ...later] = wordsIn(after);
+  const lowered = next.toLowerCase();
+  if (/^[,;:.!?()–—-]/.test(next)) return true;
+  if (/^(?:is|was|of)$/.test(lowered)) return false;
+  const { day, schedule, clock, delay } = terms;
+  const endsInNumber = Object.values(terms).at(-1) === clock && IS_BARE_CLOCK.test(clock?.words ?? "");
+  const isFull = (day ?? schedule) !== undefined && clock !== undefined && !endsInNumber;
+  if (hasWords(before)) {
+    const awaitsObject = earlier.length === 1 && (VERBS.has(previous) || TAKES_A_DAY.has(previous));
+    return CARRIES_ON.has(lowered) || (isFull && !awaitsObject);
+  }
+  if (isFull || (VERBS.has(lowered) && later.length > 0)) return true;
+  const isAdverbial = !!(schedule ?? delay) || !!day?.lead || /^(?:to|tm)/.test(day?.words ?? "");
+  return isAdverbial && !isCapitalised(next) && !/^(?:and|or)$/.test(next);
 }
 
-function followsPlainly(before: string, phrase: string, { schedule, lead, day, time }: Parts): boolean {
-  const earlier = wordsIn(before);
-  const previous = earlier.at(-1) ?? "";
-  const lowered = previous.toLowerCase();
-  if (/^[-–&/]$/.test(previous) && /\d(?:[ap]m)?$|day$/i.test(earlier.at(-2) ?? "")) return false;
-  // "Turn the heating on tomorrow" and "Check on Friday's order" end in words that elsewhere make a subject.
-  const isParticle = /^(?:on|by)$/.test(lowered) && (!!schedule || !!lead || /^(?:in|at) /i.test(phrase));
-  if (MAKES_A_SUBJECT.has(lowered) && !isParticle) return false;
-  const isTitleCase = /^(?:Every|(?:The )?Day|Next) (?!\p{Lu}\w+day)\p{Lu}\p{Ll}/u.test(phrase) && previous !== "";
-  if (isTitleCase || REPORTED.test(before)) return false;
-  if (schedule) return true;
-  if (lead || !day || /\d/.test(time ?? "")) return true;
-  // A token or an address in between is the verb's object, and "Hand it in tomorrow" ends in a particle.
-  const hasObject = before.trimEnd().endsWith(LABEL) || (lowered === "in" && /^to/i.test(day));
-  if (!hasObject && (NAMES_A_DAY.has(lowered) || (TAKES_A_DAY.has(lowered) && earlier.length === 1))) return false;
-  // "Freaky Friday" and "USA Today" are names. In "Call Anna Friday" only Anna is one.
-  const continuesName = earlier.length > 1 && isCapitalised(previous) && isCapitalised(phrase) && !/\d/.test(day);
-  const followsPerson = !/^to/i.test(day) && VERBS_BEFORE_A_NAME.has(earlier.at(-2)?.toLowerCase() ?? "");
-  return !continuesName || followsPerson || /[,:]$/.test(previous);
-}
-
-function isDateLike(before: string, after: string, { schedule, lead, day = "", time, delay }: Parts): boolean {
-  if (schedule) return true;
-  if (/^in \w+ \p{Lu}\p{Ll}/u.test(delay ?? day)) return false;
-  if (!day && /\d$/.test(time ?? "")) return !RECORDING.test(before + after);
-  if (delay || /^in /i.test(day)) return !FEAT.test(before.trim()) && !(delay && /\d/.test(before));
-  if (/^(?:mon|wed|thu)$/.test(day) && wordsIn(before).length > 1) return true;
-  if (ALSO_PLAIN_WORDS.test(day)) return /\d/.test(time ?? "") || (!!lead && !/^by/i.test(lead));
-  if (/end of/i.test(day)) return !!lead;
-  const [, top, bottom] = /^(\d+)\/(\d+)$/.exec(day)?.map(Number) ?? [];
-  if (top === undefined || bottom === undefined) return true;
-  const isFraction = (top < bottom && [2, 3, 4, 8, 16].includes(bottom)) || day === "24/7";
-  return /\d/.test(time ?? "") || (!!lead && !isFraction);
+/** "3pm" is always a time. "At 4", "3:16", "9-5pm" and "in the morning" need more to go on. */
+function isSurelyTime({ terms, isLone, titleHas }: Setting, hasOtherPhrases: boolean): boolean {
+  const { clock, clockRange, partOfDay } = terms;
+  if (isLone && partOfDay) return hasOtherPhrases;
+  if (titleHas(HAPPENS_AT_A_TIME)) return true;
+  if (isLone && clockRange) return hasOtherPhrases;
+  if (!clock || /[ap]\.?m|clock|past/.test(clock.words)) return true;
+  if (/^(?:1[3-9]|2[0-3]):[0-5][05]$/.test(clock.words)) return true;
+  // "Study John 3:16 tomorrow" opens with a verse.
+  if (clock.lead === "") return !isLone && (Object.values(terms)[0] !== clock || /^0|[05a-z]$/.test(clock.words));
+  return !isLone || hasOtherPhrases || /:|noon|mid/.test(clock.words);
 }

@@ -1,74 +1,133 @@
-// The shapes of phrase that quick-add reads. chrono-node alone finds a date in "the 3rd bedroom" and "sun cream",
-// so it is only ever given text that has one of these shapes.
+// Finds whatever looks like a date. chrono-node alone finds one in "the 3rd bedroom" and "sun cream", so it is only
+// ever given words that matched here.
 
-const either = (...patterns: string[]): string => `(?:${patterns.join("|")})`;
+import { DAY } from "./days";
+import { SCHEDULE, UNSUPPORTED_SCHEDULE, WEEKDAYS } from "./schedules";
+import { BARE_CLOCK, CLOCK, CLOCK_RANGE, DELAY } from "./times";
+import { AMOUNT, either, NEXT, NUMBER, STREET_ADDRESS, TOMORROW, UNIT } from "./vocabulary";
 
-export const NUMBER_WORDS = "one two three four five six seven eight nine ten eleven twelve".split(" ");
-export const ORDINAL_WORDS = "first second third fourth fifth".split(" ");
+export interface TextRange {
+  start: number;
+  end: number;
+}
 
-export const WEEKDAY = either("(?:mon|tues|wednes|thurs|fri|satur|sun)day", "mon|tues?|wed|thu(?:rs?)?|fri|sat|sun");
-const MONTH = either(
-  "january|february|march|april|may|june|july|august|september|october|november|december",
-  "jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec",
-);
-const NUMBER = either("\\d{1,3}", ...NUMBER_WORDS);
-const NTH = "\\d{1,2}(?:st|nd|rd|th)";
-const DAY_NUMBER = either(NTH, "\\d{1,2}");
-const DAY_OF_YEAR = either(`(?:the (?=${NTH}))?${DAY_NUMBER} (?:of )?${MONTH}`, `${MONTH} ${DAY_NUMBER}`);
+export type TermKind =
+  | "day"
+  | "clock"
+  | "clockRange"
+  | "partOfDay"
+  | "endOfDay"
+  | "delay"
+  | "schedule"
+  | "unsupported"
+  | "until"
+  | "length"
+  | "except"
+  | "afterCompletion";
 
-const DAY = either(
-  "(?:the )?day after tomorrow|today|tonight|tomorrow|tmrw?",
-  `(?:${WEEKDAY},? )?${DAY_OF_YEAR}(?:,? \\d{4})?`,
-  `${WEEKDAY} next week|next week (?:on )?${WEEKDAY}`,
-  `(?:this |next )?${WEEKDAY}`,
-  "(?:the )?end of (?:the )?month|this weekend|next week|next month|this (?=morning|afternoon|evening)[a-z]+",
-  `in (?:${NUMBER}|a) (?:day|week|month|year)s?`,
-  "\\d{4}-\\d\\d-\\d\\d|\\d{1,2}/\\d{1,2}(?:/\\d{4}|/\\d\\d)?|\\d{1,2}\\.\\d{1,2}\\.\\d{4}",
-);
+/** One fact about when: "by friday", "at 3pm", "every week". Its lead and words are in lower case. */
+export interface Term extends TextRange {
+  kind: TermKind;
+  /** The preposition, if any. */
+  lead: string;
+  words: string;
+}
 
-const TWELVE_HOUR = "\\d{1,2}(?:[:.]\\d\\d)? ?(?:[ap]m|[ap]\\.m\\.)";
-const AT = either("at ", "by ", "@ ?");
-const CLOCK = either(TWELVE_HOUR, "\\d{1,2}:\\d\\d", "noon|midday");
-const TIME_BESIDE_DAY = either(`${AT}?${CLOCK}`, "(?:in the )?(?:morning|afternoon|evening)|night");
-const LEAD = either("due on ", "due by ", "due ", "on ", "by ");
+export type Terms = Partial<Record<TermKind, Term>>;
 
-const WEEKDAYS = `${WEEKDAY}(?:(?:,? and |, ?| & |/| )${WEEKDAY}){0,6}`;
-const PLACE = either(NTH, ...ORDINAL_WORDS, "last");
-const OF_MONTH = "(?: of (?:the|each|every) month)";
-const PLACE_IN_MONTH = either(`${PLACE} (?:${WEEKDAY}|weekday|workday)`, "(?:first|last) day", NTH);
-export const ADVERB = "daily|weekly|fortnightly|monthly|quarterly|yearly|annually";
-const SCHEDULE = either(
-  ADVERB,
-  `every (?:other |${NUMBER} )?weeks? on ${WEEKDAYS}`,
-  `every (?:other |${NUMBER} )?months? on (?:the )?${PLACE_IN_MONTH}`,
-  `every (?:year on )?${DAY_OF_YEAR}`,
-  `every (?:other |${NUMBER} |(?:${NTH}|second|third) (?=day(?! of)|week\\b|month))?(?:day|week|month|year)s?`,
-  `every ${PLACE_IN_MONTH}${OF_MONTH}?`,
-  `(?:on the )?${PLACE_IN_MONTH} of every month`,
-  `every (?:other )?${WEEKDAYS}`,
-  "every (?:weekday|workday|weekend|fortnight|quarter|morning|afternoon|evening|night)",
-);
+/** Terms that stand side by side, each of another kind. */
+export interface Phrase extends TextRange {
+  terms: Terms;
+}
 
-const START = String.raw`(?<=^|[\s(])`;
+interface TermForm {
+  kind: TermKind;
+  pattern: RegExp;
+  /** Elsewhere these are ordinary words: they count only straight after another term, or later than a schedule. */
+  follows?: "term" | "schedule";
+}
+
 /** No letter, possessive, unit or further part of a number may follow. */
-const END = String.raw`(?=$|[\s)]|[,.:;!?](?:$|\s))`;
+const END = String.raw`(?=$|[\s)]|[,.:;!?]+(?:$|[\s)])|,(?=[a-z])|(?<=[a-z]),)`;
 
-/** Longer shapes come first. Named groups give the parts. */
-export const PHRASES = [
-  `(?<schedule>${SCHEDULE})(?<afterCompletion> after (?:completion|completing|done))?(?: (?<time>${TIME_BESIDE_DAY}))?` +
-    `(?: (?:starting|from) (?:on )?(?<day>${DAY}))?(?: until (?<until>${DAY})| (?:for )?(?<count>\\d{1,3}) times)?`,
-  `(?<time>${AT}?${CLOCK}),? (?<lead>on )?(?<day>${DAY})`,
-  `(?<lead>${LEAD})?(?<day>${DAY})(?:,? (?<time>${TIME_BESIDE_DAY}))?`,
-  `(?<delay>in (?:${NUMBER}|an|half an) (?:hours?|minutes?|mins?))`,
-  `(?<time>${AT}${CLOCK}|${TWELVE_HOUR})`,
-].map((pattern) => new RegExp(`${START}${pattern}${END}`, "giu"));
+function form(kind: TermKind, lead: string, words: string, follows?: TermForm["follows"]): TermForm {
+  const filler = kind === "clock" ? "(?:-?ish| ish| sharp)?" : "";
+  const source = `(${lead})(${words})${filler}${END}`.replaceAll(" ", String.raw`(?:\s{1,3})`);
+  return { kind, pattern: new RegExp(source, "iy"), follows };
+}
 
-/** What follows the first half of a range or a choice, as in "Monday to Friday" and "3pm or 4pm". */
-export const SECOND_HALF = new RegExp(
-  `^,? ?(?:to|through|till|until|and|or|[-–&]) ?(?:${DAY}|\\d+(?:st|nd|rd|th|[ap]m)?|the ${NTH})\\b`,
-  "i",
-);
+const DUE = "(?:due:? (?:on |by )?|deadline:? |by |(?:on or )?before |no later than )";
+// Nobody says "on tomorrow": in "Turn the heating on tomorrow" the word belongs to the title.
+const ON = `on (?!to|${TOMORROW}|this |${NEXT} (?:week|month|year)|in |the day)`;
+const AT = "(?:(?:due |starting )?(?:at|by) (?:about |around )?|around |@ ?)";
 
-export type Parts = Partial<
-  Record<"schedule" | "afterCompletion" | "lead" | "day" | "time" | "delay" | "until" | "count", string>
->;
+const TERM_FORMS = [
+  form("unsupported", "", UNSUPPORTED_SCHEDULE),
+  form("schedule", "", SCHEDULE),
+  form("day", `${either(DUE, ON, "(?:starting|beginning) (?:on |from )?", "some ?time ")}?`, DAY),
+  form("day", "(?:from|starts) (?:on )?", DAY, "schedule"),
+  form("until", "(?:until|till?|through|ending|ends) (?:on )?", DAY, "schedule"),
+  form("length", "", `for (?:the next )?${AMOUNT} ${UNIT}s?|(?:for )?${NUMBER} times`, "schedule"),
+  form("except", "(?:except|but not|but|excluding|apart from) (?:on |for )?", WEEKDAYS, "schedule"),
+  form("afterCompletion", "after ", "completion|completing|done", "schedule"),
+  form("delay", "(?:due )?(?:in|within) ", DELAY),
+  form("clockRange", "", CLOCK_RANGE),
+  form("clock", `(?:${AT}|due )?`, CLOCK),
+  form("clock", AT, `(?!${STREET_ADDRESS})${BARE_CLOCK}`),
+  form("clock", "(?:before|after|from|about) ", CLOCK, "term"),
+  // After a weekday a bare number could be the day of the month.
+  form("clock", "", `\\d\\d?\\.\\d\\d|(?<=(?:today|${TOMORROW}|night|morning|evening) )${BARE_CLOCK}`, "term"),
+  form("partOfDay", "", "morning|afternoon|evening|night|nite|lunchtime|am|pm", "term"),
+  form(
+    "partOfDay",
+    "",
+    "(?:first thing )?in the morning|in the (?:afternoon|evening)|at (?:night|lunchtime)|first thing",
+  ),
+  form("endOfDay", `(?:${DUE}|at )?`, "(?:the )?end of (?:the )?day|eod|cob|close of business"),
+];
+
+/** A verb that owns the preposition after it: "Stop by tomorrow". */
+const PARTICLE =
+  /(?<=\b(?:stop|drop|swing|come|pop|pass|go) )by |(?<=\b(?:log|carry|(?:turn|switch|put) (?:it|them|the \w{1,20})) )on /iy;
+
+export function findPhrases(text: string): Phrase[] {
+  const phrases: Phrase[] = [];
+  const words = /[^\s(,]+/g;
+  for (let word = words.exec(text); word; word = words.exec(text)) {
+    const last = phrases.at(-1);
+    const adjoining = last && /^,?\s*(?:[-–] )?$/.test(text.slice(last.end, word.index)) ? last : undefined;
+    const hasSchedule = phrases.some(({ terms }) => terms.schedule ?? terms.unsupported);
+    const term = longestTermAt(text, word.index, { term: adjoining !== undefined, schedule: hasSchedule });
+    if (!term) continue;
+    if (adjoining && !adjoining.terms[term.kind]) {
+      adjoining.terms[term.kind] = term;
+      adjoining.end = term.end;
+    } else {
+      phrases.push({ start: term.start, end: term.end, terms: { [term.kind]: term } });
+    }
+    words.lastIndex = term.end;
+  }
+  return phrases;
+}
+
+function longestTermAt(text: string, start: number, isAfter: Record<"term" | "schedule", boolean>): Term | undefined {
+  PARTICLE.lastIndex = start;
+  if (PARTICLE.test(text)) return undefined;
+  let longest: Term | undefined;
+  for (const { kind, pattern, follows } of TERM_FORMS) {
+    if (follows && !isAfter[follows]) continue;
+    pattern.lastIndex = start;
+    const match = pattern.exec(text);
+    if (!match || pattern.lastIndex <= (longest?.end ?? start)) continue;
+    const [, lead = "", words = ""] = match.map((part) => part.toLowerCase().replace(/\s+/g, " ").trim());
+    longest = { kind, lead, words, start, end: pattern.lastIndex };
+  }
+  return longest;
+}
+
+/** Null if two phrases give the same kind of fact, as in "monday or tuesday". */
+export function mergedTerms(phrases: readonly Phrase[]): Terms | null {
+  const all = phrases.flatMap(({ terms }) => Object.entries(terms));
+  const merged: Terms = Object.fromEntries(all);
+  return Object.keys(merged).length === all.length ? merged : null;
+}

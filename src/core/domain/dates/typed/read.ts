@@ -1,57 +1,98 @@
 import { MAX_TEXT } from "@/core/domain/records/task-input";
-import { isUnmistakable, masked } from "./context";
-import { type Parts, PHRASES } from "./phrases";
-import { type Circumstances, resolve, type When } from "./resolve";
+import { dayOf, parseDue } from "../due";
+import { roleOf } from "./context";
+import { saysMore } from "./leftovers";
+import { hasWords, masked } from "./mask";
+import { findPhrases, mergedTerms, type Phrase, type Terms, type TextRange } from "./phrases";
+import { type Circumstances, isStartOfRepeat, resolve, type When } from "./resolve";
+
+/** What a person can say to a reading: keep the words as text, or take the other half of the day. */
+export type DateChoice = "text" | "otherHalf";
 
 export interface TypedDate extends When {
-  /** Where the phrase is in the typed text. */
-  start: number;
-  end: number;
-  /** The text without the phrase. It is never empty. */
-  title: string;
+  /** Where the line says it. */
+  ranges: TextRange[];
+  /** The same clock time in the other half of the day, if the line leaves that open and it is still to come. */
+  otherHalf: When["dueAt"] | null;
 }
 
-interface Candidate {
-  start: number;
-  end: number;
-  parts: Parts;
+export interface TypedLine {
+  /** What to save. With a date, the text is the line without the words that gave it. */
+  task: { text: string } & Partial<When>;
+  date: TypedDate | null;
+  /** The line is left whole because it asks for a repeat that no rule can hold. */
+  hasUnsupportedRepeat: boolean;
 }
 
-/** The due date or repeat that a line of quick-add spells out. Eating a word is worse than missing a date. */
-export function readTypedDate(text: string, circumstances: Circumstances): TypedDate | null {
-  if (text.length > 2 * MAX_TEXT) return null;
-  const plain = masked(text);
-  for (const { start, end, parts } of candidatesIn(plain)) {
-    if (!isUnmistakable(plain.slice(0, start), plain.slice(start, end), plain.slice(end), parts)) continue;
-    const lowered = Object.entries(parts).map(([name, part]) => [name, part?.toLowerCase()]);
-    const when = resolve(Object.fromEntries(lowered) as Parts, circumstances);
-    if (when) return { ...when, start, end, title: joined(text.slice(0, start), text.slice(end)) };
-  }
-  return null;
+/** "Minutes 3 March" or "starting 3 March", typed on the 10th, names a day just gone and not one in a year's time. */
+const RECENT_DAYS = 60;
+const COMES_EACH_YEAR = /\b(?:birthday|bday|anniversary|renew)/i;
+const HALF_A_YEAR = 182;
+
+/** The task that a typed line describes. It reads all of what the line says about when, or none of it. */
+export function readTypedLine(text: string, circumstances: Circumstances, choice?: DateChoice): TypedLine {
+  const whole: TypedLine = { task: { text }, date: null, hasUnsupportedRepeat: false };
+  if (choice === "text" || text.length > 2 * MAX_TEXT) return whole;
+  const line = masked(text);
+  const phrases = findPhrases(line).map((phrase, _, all) => ({ ...phrase, role: roleOf(phrase, line, all) }));
+  const due = phrases.filter(({ role }) => role === "due");
+  if (due.length === 0 || !hasWords(without(line, due))) return whole;
+
+  const title = without(text, due.flatMap(rangesToCut));
+  const terms = mergedTerms(due);
+  const readings = terms && !saysMore(line, phrases, terms) ? readingsOf(terms, title, circumstances) : [];
+  const [when, other] = choice === "otherHalf" ? readings.reverse() : readings;
+  if (!when)
+    return { ...whole, hasUnsupportedRepeat: due.some((each) => each.terms.schedule ?? each.terms.unsupported) };
+  const ranges = due.map(({ start, end }) => ({ start, end }));
+  return { ...whole, task: { text: title, ...when }, date: { ...when, ranges, otherHalf: other?.dueAt ?? null } };
 }
 
-/** Last first. A piece of a longer phrase is no candidate: if the whole is not read, nor is its time alone. */
-function candidatesIn(text: string): Candidate[] {
-  const all = PHRASES.flatMap((pattern) =>
-    matchesOf(pattern, text).map(({ 0: phrase, index: start, groups }): Candidate => {
-      const parts: Parts = { ...groups };
-      // Nobody says "on tomorrow": in "Turn the heating on tomorrow" the word belongs to the title.
-      const keepsOn =
-        /^on /i.test(phrase) && /^(?:to|tm|this |next week$|next month|in |the day)/i.test(parts.day ?? "");
-      return { start: keepsOn ? start + "on ".length : start, end: start + phrase.length, parts };
-    }),
-  );
-  const longestFirst = all.sort((a, b) => b.end - b.start - (a.end - a.start));
-  return longestFirst
-    .filter((one, index) => !longestFirst.slice(0, index).some(({ start, end }) => start < one.end && one.start < end))
-    .sort((a, b) => b.start - a.start);
+function readingsOf(terms: Terms, title: string, circumstances: Circumstances): When[] {
+  const isBare = terms.day?.lead === "" && Object.keys(terms).length === 1 && !COMES_EACH_YEAR.test(title);
+  const daysBack = isBare || isStartOfRepeat(terms) ? RECENT_DAYS : 0;
+  const readings = resolve(terms, title, circumstances, daysBack);
+  return readings.filter(({ dueAt }) => dayOf(parseDue(dueAt)) >= dayOf(circumstances.now));
 }
 
-/** Not `matchAll`, which drops named groups on Hermes. */
-function matchesOf(pattern: RegExp, text: string): RegExpExecArray[] {
-  const matches = [];
-  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
-  return matches;
+/**
+ * Reads text that is known to be a date, such as a cell of Todoist's export, if it understands all of it.
+ * The day may be past, and one with no year is the nearest.
+ */
+export function readDateText(text: string, circumstances: Circumstances): When | null {
+  if (text.length > MAX_TEXT) return null;
+  const line = spelledOut(text.trim().toLowerCase());
+  const phrases = findPhrases(line);
+  const terms = phrases.length > 0 && !hasWords(without(line, phrases)) ? mergedTerms(phrases) : null;
+  return (terms && resolve(terms, "", circumstances, HALF_A_YEAR)[0]) ?? null;
+}
+
+export function readTypedDate(text: string, circumstances: Circumstances): (When & { title: string }) | null {
+  const { task, date } = readTypedLine(text, circumstances);
+  return date && { ...date, title: task.text };
+}
+
+/** Todoist's shorthand, which in a title would be ordinary words. */
+function spelledOut(text: string): string {
+  return text
+    .replace(/^ev(?:ery)?\b ?(!?) ?/, "every$1 ")
+    .replace(/^after /, "every! ")
+    .replace(/^tod\b/, "today")
+    .replace(/^tom\b/, "tomorrow")
+    .replace(/^every!? [\d, ]*\d(?=$| at | start| from | until )/, (days) => days.replace(/\d+/g, "$&th"));
+}
+
+/** A task has no end time, so "2-3pm" stays in the title. */
+function rangesToCut({ start, end, terms: { clockRange } }: Phrase): TextRange[] {
+  if (!clockRange) return [{ start, end }];
+  return [
+    { start, end: clockRange.start },
+    { start: clockRange.end, end },
+  ].filter((range) => range.start < range.end);
+}
+
+function without(text: string, ranges: readonly TextRange[]): string {
+  return ranges.reduceRight((rest, { start, end }) => joined(rest.slice(0, start), rest.slice(end)), text);
 }
 
 /** Closes the gap, and drops the punctuation that only set the phrase off. */

@@ -1,22 +1,26 @@
-import { casual, GB } from "chrono-node/en";
-import { lastDayOfMonth } from "date-fns/lastDayOfMonth";
-import { nextDay } from "date-fns/nextDay";
-import { startOfMinute } from "date-fns/startOfMinute";
-
-import { dayOf, parseDue, shiftDay } from "../due";
 import type { Due, Instant, Repeat } from "@/core/domain/records/records";
+import { dayOf, onDay, parseDue, shiftDay } from "../due";
+import { anchored, daysThrough } from "../repeat/days";
 import { firstDayOf } from "../repeat/occurrences";
-import { formatRule } from "../repeat/rule";
-import type { WeekStart } from "@/core/domain/records/settings";
-import { MORNING_HOUR } from "../snooze";
-import { type Parts, WEEKDAY } from "./phrases";
-import { ruleOf } from "./schedule";
+import { formatRule, namesItsDays, type Rule } from "../repeat/rule";
+import { addPeriod, type DateConventions, dayFrom } from "./days";
+import type { Term, Terms } from "./phrases";
+import { ruleFrom } from "./schedules";
+import {
+  DAY_MINUTES,
+  delayFrom,
+  likelierFirst,
+  partOfDayIn,
+  timeInPartOfDay,
+  timesAtStartOf,
+  timesOnClock,
+} from "./times";
+import { IS_WEEKDAY, numberIn, periodIn } from "./vocabulary";
 
-export interface Circumstances {
+export interface Circumstances extends DateConventions {
   now: Instant;
-  /** Whether 4/5 is the 4th of May. */
-  dayFirst: boolean;
-  weekStart: WeekStart;
+  /** The due date of a task that is being edited. A typed time keeps its day, and a typed day keeps its time. */
+  currentDue?: Due | null;
 }
 
 export interface When {
@@ -24,78 +28,121 @@ export interface When {
   repeat: Repeat | null;
 }
 
-const HOURS_OF_THE_DAY: Record<string, number> = { morning: MORNING_HOUR, afternoon: 15, evening: 18, night: 20 };
-const PART_OF_DAY = /morning|afternoon|evening|night/;
-/** "Minutes 3 March", typed on the 10th, names a day just gone and not one in a year's time. */
-const RECENT_DAYS = 60;
+export const isStartOfRepeat = ({ day, schedule }: Terms): boolean =>
+  schedule !== undefined && /^(?:start|beginning|from)/.test(day?.lead ?? "");
 
-/** What a phrase's lower-case parts mean. Null for a day or time that does not exist, or a day that is past. */
-export function resolve(parts: Parts, circumstances: Circumstances): When | null {
-  const { now } = circumstances;
+/**
+ * What the terms can mean, the likelier first: two readings if the clock does not say which half of the day, and none
+ * for a day, time or repeat that does not exist. A date with no year may lie up to `daysBack` in the past.
+ */
+export function resolve(terms: Terms, title: string, circumstances: Circumstances, daysBack: number): When[] {
+  const { now, currentDue } = circumstances;
+  if (terms.unsupported) return [];
+  if (terms.delay) {
+    const delay = Object.keys(terms).length === 1 ? delayFrom(terms.delay.words) : null;
+    return delay === null ? [] : [{ dueAt: new Date(now + delay - (now % 60_000)).toISOString(), repeat: null }];
+  }
   const today = dayOf(now);
-  if (parts.delay) {
-    const at = casual.parseDate(parts.delay, new Date(now));
-    return at && { dueAt: startOfMinute(at).toISOString(), repeat: null };
-  }
-  const day = parts.day ? dayFrom(parts.day, circumstances) : today;
-  const minutes = minutesFrom(parts);
-  if (day === null || day < today || Number.isNaN(minutes)) return null;
+  const currentDay = currentDue ? dayOf(parseDue(currentDue)) : today;
+  const day = terms.day ? dayOfTerm(terms.day, circumstances, shiftDay(today, -daysBack)) : undefined;
+  if (day === null) return [];
+  const onDate = day ?? (currentDay > today ? currentDay : undefined);
 
-  const dueOn = (date: string): Due => {
-    const due = parseDue(date);
-    due.setHours(0, minutes ?? 0);
-    return minutes === null ? date : due.toISOString();
-  };
-  const hasPassed = minutes !== null && Date.parse(dueOn(day)) <= now;
-  if (parts.schedule) {
-    const rule = ruleOf(parts.schedule);
-    const until = parts.until ? dayFrom(parts.until, circumstances) : null;
-    if (!rule || (parts.until && !until)) return null;
-    const bounded = { ...rule, until, count: Number(parts.count) || null };
-    const first = firstDayOf(bounded, hasPassed ? shiftDay(day, 1) : day);
-    const from = parts.afterCompletion ? "completion" : "due";
-    return first === null ? null : { dueAt: dueOn(first), repeat: { rule: formatRule(bounded), from } };
-  }
+  const times = timesOf(terms, title, (time) => !onDate && !terms.schedule && hasPassed(today, time, now));
+  const readings = times.flatMap(
+    (time) => (terms.schedule ? repeating : once)(terms, onDate, time, circumstances) ?? [],
+  );
+  const ahead = readings.filter(({ dueAt }) => parseDue(dueAt).getTime() > now);
+  return ahead.length > 0 ? ahead : readings.slice(0, 1);
+}
 
-  const isUndatedLabel = !parts.lead && !parts.time && /^(?!in )(?!.*\d{4}).*\d/.test(parts.day ?? "");
-  if (isUndatedLabel && day > shiftDay(today, 365 - RECENT_DAYS)) return null;
-  if (!hasPassed) return { dueAt: dueOn(day), repeat: null };
-  if (!parts.day) return { dueAt: dueOn(shiftDay(day, 1)), repeat: null };
-  if (new RegExp(`^${WEEKDAY}$`).test(parts.day)) return { dueAt: dueOn(shiftDay(day, 7)), repeat: null };
+function dayOfTerm({ words }: Term, circumstances: Circumstances, yearFrom: string): string | null {
+  return dayFrom(words, { ...circumstances, today: dayOf(circumstances.now), yearFrom });
+}
+
+/** Null stands for no time of day. */
+function timesOf(terms: Terms, title: string, isGone: (time: number) => boolean): (number | null)[] {
+  const { clock, clockRange, partOfDay, day, schedule } = terms;
+  const part = partOfDayIn(`${partOfDay?.words} ${day?.words} ${schedule?.words}`);
+  if (clock && clockRange) return [];
+  const times = clock ? timesOnClock(clock.words) : clockRange && timesAtStartOf(clockRange.words);
+  if (!times) return [part ?? null];
+  const [early, late] = times;
+  if (early === undefined) return [];
+  if (part !== undefined) return [timeInPartOfDay([early, late ?? early], part)];
+  return late === undefined ? times : likelierFirst([early, late], title, isGone);
+}
+
+function dueOn(day: string, time: number | null): Due {
+  if (time === null) return day;
+  const date = parseDue(day);
+  date.setHours(0, time);
+  return date.toISOString();
+}
+
+function hasPassed(day: string, time: number | null, now: Instant): boolean {
+  return time !== null && parseDue(dueOn(day, time)).getTime() <= now;
+}
+
+function once(terms: Terms, day: string | undefined, time: number | null, circumstances: Circumstances): When | null {
+  if (terms.until ?? terms.length ?? terms.except ?? terms.afterCompletion) return null;
+  return { dueAt: nextDue(terms, day ?? dayOf(circumstances.now), time, circumstances), repeat: null };
+}
+
+function nextDue(terms: Terms, day: string, time: number | null, { now, currentDue = null }: Circumstances): Due {
+  if (time === null) return terms.endOfDay ? day : onDay(currentDue, day);
+  if (!hasPassed(day, time, now)) return dueOn(day, time);
+  if (!terms.day) return dueOn(shiftDay(day, 1), time);
+  if (IS_WEEKDAY.test(terms.day.words)) return dueOn(shiftDay(day, 7), time);
   // "Tonight", typed at 22:00, is still today's business and not overdue.
-  if (!/\d|noon|midday/.test(parts.time ?? "")) return { dueAt: day, repeat: null };
-  return { dueAt: dueOn(parts.day === "tonight" ? shiftDay(day, 1) : day), repeat: null };
+  return (terms.clock ?? terms.clockRange) ? dueOn(day, time) : day;
 }
 
-function dayFrom(phrase: string, { now, dayFirst, weekStart }: Circumstances): string | null {
-  const today = dayOf(now);
-  if (PART_OF_DAY.test(phrase)) return today;
-  if (phrase.includes("end of")) return dayOf(lastDayOfMonth(now));
-  if (phrase === "next week") return dayOf(nextDay(now, weekStart));
-  if (phrase === "this weekend" && new Date(now).getDay() === 0) return today;
-  const text = phrase
-    .replace(/^the /, "")
-    .replace("day after tomorrow", "in 2 days")
-    .replace(/^next week (?:on )?(.+)/, "$1 next week");
-  const isDayFirst = /^\d+\./.test(text) || (dayFirst && text.includes("/"));
-  const [result] = (isDayFirst ? GB : casual).parse(text, parseDue(today), { forwardDate: true });
-  if (result?.text.length !== text.length) return null;
-  const date = result.date();
-  // The library swaps day and month to make sense of 13/3, and trusts the date in "Monday 12 March".
-  const leading = Number(/^(\d+)[/.]/.exec(text)?.[1]);
-  if (leading && leading !== (isDayFirst ? date.getDate() : date.getMonth() + 1)) return null;
-  if (result.start.isCertain("weekday") && result.start.get("weekday") !== date.getDay()) return null;
-  return dayOf(date);
+function repeating(
+  terms: Terms,
+  start: string | undefined,
+  typedTime: number | null,
+  circumstances: Circumstances,
+): When | null {
+  const { schedule, day, except, afterCompletion } = terms;
+  const typed = schedule && ruleFrom(schedule.words, except?.words);
+  if (!typed) return null;
+  // A rule names the days of its due dates, so "every friday at midnight" must stay within Friday.
+  const staysInDay = typedTime !== null && typedTime >= DAY_MINUTES && (namesItsDays(typed) || day !== undefined);
+  if (staysInDay && typedTime > DAY_MINUTES) return null;
+  const time = staysInDay ? DAY_MINUTES - 1 : typedTime && typedTime % DAY_MINUTES;
+
+  const today = dayOf(circumstances.now);
+  const earliest = hasPassed(today, time, circumstances.now) ? shiftDay(today, 1) : today;
+  const first = firstDayOf(typed, start ?? earliest);
+  const isDueOnDay = day !== undefined && !isStartOfRepeat(terms);
+  // "Every day next week" and "every day by friday" give a stretch of time, and not a first day.
+  const isStretch = /week|wk|month|year|^by|before/.test(`${day?.lead} ${day?.words}`);
+  if (first === null || (isDueOnDay && (first !== start || isStretch))) return null;
+
+  const from = afterCompletion || schedule.words.includes("!") ? "completion" : "due";
+  // A series that has begun keeps its rhythm, and is next due on its first day that is still to come.
+  const days = first < earliest ? daysThrough(typed, first, shiftDay(earliest, -1)) : [first];
+  const rule = from === "due" && (isDueOnDay || days.length > 1) ? anchored(typed, first) : typed;
+  const due = days.at(-1) ?? first;
+  const ending = endingOf(terms, first, days.length - 1, circumstances);
+  if (!ending || due > (ending.until ?? due)) return null;
+  return { dueAt: dueOn(due, time), repeat: { rule: formatRule({ ...rule, ...ending }), from } };
 }
 
-/** Minutes after midnight. Null where no time is given, and NaN for one that no clock shows. */
-function minutesFrom({ schedule = "", day = "", time = "" }: Parts): number | null {
-  const partOfDay = PART_OF_DAY.exec(`${schedule} ${day} ${time}`)?.[0];
-  const clock = /\d.*|\bnoon|midday/.exec(time)?.[0];
-  if (!clock) return partOfDay ? (HOURS_OF_THE_DAY[partOfDay] ?? 0) * 60 : null;
-  const [result] = casual.parse(`at ${clock.replace(/(\d)\.(\d)/, "$1:$2")}`, new Date(2027, 0, 1));
-  if (!result) return NaN;
-  const [hour, minute] = [result.start.get("hour") ?? NaN, result.start.get("minute") ?? 0];
-  const isAfterNoon = partOfDay !== undefined && partOfDay !== "morning" && hour < 12 && /^[\d:]+$/.test(clock);
-  return (isAfterNoon ? hour + 12 : hour) * 60 + minute;
+function endingOf(
+  { until, length }: Terms,
+  first: string,
+  timesGone: number,
+  circumstances: Circumstances,
+): Partial<Pick<Rule, "until" | "count">> | null {
+  if (until) {
+    const last = dayOfTerm(until, circumstances, first);
+    return last === null || length ? null : { until: last };
+  }
+  if (!length) return {};
+  const count = numberIn(length.words) - timesGone;
+  if (length.words.endsWith("times")) return count > 0 ? { count } : null;
+  const { amount, unit } = periodIn(length.words);
+  return { until: shiftDay(addPeriod(first, amount, unit), -1) };
 }

@@ -1,0 +1,69 @@
+import { ScrollView, View } from "react-native";
+import type { Due, Filter } from "@/core/domain/records/records";
+import { namesIn } from "@/core/domain/text/tokens";
+import { countOf, ordinal } from "@/core/domain/text/wording";
+import { useLiveQuery } from "@/runtime/use-live-query";
+import { makeStyles, space, TARGET, Text } from "@/ui";
+import { landingQuery } from "@/core";
+import { MAX_DATED_LINES } from "./entry";
+import { TypedDateChip } from "./typed-date-chip";
+import type { DateOffer } from "./use-typed-dates";
+
+interface LineDateProps {
+  offer: DateOffer;
+  parentId: string | null;
+  filter?: Filter;
+}
+
+/** The date of quick-add's one line, and where its task will land. */
+export function LineDate(props: LineDateProps) {
+  const styles = useStyles();
+  const { offer } = props;
+  return (
+    <View style={styles.single}>
+      {offer.date ? <ChipWithLanding {...props} dueAt={offer.date.dueAt} /> : <TypedDateChip offer={offer} />}
+    </View>
+  );
+}
+
+function ChipWithLanding({ offer, parentId, filter, dueAt }: LineDateProps & { dueAt: Due }) {
+  const unsaved = { parentId, keywords: namesIn(offer.task.text).keyword, dueAt };
+  const position = useLiveQuery(landingQuery(unsaved, filter), { keepPrevious: true }).data;
+  return <TypedDateChip offer={offer} note={position ? `lands ${ordinal(position)}` : undefined} />;
+}
+
+/** The dates in a pasted list, each beside the title that its line will get. */
+export function ListDates({ offers, lineCount }: { offers: DateOffer[]; lineCount: number }) {
+  const styles = useStyles();
+  return (
+    <ScrollView style={styles.list} keyboardShouldPersistTaps="always" nestedScrollEnabled>
+      {lineCount > MAX_DATED_LINES && (
+        <Text variant="caption" color="dim">
+          Dates stay as words in a list of over {countOf(MAX_DATED_LINES, "line")}.
+        </Text>
+      )}
+      {offers.map((offer) => (
+        <View key={offer.line} role="group" aria-label={`Date for ${offer.task.text}`} style={styles.item}>
+          <Text variant="label" numberOfLines={1} style={styles.title}>
+            {offer.task.text}
+          </Text>
+          <TypedDateChip offer={offer} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  single: { marginTop: -space.xs, paddingHorizontal: space.md },
+  list: { flexGrow: 0, maxHeight: 2.6 * TARGET, paddingHorizontal: space.md },
+  item: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  title: { flexShrink: 1, paddingVertical: space.xs },
+}));
