@@ -8,16 +8,24 @@ const moduleNameMapper = {
   "^chrono-node/en$": "<rootDir>/node_modules/chrono-node/dist/cjs/locales/en",
 };
 const roots = ["<rootDir>/src", "<rootDir>/test"];
-const esmOnly = "sql-template-tag|nanoid|ky|@noble";
+const esmOnly = "sql-template-tag|nanoid|ky|@noble|yoga-layout";
 
 const unit = {
   displayName: "unit",
   testEnvironment: "node",
   roots,
-  testMatch: ["**/*.test.ts"],
+  testMatch: ["**/*.test.ts", "!**/*.phone.test.ts"],
   moduleNameMapper,
   transform: { "\\.(ts|m?js)$": "<rootDir>/test/support/esbuild-transform.js" },
   transformIgnorePatterns: [`/node_modules/(?!(${esmOnly})/)`],
+};
+
+const phone = {
+  ...unit,
+  displayName: "phone",
+  testMatch: ["**/*.phone.test.ts"],
+  globalSetup: "<rootDir>/test/phone/jest/build-first.js",
+  setupFilesAfterEnv: ["<rootDir>/test/phone/jest/after-each.ts"],
 };
 
 function native(platform) {
@@ -37,4 +45,4 @@ function native(platform) {
   };
 }
 
-module.exports = { projects: [unit, native("ios"), native("android")], testTimeout: 120_000 };
+module.exports = { projects: [unit, phone, native("ios"), native("android")], testTimeout: 120_000 };
