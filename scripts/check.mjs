@@ -5,4 +5,5 @@ install();
 run("prettier", ["--check", "--cache", "--cache-location", ".cache/prettier", "."]);
 run("eslint", ["--cache", "--cache-location", ".cache/eslint", "--max-warnings", "0", "."]);
 run("tsc");
+run("tsx", ["scripts/server-records.ts", "--check"]);
 run("server/bin/check");

@@ -2,7 +2,7 @@
 // their own under transfer/, so that they load only when used.
 export * from "./updraft";
 export type * from "./ports";
-export { NewerDatabaseError } from "./db/migrations/migrations";
+export { NewerDatabaseError } from "./db/migrations/migrate";
 export type { Topic } from "./db/write/transaction";
 
 export * from "./account/credentials";

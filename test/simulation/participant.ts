@@ -1,9 +1,8 @@
 import { AsyncLocalStorage } from "node:async_hooks";
 import { join } from "node:path";
 
-import { TABLES } from "@/core/db/tables";
 import type { Transaction } from "@/core/db/write/transaction";
-import type { Records, Table } from "@/core/domain/records/records";
+import { type Records, type Table, TABLES } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
 import { recordsOf } from "@test/support/contents";
 import { memorySecrets, openSyncDevice, type SyncDevice, type Wire } from "@test/support/sync-device";

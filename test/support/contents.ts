@@ -1,5 +1,4 @@
-import { TABLES } from "@/core/db/tables";
-import type { Records, Table } from "@/core/domain/records/records";
+import { type Records, type Table, TABLES } from "@/core/domain/records/records";
 
 import type { Device } from "./workspace";
 

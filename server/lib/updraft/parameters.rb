@@ -6,7 +6,7 @@ module Updraft
     class << self
       def id(source, name) = read(source, name) { |value| Rows::Types::ID.read(value) }
 
-      def instant_ms(source, name) = read(source, name) { |value| Instant.to_ms(Rows::Types::Time.new.read(value)) }
+      def instant_ms(source, name) = read(source, name) { |value| Instant.to_ms(Rows::Types::Timestamp.new.read(value)) }
 
       def count(source, name)
         read(source, name) do |value|

@@ -20,6 +20,7 @@ const Problem = v.object({
   code: v.string(),
   field: v.nullish(v.string()),
   index: v.optional(v.number()),
+  schema: v.optional(v.string()),
   retryAfter: v.optional(v.number()),
 });
 

@@ -1,66 +1,35 @@
 import sql, { raw, type Sql } from "sql-template-tag";
 
-import type { Records, Synced, Table } from "@/core/domain/records/records";
+import type { FieldType } from "@/core/domain/records/field-types";
+import { byEachTable, FIELDS, type Records, type Table } from "@/core/domain/records/records";
 
 import { asBoolean, asExactNumber, each, type Session } from "./engine/session";
 
-type ColumnKind = "plain" | "boolean" | "exact" | "json";
-type Columns<R> = Record<keyof R, ColumnKind>;
+type Column = readonly [name: string, type: FieldType["type"]];
 
-const SYNCED: Columns<Synced> = {
-  id: "plain",
-  updatedAt: "plain",
-  deletedAt: "plain",
-  stamps: "json",
-  pending: "boolean",
-  rev: "plain",
-  base: "json",
-  extra: "json",
-};
+const BOOKKEEPING: Column[] = [
+  ["stamps", "object"],
+  ["pending", "boolean"],
+  ["rev", "text"],
+  ["base", "object"],
+  ["extra", "object"],
+];
 
-export const COLUMNS: { [T in Table]: Columns<Records[T]> } = {
-  task: {
-    ...SYNCED,
-    parentId: "plain",
-    text: "plain",
-    notes: "plain",
-    status: "plain",
-    dueAt: "plain",
-    snoozedUntil: "plain",
-    repeat: "json",
-    manualBias: "plain",
-    sortKey: "exact",
-    movedAt: "plain",
-    createdAt: "plain",
-    completedAt: "plain",
-  },
-  keyword: { ...SYNCED, name: "plain", elevation: "plain", tracked: "boolean", createdAt: "plain" },
-  tag: { ...SYNCED, name: "plain", createdAt: "plain" },
-  savedView: { ...SYNCED, name: "plain", filter: "json", position: "plain", createdAt: "plain" },
-  activityEvent: {
-    ...SYNCED,
-    type: "plain",
-    taskId: "plain",
-    at: "plain",
-    localHour: "plain",
-    weekday: "plain",
-    detail: "json",
-  },
-  textCopy: { ...SYNCED, taskId: "plain", field: "plain", value: "plain", createdAt: "plain" },
-};
+const COLUMNS = byEachTable((table) => [
+  ...[...FIELDS[table]].map(([name, { type }]): Column => [name, type]),
+  ...BOOKKEEPING,
+]);
 
-export const TABLES = Object.keys(COLUMNS) as Table[];
-
-const READERS: Record<ColumnKind, (column: string) => string> = {
-  plain: (column) => column,
-  boolean: asBoolean,
-  exact: asExactNumber,
-  json: (column) => `json(${column})`,
-};
+/** A column as an argument of `json_object`. */
+export function jsonValueOf(column: string, type: FieldType["type"]): string {
+  if (type === "boolean") return asBoolean(column);
+  if (type === "exact") return asExactNumber(column);
+  return type === "object" ? `json(${column})` : column;
+}
 
 /** A row of the table called `t` in the query, as a JSON object. */
 export function recordJson(table: Table): Sql {
-  const pairs = Object.entries(COLUMNS[table]).map(([name, kind]) => `'${name}', ${READERS[kind](`t.${name}`)}`);
+  const pairs = COLUMNS[table].map(([name, type]) => `'${name}', ${jsonValueOf(`t.${name}`, type)}`);
   return raw(`json_object(${pairs.join(", ")})`);
 }
 
@@ -85,5 +54,5 @@ export async function recordsById<T extends Table>(
 
 /** The first is `id`. */
 export function columnNames<T extends Table>(table: T): (keyof Records[T] & string)[] {
-  return Object.keys(COLUMNS[table]) as (keyof Records[T] & string)[];
+  return COLUMNS[table].map(([name]) => name) as (keyof Records[T] & string)[];
 }

@@ -1,5 +1,5 @@
+import type { Rejection } from "@/core/account/http";
 import type { LocalValue } from "@/core/db/engine/local-values";
-import type { Reader } from "@/core/db/engine/reader";
 import type { Transaction } from "@/core/db/write/transaction";
 import {
   forgetDeletes,
@@ -10,7 +10,8 @@ import {
   unsentDeletes,
   unsentRecords,
 } from "@/core/db/queries/unsent";
-import type { Synced, Table } from "@/core/domain/records/records";
+import { parseIsoInstant } from "@/core/domain/dates/iso-instant";
+import { FIELDS, type Instant, type Synced } from "@/core/domain/records/records";
 import { type Base, baseOf, type Typed } from "@/core/domain/merge/stamps";
 
 import { receive } from "./receive";
@@ -29,58 +30,34 @@ export const BATCH: LocalValue<Batch | null> = { key: "sync.batch", initial: nul
 /** Long notes end a batch early, far below the server's limit of 16 MB. */
 const MOST_CHARACTERS = 1_000_000;
 
-/** A batch's changes as they are gathered. */
-class Gathering {
-  readonly changes: Upload[] = [];
-  private characters = 0;
-
-  get isTooLong(): boolean {
-    return this.characters > MOST_CHARACTERS;
-  }
-
-  add(table: Table, records: readonly Synced[]): void {
-    for (const record of records) {
-      if (this.isTooLong) return;
-      const { text = "", notes = "", value = "" } = record as Typed & { value?: string };
-      this.characters += text.length + notes.length + value.length;
-      this.changes.push(toUpload(table, record));
-    }
-  }
+function typedLength(record: Synced): number {
+  const { text = "", notes = "", value = "" } = record as Typed & { value?: string };
+  return text.length + notes.length + value.length;
 }
+
+/** 0 for a purged row, which has none. */
+const updatedAtOf = (sent: Upload | undefined): Instant => parseIsoInstant(String(sent?.updatedAt)) ?? 0;
 
 /** Gathers unsent changes, and keeps them as the batch. Null if there are none. */
 export async function openBatch(tx: Transaction, batchId: string, limit: number): Promise<Batch | null> {
   const refusedRows = await tx.local(REFUSED_ROWS);
-  const gathering = new Gathering();
-  const { changes } = gathering;
+  const changes: Upload[] = [];
+  let characters = 0;
   for (const table of await tablesWithUnsent(tx)) {
-    if (changes.length >= limit || gathering.isTooLong) break;
+    if (changes.length >= limit || characters > MOST_CHARACTERS) break;
     const refused = refusedRows
       .filter((row) => row.table === table)
       .map(({ id, updatedAt }): [string, number] => [id, updatedAt]);
-    gathering.add(table, await unsentRecords(tx, table, limit - changes.length, refused));
+    for (const record of await unsentRecords(tx, table, limit - changes.length, refused)) {
+      if (characters > MOST_CHARACTERS) break;
+      characters += typedLength(record);
+      changes.push(toUpload(table, record));
+    }
     changes.push(...(await unsentDeletes(tx, table, limit - changes.length)).map(toPurgedUpload));
   }
   if (changes.length === 0) return null;
   await tx.setLocal(BATCH, { batchId, changes });
   return { batchId, changes };
-}
-
-/**
- * The records that come after those of a batch that is still on its way, in the same table. It has none of that batch's,
- * whose revisions are about to change. Null where `openBatch` must do it.
- */
-export async function batchAfter(db: Reader, sent: Batch, batchId: string, limit: number): Promise<Batch | null> {
-  const table = sent.changes.at(-1)?.table;
-  if (!table || (await db.local(REFUSED_ROWS)).length > 0) return null;
-  const onTheirWay = new Set(sent.changes.flatMap((change) => (change.table === table ? change.id : [])));
-  const following = await unsentRecords(db, table, limit, [], onTheirWay.size);
-  const gathering = new Gathering();
-  gathering.add(
-    table,
-    following.filter(({ id }) => !onTheirWay.has(id)),
-  );
-  return gathering.changes.length > 0 ? { batchId, changes: gathering.changes } : null;
 }
 
 /** Takes in the server's answer. Gives whether the device now has all that the server has. */
@@ -97,7 +74,7 @@ export async function closeBatch(tx: Transaction, batch: Batch, receipt: Receipt
     const changedSince = await markStored(
       tx,
       table,
-      accepted.map(({ id, rev }) => [id, rev, Date.parse(sent.get(id)?.updatedAt as string) || 0]),
+      accepted.map(({ id, rev }) => [id, rev, updatedAtOf(sent.get(id))]),
     );
     await setBases(
       tx,
@@ -116,20 +93,36 @@ export async function closeBatch(tx: Transaction, batch: Batch, receipt: Receipt
   await tx.setLocal(BATCH, null);
 
   const { cursor } = await tx.local(LINK);
-  const isLevel = cursor === receipt.cursorBefore;
-  await updateLink(tx, { head: receipt.head, cursor: isLevel ? receipt.cursorAfter : cursor });
-  return isLevel;
+  const isUpToDate = cursor === receipt.cursorBefore;
+  await updateLink(tx, { head: receipt.head, cursor: isUpToDate ? receipt.cursorAfter : cursor });
+  return isUpToDate;
+}
+
+/** The change that the server named. If it does not know that table or choice, it would refuse all others with it too. */
+function refusedChanges({ changes }: Batch, { problem: { index = -1, field } }: Rejection): Upload[] {
+  const named = changes[index];
+  if (!named) return [];
+  if (!field || (field !== "table" && FIELDS[named.table].get(field)?.type !== "choice")) return [named];
+  return changes.filter((change) => change.table === named.table && change[field] === named[field]);
 }
 
 /** The server wrote nothing of the batch because of one change, so the rest can go without it. */
-export async function markRefused(
-  tx: Transaction,
-  { table, id, purged, updatedAt }: Upload,
-  reason: string,
-): Promise<void> {
+export async function markRefused(tx: Transaction, batch: Batch, rejection: Rejection): Promise<void> {
+  const changes = refusedChanges(batch, rejection);
+  const table = changes[0]?.table;
+  if (!table) throw rejection;
   await tx.setLocal(BATCH, null);
   // A server can hold no row under an id or a time that it refuses, so there is nothing there to delete.
-  if (purged === true) return forgetDeletes(tx, table, [id]);
-  const others = (await tx.local(REFUSED_ROWS)).filter((row) => row.table !== table || row.id !== id);
-  await tx.setLocal(REFUSED_ROWS, [...others, { table, id, updatedAt: Date.parse(updatedAt as string), reason }]);
+  await forgetDeletes(
+    tx,
+    table,
+    changes.flatMap(({ id, purged }) => (purged ? id : [])),
+  );
+  const ids = new Set(changes.map(({ id }) => id));
+  const others = (await tx.local(REFUSED_ROWS)).filter((row) => row.table !== table || !ids.has(row.id));
+  const verdict = { table, reason: rejection.message, schema: rejection.problem.schema };
+  const refused = changes.flatMap((sent) =>
+    sent.purged ? [] : { ...verdict, id: sent.id, updatedAt: updatedAtOf(sent) },
+  );
+  await tx.setLocal(REFUSED_ROWS, [...others, ...refused]);
 }

@@ -14,6 +14,7 @@ import { type SyncRun, BatchSizes } from "./sync-run";
 import { LAST_SYNCED, LINK } from "./state";
 import type { StatusStore, Trouble } from "./status";
 import { tidy } from "./tidy";
+import { rewindForNewTables } from "./upgrades";
 
 /** `waiting` is for Pro+Sync or for the merge prompt's answer. `off` lasts until somebody signs in. */
 export type Result =
@@ -107,6 +108,7 @@ export class Engine {
   /** Gives whether anything new arrived. */
   private async exchange(run: SyncRun): Promise<boolean> {
     const { workspace, status } = this.parts;
+    await rewindForNewTables(workspace.database);
     const { stage } = await workspace.read((db) => db.local(LINK));
     if (stage === "new-owner" || stage === "put-back") await detach(run, stage);
     if (stage === "linked" && (await push(run))) return false;

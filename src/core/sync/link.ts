@@ -1,6 +1,6 @@
 import { ownerOf, SIGNED_IN } from "@/core/account/state";
 import { eraseRecords } from "@/core/db/write/contents";
-import { TABLES } from "@/core/db/tables";
+import { TABLES } from "@/core/domain/records/records";
 import type { Transaction } from "@/core/db/write/transaction";
 import { lastRowNumber } from "@/core/db/write/bulk";
 import { markDeletesUnsynced, markUnsynced } from "@/core/db/queries/unsent";

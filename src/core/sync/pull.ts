@@ -1,23 +1,29 @@
+import { raw } from "sql-template-tag";
+
 import { Unreachable } from "@/core/account/http";
-import { withLongLog } from "@/core/db/write/bulk";
+import type { Database } from "@/core/db/engine/database";
 
 import { receive } from "./receive";
 import { inPieces, type SyncRun, type Rows, updateLink } from "./sync-run";
 import { LINK } from "./state";
+import { retryRefusedByOthers } from "./upgrades";
 import { Page } from "./wire";
 
 const MOST_PAGES_AHEAD = 10;
+/** The pages that a phone's write-ahead log holds before they are copied to the database. The first is SQLite's own. */
+const LOG_PAGES = { usual: 1000, inBulk: 4000 };
 
-/** Reads all that is new on the server. Gives whether there was anything. */
+/** Reads all that is new on the server. Gives whether that changed anything here. */
 export async function pull(run: SyncRun): Promise<boolean> {
   const link = await run.database.read((db) => db.local(LINK));
   const isFirst = link.stage === "first-pull";
   const first = await fetchPage(run, link);
+  const hasRetries = await retryRefusedByOthers(run.database, first.schema);
   const isLong = first.more;
   const total = isLong && isFirst ? await run.countRows() : null;
   let received = link.received;
   const isEmpty = first.changes.length === 0;
-  if (isEmpty && !isFirst && first.head === link.head) return false;
+  if (isEmpty && !isFirst && first.head === link.head) return hasRetries;
 
   const rowsOf = ({ changes, head }: Page): Rows => ({
     count: changes.length,
@@ -33,7 +39,18 @@ export async function pull(run: SyncRun): Promise<boolean> {
   if (isFirst || changes.at(-1)?.rev !== cursor) {
     await run.database.write((tx) => updateLink(tx, { stage: "linked", cursor, head, received: 0 }));
   }
-  return !isEmpty;
+  return hasRetries || !isEmpty;
+}
+
+/**
+ * For a run of large commits, each of which rewrites most index pages: a longer log copies those less often. It is not
+ * the rule, because a start after the app was killed reads the whole log.
+ */
+async function withLongLog<Result>(database: Database, work: () => Promise<Result>): Promise<Result> {
+  const limitTo = (pages: number): Promise<void> =>
+    database.write((tx) => tx.run(raw(`PRAGMA wal_autocheckpoint = ${pages}`)));
+  await limitTo(LOG_PAGES.inBulk);
+  return work().finally(() => limitTo(LOG_PAGES.usual));
 }
 
 /** Stores a page and all that follow it. Gives the last. */

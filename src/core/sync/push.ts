@@ -1,99 +1,71 @@
-import { isRejection, Unreachable } from "@/core/account/http";
+import { type Call, isRejection, Unreachable } from "@/core/account/http";
 import { countUnsent, tablesWithUnsent } from "@/core/db/queries/unsent";
 
-import { type Batch, BATCH, batchAfter, closeBatch, openBatch, markRefused } from "./batch";
-import { type RequestBody, wrap } from "./request-body";
-import { Interrupted, type SyncRun } from "./sync-run";
+import { type Batch, BATCH, closeBatch, markRefused, openBatch } from "./batch";
 import { LINK } from "./state";
+import { Interrupted, type SyncRun } from "./sync-run";
 import { Receipt } from "./wire";
 
-/** Time for a request to leave before the thread is busy with the next. */
-const HEAD_START_MS = 4;
-
-const rowLimit = ({ batchSizes }: SyncRun): number => Math.min(batchSizes.batch.rows, batchSizes.packing.rows);
+/** A batch this small fails for other reasons than its size. It is neither compressed nor split. */
+const SMALL_BYTES = 8 * 1024;
 
 /** Sends all unsent changes. Gives whether the answers showed that there is nothing to pull. */
 export async function push(run: SyncRun): Promise<boolean> {
-  const { database, signal } = run;
-  let isLevel = false;
+  const { database, signal, batchSizes } = run;
+  let isUpToDate = false;
   let done = 0;
   let total: number | null = null;
-  let ahead: RequestBody | null = null;
   while (!signal.aborted) {
-    const limit = rowLimit(run);
-    const { parcel, isRepeat }: Due = ahead ? { parcel: ahead, isRepeat: false } : await due(run, limit);
-    if (!parcel) return isLevel;
-    const batch: Batch = parcel.batch;
+    const limit = Math.min(batchSizes.batch.rows, batchSizes.packing.rows);
+    const [unanswered, tables] = await database.read((db) => Promise.all([db.local(BATCH), tablesWithUnsent(db)]));
+    const batch = unanswered ?? (tables.length > 0 ? await newBatch(run, limit) : null);
+    if (!batch) return isUpToDate;
     if (batch.changes.length >= limit) total ??= done + (await database.read(countUnsent)).rows;
     if (total !== null) run.report({ step: "sending", done, total });
-    const [receipt, next]: [Receipt | null, RequestBody | null] = await Promise.all([
-      send(run, parcel),
-      total === null ? null : prepareAfter(run, batch),
-    ]);
-    // The link may have just turned out slower than the next batch needs.
-    ahead = receipt && next && next.batch.changes.length <= run.batchSizes.batch.rows ? next : null;
+    const receipt = await send(run, batch);
     if (!receipt) continue;
-    await database.write(async (tx) => {
-      // The answer to a repeat tells how things stood at the first attempt.
-      isLevel = (await closeBatch(tx, batch, receipt)) && !isRepeat;
-      if (ahead) await tx.setLocal(BATCH, ahead.batch);
-    });
+    // The answer to a batch that was sent again tells how things stood at the first attempt.
+    isUpToDate = (await database.write((tx) => closeBatch(tx, batch, receipt))) && !unanswered;
     done += receipt.accepted.length;
   }
   throw new Interrupted();
 }
 
-interface Due {
-  parcel: RequestBody | null;
-  isRepeat: boolean;
-}
-
-/** The batch that was never answered, or else a new one. */
-async function due({ database, newId, now, batchSizes }: SyncRun, limit: number): Promise<Due> {
-  const [kept, hasUnsent] = await database.read(
-    async (db) => [await db.local(BATCH), (await tablesWithUnsent(db)).length > 0] as const,
-  );
-  if (kept || !hasUnsent) return { parcel: kept && (await wrap(kept)), isRepeat: true };
-  const batch = await database.write(async (tx) => {
-    const opened = await openBatch(tx, newId(), limit);
-    batchSizes.packing.took(opened?.changes.length ?? 0, now() - tx.now);
-    return opened;
+function newBatch({ database, newId, now, batchSizes }: SyncRun, limit: number): Promise<Batch | null> {
+  return database.write(async (tx) => {
+    const batch = await openBatch(tx, newId(), limit);
+    batchSizes.packing.took(batch?.changes.length ?? 0, now() - tx.now);
+    return batch;
   });
-  return { parcel: batch && (await wrap(batch)), isRepeat: false };
 }
 
-/** Makes the next batch while the server works on this one. */
-async function prepareAfter(run: SyncRun, sent: Batch): Promise<RequestBody | null> {
-  await new Promise((resolve) => setTimeout(resolve, HEAD_START_MS));
-  const batch = await run.database.read(async (db) => {
-    const next = await batchAfter(db, sent, run.newId(), rowLimit(run));
-    run.batchSizes.packing.took(next?.changes.length ?? 0, run.now() - db.now);
-    return next;
-  });
-  return batch && wrap(batch);
+async function bodyOf(json: object): Promise<Pick<Call<unknown>, "json" | "gzipped">> {
+  const text = JSON.stringify(json);
+  if (text.length <= SMALL_BYTES) return { json };
+  // Import uses it too, and what two lazy parts both import statically is loaded at start.
+  const { gzipSync, strToU8 } = await import("fflate");
+  return { gzipped: gzipSync(strToU8(text), { level: 1 }) as Uint8Array<ArrayBuffer> };
 }
 
-/** Null if a change was refused and has been set aside. */
-async function send(run: SyncRun, { batch, isSmall, seal }: RequestBody): Promise<Receipt | null> {
+/** Null if the server refused a change, which later batches then leave out. */
+async function send(run: SyncRun, batch: Batch): Promise<Receipt | null> {
   const { database, batchSizes, now } = run;
-  const body = seal((await database.read((db) => db.local(LINK))).head);
-  const began = now();
+  const { head } = await database.read((db) => db.local(LINK));
+  const body = await bodyOf({ ...batch, head: head ?? undefined });
+  const [rows, isLarge, began] = [batch.changes.length, body.gzipped !== undefined, now()];
   try {
     const receipt = await run.call({ method: "post", path: "/sync", ...body, answer: Receipt });
-    if (!isSmall || batch.changes.length >= batchSizes.batch.rows)
-      batchSizes.batch.took(batch.changes.length, now() - began);
+    if (isLarge || rows >= batchSizes.batch.rows) batchSizes.batch.took(rows, now() - began);
     return receipt;
   } catch (error) {
     if (isRejection(error, "invalid_row")) {
-      const refused = batch.changes[error.problem.index ?? -1];
-      if (!refused) throw error;
-      await database.write((tx) => markRefused(tx, refused, error.message));
+      await database.write((tx) => markRefused(tx, batch, error));
       return null;
     }
     // Nothing of it was stored, and a delete made from now on must not wait behind it.
     if (isRejection(error, "storage_limit")) await database.write((tx) => tx.setLocal(BATCH, null));
-    if (error instanceof Unreachable && error.tooMuch && !isSmall && batch.changes.length > 1) {
-      batchSizes.batch.failedWith(batch.changes.length);
+    if (error instanceof Unreachable && error.tooMuch && isLarge && rows > 1) {
+      batchSizes.batch.failedWith(rows);
       const smaller = { batchId: run.newId(), changes: batch.changes.slice(0, batchSizes.batch.rows) };
       await database.write((tx) => tx.setLocal(BATCH, smaller));
     }

@@ -1,5 +1,5 @@
 import { SIGNED_IN } from "@/core/account/state";
-import { TABLES } from "@/core/db/tables";
+import { TABLES } from "@/core/domain/records/records";
 import { topicOf } from "@/core/db/write/transaction";
 import { countUnsent } from "@/core/db/queries/unsent";
 import { localValueQuery, type Query } from "@/core/workspace/query";

@@ -4,9 +4,17 @@ import { forgetDeletes, type UnsentDelete, unsentDeletesById } from "@/core/db/q
 import { derivedId } from "@/core/domain/merge/derived-id";
 import { type LostText, mergeRecords, outlivesPurge } from "@/core/domain/merge/merge";
 import { newRecord } from "@/core/domain/records/new-records";
-import type { Instant, Records, Synced, Table, TextCopy } from "@/core/domain/records/records";
+import {
+  DEFAULTS,
+  type Instant,
+  type Records,
+  type Synced,
+  type Table,
+  type TextCopy,
+} from "@/core/domain/records/records";
+import { fromWire } from "@/core/domain/records/wire-form";
 
-import { byTable, fromServer, type ServerRow } from "./wire";
+import { byTable, type ServerRow } from "./wire";
 
 /** Takes in rows from the server, from a pull or from a push's conflicts. */
 export async function receive(tx: Transaction, rows: readonly ServerRow[]): Promise<void> {
@@ -23,7 +31,7 @@ export async function receive(tx: Transaction, rows: readonly ServerRow[]): Prom
         if (local) records.push(afterPurge(local, row.rev, tx.now));
         dropsAny ||= local !== undefined;
       } else if (local?.rev !== row.rev) {
-        const remote = fromServer(table, row);
+        const remote = fromWire(table, row, row.rev);
         const unsent = local ?? withDelete(remote, deletes.get(row.id));
         const { record, lost } = unsent?.pending ? mergeRecords(unsent, remote, tx.now) : { record: remote, lost: [] };
         records.push(record);
@@ -54,7 +62,7 @@ function withDelete<R extends Synced>(remote: R, unsent: UnsentDelete | undefine
 /** The id is derived, so devices that settle the same clash make the same copy. */
 function copyOf(taskId: string, { field, value, typedAt }: LostText): TextCopy {
   const id = derivedId(JSON.stringify(["textCopy", taskId, field, value, typedAt]));
-  return { ...newRecord(id, typedAt), taskId, field, value, createdAt: typedAt };
+  return { ...newRecord(id, typedAt), ...DEFAULTS.textCopy, taskId, field, value, createdAt: typedAt };
 }
 
 /** A copy that exists already may have been dismissed, and stays so. */

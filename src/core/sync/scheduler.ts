@@ -1,8 +1,7 @@
 import { SIGNED_IN } from "@/core/account/state";
 import type { Database } from "@/core/db/engine/database";
-import { TABLES } from "@/core/db/tables";
 import { topicOf } from "@/core/db/write/transaction";
-import type { Instant } from "@/core/domain/records/records";
+import { type Instant, TABLES } from "@/core/domain/records/records";
 import type { Network } from "@/core/ports/network";
 import type { Lifecycle } from "@/core/ports/lifecycle";
 

@@ -20,14 +20,22 @@ export const LINK: LocalValue<Link> = {
   initial: { owner: null, stage: "new-owner", cursor: null, head: null, received: 0 },
 };
 
-/** A record that the server refused. It is tried again when it is next edited, or on "Sync now". */
+/** A record that the server refused. It is tried again when it is edited, when the server is upgraded, and on "Sync now". */
 export interface RefusedRow {
   table: Table;
   id: string;
   updatedAt: Instant;
   reason: string;
+  /** That of the server which refused it. */
+  schema?: string;
 }
 
 export const REFUSED_ROWS: LocalValue<RefusedRow[]> = { key: "sync.setAside", initial: [] };
+
+/** The tables that this device knew when it pulled the rows before its cursor. The first release stored no such list. */
+export const PULLED_TABLES: LocalValue<string[]> = {
+  key: "sync.pulledTables",
+  initial: ["task", "keyword", "tag", "savedView", "activityEvent", "textCopy"],
+};
 
 export const LAST_SYNCED: LocalValue<Instant | null> = { key: "sync.lastSyncedAt", initial: null };

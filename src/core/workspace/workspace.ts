@@ -2,6 +2,7 @@ import type { Connection } from "@/core/db/engine/connection";
 import { Database } from "@/core/db/engine/database";
 import { catchUpWithClock } from "@/core/db/derived/deadlines";
 import type { Reader } from "@/core/db/engine/reader";
+import type { BeforeMigrating } from "@/core/db/migrations/migrate";
 import type { Transaction } from "@/core/db/write/transaction";
 import type { Instant } from "@/core/domain/records/records";
 
@@ -16,6 +17,7 @@ export interface WorkspaceParts {
   connection: Connection;
   now: () => Instant;
   newId: () => string;
+  beforeMigrating?: BeforeMigrating;
 }
 
 /** A command's result, with the entry that undoes it. That is null if the command wrote nothing. */
@@ -38,8 +40,8 @@ export class Workspace {
     readonly newId: () => string,
   ) {}
 
-  static async open({ connection, now, newId }: WorkspaceParts): Promise<Workspace> {
-    const database = await Database.open(connection, now);
+  static async open({ connection, now, newId, beforeMigrating }: WorkspaceParts): Promise<Workspace> {
+    const database = await Database.open(connection, now, beforeMigrating);
     // On a full disk the tasks must still open, if in the order of the last time. The next tick tries again.
     await database.write(catchUpWithClock).catch(() => undefined);
     return new Workspace(database, now, newId);

@@ -22,7 +22,7 @@ module Updraft
 
         private
 
-        def page(account, changes, last) = {changes:, cursor: Instant.from_ms(last), more: last < account.rev, head: account.head}
+        def page(account, changes, last) = {changes:, cursor: Instant.from_ms(last), more: last < account.rev, head: account.head, schema: Rows::SCHEMA}
       end
     end
   end

@@ -15,7 +15,7 @@ module Updraft
         refuse(nil, "must be an object") unless row.is_a?(Hash)
         @table = TABLES[row["table"]] || refuse("table", "must be one of #{TABLES.keys.join(", ")}")
         @conditional = row.key?("baseRev")
-        # A change with a baseRev is a whole row, whatever is stored.
+        # A change with a baseRev is a whole row, but for the newer fields that it leaves out.
         @values = @conditional ? @table.blank_record.dup : {}
         read_envelope
         read_fields
@@ -37,6 +37,7 @@ module Updraft
 
         kept = stored unless stored.nil? || stored[:purged]
         record = @conditional ? @values : complete((kept || table.blank_record).merge(@values))
+        table.newer_fields.each { |field| record[field.column] = kept[field.column] unless @row.key?(field.name) } if kept
         record[:id] = id
         record[:purged] = false
         record[:unknown_fields] = unknown_fields_over(kept && kept[:unknown_fields])
@@ -49,7 +50,7 @@ module Updraft
       def read_envelope
         @id = checked("id") { Types::ID.read(@row["id"]) }
         @purged = @row.key?("purged") && checked("purged") { Types::Boolean.new.read(@row["purged"]) }
-        @base_rev = @row["baseRev"].nil? ? nil : Instant.to_ms(checked("baseRev") { Types::Time.new.read(@row["baseRev"]) })
+        @base_rev = @row["baseRev"].nil? ? nil : Instant.to_ms(checked("baseRev") { Types::Timestamp.new.read(@row["baseRev"]) })
       end
 
       def read_fields
@@ -74,8 +75,10 @@ module Updraft
 
       # Fields from newer apps outlive the edits of older ones.
       def unknown_fields_over(stored_json)
-        unknown = @unknown or return stored_json
-        UNKNOWN_FIELDS.read(stored_json ? JSON.parse(stored_json).merge(unknown) : unknown)
+        return unless stored_json || @unknown
+
+        unknown = JSON.parse(stored_json || "{}").except(*@row.keys).merge(@unknown || {})
+        UNKNOWN_FIELDS.read(unknown) unless unknown.empty?
       rescue Types::Invalid => error
         refuse(@unknown&.keys&.last, "is unknown, and the set of such fields #{error.message}")
       end
@@ -89,7 +92,7 @@ module Updraft
       def refuse(field, problem)
         table_name, row_id, field = [@row["table"], @row["id"], field].map { |name| name.scrub[0, 128] if name.is_a?(String) }
         subject = field ? "The field \"#{field}\" of change #{@index}" : "Change #{@index}"
-        raise Refusal.new(:invalid_row, "#{subject} #{problem}.", table: table_name, id: row_id, field:, index: @index)
+        raise Refusal.new(:invalid_row, "#{subject} #{problem}.", table: table_name, id: row_id, field:, index: @index, schema: SCHEMA)
       end
     end
   end

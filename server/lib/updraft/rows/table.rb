@@ -4,23 +4,33 @@ module Updraft
   module Rows
     # A synced table. A *row* is what travels; a *record* is the same thing by column, with the server's bookkeeping.
     class Table
-      COMMON_FIELDS = [
-        Field.new("updatedAt", Types::Time.new),
-        Field.nullable("deletedAt", Types::Time.new),
-        Field.nullable("stamps", Types::Json.new(2 * 1024))
-      ].freeze
+      COMMON_FIELDS = {
+        "updatedAt" => {"type" => "time"},
+        "deletedAt" => {"type" => "time", "default" => nil},
+        "stamps" => {"type" => "object", "maxBytes" => 2 * 1024, "default" => nil}
+      }.freeze
+      # The fields that every client knows. A client may never have heard of a newer one, and so cannot be taken to clear it by leaving it out.
+      FIRST_FIELDS = {
+        "task" => %w[parentId text notes status dueAt snoozedUntil manualBias movedAt repeat createdAt sortKey completedAt],
+        "keyword" => %w[name elevation tracked createdAt],
+        "tag" => %w[name createdAt],
+        "savedView" => %w[name filter position createdAt],
+        "activityEvent" => %w[type taskId at localHour weekday detail],
+        "textCopy" => %w[taskId field value createdAt]
+      }.freeze
       BOOKKEEPING = %i[user_id id rev bytes purged delete_stored_ms unknown_fields].freeze
       # What a row counts for against the storage limit, besides its text.
       ROW_BYTES = 200
 
       # `blank_record` holds the constant defaults, and `unset_fields` are the fields that have none.
-      attr_reader :name, :sql_name, :fields_by_name, :columns, :blank_record, :unset_fields
+      attr_reader :name, :sql_name, :fields_by_name, :columns, :blank_record, :unset_fields, :newer_fields
 
-      def initialize(name, sql_name, own_fields)
+      def initialize(name, plural, declared)
         @name = name
-        @sql_name = sql_name
-        @fields = COMMON_FIELDS + own_fields
+        @sql_name = Field.sql_name(plural)
+        @fields = COMMON_FIELDS.merge(declared).map { |field_name, field| Field.new(field_name, field) }
         @fields_by_name = @fields.to_h { |field| [field.name, field] }
+        @newer_fields = @fields_by_name.except(*COMMON_FIELDS.keys, *FIRST_FIELDS.fetch(name, [])).values
         @blank_record = BOOKKEEPING.to_h { |column| [column, nil] }.merge(@fields.to_h { |field| [field.column, field.default] }).freeze
         @columns = @blank_record.keys
         @unset_fields = @fields.reject(&:constant_default?)
@@ -42,8 +52,10 @@ module Updraft
 
         @json_fields.each { |field| selected[field.key] &&= JSON::Fragment.new(selected[field.key]) }
         selected.delete(:stamps) unless selected[:stamps]
+        @newer_fields.each { |field| selected[field.key] = field.default if selected[field.key].nil? }
         unknown = selected.delete(:unknown_fields)
-        unknown ? JSON.parse(unknown, symbolize_names: true).merge(selected) : selected
+        # A value that came before the server had a column for it stays among the unknown fields until it is next written.
+        unknown ? selected.merge!(JSON.parse(unknown, symbolize_names: true)) : selected
       end
     end
   end

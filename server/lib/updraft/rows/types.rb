@@ -50,8 +50,8 @@ module Updraft
 
       class Number
         def initialize(range)
-          @min = range.begin
-          @max = range.end
+          @min = range.begin.to_f
+          @max = range.end.to_f
         end
 
         def read(value)
@@ -72,7 +72,7 @@ module Updraft
         end
       end
 
-      class Time
+      class Timestamp
         def read(value) = Instant.canonical(value) || raise(Invalid, "must be a time such as 2027-03-15T09:00:00.000Z")
       end
 
@@ -106,6 +106,22 @@ module Updraft
       end
 
       ID = Text.new(1..128)
+
+      def self.declared(field)
+        range = field["min"]..field["max"]
+        case field.fetch("type")
+        when "text" then Text.new(range)
+        when "name" then Name.new(range)
+        when "choice" then Choice.new(field.fetch("choices"))
+        when "number", "exact" then Number.new(range)
+        when "whole" then Whole.new(range)
+        when "boolean" then Boolean.new
+        when "time" then Timestamp.new
+        when "due" then TimeOrDate.new
+        when "object" then Json.new(field.fetch("maxBytes"))
+        else raise ArgumentError, "No check for a field of type #{field["type"]}"
+        end
+      end
     end
   end
 end

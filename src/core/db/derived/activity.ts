@@ -11,6 +11,7 @@ import type { Load, RecordKeys } from "../write/load";
 import type { Reader } from "../engine/reader";
 import { inOrder, insertRows } from "../write/rows";
 import { batchesOf, each, type Session } from "../engine/session";
+import type { Writer } from "../engine/writer";
 import { slotOf, SlotTally } from "./slot-tally";
 
 const LIFE_TYPES = new Set<EventType>(LIFE_EVENTS);
@@ -23,7 +24,7 @@ const isLifeEvent = (event: RecordKeys<"activityEvent">): event is Arrival =>
   event.taskId !== null && LIFE_TYPES.has(event.type);
 
 /** Runs the write of some events, and brings the totals behind Insights up to date with them. */
-export async function rollingUp(db: Session, events: Load<"activityEvent">, write: () => Promise<void>): Promise<void> {
+export async function rollingUp(db: Writer, events: Load<"activityEvent">, write: () => Promise<void>): Promise<void> {
   const ofLife = events.outlines.filter(isLifeEvent);
   const taskIds = await valuesToLookUp(db, ofLife, ({ taskId }) => taskId, ["activityEvent", "taskId"]);
   const stored = await lifeEventsOf(db, taskIds);

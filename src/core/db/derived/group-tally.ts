@@ -7,7 +7,8 @@ import { lastRowNumber } from "../write/bulk";
 import { parseGroupKey } from "./groups";
 import { LAYER } from "./layers";
 import { fieldsOf, insertRows } from "../write/rows";
-import { BATCH_SIZE, listOf, type Session } from "../engine/session";
+import { BATCH_SIZE, listOf } from "../engine/session";
+import type { Writer } from "../engine/writer";
 import type { CachedTask, TaskCache } from "./task-cache";
 
 /** What a group gains in tasks that are on the Task List, open at any level, and not deleted. */
@@ -30,11 +31,11 @@ export class GroupTally {
   knowsAll = false;
 
   private constructor(
-    private readonly db: Session,
+    private readonly db: Writer,
     private lastId: number,
   ) {}
 
-  static async open(db: Session, taskCount: number): Promise<GroupTally> {
+  static async open(db: Writer, taskCount: number): Promise<GroupTally> {
     const tally = new GroupTally(db, await lastRowNumber(db, "taskGroup"));
     if (taskCount > BATCH_SIZE && taskCount > tally.lastId) await tally.readIds();
     return tally;

@@ -4,7 +4,8 @@ import type { Elevations } from "@/core/domain/ranking/keywords";
 import { type Millionths, type Scored, scoreOf, sixDecimals } from "@/core/domain/ranking/score";
 
 import { inOrder, updateRows } from "../write/rows";
-import { listOf, type Session } from "../engine/session";
+import { listOf } from "../engine/session";
+import type { Writer } from "../engine/writer";
 
 type GroupKey = [keywords: string[], manualBias: number, overdue: 0 | 1];
 
@@ -30,7 +31,7 @@ export interface Shift {
   by: Millionths;
 }
 
-export async function rescoreGroups(db: Session, names: readonly string[], elevations: Elevations): Promise<Shift[]> {
+export async function rescoreGroups(db: Writer, names: readonly string[], elevations: Elevations): Promise<Shift[]> {
   const groups = await db.jsonRows<[id: number, key: GroupKey, score: Millionths, listed: number]>(
     sql`SELECT concat('[', id, ',', key, ',', score, ',', listed, ']') AS item FROM taskGroup
       WHERE id IN (SELECT groupId FROM groupKeyword WHERE keyword IN ${listOf(names)})`,

@@ -13,5 +13,5 @@ export const IS_DONE = raw(`t.layer = ${LAYER.done}`);
 /** The snooze is a person's, and not a repeat's own. */
 export const SNOOZED_BY_HAND = raw("t.snoozedUntil IS NOT (t.repeat ->> 'wakesAt')");
 
-/** The condition of the index `eventByTask`. For an `IN`, SQLite would build a table of the types for each event. */
-export const IS_LIFE_EVENT = `deletedAt IS NULL AND (${LIFE_EVENTS.map((type) => `type = '${type}'`).join(" OR ")})`;
+/** For an event. It implies the condition of the index `eventByTask`. */
+export const IS_LIFE_EVENT = `deletedAt IS NULL AND type IN (${LIFE_EVENTS.map((type) => `'${type}'`).join()})`;

@@ -2,7 +2,7 @@ import { SLOT_MS } from "@/core/domain/activity/activity";
 import type { Instant } from "@/core/domain/records/records";
 
 import { inOrder, insertRows } from "../write/rows";
-import type { Session } from "../engine/session";
+import type { Writer } from "../engine/writer";
 
 export const slotOf = (at: Instant): number => Math.floor(at / SLOT_MS);
 
@@ -21,7 +21,7 @@ export class SlotTally {
     gain[2] += opened;
   }
 
-  store(db: Session): Promise<void> {
+  store(db: Writer): Promise<void> {
     const changed = [...this.gains.values()].filter((gain) => gain[1] !== 0 || gain[2] !== 0);
     return insertRows(db, "activitySlot", COLUMNS, changed, ADD_COUNTS);
   }

@@ -8,7 +8,7 @@ import { expectCachesRight } from "@test/support/cache-check";
 import { contentsOf } from "@test/support/contents";
 import { NOW, openDevice } from "@test/support/workspace";
 
-import { NewerDatabaseError } from "../migrations/migrations";
+import { NewerDatabaseError } from "../migrations/migrate";
 
 let folder: string;
 let file: string;

@@ -1,15 +1,13 @@
-import { applyLimit, type Keywords } from "@/core/domain/ranking/keywords";
+import type { Keywords } from "@/core/domain/ranking/keywords";
 import type { Instant } from "@/core/domain/records/records";
 
 import type { Connection } from "./connection";
-import { storedKeywords } from "../derived/keywords";
-import { readLocalValues } from "./local-values";
-import { migrate } from "../migrations/migrations";
+import { type BeforeMigrating, migrate } from "../migrations/migrate";
 import { inTransaction, Pipeline } from "./pipeline";
 import { Reader } from "./reader";
 import { Session } from "./session";
 import { reportingStorageErrors } from "./storage-error";
-import { KEYWORD_LIMIT, type Topic, Transaction } from "../write/transaction";
+import { readKeywords, type Topic, Transaction } from "../write/transaction";
 
 export type ChangeListener = (changed: ReadonlySet<Topic>) => void;
 
@@ -28,12 +26,14 @@ export class Database {
     public keywords: Keywords,
   ) {}
 
-  static async open(connection: Connection, clock: () => Instant): Promise<Database> {
+  static async open(
+    connection: Connection,
+    clock: () => Instant,
+    beforeMigrating?: BeforeMigrating,
+  ): Promise<Database> {
     const guarded = reportingStorageErrors(connection);
-    await migrate(guarded);
-    const session = new Session(new Pipeline(guarded));
-    const [stored, [limit]] = await Promise.all([storedKeywords(session), readLocalValues(session, KEYWORD_LIMIT)]);
-    return new Database(guarded, clock, applyLimit(stored, limit));
+    await migrate(guarded, clock(), beforeMigrating);
+    return new Database(guarded, clock, await readKeywords(new Session(new Pipeline(guarded))));
   }
 
   /** Reads that wait next to each other run together, so their statements share trips and their results a render. */

@@ -18,7 +18,3 @@ export async function readLocalValues<Values extends unknown[]>(
   );
   return wanted.map(({ key, initial }) => (stored.has(key) ? stored.get(key) : initial)) as Values;
 }
-
-export function writeLocalValue<Value>(db: Session, { key }: LocalValue<Value>, value: Value): Promise<void> {
-  return db.run(sql`INSERT OR REPLACE INTO localValue VALUES (${key}, ${JSON.stringify(value)})`);
-}

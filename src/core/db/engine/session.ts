@@ -1,37 +1,17 @@
 import sql, { join, raw, type Sql } from "sql-template-tag";
 
-import type { SqlValue, Statement } from "./connection";
+import type { SqlValue } from "./connection";
 import type { Pipeline } from "./pipeline";
 import { TimeSlicer } from "./time-slicer";
 
-/** Runs statements on the connection. Only code inside the database's queue holds one. */
+const QUERY = /^\s*(?:SELECT\b|WITH\b|PRAGMA [^=]*$)/i;
+const WRITE_AFTER_WITH = /\)\s*(?:INSERT|UPDATE|DELETE|REPLACE)\s/i;
+
+/** Runs queries on the connection, and refuses any statement that writes. Only code inside the database's queue holds one. */
 export class Session {
   readonly slicer = new TimeSlicer();
 
-  constructor(private readonly pipeline: Pipeline) {}
-
-  get canBindMany(): boolean {
-    return this.pipeline.canBindMany;
-  }
-
-  /** A write that fails rejects a later call, and at the latest the commit. */
-  write(statement: Statement): Promise<void> {
-    return this.pipeline.write(statement);
-  }
-
-  run(statement: Sql): Promise<void> {
-    return this.write([statement.sql, statement.values as SqlValue[]]);
-  }
-
-  /** Has SQLite start on the writes so far, for when they are short to say and long to do. */
-  sendWrites(): void {
-    this.pipeline.sendWrites();
-  }
-
-  /** Waits until SQLite has run the writes so far. */
-  async written(): Promise<void> {
-    await this.value(sql`SELECT 1`);
-  }
+  constructor(protected readonly pipeline: Pipeline) {}
 
   /** Lets input through between batches. */
   async inBatches<Item>(
@@ -47,6 +27,8 @@ export class Session {
 
   /** The result of a query that has one column and at most one row. */
   value<Value>(query: Sql): Promise<Value | null> {
+    const isQuery = QUERY.test(query.sql) && !WRITE_AFTER_WITH.test(query.sql);
+    if (!isQuery) return Promise.reject(new Error("A query cannot write. Use `run` in a transaction."));
     return this.pipeline.read([query.sql, query.values as SqlValue[]]) as Promise<Value | null>;
   }
 
@@ -84,7 +66,7 @@ export function asExactNumber(expression: string): string {
 
 /** Rows that are read and written back together: few enough that working through them never holds up input. */
 export const BATCH_SIZE = 2000;
-/** Writing alone waits for no answer, and what a small batch leaves behind is freed by the quickest collection. */
+/** Rows that are only written. No answer is waited for, and a small batch is garbage-collected while still young. */
 const WRITE_BATCH_SIZE = 400;
 
 export function batchesOf<Item>(items: readonly Item[]): Item[][] {

@@ -1,28 +1,19 @@
-import type { Connection } from "../engine/connection";
-import { inTransaction } from "../engine/pipeline";
-import { FIRST_SCHEMA } from "./schema";
+// A migration is frozen text: it takes nothing from the rest of the code, and never changes once it is released.
+import { FIRST_SCHEMA } from "./first-schema";
+
+export interface Migration {
+  sql: string;
+  /** Has all that is derived from the records worked out anew, by the present code, after the last migration. */
+  rebuildsDerived?: true;
+}
 
 /** A database's `user_version` is the number of these that it has had. */
-const MIGRATIONS = [FIRST_SCHEMA];
-
-export class NewerDatabaseError extends Error {
-  override readonly name = "NewerDatabaseError";
-
-  constructor() {
-    super(
-      "Your tasks were saved by a newer version of Updraft. Update the app to open them. Nothing has been changed.",
-    );
-  }
-}
-
-export async function migrate(connection: Connection): Promise<void> {
-  const version = Number((await connection.run([["PRAGMA user_version", []]]))[0]);
-  if (version > MIGRATIONS.length) throw new NewerDatabaseError();
-  if (version === MIGRATIONS.length) return;
-  // It takes effect only in a file that is still empty. In a browser each page read or written is a costly call.
-  await connection.exec("PRAGMA page_size = 8192");
-  await inTransaction(connection, async (pipeline) => {
-    await pipeline.read([`PRAGMA user_version = ${MIGRATIONS.length}`, []]);
-    await connection.exec(MIGRATIONS.slice(version).join("\n"));
-  });
-}
+export const MIGRATIONS: readonly Migration[] = [
+  { sql: FIRST_SCHEMA },
+  {
+    // An index that lists event types could not serve a query that knows one more.
+    sql: `
+DROP INDEX eventByTask;
+CREATE INDEX eventByTask ON activityEvent (taskId) WHERE deletedAt IS NULL;`,
+  },
+];

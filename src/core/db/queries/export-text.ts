@@ -3,16 +3,17 @@ import sql, { raw, type Sql } from "sql-template-tag";
 import {
   CSV_COLUMNS,
   EXPORTED,
-  type FieldType,
   FORMULA_PADDING,
   FORMULA_STARTS,
   RECORD_KINDS,
   type RecordKind,
 } from "@/core/domain/records/export-format";
+import type { FieldType } from "@/core/domain/records/field-types";
 
 import { lastRowNumber } from "../write/bulk";
 import { carriedTags } from "../derived/keywords";
-import { asBoolean, asExactNumber, listOf, type Session } from "../engine/session";
+import { asExactNumber, listOf, type Session } from "../engine/session";
+import { jsonValueOf } from "../tables";
 
 /** Events and links are much shorter than the other records. */
 const LONG_SLICES: Partial<Record<RecordKind, number>> = {
@@ -60,21 +61,9 @@ export async function exportSlices(db: Session): Promise<Slice[]> {
   return slices;
 }
 
-type Writers = Record<FieldType, (column: string) => string>;
-
-const itself = (column: string): string => column;
 // Several times as quick as strftime.
 const isoTime = (column: string): string =>
   `iif(${column} IS NULL, NULL, replace(datetime(${column} / 1000.0, 'unixepoch', 'subsec'), ' ', 'T') || 'Z')`;
-
-const JSON_VALUE: Writers = {
-  text: itself,
-  number: itself,
-  exact: asExactNumber,
-  boolean: asBoolean,
-  time: isoTime,
-  json: (column) => `json(${column})`,
-};
 
 const literal = (text: string): string => `'${text.replaceAll("'", "''")}'`;
 const doubledQuotes = (column: string): string => `replace(${column}, '"', '""') || '"'`;
@@ -82,17 +71,22 @@ const FORMULA_CODES = [...FORMULA_STARTS].map((character) => character.codePoint
 const looksLikeFormula = (column: string): string =>
   `unicode(ltrim(${column}, ${literal(FORMULA_PADDING)})) IN (${FORMULA_CODES})`;
 
-const CSV_CELL: Writers = {
-  text: (column) => `iif(${looksLikeFormula(column)}, '"''', '"') || ${doubledQuotes(column)}`,
+const textCell = (column: string): string => `iif(${looksLikeFormula(column)}, '"''', '"') || ${doubledQuotes(column)}`;
+const itself = (column: string): string => column;
+
+const CSV_CELL: Record<FieldType["type"], (column: string) => string> = {
+  text: textCell,
+  name: textCell,
+  choice: textCell,
+  due: textCell,
   number: itself,
+  whole: itself,
   // As a number, a spreadsheet would save it back as 8.2E+12.
   exact: (column) => `'''' || ${asExactNumber(column)}`,
-  boolean: (column) => `iif(${column}, 'true', 'false')`,
+  boolean: (column) => `CASE WHEN ${column} THEN 'true' WHEN NOT ${column} THEN 'false' END`,
   time: isoTime,
-  json: (column) => `'"' || ${doubledQuotes(column)}`,
+  object: (column) => `'"' || ${doubledQuotes(column)}`,
 };
-
-const fieldsOf = (kind: RecordKind): Record<string, FieldType> => EXPORTED[kind];
 
 /** SQLite builds the file's bytes, so JavaScript never parses a record or encodes a text. */
 function joined(db: Session, line: string, separator: string, source: Sql): Promise<Uint8Array | null> {
@@ -101,14 +95,19 @@ function joined(db: Session, line: string, separator: string, source: Sql): Prom
 
 /** JSON objects with `separator` between them. Null if the slice is empty. */
 export function sliceAsJson(db: Session, { kind, source }: Slice, separator: string): Promise<Uint8Array | null> {
-  const pairs = Object.entries(fieldsOf(kind)).map(([name, type]) => `'${name}', ${JSON_VALUE[type](`t.${name}`)}`);
+  const pairs = [...EXPORTED[kind]].map(
+    ([name, { type }]) => `'${name}', ${type === "time" ? isoTime(`t.${name}`) : jsonValueOf(`t.${name}`, type)}`,
+  );
   return joined(db, `json_object(${pairs.join(", ")})`, separator, source);
 }
 
 /** CSV rows with `separator` between them. Null if the slice is empty. */
 export function sliceAsCsv(db: Session, { kind, source }: Slice, separator: string): Promise<Uint8Array | null> {
-  const fields = fieldsOf(kind);
-  const template = CSV_COLUMNS.map((name) => (name === "kind" ? kind : name in fields ? "%s" : "")).join();
-  const cells = CSV_COLUMNS.flatMap((name) => (fields[name] ? CSV_CELL[fields[name]](`t.${name}`) : []));
+  const fields = EXPORTED[kind];
+  const template = CSV_COLUMNS.map((name) => (name === "kind" ? kind : fields.has(name) ? "%s" : "")).join();
+  const cells = CSV_COLUMNS.flatMap((name) => {
+    const field = fields.get(name);
+    return field ? CSV_CELL[field.type](`t.${name}`) : [];
+  });
   return joined(db, `printf('${template}', ${cells.join(", ")})`, separator, source);
 }

@@ -1,10 +1,11 @@
 import sql, { join, raw } from "sql-template-tag";
 
-import type { Instant, Records, Table } from "@/core/domain/records/records";
+import { type Instant, type Records, type Table, TABLES } from "@/core/domain/records/records";
 import type { Base } from "@/core/domain/merge/stamps";
 
 import { each, listOf, type Session } from "../engine/session";
-import { recordsWhere, TABLES } from "../tables";
+import type { Writer } from "../engine/writer";
+import { recordsWhere } from "../tables";
 
 /** What is left of a record that was purged before its delete reached a server. */
 export interface UnsentDelete {
@@ -43,17 +44,16 @@ export function unsentRecords<T extends Table>(
   table: T,
   limit: number,
   except: readonly [id: string, updatedAt: Instant][],
-  offset = 0,
 ): Promise<Records[T][]> {
   const skipped = sql`SELECT value ->> 0, value ->> 1 FROM ${each(except)}`;
   const isWanted = except.length === 0 ? raw("1") : sql`(t.id, t.updatedAt) NOT IN (${skipped})`;
-  return recordsWhere(db, table, sql`t.pending AND ${isWanted} LIMIT ${limit} OFFSET ${offset}`);
+  return recordsWhere(db, table, sql`t.pending AND ${isWanted} LIMIT ${limit}`);
 }
 
 const DELETE_JSON = raw("json_object('table', tableName, 'id', id, 'deletedAt', deletedAt, 'rev', rev)");
 
 /** A record that has been made again speaks for itself, so its old delete is dropped first. */
-export async function unsentDeletes(db: Session, table: Table, limit: number): Promise<UnsentDelete[]> {
+export async function unsentDeletes(db: Writer, table: Table, limit: number): Promise<UnsentDelete[]> {
   await db.run(sql`DELETE FROM unsentDelete AS d
     WHERE tableName = ${table} AND EXISTS (SELECT 1 FROM ${raw(table)} WHERE id = d.id)`);
   return db.jsonRows(sql`SELECT ${DELETE_JSON} AS item FROM unsentDelete WHERE tableName = ${table} LIMIT ${limit}`);
@@ -65,13 +65,13 @@ export function unsentDeletesById(db: Session, table: Table, ids: readonly strin
   );
 }
 
-export async function forgetDeletes(db: Session, table: Table, ids: readonly string[]): Promise<void> {
+export async function forgetDeletes(db: Writer, table: Table, ids: readonly string[]): Promise<void> {
   if (ids.length > 0) await db.run(sql`DELETE FROM unsentDelete WHERE tableName = ${table} AND id IN ${listOf(ids)}`);
 }
 
 /** Notes the revisions that the server gave. Gives the ids of the records that have changed since they were sent. */
 export async function markStored(
-  db: Session,
+  db: Writer,
   table: Table,
   sent: readonly [id: string, rev: string, updatedAt: Instant][],
 ): Promise<string[]> {
@@ -81,7 +81,7 @@ export async function markStored(
     FROM ${each(sent.map(([id]) => id))} s CROSS JOIN ${raw(table)} t ON t.id = s.value WHERE t.pending`);
 }
 
-export async function setBases(db: Session, table: Table, bases: readonly [id: string, base: Base][]): Promise<void> {
+export async function setBases(db: Writer, table: Table, bases: readonly [id: string, base: Base][]): Promise<void> {
   if (bases.length === 0) return;
   await db.run(
     sql`UPDATE ${raw(table)} AS t SET base = s.value ->> 1 FROM ${each(bases)} s WHERE t.id = s.value ->> 0`,
@@ -89,7 +89,7 @@ export async function setBases(db: Session, table: Table, bases: readonly [id: s
 }
 
 /** The server does not have these, so they are next sent as new. */
-export async function markMissing(db: Session, table: Table, ids: readonly string[]): Promise<void> {
+export async function markMissing(db: Writer, table: Table, ids: readonly string[]): Promise<void> {
   await db.run(sql`UPDATE ${raw(table)} SET rev = NULL WHERE id IN ${listOf(ids)}`);
   await db.run(sql`UPDATE unsentDelete SET rev = NULL WHERE tableName = ${table} AND id IN ${listOf(ids)}`);
 }
@@ -98,13 +98,13 @@ export async function markMissing(db: Session, table: Table, ids: readonly strin
  * Marks a range of rows as unknown to the server. `remember` keeps each row's revision and synced stamps in its base,
  * for a server that has only been put back. Running it twice does no harm.
  */
-export function markUnsynced(db: Session, table: Table, after: number, last: number, remember: boolean): Promise<void> {
+export function markUnsynced(db: Writer, table: Table, after: number, last: number, remember: boolean): Promise<void> {
   const base = remember ? "json_set(coalesce(base, json_object('stamps', json(stamps))), '$.rev', rev)" : "NULL";
   const isSynced = remember ? "rev IS NOT NULL" : "(rev IS NOT NULL OR base IS NOT NULL)";
   return db.run(sql`UPDATE ${raw(table)} SET base = ${raw(base)}, rev = NULL, pending = 1
     WHERE rowid > ${after} AND rowid <= ${last} AND ${raw(isSynced)}`);
 }
 
-export function markDeletesUnsynced(db: Session): Promise<void> {
+export function markDeletesUnsynced(db: Writer): Promise<void> {
   return db.run(sql`UPDATE unsentDelete SET rev = NULL WHERE rev IS NOT NULL`);
 }

@@ -1,7 +1,7 @@
 import sql, { join, raw } from "sql-template-tag";
 
 import type { Session } from "../engine/session";
-import { TABLES } from "../tables";
+import { TABLES } from "@/core/domain/records/records";
 import type { Transaction } from "./transaction";
 
 export async function countLiveTasks(db: Session): Promise<number> {

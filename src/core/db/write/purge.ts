@@ -1,10 +1,10 @@
 import sql, { raw, type Sql } from "sql-template-tag";
 
 import { DAY_MS } from "@/core/domain/dates/due";
-import type { Instant, Records, Table, TextCopy } from "@/core/domain/records/records";
+import { type Instant, type Records, type Table, type TextCopy, TABLES } from "@/core/domain/records/records";
 
 import type { Session } from "../engine/session";
-import { recordsWhere, TABLES } from "../tables";
+import { recordsWhere } from "../tables";
 import type { Transaction } from "./transaction";
 
 export const KEEP_DELETED_DAYS = 30;

@@ -3,7 +3,7 @@
 import { sameValue } from "@/core/domain/merge/stamps";
 
 import type { SqlValue, Statement } from "../engine/connection";
-import type { Session } from "../engine/session";
+import type { Writer } from "../engine/writer";
 
 /** A column's name, and how to get its value from an item. */
 export type Column<Item> = readonly [name: string, valueOf: (item: Item) => unknown];
@@ -70,7 +70,7 @@ const namesOf = <Item>(columns: readonly Column<Item>[]): string[] => columns.ma
 
 /** `onConflict` follows ON CONFLICT. */
 export async function insertRows<Item>(
-  db: Session,
+  db: Writer,
   table: string,
   columns: readonly Column<Item>[],
   items: readonly Item[],
@@ -94,7 +94,7 @@ export async function insertRows<Item>(
 
 /** A row whose key, the first column, is taken overwrites the stored one. */
 export function upsertRows<Item>(
-  db: Session,
+  db: Writer,
   table: string,
   columns: readonly Column<Item>[],
   items: readonly Item[],
@@ -105,7 +105,7 @@ export function upsertRows<Item>(
 
 /** Sets the other columns in the rows that the first names. Indexes on columns left out are not touched. */
 export async function updateRows<Item>(
-  db: Session,
+  db: Writer,
   table: string,
   columns: readonly Column<Item>[],
   items: readonly Item[],

@@ -8,9 +8,9 @@ import { lastRowNumber, loading } from "./bulk";
 import { GroupTally } from "../derived/group-tally";
 import type { Load, RecordKeys } from "./load";
 import { mendTree } from "../derived/mend-tree";
-import type { Reader } from "../engine/reader";
+import type { Writer } from "../engine/writer";
 import { type Column, differing, inOrder, insertRows, updateRows, upsertRows } from "./rows";
-import { BATCH_SIZE, each, listOf, type Session } from "../engine/session";
+import { BATCH_SIZE, each, listOf } from "../engine/session";
 import { SlotTally } from "../derived/slot-tally";
 import { columnNames } from "../tables";
 import { type CachedTask, deriveCache } from "../derived/task-cache";
@@ -34,7 +34,7 @@ const isOpen = ({ status, deletedAt }: Task): boolean => status === "open" && de
  * the workload and the shape of the tree. `found` holds those of them that exist. Gives the keywords that gained or lost a task.
  */
 export async function writeTasks(
-  db: Reader,
+  db: Writer,
   { outlines, make, onStored }: Load<"task">,
   found: readonly CachedTask[],
 ): Promise<Set<string>> {
@@ -75,7 +75,7 @@ export async function writeTasks(
   return groups.store(db.keywords.elevations);
 }
 
-async function storeRows(db: Session, writes: readonly TaskWrite[]): Promise<void> {
+async function storeRows(db: Writer, writes: readonly TaskWrite[]): Promise<void> {
   const edited = writes.filter(({ before }) => before);
   const changed = differing(
     COLUMNS,
@@ -87,7 +87,7 @@ async function storeRows(db: Session, writes: readonly TaskWrite[]): Promise<voi
 }
 
 /** Only live tasks have tag links and search words. */
-async function reindexText(db: Session, writes: readonly TaskWrite[]): Promise<void> {
+async function reindexText(db: Writer, writes: readonly TaskWrite[]): Promise<void> {
   const staleTags: [string, number][] = [];
   const staleWords: number[] = [];
   const tags: [string, number][] = [];

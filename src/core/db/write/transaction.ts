@@ -1,3 +1,5 @@
+import sql from "sql-template-tag";
+
 import { applyLimit, FREE_KEYWORD_LIMIT, type Keywords, withEdits } from "@/core/domain/ranking/keywords";
 import type { Keyword, Records, Table, Task } from "@/core/domain/records/records";
 
@@ -7,10 +9,10 @@ import type { Statement } from "../engine/connection";
 import { rescoreGroups, type Shift } from "../derived/groups";
 import { storedKeywords } from "../derived/keywords";
 import { type Load, loadOf } from "./load";
-import { type LocalValue, writeLocalValue } from "../engine/local-values";
-import { Reader } from "../engine/reader";
+import { type LocalValue, readLocalValues } from "../engine/local-values";
+import { Writer } from "../engine/writer";
 import { fieldsOf, upsertRows } from "./rows";
-import { BATCH_SIZE } from "../engine/session";
+import { BATCH_SIZE, type Session } from "../engine/session";
 import { columnNames, hasIdIn } from "../tables";
 import { type CachedTask, cachedTasksWhere } from "../derived/task-cache";
 import { writeTasks } from "./task-writer";
@@ -23,8 +25,13 @@ export const topicOf = ({ key }: { key: string }): Topic => `local:${key}`;
 /** The limit under which the cached scores were worked out. */
 export const KEYWORD_LIMIT: LocalValue<number | null> = { key: "keywordLimit", initial: FREE_KEYWORD_LIMIT };
 
+export async function readKeywords(db: Session): Promise<Keywords> {
+  const [stored, [limit]] = await Promise.all([storedKeywords(db), readLocalValues(db, KEYWORD_LIMIT)]);
+  return applyLimit(stored, limit);
+}
+
 /** The one write path, for changes made here and changes received alike. */
-export class Transaction extends Reader {
+export class Transaction extends Writer {
   readonly changed = new Set<Topic>();
   /** The groups that were rescored when keywords last changed. */
   lastShifts: Shift[] = [];
@@ -64,7 +71,7 @@ export class Transaction extends Reader {
 
   async setLocal<Value>(local: LocalValue<Value>, value: Value): Promise<void> {
     this.changed.add(topicOf(local));
-    await writeLocalValue(this, local, value);
+    await this.run(sql`INSERT OR REPLACE INTO localValue VALUES (${local.key}, ${JSON.stringify(value)})`);
   }
 
   async setKeywordLimit(limit: number | null): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Instant, JsonObject, Synced } from "../records/records";
+import type { Instant, Synced } from "../records/records";
 import {
   type Base,
   baseOf,
@@ -100,9 +100,11 @@ function valueLead(ours: Values, theirs: Values, fields: readonly string[]): num
 function takeFields<R extends Synced>(record: R, source: R, name: string, fields: readonly string[]): void {
   for (const field of fields) {
     if (field in source) record[field as keyof R] = source[field as keyof R];
-    else if (source.extra && field in source.extra) {
-      record.extra = { ...record.extra, [field]: source.extra[field] } as JsonObject;
-    }
+    // What a newer version wrote goes with the field.
+    const { [field]: _, ...extra } = record.extra ?? {};
+    const newer = source.extra?.[field];
+    if (newer !== undefined) extra[field] = newer;
+    record.extra = Object.keys(extra).length === 0 ? null : extra;
   }
   for (const key of [name, editStampName(name)]) {
     const stamp = source.stamps[key];

@@ -1,4 +1,5 @@
-import type { Instant, Patch, Synced } from "../records/records";
+import { FIELDS, type Instant, type Patch, type Synced } from "../records/records";
+import { isJsonObject, type JsonObject } from "../records/values";
 
 /**
  * `edit` is what a person did. `automatic` is what the app writes along the way, such as a rename's rewrite:
@@ -6,16 +7,15 @@ import type { Instant, Patch, Synced } from "../records/records";
  */
 export type WriteKind = "edit" | "automatic";
 
-const SHARED_STAMPS: Record<string, string> = {
-  completedAt: "status",
-  manualBias: "rank",
-  sortKey: "rank",
-  movedAt: "rank",
-};
+const SHARED_STAMPS = new Map(
+  Object.values(FIELDS).flatMap((fields) =>
+    [...fields].flatMap(([name, { stamp }]) => (stamp ? [[name, stamp] as const] : [])),
+  ),
+);
 
-/** Fields that only make sense together share one stamp, and are merged and undone together. */
+/** The name under which a field is stamped. */
 export function stampName(field: string): string {
-  return SHARED_STAMPS[field] ?? field;
+  return SHARED_STAMPS.get(field) ?? field;
 }
 
 export function sameValue(a: unknown, b: unknown): boolean {
@@ -58,11 +58,31 @@ function baseAfter(record: Synced & Typed, patch: object): Base | null {
   return base && { ...(Object.fromEntries(overwritten) as Typed), ...base };
 }
 
+/** A patch replaces a newer version's value of a field. Of an object it replaces only the keys that it changes. */
+function extraAfter(record: Synced, patch: Record<string, unknown>): JsonObject | null {
+  if (record.extra === null) return null;
+  const kept = Object.entries(record.extra).flatMap(([name, newer]) => {
+    if (!Object.hasOwn(patch, name)) return [[name, newer]];
+    const [before, after] = [record[name as keyof Synced], patch[name]];
+    if (!isJsonObject(newer) || !isJsonObject(before) || !isJsonObject(after)) return [];
+    const untouched = Object.entries(newer).filter(([key]) => sameValue(before[key], after[key]));
+    const merged = { ...after, ...Object.fromEntries(untouched) };
+    return sameValue(merged, after) ? [] : [[name, merged]];
+  });
+  return kept.length === 0 ? null : (Object.fromEntries(kept) as JsonObject);
+}
+
 /** An edit's stamp is later than any on its record, whatever this device's clock says. */
 export function applyPatch<R extends Synced>(record: R, patch: Patch<R>, kind: WriteKind, now: Instant): R {
   const updatedAt = Math.max(kind === "edit" ? now : 0, record.updatedAt + 1);
   const stamps = { ...record.stamps };
-  const written = { updatedAt, stamps, pending: true, base: baseAfter(record, patch) };
+  const written = {
+    updatedAt,
+    stamps,
+    pending: true,
+    base: baseAfter(record, patch),
+    extra: extraAfter(record, patch),
+  };
   const names = Object.keys(patch).map(stampName);
   if (kind === "automatic") {
     for (const name of names) {

@@ -1,9 +1,10 @@
+import { RECORDS } from "../records/declaration";
 import type { Instant, Keyword } from "../records/records";
 import { Refusal } from "../refusal";
 
 export const FREE_KEYWORD_LIMIT = 10;
-export const DEFAULT_ELEVATION = 5;
-export const MAX_ELEVATION = 10;
+export const DEFAULT_ELEVATION = RECORDS.keyword.fields.elevation.default;
+export const MAX_ELEVATION = RECORDS.keyword.fields.elevation.max;
 
 export interface StoredKeyword {
   name: string;

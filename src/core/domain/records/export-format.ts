@@ -1,4 +1,6 @@
-import type { ActivityEvent, Keyword, SavedView, Tag, Task, TextCopy } from "./records";
+import { RECORDS } from "./declaration";
+import { type Field, id } from "./field-types";
+import { byEachTable, FIELDS, type Table } from "./records";
 
 /** Updraft's own files, for writing and for reading. docs/import-and-export.md describes them. */
 export const FORMAT_NAME = "updraft";
@@ -6,65 +8,33 @@ export const FORMAT_VERSION = 1;
 /** Follows a task's id in iCalendar, so that our import knows its own tasks again. */
 export const OWN_UID_SUFFIX = "@updraft";
 
-/** A `time` is an Instant that is written in ISO form. An `exact` number keeps all 17 digits. */
-export type FieldType = "text" | "number" | "exact" | "boolean" | "time" | "json";
-
-type SyncBookkeeping = "stamps" | "pending" | "rev" | "base" | "extra";
-/** A field that is added to a record fails to compile until it is exported too. */
-type Fields<R> = Record<Exclude<keyof R, SyncBookkeeping>, FieldType>;
-
-const DATED = { createdAt: "time", updatedAt: "time", deletedAt: "time" } as const;
+export type RecordKind = Table | "taskKeyword" | "taskTag";
 
 /** The fields of each kind of record, in the order in which both are written. */
-export const EXPORTED = {
-  task: {
-    id: "text",
-    text: "text",
-    notes: "text",
-    status: "text",
-    dueAt: "text",
-    snoozedUntil: "time",
-    completedAt: "time",
-    parentId: "text",
-    repeat: "json",
-    manualBias: "number",
-    sortKey: "exact",
-    movedAt: "time",
-    ...DATED,
-  } satisfies Fields<Task>,
-  keyword: { id: "text", name: "text", elevation: "number", tracked: "boolean", ...DATED } satisfies Fields<Keyword>,
-  tag: { id: "text", name: "text", ...DATED } satisfies Fields<Tag>,
-  taskKeyword: { taskId: "text", keywordId: "text" },
-  taskTag: { taskId: "text", tagId: "text" },
-  savedView: { id: "text", name: "text", filter: "json", position: "number", ...DATED } satisfies Fields<SavedView>,
-  textCopy: { id: "text", taskId: "text", field: "text", value: "text", ...DATED } satisfies Fields<TextCopy>,
+export const EXPORTED: Record<RecordKind, ReadonlyMap<string, Field>> = {
+  ...FIELDS,
   // An event is never edited, and one that an undo withdrew is left out.
-  activityEvent: {
-    id: "text",
-    type: "text",
-    taskId: "text",
-    at: "time",
-    localHour: "number",
-    weekday: "number",
-    detail: "json",
-  } satisfies Fields<Omit<ActivityEvent, "updatedAt" | "deletedAt">>,
-} as const satisfies Record<string, Record<string, FieldType>>;
+  activityEvent: new Map(Object.entries<Field>({ id, ...RECORDS.activityEvent.fields })),
+  taskKeyword: new Map(Object.entries({ taskId: id, keywordId: id })),
+  taskTag: new Map(Object.entries({ taskId: id, tagId: id })),
+};
 
-export type RecordKind = keyof typeof EXPORTED;
 export const RECORD_KINDS = Object.keys(EXPORTED) as RecordKind[];
 
-export const JSON_ARRAYS = {
-  task: "tasks",
-  keyword: "keywords",
-  tag: "tags",
+export const JSON_ARRAYS: Record<RecordKind, string> = {
+  ...byEachTable((table) => RECORDS[table].plural),
   taskKeyword: "taskKeywords",
   taskTag: "taskTags",
-  savedView: "savedViews",
-  textCopy: "textCopies",
-  activityEvent: "activityEvents",
-} as const satisfies Record<RecordKind, string>;
+};
 
-export const CSV_COLUMNS = ["kind", ...new Set(Object.values(EXPORTED).flatMap((fields) => Object.keys(fields)))];
+/** A spreadsheet's formulas name columns by their place, so these keep theirs and any others follow. */
+const FIRST_COLUMNS =
+  "kind,id,text,notes,status,dueAt,snoozedUntil,completedAt,parentId,repeat,manualBias,sortKey,movedAt,createdAt,updatedAt," +
+  "deletedAt,name,elevation,tracked,taskId,keywordId,tagId,filter,position,field,value,type,at,localHour,weekday,detail";
+
+export const CSV_COLUMNS = [
+  ...new Set([...FIRST_COLUMNS.split(","), ...Object.values(EXPORTED).flatMap((fields) => [...fields.keys()])]),
+];
 
 /** A spreadsheet runs a cell that starts with one of these, so the CSV puts an apostrophe before it. */
 export const FORMULA_STARTS = "=+-@\t\r＝＋－＠";

@@ -1,5 +1,14 @@
-import { DEFAULT_ELEVATION } from "../ranking/keywords";
-import type { ActivityEvent, EventType, Instant, JsonObject, Keyword, Synced, Tag, Task } from "./records";
+import {
+  type ActivityEvent,
+  DEFAULTS,
+  type EventType,
+  type Instant,
+  type JsonObject,
+  type Keyword,
+  type Synced,
+  type Tag,
+  type Task,
+} from "./records";
 import { undatedSortKey } from "../ranking/sort-key";
 
 export function newRecord(id: string, now: Instant): Synced {
@@ -12,29 +21,15 @@ export function newDerivedRecord(id: string, now: Instant): Synced {
 }
 
 export function newTask(id: string, text: string, createdAt: Instant): Task {
-  return {
-    ...newRecord(id, createdAt),
-    parentId: null,
-    text,
-    notes: "",
-    status: "open",
-    dueAt: null,
-    snoozedUntil: null,
-    repeat: null,
-    manualBias: 0,
-    sortKey: undatedSortKey(createdAt),
-    movedAt: null,
-    createdAt,
-    completedAt: null,
-  };
+  return { ...newRecord(id, createdAt), ...DEFAULTS.task, text, sortKey: undatedSortKey(createdAt), createdAt };
 }
 
 export function newKeyword(name: string, tracked: boolean, now: Instant): Keyword {
-  return { ...newDerivedRecord(name, now), name, elevation: DEFAULT_ELEVATION, tracked, createdAt: now };
+  return { ...newDerivedRecord(name, now), ...DEFAULTS.keyword, name, tracked, createdAt: now };
 }
 
 export function newTag(name: string, now: Instant): Tag {
-  return { ...newDerivedRecord(name, now), name, createdAt: now };
+  return { ...newDerivedRecord(name, now), ...DEFAULTS.tag, name, createdAt: now };
 }
 
 export function newEvent(
@@ -47,5 +42,5 @@ export function newEvent(
   const local = new Date(at);
   const own = { type, taskId, at, localHour: local.getHours(), weekday: local.getDay(), detail };
   // Several times as quick as a spread, which an import notices.
-  return Object.assign(newRecord(id, at), own);
+  return Object.assign(newRecord(id, at), DEFAULTS.activityEvent, own);
 }

@@ -1,11 +1,8 @@
-/** Milliseconds since 1970. Records use ISO strings only on the wire and in exports. */
-export type Instant = number;
+import { RECORDS } from "./declaration";
+import { type Field, id, nullable, time, type ValueOf } from "./field-types";
+import type { Instant, JsonObject } from "./values";
 
-/** An ISO instant in UTC, or a plain date (`2027-03-15`) that means that day in every time zone. */
-export type Due = string;
-
-export type Json = string | number | boolean | null | Json[] | { [key: string]: Json };
-export type JsonObject = Record<string, Json>;
+export type * from "./values";
 
 /** What every record carries so that it can sync. */
 export interface Synced {
@@ -21,99 +18,47 @@ export interface Synced {
   rev: string | null;
   /** What sync remembers of that revision, to tell a clash. */
   base: JsonObject | null;
-  /** Fields from a newer version of the app, carried along untouched. */
+  /** From a newer version of the app, carried along as it came: unknown fields, and unknown values of known ones. */
   extra: JsonObject | null;
 }
 
-export type Repeat = {
-  /** An RFC 5545 recurrence rule, without the `RRULE:` prefix. */
-  rule: string;
-  from: "due" | "completion";
-  /** The snooze that the repeat gave this occurrence. It is no person's snooze, so its end is not announced. */
-  wakesAt?: Instant;
-};
+export type Table = keyof typeof RECORDS;
 
-export interface Task extends Synced {
-  parentId: string | null;
-  text: string;
-  notes: string;
-  status: "open" | "done";
-  dueAt: Due | null;
-  snoozedUntil: Instant | null;
-  repeat: Repeat | null;
-  manualBias: number;
-  sortKey: number;
-  /** When the person last put this task in a place of their choice. */
-  movedAt: Instant | null;
-  createdAt: Instant;
-  completedAt: Instant | null;
-}
+type Declared<T extends Table> = (typeof RECORDS)[T]["fields"];
+type Values<Fields> = { [Name in keyof Fields]: ValueOf<Fields[Name]> };
 
-/** A keyword's id is its name, so two offline devices that type the same word make the same record. */
-export interface Keyword extends Synced {
-  name: string;
-  elevation: number;
-  tracked: boolean;
-  createdAt: Instant;
-}
+export type Records = { [T in Table]: Synced & Values<Declared<T>> };
 
-/** A tag's id is its name, as a keyword's is. */
-export interface Tag extends Synced {
-  name: string;
-  createdAt: Instant;
-}
-
-export type StatusChip = "open" | "snoozed" | "done";
-export type DueRange = "any" | "overdue" | "today" | "week" | "none";
-
-/** Words, keywords and tags must all match. Any one status matches, and no status means every status. */
-export type Filter = {
-  query: string;
-  keywordIds: string[];
-  tagIds: string[];
-  status: StatusChip[];
-  due: DueRange;
-};
-
-export interface SavedView extends Synced {
-  name: string;
-  filter: Filter;
-  position: number;
-  createdAt: Instant;
-}
-
-export type EventType =
-  "created" | "completed" | "reopened" | "moved" | "snoozed" | "deleted" | "restored" | "elevation";
-
-/** Events hold no task text, and outlive their task. An undo withdraws its events by deleting them. */
-export interface ActivityEvent extends Synced {
-  type: EventType;
-  taskId: string | null;
-  at: Instant;
-  localHour: number;
-  /** 0 is Sunday. */
-  weekday: number;
-  detail: JsonObject | null;
-}
-
-/** Text or notes that lost a clash, kept so that the person can restore them. */
-export interface TextCopy extends Synced {
-  taskId: string;
-  field: "text" | "notes";
-  value: string;
-  createdAt: Instant;
-}
-
-export interface Records {
-  task: Task;
-  keyword: Keyword;
-  tag: Tag;
-  savedView: SavedView;
-  activityEvent: ActivityEvent;
-  textCopy: TextCopy;
-}
-
-export type Table = keyof Records;
+export type Task = Records["task"];
+export type Keyword = Records["keyword"];
+export type Tag = Records["tag"];
+export type SavedView = Records["savedView"];
+export type ActivityEvent = Records["activityEvent"];
+export type TextCopy = Records["textCopy"];
+export type EventType = ActivityEvent["type"];
 
 /** The fields of a record that an edit can set. */
 export type Patch<R extends Synced> = Partial<Omit<R, Exclude<keyof Synced, "deletedAt">>>;
+
+export const TABLES = Object.keys(RECORDS) as Table[];
+
+export const isTable = (name: string): name is Table => (TABLES as string[]).includes(name);
+
+export function byEachTable<Value>(make: (table: Table) => Value): Record<Table, Value> {
+  return Object.fromEntries(TABLES.map((table) => [table, make(table)])) as Record<Table, Value>;
+}
+
+/** All fields of each table but for sync's bookkeeping. The first is `id`. */
+export const FIELDS = byEachTable<ReadonlyMap<string, Field>>(
+  (table) =>
+    new Map(Object.entries<Field>({ id, ...RECORDS[table].fields, updatedAt: time, deletedAt: nullable(time) })),
+);
+
+type WithDefault<Fields> = {
+  [Name in keyof Fields as Fields[Name] extends { default: unknown } ? Name : never]: Fields[Name];
+};
+
+export const DEFAULTS = byEachTable((table) => {
+  const fields = Object.entries<Field>(RECORDS[table].fields).filter(([, field]) => field.default !== undefined);
+  return Object.fromEntries(fields.map(([name, field]) => [name, field.default]));
+}) as { [T in Table]: Values<WithDefault<Declared<T>>> };

@@ -1,10 +1,11 @@
 import { isPlainDate, parseDue } from "../dates/due";
+import { RECORDS } from "./declaration";
 import type { Due, Instant } from "./records";
 import { Refusal } from "../refusal";
 import { countOf } from "../text/wording";
 
-export const MAX_TEXT = 500;
-export const MAX_NOTES = 5000;
+export const MAX_TEXT = RECORDS.task.fields.text.max;
+export const MAX_NOTES = RECORDS.task.fields.notes.max;
 export const MAX_DEPTH = 5;
 
 /** Limits count code points, so an emoji is one character here as it is on the server. */

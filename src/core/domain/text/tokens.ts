@@ -1,6 +1,7 @@
+import { RECORDS } from "../records/declaration";
 import { Refusal } from "../refusal";
 
-export const MAX_NAME = 40;
+export const MAX_NAME = RECORDS.keyword.fields.name.max;
 
 export type TokenKind = "keyword" | "tag";
 export const SIGILS: Record<TokenKind, string> = { keyword: "@", tag: "#" };

@@ -82,8 +82,8 @@ test("CSV holds the same records as JSON, field for field", async () => {
   const [file, rows] = [await jsonOf(device), await csvOf(device)];
   for (const kind of RECORD_KINDS) {
     const read = (row: Record<string, string>) =>
-      Object.entries(EXPORTED[kind]).map(([name, type]) => {
-        const isText = type === "text" || type === "time";
+      [...EXPORTED[kind]].map(([name, { type }]) => {
+        const isText = ["text", "name", "choice", "due", "time"].includes(type);
         return [
           name,
           row[name] === "" ? null : isText ? unescapeFormula(row[name]) : JSON.parse(row[name].replace(/^'/, "")),

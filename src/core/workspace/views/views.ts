@@ -2,6 +2,7 @@ import { liveViews } from "@/core/db/queries/views";
 import { withTypedTokens } from "@/core/domain/records/filter";
 import { newRecord } from "@/core/domain/records/new-records";
 import type { Filter, SavedView } from "@/core/domain/records/records";
+import { RECORDS } from "@/core/domain/records/declaration";
 import { Refusal } from "@/core/domain/refusal";
 import { checkedLength, MAX_TEXT, storable } from "@/core/domain/records/task-input";
 
@@ -9,7 +10,7 @@ import type { Change } from "../change";
 import type { Query } from "../query";
 import type { Outcome, Workspace } from "../workspace";
 
-export const MAX_VIEW_NAME = 60;
+export const MAX_VIEW_NAME = RECORDS.savedView.fields.name.max;
 
 export const viewsQuery: Query<SavedView[]> = { key: ["views"], topics: ["savedView"], run: liveViews };
 

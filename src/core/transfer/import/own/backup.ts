@@ -1,5 +1,5 @@
 import { FORMAT_VERSION } from "@/core/domain/records/export-format";
-import type { Records, Table } from "@/core/domain/records/records";
+import { byEachTable, type Records, type Table } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
 import { LEARNING_RATES, type Settings, WEEKDAYS } from "@/core/domain/records/settings";
 import { undatedSortKey } from "@/core/domain/ranking/sort-key";
@@ -7,39 +7,20 @@ import { undatedSortKey } from "@/core/domain/ranking/sort-key";
 import { type Fields, textOf } from "../input/json";
 import { MAX_TASKS, tooManyTasks } from "../refusals";
 import { quoted, type Source } from "../source";
-import { type Check, CHECKS, isBlank } from "./fields";
+import { CHECKS, isBlank } from "./fields";
 
 /** A record without sync's bookkeeping. */
 export type Bare<T extends Table> = Omit<Records[T], "stamps" | "pending" | "rev" | "base" | "extra">;
 
-export const NOUNS: Record<Table, string> = {
-  task: "Task",
-  keyword: "Keyword",
-  tag: "Tag",
-  savedView: "Saved view",
-  textCopy: "Text copy",
-  activityEvent: "History event",
-};
-
-const ENTRIES = new Map(Object.entries(CHECKS).map(([table, checks]) => [table, Object.entries<Check>(checks)]));
 const SETTINGS: Record<keyof Settings, readonly (string | number)[]> = {
   learningRate: Object.keys(LEARNING_RATES),
   weekStart: WEEKDAYS.map((_, day) => day),
   theme: ["system", "light", "dark"],
 };
 
-export const isTable = (kind: string): kind is Table => ENTRIES.has(kind);
-
 /** The checked contents of one of our own exports. */
 export class Backup {
-  readonly records: { [T in Table]: Bare<T>[] } = {
-    task: [],
-    keyword: [],
-    tag: [],
-    savedView: [],
-    textCopy: [],
-    activityEvent: [],
-  };
+  readonly records: { [T in Table]: Bare<T>[] } = byEachTable<never[]>(() => []);
   readonly settings: Partial<Settings> = {};
   private readonly ids = new Map<Table, Set<unknown>>();
 
@@ -63,7 +44,7 @@ export class Backup {
     const { source } = this;
     const warn = (message: string): void => source.warn(place, message, unit);
     const record: Fields = {};
-    for (const [field, check] of ENTRIES.get(table) ?? []) {
+    for (const [field, check] of CHECKS[table]) {
       const given = valueOf(field);
       record[field] = check(given, source.dates);
       if (record[field] !== undefined) continue;
@@ -78,7 +59,6 @@ export class Backup {
     this.ids.set(table, ids);
     if (ids.size === ids.add(record.id).size) return warn("Its id was used before, so it is left out.");
     record.updatedAt ??= record.createdAt ?? record.at;
-    record.deletedAt ??= null;
     if (table === "task") {
       if (ids.size > MAX_TASKS) throw tooManyTasks();
       record.sortKey ??= undatedSortKey(Number(record.createdAt));

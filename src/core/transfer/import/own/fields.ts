@@ -1,37 +1,20 @@
 // Our own files are input like any other. Each check gives the value to store, or undefined if there is none.
-import type { EXPORTED } from "@/core/domain/records/export-format";
-import { MAX_ELEVATION } from "@/core/domain/ranking/keywords";
-import type { EventType, Filter, JsonObject, Repeat, Table } from "@/core/domain/records/records";
+import { parseIsoInstant } from "@/core/domain/dates/iso-instant";
 import { parseRule } from "@/core/domain/dates/repeat/rule";
-import { characterCount, MAX_NOTES, MAX_TEXT, storable } from "@/core/domain/records/task-input";
+import { sameValue } from "@/core/domain/merge/stamps";
+import type { Field } from "@/core/domain/records/field-types";
+import { byEachTable, FIELDS, type JsonObject } from "@/core/domain/records/records";
+import { characterCount, MAX_TEXT, storable } from "@/core/domain/records/task-input";
+import { isJsonObject } from "@/core/domain/records/values";
 import { namesIn } from "@/core/domain/text/tokens";
-import { MAX_VIEW_NAME } from "@/core/workspace/views/views";
 
 import { columnName } from "../input/csv";
 import { type DateReader, dueOf, instantOf } from "../input/dates";
-import { isObject, isYes } from "../input/json";
+import { isYes } from "../input/json";
 
 export type Check = (value: unknown, dates: DateReader) => unknown;
 
-// The sync server's limits.
-const MAX_ID = 128;
-const MAX_OBJECT_BYTES = 16 * 1024;
 const MAX_OBJECT_DEPTH = 16;
-
-/** Beyond these, scores and sort keys are no longer exact. */
-const MAX_BIAS = 1e6;
-const MAX_KEY = 1e15;
-const OUR_TIME = /^[2-8]\d{3}-\d\d-(?:[01]\d|2[0-8])T\d\d:\d\d:\d\d\.\d{3}Z$/;
-const EVENT_TYPES = Object.keys({
-  created: 0,
-  completed: 0,
-  reopened: 0,
-  moved: 0,
-  snoozed: 0,
-  deleted: 0,
-  restored: 0,
-  elevation: 0,
-} satisfies Record<EventType, 0>);
 
 export const isBlank = (value: unknown): boolean => value == null || value === "";
 
@@ -61,7 +44,7 @@ function number(lowest: number, highest: number, isWhole = false): Check {
   };
 }
 
-function oneOf(...choices: string[]): Check {
+function oneOf(choices: readonly string[]): Check {
   return (value) => {
     if (typeof value !== "string") return undefined;
     return choices.includes(value) ? value : choices.find((one) => one === columnName(value));
@@ -70,7 +53,8 @@ function oneOf(...choices: string[]): Check {
 
 const time: Check = (value, dates) => {
   if (typeof value !== "string") return undefined;
-  if (OUR_TIME.test(value)) return Date.parse(value) || undefined;
+  const asWritten = parseIsoInstant(value);
+  if (asWritten !== undefined && asWritten > 0) return asWritten;
   const date = dates.read(value);
   // We write UTC, which a spreadsheet shows without saying so.
   return date ? instantOf({ ...date, offset: date.offset ?? 0 }) : undefined;
@@ -105,89 +89,51 @@ function isStorable(value: unknown, depth = 0): boolean {
 }
 
 /** In a CSV it comes as text. */
-function object(given: unknown): JsonObject | undefined {
+function object(given: unknown, maxBytes: number): JsonObject | undefined {
   let value = given;
   try {
     if (typeof given === "string") value = JSON.parse(given);
   } catch {
     return undefined;
   }
-  if (!isObject(value) || !isStorable(value)) return undefined;
+  if (!isJsonObject(value) || !isStorable(value)) return undefined;
   const json = JSON.stringify(value);
-  const fits = json.length * 3 <= MAX_OBJECT_BYTES || new TextEncoder().encode(json).length <= MAX_OBJECT_BYTES;
+  const fits = json.length * 3 <= maxBytes || new TextEncoder().encode(json).length <= maxBytes;
   return fits ? (value as JsonObject) : undefined;
 }
 
-function repeat(value: unknown): Repeat | undefined {
-  const { rule, from, wakesAt } = object(value) ?? {};
-  if (typeof rule !== "string" || /[^ -~]|["\\]/.test(rule) || !parseRule(rule)) return undefined;
-  if (from !== "due" && from !== "completion") return undefined;
-  return typeof wakesAt === "number" ? { rule, from, wakesAt } : { rule, from };
+/** Sync carries along a rule that this version cannot follow, but in a file it is a mistake to report. */
+function hasUnreadableRule({ rule }: JsonObject): boolean {
+  return typeof rule === "string" && (/[^ -~]|["\\]/.test(rule) || !parseRule(rule));
 }
 
-const isListOf = (list: unknown, isSound: (item: unknown) => boolean): boolean =>
-  Array.isArray(list) && list.every(isSound);
-const isText = (value: unknown): boolean => typeof value === "string";
-const isLoggedRow = (row: unknown): boolean => isObject(row) && isListOf(row.keywords, isText);
-const isChange = (change: unknown): boolean =>
-  Array.isArray(change) && change.map((part) => typeof part).join() === "string,number,number";
-
-function filter(value: unknown): Filter | undefined {
-  const given = object(value);
-  const isSound =
-    isText(given?.query) &&
-    isListOf(given?.keywordIds, isText) &&
-    isListOf(given?.tagIds, isText) &&
-    isListOf(given?.status, (status) => ["open", "snoozed", "done"].some((known) => known === status)) &&
-    ["any", "overdue", "today", "week", "none"].some((known) => known === given?.due);
-  return isSound ? (given as Filter) : undefined;
+function checkOf(field: Field): Check {
+  switch (field.type) {
+    case "text":
+      return text(field.max, field.min === 0);
+    case "choice":
+      return oneOf(field.choices);
+    case "number":
+    case "exact":
+    case "whole": {
+      const { min, max, maxInFile = Infinity } = field;
+      return number(Math.max(min, -maxInFile), Math.min(max, maxInFile), field.type === "whole");
+    }
+    case "object":
+      return (value) => {
+        const given = object(value, field.maxBytes);
+        return given && sameValue(field.usable(given), given) && !hasUnreadableRule(given) ? given : undefined;
+      };
+    default:
+      return { name, time, due, boolean: yesOrNo }[field.type];
+  }
 }
 
-/** The parts that the keywords' history and suggestions take apart. Any others are carried along. */
-function detail(value: unknown): JsonObject | undefined {
-  const given = object(value);
-  const { task = { keywords: [] }, passed = [], shortOf = [], changes = [], renamed = {} } = given ?? {};
-  const isSound =
-    isLoggedRow(task) &&
-    isListOf(passed, isLoggedRow) &&
-    isListOf(shortOf, isLoggedRow) &&
-    isListOf(changes, isChange) &&
-    isObject(renamed) &&
-    Object.values(renamed).every((part) => typeof part !== "object");
-  return isSound ? given : undefined;
-}
-
-const id = text(MAX_ID);
-const maybeTime = orElse(time, null);
-const DATED = { createdAt: time, updatedAt: maybeTime, deletedAt: maybeTime };
-
-export const CHECKS = {
-  task: {
-    id,
-    text: text(MAX_TEXT),
-    notes: orElse(text(MAX_NOTES, true), ""),
-    status: orElse(oneOf("open", "done"), "open"),
-    dueAt: orElse(due, null),
-    snoozedUntil: maybeTime,
-    completedAt: maybeTime,
-    parentId: orElse(id, null),
-    repeat: orElse(repeat, null),
-    manualBias: orElse(number(-MAX_BIAS, MAX_BIAS), 0),
-    sortKey: orElse(number(-MAX_KEY, MAX_KEY), null),
-    movedAt: maybeTime,
-    ...DATED,
-  },
-  keyword: { id: name, name, elevation: number(0, MAX_ELEVATION), tracked: yesOrNo, ...DATED },
-  tag: { id: name, name, ...DATED },
-  savedView: { id, name: text(MAX_VIEW_NAME), filter, position: orElse(number(-MAX_KEY, MAX_KEY), 0), ...DATED },
-  textCopy: { id, taskId: id, field: oneOf("text", "notes"), value: orElse(text(MAX_NOTES, true), ""), ...DATED },
-  activityEvent: {
-    id,
-    type: oneOf(...EVENT_TYPES),
-    taskId: orElse(id, null),
-    at: time,
-    localHour: number(0, 23, true),
-    weekday: number(0, 6, true),
-    detail: orElse(detail, null),
-  },
-} satisfies { [T in Table]: Record<keyof (typeof EXPORTED)[T], Check> };
+/** The fields of each table, each with its check. */
+export const CHECKS = byEachTable((table) =>
+  [...FIELDS[table]].map(([fieldName, field]): [string, Check] => {
+    // A record with no time of its last change takes that of its creation, and a task its sort key from that.
+    const fallback = fieldName === "updatedAt" || fieldName === "sortKey" ? null : field.default;
+    return [fieldName, fallback === undefined ? checkOf(field) : orElse(checkOf(field), fallback)];
+  }),
+);

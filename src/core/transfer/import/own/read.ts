@@ -1,16 +1,16 @@
+import { RECORDS } from "@/core/domain/records/declaration";
 import { FORMAT_NAME, JSON_ARRAYS, RECORD_KINDS, unescapeFormula } from "@/core/domain/records/export-format";
+import { isTable, TABLES } from "@/core/domain/records/records";
 
 import { columnName, eachRow, type Header } from "../input/csv";
 import { type Fields, fieldsOf, listOf, textOf } from "../input/json";
 import { cutShort } from "../refusals";
 import { quoted, type Source } from "../source";
-import { Backup, isTable, NOUNS } from "./backup";
+import { Backup } from "./backup";
 import { CHECKS } from "./fields";
 
 const KINDS = new Map(RECORD_KINDS.flatMap((kind) => [kind, columnName(kind)].map((name) => [name, kind] as const)));
-const COLUMNS = new Map(
-  Object.values(CHECKS).flatMap((checks) => Object.keys(checks).map((key) => [key, columnName(key)])),
-);
+const COLUMNS = new Map(Object.values(CHECKS).flatMap((checks) => checks.map(([key]) => [key, columnName(key)])));
 
 export const isOwnJson = (root: Fields): boolean => textOf(root.format).toLowerCase() === FORMAT_NAME;
 
@@ -23,11 +23,11 @@ export async function readOwnJson(source: Source, root: Fields): Promise<Backup>
   const backup = new Backup(source);
   backup.checkVersion(root.version);
   for (const [name, value] of Object.entries(fieldsOf(root.settings))) backup.addSetting(name, value);
-  for (const table of RECORD_KINDS.filter(isTable)) {
+  for (const table of TABLES) {
     const records = listOf(root[JSON_ARRAYS[table]]);
     await source.job.each(records, (record, index) => {
       const fields = fieldsOf(record);
-      backup.add(table, (field) => fields[field], index + 1, NOUNS[table]);
+      backup.add(table, (field) => fields[field], index + 1, RECORDS[table].noun);
       // Or a large file would be in memory twice.
       records[index] = null;
     });

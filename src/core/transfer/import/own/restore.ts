@@ -1,7 +1,7 @@
 import { type Load, loadOf, type RecordKeys } from "@/core/db/write/load";
 import { DEFAULT_ELEVATION } from "@/core/domain/ranking/keywords";
 import { newRecord } from "@/core/domain/records/new-records";
-import type { Keyword, Records, Table } from "@/core/domain/records/records";
+import { type Keyword, type Records, type Table, TABLES } from "@/core/domain/records/records";
 import { DEFAULT_SETTINGS, type Settings } from "@/core/domain/records/settings";
 import { editStampName } from "@/core/domain/merge/stamps";
 import type { Change } from "@/core/workspace/change";
@@ -12,6 +12,9 @@ import { bring, bringTasks, progressOf } from "../bring";
 import type { Job } from "@/core/transfer/job";
 import { type Census, namesFrom } from "../names";
 import type { Backup, Bare } from "./backup";
+
+/** Those that need no more than to be stored. A table that is added is one of them. */
+const PLAIN_TABLES = TABLES.filter((table) => !["task", "keyword", "activityEvent", "textCopy"].includes(table));
 
 /** With no stamp, nothing in an old export outranks an edit or a delete made since. */
 function unsynced<T extends Table>(record: Bare<T>): Records[T] {
@@ -30,7 +33,7 @@ export async function restore(
   job: Job,
 ): Promise<number> {
   await restoreKeywords(change, records.keyword);
-  await bring(change, "tag", asLoad<"tag">(records.tag));
+  for (const table of PLAIN_TABLES) await bring(change, table, asLoad<typeof table>(records[table]));
   // A title that was changed in a spreadsheet may have names that no row has.
   const without = (names: string[], known: readonly { id: string }[]): string[] => {
     const ids = new Set(known.map(({ id }) => id));
@@ -38,7 +41,6 @@ export async function restore(
   };
   await linkKeywords(change, without(namesFrom(census, ["keyword"]), records.keyword));
   await linkTags(change, without(namesFrom(census, ["tag"]), records.tag));
-  await bring(change, "savedView", asLoad<"savedView">(records.savedView));
 
   const { ofTasks, ofEvents } = progressOf(job, records.task.length, records.activityEvent.length);
   const { arrived, revived, staying } = await bringTasks(change, {

@@ -1,38 +1,7 @@
-import type { Table } from "@/core/domain/records/records";
-
-import { IS_LIFE_EVENT } from "../derived/layers";
-
-/** The columns of `Synced` in domain/records.ts, other than `id`. */
-const SYNCED = `
-  updatedAt INTEGER NOT NULL,
-  deletedAt INTEGER,
-  stamps TEXT NOT NULL,
-  pending INTEGER NOT NULL,
-  rev TEXT,
-  base TEXT,
-  extra TEXT`;
-
-const syncIndexes = (table: string): string => `
-CREATE INDEX ${table}Pending ON ${table} (pending) WHERE pending;
-CREATE INDEX ${table}Deleted ON ${table} (deletedAt) WHERE deletedAt IS NOT NULL;`;
-
 /**
- * The indexes to which new rows bring keys in no order, by name. A large load builds them anew (bulk.ts). They come last
- * in the schema, as they then do, since the order of indexes can tip SQLite's choice of plan.
+ * There are no foreign keys, because synced rows may arrive before the rows that they name.
+ * The values of `layer` are named in derived/layers.ts: those below 2 are open, and 2 is done.
  */
-export const SCATTERED_INDEXES: Partial<Record<Table, Record<string, string>>> = {
-  task: {
-    taskById: "CREATE UNIQUE INDEX taskById ON task (id)",
-    taskByRank: "CREATE INDEX taskByRank ON task (groupId, layer, sortKey, createdAt DESC, id, asleep)",
-  },
-  activityEvent: {
-    eventById: "CREATE UNIQUE INDEX eventById ON activityEvent (id)",
-    eventByType: "CREATE INDEX eventByType ON activityEvent (type, at) WHERE deletedAt IS NULL",
-    eventByTask: `CREATE INDEX eventByTask ON activityEvent (taskId) WHERE ${IS_LIFE_EVENT}`,
-  },
-};
-
-/** There are no foreign keys, because synced rows may arrive before the rows that they name. */
 export const FIRST_SCHEMA = `
 CREATE TABLE task (
   n INTEGER PRIMARY KEY,
@@ -55,7 +24,14 @@ CREATE TABLE task (
   sortKey REAL NOT NULL,
   movedAt INTEGER,
   createdAt INTEGER NOT NULL,
-  completedAt INTEGER,${SYNCED},
+  completedAt INTEGER,
+  updatedAt INTEGER NOT NULL,
+  deletedAt INTEGER,
+  stamps TEXT NOT NULL,
+  pending INTEGER NOT NULL,
+  rev TEXT,
+  base TEXT,
+  extra TEXT,
   text TEXT NOT NULL,
   notes TEXT NOT NULL
 );
@@ -66,7 +42,9 @@ CREATE INDEX taskByMove ON task (movedAt) WHERE movedAt IS NOT NULL AND layer < 
 CREATE INDEX taskByCompletion ON task (completedAt DESC) WHERE layer = 2;
 CREATE INDEX doneByDeadline ON task (deadline) WHERE deadline IS NOT NULL AND layer = 2;
 -- On id, or a query that unites these ids with others would rather read every task in the order of the id index.
-CREATE INDEX taskLooped ON task (id) WHERE looped;${syncIndexes("task")}
+CREATE INDEX taskLooped ON task (id) WHERE looped;
+CREATE INDEX taskPending ON task (pending) WHERE pending;
+CREATE INDEX taskDeleted ON task (deletedAt) WHERE deletedAt IS NOT NULL;
 
 -- Tasks that share keywords, bias and overdue state share a score, so a lesson rewrites groups and not tasks.
 CREATE TABLE taskGroup (
@@ -100,22 +78,49 @@ CREATE TABLE keyword (
   name TEXT NOT NULL,
   elevation REAL NOT NULL,
   tracked INTEGER NOT NULL,
-  createdAt INTEGER NOT NULL,${SYNCED}
-);${syncIndexes("keyword")}
+  createdAt INTEGER NOT NULL,
+  updatedAt INTEGER NOT NULL,
+  deletedAt INTEGER,
+  stamps TEXT NOT NULL,
+  pending INTEGER NOT NULL,
+  rev TEXT,
+  base TEXT,
+  extra TEXT
+);
+CREATE INDEX keywordPending ON keyword (pending) WHERE pending;
+CREATE INDEX keywordDeleted ON keyword (deletedAt) WHERE deletedAt IS NOT NULL;
 
 CREATE TABLE tag (
   id TEXT NOT NULL UNIQUE,
   name TEXT NOT NULL,
-  createdAt INTEGER NOT NULL,${SYNCED}
-);${syncIndexes("tag")}
+  createdAt INTEGER NOT NULL,
+  updatedAt INTEGER NOT NULL,
+  deletedAt INTEGER,
+  stamps TEXT NOT NULL,
+  pending INTEGER NOT NULL,
+  rev TEXT,
+  base TEXT,
+  extra TEXT
+);
+CREATE INDEX tagPending ON tag (pending) WHERE pending;
+CREATE INDEX tagDeleted ON tag (deletedAt) WHERE deletedAt IS NOT NULL;
 
 CREATE TABLE savedView (
   id TEXT NOT NULL UNIQUE,
   name TEXT NOT NULL,
   filter TEXT NOT NULL,
   position REAL NOT NULL,
-  createdAt INTEGER NOT NULL,${SYNCED}
-);${syncIndexes("savedView")}
+  createdAt INTEGER NOT NULL,
+  updatedAt INTEGER NOT NULL,
+  deletedAt INTEGER,
+  stamps TEXT NOT NULL,
+  pending INTEGER NOT NULL,
+  rev TEXT,
+  base TEXT,
+  extra TEXT
+);
+CREATE INDEX savedViewPending ON savedView (pending) WHERE pending;
+CREATE INDEX savedViewDeleted ON savedView (deletedAt) WHERE deletedAt IS NOT NULL;
 
 CREATE TABLE activityEvent (
   id TEXT NOT NULL,
@@ -124,8 +129,17 @@ CREATE TABLE activityEvent (
   at INTEGER NOT NULL,
   localHour INTEGER NOT NULL,
   weekday INTEGER NOT NULL,
-  detail TEXT,${SYNCED}
-);${syncIndexes("activityEvent")}
+  detail TEXT,
+  updatedAt INTEGER NOT NULL,
+  deletedAt INTEGER,
+  stamps TEXT NOT NULL,
+  pending INTEGER NOT NULL,
+  rev TEXT,
+  base TEXT,
+  extra TEXT
+);
+CREATE INDEX activityEventPending ON activityEvent (pending) WHERE pending;
+CREATE INDEX activityEventDeleted ON activityEvent (deletedAt) WHERE deletedAt IS NOT NULL;
 
 -- Totals for Insights, derived from open tasks and from events. A slot is a quarter of an hour since 1970.
 CREATE TABLE activitySlot (slot INTEGER PRIMARY KEY, completed INTEGER NOT NULL, opened INTEGER NOT NULL);
@@ -136,9 +150,18 @@ CREATE TABLE textCopy (
   taskId TEXT NOT NULL,
   field TEXT NOT NULL,
   value TEXT NOT NULL,
-  createdAt INTEGER NOT NULL,${SYNCED}
+  createdAt INTEGER NOT NULL,
+  updatedAt INTEGER NOT NULL,
+  deletedAt INTEGER,
+  stamps TEXT NOT NULL,
+  pending INTEGER NOT NULL,
+  rev TEXT,
+  base TEXT,
+  extra TEXT
 );
-CREATE INDEX copyByTask ON textCopy (taskId);${syncIndexes("textCopy")}
+CREATE INDEX copyByTask ON textCopy (taskId);
+CREATE INDEX textCopyPending ON textCopy (pending) WHERE pending;
+CREATE INDEX textCopyDeleted ON textCopy (deletedAt) WHERE deletedAt IS NOT NULL;
 
 -- What is left of a record that was purged before its delete reached a server.
 CREATE TABLE unsentDelete (
@@ -152,7 +175,9 @@ CREATE TABLE unsentDelete (
 -- Values that belong to this device, as JSON.
 CREATE TABLE localValue (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
 
-${Object.values(SCATTERED_INDEXES)
-  .flatMap((indexes) => Object.values(indexes))
-  .join(";\n")};
+CREATE UNIQUE INDEX taskById ON task (id);
+CREATE INDEX taskByRank ON task (groupId, layer, sortKey, createdAt DESC, id, asleep);
+CREATE UNIQUE INDEX eventById ON activityEvent (id);
+CREATE INDEX eventByType ON activityEvent (type, at) WHERE deletedAt IS NULL;
+CREATE INDEX eventByTask ON activityEvent (taskId) WHERE deletedAt IS NULL AND (type = 'created' OR type = 'completed' OR type = 'reopened' OR type = 'deleted' OR type = 'restored');
 `;
