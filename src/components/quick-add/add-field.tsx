@@ -111,6 +111,7 @@ export function AddField({ label, parentId = null, start = "", list, inline, onA
 
   const lineCount = countLines(text);
   const lineOffer = lineCount > 1 ? undefined : typedDates.offers[0];
+  const hasListDates = lineCount > 1 && typedDates.offers.length > 0;
   const hasText = text.trim() !== start.trim();
   const keepFocus = process.env.EXPO_OS === "web" && { onMouseDown: keepFocusInField };
   return (
@@ -120,7 +121,7 @@ export function AddField({ label, parentId = null, start = "", list, inline, onA
         <View style={[styles.plus, inline && styles.inlinePlus]}>
           <Icon icon={Plus} color={focused ? "accent" : "dim"} />
         </View>
-        <ScrollView style={styles.scroller} keyboardShouldPersistTaps="always">
+        <ScrollView style={[styles.scroller, hasListDates && styles.aboveDates]} keyboardShouldPersistTaps="always">
           <TokenInput
             ref={input}
             label={label}
@@ -180,6 +181,8 @@ const useStyles = makeStyles(({ colors }) => ({
   plus: { width: 40, height: TARGET + 2, alignItems: "center", justifyContent: "center" },
   inlinePlus: { width: TARGET + 2, paddingRight: 2 },
   scroller: { flex: 1, maxHeight: 160 },
+  // Text, dates and buttons must all fit above a small phone's keyboard.
+  aboveDates: { maxHeight: 90 },
   input: { minHeight: TARGET + 2, paddingTop: space.md, paddingBottom: space.md, paddingRight: space.sm },
   key: { alignSelf: "center", paddingHorizontal: space.lg },
   extra: { paddingHorizontal: space.md },

@@ -3,7 +3,7 @@ import type { Due, Filter } from "@/core/domain/records/records";
 import { namesIn } from "@/core/domain/text/tokens";
 import { countOf, ordinal } from "@/core/domain/text/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
-import { makeStyles, space, TARGET, Text } from "@/ui";
+import { makeStyles, space, TARGET, Text, useWide } from "@/ui";
 import { landingQuery } from "@/core";
 import { MAX_DATED_LINES } from "./entry";
 import { TypedDateChip } from "./typed-date-chip";
@@ -35,8 +35,9 @@ function ChipWithLanding({ offer, parentId, filter, dueAt }: LineDateProps & { d
 /** The dates in a pasted list, each beside the title that its line will get. */
 export function ListDates({ offers, lineCount }: { offers: DateOffer[]; lineCount: number }) {
   const styles = useStyles();
+  const isWide = useWide();
   return (
-    <ScrollView style={styles.list} keyboardShouldPersistTaps="always" nestedScrollEnabled>
+    <ScrollView style={[styles.list, isWide && styles.wideList]} keyboardShouldPersistTaps="always" nestedScrollEnabled>
       {lineCount > MAX_DATED_LINES && (
         <Text variant="caption" color="dim">
           Dates stay as words in a list of over {countOf(MAX_DATED_LINES, "line")}.
@@ -57,6 +58,7 @@ export function ListDates({ offers, lineCount }: { offers: DateOffer[]; lineCoun
 const useStyles = makeStyles(({ colors }) => ({
   single: { marginTop: -space.xs, paddingHorizontal: space.md },
   list: { flexGrow: 0, maxHeight: 2.6 * TARGET, paddingHorizontal: space.md },
+  wideList: { maxHeight: 5.6 * TARGET },
   item: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -33,9 +33,11 @@ function schedule(rule: Rule): string {
 function daysOf({ weekdays, monthDays, yearDays, positions }: Rule): string {
   const areJust = (days: number[]): boolean =>
     weekdays.length === days.length && weekdays.every(({ day, nth }) => nth === 0 && days.includes(day));
-  const names = weekdays.map(({ day, nth }) => {
+  const isOneWeekday = weekdays.every(({ day, nth }) => nth !== 0 && day === weekdays[0]?.day);
+  const names = weekdays.slice(0, isOneWeekday ? 1 : undefined).map(({ day, nth }) => {
     const name = WEEKDAY_NAMES[day]?.slice(0, weekdays.length > 2 ? 3 : undefined) ?? "";
-    return nth === 0 ? name : `the ${place(nth)} ${name}`;
+    const places = isOneWeekday ? listed(weekdays.map((each) => place(each.nth))) : place(nth);
+    return nth === 0 ? name : `the ${places} ${name}`;
   });
   const numbered = (days: number[], suffix: string): string =>
     days.length === 0 ? "" : `the ${listed(days.map(place))}${suffix}`;

@@ -82,7 +82,7 @@ function isName({ terms: { day, clock }, before, written, earlier, previous }: S
   return continuesName && hasOddCapital && !typed.every(isCapitalised);
 }
 
-/** "Get some sun", "Text Thu", "Came 2nd", "Order plywood 3/4", "Print in 3d". */
+/** "Get some sun", "Text Thu", "Came 2nd", "Order plywood 3/4", "Print in 3d", "End of year review". */
 function isPlainWord({ terms: { day, endOfDay }, isLone, written, after, previous }: Setting): boolean {
   if (!isLone) return false;
   if (!day) return endOfDay !== undefined && written === "cob";
@@ -93,6 +93,7 @@ function isPlainWord({ terms: { day, endOfDay }, isLone, written, after, previou
     return lead === "" || (isFraction && /^(?:on|by)$/.test(lead));
   }
   if (lead !== "") return false;
+  if (/\bend\b/.test(words)) return previous === "" && /^ \w/.test(after);
   if (/^(?:mon|wed|thu|sat)$/.test(words)) {
     const opensTitle = previous === "" && /^ \w+ \w+$/.test(after);
     return written === "SAT" || TAKES_A_PERSON.has(previous) || opensTitle;
@@ -128,7 +129,9 @@ function isInStatement({ before }: Setting): boolean {
       .replaceAll("’", "'")
       .split(/[,;:(]| [-–] /)
       .at(-1) ?? "";
-  const isTold = /^\s*[a-z]{2,}[^e\s]ed\b|\b(?:note|say|them|him|her) that \S/.test(clause);
+  const isTold = /^\s*(?:[a-z]{2,}[^e\s]ed|left|lost|paid|sent|bought)\b|\b(?:note|say|them|him|her) that \S/.test(
+    clause,
+  );
   return isTold || wordsIn(clause).some((word) => MAKES_A_STATEMENT.has(word));
 }
 

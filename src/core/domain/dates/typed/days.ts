@@ -71,7 +71,7 @@ const DAYS = grammarOf<Meaning>([
   ["yesterday", (_, { today }) => shiftDay(today, -1)],
 ]);
 
-export const DAY = DAYS.pattern;
+export const DAY = either(...DAYS.patterns);
 
 /** The plain date that words matching `DAY` name. Null if there is no such day. */
 export function dayFrom(words: string, context: DayContext): string | null {

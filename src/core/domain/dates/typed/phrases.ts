@@ -2,7 +2,7 @@
 // ever given words that matched here.
 
 import { DAY } from "./days";
-import { SCHEDULE, UNSUPPORTED_SCHEDULE, WEEKDAYS } from "./schedules";
+import { SCHEDULE_FORMS, UNSUPPORTED_SCHEDULE, WEEKDAYS } from "./schedules";
 import { BARE_CLOCK, CLOCK, CLOCK_RANGE, DELAY } from "./times";
 import { AMOUNT, either, NEXT, NUMBER, STREET_ADDRESS, TOMORROW, UNIT } from "./vocabulary";
 
@@ -48,12 +48,11 @@ interface TermForm {
 }
 
 /** No letter, possessive, unit or further part of a number may follow. */
-const END = String.raw`(?=$|[\s)]|[,.:;!?]+(?:$|[\s)])|,(?=[a-z])|(?<=[a-z]),)`;
+const END = String.raw`(?=$|[ )]|[,.:;!?]+(?:$|[ )])|,(?=[a-z])|(?<=[a-z]),)`;
 
 function form(kind: TermKind, lead: string, words: string, follows?: TermForm["follows"]): TermForm {
   const filler = kind === "clock" ? "(?:-?ish| ish| sharp)?" : "";
-  const source = `(${lead})(${words})${filler}${END}`.replaceAll(" ", String.raw`(?:\s{1,3})`);
-  return { kind, pattern: new RegExp(source, "iy"), follows };
+  return { kind, pattern: new RegExp(`(${lead})(${words})${filler}${END}`, "y"), follows };
 }
 
 const DUE = "(?:due:? (?:on |by )?|deadline:? |by |(?:on or )?before |no later than )";
@@ -63,7 +62,7 @@ const AT = "(?:(?:due |starting )?(?:at|by) (?:about |around )?|around |@ ?)";
 
 const TERM_FORMS = [
   form("unsupported", "", UNSUPPORTED_SCHEDULE),
-  form("schedule", "", SCHEDULE),
+  ...SCHEDULE_FORMS.map((words) => form("schedule", "", words)),
   form("day", `${either(DUE, ON, "(?:starting|beginning) (?:on |from )?", "some ?time ")}?`, DAY),
   form("day", "(?:from|starts) (?:on )?", DAY, "schedule"),
   form("until", "(?:until|till?|through|ending|ends) (?:on )?", DAY, "schedule"),
@@ -88,24 +87,37 @@ const TERM_FORMS = [
 
 /** A verb that owns the preposition after it: "Stop by tomorrow". */
 const PARTICLE =
-  /(?<=\b(?:stop|drop|swing|come|pop|pass|go) )by |(?<=\b(?:log|carry|(?:turn|switch|put) (?:it|them|the \w{1,20})) )on /iy;
+  /(?<=\b(?:stop|drop|swing|come|pop|pass|go) )by |(?<=\b(?:log|carry|(?:turn|switch|put) (?:it|them|the \w{1,20})) )on /y;
 
-export function findPhrases(text: string): Phrase[] {
+/** Lower case with single spaces, which keeps the patterns quick to compile, and where each character came from. */
+function normalised(typed: string): { text: string; offsets: number[] } {
+  const offsets: number[] = [];
+  const text = typed.replace(/(\s+)|\S/g, (character, spaces: string | undefined, offset: number) => {
+    offsets.push(offset);
+    return spaces ? " " : character <= "Z" ? character.toLowerCase() : character;
+  });
+  return { text, offsets };
+}
+
+export function findPhrases(typed: string): Phrase[] {
+  const { text, offsets } = normalised(typed);
+  const asTyped = (offset: number): number => offsets[offset] ?? typed.length;
   const phrases: Phrase[] = [];
   const words = /[^\s(,]+/g;
   for (let word = words.exec(text); word; word = words.exec(text)) {
     const last = phrases.at(-1);
-    const adjoining = last && /^,?\s*(?:[-–] )?$/.test(text.slice(last.end, word.index)) ? last : undefined;
+    const adjoining = last && /^,?\s*(?:[-–] )?$/.test(typed.slice(last.end, asTyped(word.index))) ? last : undefined;
     const hasSchedule = phrases.some(({ terms }) => terms.schedule ?? terms.unsupported);
-    const term = longestTermAt(text, word.index, { term: adjoining !== undefined, schedule: hasSchedule });
-    if (!term) continue;
+    const found = longestTermAt(text, word.index, { term: adjoining !== undefined, schedule: hasSchedule });
+    if (!found) continue;
+    const term = { ...found, start: asTyped(found.start), end: asTyped(found.end) };
     if (adjoining && !adjoining.terms[term.kind]) {
       adjoining.terms[term.kind] = term;
       adjoining.end = term.end;
     } else {
       phrases.push({ start: term.start, end: term.end, terms: { [term.kind]: term } });
     }
-    words.lastIndex = term.end;
+    words.lastIndex = found.end;
   }
   return phrases;
 }
@@ -119,8 +131,8 @@ function longestTermAt(text: string, start: number, isAfter: Record<"term" | "sc
     pattern.lastIndex = start;
     const match = pattern.exec(text);
     if (!match || pattern.lastIndex <= (longest?.end ?? start)) continue;
-    const [, lead = "", words = ""] = match.map((part) => part.toLowerCase().replace(/\s+/g, " ").trim());
-    longest = { kind, lead, words, start, end: pattern.lastIndex };
+    const [, lead = "", words = ""] = match;
+    longest = { kind, lead: lead.trim(), words, start, end: pattern.lastIndex };
   }
   return longest;
 }

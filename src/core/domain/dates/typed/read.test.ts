@@ -117,9 +117,16 @@ test.each([
 ])("at %s, %s", (time, line) => expectReadings([line], at(time)));
 
 test("in a task that has a due date, a typed time keeps the day and a typed day keeps the time", () =>
-  expectReadings(["Vet 3pm → Vet | 2027-03-19 15:00", "Vet monday → Vet | 2027-03-15 09:30"], {
-    currentDue: new Date("2027-03-19T09:30").toISOString(),
-  }));
+  expectReadings(
+    [
+      "Vet 3pm → Vet | 2027-03-19 15:00",
+      "Vet monday → Vet | 2027-03-15 09:30",
+      "Vet weekly → Vet | 2027-03-19 09:30 | Every week",
+    ],
+    {
+      currentDue: new Date("2027-03-19T09:30").toISOString(),
+    },
+  ));
 
 test.each([
   ["2017-09-21 Monthly", "2027-03-21 | Every month on the 21st"],

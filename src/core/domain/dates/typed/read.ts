@@ -27,6 +27,8 @@ export interface TypedLine {
 /** "Minutes 3 March" or "starting 3 March", typed on the 10th, names a day just gone and not one in a year's time. */
 const RECENT_DAYS = 60;
 const COMES_EACH_YEAR = /\b(?:birthday|bday|anniversary|renew)/i;
+/** A line with more is a timetable, and not a task with one due date. */
+const MAX_PHRASES = 8;
 const HALF_A_YEAR = 182;
 
 /** The task that a typed line describes. It reads all of what the line says about when, or none of it. */
@@ -34,7 +36,9 @@ export function readTypedLine(text: string, circumstances: Circumstances, choice
   const whole: TypedLine = { task: { text }, date: null, hasUnsupportedRepeat: false };
   if (choice === "text" || text.length > 2 * MAX_TEXT) return whole;
   const line = masked(text);
-  const phrases = findPhrases(line).map((phrase, _, all) => ({ ...phrase, role: roleOf(phrase, line, all) }));
+  const found = findPhrases(line);
+  if (found.length > MAX_PHRASES) return whole;
+  const phrases = found.map((phrase, _, all) => ({ ...phrase, role: roleOf(phrase, line, all) }));
   const due = phrases.filter(({ role }) => role === "due");
   if (due.length === 0 || !hasWords(without(line, due))) return whole;
 

@@ -1,5 +1,5 @@
 import type { Due, Instant, Repeat } from "@/core/domain/records/records";
-import { dayOf, onDay, parseDue, shiftDay } from "../due";
+import { dayOf, isPlainDate, parseDue, shiftDay } from "../due";
 import { anchored, daysThrough } from "../repeat/days";
 import { firstDayOf } from "../repeat/occurrences";
 import { formatRule, namesItsDays, type Rule } from "../repeat/rule";
@@ -49,8 +49,9 @@ export function resolve(terms: Terms, title: string, circumstances: Circumstance
   const onDate = day ?? (currentDay > today ? currentDay : undefined);
 
   const times = timesOf(terms, title, (time) => !onDate && !terms.schedule && hasPassed(today, time, now));
+  const currentTime = currentDue && !isPlainDate(currentDue) && !terms.endOfDay ? timeOfDay(currentDue) : null;
   const readings = times.flatMap(
-    (time) => (terms.schedule ? repeating : once)(terms, onDate, time, circumstances) ?? [],
+    (time) => (terms.schedule ? repeating : once)(terms, onDate, time ?? currentTime, circumstances) ?? [],
   );
   const ahead = readings.filter(({ dueAt }) => parseDue(dueAt).getTime() > now);
   return ahead.length > 0 ? ahead : readings.slice(0, 1);
@@ -73,6 +74,11 @@ function timesOf(terms: Terms, title: string, isGone: (time: number) => boolean)
   return late === undefined ? times : likelierFirst([early, late], title, isGone);
 }
 
+function timeOfDay(due: Due): number {
+  const date = parseDue(due);
+  return date.getHours() * 60 + date.getMinutes();
+}
+
 function dueOn(day: string, time: number | null): Due {
   if (time === null) return day;
   const date = parseDue(day);
@@ -86,11 +92,10 @@ function hasPassed(day: string, time: number | null, now: Instant): boolean {
 
 function once(terms: Terms, day: string | undefined, time: number | null, circumstances: Circumstances): When | null {
   if (terms.until ?? terms.length ?? terms.except ?? terms.afterCompletion) return null;
-  return { dueAt: nextDue(terms, day ?? dayOf(circumstances.now), time, circumstances), repeat: null };
+  return { dueAt: nextDue(terms, day ?? dayOf(circumstances.now), time, circumstances.now), repeat: null };
 }
 
-function nextDue(terms: Terms, day: string, time: number | null, { now, currentDue = null }: Circumstances): Due {
-  if (time === null) return terms.endOfDay ? day : onDay(currentDue, day);
+function nextDue(terms: Terms, day: string, time: number | null, now: Instant): Due {
   if (!hasPassed(day, time, now)) return dueOn(day, time);
   if (!terms.day) return dueOn(shiftDay(day, 1), time);
   if (IS_WEEKDAY.test(terms.day.words)) return dueOn(shiftDay(day, 7), time);

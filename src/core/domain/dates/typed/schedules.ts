@@ -45,7 +45,7 @@ export const UNSUPPORTED_SCHEDULE = either(
   `${EVERY} (?:few|couple(?: of)?|${NUMBER}(?:[-.]| to | or )${NUMBER}) ${UNIT}s|(?:bi|semi)-?(?:monthly|annually)`,
 );
 
-/** A form comes before any that matches only its first words. */
+/** Where two forms match the same words, the earlier one says what they mean. */
 const SCHEDULES = grammarOf<(words: string) => Rule | null>([
   [`${EVERY} ${DAY_OF_YEAR}`, (words) => inYear(1, words)],
   [`${EVERY} ${PLACES} (?:of|in) ${MONTH}`, (words) => inYear(1, words)],
@@ -58,7 +58,8 @@ const SCHEDULES = grammarOf<(words: string) => Rule | null>([
   [`(?:on )?${PLURAL_DAY}(?:${AND}${PLURAL_DAY}){0,6}`, (words) => inWeek(1, words)],
 ]);
 
-export const SCHEDULE = SCHEDULES.pattern;
+/** Kept apart, since V8 is several times slower to compile them as one pattern. */
+export const SCHEDULE_FORMS = SCHEDULES.patterns;
 
 /** The rule for words matching `SCHEDULE`, less the `WEEKDAYS` in `except`. Null if no rule says that. */
 export function ruleFrom(words: string, except?: string): Rule | null {

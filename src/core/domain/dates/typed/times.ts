@@ -31,7 +31,7 @@ const USUAL_HOURS: Record<string, number> = { lunch: 12, afternoon: 15, pm: 15, 
 const MORNING_BUSINESS = /\b(?:morning|breakfast|wake|get up|alarm|sunrise|stand-?up|school|gym|run|swim)\b/i;
 const DAWN_BUSINESS = /\b(?:morning|breakfast|wake|get up|alarm|sunrise)\b/i;
 const EVENING_BUSINESS =
-  /\b(?:evening|night|dinner|supper|drinks|pub|bar|party|movie|film|cinema|theat(?:re|er)|concert|gig|bedtime)\b/i;
+  /\b(?:evening|night|dinner|supper|drinks|pub|bar|party|movie|film|cinema|theat(?:re|er)|concert|gig|club|choir|quiz|bedtime)\b/i;
 
 const SPELLED_NUMBER = new RegExp(`\\b(?!\\d)${NUMBER}\\b`, "g");
 const inDigits = (words: string): string => words.replace(SPELLED_NUMBER, (word) => String(numberIn(word)));
@@ -56,12 +56,12 @@ export function partOfDayIn(words: string): number | undefined {
 export function timesOnClock(words: string): number[] {
   const [, fraction = "", clock = ""] = /^(half past |.*quarter \w+ )?(.+)$/.exec(inDigits(words)) ?? [];
   if (/noon|midday|midnight/.test(clock)) return [clock.endsWith("midnight") ? DAY_MINUTES : NOON];
-  const text = clock.replace(/ ?o.?clock/, "").replace(/^(\d\d?)[:.]?(\d\d)?(?!\d)/, (_, h, m = "00") => `${h}:${m}`);
-  const start = casual.parse(text, REFERENCE)[0]?.start;
-  if (!start) return [];
-  const time = (start.get("hour") ?? 0) * 60 + (start.get("minute") ?? 0);
+  const [, hour = NaN, minute = 0] = /^(\d\d??)[:.]?(\d\d|)(?!\d)/.exec(clock)?.map(Number) ?? [];
+  const meridiem = /([ap])\.?m/.exec(clock)?.[1];
+  if (!(hour <= (meridiem ? 12 : 23) && minute < 60)) return [];
+  const time = (meridiem ? (hour % 12) + (meridiem === "p" ? 12 : 0) : hour) * 60 + minute;
   const shift = fraction === "" ? 0 : fraction.startsWith("half") ? 30 : fraction.endsWith("to ") ? -15 : 15;
-  const isEitherHalf = /^(?:[1-9]|1[0-2]):\d\d$/.test(text);
+  const isEitherHalf = !meridiem && hour <= 12 && !clock.startsWith("0");
   return (isEitherHalf ? [time % NOON, (time % NOON) + NOON] : [time]).map((each) => each + shift);
 }
 

@@ -36,11 +36,11 @@ export const DAY_OF_YEAR = either(
 /** One way to write something, and what its lower-case words then mean. */
 export type Form<Meaning> = [pattern: string, meaning: Meaning];
 
-/** The pattern for any of the forms, which tries them in order, and the meaning of words that it matched. */
+/** The forms' patterns, and the meaning of words that one of them matched. */
 export function grammarOf<Meaning>(forms: Form<Meaning>[]) {
   const whole = forms.map(([pattern, meaning]) => ({ pattern: new RegExp(`^(?:${pattern})$`), meaning }));
   return {
-    pattern: either(...forms.map(([pattern]) => pattern)),
+    patterns: forms.map(([pattern]) => pattern),
     meaningOf: (words: string) => whole.find(({ pattern }) => pattern.test(words))?.meaning,
   };
 }

@@ -6,12 +6,12 @@ const words = (list: string): Set<string> => new Set(list.split(/\s+/));
 export const MAKES_A_SUBJECT = words(`a an the my our your his their its last past each every any per other next
   for from of about since until till til to before after between through than as like into re regarding versus vs and or
   with at not no is are was were be it's means says said dated called named titled expires expired ended starts started
-  opens closes closed shuts arrives arrived leaves departs sent bought born most some except version`);
+  opens closes closed shut shuts arrives arrived leaves departs sent bought born most some except version`);
 
 /** These make a question, or a statement about the present or the past. */
 export const MAKES_A_STATEMENT =
   words(`why whether if what what's how who where is are i'm we they saying says goes comes
-  was were had did ran went came got took gave saw met broke fell spoke wrote forgot died happened`);
+  was were had did ran went came got took gave saw met broke fell spoke wrote forgot died happened started began`);
 
 /** Before a weekday, these make a feast or a label of it. */
 export const NAMES_A_DAY = words(`good black cyber easter palm ash shrove maundy holy whit giving super taco casual blue
