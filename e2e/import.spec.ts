@@ -8,7 +8,7 @@ import { expectOrder, textsIn, taskList, toasts } from "./support/tasks";
 
 test.use({ now: "2027-03-10T09:00:00+01:00", timezoneId: "Europe/Berlin" });
 
-async function choose(page: Page, ...paths: string[]) {
+async function choose(page: Page, ...paths: string[] | { name: string; mimeType: string; buffer: Buffer }[]) {
   const chooser = page.waitForEvent("filechooser");
   await button(page, "Import file").click();
   await (await chooser).setFiles(paths);
@@ -46,4 +46,41 @@ test("files from other apps arrive in one step, and our own export restores them
   await expectOrder(other, order);
   await toasts(other).getByRole("button", { name: "Undo" }).click();
   await expect(button(other, "Import file")).toBeVisible();
+});
+
+test("a table's reading is corrected in the preview, and a changed row is asked about", async ({ page }) => {
+  const sheet = (date: string) => ({
+    name: "jobs.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from(`Who,Thing,Rank,Until\nAda Byron,Sweep,1,${date}\nBo Diddley,Vacuum,3,\n`),
+  });
+  const preview = page.getByRole("dialog").first();
+  const readAs = async (column: string, field: string) => {
+    await preview.getByRole("button", { name: new RegExp(`^${column}`) }).click();
+    await button(page, field).click();
+    await expect(preview.getByRole("button", { name: new RegExp(`^${column}`) })).toContainText(field);
+  };
+  await page.goto("/settings");
+  await choose(page, sheet("2027-04-01"));
+  await expect(preview).toContainText("Please check the columns");
+  await readAs("Thing", "Title");
+  await readAs("Rank", "Priority");
+  await page.getByRole("radio", { name: "1 is lowest" }).click();
+  await expect(preview.getByRole("listitem")).toHaveText([/^Sweep.*Priority: low/, /^Vacuum.*Priority: high/]);
+  expect(await violationsIn(page)).toEqual([]);
+  await button(page, "Import").click();
+  await expect(toasts(page)).toContainText("Imported 2 tasks");
+
+  await choose(page, sheet("2027-04-09"));
+  await readAs("Thing", "Title");
+  await readAs("Rank", "Leave out");
+  await expect(preview).toContainText("1 task to update");
+  await preview.getByRole("radiogroup", { name: "What to do with Sweep" }).getByText("Add as new").click();
+  await expect(preview).toContainText("1 task: 1 open");
+  expect(await violationsIn(page)).toEqual([]);
+  await button(page, "Cancel").click();
+
+  await choose(page, "test/cases/imports/plans.xlsx");
+  await expect(preview).toContainText("4 tasks: 2 open, 2 done");
+  expect(await violationsIn(page)).toEqual([]);
 });

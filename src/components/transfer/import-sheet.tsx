@@ -2,15 +2,17 @@ import { StyleSheet, View } from "react-native";
 
 import { countOf } from "@/core/domain/text/wording";
 import type { Picked } from "@/runtime/file-picker";
-import { addsAnything, type Preview } from "@/core/transfer/import";
+import { changesAnything, type Preview } from "@/core/transfer/import";
 import { Button, FieldError, ProgressBar, Segmented, Sheet, space, Text } from "@/ui";
 
+import { Differences } from "./differences";
+import { FileReadings } from "./file-readings";
 import { NameChoices } from "./name-choices";
 import { Part } from "./part";
+import { Remarks } from "./remarks";
 import { SampleTasks } from "./sample-tasks";
 import { Summary } from "./summary";
 import { type Importing, useImport } from "./use-import";
-import { Warnings } from "./warnings";
 
 export interface ImportSheetProps {
   picked: Picked;
@@ -23,8 +25,12 @@ export function ImportSheet({ picked, onClose }: ImportSheetProps) {
   const { files } = picked;
   const name = files.length === 1 ? (files[0]?.name ?? "") : countOf(files.length, "file");
   const isWaiting = work === "writing" || (work === "reading" && !preview);
-  const canImport = preview !== null && addsAnything(preview);
-  const title = preview ? `Import from ${preview.formats.join(", ")}` : error ? "Nothing was imported" : "Import";
+  const canImport = preview !== null && changesAnything(preview);
+  const title = preview?.formats.length
+    ? `Import from ${preview.formats.join(", ")}`
+    : error && !preview
+      ? "Nothing was imported"
+      : "Import";
 
   const buttons = (
     <>
@@ -70,21 +76,19 @@ function PreviewBody({ name, preview, importing }: { name: string; preview: Prev
   return (
     <View style={styles.parts}>
       <Summary name={name} preview={preview} />
-      {addsAnything(preview) && (
-        <>
-          {preview.ambiguousDate !== null && (
-            <Part
-              title="Dates"
-              note={`The file does not say whether ${preview.ambiguousDate} starts with the day or the month.`}
-            >
-              <Segmented label="Date order" options={DATE_ORDERS} value={dayFirst} onChange={setDayFirst} />
-            </Part>
-          )}
-          <SampleTasks tasks={preview.samples} choices={choices} />
-          {!preview.backup && <NameChoices census={preview.census} choices={choices} onChange={setChoices} />}
-          <Warnings warnings={preview.warnings} chosenName={name} />
-        </>
+      <SampleTasks tasks={preview.samples} choices={choices} />
+      {preview.ambiguousDate !== null && (
+        <Part
+          title="Dates"
+          note={`The file does not say whether ${preview.ambiguousDate} starts with the day or the month.`}
+        >
+          <Segmented label="Date order" options={DATE_ORDERS} value={dayFirst} onChange={setDayFirst} />
+        </Part>
       )}
+      <Differences differing={preview.differing} choices={choices} onDecide={importing.decide} />
+      {!preview.backup && <FileReadings files={preview.files} onCorrect={importing.correct} />}
+      {!preview.backup && <NameChoices census={preview.census} choices={choices} onChange={setChoices} />}
+      <Remarks preview={preview} />
     </View>
   );
 }

@@ -7,11 +7,12 @@ import type { Instant } from "@/core/domain/records/records";
 import type { TaskRow } from "@/core/domain/records/task-row";
 import { useWorkspace } from "@/runtime/provider";
 import { useToday } from "@/runtime/use-workspace-state";
-import { type Choices, chosenText, type Incoming } from "@/core/transfer/import";
-import { Icon, makeStyles, radius, space } from "@/ui";
+import { type Choices, chosenText, type Incoming, priorityOf } from "@/core/transfer/import";
+import { Icon, makeStyles, radius, space, Text } from "@/ui";
 
 import { factsOf, TaskFacts } from "../task-row/task-facts";
 import { TokenText } from "../task-row/token-text";
+import { shortened } from "./shortened";
 
 /** The first few tasks, as the list will show them. */
 export function SampleTasks({ tasks, choices }: { tasks: readonly Incoming[]; choices: Choices }) {
@@ -27,6 +28,11 @@ export function SampleTasks({ tasks, choices }: { tasks: readonly Incoming[]; ch
           <View style={styles.words}>
             <TokenText inert numberOfLines={3} text={chosenText(task, choices)} />
             <TaskFacts facts={factsOf(rowOf(task, now), today, false)} />
+            {detailsOf(task) !== "" && (
+              <Text variant="caption" color="dim" numberOfLines={2}>
+                {detailsOf(task)}
+              </Text>
+            )}
           </View>
         </View>
       ))}
@@ -34,12 +40,18 @@ export function SampleTasks({ tasks, choices }: { tasks: readonly Incoming[]; ch
   );
 }
 
+/** What the list does not show, and a change of columns can alter. */
+function detailsOf({ manualBias, notes }: Incoming): string {
+  const priority = priorityOf(manualBias);
+  return [priority === "none" ? "" : `Priority: ${priority}`, shortened(notes)].filter(Boolean).join(" · ");
+}
+
 function rowOf(task: Incoming, now: Instant): TaskRow {
-  const { status, dueAt, snoozedUntil, notes } = task;
+  const { status, dueAt, snoozedUntil } = task;
   return {
     ...task,
     parent: null,
-    hasNotes: notes !== "",
+    hasNotes: false,
     overdue: status === "open" && dueAt !== null && deadlineOf(dueAt) < now,
     asleepUntil: snoozedUntil !== null && snoozedUntil > now ? snoozedUntil : null,
     score: null,

@@ -1,16 +1,22 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-import { countOf } from "@/core/domain/text/wording";
+import { countOf, withCommas } from "@/core/domain/text/wording";
 import type { Picked } from "@/runtime/file-picker";
 import { useWorkspace } from "@/runtime/provider";
 import {
   Cancelled,
   type Choices,
+  type Correction,
+  type Corrections,
+  type Decision,
+  type Decisions,
+  type Differing,
   firstChoices,
   Job,
   type Preview,
   previewImport,
   runImport,
+  withDecisions,
 } from "@/core/transfer/import";
 import { haptics } from "@/ui";
 
@@ -31,8 +37,15 @@ export interface Importing {
   error: string | null;
   setChoices(choices: Choices): void;
   setDayFirst(dayFirst: boolean): void;
+  correct(file: number, correction: Correction): void;
+  decide(records: readonly Differing[], decision: Decision): void;
   accept(): void;
   cancel(): void;
+}
+
+interface ReadOptions {
+  dayFirst: boolean;
+  corrections: Corrections;
 }
 
 export function useImport({ files }: Picked, onClose: () => void): Importing {
@@ -40,12 +53,20 @@ export function useImport({ files }: Picked, onClose: () => void): Importing {
   const { announce, explain } = useCommand();
   const [preview, setPreview] = useState<Preview | null>(null);
   const [choices, setChoices] = useState<Choices | null>(null);
-  const [dayFirst, setDayFirst] = useState(writesDayFirst);
+  const [options, setOptions] = useState<ReadOptions>(() => ({ dayFirst: writesDayFirst(), corrections: {} }));
+  /** The last reading that succeeded. A correction that the file fails under is dropped by the next one. */
+  const [read, setRead] = useState<{ preview: Preview; options: ReadOptions } | null>(null);
+  const [decisions, setDecisions] = useState<Decisions>(new Map());
   const [work, setWork] = useState<Importing["work"]>("reading");
   const [done, setDone] = useState(0);
   const [error, setError] = useState<string | null>(null);
   const writing = useRef<Job | null>(null);
-  const chosen = choices ?? firstChoices(preview?.census ?? new Map());
+  // A correction can bring groups that nothing has been chosen for yet.
+  const chosen = {
+    kinds: { ...firstChoices(preview?.census ?? new Map()).kinds, ...choices?.kinds },
+    tracked: choices?.tracked ?? null,
+  };
+  const inForce = work === null && read ? read.options : options;
 
   function fail(cause: unknown): void {
     if (cause instanceof Cancelled) return;
@@ -56,15 +77,36 @@ export function useImport({ files }: Picked, onClose: () => void): Importing {
 
   useEffect(() => {
     const job = steppedJob(setDone);
-    previewImport(workspace, files, job, dayFirst)
-      .then((read) => {
+    previewImport(workspace, files, job, options.dayFirst, options.corrections)
+      .then((result) => {
         job.throwIfCancelled();
-        setPreview(read);
-        setWork(null);
+        setRead({ preview: result, options });
       })
       .catch((cause: unknown) => onReadFailed(cause));
     return () => job.cancel();
-  }, [workspace, files, dayFirst]);
+  }, [workspace, files, options]);
+
+  const onPlanned = useEffectEvent((planned: Preview) => {
+    setPreview(planned);
+    if (read?.options === options || error !== null) setWork(null);
+  });
+  useEffect(() => {
+    if (!read) return;
+    const job = new Job();
+    Promise.resolve(decisions.size === 0 ? read.preview : withDecisions(read.preview, decisions, job))
+      .then((planned) => {
+        job.throwIfCancelled();
+        onPlanned(planned);
+      })
+      .catch((cause: unknown) => onReadFailed(cause));
+    return () => job.cancel();
+  }, [read, decisions]);
+
+  function readAgain(changed: Partial<ReadOptions>): void {
+    setOptions({ ...inForce, ...changed });
+    setWork("reading");
+    setError(null);
+  }
 
   function accept(): void {
     if (!preview || work) return;
@@ -76,7 +118,7 @@ export function useImport({ files }: Picked, onClose: () => void): Importing {
       (outcome) => {
         onClose();
         haptics.success();
-        announce(outcome, `Imported ${countOf(outcome.arrived, "task")}`);
+        announce(outcome, outcomeWords(outcome.arrived, preview.counts.updated));
       },
       (cause: unknown) =>
         cause instanceof Cancelled ? announce(null, "Import cancelled. Nothing was changed.") : fail(cause),
@@ -86,14 +128,20 @@ export function useImport({ files }: Picked, onClose: () => void): Importing {
   return {
     preview,
     choices: chosen,
-    dayFirst,
+    dayFirst: inForce.dayFirst,
     work,
     done,
     error,
     setChoices,
-    setDayFirst(isFirst) {
-      if (isFirst !== dayFirst) setWork("reading");
-      setDayFirst(isFirst);
+    setDayFirst: (dayFirst) => readAgain({ dayFirst }),
+    correct(file, correction) {
+      const { corrections } = inForce;
+      setChoices(choices && { ...choices, tracked: null });
+      readAgain({ corrections: { ...corrections, [file]: { ...corrections[file], ...correction } } });
+    },
+    decide(records, decision) {
+      setDecisions(new Map([...decisions, ...records.map(({ record }) => [record.id, decision] as const)]));
+      setWork("reading");
     },
     accept,
     cancel() {
@@ -101,6 +149,11 @@ export function useImport({ files }: Picked, onClose: () => void): Importing {
       onClose();
     },
   };
+}
+
+function outcomeWords(added: number, updated: number): string {
+  if (added === 0 && updated > 0) return `Updated ${countOf(updated, "task")}`;
+  return `Imported ${countOf(added, "task")}${updated > 0 ? `, and updated ${withCommas(updated)}` : ""}`;
 }
 
 const steppedJob = (onStep: (done: number) => void): Job => new Job((done) => onStep(Math.floor(done * STEPS) / STEPS));

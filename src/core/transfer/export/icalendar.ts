@@ -4,7 +4,7 @@ import type ICAL from "ical.js";
 import type { ShownTask } from "@/core/db/queries/export-tasks";
 import { dayOf, deadlineOf, isPlainDate, parseDue } from "@/core/domain/dates/due";
 import { OWN_UID_SUFFIX } from "@/core/domain/records/export-format";
-import type { Due, Instant } from "@/core/domain/records/records";
+import type { Instant } from "@/core/domain/records/records";
 import { formatRule, parseRule, withClampSpelledOut } from "@/core/domain/dates/repeat/rule";
 import { namesIn } from "@/core/domain/text/tokens";
 
@@ -59,22 +59,28 @@ function todoOf({ stringify, design, helpers }: typeof ICAL, task: ShownTask, no
 /** A start must be of the due date's kind, and before it. */
 function dateLines({ dueAt, snoozedUntil }: ShownTask, now: Instant): string[] {
   const isDay = dueAt !== null && isPlainDate(dueAt);
-  const due = dueAt === null ? [] : [`DUE${isDay ? asDay(dueAt) : `:${inUtc(Date.parse(dueAt))}`}`];
+  const due = dueAt === null ? [] : [`DUE${isDay ? asDay(dueAt) : `:${inUtc(parseDue(dueAt).getTime())}`}`];
   if (snoozedUntil === null || snoozedUntil <= now || (dueAt !== null && snoozedUntil >= deadlineOf(dueAt))) return due;
   return [`DTSTART${isDay ? asDay(dayOf(snoozedUntil)) : `:${inUtc(snoozedUntil)}`}`, ...due];
 }
 
-/** A rule counts from DTSTART. The time is in no zone, so that it stays on the clock when the clocks change. */
+/**
+ * A rule needs a DTSTART that it falls on, and DUE must be later and of the same kind (RFC 5545, 3.8.2.3). So an
+ * occurrence starts at midnight, and one with no time is due at the day's last second. The times are in no zone, so
+ * that they stay on the clock when the clocks change.
+ */
 function repeatLines({ repeat, dueAt, status }: ShownTask, now: Instant): string[] | null {
   const parsed = repeat && status === "open" ? parseRule(repeat.rule) : null;
   if (!parsed) return null;
-  const start: Due = dueAt ?? dayOf(now);
   const rule = formatRule(withClampSpelledOut({ ...parsed, usualTime: null }));
-  const date = isPlainDate(start) ? asDay(start) : `:${lightFormat(parseDue(start), "yyyyMMdd'T'HHmmss")}`;
+  const due = parseDue(dueAt ?? dayOf(now));
+  const day = lightFormat(due, "yyyyMMdd");
+  const time =
+    dueAt === null || isPlainDate(dueAt) ? "235959" : lightFormat(due, "HHmm'00'").replace("000000", "000001");
   return [
-    `DTSTART${date}`,
-    ...(dueAt === null ? [] : [`DUE${date}`]),
-    `RRULE:${isPlainDate(start) ? rule : rule.replace(/UNTIL=\d+/, "$&T235959")}`,
+    `DTSTART:${day}T000000`,
+    ...(dueAt === null ? [] : [`DUE:${day}T${time}`]),
+    `RRULE:${rule.replace(/UNTIL=\d+/, "$&T235959")}`,
     ...(repeat?.from === "completion" ? ["X-UPDRAFT-REPEAT-FROM:COMPLETION"] : []),
   ];
 }

@@ -6,6 +6,7 @@ import type { Repeat } from "@/core/domain/records/records";
 import { namesItsDays, parseRule } from "@/core/domain/dates/repeat/rule";
 
 import { priorityOf } from "../priority";
+import { escapeTitle } from "../todo-txt-words";
 import { writeEachTask } from "./each-task";
 import type { ExportWriter } from "./writer";
 
@@ -35,7 +36,7 @@ function lineOf(task: ShownTask, now: number): string {
     isDone ? `x ${dayOf(completedAt ?? createdAt)}` : letter && `(${letter})`,
     // Besides dating the task, this keeps a title that starts with "x" or "(A)" a title.
     dayOf(createdAt),
-    task.text.replace(/[\r\n]+/g, " "),
+    escapeTitle(task.text.replace(/[\r\n]+/g, " ")),
     ...Object.entries(extras).map(([key, value]) => value && `${key}:${value}`),
   ];
   return `${words.filter(Boolean).join(" ")}\n`;

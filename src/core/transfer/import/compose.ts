@@ -1,7 +1,7 @@
 // Fits another app's title, labels and notes into a task's text and notes.
 import { characterCount, MAX_NOTES, MAX_TEXT, storable } from "@/core/domain/records/task-input";
 import { findTokens, MAX_NAME, normalName } from "@/core/domain/text/tokens";
-import { countOf } from "@/core/domain/text/wording";
+import { withCommas } from "@/core/domain/text/wording";
 
 import { type Group, type Item, note } from "./source";
 
@@ -16,7 +16,8 @@ export interface Mark {
 export interface Composed {
   /** With `#` at each mark. Either sigil is one character, so no choice changes what fits. */
   text: string;
-  notes: string;
+  /** In parts that each fit one task. */
+  notes: string[];
   marks: Mark[];
 }
 
@@ -82,7 +83,7 @@ export function compose(item: Item, parent: Item | null, nameOf: (label: string)
     text = `${kept}…`;
   }
   for (const mark of added) mark.at += text.length;
-  // These are kept for every task. A join and a concat give them no spare room or parts, unlike `+` and `push`.
+  // These are kept for every task, and take less memory from `join` and `concat` than from `+` and `push`.
   return { text: [text, tail].join(""), notes: fittedNotes(item), marks: marks.concat(added) };
 }
 
@@ -103,11 +104,17 @@ function withInlineLabels(item: Item, marks: Mark[], nameOf: (label: string) => 
   });
 }
 
-function fittedNotes({ notes: parts, source, place }: Item): string {
-  if (parts.length === 0) return "";
-  const notes = storable(parts.join("\n")).replace(/\r\n?/g, "\n").trim();
-  if (!isLongerThan(notes, MAX_NOTES)) return notes;
-  const lost = countOf(characterCount(notes) - MAX_NOTES + 1, "character");
-  source.warn(place, `The notes are too long. Their last ${lost} will be left out.`);
-  return `${firstCharacters(notes, MAX_NOTES - 1)}…`;
+function fittedNotes({ notes: lines, source, place }: Item): string[] {
+  if (lines.length === 0) return [];
+  let rest = storable(lines.join("\n")).replace(/\r\n?/g, "\n").trim();
+  const parts: string[] = [];
+  while (isLongerThan(rest.slice(0, MAX_NOTES * 2 + 1), MAX_NOTES)) {
+    const most = firstCharacters(rest, MAX_NOTES);
+    const end = [most.lastIndexOf("\n"), most.lastIndexOf(" ")].find((at) => at > most.length * 0.8) ?? most.length;
+    parts.push(most.slice(0, end).trimEnd());
+    rest = rest.slice(end).trimStart();
+  }
+  if (parts.length > 0)
+    source.warn(place, `The notes are over ${withCommas(MAX_NOTES)} characters, and go on in subtasks.`);
+  return [...parts, rest];
 }

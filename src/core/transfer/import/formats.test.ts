@@ -1,5 +1,6 @@
 import { strToU8, zipSync } from "fflate";
 
+import { checkedNotes } from "@/core/domain/records/task-input";
 import { fixture, read } from "@test/support/import";
 
 const at = Date.parse;
@@ -58,9 +59,9 @@ test.each([
 test("a Todoist backup brings each project, and names what it passes over", async () => {
   const project = strToU8("TYPE,CONTENT,PRIORITY,INDENT\ntask,Review,4,1\n");
   const zip = zipSync({ "Work [12].csv": project, "b/Home [34].csv": project, "other.json": strToU8("{}") });
-  const { texts, warnings } = await read({ "backup.zip": zip });
+  const { texts, files } = await read({ "backup.zip": zip });
   expect(texts).toEqual(["Review @work", "Review @home"]);
-  expect(warnings).toHaveLength(1);
+  expect(files[2]).toMatchObject({ name: "other.json", skipReason: expect.stringContaining("cannot read") });
 });
 
 test("TickTick: all-day dates in their own zone, checklists, and a child before its parent", async () => {
@@ -117,7 +118,7 @@ test("a Taskwarrior repeat arrives once, weekly and not nested, as an array or o
     { text: "Put the bins out", parent: null, dueAt: "2027-03-01", repeat: { rule: "FREQ=WEEKLY", from: "due" } },
     { text: "Sign the lease", status: "done", completedAt: at("2027-03-02T17:00Z") },
   ]);
-  expect(leftOut.get("deleted task")).toBe(1);
+  expect(leftOut).toEqual(["extra repeat record", "extra repeat record", "deleted task"]);
   const lines = JSON.parse(file["taskwarrior.json"]).map((task: object) => JSON.stringify(task));
   expect((await read({ export: lines.join("\n") })).tasks).toEqual(tasks);
 });
@@ -176,7 +177,7 @@ test("iCalendar: a series moves past its finished occurrence, and the file's own
     { text: "Water the plants", status: "done", repeat: null },
     { parent: text, dueAt: "2027-07-01T13:00:00.000Z", snoozedUntil: at("2027-06-01T06:00Z") },
   ]);
-  expect([[...leftOut], warnings]).toEqual([[["calendar event", 1]], []]);
+  expect([leftOut, warnings]).toEqual([["calendar event"], []]);
 });
 
 test("iCalendar: a parent may be in another file, and a fold may split a character", async () => {
@@ -234,4 +235,80 @@ test("small slips of a hand or a tool change nothing", async () => {
     const clean = (await read(fixture(name))).tasks.map(({ id, parentId, ...task }) => task);
     expect((await read({ [name]: slip(fixture(name)[name]) })).tasks).toMatchObject(clean);
   }
+});
+
+test("Todoist: an attachment leaves its name and address", async () => {
+  const comment = String.raw`See [[file {""file_name"":""plan \u00e9.pdf"",""file_url"":""https:\/\/files.example\/1"",""tn"":[[1,2]]}]] [[file{""url"":""https:\/\/a.example""}]]`;
+  const { tasks } = await read({ "a.csv": `TYPE,CONTENT,PRIORITY\ntask,Build,4\nnote,"${comment}",\n` });
+  expect(tasks[0].notes).toBe("See plan é.pdf: https://files.example/1 https://a.example");
+});
+
+test("Google Tasks: a repeat comes once, at its next occurrence, and a task has the date in force", async () => {
+  const { tasks, leftOut, warnings } = await read(fixture("google-repeats.json"));
+  expect(tasks).toMatchObject([
+    { text: "Swim @routine", dueAt: "2027-03-12T06:30:00.000Z", repeat: { rule: "FREQ=WEEKLY;BYDAY=TU,FR" } },
+    { text: "Send a card @routine", status: "done" },
+    { dueAt: "2027-03-20" },
+    { text: "Send a card @routine", status: "open", dueAt: "2028-02-01", repeat: { rule: "FREQ=YEARLY" } },
+  ]);
+  expect([leftOut, warnings]).toEqual([["extra repeat record", "ended repeat"], []]);
+});
+
+test.each([
+  ["RRULE:FREQ=DAILY;INTERVAL=1;TT_SKIP=WEEKEND", "FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR"],
+  ["FREQ=WEEKLY;BYDAY=MO;TT_SKIP=WEEKEND", "FREQ=WEEKLY;BYDAY=MO"],
+  ["FREQ=MONTHLY;INTERVAL=1;BYMONTHDAY=-1;TT_WORKDAY=-1", "FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1"],
+  ["FREQ=MONTHLY;BYMONTHDAY=5;TT_SKIP=WEEKEND", null],
+  ["FREQ=DAILY;TT_SKIP=HOLIDAY,WEEKEND", null],
+  ["LUNAR:FREQ=YEARLY;INTERVAL=1;BYMONTH=8;BYMONTHDAY=15", null],
+  ["RSCALE=HEBREW;FREQ=YEARLY", null],
+  ["FREQ=DAILY;BYHOUR=8,20", null],
+  ["ERULE:NAME=CUSTOM;BYDATE=20270401,20270409", null],
+])("the rule %s is kept in meaning, or reported", async (written, rule) => {
+  const { tasks, warnings } = await read({ "t.csv": `List Name,Title,taskId,Repeat\nL,A,1,"${written}"\n` });
+  expect(tasks).toMatchObject([rule ? { repeat: { rule } } : { repeat: null, notes: `Repeat: ${written}` }]);
+  expect(warnings).toHaveLength(rule ? 0 : 1);
+});
+
+test("TickTick: a note comes as a tagged task", async () => {
+  const { tasks } = await read({ "t.csv": "List Name,Title,taskId,Kind,Content\nL,Door code,1,NOTE,1234\n" });
+  expect(tasks).toMatchObject([{ text: "Door code #note @l", notes: "1234" }]);
+});
+
+test.each([
+  ["24h", "FREQ=DAILY"],
+  ["PT48H", "FREQ=DAILY;INTERVAL=2"],
+  ["5h", undefined],
+])("Taskwarrior's recur:%s", async (recur, rule) => {
+  const { tasks } = await read({ "a.json": JSON.stringify([{ description: "A", status: "pending", recur }]) });
+  expect(tasks[0].repeat?.rule).toBe(rule);
+});
+
+test("todo.txt: an id: or p: that links nothing stays in the title", async () => {
+  const lines = ["Chase ticket id:8841", "Read p:42 of the manual"];
+  expect(await read({ "todo.txt": lines.join("\n") })).toMatchObject({ texts: lines, warnings: [] });
+});
+
+test.each(["word🌱 ".repeat(2000).trim(), "🌱".repeat(10_001)])("long notes go on in subtasks (%#)", async (notes) => {
+  const { tasks } = await read({ "a.csv": `Title,Notes\nRead,${notes}\n` });
+  expect(tasks).toMatchObject([
+    { text: "Read" },
+    { text: "Notes, part 2", parent: "Read" },
+    { text: "Notes, part 3", parent: "Read" },
+  ]);
+  expect(tasks.map((task) => checkedNotes(task.notes)).join(notes.includes(" ") ? " " : "")).toBe(notes);
+});
+
+test.each([
+  ["Garden.csv", 9],
+  ["omnifocus.csv", 5],
+  ["taskwarrior.json", 7],
+  ["tasks-org.json", 4],
+  ["google-tasks.json", 4],
+  ["calendar.ics", 4],
+  ["checklist.md", 10],
+  ["outline.taskpaper", 7],
+])("%s has %i records, and each is accounted for", async (name, records) => {
+  const { counts, comments, omissions } = await read(fixture(name));
+  expect(counts.open + counts.done + comments + omissions.length).toBe(records);
 });

@@ -134,6 +134,8 @@ test.each(["todoTxt", "icalendar"] as const)("tasks that leave as %s come back a
   const device = await openDevice();
   await importInto(device, everything());
   await device.add('x (A) 100% "odd"; title, \\ é', { notes: `Line: one\n\n${"two ü ".repeat(40)}end` });
+  await device.add("Chase id:8841 on p:42 due:2027-01-01 Note:this t%3A1 h%253A2", { dueAt: "2027-04-01" });
+  await device.add("At midnight", { dueAt: "2027-03-31T22:00:00.000Z", repeat: { rule: "FREQ=DAILY", from: "due" } });
   const { name, text } = await exported(device.workspace, format);
   const tasks = await recordsOf(device, "task");
   const gist = ({ text, notes, status, dueAt, snoozedUntil, repeat, manualBias, parentId }: Record<string, unknown>) =>

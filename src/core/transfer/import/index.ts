@@ -4,3 +4,8 @@ export * from "./preview";
 export * from "./run-import";
 export * from "./source";
 export * from "../job";
+export type { ComparedField, Decision } from "./compare";
+export type { Decisions, Differing } from "./plan";
+export * from "./reading";
+export { type Field, FIELDS, withField } from "./table/fields";
+export { priorityOf } from "../priority";

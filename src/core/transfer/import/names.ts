@@ -86,7 +86,7 @@ export function trackedNames(census: Census, choices: Choices, keywords: Keyword
 export function chosenText({ text, marks = [] }: Incoming, { kinds }: Choices): string {
   let chosen = text;
   for (const { group, at } of marks) {
-    // Unlike `+`, a join gives a text in one piece, which is quicker to parse and to encode.
+    // Unlike `+`, a join gives a flat string, which is quicker to parse and to encode.
     if (kinds[group] === "keyword") chosen = [chosen.slice(0, at), chosen.slice(at + 1)].join("@");
   }
   return chosen;

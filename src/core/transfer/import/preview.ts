@@ -1,41 +1,33 @@
 import { livenessOf } from "@/core/db/derived/liveness";
-import type { Table } from "@/core/domain/records/records";
 import type { IncomingFile } from "@/core/ports/picker";
 import type { Workspace } from "@/core/workspace/workspace";
 
 import type { Job } from "../job";
-import { type Census, countNames } from "./names";
+import { findMatches, type Matches } from "./match";
 import type { Backup } from "./own/backup";
+import { type Decisions, type Plan, planImport } from "./plan";
 import { type Incoming, prepare } from "./prepare";
 import { noTasks, readFiles } from "./read-files";
-import type { Warning } from "./source";
+import type { Corrections, FileReading } from "./reading";
+import type { Omission, Warning } from "./source";
 
-const SAMPLES = 3;
-
-/** What an import would do. Making one changes nothing. */
-export interface Preview {
+/**
+ * What an import would do. Making one changes nothing. Each record of a file is one of the `tasks`, one of the
+ * `comments`, or one of the `omissions`.
+ */
+export interface Preview extends Plan {
   formats: string[];
+  files: FileReading[];
   /** Every task in the files, in their order. */
   tasks: readonly Incoming[];
+  matches: Matches;
   /** Set for one of our own exports. */
   backup: Pick<Backup, "records" | "settings"> | null;
-  counts: {
-    /** These four are of the tasks that will arrive. */
-    open: number;
-    done: number;
-    subtasks: number;
-    /** Were deleted here. */
-    returning: number;
-    /** Will arrive in Recently deleted. */
-    deleted: number;
-    /** Are here already, and stay as they are. */
-    present: number;
-    /** Keywords and saved views of our own export that are not here. */
-    others: number;
-  };
-  census: Census;
-  samples: Incoming[];
-  leftOut: Map<string, number>;
+  /** How many of its keywords and saved views are not here. */
+  otherRecords: number;
+  /** How many records go into the notes of a task. */
+  comments: number;
+  omissions: Omission[];
   warnings: Warning[];
   /** A date such as 4/5/2027, if nothing in its file says which part is the day. */
   ambiguousDate: string | null;
@@ -46,58 +38,50 @@ export async function previewImport(
   files: readonly IncomingFile[],
   job: Job,
   dayFirst: boolean,
+  corrections: Corrections = {},
 ): Promise<Preview> {
   const now = workspace.now();
-  const reading = await readFiles(files, job, now, dayFirst);
-  const { sources, backup } = reading;
+  const { sources, backup } = await readFiles(files, job, now, dayFirst, corrections);
   const tasks: Incoming[] = backup?.records.task ?? (await prepare(sources, job, now));
-  if (tasks.length === 0 && !backup) throw noTasks(files.map(({ name }) => name).join(", "), reading);
+  const isEmpty = backup ? Object.values(backup.records).every(({ length }) => length === 0) : tasks.length === 0;
+  // After a correction the preview stays, so that the correction can be taken back.
+  if (isEmpty && Object.keys(corrections).length === 0) throw noTasks(files, sources);
   job.onProgress(0.9);
 
-  const counts = { open: 0, done: 0, subtasks: 0, returning: 0, deleted: 0, present: 0, others: 0 };
-  const census: Census = new Map();
-  const [openSamples, otherSamples] = [[] as Incoming[], [] as Incoming[]];
-  const liveness = (table: Table, records: readonly { id: string }[]): Promise<Map<string, boolean>> =>
-    workspace.read((db) => livenessOf(db, table, records));
-
-  const isLive = await liveness("task", tasks);
-  await job.each(tasks, (task) => {
-    const here = isLive.get(task.id);
-    if (here || (here === false && task.deletedAt !== null)) counts.present++;
-    else if (task.deletedAt !== null) counts.deleted++;
-    else {
-      counts[task.status]++;
-      counts.subtasks += Number(task.parentId !== null);
-      counts.returning += Number(here === false);
-      countNames(census, task);
-      const samples = task.status === "open" && task.parentId === null ? openSamples : otherSamples;
-      if (samples.length < SAMPLES) samples.push(task);
-    }
-  });
-  job.throwIfCancelled();
+  const matches = await findMatches(workspace, tasks, job);
+  const plan = await planImport(tasks, matches, new Map(), job);
+  let otherRecords = 0;
   for (const table of ["keyword", "savedView"] as const) {
     const live = backup?.records[table].filter(({ deletedAt }) => deletedAt === null) ?? [];
-    if (live.length > 0)
-      counts.others += live.length - [...(await liveness(table, live)).values()].filter(Boolean).length;
+    if (live.length === 0) continue;
+    const isLive = await workspace.read((db) => livenessOf(db, table, live));
+    otherRecords += live.filter(({ id }) => !isLive.get(id)).length;
   }
+  job.throwIfCancelled();
 
-  const leftOut = new Map<string, number>();
-  for (const [kind, count] of sources.flatMap((source) => [...source.leftOut])) {
-    leftOut.set(kind, (leftOut.get(kind) ?? 0) + count);
-  }
-  const inOrder = sources.flatMap(({ warnings }) => (backup ? warnings : warnings.sort((a, b) => a.order - b.order)));
+  const read = sources.filter(({ reading }) => reading.kind !== "skipped");
   return {
-    formats: [...new Set(sources.map(({ format }) => format.name).filter(Boolean))],
+    ...plan,
+    formats: [...new Set(read.map(({ format }) => format.name))],
+    files: sources.map(({ reading, format }) => {
+      const only = { kind: reading.kind, name: reading.kind === "skipped" ? "Left out" : format.name };
+      return reading.kinds.length > 0 ? reading : { ...reading, kinds: [only] };
+    }),
     tasks,
+    matches,
     backup: backup && { records: backup.records, settings: backup.settings },
-    counts,
-    census,
-    samples: [...openSamples, ...otherSamples].slice(0, SAMPLES),
-    leftOut,
-    warnings: [...reading.skipped, ...inOrder],
-    ambiguousDate: sources.find(({ dates }) => dates.ambiguous && dates.proven.size !== 1)?.dates.ambiguous ?? null,
+    otherRecords,
+    comments: read.reduce((sum, { comments }) => sum + comments, 0),
+    omissions: read.flatMap(({ omissions }) => omissions),
+    warnings: read.flatMap(({ warnings }) => (backup ? warnings : warnings.sort((a, b) => a.order - b.order))),
+    ambiguousDate: read.find(({ dates }) => dates.ambiguous && dates.proven.size !== 1)?.dates.ambiguous ?? null,
   };
 }
 
-export const addsAnything = ({ counts }: Preview): boolean =>
-  counts.open + counts.done + counts.deleted + counts.others > 0;
+/** The preview under other decisions about its differing records. No file is read again. */
+export async function withDecisions(preview: Preview, decisions: Decisions, job: Job): Promise<Preview> {
+  return { ...preview, ...(await planImport(preview.tasks, preview.matches, decisions, job)) };
+}
+
+export const changesAnything = ({ counts, otherRecords }: Preview): boolean =>
+  counts.open + counts.done + counts.deleted + counts.updated + otherRecords > 0;

@@ -1,50 +1,78 @@
 // Tells what kind a file is from its contents, and hands it to that kind's reader.
 import { JSON_ARRAYS } from "@/core/domain/records/export-format";
+import { Refusal } from "@/core/domain/refusal";
 
-import { anyCsvReader, knownHeadings } from "./formats/any-csv";
 import { isGoogleTasks, readGoogleTasks } from "./formats/google-tasks";
 import { readIcalendar } from "./formats/icalendar";
+import { readList } from "./formats/list";
 import { isTasksOrg, readTasksOrg } from "./formats/tasks-org";
 import { isTaskwarriorTask, readTaskwarrior } from "./formats/taskwarrior";
 import { isTickTick, tickTickReader } from "./formats/ticktick";
 import { readTodoTxt } from "./formats/todo-txt";
 import { isTodoist, todoistReader } from "./formats/todoist";
-import { eachRow, findHeader, type Header } from "./input/csv";
+import { findHeader, type Header } from "./input/csv";
 import { type ArrayUse, fieldsOf, parseJson } from "./input/json";
-import { eachLine, notUtf8 } from "./input/text";
+import { eachLine } from "./input/text";
 import type { Backup } from "./own/backup";
 import { isOwnCsv, isOwnJson, readOwnCsv, readOwnJson } from "./own/read";
-import { cutShort, MAX_BYTES, tooLarge, UnknownKind } from "./refusals";
+import { readRows } from "./read-rows";
+import { type Correction, TEXT_KINDS, type TextKind } from "./reading";
+import { cutShort, MAX_BYTES, NotUtf8, tooLarge, UnknownKind } from "./refusals";
 import type { Source } from "./source";
+import { detectLayout } from "./table/detect";
+import { readTable } from "./table/read-table";
+import { detectTextKind, listStyleOf } from "./text-kind";
 
-const APP_HEADER = 1000;
+const TEXT_EXTENSION = /^(?:txt|text|todo|md|markdown|taskpaper)$/;
 const STARTS_AS_JSON = /^\s*(?:\[\s*[{\]]|\{\s*["}])/;
 const STARTS_AS_OURS = /"format"\s*:\s*"updraft"|"(?:activityEvents|manualBias)"|\bmanualBias\b/i;
 
 /** What another app wrote goes into `source`. One of our own exports is given back. */
-export async function readFile(source: Source, head: string): Promise<Backup | void> {
-  const { name, size } = source.file;
-  const extension = /\.(\w+)$/.exec(name)?.[1]?.toLowerCase() ?? "txt";
-  const isTable = extension === "csv" || extension === "tsv";
+export async function readFile(source: Source, head: string, correction: Correction): Promise<Backup | void> {
+  const { name, size, sheet } = source.file;
+  const extension = sheet ? "csv" : (/\.(\w+)$/.exec(name)?.[1]?.toLowerCase() ?? "txt");
   if (size > MAX_BYTES && !STARTS_AS_OURS.test(head)) throw tooLarge(name);
-  if (head.trim() === "") return;
+  if (head.trim() === "") return source.skip(null);
   // A stray NUL is dropped later. Many are a sign of a picture, or of UTF-16.
-  if (head.split("\0").length - 1 > head.length / 100) {
-    throw /^(?:csv|tsv|txt|json|ics)$/.test(extension) ? notUtf8(name) : new UnknownKind(name);
+  if (head.split("\0").length - 1 > Math.max(1, head.length / 100)) {
+    if (/^xlsx?$/.test(extension) && source.file.path === undefined) {
+      throw new Refusal(`${name} has a password, or is in Excel’s old format. Save it as .xlsx with no password.`);
+    }
+    throw /^(?:csv|tsv|json|ics)$/.test(extension) || TEXT_EXTENSION.test(extension)
+      ? new NotUtf8(name)
+      : new UnknownKind(name);
   }
   if (/^\s*BEGIN:VCALENDAR/i.test(head)) return readIcalendar(source);
-  if (STARTS_AS_JSON.test(head) || extension === "json") return readJson(source, head);
+  const isChecklist = TEXT_EXTENSION.test(extension) && /^\s*\[ ?\] +\S/.test(head);
+  if ((STARTS_AS_JSON.test(head) && !isChecklist) || extension === "json") return readJson(source, head);
 
-  // Outside a .csv, one word such as "Tasks" is likelier a task than a header.
-  const header = findHeader(head, (names) => {
-    if (isOwnCsv(names) || isTodoist(names) || isTickTick(names)) return APP_HEADER;
-    const known = knownHeadings(names);
-    return known > (isTable ? 0 : 1) ? known + Math.min(names.length, 99) / 100 : 0;
+  const appHeader = findHeader(head, (names) => Number(isOwnCsv(names) || isTodoist(names) || isTickTick(names)));
+  if (appHeader && isOwnCsv(appHeader.names)) return readOwnCsv(source, appHeader);
+  const detected = /^[ct]sv$/.test(extension)
+    ? ({ kind: "table", isGuess: false } as const)
+    : detectTextKind(name, head);
+  const isKnown = appHeader || TEXT_EXTENSION.test(extension) || detected.kind === "table";
+  if (!isKnown && !correction.kind) throw new UnknownKind(name);
+
+  const { reading } = source;
+  const textKinds = sheet ? (["table"] as const) : (Object.keys(TEXT_KINDS) as TextKind[]);
+  if (appHeader) reading.kinds.push({ kind: "appExport", name: isTodoist(appHeader.names) ? "Todoist" : "TickTick" });
+  reading.kinds.push(...textKinds.map((kind) => ({ kind, name: TEXT_KINDS[kind] })), {
+    kind: "skipped",
+    name: "Left out",
   });
-  if (header) return readCsv(source, header);
-  if (isTable) throw new UnknownKind(name, "has no column of titles (such as Title, Task or Name)");
-  if (extension === "txt" || extension === "todo") return readTodoTxt(source);
-  throw new UnknownKind(name);
+  if (correction.kind === "skipped") return source.skip(null);
+  const corrected = correction.kind === "appExport" ? undefined : correction.kind;
+  if (appHeader && !corrected) return readAppCsv(source, appHeader);
+
+  reading.kind = corrected ?? detected.kind;
+  reading.isGuess = detected.isGuess;
+  if (reading.kind === "todoTxt") return readTodoTxt(source);
+  if (reading.kind !== "table")
+    return readList(source, reading.kind === "list" ? listStyleOf(name, head) : "taskPaper");
+  const layout = detectLayout(head, correction);
+  reading.isGuess = layout.isGuess;
+  reading.table = await readTable(source, layout, correction);
 }
 
 function useOfArray(key: string, depth: number): ArrayUse {
@@ -76,7 +104,7 @@ async function readJsonLines(source: Source): Promise<void> {
       records.push(JSON.parse(line.trim().replace(/,$/, "")));
       endsBroken = false;
     } catch {
-      source.warn(number, "This is not valid JSON, and is left out.", "Line");
+      source.reject(number, "damaged line", "This is not valid JSON, and is left out.", "Line");
       endsBroken = true;
     }
   });
@@ -85,18 +113,7 @@ async function readJsonLines(source: Source): Promise<void> {
   return readTaskwarrior(source, records);
 }
 
-async function readCsv(source: Source, header: Header): Promise<Backup | void> {
-  const { names } = header;
-  if (isOwnCsv(names)) return readOwnCsv(source, header);
-  const appReader = isTodoist(names)
-    ? await todoistReader(source, header)
-    : isTickTick(names) && tickTickReader(source);
-  const readRow = appReader || anyCsvReader(source, header);
-  const endsShort = await eachRow(source, header, (row) => {
-    if (row.hasStrayQuote) source.warn(row.number, "A quotation mark is out of place, so the cells may be too.");
-    readRow(row);
-  });
-  // An app always writes whole rows. A person may not.
-  if (endsShort && appReader) throw cutShort(source.file.name, "its last row stops before the end");
-  if (endsShort) source.warn(source.items.at(-1)?.place ?? 0, "This last row stops early. The file may be cut short.");
+async function readAppCsv(source: Source, header: Header): Promise<void> {
+  const read = isTodoist(header.names) ? await todoistReader(source, header) : tickTickReader(source);
+  await readRows(source, header, read, "app");
 }

@@ -6,13 +6,19 @@ const MB = 1024 * 1024;
 export const MAX_BYTES = 100 * MB;
 export const MAX_OWN_BYTES = 400 * MB;
 
-/** Inside a ZIP, such a file is passed over. */
+/** Inside a ZIP, such a file is skipped. */
 export class UnknownKind extends Refusal {
-  constructor(name: string, why = "is not a kind of file that Updraft can read") {
+  constructor(name: string) {
     super(
-      `${name} ${why}. Choose an export from Updraft, Todoist, TickTick, Taskwarrior, Tasks.org or Google Tasks, ` +
-        "a todo.txt or iCalendar file, or a CSV with a Title column.",
+      `${name} is not a kind of file that Updraft can read. Choose a spreadsheet (.xlsx or CSV), a list (.txt or Markdown), ` +
+        "an iCalendar file, or an export from Updraft, Todoist, TickTick, Taskwarrior, Tasks.org, Google Tasks or Notion.",
     );
+  }
+}
+
+export class NotUtf8 extends Refusal {
+  constructor(name: string) {
+    super(`${name} is not UTF-8 text. Save it again as UTF-8 (in Excel, as “CSV UTF-8”).`);
   }
 }
 

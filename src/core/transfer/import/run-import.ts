@@ -15,6 +15,7 @@ import { type Choices, chosenText, namesOfKind, trackedNames } from "./names";
 import { restore } from "./own/restore";
 import type { Incoming } from "./prepare";
 import type { Preview } from "./preview";
+import { updateTasks } from "./update-tasks";
 
 /** One transaction and one undo step. If the job is cancelled, it rejects with `Cancelled` and nothing is stored. */
 export function runImport(
@@ -37,10 +38,12 @@ interface Completion extends RecordKeys<"activityEvent"> {
   task: Incoming;
 }
 
-async function addTasks(change: Change, { tasks, census }: Preview, choices: Choices, job: Job): Promise<number> {
+async function addTasks(change: Change, preview: Preview, choices: Choices, job: Job): Promise<number> {
+  const { adding: tasks, census, differing } = preview;
   const { db, now } = change;
   await linkTags(change, namesOfKind(census, choices, "tag"));
   await linkKeywords(change, namesOfKind(census, choices, "keyword"), trackedNames(census, choices, db.keywords));
+  await updateTasks(change, differing, choices, job);
   const nextSortKey = await sortKeysInOrder(db, tasks, job);
   // As for any record with a derived id, this stamp alone says that it should exist.
   const stamps = { deletedAt: now };

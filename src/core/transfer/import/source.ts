@@ -1,16 +1,24 @@
 import type { Due, Instant, Repeat } from "@/core/domain/records/records";
-import { normalRule } from "@/core/domain/dates/repeat/rule";
-import type { IncomingFile } from "@/core/ports/picker";
 
 import { BIAS } from "../priority";
 import { DateReader, dueOf, instantOf, type WrittenDate } from "./input/dates";
-import type { Input } from "./input/text";
+import { importedRule } from "./input/rules";
+import type { ImportFile, Input } from "./input/text";
 import { type Zone, zoneFinder } from "./input/zones";
 import type { Job } from "../job";
+import type { FileReading } from "./reading";
 import { MAX_TASKS, tooManyTasks } from "./refusals";
 
 /** The ways in which other apps group tasks. Each becomes keywords or tags as a whole. */
 export type Group = "Projects" | "Lists" | "Folders" | "Sections" | "Contexts" | "Labels" | "Tags" | "Categories";
+
+/** What a task's id is derived from. */
+export interface IdParts {
+  code: string;
+  uid: string;
+  identity: string;
+  title: string;
+}
 
 /** A task from another app: the one shape that every reader gives. */
 export interface Item {
@@ -19,9 +27,13 @@ export interface Item {
   place: number;
   /** The other app's lasting id for it, if it has one. */
   uid: string;
-  /** What tells it from other tasks where there is no such id. Only text of the file, so no device reads it otherwise. */
+  /** What tells it from other tasks where there is no such id. It is text as written, so every device derives the same id. */
   identity: string;
-  /** What its subtasks call it. */
+  /** Stands in for the title in the id. It is set where the id covers the whole record, so that an equal id means no change. */
+  idTitle: string | null;
+  /** How version 0.1.0 identified it, if that differs. */
+  releasedId: IdParts | null;
+  /** The id by which its subtasks refer to it. */
   ref: string;
   /** The parent, or its `ref`. */
   parent: Item | string | null;
@@ -32,6 +44,8 @@ export interface Item {
   createdAt: Instant | null;
   completedAt: Instant | null;
   dueAt: Due | null;
+  /** Its due date depends on when and where the file is read, as "4 Jan" and "tomorrow" do. */
+  isDueRelative: boolean;
   hiddenUntil: Instant | null;
   repeat: Repeat | null;
   bias: number;
@@ -56,6 +70,16 @@ export interface Warning {
   message: string;
 }
 
+/** A record of a file that becomes no task. */
+export interface Omission {
+  file: string;
+  place: string;
+  /** What it is, in the singular, such as "deleted task". */
+  kind: string;
+  /** The start of its text. */
+  text: string;
+}
+
 const QUOTED_LENGTH = 40;
 
 export const quoted = (text: string): string =>
@@ -66,20 +90,23 @@ export class Source implements Input {
   format: Format = { name: "", code: "", unit: "Row" };
   readonly items: Item[] = [];
   readonly warnings: (Warning & { order: number })[] = [];
-  /** How many records of each kind are no tasks to bring, by their name in the singular. */
-  readonly leftOut = new Map<string, number>();
+  readonly omissions: Omission[] = [];
+  /** How many records went into the notes of another. */
+  comments = 0;
+  readonly reading: FileReading;
   readonly dates: DateReader;
   readonly zoneNamed = zoneFinder();
   private readonly rules = new Map<string, string | null>();
 
   constructor(
-    readonly file: IncomingFile,
+    readonly file: ImportFile,
     readonly job: Job,
     readonly now: Instant,
     dayFirst: boolean,
     readonly onRead: (bytes: number) => void,
   ) {
     this.dates = new DateReader(dayFirst, now);
+    this.reading = { name: file.name, kind: "appExport", kinds: [], isGuess: false, skipReason: null, table: null };
   }
 
   add(place: number, title: string): Item {
@@ -89,6 +116,8 @@ export class Source implements Input {
       place,
       uid: "",
       identity: "",
+      idTitle: null,
+      releasedId: null,
       ref: "",
       parent: null,
       title,
@@ -98,6 +127,7 @@ export class Source implements Input {
       createdAt: null,
       completedAt: null,
       dueAt: null,
+      isDueRelative: false,
       hiddenUntil: null,
       repeat: null,
       bias: BIAS.none,
@@ -110,8 +140,27 @@ export class Source implements Input {
     this.warnings.push({ file: this.file.name, place: `${unit} ${order}`, message, order });
   }
 
-  leaveOut(kind: string): void {
-    this.leftOut.set(kind, (this.leftOut.get(kind) ?? 0) + 1);
+  leaveOut(kind: string, order?: number, text = "", unit: string = this.format.unit): void {
+    const place = order === undefined ? "" : `${unit} ${order}`;
+    this.omissions.push({ file: this.file.name, place, kind, text: text && quoted(text) });
+  }
+
+  /** Leaves out a record that may have been meant as a task, with a warning. */
+  reject(order: number, kind: string, message: string, unit?: string): void {
+    this.leaveOut(kind, order, "", unit);
+    this.warn(order, message, unit);
+  }
+
+  addComment(item: Item, text: string): void {
+    this.comments++;
+    note(item, "", text);
+  }
+
+  /** Leaves out the whole file. */
+  skip(skipReason: string | null): void {
+    this.items.length = this.warnings.length = this.omissions.length = this.comments = 0;
+    this.dates.ambiguous = null;
+    Object.assign(this.reading, { kind: "skipped", skipReason, isGuess: false, table: null });
   }
 
   /** Warns of a value that could not be used, and keeps it in the notes. */
@@ -127,6 +176,7 @@ export class Source implements Input {
 
   due(item: Item, field: string, text: string, zone?: Zone | null): Due | null {
     const date = this.date(item, field, text);
+    item.isDueRelative ||= date !== null && !/^\d{4}|[a-z].*\d{4}/i.test(text);
     return date && dueOf(date, zone);
   }
 
@@ -138,13 +188,13 @@ export class Source implements Input {
   /** `rule` is in the form of RFC 5545, and `written` is how the file put it. */
   repeat(item: Item, rule: string, from: Repeat["from"] = "due", written = rule): Repeat | null {
     if (written === "") return null;
-    if (!this.rules.has(rule)) this.rules.set(rule, normalRule(rule));
+    if (!this.rules.has(rule)) this.rules.set(rule, importedRule(rule));
     const normal = this.rules.get(rule);
     return normal ? { rule: normal, from } : this.unreadable(item, "Repeat", written);
   }
 }
 
-/** Keeps what has no field here. */
+/** Adds a value that has no field here to the notes. */
 export function note(item: Item, field: string, value: string): void {
   if (value !== "") item.notes.push(field === "" ? value : `${field}: ${value}`);
 }

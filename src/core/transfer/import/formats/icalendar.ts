@@ -1,4 +1,4 @@
-import { parseDue } from "@/core/domain/dates/due";
+import { DAY_MS, dayOf, parseDue, shiftDay } from "@/core/domain/dates/due";
 import { OWN_UID_SUFFIX } from "@/core/domain/records/export-format";
 import { type Calendar, loadCalendar } from "@/core/domain/dates/load-calendar";
 import type { Instant } from "@/core/domain/records/records";
@@ -43,8 +43,10 @@ export async function readIcalendar(source: Source): Promise<void> {
   let list = "";
   await eachComponent(source, (kind, lines) => {
     if (kind === "VTODO" && todos.push(lines.join("\n")) > MAX_TASKS) throw tooManyTasks();
-    if (kind === "VEVENT") source.leaveOut("calendar event");
-    if (kind === "VJOURNAL") source.leaveOut("journal page");
+    if (kind === "VEVENT" || kind === "VJOURNAL") {
+      const summary = lines.find((line) => /^SUMMARY[:;]/i.test(line))?.replace(/^[^:]*:/, "");
+      source.leaveOut(kind === "VEVENT" ? "calendar event" : "journal page", undefined, summary);
+    }
     if (kind === "VTIMEZONE") {
       const trimmed = lines.map((line) => line.trim());
       definitions.set(trimmed.find((line) => /^TZID:/i.test(line))?.slice("TZID:".length) ?? "", trimmed);
@@ -146,7 +148,12 @@ function readTodo(ical: Ical, item: Item, todo: Todo, zoneOf: (id: string) => Zo
   item.dueAt = due?.due ?? (start && duration ? dueAfter(ical, item, start, duration) : null);
   // A repeat counts from its start, and some apps write the due date there again.
   if (item.repeat && !isOwn) item.dueAt ??= start?.due ?? null;
-  if (start && start.due !== item.dueAt) item.hiddenUntil = start.at;
+  if (item.repeat && isOwn && due && start?.at !== due.at) {
+    // Our own repeats start at midnight. They are due at the day's last second if they have no time, and never at the first.
+    item.dueAt = todo.text("DUE").endsWith("T235959")
+      ? dayOf(due.at)
+      : new Date(due.at - (due.at % 60_000)).toISOString();
+  } else if (start && start.due !== item.dueAt) item.hiddenUntil = start.at;
   return when("RECURRENCE-ID", "Occurrence")?.at ?? null;
 }
 
@@ -154,8 +161,8 @@ function dueAfter(ical: Ical, item: Item, start: { due: string; at: Instant }, d
   try {
     const length = ical.Duration.fromString(duration).toSeconds() * 1000;
     const isDays = start.due.length === 10 && !duration.includes("T");
-    const end = new Date((isDays ? Date.parse(start.due) : start.at) + length).toISOString();
-    return item.source.due(item, "Due date", isDays ? end.slice(0, 10) : end);
+    const end = isDays ? shiftDay(start.due, length / DAY_MS) : new Date(start.at + length).toISOString();
+    return item.source.due(item, "Due date", end);
   } catch {
     return item.source.unreadable(item, "Duration", duration);
   }

@@ -22,7 +22,7 @@ export function readTasksOrg(source: Source, root: Fields): Promise<void> {
   return source.job.each(listOf(data.tasks), (record, index) => {
     const entry = fieldsOf(record);
     const task = fieldsOf(entry.task);
-    if (Number(textOf(task.deletionDate)) > 0) return source.leaveOut("deleted task");
+    if (Number(textOf(task.deletionDate)) > 0) return source.leaveOut("deleted task", index + 1, textOf(task.title));
     const item = source.add(index + 1, textOf(task.title));
     const time = (field: string, value: unknown) => source.time(item, field, textOf(value).replace(/^0$/, ""));
     const each = (list: unknown, key: string): string[] => listOf(list).map((part) => textOf(fieldsOf(part)[key]));

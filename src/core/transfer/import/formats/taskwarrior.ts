@@ -1,12 +1,10 @@
-import { dayOf } from "@/core/domain/dates/due";
 import { loadCalendar } from "@/core/domain/dates/load-calendar";
-import type { Due, Instant } from "@/core/domain/records/records";
 
 import { BIAS } from "@/core/transfer/priority";
-import { instantOf } from "../input/dates";
+import { dayOrInstant, instantOf } from "../input/dates";
 import { type Fields, fieldsOf, isObject, listOf, textOf } from "../input/json";
 import { type Item, label, note, type Source } from "../source";
-import { ruleOfPeriod } from "./periods";
+import { ruleOfPeriod } from "../input/rules";
 
 const PRIORITIES = new Map(Object.entries({ H: BIAS.high, M: BIAS.medium, L: BIAS.low }));
 /** Read below, or Taskwarrior's own bookkeeping. Any other field goes into the notes. */
@@ -20,9 +18,9 @@ export const isTaskwarriorTask = (record: unknown): boolean =>
 
 const statusOf = (task: Fields): string => textOf(task.status).trim().toLowerCase();
 
-/** A repeat is a hidden template and its rounds. Its earliest open round stands for it, or else the template does. */
+/** A repeat is a hidden template and its occurrences. The earliest open one is imported, or else the template. */
 interface Series {
-  standIn?: Fields;
+  imported?: Fields;
   lastDue: string;
 }
 
@@ -40,9 +38,9 @@ export async function readTaskwarrior(source: Source, records: readonly unknown[
     const [status, due] = [statusOf(task), textOf(task.due)];
     if (status !== "recurring" && due > known.lastDue) known.lastDue = due;
     if (status === "completed" || status === "deleted") return;
-    const { standIn } = known;
-    if (!standIn || (status !== "recurring" && (statusOf(standIn) === "recurring" || due < textOf(standIn.due)))) {
-      known.standIn = task;
+    const { imported } = known;
+    if (!imported || (status !== "recurring" && (statusOf(imported) === "recurring" || due < textOf(imported.due)))) {
+      known.imported = task;
     }
   });
   if (blockers.size > 0) {
@@ -55,16 +53,17 @@ export async function readTaskwarrior(source: Source, records: readonly unknown[
   await source.job.each(records, (record, index) => {
     const task = fieldsOf(record);
     const status = statusOf(task);
-    if (status === "deleted") return source.leaveOut("deleted task");
+    if (status === "deleted") return source.leaveOut("deleted task", index + 1, textOf(task.description));
     const key = status === "completed" ? "" : seriesOf(task);
     const repeating = series.get(key);
-    if (repeating && repeating.standIn !== task) return source.leaveOut("extra repeat record");
+    if (repeating && repeating.imported !== task)
+      return source.leaveOut("extra repeat record", index + 1, textOf(task.description));
 
     const item = readTask(source, task, index + 1);
     item.uid = key || textOf(task.uuid);
     for (const uuid of blockersOf(task)) note(item, "Depends on", blockers.get(uuid) ?? uuid);
-    const lastRound = status === "recurring" && source.dates.read(repeating?.lastDue ?? "");
-    if (lastRound) item.dueAt = calendar?.nextOccurrence(item, instantOf(lastRound))?.dueAt ?? item.dueAt;
+    const lastOccurrence = status === "recurring" && source.dates.read(repeating?.lastDue ?? "");
+    if (lastOccurrence) item.dueAt = calendar?.nextOccurrence(item, instantOf(lastOccurrence))?.dueAt ?? item.dueAt;
   });
 }
 
@@ -103,11 +102,4 @@ function readTask(source: Source, task: Fields, place: number): Item {
     note(item, field, textOf(task[field]).replace(/^(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)\d\dZ$/, "$1-$2-$3 $4:$5 UTC"));
   }
   return item;
-}
-
-/** A plain date is written as the first or last second of the day, in a zone that is taken to be the device's. */
-function dayOrInstant(at: Instant): Due {
-  const date = new Date(at);
-  const seconds = (date.getHours() * 60 + date.getMinutes()) * 60 + date.getSeconds();
-  return seconds === 0 || seconds === 86_399 ? dayOf(date) : date.toISOString();
 }

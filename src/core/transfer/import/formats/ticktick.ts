@@ -19,11 +19,10 @@ export const isTickTick = (names: readonly string[]): boolean =>
 export function tickTickReader(source: Source): (row: Row) => void {
   source.format = { name: "TickTick", code: "tk", unit: "Row" };
   return (row) => {
-    if (row.get("kind").toUpperCase() === "NOTE")
-      return source.warn(row.number, "This is a note, not a task, and is left out.");
     const item = source.add(row.number, row.get("title"));
+    if (row.get("kind").toUpperCase() === "NOTE") item.title = `${item.title || "Untitled"} #note`;
     const status = wholeNumber(row.get("status"));
-    // An open repeat has a completed time too, from its last round.
+    // An open repeat has a completed time too, from its last occurrence.
     item.isDone = status !== "0" && status !== "";
     if (item.isDone && !/^-?\d$/.test(status)) item.isDone = source.unreadable(item, "Status", status) ?? false;
     const completed = item.isDone ? row.get("completedtime") : "";

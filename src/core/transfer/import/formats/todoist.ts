@@ -1,15 +1,13 @@
-import { loadCalendar } from "@/core/domain/dates/load-calendar";
-
 import { BIAS } from "@/core/transfer/priority";
 import { columnName, type Header, type Row } from "../input/csv";
-import { dueOf } from "../input/dates";
+import { fieldsOf, textOf } from "../input/json";
+import { phraseReader, type When } from "../input/phrases";
 import { type Item, label, note, quoted, type Source } from "../source";
 
 const PRIORITIES = new Map(Object.entries({ 1: BIAS.high, 2: BIAS.medium, 3: BIAS.low }));
 const TYPES = new Set(["task", "note", "section", "meta"]);
+const OTHER_COLUMNS = ["priority", "date", "duedate", "deadline", "duration", "responsible", "reminderdate"];
 const NOTED = { responsible: "Assigned to", reminderdate: "Reminder" };
-
-type When = Pick<Item, "dueAt" | "repeat">;
 
 export const isTodoist = (names: readonly string[]): boolean =>
   names.includes("type") && names.includes("content") && (names.includes("indent") || names.includes("priority"));
@@ -21,13 +19,13 @@ export async function todoistReader(source: Source, header: Header): Promise<(ro
   const project = fileName.replace(/ ?\[\w+\]$/, "");
   const readPhrase = await phraseReader(source);
   let section = "";
-  let lineage: { item: Item; indent: number }[] = [];
+  let ancestors: { item: Item; indent: number }[] = [];
 
   const readWhen = (item: Item, field: string, text: string, language: string, zoneName: string): When | null => {
     if (text === "") return null;
-    const date = source.dates.read(text);
-    if (date) return { dueAt: dueOf(date, source.zoneNamed(zoneName || "none")), repeat: null };
-    return (/^(?:en|$)/i.test(language) ? readPhrase(text) : null) ?? source.unreadable(item, field, text);
+    if (source.dates.read(text))
+      return { dueAt: source.due(item, field, text, source.zoneNamed(zoneName || "none")), repeat: null };
+    return (/^(?:en|$)/i.test(language) ? readPhrase(item, text) : null) ?? source.unreadable(item, field, text);
   };
 
   return (row) => {
@@ -41,22 +39,31 @@ export async function todoistReader(source: Source, header: Header): Promise<(ro
       source.warn(row.number, `This row has more cells than the header. ${outcome}.`);
     }
     const [type, content] = [isJumbled ? "task" : columnName(row.get("type")), row.get("content")];
-    const above = lineage.at(-1)?.item;
-    if (type === "meta") return;
-    if (type === "section") return void ([section, lineage] = [content, []]);
-    if (type === "note" && above) return note(above, "", withPlainAttachments(content));
+    const above = ancestors.at(-1)?.item;
+    if (type === "meta") return source.leaveOut("view setting", row.number, content);
+    if (type === "section") {
+      [section, ancestors] = [content, []];
+      return source.leaveOut("heading", row.number, content);
+    }
+    if (type === "note" && above) {
+      above.identity += `\n${content}`;
+      return source.addComment(above, withPlainAttachments(content));
+    }
     if (type !== "task") {
       const what = type === "note" ? "A comment on no task" : `A row of type ${quoted(type)}`;
-      return source.warn(row.number, `${what} is left out: ${quoted(content)}`);
+      return source.reject(row.number, "stray row", `${what} is left out: ${quoted(content)}`);
     }
 
     const item = source.add(row.number, content.replace(/^\* /, ""));
     const indent = parseInt(row.get("indent"), 10) || 1;
-    while ((lineage.at(-1)?.indent ?? -Infinity) >= indent) lineage.pop();
-    const parent = lineage.at(-1)?.item;
+    while ((ancestors.at(-1)?.indent ?? -Infinity) >= indent) ancestors.pop();
+    const parent = ancestors.at(-1)?.item;
     item.parent = parent ?? null;
-    lineage.push({ item, indent });
-    item.identity = [fileName, section, parent?.title, row.get("description")].join("\n");
+    ancestors.push({ item, indent });
+    const identity = [fileName, section, parent?.title, row.get("description")].join("\n");
+    item.releasedId = { code: source.format.code, uid: "", identity, title: item.title };
+    item.identity = [identity, ...OTHER_COLUMNS.map((column) => row.get(column))].join("\n");
+    item.idTitle = item.title;
     note(item, "", isJumbled ? written.filter(Boolean).join(header.delimiter) : row.get("description"));
     item.bias = PRIORITIES.get(String(parseInt(row.get("priority").replace(/^p/i, ""), 10))) ?? BIAS.none;
     label(item, "Projects", [project]);
@@ -73,38 +80,19 @@ export async function todoistReader(source: Source, header: Header): Promise<(ro
   };
 }
 
-/** Reads "every! 2 weeks" or "tomorrow 9am" as quick-add would, and only if it understands all of it. */
-async function phraseReader({ now, dates }: Source): Promise<(text: string) => When | null> {
-  const { readTypedDate } = await loadCalendar();
-  const known = new Map<string, When | null>();
-  const read = (text: string): When | null => {
-    const lowered = text.toLowerCase();
-    const fromCompletion = /^(?:ev(?:ery)?!|after )/.test(lowered);
-    const phrase = lowered
-      .replace(/^(?:ev(?:ery)?!? ?(?<=[ !])|after )/, "every ")
-      .replace(/^(dai|week|month|year)ly\b/, (_, unit: string) => `every ${unit === "dai" ? "day" : unit}`);
-    const isRepeat = phrase.startsWith("every ");
-    const circumstances = { now, dayFirst: dates.dayFirst, weekStart: 1 } as const;
-    const when = [isRepeat ? phrase : `due ${phrase}`, phrase]
-      .map((attempt) => readTypedDate(`Task ${attempt}`, circumstances))
-      .find((found) => found?.title === "Task");
-    if (!when) return null;
-    return {
-      dueAt: when.dueAt,
-      repeat: when.repeat && { ...when.repeat, from: fromCompletion ? "completion" : "due" },
-    };
-  };
-  return (text) => {
-    if (!known.has(text)) known.set(text, read(text));
-    return known.get(text) ?? null;
-  };
-}
-
+/** An attachment is JSON in double brackets. Its name and address are kept. */
 function withPlainAttachments(comment: string): string {
-  return comment.replace(
-    /\[\[file ?\{[^\n]{0,2000}?\}\]\]/g,
-    (token) => /"file_url": ?"([^"]+)"/.exec(token)?.[1] ?? token,
-  );
+  return comment
+    .replace(/\[\[file\s*(\{[^]{0,20000}?\})\s*\]\]/g, (token, json: string) => {
+      try {
+        const file = fieldsOf(JSON.parse(json));
+        const parts = [file.file_name ?? file.name ?? file.title, file.file_url ?? file.url ?? file.image];
+        return parts.map(textOf).filter(Boolean).join(": ") || "(attachment)";
+      } catch {
+        return token;
+      }
+    })
+    .trim();
 }
 
 /** Hand-made templates have commas too many in their text, which push every later cell along. True if it had to act. */

@@ -8,17 +8,18 @@ import { eachText, type Input } from "./text";
 const DELIMITERS = [",", ";", "\t", "|"];
 const NEWLINES = ["\n", "\r"] as const;
 const MOST_ROWS_ABOVE_HEADER = 30;
+const SAMPLE_ROWS = 100;
 /** Each of these makes the parser go over text again, so they are bounded. */
 const MAX_ROW_LENGTH = 2_000_000;
 const MAX_STRAY_QUOTES = 100;
 
-interface Dialect {
+export interface Dialect {
   delimiter: string;
   newline: (typeof NEWLINES)[number];
 }
 
 export interface Header extends Dialect {
-  /** Counted from 1, as a spreadsheet does. */
+  /** Counted from 1, as a spreadsheet does. 0 if the table has no header. */
   row: number;
   /** As written. */
   titles: string[];
@@ -26,7 +27,7 @@ export interface Header extends Dialect {
   names: string[];
 }
 
-/** A heading, or a word from a fixed set, without what hands and spreadsheets change. */
+/** A heading as it is compared: without case, accents, spaces or punctuation. */
 export const columnName = (title: string): string =>
   title
     .normalize("NFKD")
@@ -55,8 +56,23 @@ export class Row {
 const parseAll = (text: string, config: Dialect & { preview?: number; fastMode?: boolean }): string[][] =>
   (new Parser(config).parse(text, 0, false) as ParseResult<string[]>).data;
 
-/** The row near the top, under any separator, that `rate` thinks most of. Null if it gives them all 0. */
-export function findHeader(head: string, rate: (names: string[]) => number): Header | null {
+export const firstRows = (head: string, { delimiter, newline }: Dialect): string[][] =>
+  parseAll(head, { delimiter, newline, preview: SAMPLE_ROWS });
+
+/** For a table with no known header: the separator that most rows have. One that few have gives a single column. */
+export function findDialect(head: string): Dialect {
+  const newline = head.includes("\n") ? "\n" : "\r";
+  const shares = DELIMITERS.map((delimiter) => {
+    const rows = firstRows(head, { delimiter, newline }).filter((cells) => cells.join("").trim() !== "");
+    return rows.filter(({ length }) => length > 1).length / rows.length || 0;
+  });
+  const best = Math.max(...shares);
+  // Commas also occur in text, so a tie goes to the other separator.
+  return { delimiter: (best > 0.5 && DELIMITERS[shares.lastIndexOf(best)]) || "\t", newline };
+}
+
+/** The row near the top, under any separator, with the highest rating. Null if all are rated 0. */
+export function findHeader(head: string, rate: (names: string[], titles: string[]) => number): Header | null {
   let best: { header: Header | null; rating: number } = { header: null, rating: 0 };
   for (const newline of NEWLINES) {
     for (const delimiter of DELIMITERS) {
@@ -67,7 +83,7 @@ export function findHeader(head: string, rate: (names: string[]) => number): Hea
         if (newline === "\n" && titles.some((title) => /\r(?!\n)/.test(title))) return;
         if (newline === "\r" && /^[^\r]*\r?\n/.test(head)) return;
         const names = titles.map(columnName);
-        const rating = rate(names);
+        const rating = rate(names, titles);
         if (rating > best.rating) best = { header: { delimiter, newline, row: index + 1, titles, names }, rating };
       });
     }
@@ -75,8 +91,16 @@ export function findHeader(head: string, rate: (names: string[]) => number): Hea
   return best.header;
 }
 
-/** Each row below the header that holds anything. Gives whether the last one stops short of its last columns. */
-export async function eachRow(input: Input, header: Header, take: (row: Row) => void): Promise<boolean> {
+/**
+ * Gives `take` each row below the header that holds anything, and `skip` those above it and its repetitions.
+ * Returns whether the last row stops short of its last columns.
+ */
+export async function eachRow(
+  input: Input,
+  header: Header,
+  take: (row: Row) => void,
+  skip?: (number: number, cells: string[]) => void,
+): Promise<boolean> {
   const { delimiter, newline, names } = header;
   const { name } = input.file;
   const columns = new Map(names.map((column, index) => [column, index] as const).reverse());
@@ -86,8 +110,9 @@ export async function eachRow(input: Input, header: Header, take: (row: Row) => 
   const emit = (cells: string[], hasStrayQuote = false): void => {
     // Rows are cut at LF, since one file may mix it with CRLF.
     if (cells.at(-1)?.endsWith("\r")) cells.push((cells.pop() ?? "").slice(0, -1));
-    if (++number <= header.row || cells.every((cell) => cell.trim() === "")) return;
-    if (cells[0] === header.titles[0] && cells.join() === header.titles.join()) return;
+    if (++number === header.row || cells.every((cell) => cell.trim() === "")) return;
+    const isHeaderAgain = cells[0] === header.titles[0] && cells.join() === header.titles.join();
+    if (number < header.row || isHeaderAgain) return skip?.(number, cells);
     [widthBefore, width] = [width || names.length, cells.length];
     take(new Row(number, cells, columns, hasStrayQuote));
   };

@@ -1,4 +1,4 @@
-import { DAY_MS } from "@/core/domain/dates/due";
+import { DAY_MS, dayOf } from "@/core/domain/dates/due";
 import type { Due, Instant } from "@/core/domain/records/records";
 
 import type { Zone } from "./zones";
@@ -16,6 +16,7 @@ const MONTHS = "january february march april may june july august september octo
 const COMPACT = /^\d{8}(?:T\d{6}Z?)?$/i;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)(.*)$/;
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d)(.*)$/;
+const NO_YEAR = /^(\d\d?)(?:\/(\d\d?)|\. ?(\d\d?)\.)((?: .*)?)$/;
 const YEAR = String.raw`(?:,?[ /-](\d{4}|\d\d)(?![\d:]| ?[ap]m))?`;
 const DAY_THEN_MONTH = new RegExp(String.raw`^(\d\d?)(?:st|nd|rd|th|\.)?[ /-]?([a-z]{3,9})\.?${YEAR}(.*)$`, "i");
 const MONTH_THEN_DAY = new RegExp(String.raw`^([a-z]{3,9})\.? (\d\d?)(?:st|nd|rd|th)?(?!\d)${YEAR}(.*)$`, "i");
@@ -41,12 +42,16 @@ export class DateReader {
 
   /** Null for what is no date. */
   read(text: string): WrittenDate | null {
-    const date = text.length > 60 ? null : (compact(text) ?? this.spelled(text.trim().replace(/\s+/g, " ")));
+    const date = text.length > 100 ? null : (compact(text) ?? this.spelled(text.trim().replace(/\s+/g, " ")));
     return date && date.wall >= EARLIEST && date.wall <= LATEST ? date : null;
   }
 
   private spelled(written: string): WrittenDate | null {
-    const text = written.replace(WEEKDAY, "");
+    // Notion writes a range with an arrow, and a zone in brackets. A range is due at its end.
+    const text = written
+      .replace(/^.* → /, "")
+      .replace(/\(((?:GMT|UTC)[^)]*)\)$/, "$1")
+      .replace(WEEKDAY, "");
     let parts: (string | undefined)[] | null;
     if ((parts = YEAR_FIRST.exec(text))) return withTime(dayAt(parts[1], parts[2], parts[3]), parts[4]);
     if ((parts = YEAR_LAST.exec(text))) {
@@ -55,6 +60,12 @@ export class DateReader {
       return withTime(isDayFirst ? dayAt(year, second, first) : dayAt(year, first, second), time);
     }
     const year = (given?: string): string => given ?? String(new Date(this.now).getFullYear());
+    if ((parts = NO_YEAR.exec(text))) {
+      const [, first, slashed, dotted, time] = parts;
+      const second = slashed ?? dotted;
+      const isDayFirst = this.isDayFirst(Number(first), Number(second), dotted !== undefined, written);
+      return withTime(isDayFirst ? dayAt(year(), second, first) : dayAt(year(), first, second), time);
+    }
     if ((parts = DAY_THEN_MONTH.exec(text))) {
       return withTime(dayAt(year(parts[3]), monthNumber(parts[2]), parts[1]), parts[4]);
     }
@@ -94,7 +105,7 @@ function timeOfDay(hour: number, minute: number, second: number): number {
   return hour < 24 && minute < 60 && second <= 60 ? ((hour * 60 + minute) * 60 + second) * 1000 : NaN;
 }
 
-/** A large file has this form several times for each task, so no part of it is copied. */
+/** Reads 20270310T090000Z without making substrings, since a large file has several for each task. */
 function compact(text: string): WrittenDate | null {
   if (!COMPACT.test(text)) return null;
   const pair = (at: number): number => (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
@@ -115,6 +126,8 @@ function withTime(day: number, text = ""): WrittenDate | null {
 
 /** A spreadsheet's day number, or seconds or milliseconds since 1970. */
 function counted(text: string): WrittenDate | null {
+  const [, serial, time] = /^([3-6]\d{4})( .*)$/.exec(text) ?? [];
+  if (serial) return withTime((Number(serial) - SERIAL_OF_1970) * DAY_MS, time);
   if (/^[3-6]\d{4}(?:[.,]\d+)?$/.test(text)) {
     const wall = Math.round(((Number(text.replace(",", ".")) - SERIAL_OF_1970) * DAY_MS) / 1000) * 1000;
     return { wall, hasTime: wall % DAY_MS !== 0, offset: null };
@@ -130,7 +143,16 @@ export const writtenDay = (wall: number): string => new Date(wall).toISOString()
 export function instantOf({ wall, offset }: WrittenDate, zone?: Zone | null): Instant {
   if (offset !== null) return wall - offset;
   if (zone) return wall - zone(wall - zone(wall));
-  return Date.parse(new Date(wall).toISOString().slice(0, -1));
+  const clock = new Date(wall);
+  const [year, month, day] = [clock.getUTCFullYear(), clock.getUTCMonth(), clock.getUTCDate()];
+  return new Date(year, month, day, 0, 0, 0, wall - Date.UTC(year, month, day)).getTime();
+}
+
+/** For apps that write a plain date as the first or last second of the day, in a zone taken to be the device's. */
+export function dayOrInstant(at: Instant): Due {
+  const date = new Date(at);
+  const seconds = (date.getHours() * 60 + date.getMinutes()) * 60 + date.getSeconds();
+  return seconds === 0 || seconds === 86_399 ? dayOf(date) : date.toISOString();
 }
 
 /** Spreadsheets add 0:00 to a plain date, so midnight in no zone is one. */

@@ -1,18 +1,26 @@
-import { Refusal } from "@/core/domain/refusal";
 import type { IncomingFile } from "@/core/ports/picker";
 
 import type { Job } from "@/core/transfer/job";
-import { cutShort } from "../refusals";
+import { cutShort, NotUtf8 } from "../refusals";
 
 const HEAD_BYTES = 64 * 1024;
 const READ_BYTES = 2 * 1024 * 1024;
-/** As much as a phone works through within one turn. */
+/** Small enough that a phone parses one without holding up the screen. */
 const SLICE_BYTES = 64 * 1024;
+
+/** A chosen file, a file from a ZIP, or a sheet of a workbook. */
+export interface ImportFile extends IncomingFile {
+  /** Its path in its ZIP. */
+  path?: string;
+  sheet?: { name: string; hasSiblings: boolean };
+  /** The text that a row of this table has in another file. */
+  pageOf?(title: string, cells: readonly string[]): string;
+}
 
 export interface Input {
   file: IncomingFile;
   job: Job;
-  /** Hears of each further part of the file that has been read. */
+  /** Called with the size of each part that has been read. */
   onRead(bytes: number): void;
 }
 
@@ -30,7 +38,7 @@ export async function eachSlice(
   let next: Promise<Uint8Array> | undefined;
   for (let offset = 0; offset < file.size; offset += READ_BYTES) {
     const bytes = await (next ?? readFrom(offset));
-    // The next part is read while this one is worked through. If that fails, its outcome is of no interest.
+    // Reads ahead. The catch keeps a failed read from going unhandled if parsing throws first.
     next = offset + READ_BYTES < file.size ? readFrom(offset + READ_BYTES) : undefined;
     next?.catch(() => undefined);
     for (let start = 0; start < bytes.length; start += sliceBytes) {
@@ -41,29 +49,34 @@ export async function eachSlice(
   }
 }
 
-export const notUtf8 = (name: string): Refusal =>
-  new Refusal(`${name} is not UTF-8 text. Save it again as UTF-8 (in Excel, as “CSV UTF-8”).`);
+type Preprocess = (bytes: Uint8Array, isLast: boolean) => Uint8Array;
 
-type Mend = (bytes: Uint8Array, isLast: boolean) => Uint8Array;
-
-/** The file's text, a piece at a time. `mend` changes the bytes first. */
-export function eachText(input: Input, take: (text: string, isLast: boolean) => void, mend?: Mend): Promise<void> {
+/** The file's text, a piece at a time. `preprocess` changes the bytes first. */
+export function eachText(
+  input: Input,
+  take: (text: string, isLast: boolean) => void,
+  preprocess?: Preprocess,
+): Promise<void> {
   const { name } = input.file;
   const decoder = new TextDecoder("utf-8", { fatal: true });
   return eachSlice(input, (bytes, isLast) => {
     let text: string | undefined;
     try {
-      text = decoder.decode(mend ? mend(bytes, isLast) : bytes, { stream: true });
+      text = decoder.decode(preprocess ? preprocess(bytes, isLast) : bytes, { stream: true });
       if (isLast) decoder.decode();
     } catch {
-      throw text === undefined ? notUtf8(name) : cutShort(name, "it ends in the middle of a character");
+      throw text === undefined ? new NotUtf8(name) : cutShort(name, "it ends in the middle of a character");
     }
     take(text, isLast);
   });
 }
 
 /** Lines are numbered from 1, and end in CRLF, LF or CR. */
-export function eachLine(input: Input, take: (line: string, number: number) => void, mend?: Mend): Promise<void> {
+export function eachLine(
+  input: Input,
+  take: (line: string, number: number) => void,
+  preprocess?: Preprocess,
+): Promise<void> {
   let [rest, number, wasAfterReturn] = ["", 0, false];
   const split = (text: string, isLast: boolean): void => {
     const lines = (wasAfterReturn && text.startsWith("\n") ? text.slice(1) : text).split(/\r\n?|\n/);
@@ -72,5 +85,5 @@ export function eachLine(input: Input, take: (line: string, number: number) => v
     rest = isLast ? "" : (lines.pop() ?? "");
     for (const line of lines) take(line, ++number);
   };
-  return eachText(input, split, mend);
+  return eachText(input, split, preprocess);
 }

@@ -1,0 +1,126 @@
+import { strToU8, zipSync } from "fflate";
+
+import { fixture, read } from "@test/support/import";
+
+const table = (text: string, correction = {}) => read({ "a.csv": text }, false, { 0: correction });
+
+test.each([
+  [
+    "Action item,Name,Target date,% Complete\nSend minutes,Ada,1/20,100%\nBook room,Bo,,40%",
+    [{ text: "Send minutes", notes: "Name: Ada", dueAt: "2027-01-20", status: "done" }, { status: "open" }],
+  ],
+  [
+    "Subject,Assignment,Due date,Done\nMath,Page 12,20.1.,✔️\nArt,Sketch,,☑️\nArt,Paint,,☐",
+    [{ text: "Page 12 @math", dueAt: "2027-01-20", status: "done" }, { status: "done" }, { status: "open", notes: "" }],
+  ],
+  ["Chore,Room,Due\nMop,Hall,2027-04-01", [{ text: "Mop @hall", dueAt: "2027-04-01" }]],
+  [
+    "To-do item,When,Done?\nCall Al,tomorrow,no\nBins,every Monday,",
+    [
+      { text: "Call Al", dueAt: "2027-03-11" },
+      { dueAt: "2027-03-15", repeat: { rule: "FREQ=WEEKLY;BYDAY=MO" } },
+    ],
+  ],
+  [
+    "Task #,Description,Status\n1,Mend it,✅ Done\n2,Test it,3/5",
+    [{ text: "Mend it", status: "done" }, { status: "open" }],
+  ],
+  ["WBS,Task\n1,Roof\n1.1,Tiles\n1.10,Gutter", [{ parent: null }, { parent: "Roof" }, { parent: "Roof" }]],
+])("%j is read by its headings", async (text, wanted) => {
+  const { tasks, files, warnings } = await table(text);
+  expect(tasks).toMatchObject(wanted);
+  expect([files[0].isGuess, warnings]).toEqual([false, []]);
+});
+
+test.each([
+  ["Wer;Was;Wann\nAda;Rasen mähen;2.4.2027\nBo;Zaun streichen;", true],
+  ["1,Rasen mähen,2027-04-02,no\n2,Zaun streichen,,no", false],
+])("%j has no known heading, so its columns are guessed and asked about", async (text, hasHeadings) => {
+  const { tasks, files } = await table(text);
+  expect(tasks).toMatchObject([{ text: "Rasen mähen", dueAt: "2027-04-02" }, { text: "Zaun streichen" }]);
+  expect(files[0]).toMatchObject({ kind: "table", isGuess: true, table: { hasHeadings } });
+});
+
+test("a task that is called like a heading hides none above it", async () => {
+  expect((await table("Milk\nEggs, large\nHomework\nBread\n")).texts).toEqual([
+    "Milk",
+    "Eggs, large",
+    "Homework",
+    "Bread",
+  ]);
+});
+
+test("the columns, the headings, the priority scale and the kind can be corrected", async () => {
+  const text = "Name,Thing,Rank,Secret\nAda,Sweep,1,x\nBo,Dust,3,y\n";
+  const detected = await table(text);
+  expect(detected.files[0].table!.columns[1]).toEqual({ heading: "Thing", example: "Sweep", field: "extra" });
+  const fields = { 1: "title", 2: "priority", 3: "ignored" };
+  expect((await table(text, { fields })).tasks).toMatchObject([
+    { text: "Sweep", notes: "Name: Ada", manualBias: 1.5, id: detected.tasks[0].id },
+    { manualBias: 0.5 },
+  ]);
+  expect((await table(text, { fields, highestPriority: "largest" })).tasks).toMatchObject([
+    { manualBias: 0.5 },
+    { manualBias: 1.5 },
+  ]);
+  expect((await table(text, { fields, hasHeadings: false })).texts).toEqual(["Thing", "Sweep", "Dust"]);
+  expect((await table(text, { kind: "list" })).texts).toEqual(text.trim().split("\n"));
+  expect((await table(text, { fields: { 0: "notes" } })).tasks).toEqual([]);
+});
+
+test("OmniFocus: projects become keywords, and nesting and flags are kept", async () => {
+  const { formats, tasks, omissions, warnings } = await read(fixture("omnifocus.csv"));
+  const mast = "Varnish the mast @fix-the-boat @shed";
+  expect(tasks).toMatchObject([
+    {
+      text: mast,
+      parent: null,
+      manualBias: 1.5,
+      dueAt: "2027-04-10T15:00:00.000Z",
+      snoozedUntil: Date.UTC(2027, 3, 1, 6),
+    },
+    { text: "Buy varnish", parent: mast, manualBias: 0, notes: "" },
+    { parent: mast, status: "done" },
+    { text: "Ring the harbour", parent: null },
+  ]);
+  expect(omissions).toMatchObject([{ place: "Row 2", kind: "heading", text: "“Fix the boat”" }]);
+  expect([formats, warnings]).toEqual([["OmniFocus"], []]);
+});
+
+test("Trello: completed and archived cards are done", async () => {
+  expect((await read(fixture("trello.csv"))).tasks).toMatchObject([
+    { text: "Print the flyers @fair @doing @print @town-hall", notes: "Two hundred", status: "open" },
+    { status: "done", notes: "" },
+    { status: "done", notes: "Status: archived" },
+  ]);
+});
+
+test("Toodledo: 3 is the highest priority", async () => {
+  const { tasks, files, warnings } = await read(fixture("toodledo.csv"));
+  expect(tasks.map(({ manualBias }) => manualBias)).toEqual([1.5, 1, 0.5, 0]);
+  expect([files[0].table!.highestPriority, warnings]).toEqual(["largest", []]);
+});
+
+test("Notion: each task comes once, with its project, its parent and its page", async () => {
+  const [a, b, c] = ["a", "b", "c"].map((digit) => digit.repeat(32));
+  const [shed, roof] = [
+    `New shed (Projects%20${b}/New%20shed%20${c}.md)`,
+    `Roof (big) (Tasks%20${a}/Roof%20(big)%20${c}.md)`,
+  ];
+  const files = {
+    [`Tasks ${a}.csv`]: "Name,Status\nRoof (big),Not started\nNails,Done",
+    [`Tasks ${a}_all.csv`]: `Name,Status,Due,Project,Parent item\nRoof (big),Not started,"May 1, 2027 → May 3, 2027",${shed},\nNails,Done,,${shed},${roof}`,
+    [`Tasks ${a}/Roof (big) ${c}.md`]: "# Roof (big)\n\nStatus: Not started\n\n- [ ] Felt first",
+    [`Projects ${b}_all.csv`]: "Name,Status\nNew shed,Planning",
+    [`Projects ${b}/New shed ${c}/Tasks ${c}.csv`]: "Name,Status\nNails,Done",
+  };
+  const inner = zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, strToU8(text)])));
+  const chosen = { "Export.zip": zipSync({ "Part-1.zip": inner }) };
+  const preview = await read(chosen);
+  expect(preview.tasks).toMatchObject([
+    { text: "Roof (big) @new-shed", notes: "- [ ] Felt first", dueAt: "2027-05-03" },
+    { text: "Nails", parent: "Roof (big) @new-shed", status: "done" },
+  ]);
+  expect(preview.files.map(({ kind }) => kind)).toEqual(["skipped", "table", "skipped", "skipped"]);
+  expect((await read(chosen, false, { 2: { kind: "table" } })).texts).toContain("New shed");
+});
