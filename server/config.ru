@@ -8,6 +8,7 @@ monitor = app["monitor"]
 monitor.start
 app["housekeeper"].start
 
+use Updraft::Middleware::SlowReaders
 use Updraft::Middleware::RequestLog, app["log"]
 use Updraft::Middleware::SecurityHeaders, app["settings"]
 use Rack::Cors do

@@ -22,6 +22,9 @@ module Updraft
 
     def query(request) = request.env.fetch(Middleware::RawInput::QUERY)
 
+    # Lets Puma start another thread while this one waits.
+    def mark_as_io_bound(request) = request.env["puma.mark_as_io_bound"].call
+
     def credentials(request) = Credentials.new(json(request))
   end
 end

@@ -14,7 +14,7 @@ module Updraft
 
     def start
       key = settings.new_relic_license_key.to_s
-      @started = !key.empty? && NewRelicAgent.start(key)
+      @started = !key.empty? && NewRelicAgent.start(key, log)
     end
   end
 end

@@ -11,6 +11,8 @@ rackup File.expand_path("../config.ru", __dir__)
 environment Hanami.env.to_s
 bind "tcp://#{ENV.fetch("HOST", "127.0.0.1")}:#{settings.port}"
 threads settings.threads, settings.threads
+# Threads that only wait for a slow client or a mail server come on top of those.
+max_io_threads 1000
 workers 0
 
 # Puma spools a body to disk before the app can apply the API's own, lower limits.

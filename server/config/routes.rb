@@ -3,6 +3,7 @@
 module Updraft
   class Routes < Hanami::Routes
     get "/health", to: "health.show"
+    get "/health/alive", to: "health.alive"
 
     get "/sync", to: "sync.pull"
     post "/sync", to: "sync.push"

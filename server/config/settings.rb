@@ -16,6 +16,7 @@ module Updraft
     setting :app_url, default: ("http://localhost:4400" unless production), constructor: SettingTypes.address
     setting :smtp_url, constructor: SettingTypes.url(%w[smtp smtps], required: production && ENV["MAIL_DIR"].to_s.empty?)
     setting :mail_dir, constructor: SettingTypes.path
+    setting :backup_dir, constructor: SettingTypes.path
     setting :mail_from, constructor: SettingTypes.mailbox
     setting :billing, default: "operator", constructor: SettingTypes.one_of(%w[operator local])
     setting :new_relic_license_key
@@ -23,6 +24,7 @@ module Updraft
     setting :port, default: 4401, constructor: SettingTypes.integer(1..65_535)
     setting :threads, default: 5, constructor: SettingTypes.integer(1..64)
     setting :storage_limit_mb, default: 500, constructor: SettingTypes.integer(1..1_000_000)
+    setting :backups_kept, default: 7, constructor: SettingTypes.integer(0..1000)
     setting :rate_limit_factor, default: 1, constructor: SettingTypes.integer(1..1_000_000)
     setting :password_cost, default: 12, constructor: SettingTypes.integer((production ? 10 : 4)..16)
     setting :access_token_seconds, default: 900, constructor: SettingTypes.integer(1..86_400)
@@ -31,7 +33,11 @@ module Updraft
 
     def app_address = app_url || server_address
 
-    def database_location = database_url || File.join(data_dir, "updraft.sqlite3")
+    def database_location = database_url || sqlite_path
+
+    def sqlite_path = File.join(data_dir, "updraft.sqlite3")
+
+    def backup_folder = backup_dir || File.join(data_dir, "backups")
 
     def mail_folder = mail_dir || File.join(data_dir, "mail")
 

@@ -8,16 +8,15 @@ RSpec.describe "Backups" do
 
   let(:file) { File.join(Server.scratch_folder, "backup.sqlite3") }
 
-  it "puts a running server back, and a device that is ahead of it uploads what it lacks" do
+  it "restores a running server, and a device that is ahead of it uploads what it lacks" do
     device.push(task("old", sortKey: 0.1 + 0.2, stamps: {a: 1})).ok!
     behind = device.pull
     server.operator!("backup", file)
     ahead = device.push(task("new", baseRev: nil))["head"]
-    2.times { device.sign_in("/auth/jwt-refresh", {refresh_token: device.refresh_token}) }
     expect(server.operator("restore", file).first).to include("--replace")
 
     server.operator!("restore", file, "--replace")
-    device.sign_in("/auth/jwt-refresh", {refresh_token: device.refresh_token})
+    device.sign_in("/auth/login", {email: device.email, password: Client::PASSWORD})
     expect(device.pull(head: ahead)).to be_refused(409, "unknown_head")
     expect(device.pull.json).to eq(behind.json)
 
@@ -26,22 +25,16 @@ RSpec.describe "Backups" do
     expect(device.pull(head: ahead).status).to eq(409)
   end
 
-  it "moves a SQLite server's file into this kind of database, and devices carry on unaware" do
-    old = Server.new(postgres: nil, SECRET: server.env["SECRET"]).start
-    device = old.sign_up
-    batch = SampleTasks.new(1).take(1500) << {table: "keyword", id: "k", name: "k", tracked: false, updatedAt: Helpers::NOON}
-    answer = device.push(batch, batchId: "b").ok!
-    device.post("/auth/email-auth-request", {email: device.email}).ok!
-    rows = device.rows
-    old.stop
+  it "lets back in no session, mailed key or password that a reset had ended" do
+    device.post("/auth/reset-password-request", {email: device.email}).ok!
+    reset = {key: server.link_for(device.email)["key"], password: "a new password"}
+    server.operator!("backup", file)
+    device.post("/auth/reset-password", reset).ok!
 
-    server.operator!("restore", old.sqlite_path, "--replace")
-    device.url = server.url
-    expect(device.rows(head: answer["head"])).to eq(rows)
-    expect(device.push(batch, batchId: "b").json).to eq(answer.json)
-    expect(device.push(task, head: answer["head"])["cursorBefore"]).to eq(answer["cursorAfter"])
-    expect(device.post("/auth/email-auth", {key: old.link_for(device.email)["key"]}).status).to eq(200)
-    expect([server.log_in(device.email).rows.size, server.sign_up.rows.size]).to eq([1502, 0])
+    expect(server.operator!("restore", file, "--replace")).to include("All devices are signed out")
+    expect([device.pull, device.post("/auth/jwt-refresh", {refresh_token: device.refresh_token})]).to all(be_refused(401, "invalid_token"))
+    expect(device.post("/auth/reset-password", reset)).to be_refused(400, "invalid_key")
+    expect([Client::PASSWORD, reset[:password]].map { device.post("/auth/login", {email: device.email, password: _1}).status }).to eq([401, 200])
   end
 
   it "neither overwrites a file nor restores from one that is no backup" do

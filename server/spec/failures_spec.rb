@@ -25,6 +25,16 @@ RSpec.describe "Failures" do
     expect(collector.calls.values.join + server.log).not_to match(/confidential|UNIQUE constraint failed|#{device.email}/i)
   end
 
+  context "with a wrong New Relic key" do
+    let(:server) { Server.new(**collector.settings, NEW_RELIC_LICENSE_KEY: "wrong" * 8).start }
+
+    it "says so in the log, without the key" do
+      wait_until { server.log.include?("does not accept NEW_RELIC_LICENSE_KEY") }
+
+      expect(server.log).not_to include("wrong")
+    end
+  end
+
   it "answers the request in hand on SIGTERM, then ends with status 0" do
     body = JSON.generate(changes: [task])
     head = ["POST /sync HTTP/1.1", "Host: localhost", "Authorization: Bearer #{device.access_token}", "Content-Length: #{body.bytesize}"]

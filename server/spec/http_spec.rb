@@ -60,6 +60,21 @@ RSpec.describe "HTTP" do
       expect(browser.get("/sqlite.wasm").headers).to include("content-type" => "application/wasm")
     end
 
+    it "keeps nobody waiting for clients that ask for a large file or page and do not read it" do
+      File.write(File.join(server.env["WEB_DIR"], "large.js"), "x" * 20_000_000)
+      device.push(Array.new(500) { task("t#{_1}", notes: "\u0001" * 5000) }).ok!
+      requests = ["GET /large.js HTTP/1.1"] * 20 + ["GET /sync HTTP/1.1\r\nAuthorization: Bearer #{device.access_token}"] * 6
+      stalled = requests.map do |request|
+        TCPSocket.new("127.0.0.1", server.env["PORT"]).tap { _1.write("#{request}\r\nHost: localhost\r\nConnection: close\r\n\r\n") }
+      end
+      lengths = stalled.map { _1.gets("\r\n\r\n")[/content-length: (\d+)/i, 1].to_i }
+      browser.get("/health").ok!
+
+      # Had the server waited for a free thread, it would have got one by cutting a client off.
+      expect(stalled.map { _1.read.bytesize }).to eq(lengths)
+      stalled.each(&:close)
+    end
+
     it "hides no endpoint, and no missing file" do
       expect(browser.get("/account")).to be_refused(401, "invalid_token")
       expect(browser.get("/health", {}, "Accept" => "text/html").json).to eq("status" => "ok")

@@ -40,6 +40,17 @@ RSpec.describe "Mail" do
     expect([ask.status, smtp.mails_to(email).size]).to eq([200, 1])
   end
 
+  it "keeps no other request waiting while the mail server is slow" do
+    gate = Queue.new
+    smtp.before_reply = ->(line) { gate.pop if line == "." }
+    requests = Array.new(3) { Thread.new { ask(new_email).status } }
+    wait_until(10) { gate.num_waiting == 3 }
+
+    expect(server.client.get("/health").status).to eq(200)
+    gate.close
+    expect(requests.map(&:value)).to all(eq(200))
+  end
+
   it "says so when refused, logs the reply's code but not the address, and uses up no limit" do
     expect(Array.new(6) { ask("refused@example.com") }).to all(be_refused(503, "mail_failed"))
     smtp.mechanisms = ["XOAUTH2"]

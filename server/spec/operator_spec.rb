@@ -55,6 +55,27 @@ RSpec.describe "The operator" do
     expect(device.push(long.call("more")).status).to eq(200)
   end
 
+  it "keeps the answers to conflicting pushes within a share of the limit, and each device's last small one" do
+    random = Random.new(1)
+    device.push(Array.new(20) { task("t#{_1}", notes: random.bytes(2500).unpack1("H*")) }).ok!
+    other = server.log_in(device.email)
+    first = other.push(task("other", baseRev: nil), batchId: "b").json
+    10.times { |n| server.log_in(device.email).push(Array.new(20) { task("t#{_1}", baseRev: nil) }, batchId: "b#{n}").ok! }
+
+    stored = server.db { |db| db[:batches].where(user_id: db[:accounts].where(email: device.email).select(:id)).select_map(:answer) }
+    expect(stored.sum(&:bytesize)).to be < 100_000
+    expect(other.push(task("other", baseRev: nil), batchId: "b").json).to eq(first)
+  end
+
+  it "forgets a head after 200 commits for each MB of the limit, or after a year" do
+    heads = Array.new(202) { device.push(task("t#{_1}"))["head"] }
+    expect(heads.first(2).map { device.pull(head: _1, limit: 1).status }).to eq([409, 200])
+
+    server.operator!("purge", "--days-ahead", "366")
+    returned = server.log_in(device.email)
+    expect(heads.last(2).map { returned.pull(head: _1, limit: 1).status }).to eq([409, 200])
+  end
+
   it "forgets abandoned sign-ups and idle sessions, and no account" do
     abandoned = new_email
     device.post("/auth/create-account", {email: abandoned}).ok!

@@ -65,7 +65,7 @@ RSpec.describe "Sessions" do
     expect([*with_token(other.access_token), refresh]).to all(be_refused(401, "invalid_token"))
     expect(refresh(other.refresh_token).json).to include("accountDeleted" => true)
     server.db do |db|
-      left = (db.tables - %i[rate_limits schema_info]).reject { db[_1].where((db[_1].columns.include?(:user_id) ? :user_id : :id) => id).empty? }
+      left = (db.tables - %i[daily_backups rate_limits schema_info]).reject { db[_1].where((db[_1].columns.include?(:user_id) ? :user_id : :id) => id).empty? }
       expect(left).to be_empty
     end
     expect(server.sign_up(device.email).rows).to be_empty

@@ -12,7 +12,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
 
 const BIN = join(__dirname, "../../server/bin");
-const QUICK = { PASSWORD_COST: "4", RATE_LIMIT_FACTOR: "100000", BILLING: "local" };
+const QUICK = { PASSWORD_COST: "4", RATE_LIMIT_FACTOR: "100000", BILLING: "local", BACKUPS_KEPT: "0" };
 /** Whatever the shell has set, a test's server reaches nothing but its own folder and database. */
 const NOT_INHERITED = /^(HANAMI_ENV|DATABASE_URL|SECRET|PUBLIC_URL|APP_URL|SMTP_URL|MAIL_DIR|HOST|NEW_RELIC_.*)$/;
 

@@ -13,6 +13,8 @@ module Updraft
 
       def each = verified.order(:email).each { |record| yield Account.new(record) }
 
+      def any? = !verified.empty?
+
       def exists?(public_id) = !db[:accounts].where(public_id:).empty?
 
       # Returns the account's id and password hash.

@@ -20,6 +20,8 @@ module Updraft
         Rows::TABLES.values.flat_map { |table| db[table.sql_name].where(Sequel[:delete_stored_ms] <= cutoff_ms).distinct.select_map(:user_id) }.uniq
       end
 
+      def delete_heads_before(cutoff_ms) = db[:past_heads].where(Sequel[:replaced_ms] < cutoff_ms).delete
+
       def delete_expired_batches(now_ms) = db[:batches].where(Sequel[:expires_ms] <= now_ms).delete
     end
   end

@@ -1,5 +1,7 @@
 # frozen_string_literal: true
 
+require "logger"
+
 module Updraft
   # New Relic's agent, cut down to error reports. It sends them from its own thread, and drops what it cannot send.
   module NewRelicAgent
@@ -9,8 +11,7 @@ module Updraft
       dispatcher: :updraft,
       sync_startup: false,
       monitor_mode: true,
-      log_file_path: "STDOUT",
-      log_level: "fatal",
+      log_level: "error",
       "strip_exception_messages.enabled": true,
       "application_logging.enabled": false,
       "transaction_tracer.enabled": false,
@@ -29,10 +30,24 @@ module Updraft
       **%w[aws azure gcp pcf docker kubernetes].to_h { |host| [:"utilization.detect_#{host}", false] }
     }.freeze
 
-    def self.start(license_key)
+    # Takes the agent's error log. Its lines may quote the key or an exception, so only their kind is passed on.
+    class ErrorLog
+      def initialize(log)
+        @log = log
+      end
+
+      def write(line)
+        message = line.match?(/license key/i) ? "New Relic does not accept NEW_RELIC_LICENSE_KEY." : "New Relic's agent could not connect or report."
+        @log.error("monitoring", message:)
+      end
+
+      def close = nil
+    end
+
+    def self.start(license_key, log)
       # Not "newrelic_rpm", which would start the agent with its defaults before these options apply.
       require "new_relic/control"
-      NewRelic::Agent.manual_start(OPTIONS.merge(license_key:))
+      NewRelic::Agent.manual_start(OPTIONS.merge(license_key:, log: Logger.new(ErrorLog.new(log))))
       true
     end
 

@@ -19,6 +19,8 @@ module Updraft
 
     def self.run(arguments)
       Dry::CLI.new(self).call(arguments:)
+      problem = Hanami.app["operations.backups.daily"].problem
+      warn "Warning: the daily backup #{(problem == "stale") ? "is stale" : "has failed"}. See the server's log." if problem
     rescue Failure, Database::Unusable, SystemCallError, Sequel::DatabaseError => error
       abort error.message
     end

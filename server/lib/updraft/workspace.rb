@@ -3,9 +3,8 @@
 module Updraft
   # One account's synced data. Every query on it is made here, so none can forget whose data it reads.
   class Workspace
-    BATCHES_KEPT_PER_SESSION = 20
     # PostgreSQL's driver holds a whole result at once.
-    ROWS_A_READ = 500
+    ROWS_PER_READ = 500
 
     attr_reader :account
 
@@ -22,15 +21,15 @@ module Updraft
 
     def usage = {tasks: owned(:tasks).where(deleted_at: nil).count, rows: Rows::TABLES.values.sum { |table| owned(table.sql_name).count }}
 
-    # The stored records that the changes name, by table and id. Short changes may name very long rows.
+    # The stored records that the changes name, by table and id. Their size is limited, since a short change may name a long row.
     def records(changes)
       bytes = 0
       changes.group_by(&:table).to_h do |table, own|
         found = {} #: Hash[String, record]
-        own.map(&:id).uniq.each_slice(ROWS_A_READ) do |ids|
+        own.map(&:id).uniq.each_slice(ROWS_PER_READ) do |ids|
           with_ids(table, ids).each do |record|
             found[record[:id]] = record
-            raise too_much_named if (bytes += record[:bytes] - Rows::Table::ROW_BYTES) > Rows::Batch::MAX_BYTES
+            raise rows_too_large if (bytes += record[:bytes] - Rows::Table::ROW_BYTES) > Rows::Batch::MAX_BYTES
           end
         end
         [table, found]
@@ -56,24 +55,13 @@ module Updraft
     end
 
     # Returns the new head.
-    def store(commit)
+    def store(commit, heads_kept:)
       commit.written.each { |table, records| Database::Upsert.call(@db, table, records.values) }
-      @db[:past_heads].insert(user_id: account.id, head: account.head)
+      retire_head(heads_kept)
       Head.generate.tap { |head| update_account(head:, rev: commit.rev, stored_bytes: account.stored_bytes + commit.added_bytes) }
     end
 
-    def recorded_answer(digest)
-      packed = owned(:batches).where(digest:).get(:answer)
-      packed && Zlib.inflate(packed).force_encoding(Encoding::UTF_8)
-    end
-
-    def record_answer(digest, answer, session_id:, lifetime_ms:)
-      now = Instant.now_ms
-      own = owned(:batches).where(session_id:)
-      own.exclude(digest: own.select(:digest).reverse(:stored_ms).limit(BATCHES_KEPT_PER_SESSION - 1)).delete
-      packed = Sequel.blob(Zlib.deflate(answer, Zlib::BEST_SPEED))
-      @db[:batches].insert(user_id: account.id, digest:, session_id:, stored_ms: now, expires_ms: now + lifetime_ms, answer: packed)
-    end
+    def stored_answers = StoredAnswers.new(@db, account.id)
 
     # Strips rows whose delete was stored before the cutoff down to id, rev and deletedAt. Returns how many.
     def purge(cutoff_ms)
@@ -96,9 +84,16 @@ module Updraft
 
     private
 
-    def too_much_named
+    def rows_too_large
       limit = Rows::Batch::MAX_BYTES
       Refusal.new(:too_large, "The rows that this batch changes hold over #{limit} bytes. Send fewer at a time.", maxBytes: limit)
+    end
+
+    def retire_head(kept)
+      heads = owned(:past_heads)
+      number = heads.max(:number).to_i + 1
+      heads.insert(user_id: account.id, head: account.head, number:, replaced_ms: Instant.now_ms)
+      heads.where(Sequel[:number] <= number - kept).delete if number >= kept
     end
 
     def owned(sql_name) = @db[sql_name].where(user_id: account.id)

@@ -23,6 +23,8 @@ class NewRelicStandIn
   def serve(socket)
     while (head = socket.gets("\r\n\r\n"))
       body = socket.read(head[/content-length: (\d+)/i, 1].to_i)
+      next socket.write("HTTP/1.1 401 Unauthorized\r\nContent-Length: 0\r\n\r\n") unless head.include?("license_key=#{"0" * 40}")
+
       name = head[/method=(\w+)/, 1]
       calls[name] << (head.match?(/content-encoding: gzip/i) ? Zlib.gunzip(body) : body)
       reply = JSON.generate(return_value: {"preconnect" => {redirect_host: "localhost"}, "connect" => {agent_run_id: "1"}}[name])

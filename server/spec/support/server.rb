@@ -13,10 +13,10 @@ Sequel.default_timezone = :utc
 # A real server process on loopback, with a folder and a database of its own.
 class Server
   ROOT = File.expand_path("../..", __dir__)
-  QUICK = {"PASSWORD_COST" => "4", "RATE_LIMIT_FACTOR" => "100000", "BILLING" => "local"}.freeze
+  QUICK = {"PASSWORD_COST" => "4", "RATE_LIMIT_FACTOR" => "100000", "BILLING" => "local", "BACKUPS_KEPT" => "0"}.freeze
   # The memory settings of bin/start, which itself would add Bundler's start-up to every launch.
   MEMORY = File.read(File.join(ROOT, "bin/start")).scan(/(\w*MALLOC\w+)(?:=|:-)(\d+)/).to_h.freeze
-  INHERITED = %w[HANAMI_ENV DATABASE_URL SECRET PUBLIC_URL APP_URL SMTP_URL MAIL_DIR HOST NEW_RELIC_LICENSE_KEY].to_h { [_1, nil] }.freeze
+  INHERITED = %w[HANAMI_ENV DATABASE_URL SECRET PUBLIC_URL APP_URL SMTP_URL MAIL_DIR BACKUP_DIR HOST NEW_RELIC_LICENSE_KEY].to_h { [_1, nil] }.freeze
 
   attr_reader :env, :pid
 
@@ -33,9 +33,9 @@ class Server
   def self.scratch_folder = Dir.mktmpdir("updraft-").tap { |folder| (@folders ||= []) << folder }
 
   # A new database on the PostgreSQL server at `url`.
-  def self.create_database(url)
+  def self.create_database(url, encoding: "UTF8")
     name = "updraft_test_#{SecureRandom.hex(6)}"
-    Sequel.connect(url) { _1.run("CREATE DATABASE #{name}") }
+    Sequel.connect(url) { _1.run("CREATE DATABASE #{name} ENCODING '#{encoding}' LOCALE 'C' TEMPLATE template0") }
     URI(url).tap { _1.path = "/#{name}" }.to_s
   end
 

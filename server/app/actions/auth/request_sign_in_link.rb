@@ -9,6 +9,7 @@ module Updraft
         private
 
         def answer(request)
+          mark_as_io_bound(request)
           mail_link.call(credentials(request).email, "email-auth", ip: request.ip)
         end
       end

@@ -4,13 +4,13 @@ module Updraft
   module Actions
     module Health
       class Show < Action
-        include Deps["db"]
+        include Deps["db", daily_backup: "operations.backups.daily"]
 
         private
 
         def answer(_request)
           Database::Schema.version(db)
-          {status: "ok"}
+          {status: "ok", backup: daily_backup.problem}.compact
         end
       end
     end

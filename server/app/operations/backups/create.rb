@@ -8,8 +8,6 @@ module Updraft
         include Deps["db"]
 
         def call(path)
-          raise Operator::Failure, "#{path} already exists." if File.exist?(path)
-
           # The file gets its name only when it is whole.
           partial = "#{path}.#{Process.pid}.partial"
           begin

@@ -15,11 +15,31 @@ module Updraft
           raise Operator::Failure, "#{path} is the database itself." if File.identical?(path, settings.database_location)
           raise Operator::Failure, "The database has accounts. Add --replace to overwrite them." unless replace || db[:accounts].empty?
 
-          with_migrated_copy(path) { |copy| Database::Copy.call(from: copy, to: db) }
+          with_migrated_copy(path) do |copy|
+            revoke_old_access(copy) unless moving?(path)
+            copy[:daily_backups].delete
+            Database::Copy.call(from: copy, to: db)
+          end
           db[:accounts].count
         end
 
         private
+
+        # The server's own SQLite file, in use until now, goes into an empty PostgreSQL. That undoes nothing.
+        def moving?(path) = File.identical?(path, settings.sqlite_path) && db[:accounts].empty? && recently_written?(path)
+
+        def recently_written?(path) = [path, "#{path}-wal"].any? { |file| File.size?(file) && File.mtime(file) > Time.now - 24 * 3600 }
+
+        # Since the backup, its sessions may have been ended, its mailed keys used, and its passwords reset.
+        def revoke_old_access(copy)
+          %i[sessions account_email_auth_keys account_password_reset_keys].each { |table| copy[table].delete }
+          copy[:accounts].where(status_id: Repos::AccountRepo::UNVERIFIED).delete
+          copy.transaction do
+            db[:accounts].exclude(password_hash: nil).select(:public_id, :password_hash).each do |current|
+              copy[:accounts].where(current.slice(:public_id)).update(current.slice(:password_hash))
+            end
+          end
+        end
 
         # A backup may be older than the schema, and must itself stay as it is.
         def with_migrated_copy(path)

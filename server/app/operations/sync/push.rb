@@ -8,13 +8,16 @@ module Updraft
 
         # A full account must still be able to send its deletes, and the events that travel with them.
         DELETE_HEADROOM = 1.1
+        # Bookkeeping is not the account's to delete, so it is pruned to a share of the limit instead of counting against it.
+        ANSWER_BYTES_PER_MB = 10_000
+        HEADS_PER_MB = 200
 
         # Returns the answer as JSON text. A repeated batch gets its stored answer.
         def call(session, batch)
           digest = batch.digest
           workspace_repo.lock(session.account.id) do |workspace|
             workspace.check_head(batch.head)
-            (digest && workspace.recorded_answer(digest)) || commit(workspace, batch, session)
+            (digest && workspace.stored_answers.find(digest)) || commit(workspace, batch, session)
           end || raise(Refusal.signed_out)
         end
 
@@ -25,11 +28,13 @@ module Updraft
           batch.changes.each { |change| commit.add(change) }
           check_storage(workspace.account, commit)
 
-          answer = answer(workspace, commit, commit.written.empty? ? workspace.account.head : workspace.store(commit))
+          head = commit.written.empty? ? workspace.account.head : workspace.store(commit, heads_kept: settings.storage_limit_mb * HEADS_PER_MB)
+          answer = answer(workspace, commit, head)
           # Conflicts quote rows, so they are kept no longer than a deleted row is.
           lifetime_ms = answer[:conflicts].empty? ? Session::IDLE_LIFETIME_MS : Purge::KEEP_DELETED_MS
+          max_bytes = settings.storage_limit_mb * ANSWER_BYTES_PER_MB
           JSON.generate(answer).tap do |json|
-            batch.digest&.then { |digest| workspace.record_answer(digest, json, session_id: session.id, lifetime_ms:) }
+            batch.digest&.then { |digest| workspace.stored_answers.add(digest, json, session_id: session.id, lifetime_ms:, max_bytes:) }
           end
         end
 

@@ -17,6 +17,8 @@ module Updraft
         id = env[ID] = env["HTTP_X_REQUEST_ID"].to_s.b[/\A[\h-]{16,36}\z/] || SecureRandom.hex(8)
         status, headers, body = @app.call(env)
         headers["X-Request-Id"] = id
+        # A proxy asks this every few seconds.
+        return [status, headers, body] if env["PATH_INFO"] == "/health/alive"
 
         routed = env.key?("router.params")
         fields = {id:, method: env["REQUEST_METHOD"], path: (env["PATH_INFO"] if routed), status:, code: env[JSONErrors::CODE], user: env[USER]}

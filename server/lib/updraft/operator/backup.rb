@@ -7,6 +7,8 @@ module Updraft
       argument :file, required: true, desc: "A new file"
 
       def call(file:, **_others)
+        raise Failure, "#{file} already exists." if File.exist?(file)
+
         Hanami.app["operations.backups.create"].call(File.expand_path(file))
         puts "Backed up to #{file}."
       end

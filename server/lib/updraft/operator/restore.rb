@@ -10,6 +10,7 @@ module Updraft
       def call(file:, replace:, **_others)
         count = Hanami.app["operations.backups.restore"].call(File.expand_path(file), replace:)
         puts "Accounts restored: #{count}."
+        puts "All devices are signed out. They keep their tasks, and sync again after signing in." if Hanami.app["db"][:sessions].empty?
       end
     end
   end
