@@ -9,7 +9,7 @@ const services = ["workspace", "sync", "account", "billing", "transfer", "upkeep
 const foundations = ["core/ports", "core/db", "core/domain"];
 const layers = ["app", "features", "components", "ui", "runtime", "platform", ...services, ...foundations];
 /** What the core offers to the layers above it, besides `@/core` itself. */
-const entryPoints = "core/transfer/(import|export)$";
+const entryPoints = "core/(transfer/(import|export)|backups/repair)$";
 
 const everywhere = [
   { regex: "^react$", importNames: ["useSyncExternalStore"], message: "Use @/use-store, which hidden screens need." },

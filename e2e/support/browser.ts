@@ -1,7 +1,10 @@
 // Shared by the browser tests, the benchmarks and the screenshot script.
 import { chromium, type BrowserContext, type BrowserContextOptions } from "@playwright/test";
+import { mkdtempSync, rmSync } from "node:fs";
 import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 
 export const devices = {
   desktop: { viewport: { width: 1280, height: 800 } },
@@ -10,15 +13,20 @@ export const devices = {
 
 export interface AppServer {
   url: string;
+  /** Where it keeps the backups that the app hands it, until it stops. */
+  backupFolder: string;
   stop(): Promise<void>;
 }
 
 /** Serves the production build, on any free port unless given one. */
 export async function startAppServer(port = 0, folder?: string): Promise<AppServer> {
   const { serveApp } = await import("../../bin/app-server.mjs");
-  const server: Server = await serveApp(port, folder);
+  const backupFolder = mkdtempSync(join(tmpdir(), "updraft-backups-"));
+  const server: Server = await serveApp(port, folder, backupFolder);
+  server.once("close", () => rmSync(backupFolder, { recursive: true, force: true }));
   return {
     url: `http://localhost:${(server.address() as AddressInfo).port}`,
+    backupFolder,
     stop: () => new Promise((resolve) => server.close(() => resolve()).closeAllConnections()),
   };
 }

@@ -1,4 +1,5 @@
 import { test as base, expect } from "@playwright/test";
+import { rmSync } from "node:fs";
 import { startAppServer, type AppServer } from "./browser";
 import { Device, type DeviceOptions } from "./device";
 
@@ -28,7 +29,8 @@ export const test = base.extend<Fixtures, { appServer: AppServer }>({
   wholeBrowser: [false, { option: true }],
 
   // Playwright applies the project's options, and those of `test.use`, to every browser that a test starts.
-  newDevice: async ({ now, wholeBrowser }, use) => {
+  newDevice: async ({ now, wholeBrowser, appServer }, use) => {
+    rmSync(appServer.backupFolder, { recursive: true, force: true });
     const { lightChromium, systemChromium } = await import("../../scripts/test-tools.mjs");
     const executablePath = wholeBrowser ? systemChromium() : lightChromium();
     const devices: Device[] = [];

@@ -2,11 +2,14 @@
 // their own under transfer/, so that they load only when used.
 export * from "./updraft";
 export type * from "./ports";
+export { isDamage } from "./db/engine/storage-error";
 export { NewerDatabaseError } from "./db/migrations/migrate";
 export type { Topic } from "./db/write/transaction";
 
 export * from "./account/credentials";
 export * from "./account/state";
+export * from "./backups/queries";
+export { type BackupReason, isRestorable, type StoredBackup } from "./backups/stored-backup";
 export * from "./billing/billing";
 export * from "./billing/entitlement";
 export type * from "./sync/client";

@@ -1,6 +1,7 @@
-import { Backups } from "./backups/backups";
+import { Backups, copyBeforeMigrating } from "./backups/backups";
 import { Entitlements } from "./billing/entitlements";
 import { localBilling } from "./billing/local-billing";
+import { watchingForDamage } from "./db/engine/storage-error";
 import type { Ports } from "./ports";
 import { SyncService } from "./sync/sync-service";
 import { keepUpWithClock } from "./upkeep/clock";
@@ -18,6 +19,8 @@ export interface Updraft {
   reminders: Reminders;
   sync: SyncService;
   backups: Backups;
+  /** Resolves if the database turns out to be damaged. */
+  damageFound: Promise<void>;
   /** Starts the timers of a program that stays open: re-ranking, purging, reminders, entitlement checks, backups and sync. */
   startUpkeep(onNewDay: () => void): void;
   /** Syncs, re-ranks, plans reminders and backs up once, as when the system wakes the app in the background. */
@@ -28,7 +31,8 @@ export interface Updraft {
 
 /** Opens the database, migrating it if need be. Nothing runs by itself until `startUpkeep`. */
 export async function openUpdraft(ports: Ports): Promise<Updraft> {
-  const workspace = await Workspace.open(ports);
+  const { connection, damageFound } = watchingForDamage(ports.connection);
+  const workspace = await Workspace.open({ ...ports, connection, beforeMigrating: () => copyBeforeMigrating(ports) });
   const entitlements = await Entitlements.open(workspace, localBilling(workspace));
   const sync = new SyncService(workspace, entitlements, ports);
   const reminders = new Reminders(workspace, ports.notifier);
@@ -41,6 +45,7 @@ export async function openUpdraft(ports: Ports): Promise<Updraft> {
     reminders,
     sync,
     backups,
+    damageFound,
     startUpkeep(onNewDay) {
       sync.startSchedule();
       stops = [

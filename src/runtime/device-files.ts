@@ -1,2 +1,2 @@
 export { files } from "@/platform/files/files";
-export { persistence } from "@/platform/storage/persistence";
+export { installing } from "@/platform/storage/installing";

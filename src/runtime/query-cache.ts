@@ -4,6 +4,10 @@ import type { Query, Topic, Workspace } from "@/core";
 
 const UNUSED_RESULT_MS = 20_000;
 
+/** For what is cached here and does not come from the database. */
+export const BACKUPS_KEY = ["backups"];
+export const PERSISTENCE_KEY = ["persistence"];
+
 // The default waits for a timer, which can cost a frame between a commit and its result.
 notifyManager.setScheduler(queueMicrotask);
 

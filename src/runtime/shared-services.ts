@@ -33,11 +33,16 @@ export async function holdServices(): Promise<Held> {
   return {
     services,
     async release() {
-      if (--held.holders > 0) return;
-      shared = undefined;
-      const closed = services.close();
-      closing = closed.catch(() => undefined);
-      await closed;
+      if (--held.holders === 0 && shared === held) await withDatabaseClosed(async () => {});
     },
   };
+}
+
+/** Closes the services, whoever holds them, and lets nobody open them until the work is done. */
+export function withDatabaseClosed<Result>(work: () => Promise<Result>): Promise<Result> {
+  const opened = shared?.opening.catch(() => undefined);
+  shared = undefined;
+  const done = closing.then(async () => (await opened)?.close()).then(work);
+  closing = done.catch(() => undefined);
+  return done;
 }

@@ -1,39 +1,34 @@
-import { useEffect, useState } from "react";
+import { createContext, useEffect, useState } from "react";
+import { isDamage, NewerDatabaseError } from "@/core";
 import { instance } from "@/platform/lifecycle/instance";
-import { persistence } from "@/platform/storage/persistence";
 import { reportError } from "./monitoring";
-import { NewerDatabaseError } from "@/core";
-import { type Held, holdServices } from "./shared-services";
+import { type Held, holdServices, withDatabaseClosed } from "./shared-services";
 
 type Stage =
   | { stage: "opening" }
   | { stage: "elsewhere" }
   | { stage: "taking-over" }
+  | { stage: "damaged" }
   | { stage: "failed"; message: string; isTooOld: boolean }
   | ({ stage: "ready" } & Held);
 
-export type Startup = Stage & { takeOver(): void; retry(): void };
+/** Closes the app and shows the repair screen. Null while the database is not known to be damaged. */
+type StartRepair = (() => void) | null;
 
-async function openServices(): Promise<Held> {
-  const { services, release } = await holdServices();
-  instance.beforeLeaving(services.close);
+export type Startup = Stage & { takeOver(): void; retry(): void; repair: StartRepair };
 
-  // Some browsers put the request to the person, so it waits until there is a task worth keeping.
-  const stop = services.workspace.database.subscribe((changed) => {
-    if (!changed.has("task")) return;
-    stop();
-    persistence.request().catch(() => {});
-  });
-  return { services, release };
-}
+export const RepairContext = createContext<StartRepair>(null);
+
+instance.beforeLeaving(() => withDatabaseClosed(async () => {}));
 
 async function start(takesOver: boolean): Promise<Stage> {
   try {
     if (takesOver) await instance.takeOver();
     else if (!(await instance.claim())) return { stage: "elsewhere" };
-    return { stage: "ready", ...(await openServices()) };
+    return { stage: "ready", ...(await holdServices()) };
   } catch (error) {
     reportError(error, "startup");
+    if (isDamage(error)) return { stage: "damaged" };
     const message = error instanceof Error ? error.message : String(error);
     return { stage: "failed", message, isTooOld: error instanceof NewerDatabaseError };
   }
@@ -52,18 +47,24 @@ function startOrTakeHeadStart(takesOver: boolean): Promise<Stage> {
 export function useStartup(): Startup {
   const [attempt, setAttempt] = useState({ takesOver: false });
   const [stage, setStage] = useState<Stage>({ stage: "opening" });
+  const [isDamaged, setIsDamaged] = useState(false);
 
   useEffect(() => {
     const starting = startOrTakeHeadStart(attempt.takesOver);
-    void starting.then(setStage);
+    void starting.then((result) => {
+      setStage(result);
+      if (result.stage === "ready") void result.services.damageFound.then(() => setIsDamaged(true));
+    });
     return () => void starting.then((result) => (result.stage === "ready" ? result.release() : undefined));
   }, [attempt]);
 
   const begin = (takesOver: boolean) => {
     setStage({ stage: takesOver ? "taking-over" : "opening" });
+    setIsDamaged(false);
     setAttempt({ takesOver });
   };
-  return { ...stage, takeOver: () => begin(true), retry: instance.restart ?? (() => begin(false)) };
+  const repair = isDamaged ? () => setStage({ stage: "damaged" }) : null;
+  return { ...stage, takeOver: () => begin(true), retry: instance.restart ?? (() => begin(false)), repair };
 }
 
 export const { watchForUpdates } = instance;

@@ -6,6 +6,7 @@ import { reportError } from "@/runtime/monitoring";
 import { Button, useToast } from "@/ui";
 
 import type { ImportSheetProps } from "./import-sheet";
+import { loadImporters } from "./load-importers";
 
 interface Opened {
   ImportSheet: ComponentType<ImportSheetProps>;
@@ -14,7 +15,7 @@ interface Opened {
 
 /** The sheet and the readers are fetched while the person looks for their file. */
 async function open(): Promise<Opened | null> {
-  const [picked, { ImportSheet }] = await Promise.all([pickFiles(), import("./import-sheet")]);
+  const [picked, { ImportSheet }] = await Promise.all([pickFiles(), loadImporters()]);
   return picked && { ImportSheet, picked };
 }
 

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { isDamage } from "@/core";
 import { files } from "@/runtime/device-files";
 import { reportError } from "@/runtime/monitoring";
 import { useWorkspace } from "@/runtime/provider";
@@ -15,6 +16,7 @@ export interface Exporter {
 
 /** Each step of the bar costs a render, which the export waits for. */
 const STEPS = 25;
+const NOT_SAVED = "The export could not be saved. Check that this device has free space, and try again.";
 
 export function useExport(): Exporter {
   const workspace = useWorkspace();
@@ -28,7 +30,7 @@ export function useExport(): Exporter {
     const name = await exportWorkspace(workspace, files, format, (done) => setStep(Math.floor(done * STEPS))).catch(
       (error: unknown) => {
         reportError(error, "export");
-        toast.error("The export could not be saved. Check that this device has free space, and try again.");
+        toast.error(isDamage(error) ? (error as Error).message : NOT_SAVED);
         return null;
       },
     );

@@ -11,13 +11,15 @@ import { type BackupFacts, EXTENSIONS, nextName, type StoredBackup } from "./sto
 
 const COPY_BYTES = 4 * 1024 * 1024;
 
-/** Stores the workspace as our JSON export. Gives the file's name. */
+export type NamedBackup = Pick<StoredBackup, "name" | "reason" | "at">;
+
+/** Stores the workspace as our JSON export. */
 export async function storeExport(
   store: BackupStore,
   facts: BackupFacts,
   read: ExportJob["read"],
   mostBytes = Infinity,
-): Promise<string> {
+): Promise<NamedBackup> {
   const name = await nextName(store, facts);
   const file = store.create(name);
   let size = 0;
@@ -32,24 +34,26 @@ export async function storeExport(
     throw error;
   }
   await file.finish();
-  return name;
+  return { ...facts, name };
 }
 
-export async function storeDatabase(store: BackupStore, reason: "upgraded" | "damaged", at: Instant): Promise<string> {
+export async function storeDatabase(
+  store: BackupStore,
+  reason: "upgraded" | "damaged",
+  at: Instant,
+): Promise<NamedBackup> {
   const name = await nextName(store, { reason, at, tasks: 0, account: null });
   await store.copyDatabase(name);
-  return name;
+  return { name, reason, at };
 }
 
-type Named = Pick<StoredBackup, "name" | "reason" | "at">;
-
 /** The file has a name for people. */
-export async function openBackup(store: BackupStore, { name, reason, at }: Named): Promise<IncomingFile> {
+export async function openBackup(store: BackupStore, { name, reason, at }: NamedBackup): Promise<IncomingFile> {
   return { ...(await store.open(name)), name: `updraft-${reason}-${dayOf(at)}.${EXTENSIONS[reason]}` };
 }
 
 /** Hands a backup to the person. Gives the file's name, or null if they backed out. */
-export async function saveBackup(store: BackupStore, files: Files, backup: Named): Promise<string | null> {
+export async function saveBackup(store: BackupStore, files: Files, backup: NamedBackup): Promise<string | null> {
   const { name, size, read } = await openBackup(store, backup);
   const file = files.create(name, name.endsWith(".json") ? "application/json" : "application/vnd.sqlite3");
   try {

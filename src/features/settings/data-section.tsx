@@ -1,8 +1,11 @@
+import { use } from "react";
+
 import { instantWords } from "@/components/date-words";
 import { ExportButtons } from "@/components/transfer/export-buttons";
 import { ImportButton } from "@/components/transfer/import-button";
 import { useExport } from "@/components/transfer/use-export";
 import { useLiveQuery } from "@/runtime/use-live-query";
+import { RepairContext } from "@/runtime/use-startup";
 import { useToday } from "@/runtime/use-workspace-state";
 import { LAST_EXPORT } from "@/core/transfer/export";
 import { ListRow, ListSection } from "@/ui";
@@ -15,8 +18,18 @@ export function DataSection() {
   const lastExport = useLiveQuery(localValueQuery(LAST_EXPORT)).data;
   const today = useToday();
   const exporter = useExport();
+  const repair = use(RepairContext);
   return (
     <ListSection title="Your data">
+      {repair && (
+        <ListRow
+          destructive
+          chevron
+          title="Repair your tasks"
+          subtitle="The file that holds them is damaged."
+          onPress={repair}
+        />
+      )}
       <SettingRow title="Bring your tasks" note="From an Updraft export, Todoist, TickTick, Google Tasks and more.">
         <ImportButton />
       </SettingRow>

@@ -1,6 +1,5 @@
-import { useEffect, useState } from "react";
-
-import { persistence } from "@/runtime/device-files";
+import { useServices } from "@/runtime/provider";
+import { useIsPersistent } from "@/runtime/use-backups";
 import { Button, ListRow, useToast } from "@/ui";
 
 const PROMISED = "This browser has promised to keep your tasks.";
@@ -8,19 +7,17 @@ const NOT_PROMISED = "This browser has not promised to keep your tasks. Install 
 
 export function PersistenceRow() {
   const toast = useToast();
-  const [isGranted, setIsGranted] = useState<boolean | null>(null);
-  useEffect(() => void persistence.isGranted().then(setIsGranted, () => setIsGranted(false)), []);
+  const { askToPersist } = useServices();
+  const isGranted = useIsPersistent();
 
   async function ask() {
-    const answer = await persistence.request().catch(() => false);
-    setIsGranted(answer);
-    if (!answer) toast.show("The browser said no. Most agree once the app is installed or bookmarked.");
+    if (!(await askToPersist())) toast.show("The browser said no. Most agree once the app is installed or bookmarked.");
   }
 
   return (
     <ListRow
       title="Browser storage"
-      subtitle={isGranted === null ? undefined : isGranted ? PROMISED : NOT_PROMISED}
+      subtitle={isGranted === undefined ? undefined : isGranted ? PROMISED : NOT_PROMISED}
       trailing={
         isGranted === false && (
           <Button

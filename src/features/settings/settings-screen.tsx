@@ -7,6 +7,7 @@ import { useEntitlement } from "@/runtime/use-entitlement";
 import { useSignedIn } from "@/runtime/use-sync";
 import { ListRow, ListSection, Screen, Text } from "@/ui";
 
+import { BackupsSection } from "./backups-section";
 import { DataSection } from "./data-section";
 import { PreferencesSection } from "./preferences-section";
 import { RemindersSection } from "./reminders-section";
@@ -19,6 +20,7 @@ export function SettingsScreen() {
       <PreferencesSection />
       <RemindersSection />
       <DataSection />
+      <BackupsSection />
       <ListSection title="Plan and sync">
         <ListRow
           title="Manage subscription"

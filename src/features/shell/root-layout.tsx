@@ -6,9 +6,10 @@ import { OpenTaskIdContext, useAddressedTaskId } from "@/components/navigation/u
 import { startMonitoring } from "@/runtime/monitoring";
 import { ServicesProvider } from "@/runtime/provider";
 import { useSettings } from "@/runtime/use-live-query";
-import { useStartup } from "@/runtime/use-startup";
+import { RepairContext, useStartup } from "@/runtime/use-startup";
 import { ScreenBarContext, UiProvider } from "@/ui";
 import { AppKeys } from "./app-keys";
+import { DamageNotice } from "./damage-notice";
 import { ErrorBoundary } from "./error-boundary";
 import { RootNavigator } from "./root-navigator";
 import { SelectionBar } from "./selection-bar";
@@ -35,9 +36,11 @@ export function RootLayout({ children }: { children: ReactNode }) {
   }
   return (
     <ServicesProvider services={startup.services}>
-      <OpenTaskProvider>
-        <App>{children}</App>
-      </OpenTaskProvider>
+      <RepairContext value={startup.repair}>
+        <OpenTaskProvider>
+          <App>{children}</App>
+        </OpenTaskProvider>
+      </RepairContext>
     </ServicesProvider>
   );
 }
@@ -62,6 +65,7 @@ function App({ children }: { children: ReactNode }) {
         </SelectionProvider>
       </ErrorBoundary>
       <UpdateOffer />
+      <DamageNotice />
       {children}
     </UiProvider>
   );

@@ -1,8 +1,12 @@
 import AppWindow from "lucide-react-native/icons/app-window";
 import { useEffect } from "react";
 import { ScrollView } from "react-native";
+import { loadImporters } from "@/components/transfer/load-importers";
 import { watchForUpdates, type Startup } from "@/runtime/use-startup";
 import { Button, Empty, Failed, Loading, makeStyles } from "@/ui";
+import { lazyScreen } from "./lazy-screen";
+
+const RepairScreen = lazyScreen(async () => (await loadImporters()).RepairScreen);
 
 /** What shows until the workspace is open. */
 export function StartupScreen({ startup }: { startup: Startup }) {
@@ -10,6 +14,7 @@ export function StartupScreen({ startup }: { startup: Startup }) {
   const failed = startup.stage === "failed";
   // A new version may be the cure, and there is no work to interrupt.
   useEffect(() => (failed ? watchForUpdates((apply) => apply()) : undefined), [failed]);
+  if (startup.stage === "damaged") return <RepairScreen onClose={startup.retry} />;
 
   return (
     <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.content}>

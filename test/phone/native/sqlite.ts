@@ -21,7 +21,8 @@ export function sqlite({ device: { disk }, bridge, loop, onExit }: AppProcess): 
   class NativeDatabase {
     readonly connection: Sqlite.Database;
     constructor(path: string) {
-      this.connection = new Sqlite(path.replace("file://", ""));
+      // Unlike expo-sqlite, better-sqlite3 starts in defensive mode.
+      this.connection = new Sqlite(path.replace("file://", "")).unsafeMode();
       onExit(() => this.connection.close());
     }
     init() {}

@@ -31,13 +31,27 @@ export function isDamage(error: unknown): boolean {
 }
 
 export function reportingStorageErrors(connection: Connection): Connection {
-  const fail = (cause: unknown): never => {
+  return onFailure(connection, (cause) => {
     throw new StorageError(cause);
-  };
+  });
+}
+
+function onFailure(connection: Connection, fail: (cause: unknown) => never): Connection {
   return {
     canBindMany: connection.canBindMany,
     exec: (sql) => connection.exec(sql).catch(fail),
     run: (statements) => connection.run(statements).catch(fail),
     close: () => connection.close(),
   };
+}
+
+/** `damageFound` resolves when any statement first meets damage, and otherwise never. */
+export function watchingForDamage(connection: Connection): { connection: Connection; damageFound: Promise<void> } {
+  let announce: () => void;
+  const damageFound = new Promise<void>((resolve) => (announce = resolve));
+  const watched = onFailure(connection, (cause) => {
+    if (isDamage(cause)) announce();
+    throw cause;
+  });
+  return { connection: watched, damageFound };
 }
