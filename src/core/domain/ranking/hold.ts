@@ -5,7 +5,7 @@ import { isAbove, type Place } from "./order";
 /** How long a moved task keeps its row through later lessons. */
 export const HOLD_MS = 30 * DAY_MS;
 
-/** Rows are held this far down a list, which bounds what a move reads. Further down, scores are held. */
+/** Rows are held this far down a list, and one further for each held task. Below that, scores are held. */
 export const HELD_ROWS = 200;
 
 /** A slot among the rows that are not held, named by the one just above it. Undefined is the top of the list. */

@@ -13,8 +13,8 @@ export function scoreBeside(anchor: Millionths, side: Direction, nextSibling: Mi
 export type Choices = readonly [Place, ...Place[]];
 
 /**
- * Places a run of tasks in a gap, in order. Each takes the first of its choices that fits, or else comes as near to
- * its first as it can. Null for a task that has no room, because no sort key is left between two tied rows.
+ * Places a run of tasks in a gap, in order. As many as can take their first choice, then their next, and the rest come
+ * as near to their first as they can. Null where no sort key is left between two tied rows.
  */
 export function placesWithin(run: readonly Choices[], { upper, lower }: Gap, choice = 0): (Place | null)[] {
   if (run.every((choices) => choices.length <= choice)) {
@@ -23,13 +23,29 @@ export function placesWithin(run: readonly Choices[], { upper, lower }: Gap, cho
   }
   const places: (Place | null)[] = [];
   let above = upper;
-  run.forEach((choices, index) => {
-    const place = choices[choice];
-    if (!place || !isWithin(place, { upper: above, lower })) return;
+  const fitting = run.flatMap(({ [choice]: place }, index) =>
+    place && isWithin(place, { upper, lower }) ? { place, index } : [],
+  );
+  for (const { place, index } of mostInOrder(fitting)) {
     places.push(...placesWithin(run.slice(places.length, index), { upper: above, lower: place }, choice + 1), place);
     above = place;
-  });
+  }
   return [...places, ...placesWithin(run.slice(places.length), { upper: above, lower }, choice + 1)];
+}
+
+/** A longest subsequence whose places run from the top down, by patience sorting. */
+function mostInOrder<Item extends { place: Place }>(items: readonly Item[]): Item[] {
+  const ends: Item[] = [];
+  const previous = new Map<Item, Item | undefined>();
+  for (const item of items) {
+    let length = ends.length;
+    while (!isWithin(item.place, { upper: ends[length - 1]?.place })) length--;
+    previous.set(item, ends[length - 1]);
+    ends[length] = item;
+  }
+  const longest: Item[] = [];
+  for (let item = ends.at(-1); item; item = previous.get(item)) longest.push(item);
+  return longest.reverse();
 }
 
 /** However long the run, it reaches no more than the margin past the row that it is pressed against. */

@@ -57,14 +57,34 @@ test("far down the list a task keeps its score, but never rises into the held ro
   const [within, last] = [(await drag(device, 255, 250)).move.id, (await drag(device, 261, 263)).move.id];
   await drag(device, 260, 0);
   const rows = await device.rows();
-  expect(rows.findIndex(({ id }) => id === within)).toBe(201);
+  expect(rows.findIndex(({ id }) => id === within)).toBe(203);
   expect(rows.at(-1)).toMatchObject({ id: last, score: 900_000 });
 });
 
-test("a move writes only the held tasks that need it", async () => {
+test.each([
+  [29, "H2 H1 W1 W3 W2"],
+  [31, "H2 H1 W3 W1 W2"],
+])("a task that was moved %i days ago is held only if that is within a month", async (days, expected) => {
+  const device = await typed("H1 H2 W1 W2 W3");
+  await drag(device, 2, 1);
+  await device.travelTo(device.clock.now + days * DAY_MS);
+  await drag(device, 3, 0);
+  expect(await names(device)).toBe(expected);
+});
+
+test("lessons that raise the keyword of the task on top do not carry it out of reach", async () => {
+  const device = await deviceWith({ work: 9, home: 1 }, ["@work", "@work", "@home", "@home", "@home"]);
+  await drag(device, 4, 0);
+  const [top] = await device.rows();
+  await drag(device, 4, 2);
+  await drag(device, 4, 2);
+  expect((await device.rows())[0]).toEqual(top);
+});
+
+test.each([10, 0])("a move to index %i writes no held task, as each is still on its row", async (to) => {
   const device = await deviceWith({ top: 9, a: 5, b: 3 }, [...Array(10).fill("@top"), "@a", "@b"]);
-  for (let to = 0; to < 8; to++) await drag(device, 9, to);
-  const { entry, move } = await drag(device, 11, 10);
+  for (let index = 0; index < 8; index++) await drag(device, 9, index);
+  const { entry, move } = await drag(device, 11, to);
   const written = entry.steps.filter(({ table }) => table === "task").flatMap(({ edits }) => edits);
   expect(written.map(({ id }) => id)).toEqual([move.id]);
 });

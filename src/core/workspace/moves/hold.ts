@@ -21,8 +21,8 @@ export interface Barrier {
 
 export interface Hold {
   tasks: readonly Rank[];
-  /** Within its gap, a task keeps its old score if it can, or else takes the smallest bias that leaves it there. */
-  prefers: "oldScore" | "leastBias";
+  /** Within its gap, a task is left as it is if it can be, or takes the smallest bias that keeps it there. */
+  prefers: "fewestWrites" | "leastBias";
   /** The task whose move is the cause. It is left out of its list, to be placed afterwards. */
   dropped?: { task: Rank; barrierFor: (held: readonly Rank[]) => Promise<Barrier> };
 }
@@ -43,6 +43,12 @@ interface ListBefore {
   distant: Rank[];
 }
 
+/** The held tasks that share a slot, each with its rank before the change and after it. */
+interface Run {
+  upper: Slot;
+  members: { old: Rank; now: Rank }[];
+}
+
 const NO_BARRIER: Barrier = { confine: (slot) => slot, rows: [] };
 
 export const idsOf = (rows: readonly Place[]): string[] => rows.map(({ id }) => id);
@@ -60,7 +66,7 @@ async function readList(db: Reader, parentId: string | null, { tasks, dropped }:
   const list = siblingsUnder(parentId);
   const held = tasks.filter((task) => task.parentId === parentId);
   const [top, directions] = await Promise.all([
-    walk(db, list, { direction: "down", limit: HELD_ROWS, without: dropped && [dropped.task.id] }),
+    walk(db, list, { direction: "down", limit: HELD_ROWS + held.length, without: dropped && [dropped.task.id] }),
     dropped && lastDirections(db, held),
   ]);
   const distant = new Map(held.map((task) => [task.id, task]));
@@ -107,13 +113,12 @@ async function restoreRows(change: Change, before: ListBefore, { prefers, droppe
     })),
   );
 
-  const runs = new Map<string | undefined, { upper: Slot; members: Rank[]; choices: Choices[] }>();
-  tasks.forEach((task, index) => {
-    const [upper, now = task] = [slots[index], rescored[index]];
-    const run = runs.get(upper?.id) ?? { upper, members: [], choices: [] };
+  const runs = new Map<string | undefined, Run>();
+  tasks.forEach((old, index) => {
+    const upper = slots[index];
+    const run = runs.get(upper?.id) ?? { upper, members: [] };
     runs.set(upper?.id, run);
-    run.members.push(now);
-    run.choices.push(prefers === "oldScore" ? [task, now] : [withoutBias(db, now)]);
+    run.members.push({ old, now: rescored[index] ?? old });
   });
   const rowUnder = new Map(resorted.map((row, index) => [resorted[index - 1]?.id, row]));
   const gapUnder = async (upper: Slot): Promise<Gap> => {
@@ -124,7 +129,16 @@ async function restoreRows(change: Change, before: ListBefore, { prefers, droppe
     return { upper, lower: topDown([...next, ...barrier.rows]).find((row) => isWithin(row, { upper })) };
   };
   const placed = await Promise.all(
-    [...runs.values()].map(async (run) => ({ ...run, places: placesWithin(run.choices, await gapUnder(run.upper)) })),
+    [...runs.values()].map(async (run) => {
+      const gap = await gapUnder(run.upper);
+      const choices = run.members.map(({ old, now }): Choices => {
+        if (prefers === "leastBias") return [withoutBias(db, now)];
+        // At an end of the list, no row stops a task from drifting out of reach with its keywords.
+        const driftsAway = now.score > old.score ? !gap.upper : !gap.lower;
+        return driftsAway ? [old, now] : [now, old];
+      });
+      return { ...run, places: placesWithin(choices, gap) };
+    }),
   );
   await writeRuns(change, placed);
 }
@@ -178,12 +192,9 @@ async function claimsOf(
   });
 }
 
-async function writeRuns(
-  change: Change,
-  runs: readonly { upper: Slot; members: Rank[]; places: (Place | null)[] }[],
-): Promise<void> {
+async function writeRuns(change: Change, runs: readonly (Run & { places: (Place | null)[] })[]): Promise<void> {
   const tasks = runs.flatMap(({ upper, members, places }) =>
-    members.map((task, index) => ({ task, place: places[index], above: members[index - 1] ?? upper })),
+    members.map(({ now }, index) => ({ task: now, place: places[index], above: members[index - 1]?.now ?? upper })),
   );
   await writePlaces(
     change,

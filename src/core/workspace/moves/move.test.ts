@@ -3,7 +3,6 @@ import { deviceWith, drag, idsOf } from "@test/support/moves";
 import { openDevice } from "@test/support/workspace";
 import fc from "fast-check";
 
-import { DAY_MS } from "@/core/domain/dates/due";
 import { AWAKE, withToken } from "@/core/domain/records/filter";
 import { describeLesson } from "@/core/domain/learning/lesson";
 import { newKeyword, newTask } from "@/core/domain/records/new-records";
@@ -127,17 +126,6 @@ test("tied tasks are respaced when no number is left between two of them", async
     expected.splice(to, 0, ...expected.splice(from, 1));
     expect(await idsOf(device)).toEqual(expected);
   }
-});
-
-test("a moved task is held for a month, and then follows lessons again", async () => {
-  const device = await deviceWith({ a: 8, b: 6, c: 2 }, ["@a one", "@a two", "@b three", "@c four", "@c five"]);
-  await moveTask(device.workspace, { id: device.ids[1], passedId: device.ids[0], direction: "up" });
-  const heldScore = async () => (await device.rows()).find(({ id }) => id === device.ids[1]).score;
-  await moveTask(device.workspace, { id: device.ids[3], passedId: device.ids[0], direction: "up" });
-  expect(await heldScore()).toBe(8_100_000);
-  await device.travelTo(device.clock.now + 31 * DAY_MS);
-  await moveTask(device.workspace, { id: device.ids[4], passedId: device.ids[0], direction: "up" });
-  expect(await heldScore()).toBeLessThan(8_100_000);
 });
 
 test("several key presses are one move from where the task started", async () => {

@@ -19,7 +19,7 @@ export async function teach(change: Change, drop: Drop, index: number, changes: 
   const tasks = (await movedAmong(change.db, names, change.now - HOLD_MS)).filter(({ id }) => id !== task.id);
   const dropped = { task, barrierFor: (held: readonly Rank[]) => barrierAt(change.db, drop, index, held) };
   let shifts: Shift[] = [];
-  await holding(change, { tasks, prefers: "oldScore", dropped }, async () => {
+  await holding(change, { tasks, prefers: "fewestWrites", dropped }, async () => {
     await writeElevations(change, changes, "move");
     shifts = change.db.lastShifts;
   });
