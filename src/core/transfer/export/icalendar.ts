@@ -72,7 +72,7 @@ function dateLines({ dueAt, snoozedUntil }: ShownTask, now: Instant): string[] {
 function repeatLines({ repeat, dueAt, status }: ShownTask, now: Instant): string[] | null {
   const parsed = repeat && status === "open" ? parseRule(repeat.rule) : null;
   if (!parsed) return null;
-  const rule = formatRule(withClampSpelledOut({ ...parsed, usualTime: null }));
+  const rule = formatRule(withClampSpelledOut({ ...parsed, usualTime: null, exceptDays: [], countsWorkdays: false }));
   const due = parseDue(dueAt ?? dayOf(now));
   const day = lightFormat(due, "yyyyMMdd");
   const time =
@@ -81,6 +81,8 @@ function repeatLines({ repeat, dueAt, status }: ShownTask, now: Instant): string
     `DTSTART:${day}T000000`,
     ...(dueAt === null ? [] : [`DUE:${day}T${time}`]),
     `RRULE:${rule.replace(/UNTIL=\d+/, "$&T235959")}`,
+    ...parsed.exceptDays.map((except) => `EXDATE:${except.replaceAll("-", "")}T000000`),
+    ...(parsed.countsWorkdays ? ["X-UPDRAFT-WORKDAYS:TRUE"] : []),
     ...(repeat?.from === "completion" ? ["X-UPDRAFT-REPEAT-FROM:COMPLETION"] : []),
   ];
 }

@@ -48,6 +48,14 @@ const escaped = (value: string): string => value.replace(/[\s%:]/g, encodeURICom
 function repeatExtras({ rule: text, from }: Repeat): Record<string, string> {
   const rule = parseRule(text);
   if (!rule) return {};
-  const isPlain = !namesItsDays(rule) && rule.months.length === 0 && rule.count === null && rule.until === null;
-  return { rec: `${from === "due" ? "+" : ""}${rule.interval}${rule.unit.charAt(0)}`, rrule: isPlain ? "" : text };
+  const { interval, unit, countsWorkdays, months, exceptDays, count, until } = rule;
+  const isPlain =
+    (countsWorkdays || !namesItsDays(rule)) &&
+    months.length + exceptDays.length === 0 &&
+    count === null &&
+    until === null;
+  return {
+    rec: `${from === "due" ? "+" : ""}${interval}${countsWorkdays ? "b" : unit.charAt(0)}`,
+    rrule: isPlain ? "" : text,
+  };
 }

@@ -135,6 +135,9 @@ test.each(["todoTxt", "icalendar"] as const)("tasks that leave as %s come back a
   await importInto(device, everything());
   await device.add('x (A) 100% "odd"; title, \\ é', { notes: `Line: one\n\n${"two ü ".repeat(40)}end` });
   await device.add("Chase id:8841 on p:42 due:2027-01-01 Note:this t%3A1 h%253A2", { dueAt: "2027-04-01" });
+  await importInto(device, {
+    "more.txt": "Post due:2027-03-11 rec:+3b\nSwim due:2027-03-12 rec:+1w rrule:FREQ=WEEKLY;X-EXCEPT=20270319",
+  });
   await device.add("At midnight", { dueAt: "2027-03-31T22:00:00.000Z", repeat: { rule: "FREQ=DAILY", from: "due" } });
   const { name, text } = await exported(device.workspace, format);
   const tasks = await recordsOf(device, "task");

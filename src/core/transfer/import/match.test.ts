@@ -114,6 +114,16 @@ test("nothing that a person wrote or ticked here is overwritten unasked", async 
   expect(differing.map(({ decision }) => decision)).toEqual(["add", "keep", "add", "add"]);
 });
 
+test.each([
+  ["a.md", "- [ ] Sweep\n  NOTE"],
+  ["a.csv", "TYPE,CONTENT,PRIORITY\ntask,Sweep,4\nnote,NOTE,\n"],
+  ["todo.txt", "Sweep note:NOTE"],
+])("a changed note in %s updates its task", async (name, text) => {
+  const device = await holding({ [name]: text });
+  await importInto(device, { [name]: text.replace("NOTE", "Stairs too") });
+  expect(await notesOf(device)).toEqual(["Stairs too"]);
+});
+
 test("a record with a lasting id can update its task, and is never another", async () => {
   const file = fixture("taskwarrior.json");
   const device = await holding(file);

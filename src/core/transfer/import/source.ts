@@ -151,8 +151,10 @@ export class Source implements Input {
     this.warn(order, message, unit);
   }
 
+  /** Adds a record to the notes of a task, and so to what its id covers. */
   addComment(item: Item, text: string): void {
     this.comments++;
+    item.identity += `\n${text}`;
     note(item, "", text);
   }
 

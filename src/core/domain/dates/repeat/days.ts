@@ -1,6 +1,6 @@
 import { type Options, RRule, Weekday } from "rrule";
 
-import { namesItsDays, type Rule, SHORTEST_MONTH, withClampSpelledOut } from "./rule";
+import { namesItsDays, type Rule, SHORTEST_MONTH, WEEKEND, withClampSpelledOut } from "./rule";
 
 const FREQUENCIES = { day: RRule.DAILY, week: RRule.WEEKLY, month: RRule.MONTHLY, year: RRule.YEARLY };
 
@@ -27,10 +27,15 @@ export function daysThrough(rule: Rule, start: string, past: string): string[] {
   const shift = CYCLE_YEARS * Math.max(0, Math.floor((LATEST_START - Number(past.slice(0, 4))) / CYCLE_YEARS));
   const shifted = (day: string): Date => new Date(`${Number(day.slice(0, 4)) + shift}${day.slice(4)}`);
   const limit = shifted(past);
+  // Counted from a weekend, Monday is the first workday and not the start.
+  const offset = Number(WEEKEND.includes(shifted(start).getUTCDay()));
   const times = clampedParts(anchored(rule, start)).flatMap((part) => {
+    // Every third workday is every third day of the rule for each workday.
+    const step = part.countsWorkdays ? part.interval : 1;
     let isPast = false;
-    return new RRule({ ...optionsOf(part), dtstart: shifted(start) }, true)
-      .all((date) => !isPast && ((isPast = date > limit), true))
+    return new RRule({ ...optionsOf(part), interval: part.interval / step, dtstart: shifted(start) }, true)
+      .all((date, index) => !isPast && ((isPast = date > limit && (index + offset) % step === 0), true))
+      .filter((_, index) => (index + offset) % step === 0)
       .map(Number);
   });
   const sorted = [...new Set(times)].sort((a, b) => a - b);

@@ -35,16 +35,22 @@ export function nextOccurrence(
   const start = isFixed ? dueDay : ending === "skipped" ? past : today;
   const rule = isFixed ? anchored(parsed, start) : parsed;
 
-  const days = daysThrough(rule, start, past).filter((day) => day > start);
+  const daysUpTo = (last: string): string[] => {
+    const all = daysThrough(rule, start, last).filter((day) => day > start);
+    const next = all.at(-1) ?? last;
+    return next > last && rule.exceptDays.includes(next) ? daysUpTo(next) : all;
+  };
+  const days = daysUpTo(past);
   const day = days.at(-1);
   // On a fixed schedule the occurrences that were missed are used up too.
   const count = rule.count === null ? null : rule.count - (isFixed ? days.length : 1);
   if (day === undefined || day <= past || day > (rule.until ?? day) || (count !== null && count < 1)) return null;
 
+  const exceptDays = rule.exceptDays.filter((except) => except > day);
   const { due, usualTime } = atUsualTime(day, dueAt, rule.usualTime);
   return {
     dueAt: due,
-    ...withWakeUp({ rule: formatRule({ ...rule, count, usualTime }), from: repeat.from }, due, now),
+    ...withWakeUp({ rule: formatRule({ ...rule, count, usualTime, exceptDays }), from: repeat.from }, due, now),
   };
 }
 

@@ -34,11 +34,26 @@ export interface Rule {
   until: string | null;
   /** The usual time of day, in minutes. Kept only while a clock change has pushed the open occurrence off it. */
   usualTime: number | null;
+  /** Plain dates that are left out of the series, written as `X-EXCEPT`. They use up `count`, as RFC 5545's EXDATE does. */
+  exceptDays: string[];
+  /** A daily rule's interval counts only Monday to Friday. RFC 5545 cannot say that, so it is written as `X-WORKDAYS`. */
+  countsWorkdays: boolean;
 }
 
 export function every(interval: number, unit: Unit, parts: Partial<Rule> = {}): Rule {
   const lists = { weekdays: [], monthDays: [], months: [], yearDays: [], weekNumbers: [], positions: [] };
-  return { unit, interval, ...lists, weekStart: 1, count: null, until: null, usualTime: null, ...parts };
+  return {
+    unit,
+    interval,
+    ...lists,
+    weekStart: 1,
+    count: null,
+    until: null,
+    usualTime: null,
+    exceptDays: [],
+    countsWorkdays: false,
+    ...parts,
+  };
 }
 
 export function onWeekdays(days: readonly number[]): Rule["weekdays"] {
@@ -92,6 +107,10 @@ export function parseRule(text: string): Rule | null {
     count: Number.isInteger(count) && count > 0 && count <= MAX_COUNT ? count : null,
     until: lastDay(parts.get("UNTIL") ?? ""),
     usualTime: hour >= 0 && hour < 24 && minute >= 0 && minute < 60 ? Math.floor(hour * 60 + minute) : null,
+    exceptDays: items("X-EXCEPT")
+      .flatMap((day) => lastDay(day) ?? [])
+      .sort(),
+    countsWorkdays: unit === "day" && interval > 1 && parts.has("X-WORKDAYS"),
   });
   return isSound ? simplified(rule) : null;
 }
@@ -136,6 +155,8 @@ export function formatRule(rule: Rule): string {
     WKST: rule.weekStart === 1 ? "" : DAY_CODES[rule.weekStart],
     COUNT: rule.count ?? "",
     UNTIL: rule.until?.replaceAll("-", "") ?? "",
+    "X-EXCEPT": rule.exceptDays.join().replaceAll("-", ""),
+    "X-WORKDAYS": rule.countsWorkdays ? 1 : "",
   };
   return Object.entries(parts)
     .filter(([, value]) => String(value) !== "")

@@ -10,11 +10,13 @@ export const MONTH_NAMES =
 export function repeatInWords({ rule: text, from }: Repeat): string {
   const rule = parseRule(text);
   if (!rule) return "Repeats";
-  return schedule(rule) + (from === "completion" ? " after completion" : "") + ending(rule);
+  const exceptions = rule.exceptDays.length > 0 ? `, with ${countOf(rule.exceptDays.length, "date")} left out` : "";
+  return schedule(rule) + (from === "completion" ? " after completion" : "") + ending(rule) + exceptions;
 }
 
 function schedule(rule: Rule): string {
   const { unit, interval, weekdays, positions } = rule;
+  if (rule.countsWorkdays) return `Every ${countOf(interval, "workday")}`;
   const period = interval === 1 ? `Every ${unit}` : `Every ${countOf(interval, unit)}`;
   const months = listed(rule.months.map((month) => MONTH_NAMES[month - 1] ?? ""));
   const [monthDay = 0, ...otherDays] = rule.monthDays;

@@ -1,8 +1,12 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+
+import { formatRule, parseRule } from "@/core/domain/dates/repeat/rule";
 import { DAY_MS, dayOf, parseDue, shiftDay } from "@/core/domain/dates/due";
 import { OWN_UID_SUFFIX } from "@/core/domain/records/export-format";
 import { type Calendar, loadCalendar } from "@/core/domain/dates/load-calendar";
 import type { Instant } from "@/core/domain/records/records";
 
+import { countOf } from "@/core/domain/text/wording";
 import { BIAS } from "@/core/transfer/priority";
 import { dueOf, instantOf } from "../input/dates";
 import { definedZone, eachComponent, type Ical } from "../input/icalendar";
@@ -12,9 +16,12 @@ import { MAX_TASKS, tooManyTasks } from "../refusals";
 import { type Item, label, note, quoted, type Source } from "../source";
 
 const READ =
-  /^(?:UID|SUMMARY|DESCRIPTION|COMMENT|LOCATION|URL|STATUS|COMPLETED|PERCENT-COMPLETE|CREATED|DUE|DTSTART|DURATION|RRULE|RECURRENCE-ID|PRIORITY|RELATED-TO|CATEGORIES|X-UPDRAFT-REPEAT-FROM)(?=[:;])/i;
+  /^(?:UID|SUMMARY|DESCRIPTION|COMMENT|LOCATION|URL|STATUS|COMPLETED|PERCENT-COMPLETE|CREATED|DUE|DTSTART|DURATION|RRULE|EXDATE|RDATE|EXRULE|RECURRENCE-ID|PRIORITY|RELATED-TO|CATEGORIES|X-UPDRAFT-[A-Z-]+)(?=[:;])/i;
 /** These are read as written: the library would pad or reject a value that is a little off. */
-const VERBATIM = /^(?:COMPLETED|CREATED|DUE|DTSTART|RECURRENCE-ID|RRULE|PRIORITY|PERCENT-COMPLETE)$/;
+const VERBATIM =
+  /^(?:COMPLETED|CREATED|DUE|DTSTART|RECURRENCE-ID|RRULE|EXDATE|RDATE|EXRULE|TRIGGER|PRIORITY|PERCENT-COMPLETE)$/;
+/** As many as fit in a stored rule. */
+const MAX_EXCEPT_DAYS = 80;
 const NOTED = { DESCRIPTION: "", COMMENT: "", LOCATION: "Location", URL: "Link" };
 
 interface Property {
@@ -81,7 +88,7 @@ export async function readIcalendar(source: Source): Promise<void> {
     if (!exceptions.get(uid)?.push({ at, item })) exceptions.set(uid, [{ at, item }]);
   });
 
-  const calendar = exceptions.size > 0 ? await loadCalendar() : null;
+  const calendar = source.items.some(({ repeat }) => repeat) ? await loadCalendar() : null;
   await source.job.each(source.items, (item) => {
     item.parent ??= parents.get(item.ref) ?? null;
     if (calendar) passExceptions(calendar, item, exceptions.get(item.ref) ?? []);
@@ -93,7 +100,7 @@ function parseTodo(ical: Ical, item: Item, lines: readonly string[]): Todo {
   let isInAlarm = false;
   for (const line of lines) {
     if (/^(?:BEGIN|END):/i.test(line)) isInAlarm = /^B/i.test(line);
-    const name = isInAlarm ? undefined : READ.exec(line)?.[0].toUpperCase();
+    const name = (isInAlarm ? /^TRIGGER(?=[:;])/i : READ).exec(line)?.[0].toUpperCase();
     if (!name) continue;
     try {
       const isVerbatim = VERBATIM.test(name);
@@ -112,9 +119,9 @@ function parseTodo(ical: Ical, item: Item, lines: readonly string[]): Todo {
 /** Gives the time of the occurrence that this VTODO stands in for, if it does. */
 function readTodo(ical: Ical, item: Item, todo: Todo, zoneOf: (id: string) => Zone | null): Instant | null {
   const { source } = item;
-  const when = (name: string, field: string) => {
-    const date = source.date(item, field, todo.text(name));
-    const zoneId = date?.hasTime ? textOf(todo.get(name)?.[0]?.parameters.tzid) : "";
+  const when = (name: string, field: string, text = todo.text(name), property = todo.get(name)?.[0]) => {
+    const date = source.date(item, field, text);
+    const zoneId = date?.hasTime ? textOf(property?.parameters.tzid) : "";
     const zone = zoneId ? zoneOf(zoneId) : null;
     if (zoneId && !zone)
       source.warn(item.place, `The time zone ${quoted(zoneId)} is unknown, so this device’s is used.`);
@@ -141,7 +148,11 @@ function readTodo(ical: Ical, item: Item, todo: Todo, zoneOf: (id: string) => Zo
   const priority = Number(todo.text("PRIORITY"));
   item.bias = !(priority >= 1) ? BIAS.none : priority < 5 ? BIAS.high : priority === 5 ? BIAS.medium : BIAS.low;
   const from = todo.text("X-UPDRAFT-REPEAT-FROM").toUpperCase() === "COMPLETION" ? "completion" : "due";
-  item.repeat = occurrence ? null : source.repeat(item, todo.text("RRULE"), from);
+  const rule = todo.text("RRULE") + (todo.has("X-UPDRAFT-WORKDAYS") ? ";X-WORKDAYS=1" : "");
+  item.repeat = occurrence ? null : source.repeat(item, rule, from);
+  for (const name of ["RDATE", "EXRULE"]) {
+    for (const { values } of todo.get(name) ?? []) source.unreadable(item, name, values.join());
+  }
 
   const [start, due] = [when("DTSTART", "Start date"), when("DUE", "Due date")];
   const duration = todo.text("DURATION");
@@ -154,12 +165,66 @@ function readTodo(ical: Ical, item: Item, todo: Todo, zoneOf: (id: string) => Zo
       ? dayOf(due.at)
       : new Date(due.at - (due.at % 60_000)).toISOString();
   } else if (start && start.due !== item.dueAt) item.hiddenUntil = start.at;
+
+  const excepted = (todo.get("EXDATE") ?? []).flatMap((property) =>
+    property.values
+      .join()
+      .split(",")
+      .flatMap((text) => when("EXDATE", "Excepted date", text.trim(), property)?.at ?? []),
+  );
+  // An EXDATE names an occurrence by its start, and a repeat here goes by its due day.
+  const lead = start && item.dueAt ? differenceInCalendarDays(parseDue(item.dueAt), start.at) : 0;
+  exceptDays(
+    item,
+    excepted.map((at) => shiftDay(dayOf(at), lead)),
+  );
+  readAlarms(ical, item, todo.get("TRIGGER") ?? [], start?.at ?? null);
   return when("RECURRENCE-ID", "Occurrence")?.at ?? null;
+}
+
+function exceptDays(item: Item, days: readonly string[]): void {
+  const { repeat, dueAt, source } = item;
+  const rule = days.length > 0 && repeat && parseRule(repeat.rule);
+  if (!rule || dueAt === null) return;
+  const [first, today] = [dayOf(parseDue(dueAt)), dayOf(source.now)];
+  const coming = [...new Set(days)].filter((day) => day === first || (day > first && day >= today)).sort();
+  item.repeat = { ...repeat, rule: formatRule({ ...rule, exceptDays: coming.slice(0, MAX_EXCEPT_DAYS) }) };
+  if (coming.length > MAX_EXCEPT_DAYS)
+    source.unreadable(item, "Excepted dates", coming.slice(MAX_EXCEPT_DAYS).join(", "));
+}
+
+/** An alarm is set for a time, or counts from the start or the due date. */
+function readAlarms(ical: Ical, item: Item, triggers: readonly Property[], start: Instant | null): void {
+  if (item.isDone) return;
+  const due = item.dueAt === null ? NaN : parseDue(item.dueAt).getTime();
+  for (const { parameters, values } of triggers) {
+    const text = values.join().trim();
+    const date = item.source.dates.read(text);
+    const from = textOf(parameters.related).toUpperCase() === "END" ? due : (start ?? due);
+    const minutes = Math.round((due - (date ? instantOf(date) : from + lengthOf(ical, text))) / 60_000);
+    if (minutes !== 0) note(item, "Reminder", minutes > 0 ? `${durationWords(minutes)} before` : text);
+  }
+}
+
+const durationWords = (minutes: number): string =>
+  minutes % 1440 === 0
+    ? countOf(minutes / 1440, "day")
+    : minutes % 60 === 0
+      ? countOf(minutes / 60, "hour")
+      : countOf(minutes, "minute");
+
+/** A duration in milliseconds, or NaN. */
+function lengthOf(ical: Ical, duration: string): number {
+  try {
+    return ical.Duration.fromString(duration).toSeconds() * 1000;
+  } catch {
+    return NaN;
+  }
 }
 
 function dueAfter(ical: Ical, item: Item, start: { due: string; at: Instant }, duration: string): string | null {
   try {
-    const length = ical.Duration.fromString(duration).toSeconds() * 1000;
+    const length = lengthOf(ical, duration);
     const isDays = start.due.length === 10 && !duration.includes("T");
     const end = isDays ? shiftDay(start.due, length / DAY_MS) : new Date(start.at + length).toISOString();
     return item.source.due(item, "Due date", end);
@@ -168,9 +233,12 @@ function dueAfter(ical: Ical, item: Item, start: { due: string; at: Instant }, d
   }
 }
 
-/** The series keeps its first due date while occurrences are finished or moved, so it is moved on past those. */
+/** The series keeps its first due date while occurrences are finished, moved or left out, so it is moved on past those. */
 function passExceptions({ nextOccurrence }: Calendar, series: Item, exceptions: Exception[]): void {
-  for (const { at, item } of exceptions.sort((a, b) => a.at - b.at)) {
+  const first = series.dueAt === null ? null : parseDue(series.dueAt);
+  const isFirstExcepted = first && series.repeat && parseRule(series.repeat.rule)?.exceptDays.includes(dayOf(first));
+  const all = isFirstExcepted ? [...exceptions, { at: first.getTime(), item: series }] : exceptions;
+  for (const { at, item } of all.sort((a, b) => a.at - b.at)) {
     if (!series.repeat || series.dueAt === null) return;
     const due = parseDue(series.dueAt).getTime();
     if (item.isDone ? at < due : at !== due) continue;

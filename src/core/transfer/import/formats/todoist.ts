@@ -45,10 +45,7 @@ export async function todoistReader(source: Source, header: Header): Promise<(ro
       [section, ancestors] = [content, []];
       return source.leaveOut("heading", row.number, content);
     }
-    if (type === "note" && above) {
-      above.identity += `\n${content}`;
-      return source.addComment(above, withPlainAttachments(content));
-    }
+    if (type === "note" && above) return source.addComment(above, withPlainAttachments(content));
     if (type !== "task") {
       const what = type === "note" ? "A comment on no task" : `A row of type ${quoted(type)}`;
       return source.reject(row.number, "stray row", `${what} is left out: ${quoted(content)}`);

@@ -12,8 +12,8 @@ const LIST_MARK = "\u0000list";
 export type ArrayUse = "list" | "enter" | "drop";
 
 /**
- * JSON.parse in pieces, however the file is laid out. Long arrays are cut between their elements, and what is around
- * them is parsed at the end. This only finds the cuts: streaming parsers are several times slower than JSON.parse.
+ * Runs JSON.parse on a slice of a long array's elements at a time, and at the end on the skeleton around those arrays.
+ * This code only finds where elements end. docs/import-and-export.md has the comparison with a streaming parser.
  */
 export async function parseJson(input: Input, useOf: (key: string, depth: number) => ArrayUse): Promise<unknown> {
   const { name } = input.file;
@@ -27,7 +27,7 @@ export async function parseJson(input: Input, useOf: (key: string, depth: number
   };
 
   const lists: unknown[][] = [];
-  let [outline, elements, key] = ["", "", ""];
+  let [skeleton, elements, key] = ["", "", ""];
   let [depth, isInString, isEscaped] = [0, false, false];
   let list: { depth: number; items: unknown[] | null } | null = null;
 
@@ -62,7 +62,7 @@ export async function parseJson(input: Input, useOf: (key: string, depth: number
         const use = list || code === OPEN_OBJECT || depth > DEEPEST_LIST ? "enter" : useOf(key, depth);
         if (use === "enter") continue;
         const items: unknown[] = [];
-        outline += text.slice(from, at) + JSON.stringify({ [LIST_MARK]: lists.push(items) - 1 });
+        skeleton += text.slice(from, at) + JSON.stringify({ [LIST_MARK]: lists.push(items) - 1 });
         list = { depth, items: use === "list" ? items : null };
         from = at + 1;
       } else if ((code === CLOSE_OBJECT || code === CLOSE_ARRAY) && depth-- === list?.depth) {
@@ -73,12 +73,12 @@ export async function parseJson(input: Input, useOf: (key: string, depth: number
     if (cut >= 0) flush(text.slice(from, cut));
     const rest = text.slice(cut >= 0 ? cut + 1 : from);
     if (list) elements += rest;
-    else outline += rest;
+    else skeleton += rest;
     if (!list && isInString) key += text.slice(keyFrom);
   });
 
   if (depth > 0 || isInString) throw cutShort(name, "its JSON stops before the end");
-  return parse(outline, (_, value) =>
+  return parse(skeleton, (_, value) =>
     isObject(value) && LIST_MARK in value ? lists[Number(value[LIST_MARK])] : value,
   );
 }

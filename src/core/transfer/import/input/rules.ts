@@ -3,7 +3,6 @@ import { normalRule } from "@/core/domain/dates/repeat/rule";
 const WORKDAYS = "BYDAY=MO,TU,WE,TH,FR";
 const NAMED = new Map(
   Object.entries({
-    weekdays: `FREQ=WEEKLY;${WORKDAYS}`,
     biweekly: "FREQ=WEEKLY;INTERVAL=2",
     fortnight: "FREQ=WEEKLY;INTERVAL=2",
     fortnightly: "FREQ=WEEKLY;INTERVAL=2",
@@ -26,16 +25,17 @@ const UNITS: [names: RegExp, frequency: string, length: number][] = [
 /** The rule for a period such as `weekly`, `3d`, `P2W` or `every 2 months`. Empty if it is none. */
 export function ruleOfPeriod(written: string): string {
   const period = written.trim().toLowerCase();
-  if (period === "b" || period === "1b" || period === "every weekday") return ruleOfPeriod("weekdays");
+  const workdays = /^(?:every )?([1-9]\d{0,2})? ?(?:b|(?:work|week|business )days?)$/.exec(period);
+  if (workdays) return `FREQ=DAILY;INTERVAL=${workdays[1] ?? 1};${WORKDAYS};X-WORKDAYS=1`;
   const [, count, unit = ""] = /^(?:every |pt?(?=\d))?(\d{1,4})? ?([a-z]+)$/.exec(period) ?? [];
   const [, frequency, length = 1] = UNITS.find(([names]) => names.test(unit)) ?? [];
   const interval = Number(count ?? 1) * length;
   return NAMED.get(period) ?? (frequency && interval > 0 ? `FREQ=${frequency};INTERVAL=${interval}` : "");
 }
 
-/** The parts of RFC 5545 that a repeat here follows, and Tasks.org's `FROM`, which its reader looks at. */
+/** The parts of a rule that a repeat here follows, and Tasks.org's `FROM`, which its reader looks at. */
 const FOLLOWED =
-  /^(?:FREQ|INTERVAL|COUNT|UNTIL|WKST|FROM|BY(?:DAY|MONTH|MONTHDAY|YEARDAY|WEEKNO|SETPOS))=|^BY(?:HOUR|MINUTE|SECOND)=\d+$|=$|^$/;
+  /^(?:FREQ|INTERVAL|COUNT|UNTIL|WKST|FROM|X-EXCEPT|X-WORKDAYS|BY(?:DAY|MONTH|MONTHDAY|YEARDAY|WEEKNO|SETPOS))=|^BY(?:HOUR|MINUTE|SECOND)=\d+$|=$|^$/;
 
 /** Another app's rule as ours. Null if any part would be lost, such as a lunar calendar or public holidays. */
 export function importedRule(written: string): string | null {

@@ -51,14 +51,20 @@ export function knownHeader(head: string): Header | null {
     const known = names.filter(
       (name, index) => isKnownHeading(name) && (firstUnknown < 0 || index < firstUnknown || !isStatus(name)),
     );
-    const fits = known.some(isTitleHeading)
-      ? known.length > 1 || !filled(titles).slice(0, 2).some(isDate)
-      : known.length > 1;
+    if (known.length === 0) return 0;
+    // A planner has dates for headings, but only after its titles.
+    const isDatedTask = titles.some(isDate) && !isTitleHeading(names.find(Boolean) ?? "");
+    const fits = known.length > 1 || (known.some(isTitleHeading) && !isDatedTask);
     return fits ? names.filter(isKnownHeading).length + Math.min(names.length, 99) / 100 : 0;
   });
   if (!header || header.names.filter(isKnownHeading).length > 2) return header;
-  // Below other rows that are as wide, such a word is only a task that happens to be called "Homework".
-  const above = firstRows(head, header).slice(0, header.row - 1);
+  // A word such as "Homework" is only a value if it recurs in its column, or stands below other rows that are as wide.
+  const rows = firstRows(head, header);
+  const column = header.names.findIndex(isKnownHeading);
+  const recurs = (cells: string[]): boolean =>
+    cells[column]?.trim() === header.titles[column] && cells[0]?.trim() !== header.titles[0];
+  if (rows.slice(header.row).some(recurs)) return null;
+  const above = rows.slice(0, header.row - 1);
   const width = filled(header.titles).length;
   const isSetApart = filled(above.at(-1) ?? []).length === 0;
   return isSetApart || above.every((cells) => filled(cells).length < width) ? header : null;

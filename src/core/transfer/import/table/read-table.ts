@@ -72,7 +72,9 @@ class TableReader {
     private readonly layout: Layout,
     private readonly readPhrase: PhraseReader,
   ) {
-    layout.fields.forEach((field, column) => this.columns.set(field, [...(this.columns.get(field) ?? []), column]));
+    layout.fields.forEach(
+      (field, column) => this.columns.get(field)?.push(column) ?? this.columns.set(field, [column]),
+    );
     this.releasedIdentityOf = releasedIdentity(layout.header.names);
   }
 
@@ -95,7 +97,9 @@ class TableReader {
     item.idTitle = list;
     item.releasedId = this.releasedIdentityOf(row);
     for (const text of this.all("notes")) note(item, "", text);
-    note(item, "", source.file.pageOf?.(item.title, this.cells) ?? "");
+    const page = source.file.pageOf?.(item.title, this.cells) ?? "";
+    item.identity += page;
+    note(item, "", page);
     this.readDates(item);
     this.readStatus(item);
     this.readPriority(item);

@@ -50,6 +50,13 @@ test("a task that is called like a heading hides none above it", async () => {
   ]);
 });
 
+test.each(["Write the essay,Homework,2027-04-01\nMop the hall,Chore,", "Write the essay,Task\nMop the hall,Task"])(
+  "%j has no headings",
+  async (text) => {
+    expect((await table(text)).texts).toEqual(["Write the essay", "Mop the hall"]);
+  },
+);
+
 test("the columns, the headings, the priority scale and the kind can be corrected", async () => {
   const text = "Name,Thing,Rank,Secret\nAda,Sweep,1,x\nBo,Dust,3,y\n";
   const detected = await table(text);

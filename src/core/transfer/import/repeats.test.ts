@@ -1,0 +1,88 @@
+import { repeatInWords } from "@/core/domain/dates/repeat/words";
+import { completeTasks } from "@/core/workspace/tasks/completion";
+import { recordsOf } from "@test/support/contents";
+import { exported } from "@test/support/files";
+import { type Chosen, importInto, read } from "@test/support/import";
+import { openDevice } from "@test/support/workspace";
+
+const vtodo = (...lines: string[]) => ({
+  "a.ics": `BEGIN:VCALENDAR\nBEGIN:VTODO\nSUMMARY:A\n${lines.join("\n")}\nEND:VTODO\nEND:VCALENDAR`,
+});
+
+/** The first due dates of the file's one task, as it is completed again and again. */
+async function duesOf(chosen: Chosen, count: number) {
+  const device = await openDevice();
+  await importInto(device, chosen);
+  const dues = [];
+  while (dues.length < count) {
+    const open = (await recordsOf(device, "task")).find(({ status }) => status === "open");
+    dues.push(open?.dueAt?.slice(5, 10));
+    if (open) await completeTasks(device.workspace, [open.id]);
+  }
+  return dues;
+}
+
+test.each([
+  [
+    ["DUE;VALUE=DATE:20270310", "RRULE:FREQ=WEEKLY", "EXDATE;VALUE=DATE:20270317"],
+    ["03-10", "03-24", "03-31"],
+  ],
+  [
+    ["DUE:20270310", "RRULE:FREQ=WEEKLY;COUNT=4", "EXDATE:20270310,20270317", "EXDATE:20270331"],
+    ["03-24", undefined],
+  ],
+  [
+    ["DTSTART:20270310T090000Z", "DUE:20270312T090000Z", "RRULE:FREQ=WEEKLY", "EXDATE:20270317T090000Z"],
+    ["03-12", "03-26"],
+  ],
+])("the dates left out of %j do not come", async (lines, dues) => {
+  expect(await duesOf(vtodo(...lines), dues.length)).toEqual(dues);
+});
+
+test.each([
+  ["due:2027-03-11 rec:+3b", ["03-11", "03-16", "03-19", "03-24", "03-29"]],
+  ["due:2027-03-13 rec:+2b", ["03-13", "03-16", "03-18"]],
+  ["due:2027-03-09 rec:3b", ["03-09", "03-15"]],
+  ["due:2027-03-12 rec:+b", ["03-12", "03-15"]],
+])("%s counts workdays", async (extras, dues) => {
+  expect(await duesOf({ "todo.txt": `Post ${extras}` }, dues.length)).toEqual(dues);
+});
+
+test.each([
+  ["everyday", "2027-03-10", "Every day"],
+  ["every day at 9", "2027-03-11T08:00:00.000Z", "Every day"],
+  ["every 27", "2027-03-27", "Every month on the 27th"],
+  ["every 2 weeks starting 2026-11-03", "2027-03-23", "Every 2 weeks"],
+  ["2017-09-21 Monthly", "2027-03-21", "Every month"],
+  ["every Monday at 10", "2027-03-15T09:00:00.000Z", "Every Monday"],
+  ["every other Tuesday starting March 3", "2027-03-23", "Every 2 weeks on Tuesday"],
+  ["yesterday", "2027-03-09", "Once"],
+])("Todoist's %j is due %s", async (date, dueAt, words) => {
+  const {
+    tasks: [task],
+    warnings,
+  } = await read({ "a.csv": `TYPE,CONTENT,PRIORITY,DATE\ntask,A,4,${date}\n` });
+  expect([task.dueAt, warnings]).toEqual([dueAt, []]);
+  expect(task.repeat ? repeatInWords(task.repeat) : "Once").toContain(words);
+});
+
+test.each([
+  ["", "235959"],
+  ["time:0930", "093000"],
+  ["time:0000", "000001"],
+])("an exported repeat is due later than it starts, on the same day: %s", async (time, wanted) => {
+  const device = await openDevice();
+  await importInto(device, { "todo.txt": `Swim rec:+1w due:2027-03-12 ${time}` });
+  const { text } = await exported(device.workspace, "icalendar");
+  expect(text).toContain(`DTSTART:20270312T000000\r\nDUE:20270312T${wanted}\r\nRRULE:FREQ=WEEKLY\r\n`);
+});
+
+test.each(["TRIGGER;RELATED=END:-P2D", "TRIGGER:-P1D", "TRIGGER;VALUE=DATE-TIME:20270401T090000Z"])(
+  "the alarm %s is two days before",
+  async (trigger) => {
+    const { tasks } = await read(
+      vtodo("DTSTART:20270402T090000Z", "DUE:20270403T090000Z", "BEGIN:VALARM", trigger, "END:VALARM"),
+    );
+    expect(tasks).toMatchObject([{ notes: "Reminder: 2 days before" }]);
+  },
+);
