@@ -120,8 +120,8 @@ test.each([
   ["todo.txt", "Sweep note:NOTE"],
 ])("a changed note in %s updates its task", async (name, text) => {
   const device = await holding({ [name]: text });
-  await importInto(device, { [name]: text.replace("NOTE", "Stairs too") });
-  expect(await notesOf(device)).toEqual(["Stairs too"]);
+  await importInto(device, { [name]: text.replace("NOTE", "Stairs") });
+  expect(await notesOf(device)).toEqual(["Stairs"]);
 });
 
 test("a record with a lasting id can update its task, and is never another", async () => {

@@ -78,10 +78,10 @@ function unknownHeader({ delimiter, newline }: Dialect, rows: readonly string[][
     rows.findIndex((cells) => filled(cells).length >= Math.min(2, width)),
   );
   const written = Array.from({ length: width }, (_, column) => rows[first]?.[column]?.trim() ?? "");
-  const isHeading = (cell: string, column: number): boolean =>
-    !isValue(cell) &&
-    (isKnownHeading(columnName(cell)) ||
-      mostly(filled(rows.slice(first + 1).map((cells) => cells[column] ?? "")), isValue));
+  const isHeading = (cell: string, column: number): boolean => {
+    const below = filled(rows.slice(first + 1).map((cells) => cells[column] ?? ""));
+    return !isValue(cell) && !below.includes(cell) && (isKnownHeading(columnName(cell)) || mostly(below, isValue));
+  };
   const hasHeadings = correction.hasHeadings ?? (!filled(written).some(isDate) && written.some(isHeading));
   const titles = hasHeadings ? written : written.map(() => "");
   return { delimiter, newline, row: hasHeadings ? first + 1 : 0, titles, names: titles.map(columnName) };
