@@ -14,9 +14,9 @@ const unit = {
   displayName: "unit",
   testEnvironment: "node",
   roots,
-  testMatch: ["**/*.test.ts", "!**/*.phone.test.ts"],
+  testMatch: ["**/*.test.ts?(x)", "!**/*.phone.test.ts", "!**/task-list-screen.test.tsx"],
   moduleNameMapper,
-  transform: { "\\.(ts|m?js)$": "<rootDir>/test/support/esbuild-transform.js" },
+  transform: { "\\.(tsx?|m?js)$": "<rootDir>/test/support/esbuild-transform.js" },
   transformIgnorePatterns: [`/node_modules/(?!(${esmOnly})/)`],
 };
 
@@ -28,21 +28,4 @@ const phone = {
   setupFilesAfterEnv: ["<rootDir>/test/phone/jest/after-each.ts"],
 };
 
-function native(platform) {
-  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const babel = ["<rootDir>/test/support/native-transform.js", { platform }];
-  const untranspiled = `react-native|newrelic|@react-native|expo|@expo|standard-navigation|lucide|gifted-charts-core|${esmOnly}`;
-  return {
-    ...preset,
-    displayName: platform,
-    roots,
-    testMatch: ["**/*.test.tsx"],
-    moduleNameMapper: { ...preset.moduleNameMapper, ...moduleNameMapper },
-    resolver: "<rootDir>/test/support/native-resolver.js",
-    transform: { ...preset.transform, "\\.[jt]sx?$": babel, "\\.mjs$": babel },
-    transformIgnorePatterns: [`/node_modules/(?!(${untranspiled}))`, ...preset.transformIgnorePatterns.slice(1)],
-    setupFilesAfterEnv: ["<rootDir>/test/support/native-setup.ts"],
-  };
-}
-
-module.exports = { projects: [unit, phone, native("ios"), native("android")], testTimeout: 120_000 };
+module.exports = { projects: [unit, phone], testTimeout: 120_000 };

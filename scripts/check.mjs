@@ -5,5 +5,6 @@ install();
 run("prettier", ["--check", "--cache", "--cache-location", ".cache/prettier", "."]);
 run("eslint", ["--cache", "--cache-location", ".cache/eslint", "--max-warnings", "0", "."]);
 run("tsc");
+run("tsc", ["--project", "test/phone"]);
 run("tsx", ["scripts/server-records.ts", "--check"]);
 run("server/bin/check");

@@ -11,3 +11,13 @@ export function rowTexts(phone: Phone, list?: string): string[] {
 export async function quickAdd(phone: Phone, ...lines: string[]): Promise<void> {
   for (const line of lines) await phone.submit("Add a task", line);
 }
+
+export async function storedTask(phone: Phone, id: string) {
+  const [task] = await phone.inApp((_, { workspace }) => workspace.read((db) => db.get("task", [id])));
+  return task;
+}
+
+/** Those of the tracked keywords, by name. */
+export function elevations(phone: Phone): Promise<Record<string, number>> {
+  return phone.inApp((_, { workspace }) => Object.fromEntries(workspace.database.keywords.elevations));
+}

@@ -1,11 +1,12 @@
 const { transformSync } = require("esbuild");
 
-/** Jest's transform for code that needs no React Native: many times quicker than Babel. */
+/** Jest's transform: many times quicker than Babel. */
 module.exports = {
   process: (source, sourcefile) =>
     transformSync(source, {
       sourcefile,
-      loader: sourcefile.endsWith(".ts") ? "ts" : "js",
+      loader: /\.(tsx?)$/.exec(sourcefile)?.[1] ?? "js",
+      jsx: "automatic",
       format: "cjs",
       target: "node20",
       supported: { "dynamic-import": false },

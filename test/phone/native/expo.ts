@@ -33,8 +33,6 @@ export const expoEmitter = {
     for (const listener of [...listenersOf(this, event)]) listener(...values);
   },
   release() {},
-  startObserving: undefined,
-  stopObserving: undefined,
 };
 
 export class SharedObject {}
@@ -55,7 +53,11 @@ export const expoGlobal = ({ device }: AppProcess) => ({
 export function smallExpoModules({ device, start }: AppProcess): StandIns {
   const feel = async (kind = "selection") => void device.haptics.push(kind);
   return {
-    ExponentConstants: { manifest, executionEnvironment: device.inExpoGo ? "storeClient" : "bare" },
+    ExponentConstants: {
+      manifest,
+      linkingUri: device.inExpoGo ? "exp://localhost:8081" : "updraft://",
+      executionEnvironment: device.inExpoGo ? "storeClient" : "bare",
+    },
     ExpoGo: device.inExpoGo ? { projectConfig: {} } : null,
     ExpoLinking: { getLinkingURL: () => start.url ?? null },
     ExpoQuickActions: { initial: start.quickAction && { id: start.quickAction }, setItems: async () => {} },

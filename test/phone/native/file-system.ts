@@ -11,7 +11,7 @@ const uriOf = (path: string) => pathToFileURL(path).href;
 /** expo-file-system's native module, over the phone's folder. */
 export function fileSystem({ device: { disk }, bridge, onExit }: AppProcess): StandIns {
   function checkSpace(): void {
-    if (disk.full) throw new Error("No space left on device");
+    if (disk.full === true) throw new Error("No space left on device");
   }
 
   class FileHandle {

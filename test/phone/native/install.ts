@@ -47,7 +47,7 @@ export function installNativeSide(app: AppProcess): void {
 
   Object.assign(engine, app.loop.timers(), {
     process: { env: { ...device.buildSettings } },
-    expo: { ...expoGlobal(app), modules: registry(expoEmitter) },
+    expo: { ...expoGlobal(app), modules: registry({ ...expoEmitter, __expo_module_name__: "stand-in" }) },
     nativeModuleProxy: registry({}),
     nativeFabricUIManager: uiManager,
     nativeLoggingHook(message: string, level: number) {

@@ -11,7 +11,7 @@ export class Disk {
   readonly databases = join(this.documents, "SQLite");
   readonly database = join(this.databases, "updraft.db");
   /** While set, commits and writes to files fail. A draft, which is small, still fits. */
-  full = false;
+  full: boolean | "for the database" = false;
   /** How long each call to SQLite takes, in milliseconds. */
   latency = 0;
 

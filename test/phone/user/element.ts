@@ -3,6 +3,9 @@ import type { Rect, View } from "../views/view";
 const ROLE_OF_KIND: Record<string, string> = { input: "textbox", switch: "switch" };
 const ARIA_NAMES: Record<string, string> = { header: "heading", image: "img", adjustable: "slider" };
 
+const paragraphsOf = (view: View): string[] =>
+  /^(text|span|input)$/.test(view.kind ?? "") ? [view.text] : view.shownChildren.flatMap(paragraphsOf);
+
 /** A view as a person or a screen reader meets it. It stays current while the view is on screen. */
 export class Element {
   // Not a plain field, which Jest would print with the whole app behind it.
@@ -26,9 +29,9 @@ export class Element {
     return (this.view.props.accessibilityLabel ?? this.view.props["aria-label"] ?? undefined) as string | undefined;
   }
 
-  /** Its label, or else its text. */
+  /** Its label, or else its paragraphs. */
   get name(): string {
-    return this.label ?? this.text;
+    return this.label ?? paragraphsOf(this.view).filter(Boolean).join(" ");
   }
 
   /** All the text inside it. For a field, what it holds. */

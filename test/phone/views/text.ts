@@ -1,3 +1,5 @@
+import { type Font, openSync } from "fontkit";
+
 import type { Rect, View } from "./view";
 
 export interface TextStyle {
@@ -29,9 +31,23 @@ export const FONT_FILES = Object.fromEntries(
   ]),
 );
 
-/** By the average width of Inter's letters. */
-function widthOf(text: string, { fontSize, letterSpacing = 0 }: TextStyle): number {
-  return text.length * (fontSize * 0.52 + letterSpacing);
+const fonts = new Map<string, { font: Font; advances: Map<string, number> }>();
+
+/** In Inter, without kerning. */
+function widthOf(text: string, { fontSize, fontWeight, letterSpacing = 0 }: TextStyle): number {
+  const file = FONT_FILES[fontWeight === "bold" ? 700 : fontWeight] ?? FONT_FILES[400]!;
+  if (!fonts.has(file)) fonts.set(file, { font: openSync(file) as Font, advances: new Map() });
+  const { font, advances } = fonts.get(file)!;
+  let width = 0;
+  for (const letter of text) {
+    if (!advances.has(letter)) {
+      const code = letter.codePointAt(0)!;
+      const isKnown = font.hasGlyphForCodePoint(code);
+      advances.set(letter, isKnown ? font.glyphForCodePoint(code).advanceWidth / font.unitsPerEm : 1.2);
+    }
+    width += advances.get(letter)! * fontSize + letterSpacing;
+  }
+  return width;
 }
 
 function runsOf(view: View, fontScale: number, outer: TextStyle): Pick<Word, "text" | "style" | "span">[] {

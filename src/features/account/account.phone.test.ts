@@ -1,0 +1,91 @@
+import { addTask } from "@/core";
+import { launch, type Phone } from "@test/phone";
+import { quickAdd } from "@test/phone/tasks";
+import { buyProSync } from "@test/support/pro";
+import { newEmail, openPair, PASSWORD } from "@test/support/sync-device";
+import { SyncServer } from "@test/support/sync-server";
+
+let server: SyncServer;
+
+beforeAll(async () => {
+  server = await SyncServer.start();
+});
+afterAll(() => server.stop());
+
+async function signIn(phone: Phone, email: string, password: string, address = server.url) {
+  await phone.fill("Server address", address);
+  await phone.fill("E-mail", email);
+  await phone.fill("Password", password);
+  await phone.tap("Sign in");
+}
+
+test("sign-up goes through the mailed deep link, and the tokens go to the keychain", async () => {
+  const email = newEmail();
+  const phone = await launch("/", { seed: (_, services) => buyProSync(services) });
+  await phone.tap("Sign in");
+  await phone.fill("Server address", server.url);
+  await phone.fill("E-mail", email);
+  await phone.tap("Create account");
+  await phone.find("Check your e-mail");
+
+  const { action, key } = server.linkFor(email);
+  await phone.relaunch(`/account?action=${action}&key=${key}`);
+  await phone.fill("Password", "short");
+  await phone.tap("Create account");
+  await phone.find("Choose a password of at least 8 characters.");
+  expect(phone.has("Server address")).toBe(false);
+  await phone.fill("Password", PASSWORD);
+  await phone.tap("Create account");
+  await phone.find("Up to date");
+  await phone.find(email);
+  expect(phone.device.keychain.size).toBe(1);
+
+  await phone.tap("Delete account");
+  await phone.find("Delete your account?");
+  await phone.tap("Delete account");
+  await phone.find("E-mail");
+  expect(phone.device.keychain.size).toBe(0);
+  expect(await phone.inApp((_, { entitlements }) => entitlements.current.fromAccount)).toBe(false);
+});
+
+test("a failed sign-in says why, and keeps what was typed", async () => {
+  const phone = await launch("/account");
+  await signIn(phone, "me@example.com", "wrong", "");
+  await phone.find("Enter the address of your sync server first.");
+  await signIn(phone, "me@example.com", "wrong", "http://example.com");
+  await phone.find(/Use https/);
+  await signIn(phone, "me@example.com", "wrong");
+  await phone.find(/address and password don’t match/);
+
+  await phone.setOnline(false);
+  await phone.tap("Sign in");
+  await phone.find("Can't sign in right now");
+  expect((await phone.find({ role: "textbox", name: "E-mail" })).text).toBe("me@example.com");
+});
+
+test("the merge prompt counts both sides, and offline edits are counted until they are sent", async () => {
+  const { a, email } = await openPair(server);
+  await a.add("From the account");
+  await a.add("Also from the account");
+  await a.sync();
+  const phone = await launch("/account", { seed: (workspace) => addTask(workspace, { text: "From the phone" }) });
+  await signIn(phone, email, PASSWORD);
+  await phone.find("2 tasks");
+  await phone.find("1 task");
+  await phone.tap("Merge");
+  await phone.find("Up to date");
+
+  await phone.setOnline(false);
+  await phone.relaunch();
+  await phone.find("Complete From the account");
+  await quickAdd(phone, "Made offline");
+  await phone.tap("1 change waiting");
+  phone.device.online = true;
+  await phone.tap("Sync now");
+  await phone.find("Up to date");
+  await a.sync();
+  expect(await a.texts()).toEqual(expect.arrayContaining(["From the phone", "Made offline"]));
+
+  await phone.tap("Sign out");
+  expect(phone.device.keychain.size).toBe(0);
+});
