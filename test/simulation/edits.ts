@@ -1,3 +1,4 @@
+import { IS_DONE, IS_OPEN, IS_TOP } from "@/core/db/derived/layers";
 import { DAY_MS, dayOf } from "@/core/domain/dates/due";
 import { NO_FILTER } from "@/core/domain/records/filter";
 import { addOutline, addTask } from "@/core/workspace/tasks/add-tasks";
@@ -30,10 +31,11 @@ export function editsFor({ workspace, connection, clock }: Device, random: Rando
   // Mostly the same few tasks on every device, so that edits collide.
   const taskWhere = (condition: string) =>
     random.chance(0.7)
-      ? among(`SELECT id FROM task WHERE ${condition} ORDER BY createdAt, id LIMIT 6`)
-      : among(`SELECT id FROM task WHERE ${condition} ORDER BY createdAt DESC, id LIMIT 60`);
-  const open = () => taskWhere("layer < 2");
-  const listed = () => taskWhere("layer = 0 AND NOT asleep");
+      ? among(`SELECT id FROM task t WHERE ${condition} ORDER BY createdAt, id LIMIT 6`)
+      : among(`SELECT id FROM task t WHERE ${condition} ORDER BY createdAt DESC, id LIMIT 60`);
+  const open = () => taskWhere(IS_OPEN.sql);
+  const listed = () => taskWhere(`${IS_TOP.sql} AND NOT asleep`);
+  const repeating = () => taskWhere(`${IS_OPEN.sql} AND repeat IS NOT NULL`);
   const several = () => [...new Set(Array.from({ length: 2 + random.below(4) }, open))];
   const keyword = () => among("SELECT id FROM keyword WHERE deletedAt IS NULL ORDER BY id");
   const view = () => among("SELECT id FROM savedView WHERE deletedAt IS NULL ORDER BY id LIMIT 4");
@@ -63,7 +65,7 @@ export function editsFor({ workspace, connection, clock }: Device, random: Rando
     due: [5, () => editTask(workspace, open(), { dueAt: due() })],
     snooze: [3, () => snoozeTasks(workspace, [open()], random.chance(0.7) ? soon() : null)],
     complete: [4, () => completeTasks(workspace, [open()], random.pick(["complete", "keep"] as const))],
-    reopen: [3, () => reopenTask(workspace, taskWhere("layer = 2"))],
+    reopen: [3, () => reopenTask(workspace, taskWhere(IS_DONE.sql))],
     delete: [3, () => deleteTasks(workspace, [open()])],
     restore: [2, () => restoreTask(workspace, taskWhere("deletedAt IS NOT NULL"))],
     move: [6, () => moveTask(workspace, { id: listed(), passedId: listed(), direction: direction() })],
@@ -71,8 +73,8 @@ export function editsFor({ workspace, connection, clock }: Device, random: Rando
     nudge: [1, () => nudgeTask(workspace, { id: listed(), direction: direction() })],
     resetBias: [1, () => resetBias(workspace, open())],
     repeat: [3, () => setRepeat(workspace, open(), random.chance(0.8) ? repeat() : null)],
-    completeRepeat: [2, () => completeTasks(workspace, [taskWhere("layer < 2 AND repeat IS NOT NULL")])],
-    skip: [1, () => skipOccurrence(workspace, taskWhere("layer < 2 AND repeat IS NOT NULL"))],
+    completeRepeat: [2, () => completeTasks(workspace, [repeating()])],
+    skip: [1, () => skipOccurrence(workspace, repeating())],
     bulkComplete: [0.3, () => completeTasks(workspace, several())],
     bulkSnooze: [0.5, () => snoozeTasks(workspace, several(), soon())],
     bulkDelete: [0.3, () => deleteTasks(workspace, several())],

@@ -2,14 +2,13 @@ import { AsyncLocalStorage } from "node:async_hooks";
 import { join } from "node:path";
 
 import type { Transaction } from "@/core/db/write/transaction";
-import { type Records, type Table, TABLES } from "@/core/domain/records/records";
-import { Refusal } from "@/core/domain/refusal";
+import type { Records, Table } from "@/core/domain/records/records";
 import { recordsOf } from "@test/support/contents";
-import { memorySecrets, openSyncDevice, type SyncDevice, type Wire } from "@test/support/sync-device";
+import { memorySecrets, type SyncDevice, type Wire } from "@test/support/sync-device";
 import type { SyncServer } from "@test/support/sync-server";
 
 import { Random } from "../../bench/workspaces/random";
-import { editsFor } from "./edits";
+import type { App } from "../versions";
 import { type Contents, keyOf, type Ledger } from "./ledger";
 
 /** What the participants of one account share. */
@@ -20,9 +19,13 @@ export interface Scene {
   now: number;
   /** Whether requests fail at random, and whether gateway timeouts, which split batches, are among the failures. */
   weather: "fair" | "stormy" | "slow";
+  /** The latest version that any device runs. */
+  newest: App;
   newMark(): string;
   count(what: string): void;
 }
+
+const isRefusal = (error: unknown) => (error as Error).name === "Refusal";
 
 const inPerson = new AsyncLocalStorage<true>();
 
@@ -42,6 +45,7 @@ export class Participant {
     readonly name: string,
     private readonly scene: Scene,
     seed: number,
+    public app: App,
   ) {
     this.random = new Random(seed);
     this.luck = new Random(~seed);
@@ -54,7 +58,7 @@ export class Participant {
     this.statementsToLive = Infinity;
     const file = join(server.folder, `${email}-${this.name}.db`);
     const name = `${this.name}${++this.launches}-`;
-    this.device = await openSyncDevice(server, { file, name, now: now + this.skewMs, secrets: this.secrets });
+    this.device = await this.app.openSyncDevice(server, { file, name, now: now + this.skewMs, secrets: this.secrets });
     this.device.connection.sqlite.exec("PRAGMA synchronous = OFF; PRAGMA journal_mode = MEMORY");
     this.device.net.wire = this.wire;
     this.watchWrites();
@@ -67,12 +71,12 @@ export class Participant {
 
   /** Tries edits until one writes something. */
   async edit(): Promise<void> {
-    const edits = Object.entries(editsFor(this.device, this.random, this.scene.newMark));
+    const edits = Object.entries(this.app.editsFor(this.device, this.random, this.scene.newMark));
     const pick = this.random.weighted(edits.map(([, [weight]]) => weight));
     for (;;) {
       const [kind, [, edit]] = edits[pick()]!;
       const result = await inPerson.run(true, edit as () => Promise<{ entry?: unknown } | null>).catch((error) => {
-        if (error instanceof Refusal) return null;
+        if (isRefusal(error)) return null;
         throw error;
       });
       if (result === null || result.entry === null) continue;
@@ -90,7 +94,7 @@ export class Participant {
 
   async signIn(): Promise<void> {
     await this.device.signIn(this.scene.email).catch((error) => {
-      if (!(error instanceof Refusal)) throw error;
+      if (!isRefusal(error)) throw error;
     });
     await this.device.client.answerMerge("merge");
   }
@@ -105,10 +109,17 @@ export class Participant {
 
   async contents(): Promise<Contents> {
     const contents: Contents = new Map();
-    for (const table of TABLES) {
-      for (const record of await recordsOf(this.device, table)) contents.set(keyOf(table, record.id), record);
+    for (const table of this.app.TABLES) {
+      for (const record of await recordsOf(this.device, table))
+        contents.set(keyOf(table, record.id), this.inNewestForm(table, record));
     }
     return contents;
+  }
+
+  /** So that records compare alike whichever of their fields this version knows. */
+  private inNewestForm<T extends Table>(table: T, record: Records[T]): Records[T] {
+    const { DEFAULTS, withExtraAdopted } = this.scene.newest;
+    return withExtraAdopted(table, { ...DEFAULTS[table], ...record });
   }
 
   private readonly wire: Wire = async (request, pass) => {
@@ -147,9 +158,10 @@ export class Participant {
           table,
           records.map(({ id }) => id),
         );
-        const before = new Map(stored.map((record) => [record.id, record]));
+        const before = new Map(stored.map((record) => [record.id, this.inNewestForm(table, record)]));
         tx.afterCommit.push(() => {
-          for (const after of records) this.scene.ledger.wrote(this.name, tx.now, table, before.get(after.id), after);
+          for (const after of records)
+            this.scene.ledger.wrote(this.name, tx.now, table, before.get(after.id), this.inNewestForm(table, after));
         });
       };
       tx.put = (table, records) => note(table, records).then(() => put(table, records));

@@ -2,6 +2,7 @@
 import type * as merge from "@/core/domain/merge/merge";
 import { SyncServer } from "@test/support/sync-server";
 
+import { firstReleaseApp, nextApp, nextServer } from "../versions";
 import { type Episode, World } from "./world";
 
 const EPISODES: Episode[] = [
@@ -52,6 +53,32 @@ test(
       );
     for (const met of ["crashes", "dropped responses", "recoveries", "text copies"])
       expect(tally.get(met)).toBeGreaterThan(0);
+  },
+  300_000 + EDITS * 100,
+);
+
+test(
+  "devices and the server upgrade amid edits, beside a device that never does",
+  async () => {
+    const checkout = process.env.SIM_FIRST_RELEASE;
+    const [older, newer] = [checkout ? await firstReleaseApp(checkout) : undefined, await nextApp()];
+    const tally = new Map<string, number>();
+    for (let seed = SEED; (tally.get("edits") ?? 0) < EDITS / 4; seed++) {
+      const upgrading = await SyncServer.start({ root: checkout && `${checkout}/server` });
+      try {
+        const world = new World(upgrading, emptyCopy, seed, tally, older);
+        await world.begin();
+        await world.upgrade(newer, nextServer(upgrading.folder), 400);
+        await world.play("pastThePurge", 80);
+        await world.end();
+      } catch (error) {
+        (error as Error).message += `\nRepeat it with SIM_SEED=${seed}`;
+        throw error;
+      } finally {
+        await upgrading.stop();
+      }
+    }
+    for (const met of ["edit: estimate", "edit: comment"]) expect(tally.get(met)).toBeGreaterThan(0);
   },
   300_000 + EDITS * 100,
 );

@@ -1,12 +1,13 @@
 import { DAY_MS } from "@/core/domain/dates/due";
 import type { Synced, TextCopy } from "@/core/domain/records/records";
-import { purge } from "@/core/workspace/upkeep";
 import { expectCachesRight } from "@test/support/cache-check";
 import { newEmail } from "@test/support/sync-device";
 import type { SyncServer } from "@test/support/sync-server";
 import { NOW } from "@test/support/workspace";
 
 import { Random } from "../../bench/workspaces/random";
+import type { App } from "../versions";
+import * as present from "../versions/app";
 import { type Contents, Ledger, Violation } from "./ledger";
 import { Participant, type Scene } from "./participant";
 
@@ -20,6 +21,7 @@ export class World implements Scene {
   readonly email = newEmail();
   readonly ledger = new Ledger();
   now = NOW;
+  newest: App = present;
   weather: Scene["weather"] = "fair";
   private readonly random: Random;
   private readonly people: Participant[];
@@ -32,9 +34,10 @@ export class World implements Scene {
     private readonly emptyCopy: string,
     seed: number,
     private readonly tally: Map<string, number>,
+    firstApp: App = present,
   ) {
     this.random = new Random(seed);
-    this.people = ["a", "b", "c"].map((name) => new Participant(name, this, this.random.below(2 ** 31)));
+    this.people = ["a", "b", "c"].map((name) => new Participant(name, this, this.random.below(2 ** 31), firstApp));
   }
 
   readonly newMark = () => `~${++this.marks}~`;
@@ -72,9 +75,22 @@ export class World implements Scene {
     this.settled = contents;
   }
 
+  /** Amid edits one device upgrades, and then the server and a second device in either order. The third never does. */
+  async upgrade(app: App, serverRoot: string, edits: number): Promise<void> {
+    const [first, second] = this.people as [Participant, Participant];
+    const install = (person: Participant) => () => ((person.app = app), person.launch());
+    const later = [install(second), () => this.server.upgradeTo(serverRoot)];
+    [this.newest, this.weather] = [app, "stormy"];
+    for (const step of [install(first), ...(this.random.chance(0.5) ? later : later.reverse())]) {
+      await this.bustle(this.people, edits / 4);
+      await step();
+    }
+    await this.play("ordinary", edits / 4);
+  }
+
   /** A new device must get the same workspace, and every device must rank it alike. */
   async end(): Promise<void> {
-    const newcomer = new Participant("d", this, 0);
+    const newcomer = new Participant("d", this, 0, this.newest);
     await newcomer.launch();
     await newcomer.signIn();
     const everyone = [...this.people, newcomer];
@@ -82,9 +98,11 @@ export class World implements Scene {
     const contents = await this.settle(everyone);
     for (const key of contents.keys()) if (key.startsWith("textCopy ")) this.count("text copies");
     const ranked = await newcomer.device.rows();
-    for (const { device } of everyone) {
-      await expectCachesRight(device);
-      expect(await device.rows()).toEqual(ranked);
+    for (const { device, app } of everyone) {
+      if (app === this.newest) {
+        await expectCachesRight(device);
+        expect(await device.rows()).toEqual(ranked);
+      }
       await device.workspace.database.close();
     }
   }
@@ -169,7 +187,7 @@ export class World implements Scene {
     this.now += days * DAY_MS;
     for (const person of this.people) {
       await person.catchUp();
-      await purge(person.device.workspace);
+      await person.app.purge(person.device.workspace);
     }
   }
 
@@ -194,8 +212,10 @@ export class World implements Scene {
     }
     const [first, ...others] = await Promise.all(people.map((person) => person.contents()));
     const shown = (record?: Synced) => JSON.stringify(record && !this.isExpiring(record) ? record : null);
-    for (const other of others) {
+    for (const [index, other] of others.entries()) {
+      const tables: string[] = people[index + 1]!.app.TABLES;
       for (const key of new Set([...first!.keys(), ...other.keys()])) {
+        if (!tables.includes(key.split(" ")[0]!)) continue;
         const [ours, theirs] = [first!.get(key), other.get(key)];
         if (shown(ours) !== shown(theirs) || ours?.pending)
           throw new Violation(1, `${key} is ${shown(ours)} and ${shown(theirs)}`);

@@ -1,12 +1,7 @@
-import { Entitlements } from "@/core/billing/entitlements";
-import { localBilling } from "@/core/billing/local-billing";
-import type { Workspace } from "@/core/workspace/workspace";
+import type { Entitlements } from "@/core/billing/entitlements";
 
 type Holder = { entitlements: Entitlements };
 const agree = async () => true;
-
-/** For a device from `openDevice`. The app's services have theirs already. */
-export const openEntitlements = (workspace: Workspace) => Entitlements.open(workspace, localBilling(workspace));
 
 /** Buys a plan as the Paywall does: `renderApp("/", { seed: (_, services) => buyPro(services) })`. */
 export const buyPro = ({ entitlements }: Holder, productId = "pro_monthly") => entitlements.purchase(productId, agree);

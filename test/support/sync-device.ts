@@ -1,15 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { createHttp } from "@/core/account/http";
 import { SIGNED_IN } from "@/core/account/state";
 import type { Secrets } from "@/core/ports/secrets";
-import { SyncClient } from "@/core/sync/client";
 import { backlogQuery } from "@/core/sync/queries";
 import { summarizeSync } from "@/core/sync/summary";
-import { StatusStore } from "@/core/sync/status";
-import type { Workspace } from "@/core/workspace/workspace";
 
-import { buyProSync, openEntitlements } from "./pro";
+import { buyProSync } from "./pro";
 import type { SyncServer } from "./sync-server";
 import { openDevice } from "./workspace";
 
@@ -30,32 +26,39 @@ interface StackOptions {
   secrets?: Secrets;
 }
 
-/** The account and sync services as the app builds them, less the scheduler. */
-export async function syncStackOn(workspace: Workspace, server: SyncServer, options: StackOptions = {}) {
+/** A device that can reach the server, and syncs only when told to. */
+export async function openSyncDevice(
+  server: SyncServer,
+  options: Parameters<typeof openDevice>[0] & StackOptions = {},
+) {
   const { secrets = memorySecrets() } = options;
   const net = { wire: OPEN };
-  const status = new StatusStore();
   const faults: unknown[] = [];
-  const entitlements = await openEntitlements(workspace);
-  const client = new SyncClient({
-    workspace,
-    entitlements,
-    status,
-    secrets,
-    http: createHttp((request, init) => net.wire(request as Request, (passed) => fetch(passed, init))),
-    defaultAddress: async () => server.url,
-    onFault: (error) => faults.push(error),
+  const device = await openDevice({
+    ...options,
+    ports: {
+      loadSyncPorts: async () => ({
+        fetch: (request, init) => net.wire(request as Request, (passed) => fetch(passed, init)),
+        network: { onReturn: () => () => undefined },
+        secrets,
+        defaultServer: async () => server.url,
+      }),
+      reportError: (error) => faults.push(error),
+      ...options.ports,
+    },
   });
+  const { workspace, entitlements, sync } = device.updraft;
+  const [client, status] = [await sync.client(), sync.status];
   const who = () => workspace.read((db) => db.local(SIGNED_IN));
 
   return {
+    ...device,
     net,
     status,
     client,
-    entitlements,
     secrets,
     who,
-    standing: async () => summarizeSync((await who())!, status.current, await workspace.read(backlogQuery.run)),
+    summary: async () => summarizeSync((await who())!, status.current, await workspace.read(backlogQuery.run)),
     /** One sync. Gives its outcome, and throws what the engine would have reported as a fault. */
     async sync() {
       const { outcome } = await client.sync();
@@ -70,14 +73,6 @@ export async function syncStackOn(workspace: Workspace, server: SyncServer, opti
     },
     signIn: (email: string) => client.signIn({ action: "login", email, password: PASSWORD }),
   };
-}
-
-export async function openSyncDevice(
-  server: SyncServer,
-  options: Parameters<typeof openDevice>[0] & StackOptions = {},
-) {
-  const device = await openDevice(options);
-  return { ...device, ...(await syncStackOn(device.workspace, server, options)) };
 }
 
 export type SyncDevice = Awaited<ReturnType<typeof openSyncDevice>>;

@@ -11,7 +11,6 @@ import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
 
-const BIN = join(__dirname, "../../server/bin");
 const QUICK = { PASSWORD_COST: "4", RATE_LIMIT_FACTOR: "100000", BILLING: "local", BACKUPS_KEPT: "0" };
 /** Whatever the shell has set, a test's server reaches nothing but its own folder and database. */
 const NOT_INHERITED = /^(HANAMI_ENV|DATABASE_URL|SECRET|PUBLIC_URL|APP_URL|SMTP_URL|MAIL_DIR|HOST|NEW_RELIC_.*)$/;
@@ -20,6 +19,8 @@ export interface ServerOptions {
   /** A PostgreSQL server, on which a scratch database is made. Two processes then share it. */
   postgres?: string;
   env?: Record<string, string>;
+  /** The folder of the server's code, if that is not the present one. */
+  root?: string;
 }
 
 /** The real sync server on loopback, with a folder and a database of its own. */
@@ -31,8 +32,10 @@ export class SyncServer {
   private readonly file = join(this.folder, "updraft.sqlite3");
   private readonly scratchName = `updraft_test_${randomBytes(6).toString("hex")}`;
   private copies = 0;
+  private root: string;
 
   private constructor(private readonly options: ServerOptions) {
+    this.root = options.root ?? join(__dirname, "../../server");
     const inherited = Object.entries(process.env).filter(([name]) => !NOT_INHERITED.test(name));
     this.env = { ...Object.fromEntries(inherited), ...QUICK, DATA_DIR: this.folder, ...options.env } as never;
   }
@@ -57,7 +60,7 @@ export class SyncServer {
   async launch(): Promise<void> {
     for (const url of this.urls) {
       const env = { APP_URL: this.url, ...this.env, PORT: new URL(url).port };
-      const child = spawn(join(BIN, "start"), { env, stdio: ["ignore", "ignore", "pipe"] });
+      const child = spawn(join(this.root, "bin/start"), { env, stdio: ["ignore", "ignore", "pipe"] });
       let errors = "";
       child.stderr.on("data", (text) => (errors += text));
       this.processes.push(child);
@@ -73,6 +76,13 @@ export class SyncServer {
     await Promise.all(running.map((child) => (child.kill("SIGKILL"), once(child, "exit"))));
   }
 
+  /** Restarts on the same data with the code in another folder. */
+  async upgradeTo(root: string): Promise<void> {
+    await this.halt();
+    this.root = root;
+    await this.launch();
+  }
+
   async stop(): Promise<void> {
     await this.halt();
     if (this.options.postgres) await this.onPostgres(`DROP DATABASE ${this.scratchName} WITH (FORCE)`);
@@ -80,7 +90,7 @@ export class SyncServer {
   }
 
   async operator(...words: string[]): Promise<void> {
-    await promisify(execFile)(join(BIN, "operator"), words, { env: this.env });
+    await promisify(execFile)(join(this.root, "bin/operator"), words, { env: this.env });
   }
 
   /** As if 30 days had passed since every delete. */
@@ -119,7 +129,7 @@ export class SyncServer {
   private async onPostgres(statement: string): Promise<void> {
     const script = "Sequel.connect(ARGV[0]) { _1.run(ARGV[1]) }";
     const words = ["ruby", "-rsequel", "-e", script, this.options.postgres!, statement];
-    await promisify(execFile)(join(BIN, "setup"), words, { env: this.env });
+    await promisify(execFile)(join(this.root, "bin/setup"), words, { env: this.env });
   }
 }
 

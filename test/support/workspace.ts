@@ -1,25 +1,35 @@
+import { openUpdraft, type Ports } from "@/core";
 import type { Filter } from "@/core/domain/records/records";
 import { addTask, type TaskInput } from "@/core/workspace/tasks/add-tasks";
 import type { Query } from "@/core/workspace/query";
 import { setPro } from "@/core/workspace/settings";
 import { rankedQuery } from "@/core/workspace/lists/task-queries";
 import { catchUp } from "@/core/workspace/upkeep";
-import { Workspace } from "@/core/workspace/workspace";
-import { openSqlite } from "@/platform/sqlite/node/sqlite";
+
+import { nodePorts } from "./ports";
 
 /** Wednesday, 10:00 in Berlin. */
 export const NOW = Date.parse("2027-03-10T10:00:00+01:00");
 
 /** A device of its own: real SQLite, a clock that the test sets, and ids that repeat from run to run. */
-export async function openDevice({ file = ":memory:", now = NOW, pro = false, name = "id", canBindMany = false } = {}) {
+export async function openDevice({
+  file = ":memory:",
+  now = NOW,
+  pro = false,
+  name = "id",
+  canBindMany = false,
+  ports = {} as Partial<Ports>,
+} = {}) {
   const clock = { now };
-  const connection = openSqlite(file, canBindMany);
+  const node = nodePorts(file, canBindMany);
+  const { connection } = node;
   let lastId = 0;
   const newId = () => `${name}${String(++lastId).padStart(6, "0")}`;
-  const workspace = await Workspace.open({ connection, now: () => clock.now, newId }).catch(async (error) => {
+  const updraft = await openUpdraft({ ...node, now: () => clock.now, newId, ...ports }).catch(async (error) => {
     await connection.close();
     throw error;
   });
+  const { workspace, entitlements } = updraft;
   if (pro) await setPro(workspace, true);
 
   const ask = <Result>(query: Query<Result>) => workspace.read(query.run);
@@ -27,7 +37,9 @@ export async function openDevice({ file = ":memory:", now = NOW, pro = false, na
     (await ask(rankedQuery(parentId, { offset: 0, limit: 100_000 }, filter))).rows;
 
   return {
+    updraft,
     workspace,
+    entitlements,
     clock,
     connection,
     ask,

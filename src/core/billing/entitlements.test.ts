@@ -1,5 +1,5 @@
 import { DAY_MS } from "@/core/domain/dates/due";
-import { buyPro, buyProSync, lapse, openEntitlements } from "@test/support/pro";
+import { buyPro, buyProSync, lapse } from "@test/support/pro";
 import { openDevice } from "@test/support/workspace";
 
 import type { Billing } from "./billing";
@@ -10,7 +10,7 @@ import { OFFERS } from "./offers";
 
 async function openShop() {
   const device = await openDevice();
-  const entitlements = await openEntitlements(device.workspace);
+  const { entitlements } = device;
   const commits: unknown[] = [];
   device.workspace.database.subscribe((topics) => commits.push([...topics]));
 

@@ -1,6 +1,7 @@
 import { createHttp } from "@/core/account/http";
 import type { Entitlements } from "@/core/billing/entitlements";
 import { SyncClient } from "./client";
+import type { Result } from "./engine";
 import { Scheduler } from "./scheduler";
 import type { StatusStore } from "./status";
 import type { Ports, SyncPorts } from "@/core/ports";
@@ -8,7 +9,7 @@ import type { Workspace } from "@/core/workspace/workspace";
 
 export interface RunningSync {
   client: SyncClient;
-  scheduler: Scheduler;
+  syncOnce(): Promise<Result>;
   stop(): Promise<void>;
 }
 
@@ -17,6 +18,7 @@ export function startSync(
   entitlements: Entitlements,
   status: StatusStore,
   ports: Ports & SyncPorts,
+  isScheduled: boolean,
 ): RunningSync {
   const { fetch, network, secrets, defaultServer, lifecycle, reportError } = ports;
   const client = new SyncClient({
@@ -28,16 +30,14 @@ export function startSync(
     defaultAddress: defaultServer,
     onFault: (error) => reportError(error, "sync"),
   });
-  const scheduler = new Scheduler({
-    sync: async () => (status.current.isPaused ? { outcome: "off" } : client.sync()),
-    database: workspace.database,
-    network,
-    lifecycle,
-  });
+  const sync = async (): Promise<Result> => (status.current.isPaused ? { outcome: "off" } : client.sync());
+  if (!isScheduled) return { client, syncOnce: sync, stop: () => client.interrupt() };
+
+  const scheduler = new Scheduler({ sync, database: workspace.database, network, lifecycle });
   const stopListening = entitlements.onSyncPurchase(() => scheduler.soon());
   return {
     client,
-    scheduler,
+    syncOnce: () => scheduler.now(),
     stop() {
       stopListening();
       scheduler.stop();

@@ -17,6 +17,7 @@ export class SyncService {
   readonly status = new StatusStore();
   private running: Promise<RunningSync> | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
+  private isScheduled = false;
   private isStopped = false;
 
   constructor(
@@ -25,7 +26,9 @@ export class SyncService {
     private readonly ports: Ports,
   ) {}
 
+  /** From now on sync runs by itself. Call it before anything else here. */
   startSchedule(): void {
+    this.isScheduled = true;
     this.timer = setTimeout(() => this.startIfSignedIn(), START_MS);
   }
 
@@ -35,7 +38,7 @@ export class SyncService {
 
   /** One whole sync, as for a background task. With no account it loads nothing. */
   async syncOnce(): Promise<Result> {
-    return (await this.isSignedIn()) ? (await this.load()).scheduler.now() : { outcome: "off" };
+    return (await this.isSignedIn()) ? (await this.load()).syncOnce() : { outcome: "off" };
   }
 
   /** What the button does: it also ends a pause, and retries records that the server refused. */
@@ -72,7 +75,7 @@ export class SyncService {
     if (this.isStopped) return Promise.reject(new Error("The app is closing"));
     this.running ??= Promise.all([import("./start-sync"), this.ports.loadSyncPorts()]).then(
       ([{ startSync }, syncPorts]) =>
-        startSync(this.workspace, this.entitlements, this.status, { ...this.ports, ...syncPorts }),
+        startSync(this.workspace, this.entitlements, this.status, { ...this.ports, ...syncPorts }, this.isScheduled),
       (error: unknown) => {
         this.running = undefined;
         throw error;

@@ -175,7 +175,7 @@ describe("faults reported against other apps", () => {
     await a.sync();
     await server.putBack(emptyCopy);
     expect(await a.sync()).toBe("off");
-    expect(await a.standing()).toMatchObject({ kind: "stopped", brief: "Signed out" });
+    expect(await a.summary()).toMatchObject({ kind: "stopped", brief: "Signed out" });
     await a.signUp(email);
     await a.client.answerMerge("merge");
     await b.signIn(email);
@@ -285,13 +285,13 @@ describe("other clients", () => {
     a.connection.sqlite.prepare("UPDATE task SET dueAt = 'soon' WHERE id = ?").run(id);
     await syncAll(a, b);
     expect(await b.texts()).toEqual(["Sound"]);
-    expect(await a.standing()).toMatchObject({
+    expect(await a.summary()).toMatchObject({
       kind: "stopped",
       refused: [{ label: "Damaged", reason: expect.stringContaining("dueAt") }],
     });
     await editTask(a.workspace, id, { dueAt: null });
     await syncAll(a, b);
-    expect([await b.texts(), (await a.standing()).kind]).toEqual([["Sound", "Damaged"], "level"]);
+    expect([await b.texts(), (await a.summary()).kind]).toEqual([["Sound", "Damaged"], "level"]);
   });
 });
 
@@ -301,7 +301,7 @@ describe("a bad network", () => {
     await editTask(a.workspace, id, { text: "First" });
     a.net.wire = loseAnswers;
     expect(await a.sync()).toBe("failed");
-    expect(await a.standing()).toMatchObject({ kind: "waiting", brief: "1 change waiting" });
+    expect(await a.summary()).toMatchObject({ kind: "waiting", brief: "1 change waiting" });
     await editTask(a.workspace, id, { text: "Second" });
     a.net.wire = OPEN;
     await syncAll(a, b);
@@ -317,7 +317,7 @@ describe("a bad network", () => {
     await a.add("Waiting");
     a.net.wire = async () => answer();
     expect(await a.sync()).toBe("failed");
-    expect(await a.standing()).toMatchObject({ kind: "waiting", changes: 1 });
+    expect(await a.summary()).toMatchObject({ kind: "waiting", changes: 1 });
   });
 
   test("edits during a long push all arrive, whether their batch is on its way or being prepared", async () => {
@@ -350,7 +350,7 @@ describe("a bad network", () => {
     const full = () => Response.json({ error: "This account is full.", code: "storage_limit" }, { status: 403 });
     a.net.wire = async (request, pass) => (isPush(request) ? full() : pass(request));
     expect(await a.sync()).toBe("failed");
-    expect(await a.standing()).toMatchObject({ kind: "stopped", message: "This account is full.", changes: 1 });
+    expect(await a.summary()).toMatchObject({ kind: "stopped", message: "This account is full.", changes: 1 });
     expect(await a.texts()).toContain("News");
   });
 
@@ -476,7 +476,7 @@ describe("the account", () => {
     await lapse(a);
     await b.add("Waiting");
     expect([await a.sync(), await b.sync()]).toEqual(["waiting", "waiting"]);
-    expect([b.entitlements.current.pro, (await b.standing()).brief]).toEqual([false, "Sync is off"]);
+    expect([b.entitlements.current.pro, (await b.summary()).brief]).toEqual([false, "Sync is off"]);
     await buyProSync(b);
     await syncAll(b, a);
     expect(await a.texts()).toEqual(["Waiting"]);

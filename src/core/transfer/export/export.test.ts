@@ -10,7 +10,7 @@ import { setElevation } from "@/core/workspace/keywords/elevation";
 import { localValueQuery } from "@/core/workspace/query";
 import { changeSettings } from "@/core/workspace/settings";
 import { csvRows, exported, memoryFiles } from "@test/support/files";
-import { buyPro, openEntitlements } from "@test/support/pro";
+import { buyPro } from "@test/support/pro";
 import { type Device, NOW, openDevice } from "@test/support/workspace";
 
 import { exportWorkspace, LAST_EXPORT } from "./export-workspace";
@@ -106,7 +106,7 @@ test("an empty workspace exports, named by the local date, and the CSV opens wit
 
 test("neither sync's bookkeeping, the device's own values nor a withdrawn event is exported", async () => {
   const device = await openDevice();
-  await buyPro({ entitlements: await openEntitlements(device.workspace) });
+  await buyPro(device);
   await device.workspace.undo((await addTask(device.workspace, { text: "Oops" })).entry!);
   const { text } = await exported(device.workspace, "json");
   expect(text).not.toMatch(/stamps|pending|"rev"|"base"|pro_monthly/);
