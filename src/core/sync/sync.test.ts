@@ -320,7 +320,7 @@ describe("a bad network", () => {
     expect(await a.summary()).toMatchObject({ kind: "waiting", changes: 1 });
   });
 
-  test("edits during a long push all arrive, whether their batch is on its way or being prepared", async () => {
+  test("edits during a long push all arrive, whether their batch is on its way or still to come", async () => {
     const { a, b } = await openPair(server);
     const ids = [...(await addOutline(a.workspace, lines(900), null, "")).ids];
     ids.push(...(await addOutline(a.workspace, lines(900, "Later"), null, "")).ids);

@@ -49,7 +49,8 @@ export function fromWire<T extends Table>(table: T, row: JsonObject, rev: string
     const given = row[name] ?? null;
     const usable = given === null ? undefined : readValue(field, given);
     record[name] = usable ?? (field.default === undefined ? given : field.default);
-    if (given !== null && !sameValue(record[name], given)) unknown.push([name, given]);
+    const isUnderstood = field.type === "object" ? sameValue(usable, given) : usable !== undefined;
+    if (given !== null && !isUnderstood) unknown.push([name, given]);
   });
   for (const name in row) if (!FIELDS[table].has(name) && !ENVELOPE.has(name)) unknown.push([name, row[name]]);
   record.extra = unknown.length === 0 ? null : Object.fromEntries(unknown);
