@@ -78,20 +78,36 @@ test.describe("error reports", { tag: "@desktop" }, () => {
     expect(device.errors.splice(0)).toHaveLength(2);
   });
 
-  test("a report that cannot be delivered is dropped without a word", async ({ page, device }) => {
+  test("a report that cannot be delivered is dropped without a word, and a later one arrives", async ({
+    page,
+    device,
+  }) => {
     await watchHosts(device);
     const collector = await startCollector();
-    await page.route(`${collector.url}/**`, (route) => route.abort("connectionrefused"));
+    let isCollectorDown = true;
+    await page.route(`${collector.url}/**`, (route) =>
+      isCollectorDown ? route.abort("connectionrefused") : route.continue(),
+    );
+    await page.route("/browser-agent.js", (route) => route.abort(), { times: 1 });
     await configureKey(page, collector.url);
     await page.goto("/");
     await addTasks(page, "Before");
-    const failed = page.waitForEvent("requestfailed", (request) => request.url().startsWith(collector.url));
-    await page.evaluate(() => reportError(new RangeError("Test")));
-    await failed;
-    await addTasks(page, "After");
+    // First the agent's file fails to load. Then the agent gives up, with a last call to /jserrors.
+    for (const path of ["/browser-agent.js", "/jserrors/"]) {
+      const failed = page.waitForEvent("requestfailed", {
+        predicate: (request) => request.url().includes(path),
+        timeout: 20_000,
+      });
+      await page.evaluate(() => reportError(new RangeError("Test")));
+      await failed;
+      await addTasks(page, `Without ${path}`);
+    }
+    isCollectorDown = false;
+    await page.evaluate(() => reportError(new URIError("Test")));
+    await expect.poll(() => collector.requests.join(), { timeout: 20_000 }).toContain('"exceptionClass":"URIError"');
     await collector.stop();
 
     await expect(page.getByRole("alert")).toBeHidden();
-    expect(device.errors.splice(0)).toHaveLength(1);
+    expect(device.errors.splice(0)).toHaveLength(3);
   });
 });

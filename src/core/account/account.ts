@@ -30,13 +30,18 @@ const Usage = v.object({ tasks: v.number(), rows: v.number() });
 /** The account that has been told of this device's purchase of Pro+Sync, and must be told when it ends. */
 const TOLD_OF_PURCHASE: LocalValue<string | null> = { key: "purchaseReportedTo", initial: null };
 
+/** Tells this device's purchase from those of the account's other devices. It outlasts signing out. */
+const DEVICE_ID: LocalValue<string | null> = { key: "purchaseDeviceId", initial: null };
+
+/** The server answers only once the mail server has, and some pause for many seconds on purpose. */
+const MAIL_TIMEOUT_MS = 45_000;
+
 /** Puts a failed request in words for the person. */
 export async function asking<Answer>(unreachable: string, request: () => Promise<Answer>): Promise<Answer> {
   try {
     return await request();
   } catch (error) {
-    if (error instanceof Unreachable || (error instanceof Rejection && error.status >= 500))
-      throw new Refusal(unreachable);
+    if (error instanceof Unreachable) throw new Refusal(unreachable);
     if (error instanceof Rejection) throw new Refusal(error.message, error.problem.field ?? undefined);
     throw error instanceof SessionEnded ? new Refusal(error.message) : error;
   }
@@ -74,6 +79,7 @@ export class Account {
       method: "post",
       path: `/auth/${request}`,
       json: { email: checkedEmail(email) },
+      timeoutMs: MAIL_TIMEOUT_MS,
       answer: Message,
     } as const;
     await asking(CANT_SIGN_IN, async () => this.parts.http(await this.neededAddress(), call));
@@ -128,7 +134,10 @@ export class Account {
   async delete(): Promise<void> {
     const call = { method: "post", path: "/auth/close-account", json: {}, answer: Message } as const;
     await asking("The server cannot be reached, so the account may not have been deleted. Try again.", () =>
-      this.call(call),
+      this.call(call).catch((error: unknown) => {
+        // Another device, or an attempt whose answer was lost, may have deleted it already.
+        if (!(error instanceof SessionEnded && error.accountDeleted)) throw error;
+      }),
     );
     await this.forget();
   }
@@ -152,12 +161,10 @@ export class Account {
     const proSync = entitlements.boughtSync;
     const wasTold = (await workspace.read((db) => db.local(TOLD_OF_PURCHASE))) === ownerOf(who);
     if (proSync === wasTold && !again) return who;
+    const json = { proSync, deviceId: await this.deviceId() };
     let details: { proSync: boolean } = who;
     try {
-      details = await this.call(
-        { method: "put", path: "/account/entitlement", json: { proSync }, signal, answer: Details },
-        who,
-      );
+      details = await this.call({ method: "put", path: "/account/entitlement", json, signal, answer: Details }, who);
     } catch (error) {
       if (again || !isRejection(error, "billing_not_local")) throw error;
     }
@@ -178,9 +185,21 @@ export class Account {
     try {
       return await this.session.call(who, call);
     } catch (error) {
-      if (error instanceof SessionEnded) await this.update(who, { expired: true });
+      if (error instanceof SessionEnded) {
+        await this.update(who, { expired: true, deleted: error.accountDeleted });
+        if (error.accountDeleted) await this.heard(who, false);
+      }
       throw error;
     }
+  }
+
+  private deviceId(): Promise<string> {
+    const { workspace } = this.parts;
+    return workspace.database.write(async (tx) => {
+      const id = (await tx.local(DEVICE_ID)) ?? workspace.newId();
+      await tx.setLocal(DEVICE_ID, id);
+      return id;
+    });
   }
 
   private update(who: SignedIn, changes: Partial<SignedIn>): Promise<void> {

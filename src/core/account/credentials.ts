@@ -1,7 +1,9 @@
 import { Refusal } from "@/core/domain/refusal";
 import { characterCount } from "@/core/domain/records/task-input";
+import { withCommas } from "@/core/domain/text/wording";
 
 export const MIN_PASSWORD = 8;
+const MAX_PASSWORD = 1000;
 
 /** What a mailed link asks the app to do. */
 export const LINK_ACTIONS = ["verify-account", "email-auth", "reset-password"] as const;
@@ -24,6 +26,8 @@ export function checkedEmail(typed: string): string {
 
 export function checkedCredentials(credentials: Credentials): Credentials {
   if (credentials.action === "email-auth") return credentials;
+  if (characterCount(credentials.password) > MAX_PASSWORD)
+    throw new Refusal(`A password has at most ${withCommas(MAX_PASSWORD)} characters.`, "password");
   if (credentials.action === "login") {
     const email = checkedEmail(credentials.email);
     if (credentials.password === "") throw new Refusal("Enter your password.", "password");

@@ -12,6 +12,7 @@ export interface Call<Answer> {
   gzipped?: Uint8Array<ArrayBuffer>;
   headers?: Record<string, string>;
   signal?: AbortSignal;
+  timeoutMs?: number;
   answer: v.GenericSchema<unknown, Answer>;
 }
 
@@ -22,6 +23,7 @@ const Problem = v.object({
   index: v.optional(v.number()),
   schema: v.optional(v.string()),
   retryAfter: v.optional(v.number()),
+  accountDeleted: v.optional(v.boolean()),
 });
 
 /** The server understood the request and said no. The message is the server's, and is written for people. */
@@ -54,12 +56,12 @@ export type Http = <Answer>(address: string, call: Call<Answer>) => Promise<Answ
 /** Too slow or too large, as a proxy or the server says it. */
 const TOO_MUCH = [408, 413, 504];
 
-export function createHttp(fetch: typeof globalThis.fetch, timeoutMs = TIMEOUT_MS): Http {
-  return async (address, { method = "get", path, query, json, gzipped, headers, signal, answer }) => {
+export function createHttp(fetch: typeof globalThis.fetch, usualTimeoutMs = TIMEOUT_MS): Http {
+  return async (address, { method = "get", path, query, json, gzipped, headers, signal, timeoutMs, answer }) => {
     // ky's own timeout ends at the headers, and its signal handling needs more than React Native has.
     const deadline = new AbortController();
     const abort = (): void => deadline.abort();
-    const timer = setTimeout(abort, timeoutMs);
+    const timer = setTimeout(abort, timeoutMs ?? usualTimeoutMs);
     signal?.addEventListener("abort", abort);
     if (signal?.aborted) abort();
     let status = 0;

@@ -16,12 +16,14 @@ const SECRET = "updraft.session";
 export class SessionEnded extends Error {
   override readonly name = "SessionEnded";
 
-  constructor() {
-    super("You have been signed out. Sign in again to keep syncing.");
+  constructor(readonly accountDeleted = false) {
+    super(
+      accountDeleted ? "This account no longer exists." : "You have been signed out. Sign in again to keep syncing.",
+    );
   }
 }
 
-const isUnauthorized = (error: unknown): boolean => error instanceof Rejection && error.status === 401;
+const isUnauthorized = (error: unknown): error is Rejection => error instanceof Rejection && error.status === 401;
 
 /** Keeps the tokens, and sends them to nobody but the server that issued them. */
 export class Session {
@@ -60,7 +62,7 @@ export class Session {
       this.refreshing ??= this.refresh(who, call.signal).finally(() => (this.refreshing = undefined));
       return await send(await this.refreshing);
     } catch (error) {
-      throw isUnauthorized(error) ? new SessionEnded() : error;
+      throw isUnauthorized(error) ? new SessionEnded(error.problem.accountDeleted) : error;
     }
   }
 

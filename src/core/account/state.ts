@@ -10,6 +10,8 @@ export interface SignedIn {
   approved: boolean;
   /** The server no longer accepts this device's session. */
   expired: boolean;
+  /** The session has expired because the account is gone, so signing in again cannot help. */
+  deleted?: boolean;
 }
 
 export const SIGNED_IN: LocalValue<SignedIn | null> = { key: "account", initial: null };

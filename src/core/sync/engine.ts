@@ -140,8 +140,7 @@ export class Engine {
 
   private troubleOf(error: unknown): Trouble {
     const isPassing = error instanceof Rejection && (error.status >= 500 || error.status === 429);
-    if (isPassing || error instanceof Unreachable)
-      return { kind: "unreachable", message: "The server cannot be reached." };
+    if (isPassing || error instanceof Unreachable) return { kind: "unreachable", message: error.message };
     if (error instanceof Rejection || error instanceof StorageError) return { kind: "stopped", message: error.message };
     this.parts.onFault(error);
     return { kind: "stopped", message: "Sync ran into a fault. Your tasks are safe on this device." };

@@ -18,6 +18,7 @@ export interface SyncSummary extends Backlog {
 export function summarizeSync(who: SignedIn, status: Omit<SyncStatus, "syncedAt">, backlog: Backlog): SyncSummary {
   const { progress, trouble, isPaused } = status;
   const stopped = (brief: string, message: string): SyncSummary => ({ ...backlog, kind: "stopped", brief, message });
+  if (who.deleted) return stopped("Account deleted", "This account no longer exists. Your tasks stay on this device.");
   if (who.expired) return stopped("Signed out", "You have been signed out. Sign in again to keep syncing.");
   if (!who.approved) return stopped("Finish signing in", "Choose what to do with the tasks on this device.");
   if (!who.proSync) return stopped("Sync is off", "This account has no Pro+Sync. Your tasks stay on this device.");

@@ -89,3 +89,17 @@ test("the merge prompt counts both sides, and offline edits are counted until th
   await phone.tap("Sign out");
   expect(phone.device.keychain.size).toBe(0);
 });
+
+test("a phone whose account was deleted elsewhere says so, and carries on without it", async () => {
+  const { a, email } = await openPair(server);
+  const phone = await launch("/account");
+  await signIn(phone, email, PASSWORD);
+  await phone.find("Up to date");
+  await a.client.deleteAccount();
+
+  await phone.relaunch();
+  await phone.tap("Account deleted");
+  await phone.find(/has been deleted, so sync has stopped/);
+  await phone.tap("Carry on without an account");
+  expect(phone.device.keychain.size).toBe(0);
+});

@@ -15,6 +15,14 @@ const MAIL_PURPOSES: Record<MailRequest, string> = {
   "reset-password-request": "to choose a new password",
 };
 
+function introduction(expired: SignedIn | null): string {
+  if (expired?.deleted)
+    return `The account ${expired.email} has been deleted, so sync has stopped. Your tasks are safe here. Carry on without an account, or create a new one.`;
+  return expired
+    ? "You have been signed out, so sync has stopped. Your tasks are safe here. Sign in again to carry on."
+    : "With Pro+Sync, an account keeps your tasks the same on all your devices. Everything else works without one.";
+}
+
 /** `expired` is the account whose session the server no longer accepts, if any. */
 export function SignInForm({ expired }: { expired: SignedIn | null }) {
   const styles = useStyles();
@@ -54,11 +62,7 @@ export function SignInForm({ expired }: { expired: SignedIn | null }) {
 
   return (
     <>
-      <Text color="dim">
-        {expired
-          ? "You have been signed out, so sync has stopped. Your tasks are safe here. Sign in again to carry on."
-          : "With Pro+Sync, an account keeps your tasks the same on all your devices. Everything else works without one."}
-      </Text>
+      <Text color="dim">{introduction(expired)}</Text>
       <TextField
         label="E-mail"
         inputMode="email"
@@ -96,7 +100,7 @@ export function SignInForm({ expired }: { expired: SignedIn | null }) {
       {expired && (
         <Button
           variant="quiet"
-          label="Stay signed out"
+          label={expired.deleted ? "Carry on without an account" : "Stay signed out"}
           onPress={() => void action.run("out", (client) => client.signOut())}
         />
       )}

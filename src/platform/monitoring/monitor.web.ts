@@ -5,15 +5,19 @@ import { scrubError } from "./scrub-error";
 const SETTINGS = "/monitoring.json";
 const AGENT = "/browser-agent.js";
 
-type Send = ReturnType<typeof browserAgent.startAgent>;
+type Send = ReturnType<typeof browserAgent.createSender>;
+
+let failedLoads = 0;
 
 async function loadSender(): Promise<Send | null> {
   const response = await fetch(SETTINGS);
-  if (!response.ok) return null;
+  if (response.status === 404) return null;
   const settings = (await response.json()) as browserAgent.BrowserAgentSettings;
   if (!settings.browserKey) return null;
-  const { startAgent } = (await import(/* @metro-ignore */ AGENT)) as typeof browserAgent;
-  return startAgent(settings);
+  // A browser remembers that an import failed, for as long as the page is open.
+  const address = failedLoads > 0 ? `${AGENT}?attempt=${failedLoads}` : AGENT;
+  const { createSender } = (await import(/* @metro-ignore */ address)) as typeof browserAgent;
+  return createSender(settings);
 }
 
 let sender: Promise<Send | null> | undefined;
@@ -29,6 +33,7 @@ export const monitor: Monitor = {
     sender ??= loadSender().catch(() => {
       // Offline, most likely. This report is dropped, and the next tries again.
       sender = undefined;
+      failedLoads++;
       return null;
     });
     sender.then((send) => send?.(scrubError(error, source))).catch(() => undefined);
