@@ -1,4 +1,5 @@
 import MailCheck from "lucide-react-native/icons/mail-check";
+import UserX from "lucide-react-native/icons/user-x";
 import { useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 
@@ -14,14 +15,6 @@ const MAIL_PURPOSES: Record<MailRequest, string> = {
   "email-auth-request": "to sign in",
   "reset-password-request": "to choose a new password",
 };
-
-function introduction(expired: SignedIn | null): string {
-  if (expired?.deleted)
-    return `The account ${expired.email} has been deleted, so sync has stopped. Your tasks are safe here. Carry on without an account, or create a new one.`;
-  return expired
-    ? "You have been signed out, so sync has stopped. Your tasks are safe here. Sign in again to carry on."
-    : "With Pro+Sync, an account keeps your tasks the same on all your devices. Everything else works without one.";
-}
 
 /** `expired` is the account whose session the server no longer accepts, if any. */
 export function SignInForm({ expired }: { expired: SignedIn | null }) {
@@ -46,6 +39,22 @@ export function SignInForm({ expired }: { expired: SignedIn | null }) {
     action.clearErrors();
   };
 
+  const signOut = () => void action.run("out", (client) => client.signOut());
+
+  if (expired?.deleted) {
+    return (
+      <Card role="status">
+        <Empty
+          icon={UserX}
+          title="Account deleted"
+          message={`The account ${expired.email} has been deleted, so sync has stopped. Your tasks are safe here.`}
+        >
+          <Button variant="primary" label="Carry on without an account" onPress={signOut} />
+        </Empty>
+      </Card>
+    );
+  }
+
   if (mailed) {
     return (
       <Card role="status">
@@ -62,7 +71,11 @@ export function SignInForm({ expired }: { expired: SignedIn | null }) {
 
   return (
     <>
-      <Text color="dim">{introduction(expired)}</Text>
+      <Text color="dim">
+        {expired
+          ? "You have been signed out, so sync has stopped. Your tasks are safe here. Sign in again to carry on."
+          : "With Pro+Sync, an account keeps your tasks the same on all your devices. Everything else works without one."}
+      </Text>
       <TextField
         label="E-mail"
         inputMode="email"
@@ -97,13 +110,7 @@ export function SignInForm({ expired }: { expired: SignedIn | null }) {
       <View style={styles.server}>
         <ServerAddressField address={address} action={action} />
       </View>
-      {expired && (
-        <Button
-          variant="quiet"
-          label={expired.deleted ? "Carry on without an account" : "Stay signed out"}
-          onPress={() => void action.run("out", (client) => client.signOut())}
-        />
-      )}
+      {expired && <Button variant="quiet" label="Stay signed out" onPress={signOut} />}
     </>
   );
 }
