@@ -40,6 +40,33 @@ function layer(name, allowed, extra = []) {
   };
 }
 
+const laxDates = "Hermes takes month 13 and hour 25: use parseIsoInstant, or date-fns/parseISO.";
+const lacking = (object, ...names) => names.map((property) => ({ object, property, message: "Hermes lacks it." }));
+
+/** What works on Node and in a browser, and goes wrong on a phone. */
+const hermes = {
+  "no-restricted-globals": ["error", { name: "Temporal", message: "Hermes lacks it." }],
+  "no-restricted-properties": [
+    "error",
+    { object: "Date", property: "parse", message: laxDates },
+    { property: "toSorted", message: "Hermes lacks it." },
+    ...lacking("Object", "groupBy"),
+    ...lacking("Map", "groupBy"),
+    ...lacking("Intl", "DisplayNames", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter"),
+  ],
+  "no-restricted-syntax": [
+    "error",
+    {
+      selector: "NewExpression[callee.name=Date] > :matches(TemplateLiteral, Literal[value=type(string)])",
+      message: laxDates,
+    },
+    {
+      selector: "Program:has(Identifier[name=groups]) MemberExpression[property.name=matchAll]",
+      message: "Hermes' matchAll drops named groups: call exec in a loop.",
+    },
+  ],
+};
+
 const belowScreens = ["ui", "runtime", "core/domain"];
 
 export default defineConfig(
@@ -55,6 +82,7 @@ export default defineConfig(
   },
   { files: ["**/*.js", "test/**", "**/*.test.*"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   { files: ["src/**"], rules: { "no-console": "error" } },
+  { files: ["src/**"], ignores: ["**/*.test.*", "**/*.web.*", "src/cli/**"], rules: hermes },
   { files: ["src/{app,features,components,ui,runtime}/**"], extends: [reactHooks.configs.flat.recommended] },
   // A hook that the React Compiler skips gives a new result each time, and every row that uses it renders again.
   { files: ["src/{components,ui,runtime}/**"], rules: { "react-hooks/todo": "error" } },

@@ -35,7 +35,7 @@ export function instantWords(at: Instant, today: string): string {
 }
 
 export function dueWords(due: Due, today: string): string {
-  return isPlainDate(due) ? dayWords(parseDue(due), today) : instantWords(Date.parse(due), today);
+  return isPlainDate(due) ? dayWords(parseDue(due), today) : instantWords(parseDue(due).getTime(), today);
 }
 
 /** "Fri 12 Mar, 09:00": for checking a date, where a weekday alone could be this week's or the next. */

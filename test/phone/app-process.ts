@@ -54,7 +54,6 @@ export class AppProcess {
     this.loop.afterTask = () => this.tree.reportLayout();
     runScrollViews(this.tree, (work) => this.loop.post(work));
     installNativeSide(this);
-    this.onExit(faults.watchRejections(this.engine));
   }
 
   readonly onExit = (cleanUp: () => void): void => void this.cleanUps.push(cleanUp);

@@ -48,8 +48,8 @@ export function useSnoozePicker(): (current?: Instant | null) => Promise<Instant
       time: "required",
       confirmLabel: "Snooze",
       initialValue: new Date(current && current > now ? current : morningOf(dayEnd(now, 1))).toISOString(),
-      validate: (value) => void checkedSnooze(Date.parse(value), workspace.now()),
+      validate: (value) => void checkedSnooze(parseDue(value).getTime(), workspace.now()),
     });
-    return picked === null ? null : Date.parse(picked);
+    return picked === null ? null : parseDue(picked).getTime();
   };
 }

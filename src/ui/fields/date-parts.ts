@@ -1,3 +1,5 @@
+import { parseISO } from "date-fns/parseISO";
+
 /** A day and an optional time of day in the device's zone, as date and time inputs hold them. */
 export interface DateParts {
   /** `2027-03-15`, or empty while it is being typed. */
@@ -16,12 +18,12 @@ export function partsOf(moment: Date): { date: string; time: string } {
 }
 
 export function momentOf({ date, time }: DateParts): Date {
-  return new Date(`${date}T${time ?? "12:00"}:00`);
+  return parseISO(`${date}T${time ?? "12:00"}:00`);
 }
 
 /** Reads a plain date or an ISO instant. */
 export function splitDate(value: string): DateParts {
-  return value.includes("T") ? partsOf(new Date(value)) : { date: value, time: null };
+  return value.includes("T") ? partsOf(parseISO(value)) : { date: value, time: null };
 }
 
 /** Writes a plain date or an ISO instant; null if the parts are unfinished. */

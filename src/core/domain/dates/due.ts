@@ -32,8 +32,7 @@ export function dayEnd(at: Instant | Date, daysAhead = 0): Instant {
 
 /** The last moment at which the task is on time: for a plain date, the end of that local day. */
 export function deadlineOf(due: Due): Instant {
-  // A time with no offset is read in the device's zone.
-  return Date.parse(isPlainDate(due) ? `${due}T23:59:59.999` : due);
+  return isPlainDate(due) ? parseDue(due).setHours(23, 59, 59, 999) : parseDue(due).getTime();
 }
 
 /** Moves a due date to another day, and keeps its time of day. */

@@ -1,3 +1,4 @@
+import { parseISO } from "date-fns/parseISO";
 import { type Options, RRule, Weekday } from "rrule";
 
 import { namesItsDays, type Rule, SHORTEST_MONTH, WEEKEND, withClampSpelledOut } from "./rule";
@@ -11,12 +12,13 @@ const FREQUENCIES = { day: RRule.DAILY, week: RRule.WEEKLY, month: RRule.MONTHLY
 const CYCLE_YEARS = 400;
 const LATEST_START = 9899;
 
+const midnightInUtc = (day: string): Date => parseISO(`${day}T00:00Z`);
 const fromMonday = (day: number): number => (day + 6) % 7;
 
 /** Writes down the days that the rule would take from `start`, so that they outlast a short month or a postponement. */
 export function anchored(rule: Rule, start: string): Rule {
   if (rule.unit === "day" || namesItsDays(rule)) return rule;
-  const date = new Date(start);
+  const date = midnightInUtc(start);
   if (rule.unit === "week") return { ...rule, weekdays: [{ day: date.getUTCDay(), nth: 0 }] };
   const months = rule.unit === "year" && rule.months.length === 0 ? [date.getUTCMonth() + 1] : rule.months;
   return { ...rule, months, monthDays: [date.getUTCDate()] };
@@ -25,7 +27,7 @@ export function anchored(rule: Rule, start: string): Rule {
 /** The rule's days from `start` on, up to and including the first one after `past`. All are plain dates. */
 export function daysThrough(rule: Rule, start: string, past: string): string[] {
   const shift = CYCLE_YEARS * Math.max(0, Math.floor((LATEST_START - Number(past.slice(0, 4))) / CYCLE_YEARS));
-  const shifted = (day: string): Date => new Date(`${Number(day.slice(0, 4)) + shift}${day.slice(4)}`);
+  const shifted = (day: string): Date => midnightInUtc(`${Number(day.slice(0, 4)) + shift}${day.slice(4)}`);
   const limit = shifted(past);
   // Counted from a weekend, Monday is the first workday and not the start.
   const offset = Number(WEEKEND.includes(shifted(start).getUTCDay()));
