@@ -1,10 +1,11 @@
 import { availableParallelism } from "node:os";
-import { run } from "./run.mjs";
+import { run, runTogether } from "./run.mjs";
 import { installTestTools } from "./test-tools.mjs";
 
 installTestTools();
-// First, because it installs the gems that the sync tests' real server needs.
-run("server/bin/test");
+for (const platform of ["ios", "android"]) run("node", ["scripts/phone/bundle.mjs", platform]);
+// The sync tests' real server needs the gems too.
+run("server/bin/setup", ["--with", "test"]);
 // Jest would leave a core idle, which on two cores is half the machine.
-run("jest", ["--maxWorkers", String(Math.min(availableParallelism(), 4))]);
+await runTogether(["jest", ["--maxWorkers", String(Math.min(availableParallelism(), 4))]], ["server/bin/test"]);
 run("playwright", ["test"]);
