@@ -1,15 +1,20 @@
 // npm run screenshots -- [--tasks FILE] [path ...]
 // Writes screenshots/<path>-<phone|desktop>-<light|dark>.png, after typing each line of FILE into quick-add.
+// The headless phone draws the same into screenshots/<path>-native.png.
 import { expect } from "@playwright/test";
 import { readFileSync } from "node:fs";
 import { parseArgs } from "node:util";
+import { drawPhoneScreens } from "../../test/phone/tour";
 import { devices, startAppServer } from "./browser";
 import build from "./build";
 import { Device } from "./device";
 
+const nameOf = (path: string) => path.slice(1).replace(/\W+/g, "-") || "tasks";
+
 async function main() {
   const { values, positionals } = parseArgs({ allowPositionals: true, options: { tasks: { type: "string" } } });
   const tasks = values.tasks ? readFileSync(values.tasks, "utf8").split("\n").filter(Boolean) : [];
+  console.log((await drawPhoneScreens(positionals, tasks, nameOf)).join("\n"));
   build();
   const server = await startAppServer(Number(process.env.PORT ?? 0));
   const device = await Device.launch({ baseURL: server.url, serviceWorkers: "block", reducedMotion: "reduce" });
@@ -31,7 +36,7 @@ async function main() {
           await page.setViewportSize(viewport);
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(300);
-          const file = `screenshots/${path.slice(1).replace(/\W+/g, "-") || "tasks"}-${size}-${colorScheme}.png`;
+          const file = `screenshots/${nameOf(path)}-${size}-${colorScheme}.png`;
           await page.screenshot({ path: file });
           console.log(file);
         }
