@@ -6,6 +6,8 @@ module Updraft
   class App < Hanami::App
     config.root = File.expand_path("..", __dir__)
     config.inflections { |inflections| inflections.acronym "SMTP" }
+    # These folders group files without adding a namespace.
+    autoloader.collapse(File.expand_path("../lib/updraft/{auth,http,monitoring,sync}", __dir__))
     # Components keep no state between requests, so each is built once.
     prepare_container { |container| container.config.component_dirs.memoize = true }
 

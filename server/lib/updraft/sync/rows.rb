@@ -4,7 +4,7 @@ module Updraft
   # The synced tables: what a row of each may hold. The server checks shapes, and knows nothing of ranking or trees.
   module Rows
     # `npm run records` writes this file from the app's declaration.
-    declaration = File.read(File.expand_path("../../config/records.json", __dir__.to_s))
+    declaration = File.read(File.expand_path("../../../config/records.json", __dir__.to_s))
 
     TABLES = JSON.parse(declaration).to_h { |name, table| [name, Table.new(name, table.fetch("plural"), table.fetch("fields"))] }.freeze
 
