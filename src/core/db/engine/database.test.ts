@@ -1,7 +1,7 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import sql from "sql-template-tag";
+import sql, { raw } from "sql-template-tag";
 
 import { newKeyword, newTask } from "@/core/domain/records/new-records";
 import { expectCachesRight } from "@test/support/cache-check";
@@ -84,4 +84,19 @@ test("reads that wait together share one trip, and none passes a write", async (
   const [first, second, , third] = await Promise.all([count(), count(), add("One"), count()]);
   expect([first, second, third]).toEqual([0, 0, 1]);
   expect(trips.mock.calls[0][0]).toHaveLength(2);
+});
+
+test.each([
+  "DELETE FROM task",
+  "INSERT INTO taskWords VALUES (9, 'stray') RETURNING 1",
+  "WITH doomed AS (SELECT n FROM task) DELETE FROM task WHERE n IN doomed",
+  "PRAGMA user_version = 99",
+])("a reader has no way to write, and refuses %s", async (statement) => {
+  const { workspace, connection, add } = await openDevice();
+  await add("Keep me");
+  const state = connection.sqlite.prepare("SELECT total_changes(), * FROM pragma_user_version");
+  const before = state.get();
+  expect(await workspace.read(async (db) => ["run", "write", "put"].filter((name) => name in db))).toEqual([]);
+  await expect(workspace.read((db) => db.value(raw(statement)))).rejects.toThrow("cannot write");
+  expect(state.get()).toEqual(before);
 });
