@@ -94,7 +94,7 @@ test.each([
 ])("a reader has no way to write, and refuses %s", async (statement) => {
   const { workspace, connection, add } = await openDevice();
   await add("Keep me");
-  const state = connection.sqlite.prepare("SELECT total_changes(), * FROM pragma_user_version");
+  const state = connection.sqlite.prepare("SELECT (SELECT count(*) FROM task, taskWords), * FROM pragma_user_version");
   const before = state.get();
   expect(await workspace.read(async (db) => ["run", "write", "put"].filter((name) => name in db))).toEqual([]);
   await expect(workspace.read((db) => db.value(raw(statement)))).rejects.toThrow("cannot write");

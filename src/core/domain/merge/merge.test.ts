@@ -38,7 +38,7 @@ test("a delete wins a tie and gets a fresh 30 days, and a later edit revives", (
   for (const { record } of bothWays(deleted, edit(START, { text: "Later" }, 2001))) expect(record.deletedAt).toBeNull();
 });
 
-test("writes on the side beat neither a delete nor an edit from a slow clock, and leave no copy", () => {
+test("automatic writes beat neither a delete nor an edit from a slow clock, and leave no copy", () => {
   const typed = stored(edit(START, { text: "Typed @old" }, 5000), "r1");
   const renamed = automatic(automatic(typed, { text: "Typed @new" }), { text: "Typed @newer" });
   for (const { record, lost } of bothWays(renamed, edit(typed, { text: "Slow" }, 1))) {

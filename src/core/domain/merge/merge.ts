@@ -28,7 +28,7 @@ type Values = Record<string, unknown>;
 
 /**
  * Merges the server's row into a record that has unsent changes, field by field. The later edit wins, then the later
- * write on the side, then the greater value, so every device that merges the same two rows gets the same result.
+ * automatic write, then the greater value, so every device that merges the same two rows gets the same result.
  */
 export function mergeRecords<R extends Synced>(local: R, remote: R, now: Instant): Merged<R> {
   const base = commonBase(local, remote);
@@ -137,7 +137,7 @@ function settleClash(
   return { field, value, typedAt: editStamp(loser, field) || loser.updatedAt };
 }
 
-/** Writes on the side do not count. */
+/** Automatic writes do not count. */
 function hasEditsSince(record: Synced, base: Base | null): boolean {
   if (base === null) return true;
   const markers = new Set(Object.keys(record.stamps).map(editStampName));

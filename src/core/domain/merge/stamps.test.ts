@@ -18,7 +18,7 @@ test("fields that belong together share a stamp", () => {
   expect(Object.keys(stamps).sort()).toEqual(["deletedAt", "rank", "status"]);
 });
 
-test("an edit revives a deleted record, and a write on the side does not", () => {
+test("an edit revives a deleted record, and an automatic write does not", () => {
   const deleted = { ...task, updatedAt: 1500, deletedAt: 1500, stamps: { text: 1200, deletedAt: 1500 } };
   expect(applyPatch(deleted, { text: "Tea" }, "edit", 2000).deletedAt).toBeNull();
   expect(applyPatch(deleted, { text: "Tea" }, "automatic", 2000)).toMatchObject({

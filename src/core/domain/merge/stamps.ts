@@ -30,7 +30,7 @@ export function changedFields<R extends Synced>(record: R, patch: Patch<R>): Pat
   return Object.fromEntries(differing) as Patch<R>;
 }
 
-/** Once the app has written a field on the side, the stamp of its last edit is kept under this name. */
+/** After an automatic write to a field, the stamp of its last edit is kept under this name. */
 export const editStampName = (name: string): string => `${name}Edit`;
 
 /** When a person last set a field. 0 if nobody has. */

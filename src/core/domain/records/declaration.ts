@@ -27,7 +27,7 @@ export interface Declaration {
 }
 
 const KB = 1024;
-const notes = { ...text(0, 5000), default: "" };
+const notes = text(0, 5000);
 
 export const RECORDS = {
   task: {
@@ -35,7 +35,7 @@ export const RECORDS = {
     noun: "Task",
     fields: {
       text: text(1, 500),
-      notes,
+      notes: { ...notes, default: "" },
       status: { ...choice("open", "done"), default: "open" },
       dueAt: nullable(due),
       snoozedUntil: nullable(time),
