@@ -30,13 +30,18 @@ module Updraft
       raise invalid_key
     end
 
-    # Returns the account's id.
+    # Yields the account's id, and returns the block's result.
     def check_password(email, password)
       id, hash = account_repo.password_of(email)
       raise invalid_login unless passwords.match?(hash, password) && id && hash
 
+      result = yield id
+      # A reset during the slow check above has ended every session except the one that the block began.
+      _, current = account_repo.password_of(email)
+      raise invalid_login unless current == hash || passwords.match?(current, password)
+
       account_repo.replace_password_hash(id, hash, passwords.hash_of(password)) if passwords.outdated?(hash)
-      id
+      result
     end
 
     private

@@ -91,6 +91,15 @@ RSpec.describe "Signing in" do
     end
   end
 
+  it "gives no tokens for a password that was reset while it was being checked" do
+    racing = Server.new(postgres: nil).start
+    member = racing.sign_up
+    racing.db { _1.run("CREATE TRIGGER reset AFTER INSERT ON sessions BEGIN UPDATE accounts SET password_hash = '$2a$04$#{"." * 53}'; END") }
+
+    expect(member.post("/auth/login", {email: member.email, password: Client::PASSWORD})).to be_refused(401, "invalid_login")
+    racing.stop
+  end
+
   # Processor time, unlike the clock, does not depend on how busy the machine is.
   it "hashes a wrong password alike for a member, a stranger and an unfinished sign-up" do
     costly = Server.new(PASSWORD_COST: "12").start

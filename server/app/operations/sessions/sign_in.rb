@@ -9,7 +9,7 @@ module Updraft
 
         def with_password(email, password, ip:)
           throttle.password_attempt(email, ip)
-          start(identity.check_password(email, password), ip)
+          identity.check_password(email, password) { |account_id| start(account_id, ip) }
         end
 
         def with_key(key, ip:)
