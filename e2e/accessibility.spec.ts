@@ -37,10 +37,17 @@ async function fillWorkspace(page: Page) {
 /** Calls `check` on each screen, and on the sheets and bars that they open. */
 async function visitEverything(page: Page, check: (place: string) => Promise<void>) {
   const button = (name: string | RegExp) => page.getByRole("button", { name }).first();
-  await button(/without a keyword/).click();
-  await expect(page.getByRole("list", { name: "Without a keyword" }).getByRole("listitem")).toBeVisible();
+  await button("Sort out").waitFor();
   await check("Tasks");
-  await button(/without a keyword/).click();
+  await button("Sort out").click();
+  await page.getByRole("list", { name: "Not ranked yet" }).getByRole("listitem").waitFor();
+  await check("sorting out");
+  await answer(page, "Done");
+  await button(/^Due next/).click();
+  await button("Do today: List the goals").click();
+  await page.getByRole("list", { name: "Today", exact: true }).getByRole("listitem").waitFor();
+  await check("Today");
+  await page.getByRole("link", { name: "Tasks", exact: true }).click();
   await button(`Actions for ${DRAFT}`).click();
   await page.getByRole("dialog").waitFor();
   await check("a row's menu");

@@ -13,17 +13,17 @@ test("an unknown address says so, and stays in the address bar", async ({ page }
 
 test("Back and Forward retrace the screens visited", async ({ page }) => {
   await page.goto("/");
-  for (const name of ["Search", "Keywords", "Search", "Upcoming"]) {
+  for (const name of ["Today", "Keywords", "Today", "Upcoming"]) {
     await link(page, name).click();
     await expect(title(page, name)).toBeVisible();
   }
-  for (const name of ["Search", "Keywords", "Search", "Tasks"]) {
+  for (const name of ["Today", "Keywords", "Today", "Tasks"]) {
     await page.goBack();
     await expect(title(page, name)).toBeVisible();
     await expect(page.getByRole("heading", { level: 1 })).toHaveCount(1);
   }
   await page.goForward();
-  await expect(title(page, "Search")).toBeVisible();
+  await expect(title(page, "Today")).toBeVisible();
 });
 
 test("a screen under More has a way back", async ({ page }) => {

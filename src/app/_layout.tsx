@@ -1,3 +1,4 @@
+import { LastListMemory } from "@/features/shell/last-list-memory";
 import { OutsideRequests } from "@/features/shell/outside-requests";
 import { RootLayout } from "@/features/shell/root-layout";
 import { UnsavedEditOffer } from "@/features/task-editor/unsaved-edit-offer";
@@ -5,6 +6,7 @@ import { UnsavedEditOffer } from "@/features/task-editor/unsaved-edit-offer";
 export default function Layout() {
   return (
     <RootLayout>
+      <LastListMemory />
       <UnsavedEditOffer />
       <OutsideRequests />
     </RootLayout>

@@ -2,12 +2,14 @@ import type { QueryClient } from "@tanstack/react-query";
 import { nanoid } from "nanoid";
 
 import {
-  attentionCountsQuery,
+  localValueQuery,
+  OPENS_ON_TODAY,
   openUpdraft,
   type Ports,
   rankedQuery,
   setDeviceWeekStart,
   settingsQuery,
+  todaySummaryQuery,
   type Updraft,
 } from "@/core";
 import { now } from "@/platform/lifecycle/clock";
@@ -50,7 +52,8 @@ export async function createServices(connection: Ports["connection"]): Promise<S
   await Promise.all([
     queryCache.fetchQuery(queryOptionsOf(workspace, settingsQuery)),
     queryCache.prefetchQuery(queryOptionsOf(workspace, rankedQuery(null, FIRST_RANGE))),
-    queryCache.prefetchQuery(queryOptionsOf(workspace, attentionCountsQuery)),
+    queryCache.prefetchQuery(queryOptionsOf(workspace, todaySummaryQuery)),
+    queryCache.prefetchQuery(queryOptionsOf(workspace, localValueQuery(OPENS_ON_TODAY))),
   ]);
   updraft.startUpkeep(() => void queryCache.invalidateQueries());
   updraft.backups.subscribe(() => void queryCache.invalidateQueries({ queryKey: BACKUPS_KEY }));

@@ -1,4 +1,5 @@
 import { IS_DONE, IS_OPEN, IS_TOP } from "@/core/db/derived/layers";
+import { dismissSuggestedTask, moveInToday, parkKeyword, planForToday, removeFromToday } from "@/core";
 import { DAY_MS, dayOf } from "@/core/domain/dates/due";
 import { NO_FILTER } from "@/core/domain/records/filter";
 import { addOutline, addTask } from "@/core/workspace/tasks/add-tasks";
@@ -72,6 +73,14 @@ export function editsFor({ workspace, connection, clock }: Device, random: Rando
     moveToEnd: [1, () => moveToEnd(workspace, listed(), direction())],
     nudge: [1, () => nudgeTask(workspace, { id: listed(), direction: direction() })],
     resetBias: [1, () => resetBias(workspace, open())],
+    plan: [2, () => planForToday(workspace, several())],
+    unplan: [1, () => removeFromToday(workspace, [open()])],
+    moveInToday: [
+      1.5,
+      () => moveInToday(workspace, taskWhere(`${IS_OPEN.sql} AND plannedAt`), { direction: direction() }),
+    ],
+    dismiss: [1, () => dismissSuggestedTask(workspace, open())],
+    park: [0.5, () => parkKeyword(workspace, keyword())],
     repeat: [3, () => setRepeat(workspace, open(), random.chance(0.8) ? repeat() : null)],
     completeRepeat: [2, () => completeTasks(workspace, [repeating()])],
     skip: [1, () => skipOccurrence(workspace, repeating())],

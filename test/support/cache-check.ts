@@ -23,11 +23,11 @@ export async function expectCachesRight({ workspace, connection, clock, rows }: 
       return { ...task, score, under: attached.get(task.id) === "nested" ? task.parentId : null };
     })
     .sort((a, b) => b.score - a.score || a.sortKey - b.sortKey || b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1));
+  const isListed = ({ snoozedUntil, text }: (typeof ranked)[number]) =>
+    (snoozedUntil ?? 0) <= clock.now && !namesIn(text).keyword.some((name) => byName.get(name)?.parks);
   const idAndScore = (list: { id: string; score: number | null }[]) => list.map(({ id, score }) => [id, score]);
   for (const parent of new Set([null, ...ranked.map(({ under }) => under)])) {
-    const shown = ranked.filter(
-      (task) => task.under === parent && (parent !== null || (task.snoozedUntil ?? 0) <= clock.now),
-    );
+    const shown = ranked.filter((task) => task.under === parent && (parent !== null || isListed(task)));
     expect(idAndScore(await rows(parent))).toEqual(idAndScore(shown));
   }
 

@@ -25,7 +25,7 @@ import { useKeywordLimit } from "./use-keyword-limit";
 /** Each asks what it needs to, is one undo step however many tasks it changes, and resolves to whether it was done. */
 export interface BulkActions {
   setDue(ids: readonly string[]): Promise<boolean>;
-  rescheduleOverdue(): Promise<boolean>;
+  rescheduleOverdue(which?: "all" | "long"): Promise<boolean>;
   addToken(ids: readonly string[]): Promise<boolean>;
   removeToken(ids: readonly string[]): Promise<boolean>;
   /** `nested` says that one of them may be a subtask, and offers the top level. */
@@ -84,9 +84,11 @@ export function useBulkActions(): BulkActions {
         dueReport(count, due),
       ));
     },
-    async rescheduleOverdue() {
-      const due = await pickDue({ title: "Reschedule all overdue" });
-      return due !== null && !!(await run(rescheduleOverdue(workspace, due), ({ count }) => dueReport(count, due)));
+    async rescheduleOverdue(which = "all") {
+      const due = await pickDue({ title: `Reschedule ${which} overdue` });
+      return (
+        due !== null && !!(await run(rescheduleOverdue(workspace, due, which), ({ count }) => dueReport(count, due)))
+      );
     },
     async addToken(ids) {
       const token = await dialog.find<TokenName>({

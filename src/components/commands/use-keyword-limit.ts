@@ -3,7 +3,7 @@ import { FREE_KEYWORD_LIMIT } from "@/core/domain/ranking/keywords";
 import { countOf } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { useDialog, useToast } from "@/ui";
-import { keywordRowsQuery, trackKeywords } from "@/core";
+import { keywordRowsQuery, PARKING_NAMES, trackKeywords } from "@/core";
 import { useCommand } from "./use-command";
 import { useFollowOffer } from "./use-follow-offer";
 
@@ -40,7 +40,9 @@ export function useKeywordLimit(): KeywordLimit {
 
   return {
     trackInstead,
-    offer([first, ...others]) {
+    offer(untracked) {
+      // The Task List offers to park those, which takes no slot.
+      const [first, ...others] = untracked.filter((name) => !PARKING_NAMES.includes(name));
       if (first === undefined) return;
       const subject =
         others.length === 0 ? `@${first} is` : `@${first} and ${countOf(others.length, "other keyword")} are`;

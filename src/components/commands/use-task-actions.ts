@@ -10,6 +10,8 @@ import {
   countOpenSubtasks,
   deleteTasks,
   type OpenSubtasks,
+  planForToday,
+  removeFromToday,
   reopenTask,
   restoreTask,
   skipOccurrence,
@@ -23,6 +25,8 @@ import { useSnoozePicker } from "./use-snooze-picker";
 export interface TaskActions {
   complete(ids: readonly string[]): Promise<boolean>;
   reopen(id: string): Promise<boolean>;
+  plan(ids: readonly string[]): Promise<boolean>;
+  unplan(ids: readonly string[]): Promise<boolean>;
   snooze(ids: readonly string[]): Promise<boolean>;
   wake(ids: readonly string[]): Promise<boolean>;
   skip(id: string): Promise<boolean>;
@@ -71,6 +75,13 @@ export function useTaskActions(): TaskActions {
       return !!done;
     },
     reopen: async (id) => !!(await run(reopenTask(workspace, id), "Reopened")),
+    plan: async (ids) =>
+      !!(await run(planForToday(workspace, ids), ({ count }) => `${didTo(count, "Added")} to Today`)),
+    unplan: async (ids) =>
+      !!(await run(removeFromToday(workspace, ids), ({ count, stillDue }) => ({
+        message: count === 0 ? "Still in Today" : `${didTo(count, "Removed")} from Today`,
+        detail: stillDue > 0 ? "A task that is due stays until it is rescheduled or snoozed" : undefined,
+      }))),
     async snooze(ids) {
       const until = await pickSnooze();
       if (until === null) return false;

@@ -2,7 +2,7 @@ import { useState } from "react";
 import type { Page, TaskRow } from "@/core/domain/records/task-row";
 import { useReadsOnScreen } from "@/runtime/use-live-query";
 import type { Paged } from "@/runtime/use-paged";
-import type { Moves } from "../commands/use-moves";
+import type { RowMoves } from "../task-row/use-row-actions";
 
 type Held = Page<TaskRow | undefined> & { lifted?: TaskRow; dropped?: { id: string; index: number } };
 
@@ -17,7 +17,7 @@ export interface DragOrder {
  * The rows as a drag sees them. From the lift on they are held still, whatever arrives, and after the drop they show
  * the dropped order until the committed one has been read.
  */
-export function useDragOrder(paged: Paged<TaskRow>, moves: Moves): DragOrder {
+export function useDragOrder(paged: Paged<TaskRow>, moves: Pick<RowMoves, "past">): DragOrder {
   const readsOnScreen = useReadsOnScreen();
   const [held, setHeld] = useState<Held | null>(null);
   const { page } = paged;

@@ -9,6 +9,7 @@ import { useDraft } from "@/runtime/use-draft";
 import { Button, FieldError, Icon, IconButton, makeStyles, radius, space, TARGET, Text, useWide } from "@/ui";
 import { LineDate, ListDates } from "./date-offers";
 import { type Entry, entryOf } from "./entry";
+import { KeywordChips } from "./keyword-chips";
 import { TokenInput } from "./token-input";
 import { dateHighlights } from "./typed-date-chip";
 import { useAddTasks, type Added } from "./use-add-tasks";
@@ -31,18 +32,20 @@ export interface AddFieldProps {
   list?: { filter?: Filter };
   /** No frame, for the end of a list of subtasks. */
   inline?: boolean;
+  /** New tasks get Do today. */
+  forToday?: boolean;
   onAdded?: (added: Added) => void;
   ref?: Ref<AddFieldHandle>;
 }
 
 /** Quick-add. Enter clears the field at once, so that typing never waits; text that could not be saved comes back. */
-export function AddField({ label, parentId = null, start = "", list, inline, onAdded, ref }: AddFieldProps) {
+export function AddField({ label, parentId = null, start = "", list, inline, forToday, onAdded, ref }: AddFieldProps) {
   const styles = useStyles();
   const input = useRef<TextInput>(null);
-  const [text, setDraft] = useDraft(`add:${parentId ?? ""}`, start);
+  const [text, setDraft] = useDraft(forToday ? "addToday" : `add:${parentId ?? ""}`, start);
   const [focused, setFocused] = useState(false);
   const [error, setError] = useState<string | null>(null);
-  const { addOne, addLines } = useAddTasks(parentId, list);
+  const { addOne, addLines } = useAddTasks(parentId, list, forToday);
   const hasKeyboard = useWide() && process.env.EXPO_OS === "web";
   const { explain } = useCommand();
 
@@ -109,6 +112,11 @@ export function AddField({ label, parentId = null, start = "", list, inline, onA
     else save(typed, () => (isBlank ? addOne({ text: "" }) : addEntry(entryOf(typed, start))));
   };
 
+  const takeChip = (withKeyword: string) => {
+    type(withKeyword);
+    input.current?.focus();
+  };
+
   const lineCount = countLines(text);
   const lineOffer = lineCount > 1 ? undefined : typedDates.offers[0];
   const hasListDates = lineCount > 1 && typedDates.offers.length > 0;
@@ -117,6 +125,9 @@ export function AddField({ label, parentId = null, start = "", list, inline, onA
   return (
     <View style={inline ? styles.inline : [styles.frame, focused && styles.focused, !!error && styles.invalid]}>
       {suggestions && <View style={styles.extra}>{suggestions}</View>}
+      {!suggestions && hasText && lineCount <= 1 && parentId === null && (
+        <KeywordChips text={text} onChange={takeChip} />
+      )}
       <View style={styles.line}>
         <View style={[styles.plus, inline && styles.inlinePlus]}>
           <Icon icon={Plus} color={focused ? "accent" : "dim"} />
@@ -147,7 +158,7 @@ export function AddField({ label, parentId = null, start = "", list, inline, onA
           </Text>
         )}
       </View>
-      {lineOffer && <LineDate offer={lineOffer} parentId={parentId} filter={list?.filter} />}
+      {lineOffer && <LineDate offer={lineOffer} parentId={parentId} filter={list?.filter} showsLanding={!forToday} />}
       {lineCount > 1 && <ListDates offers={typedDates.offers} lineCount={lineCount} />}
       {lineCount > 1 && (
         <View style={[styles.extra, styles.offer]} {...keepFocus}>

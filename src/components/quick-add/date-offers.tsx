@@ -13,6 +13,8 @@ interface LineDateProps {
   offer: DateOffer;
   parentId: string | null;
   filter?: Filter;
+  /** False where the list on screen is not the ranked one. */
+  showsLanding: boolean;
 }
 
 /** The date of quick-add's one line, and where its task will land. */
@@ -21,7 +23,11 @@ export function LineDate(props: LineDateProps) {
   const { offer } = props;
   return (
     <View style={styles.single}>
-      {offer.date ? <ChipWithLanding {...props} dueAt={offer.date.dueAt} /> : <TypedDateChip offer={offer} />}
+      {offer.date && props.showsLanding ? (
+        <ChipWithLanding {...props} dueAt={offer.date.dueAt} />
+      ) : (
+        <TypedDateChip offer={offer} />
+      )}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export interface AddTasks {
 }
 
 /** Adding, with what the person needs to hear about the keywords and tags that they used. */
-export function useAddTasks(parentId: string | null, list?: { filter?: Filter }): AddTasks {
+export function useAddTasks(parentId: string | null, list?: { filter?: Filter }, forToday = false): AddTasks {
   const workspace = useWorkspace();
   const toast = useToast();
   const { announce } = useCommand();
@@ -45,14 +45,14 @@ export function useAddTasks(parentId: string | null, list?: { filter?: Filter })
 
   return {
     async addOne(input) {
-      const added = await addTask(workspace, { ...input, parentId }, list);
+      const added = await addTask(workspace, { ...input, parentId, forToday }, list);
       keywordLimit.offer(added.untracked);
       // The task is saved, and the hint can wait for another.
       hintIfOnlyTagged(input.text).catch(() => undefined);
       return added;
     },
     async addLines(pasted, start, taskOf) {
-      const added = await addOutline(workspace, pasted, parentId, start, taskOf);
+      const added = await addOutline(workspace, pasted, parentId, start, taskOf, forToday);
       keywordLimit.offer(added.untracked);
       announce(added, `${countOf(added.ids.length, "task")} added`);
     },

@@ -52,6 +52,7 @@ export function useRowKeys({ id, perform, showMenu }: RowKeyHandlers): ViewProps
       focusRow(next);
     } else if (selection.ids.size > 0 || altKey) return;
     else if (key === "m") showMenu();
+    else if (key === "t") void (perform("plan") ?? perform("unplan"));
     else if (action) void perform(action);
     else return;
     event.preventDefault();

@@ -4,13 +4,16 @@ import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import ListTree from "lucide-react-native/icons/list-tree";
 import Moon from "lucide-react-native/icons/moon";
 import Repeat from "lucide-react-native/icons/repeat";
+import Star from "lucide-react-native/icons/star";
 import TextAlignStart from "lucide-react-native/icons/text-align-start";
 import { StyleSheet } from "react-native";
 import { dayOf, parseDue } from "@/core/domain/dates/due";
 import { repeatInWords } from "@/core/domain/dates/repeat/words";
 import type { TaskRow } from "@/core/domain/records/task-row";
+import type { SuggestionReason } from "@/core/domain/today/suggestions";
 import { Icon, PlainView, space, Text, type ColorName, type Glyph } from "@/ui";
 import { dueWords, instantWords } from "../date-words";
+import { reasonInWords } from "./reason-words";
 
 export interface Fact {
   icon: Glyph;
@@ -20,12 +23,29 @@ export interface Fact {
   color?: ColorName;
 }
 
+export interface FactOptions {
+  /** For lists that mix subtasks with top-level tasks. */
+  showParent?: boolean;
+  /** The row is in Today's own list. */
+  onToday?: boolean;
+  /** Why the task is suggested. */
+  reason?: SuggestionReason;
+}
+
 /** The small print under a row's title. */
-export function factsOf(row: TaskRow, today: string, showParent: boolean): Fact[] {
+export function factsOf(row: TaskRow, today: string, { showParent, onToday, reason }: FactOptions): Fact[] {
   const { parent, dueAt, overdue, asleepUntil, subtasks } = row;
   const facts: Fact[] = [];
   if (showParent && parent) facts.push({ icon: CornerDownRight, text: parent.text, spoken: `under ${parent.text}` });
-  if (dueAt !== null) {
+  if (reason) {
+    const { icon, text } = reasonInWords(reason, today);
+    facts.push({ icon, text, spoken: text });
+  }
+  if (row.inToday === "planned" && !onToday)
+    facts.push({ icon: Star, text: "In Today", spoken: "in Today", color: "accent" });
+  if (row.inToday === "woken" && onToday)
+    facts.push({ icon: Moon, text: "Back from snooze", spoken: "back from snooze" });
+  if (dueAt !== null && reason?.kind !== "due") {
     const text = dueWords(dueAt, today);
     const isToday = row.status === "open" && dayOf(parseDue(dueAt)) === today;
     const color = overdue ? "danger" : isToday ? "accent" : undefined;

@@ -27,20 +27,17 @@ import { useRowTools } from "./row-tools";
 import { ScoreMark } from "./score-mark";
 import { ListIdsContext, useSelected, useSelection } from "../lists/selection";
 import { showToken } from "../navigation/show-token";
-import { factsOf, TaskFacts } from "./task-facts";
+import { factsOf, TaskFacts, type FactOptions } from "./task-facts";
 import { TokenText } from "./token-text";
-import type { Moves } from "../commands/use-moves";
 import { useOpenTaskId } from "../navigation/use-open-task";
-import type { RowActionName } from "./use-row-actions";
+import type { RowActionName, RowMoves } from "./use-row-actions";
 
-export interface TaskRowViewProps {
+export interface TaskRowViewProps extends FactOptions {
   row: TaskRow;
-  /** For lists that mix subtasks with top-level tasks. */
-  showParent?: boolean;
   /** Takes the place of the score and the menu. */
   trailing?: ReactNode;
-  /** Given in a ranked list, where the row can be moved. */
-  moves?: Moves;
+  /** Given in a list where the row can be moved. */
+  moves?: RowMoves;
   /** Tinted, as when it has just been pointed out. */
   highlighted?: boolean;
   /** Replaces opening the task in the usual way. */
@@ -52,7 +49,9 @@ const LONG_TEXT = 200;
 
 export const TaskRowView = memo(function TaskRowView({
   row,
-  showParent = false,
+  showParent,
+  onToday,
+  reason,
   trailing,
   moves,
   highlighted,
@@ -64,7 +63,7 @@ export const TaskRowView = memo(function TaskRowView({
   const lift = useLift();
   const isOpenBeside = useOpenTaskId() === row.id;
   const [isPressed, setPressed] = useState(false);
-  const facts = factsOf(row, useToday(), showParent);
+  const facts = factsOf(row, useToday(), { showParent, onToday, reason });
   const selection = useSelection();
   const list = use(ListIdsContext);
   const actions = () => actionsOf(row, moves, list);
@@ -73,8 +72,8 @@ export const TaskRowView = memo(function TaskRowView({
   const isMarked = isSelected ?? (highlighted || isOpenBeside);
   const isLive = row.deletedAt === null;
   const isOpen = isLive && row.status === "open";
-  // A list that shows parents lists the subtasks themselves.
-  const next = isOpen && !showParent ? row.nextSubtask : null;
+  const listsSubtask = onToday ? !!row.nextSubtask?.inToday : showParent;
+  const next = isOpen && !listsSubtask ? row.nextSubtask : null;
 
   // The tick shows from the press on, until the row has been read again or the completion is called off.
   const [ticked, setTicked] = useState<TaskRow | null>(null);
@@ -166,7 +165,9 @@ export const TaskRowView = memo(function TaskRowView({
             onPress={(event) => showMenu(pointOf(event))}
             style={styles.menu}
           >
-            {row.score !== null && (row.parent === null || row.score !== 0) && <ScoreMark score={row.score} />}
+            {!onToday && row.score !== null && (row.parent === null || row.score !== 0) && (
+              <ScoreMark score={row.score} />
+            )}
             <Icon icon={EllipsisVertical} size={16} color="outline" />
           </Touchable>
         )}

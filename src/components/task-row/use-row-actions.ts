@@ -8,6 +8,8 @@ import Moon from "lucide-react-native/icons/moon";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import SquareCheck from "lucide-react-native/icons/square-check";
+import Star from "lucide-react-native/icons/star";
+import StarOff from "lucide-react-native/icons/star-off";
 import Sun from "lucide-react-native/icons/sun";
 import Trash from "lucide-react-native/icons/trash";
 import type { TaskRow } from "@/core/domain/records/task-row";
@@ -20,14 +22,29 @@ import type { Moves } from "../commands/use-moves";
 import { useTaskActions } from "../commands/use-task-actions";
 
 export type RowActionName =
-  "toggle" | "snooze" | "wake" | "skip" | "top" | "up" | "down" | "filter" | "nest" | "select" | "remove";
+  | "toggle"
+  | "plan"
+  | "unplan"
+  | "snooze"
+  | "wake"
+  | "skip"
+  | "top"
+  | "up"
+  | "down"
+  | "filter"
+  | "nest"
+  | "select"
+  | "remove";
 
 export interface RowAction extends MenuItem {
   name: RowActionName;
   onPress: () => Promise<unknown>;
 }
 
-export type ActionsOf = (row: TaskRow, moves: Moves | undefined, list: ReadIds | undefined) => RowAction[];
+/** How a list moves its rows, whether or not that teaches. */
+export type RowMoves = { [Name in "past" | "nudge" | "toTop"]: (...move: Parameters<Moves[Name]>) => Promise<unknown> };
+
+export type ActionsOf = (row: TaskRow, moves: RowMoves | undefined, list: ReadIds | undefined) => RowAction[];
 
 /** All that can be done to a row. Its menu, swipes, keys and screen-reader actions each draw on this one list. */
 export function useRowActions(): ActionsOf {
@@ -48,6 +65,8 @@ export function useRowActions(): ActionsOf {
       offer("toggle", "Reopen", RotateCcw, () => tasks.reopen(id));
     } else {
       offer("toggle", "Complete", Check, () => tasks.complete([id]));
+      if (row.inToday !== "planned") offer("plan", "Do today", Star, () => tasks.plan([id]));
+      if (row.inToday && row.inToday !== "due") offer("unplan", "Remove from Today", StarOff, () => tasks.unplan([id]));
       offer("snooze", "Snooze", Moon, () => tasks.snooze([id]));
       if (row.asleepUntil !== null) offer("wake", "Wake now", Sun, () => tasks.wake([id]));
       if (row.repeat !== null) offer("skip", "Skip this one", SkipForward, () => tasks.skip(id));

@@ -27,7 +27,7 @@ export function SampleTasks({ tasks, choices }: { tasks: readonly Incoming[]; ch
           <Icon icon={task.status === "done" ? CircleCheck : Circle} size={22} color="outline" strokeWidth={1.5} />
           <View style={styles.words}>
             <TokenText inert numberOfLines={3} text={chosenText(task, choices)} />
-            <TaskFacts facts={factsOf(rowOf(task, now), today, false)} />
+            <TaskFacts facts={factsOf(rowOf(task, now), today, {})} />
             {detailsOf(task) !== "" && (
               <Text variant="caption" color="dim" numberOfLines={2}>
                 {detailsOf(task)}
@@ -57,6 +57,7 @@ function rowOf(task: Incoming, now: Instant): TaskRow {
     score: null,
     subtasks: { done: 0, total: 0 },
     nextSubtask: null,
+    inToday: null,
     hasOverdueSubtask: false,
   };
 }

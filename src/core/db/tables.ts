@@ -22,7 +22,7 @@ const COLUMNS = byEachTable((table) => [
 
 /** A column as an argument of `json_object`. */
 export function jsonValueOf(column: string, type: FieldType["type"]): string {
-  if (type === "boolean") return asBoolean(column);
+  if (type === "boolean") return `json(iif(${column} IS NULL, NULL, ${asBoolean(column)}))`;
   if (type === "exact") return asExactNumber(column);
   return type === "object" ? `json(${column})` : column;
 }

@@ -26,7 +26,7 @@ export function KeywordRowView({ keyword, trend, menuFor }: KeywordRowProps) {
   const { name, elevation, tracked } = keyword;
   const form = useElevationForm(keyword);
   const color = tracked ? elevationColor(elevation) : "dim";
-  const use = describeUse(keyword);
+  const use = describeUse(keyword) + (keyword.parks ? " · parked" : "");
 
   return (
     <View style={styles.row}>

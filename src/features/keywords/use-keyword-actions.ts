@@ -1,4 +1,6 @@
 import ChartLine from "lucide-react-native/icons/chart-line";
+import CircleParking from "lucide-react-native/icons/circle-parking";
+import CircleParkingOff from "lucide-react-native/icons/circle-parking-off";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Merge from "lucide-react-native/icons/merge";
@@ -11,6 +13,7 @@ import { router } from "expo-router";
 import { useCommand } from "@/components/commands/use-command";
 import { useFollowOffer } from "@/components/commands/use-follow-offer";
 import { useKeywordLimit } from "@/components/commands/use-keyword-limit";
+import { useParking } from "@/components/commands/use-parking";
 import { FREE_KEYWORD_LIMIT, freeSlots } from "@/core/domain/ranking/keywords";
 import { checkedName } from "@/core/domain/text/tokens";
 import { countOf } from "@/core/domain/text/wording";
@@ -31,6 +34,7 @@ export function useKeywordActions(
   const dialog = useDialog();
   const limit = useKeywordLimit();
   const { run, announce, explain } = useCommand();
+  const { park, unpark } = useParking();
   const withOffer = useFollowOffer();
   const keywords = () => workspace.database.keywords;
 
@@ -118,6 +122,9 @@ export function useKeywordActions(
 
   return (keyword) => [
     keyword.tracked ? item("Untrack", EyeOff, () => untrack(keyword)) : item("Track", Eye, () => track(keyword)),
+    keyword.parks
+      ? item("Unpark its tasks", CircleParkingOff, () => unpark(keyword.name))
+      : item("Park its tasks", CircleParking, () => park(keyword.name)),
     item("History", ChartLine, () => showHistory(keyword.name)),
     item("Rename", Pencil, () => rename(keyword)),
     ...(keywords().byName.size > 1 ? [item("Merge into…", Merge, () => chooseMergeTarget(keyword))] : []),

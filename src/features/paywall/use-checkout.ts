@@ -44,7 +44,9 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
   }
 
   function offerToTrackAll(): void {
-    const untracked = [...workspace.database.keywords.byName.values()].filter(({ tracked }) => !tracked);
+    const untracked = [...workspace.database.keywords.byName.values()].filter(
+      ({ tracked, parks }) => !tracked && !parks,
+    );
     if (untracked.length === 0) return;
     const names = untracked.map(({ name }) => name);
     const counted = countOf(names.length, "keyword");

@@ -7,6 +7,7 @@ import CircleUser from "lucide-react-native/icons/circle-user";
 import Menu from "lucide-react-native/icons/menu";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
+import Star from "lucide-react-native/icons/star";
 import Trash from "lucide-react-native/icons/trash";
 import Wind from "lucide-react-native/icons/wind";
 import type { Glyph } from "@/ui";
@@ -23,6 +24,7 @@ const at = (name: string, label: string, icon: Glyph): Destination => ({ route: 
 
 export const destinations = {
   tasks: { route: "index", href: "/", label: "Tasks", icon: Wind },
+  today: at("today", "Today", Star),
   upcoming: at("upcoming", "Upcoming", CalendarDays),
   search: at("search", "Search", Search),
   keywords: at("keywords", "Keywords", AtSign),
@@ -35,8 +37,8 @@ export const destinations = {
   settings: at("settings", "Settings", Settings),
 } satisfies Record<string, Destination>;
 
-const { tasks, upcoming, search, keywords, more } = destinations;
+const { tasks, today, upcoming, keywords, more } = destinations;
 
-export const tabs: readonly Destination[] = [tasks, upcoming, search, keywords, more];
+export const tabs: readonly Destination[] = [tasks, today, upcoming, keywords, more];
 
 export const isTab = (route: string): boolean => tabs.some((tab) => tab.route === route);

@@ -9,6 +9,7 @@ const KEYS: [action: string, ...keys: string[]][] = [
   ["Open the task", "Enter"],
   ["Edit the open task", "E"],
   ["Complete or reopen", "X"],
+  ["Do today, or take it out again", "T"],
   ["Snooze", "S"],
   ["Delete", "Delete"],
   ["Move up or down", "Alt ↑ ↓"],

@@ -3,7 +3,7 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { ListRow, ListSection, Screen } from "@/ui";
 import { destinations, type Destination } from "./destinations";
 
-const { views, completed, insights, deleted, account, settings } = destinations;
+const { search, views, completed, insights, deleted, account, settings } = destinations;
 const paywall = { href: "/paywall", label: "Updraft Pro", icon: Sparkles };
 
 const row = ({ href, label, icon }: Omit<Destination, "route">) => (
@@ -13,7 +13,7 @@ const row = ({ href, label, icon }: Omit<Destination, "route">) => (
 export function MoreScreen() {
   return (
     <Screen title="More" scroll>
-      <ListSection>{[views, completed, insights, deleted].map(row)}</ListSection>
+      <ListSection>{[search, views, completed, insights, deleted].map(row)}</ListSection>
       <ListSection>{[paywall, account, settings].map(row)}</ListSection>
     </Screen>
   );

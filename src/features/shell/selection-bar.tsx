@@ -6,10 +6,12 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Eraser from "lucide-react-native/icons/eraser";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Moon from "lucide-react-native/icons/moon";
+import Star from "lucide-react-native/icons/star";
+import StarOff from "lucide-react-native/icons/star-off";
 import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
-import { BackHandler, View } from "react-native";
+import { BackHandler, useWindowDimensions, View } from "react-native";
 import { useSelected, useSelection } from "@/components/lists/selection";
 import { useBulkActions } from "@/components/commands/use-bulk-actions";
 import { useTaskActions } from "@/components/commands/use-task-actions";
@@ -34,6 +36,7 @@ function Bar() {
   const count = useSelected((ids) => ids.size);
   const tasks = useTaskActions();
   const bulk = useBulkActions();
+  const isRoomy = useWindowDimensions().width >= 390;
   const openMenu = useMenu();
 
   const item = (label: string, icon: Glyph, act: (ids: string[]) => Promise<boolean>) => ({
@@ -42,6 +45,7 @@ function Bar() {
     onPress: () => void act([...selection.ids]).then((done) => done && selection.clear()),
   });
   const complete = item("Complete", Check, tasks.complete);
+  const plan = item("Do today", Star, tasks.plan);
   const snooze = item("Snooze", Moon, tasks.snooze);
   const setDue = item("Set due date", Calendar, bulk.setDue);
   const remove = { ...item("Delete", Trash, tasks.remove), destructive: true };
@@ -51,6 +55,8 @@ function Bar() {
         ? [{ label: "Select all", icon: ListChecks, onPress: () => void selection.selectAll() }]
         : []),
       complete,
+      plan,
+      item("Remove from Today", StarOff, tasks.unplan),
       snooze,
       setDue,
       item("Add a keyword or tag", AtSign, bulk.addToken),
@@ -62,6 +68,7 @@ function Bar() {
   useKeyDown(({ key, command, field }) => {
     const keys: Record<string, (() => void) | undefined> = {
       x: complete.onPress,
+      t: plan.onPress,
       s: snooze.onPress,
       Delete: remove.onPress,
       Backspace: remove.onPress,
@@ -87,7 +94,7 @@ function Bar() {
       <Text aria-live="polite" variant="label" weight="semibold" color="accent" numeric style={styles.count}>
         {withCommas(count)} selected
       </Text>
-      {[complete, snooze, setDue].map((action) => (
+      {[complete, plan, snooze, ...(isRoomy ? [setDue] : [])].map((action) => (
         <IconButton key={action.label} {...action} color="accent" />
       ))}
       <IconButton label="More actions" aria-haspopup="dialog" icon={Ellipsis} color="accent" onPress={showAll} />

@@ -13,8 +13,9 @@ import { destinations, type Destination } from "./destinations";
 import { KeyList } from "./key-list";
 import { NavLink } from "./nav-link";
 
-const { tasks, upcoming, search, completed, keywords, insights, views, deleted, account, settings } = destinations;
-const upper = [{ ...tasks, icon: ListTodo }, upcoming, search, completed, keywords, insights];
+const { tasks, today, upcoming, search, completed, keywords, insights, views, deleted, account, settings } =
+  destinations;
+const upper = [{ ...tasks, icon: ListTodo }, today, upcoming, search, completed, keywords, insights];
 const lower = [deleted, account, settings];
 
 /** `viewId` is the saved view that is open, if one is. */

@@ -8,6 +8,7 @@ import { useToday } from "@/runtime/use-workspace-state";
 import { Chip, FieldError, space } from "@/ui";
 import type { TaskDetail } from "@/core";
 import { RepeatChip } from "./repeat-chip";
+import { TodayChip } from "./today-chip";
 import type { TaskForm } from "./use-task-form";
 
 export function DateChips({ detail: { task, row }, form }: { detail: TaskDetail; form: TaskForm }) {
@@ -34,6 +35,7 @@ export function DateChips({ detail: { task, row }, form }: { detail: TaskDetail;
   return (
     <View>
       <View style={styles.chips}>
+        {task.status === "open" && <TodayChip row={row} />}
         <Chip
           icon={Calendar}
           label={due ?? "Due date"}

@@ -5,6 +5,7 @@ import { useCommand } from "@/components/commands/use-command";
 import { toPoints } from "@/core/domain/ranking/score";
 import { ordinal } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
+import { useKeywords } from "@/runtime/use-workspace-state";
 import { Button, Card, makeStyles, space, Text } from "@/ui";
 import { resetBias, type TaskDetail } from "@/core";
 
@@ -31,7 +32,11 @@ export function RankingCard({ detail: { task, row }, ranking }: RankingCardProps
   const { position, score, terms, untracked } = ranking;
   const { lead, elevation, others, othersBonus, overdueBonus, manualBias } = terms;
   const isHidden = row.parent === null && row.asleepUntil !== null;
-  const place = `${ordinal(position)}${row.parent ? " subtask" : ""}${isHidden ? " when it wakes" : ""}`;
+  const { byName } = useKeywords();
+  const isParked = row.parent === null && untracked.some((name) => byName.get(name)?.parks);
+  const place = isParked
+    ? "parked"
+    : `${ordinal(position)}${row.parent ? " subtask" : ""}${isHidden ? " when it wakes" : ""}`;
 
   return (
     <Card title="Why it ranks here" style={styles.card}>

@@ -4,33 +4,38 @@ import Wind from "lucide-react-native/icons/wind";
 import { StyleSheet, View } from "react-native";
 import { ImportButton } from "@/components/transfer/import-button";
 import { instantWords } from "@/components/date-words";
+import type { Filter } from "@/core/domain/records/records";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useSignedIn } from "@/runtime/use-sync";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Button, Empty } from "@/ui";
-import { offListQuery } from "@/core";
+import { offListQuery, rankedQuery } from "@/core";
 
-/** `token` is the keyword or tag that the list is filtered by. */
-export function NoTasks({ token }: { token?: string }) {
+/** `token` is the keyword or tag that the list is filtered by, and `parked` finds the tasks that it folds away. */
+export function NoTasks({ token, parked }: { token?: string; parked: Filter }) {
   const isSignedOut = useSignedIn() === null;
   const today = useToday();
   const offList = useLiveQuery(offListQuery).data;
+  const hasParked = !!useLiveQuery(rankedQuery(null, { offset: 0, limit: 0 }, parked)).data?.total;
   if (!offList) return null;
   const { hasTasks, nextWake } = offList;
+  const allDone = hasParked ? "Only parked tasks are left." : "Everything is done.";
   return (
     <View style={styles.place}>
-      {token ? (
+      {token && !hasParked ? (
         <Empty icon={Wind} message={`Nothing on your list has ${token}. Type a task below to add one.`} />
       ) : hasTasks ? (
         <Empty
           icon={CircleCheckBig}
           title="All clear"
-          message={
-            nextWake === null ? "Everything is done." : `Next back from snooze: ${instantWords(nextWake, today)}.`
-          }
+          message={nextWake === null ? allDone : `Next back from snooze: ${instantWords(nextWake, today)}.`}
         />
       ) : (
-        <Empty icon={Wind} message="No tasks yet — type one below, e.g. 'Call plumber @home'.">
+        <Empty
+          icon={Wind}
+          title="This list ranks itself by your @keywords."
+          message="No tasks yet — type one below, e.g. 'Call plumber @home'."
+        >
           <ImportButton />
           {isSignedOut && <Button variant="plain" label="Sign in" onPress={() => router.navigate("/account")} />}
         </Empty>

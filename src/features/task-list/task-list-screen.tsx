@@ -1,19 +1,23 @@
 import { useNavigation } from "expo-router";
 import { useRoute } from "expo-router/react-navigation";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AddField, type AddFieldHandle } from "@/components/quick-add/add-field";
 import { RankedList, useRanked, type RankedListHandle } from "@/components/lists/ranked-list";
-import { SyncBadge } from "@/components/sync-badge";
-import { AWAKE, withToken } from "@/core/domain/records/filter";
+import { FoldedTasks } from "@/components/lists/folded-tasks";
+import { ListActions } from "@/components/lists/list-actions";
+import { AWAKE, type ListFilter, TASK_LIST, withToken } from "@/core/domain/records/filter";
 import { normalName, SIGILS } from "@/core/domain/text/tokens";
 import { withCommas } from "@/core/domain/text/wording";
+import { useWorkspaceState } from "@/runtime/use-workspace-state";
 import { Chip, Screen, space } from "@/ui";
-import { AttentionStrip } from "./attention-strip";
-import { HistoryMenu } from "./history-menu";
+import { rankedQuery } from "@/core";
+import { DragHint } from "./drag-hint";
 import { NoTasks } from "./no-tasks";
-import { QuickStartOffer } from "./quick-start-offer";
+import { SortOutSheet } from "./sort-out-sheet";
+import { TodayLine } from "./today-line";
 import { useLanding } from "./use-landing";
+import { useNotices } from "./use-notices";
 
 type Params = { keyword?: string; tag?: string; add?: string };
 
@@ -23,12 +27,16 @@ export function TaskListScreen() {
   const kind = keyword ? "keyword" : "tag";
   const name = normalName(String(keyword ?? tag ?? ""));
   const token = name === "" ? undefined : SIGILS[kind] + name;
-  const filter = token ? withToken(AWAKE, kind, name) : undefined;
+  const showsParked = useWorkspaceState(({ database }) => !!keyword && !!database.keywords.byName.get(name)?.parks);
+  const filter = token ? withToken(showsParked ? AWAKE : TASK_LIST, kind, name) : TASK_LIST;
+  const parked: ListFilter = { ...filter, parked: true };
 
   const paged = useRanked(null, filter);
   const list = useRef<RankedListHandle>(null);
   const field = useRef<AddFieldHandle>(null);
   const onAdded = useLanding(list, filter);
+  const [isSortingOut, setSortingOut] = useState(false);
+  const notices = useNotices(() => setSortingOut(true));
 
   useEffect(() => {
     if (add === undefined) return;
@@ -40,14 +48,12 @@ export function TaskListScreen() {
     <Screen
       title="Tasks"
       subtitle={paged.total ? `${withCommas(paged.total)} open` : undefined}
-      actions={
-        <>
-          <SyncBadge />
-          <HistoryMenu />
-        </>
-      }
+      actions={<ListActions />}
       footer={
-        <AddField ref={field} label="Add a task" start={token && `${token} `} list={{ filter }} onAdded={onAdded} />
+        <>
+          {!token && (paged.total ?? 0) > 1 && <DragHint />}
+          <AddField ref={field} label="Add a task" start={token && `${token} `} list={{ filter }} onAdded={onAdded} />
+        </>
       }
     >
       {token && (
@@ -68,13 +74,22 @@ export function TaskListScreen() {
         header={
           token ? null : (
             <>
-              <QuickStartOffer />
-              <AttentionStrip />
+              <TodayLine />
+              {notices.aboveList}
             </>
           )
         }
-        footer={paged.total === 0 ? <NoTasks token={token} /> : null}
+        footer={
+          <>
+            {paged.total === 0 && <NoTasks token={token} parked={parked} />}
+            {!token && notices.belowList}
+            {!showsParked && (
+              <FoldedTasks label="Parked" words="parked" queryFor={(range) => rankedQuery(null, range, parked)} />
+            )}
+          </>
+        }
       />
+      {isSortingOut && <SortOutSheet onClose={() => setSortingOut(false)} />}
     </Screen>
   );
 }

@@ -60,7 +60,7 @@ test("a screen reader can move, snooze and complete a row, and hears where it we
   expect(rowTexts(phone)).toEqual(["One", "Three", "Two"]);
 });
 
-test("the strip counts an overdue subtask, and reschedules it", async () => {
+test("an overdue subtask is named above the list, and rescheduled from Today", async () => {
   const phone = await launch("/", {
     seed: async (workspace) => {
       const { id } = await addTask(workspace, { text: "Plan the move @home" });
@@ -68,8 +68,8 @@ test("the strip counts an overdue subtask, and reschedules it", async () => {
     },
   });
   await phone.find("Subtask overdue");
-  await phone.tap("1 overdue", "Reschedule all overdue", "Tomorrow");
-  await phone.find("1 due tomorrow");
+  await phone.tap("Due next: Sign lease, Yesterday", "List options", "Reschedule all overdue", "Tomorrow");
+  await phone.find(/^Sign lease, .*Due tomorrow/);
 });
 
 test("several tasks are selected and changed as one undo step", async () => {

@@ -4,6 +4,7 @@ import { DEFAULT_ELEVATION, type StoredKeyword } from "@/core/domain/ranking/key
 import type { Task } from "@/core/domain/records/records";
 
 import { IS_OPEN } from "./layers";
+import { PARKS } from "./parking";
 import { asBoolean, listOf, type Session } from "../engine/session";
 import { recordsWhere } from "../tables";
 
@@ -20,6 +21,7 @@ export function storedKeywords(db: Session): Promise<StoredKeyword[]> {
   return db.jsonRows(sql`
     SELECT json_object('name', live.name, 'elevation', coalesce(k.elevation, ${DEFAULT_ELEVATION}),
       'storedTracked', ${raw(asBoolean("k.tracked"))}, 'createdAt', coalesce(k.createdAt, 0),
+      'parks', json(iif(k.parks IS NULL, NULL, ${raw(asBoolean(PARKS))})),
       'onlyCarried', ${raw(asBoolean("k.id IS NULL OR k.deletedAt IS NOT NULL"))}) AS item
     FROM (SELECT id AS name FROM keyword WHERE deletedAt IS NULL
       UNION SELECT name FROM (${carriedNames("groupKeyword", "keyword")})) live

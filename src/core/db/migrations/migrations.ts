@@ -16,4 +16,13 @@ export const MIGRATIONS: readonly Migration[] = [
 DROP INDEX eventByTask;
 CREATE INDEX eventByTask ON activityEvent (taskId) WHERE deletedAt IS NULL;`,
   },
+  {
+    sql: `
+ALTER TABLE task ADD COLUMN plannedAt INTEGER;
+ALTER TABLE task ADD COLUMN todayPlace TEXT;
+ALTER TABLE task ADD COLUMN dismissedAt INTEGER;
+ALTER TABLE keyword ADD COLUMN parks INTEGER;
+CREATE INDEX taskByPlan ON task (plannedAt) WHERE plannedAt IS NOT NULL AND layer < 2;
+CREATE INDEX taskByAge ON task (layer, createdAt, groupId, asleep) WHERE deletedAt IS NULL;`,
+  },
 ];

@@ -1,10 +1,11 @@
 import sql, { join, type Sql } from "sql-template-tag";
 
 import { dayEnd } from "@/core/domain/dates/due";
-import { searchWords, withTypedTokens } from "@/core/domain/records/filter";
-import type { DueRange, Filter, Instant, StatusChip } from "@/core/domain/records/records";
+import { type ListFilter, searchWords, withTypedTokens } from "@/core/domain/records/filter";
+import type { DueRange, Instant, StatusChip } from "@/core/domain/records/records";
 
 import { IS_DONE, IS_OPEN } from "../derived/layers";
+import { PARKED_GROUPS } from "../derived/parking";
 import { allOf } from "../engine/session";
 
 const STATUS: Record<StatusChip, Sql> = {
@@ -32,17 +33,25 @@ export function groupCarries(keywords: readonly string[]): Sql {
   );
 }
 
+/** The part of a filter that a group called `g` can answer. */
+export function groupMatches(filter: ListFilter): Sql {
+  const { parked } = filter;
+  const carries = groupCarries(withTypedTokens(filter).keywordIds);
+  if (parked === undefined) return carries;
+  return parked ? sql`+g.id IN ${PARKED_GROUPS} AND ${carries}` : sql`g.id NOT IN ${PARKED_GROUPS} AND ${carries}`;
+}
+
 /** For a row of `taskWords`. Nothing in a word is a wildcard. */
 export function hasWords(words: readonly string[]): Sql {
   return allOf(words.map((word) => sql`instr(words, ${word})`));
 }
 
 /** The one meaning of a filter, as a condition on a live task `t` and its group `g`. */
-export function matches(filter: Filter, now: Instant): Sql {
-  const { query, keywordIds, tagIds, status, due } = withTypedTokens(filter);
+export function matches(filter: ListFilter, now: Instant): Sql {
+  const { query, tagIds, status, due } = withTypedTokens(filter);
   const words = searchWords(query);
   return allOf([
-    groupCarries(keywordIds),
+    groupMatches(filter),
     ...(status.length === 0
       ? []
       : [

@@ -7,7 +7,7 @@ import type { Place } from "@/core/domain/ranking/order";
 import type { Millionths, Scored } from "@/core/domain/ranking/score";
 import type { Page, Range, TaskRow } from "@/core/domain/records/task-row";
 
-import { groupCarries, hasWords, matches } from "./filter";
+import { groupMatches, hasWords, matches } from "./filter";
 import { parseGroupKey } from "../derived/groups";
 import { IS_NESTED, IS_OPEN, IS_TOP } from "../derived/layers";
 import type { Reader } from "../engine/reader";
@@ -68,10 +68,10 @@ export async function narrowed(db: Reader, list: RankedList): Promise<RankedList
 
 /** FROM and WHERE for the groups whose `listed` counts add up to this list, if there are such groups. */
 function groupsOf({ parentId, filter }: RankedList): Sql | undefined {
-  const { query, keywordIds, tagIds, status, due } = withTypedTokens(filter);
+  const { query, tagIds, status, due } = withTypedTokens(filter);
   if (parentId !== null || query !== "" || tagIds.length > 0 || due !== "any" || status.join() !== "open")
     return undefined;
-  return sql`FROM taskGroup g INDEXED BY groupByScore WHERE g.open > 0 AND ${groupCarries(keywordIds)}`;
+  return sql`FROM taskGroup g INDEXED BY groupByScore WHERE g.open > 0 AND ${groupMatches(filter)}`;
 }
 
 /** The rows on one side of a rank. The middle condition lets the index seek among equal scores. */

@@ -4,6 +4,7 @@ import type { Task } from "@/core/domain/records/records";
 import type { Page, Range, TaskRow } from "@/core/domain/records/task-row";
 
 import { IS_DONE } from "../derived/layers";
+import type { Reader } from "../engine/reader";
 import { each, type Session } from "../engine/session";
 import { recordJson, recordsWhere } from "../tables";
 import { taskRows } from "./task-rows";
@@ -58,7 +59,7 @@ export function doneLineagesOf(db: Session, ids: readonly string[]): Promise<Tas
   );
 }
 
-export async function doneSubtasks(db: Session, parentId: string, range: Range): Promise<Page<TaskRow>> {
+export async function doneSubtasks(db: Reader, parentId: string, range: Range): Promise<Page<TaskRow>> {
   const done = sql`FROM task t INDEXED BY taskByParent WHERE t.parentId = ${parentId} AND t.nested = 1 AND ${IS_DONE}`;
   const rows = await taskRows(db, sql`SELECT t.n ${done} ORDER BY t.completedAt DESC, t.sortKey`, range);
   return { offset: range.offset, rows, total: (await db.value<number>(sql`SELECT count(*) ${done}`)) ?? 0 };

@@ -86,7 +86,10 @@ export class Transaction extends Writer {
 
   /** Rescores the groups of every keyword whose elevation, or whether it counts, has changed. */
   private async useKeywords(keywords: Keywords): Promise<void> {
-    const before = this.keywords.elevations;
+    const { elevations: before, byName } = this.keywords;
+    // Parking changes which tasks the lists show, though no score.
+    if ([...keywords.byName.values()].some(({ name, parks }) => !parks !== !byName.get(name)?.parks))
+      this.changed.add("task");
     this.keywords = keywords;
     this.changed.add("keyword");
     const after = this.keywords.elevations;

@@ -5,9 +5,8 @@ export const CHIP_COUNT = 3;
 
 /** A title's vote halves with every so many titles written since. */
 const HALF_LIFE_TITLES = 100;
-/** What a title that shares no word still gives, so that the keywords used lately fill the places left. */
-const HABIT_VOTE = 0.01;
-const HABIT_HALF_LIFE_TITLES = 10;
+/** Tasks come in runs, so the latest title gives this much even if it shares no word, and each one before it half as much. */
+const HABIT_VOTE = 0.03;
 
 // Chinese and Japanese have no spaces, so each of their characters is a word.
 const UNSPACED = /[\u3040-\u30ff\u3400-\u9fff]/g;
@@ -39,7 +38,7 @@ export class KeywordGuesser {
       .map((title, age) => ({ ...title, age, squaredLength: 0 }));
     this.count = examples.length;
     for (const example of examples) {
-      addVotes(this.habits, example.keywords, HABIT_VOTE * 0.5 ** (example.age / HABIT_HALF_LIFE_TITLES));
+      addVotes(this.habits, example.keywords, HABIT_VOTE * 0.5 ** example.age);
       for (const word of example.words) {
         const sharing = this.examplesByWord.get(word) ?? [];
         sharing.push(example);

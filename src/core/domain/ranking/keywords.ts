@@ -10,6 +10,8 @@ export interface StoredKeyword {
   name: string;
   elevation: number;
   storedTracked: boolean;
+  /** Whether it folds its tasks away. Null until the person has decided. */
+  parks: boolean | null;
   createdAt: Instant;
   /** Its record is deleted or has not arrived, and it is live only because a task carries it. */
   onlyCarried: boolean;
@@ -46,10 +48,10 @@ export function applyLimit(oldestFirst: readonly StoredKeyword[], limit: number 
 /** The keywords once these records are stored. Null if that may change which of them are live, or their order. */
 export function withEdits({ byName, limit }: Keywords, records: readonly Keyword[]): Keywords | null {
   const edited = new Map<string, StoredKeyword>(byName);
-  for (const { id, elevation, tracked, createdAt, deletedAt } of records) {
+  for (const { id, elevation, tracked, parks, createdAt, deletedAt } of records) {
     const known = byName.get(id);
     if (!known || known.onlyCarried || deletedAt !== null || createdAt !== known.createdAt) return null;
-    edited.set(id, { ...known, elevation, storedTracked: tracked });
+    edited.set(id, { ...known, elevation, storedTracked: tracked, parks: parks && !tracked });
   }
   return applyLimit([...edited.values()], limit);
 }

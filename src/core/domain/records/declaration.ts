@@ -15,7 +15,7 @@ import {
   time,
   whole,
 } from "./field-types";
-import { usableDetail, usableFilter, usableRepeat } from "./values";
+import { usableDetail, usableFilter, usableRepeat, usableTodayPlace } from "./values";
 
 export interface Declaration {
   /** Names the array in a JSON export and, in snake case, the server's table. */
@@ -46,6 +46,11 @@ export const RECORDS = {
       sortKey: { ...exactNumber, stamp: "rank", maxInFile: 1e15 },
       /** When the person last put this task in a place of their choice. */
       movedAt: { ...nullable(time), stamp: "rank" },
+      /** When the person chose Do today. */
+      plannedAt: nullable(time),
+      todayPlace: nullable(object(KB, usableTodayPlace)),
+      /** When the person last turned it down as a suggestion. */
+      dismissedAt: nullable(time),
       createdAt: time,
     },
   },
@@ -57,6 +62,8 @@ export const RECORDS = {
       name,
       elevation: { ...number(0, 10), default: 5 },
       tracked: { ...boolean, default: true },
+      /** Whether it folds its tasks away, while it is untracked. Null until the person has decided. */
+      parks: nullable(boolean),
       createdAt: time,
     },
   },

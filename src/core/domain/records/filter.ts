@@ -3,8 +3,13 @@ import { findTokens, renameToken, type TokenKind, withoutTokens } from "../text/
 
 export const NO_FILTER: Filter = { query: "", keywordIds: [], tagIds: [], status: [], due: "any" };
 
-/** What the Task List shows: open tasks that are not snoozed. */
+/** Open tasks that are not snoozed. */
 export const AWAKE: Filter = { ...NO_FILTER, status: ["open"] };
+
+/** `parked` keeps only the tasks with a parking keyword, or only those without. It is never saved in a view. */
+export type ListFilter = Filter & { parked?: boolean };
+
+export const TASK_LIST: ListFilter = { ...AWAKE, parked: false };
 
 export function withToken(filter: Filter, kind: TokenKind, name: string): Filter {
   const field = kind === "keyword" ? "keywordIds" : "tagIds";

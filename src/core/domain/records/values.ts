@@ -32,6 +32,15 @@ export function usableRepeat(given: JsonObject): Repeat | undefined {
   return isUsable ? (given as Repeat) : undefined;
 }
 
+/** Where a drag in Today put a task, when, and the due date that it had then. */
+export type TodayPlace = { position: number; at: Instant; dueAt: Due | null };
+
+export function usableTodayPlace(given: JsonObject): TodayPlace | undefined {
+  const { position, at, dueAt } = given;
+  const isUsable = Number.isSafeInteger(position) && typeof at === "number" && (dueAt === null || isText(dueAt));
+  return isUsable ? (given as TodayPlace) : undefined;
+}
+
 const STATUS_CHIPS = ["open", "snoozed", "done"] as const;
 const DUE_RANGES = ["any", "overdue", "today", "week", "none"] as const;
 export type StatusChip = (typeof STATUS_CHIPS)[number];

@@ -31,8 +31,8 @@ export function renameKeyword(
     // The age goes with the slot, since after a lapse the oldest keywords are those that count.
     const slot = { tracked: source.storedTracked, createdAt: source.createdAt };
     const inherited: Patch<Keyword> = target
-      ? { ...(source.tracked && !target.tracked && slot) }
-      : { ...slot, elevation: source.elevation };
+      ? { ...(source.tracked && !target.tracked && !target.parks && slot) }
+      : { ...slot, elevation: source.elevation, parks: source.parks };
     // Only a merge changes scores. After a lapse, the slot that it frees can go to any keyword.
     const tasks = target ? await movedAmong(change.db, [...change.db.keywords.byName.keys()]) : [];
     const count = await holding(change, { tasks, prefers: "leastBias" }, async () => {

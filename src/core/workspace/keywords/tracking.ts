@@ -1,4 +1,5 @@
 import { freeSlots } from "@/core/domain/ranking/keywords";
+import type { Keyword, Patch } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
 
 import type { Change } from "../change";
@@ -28,8 +29,9 @@ export async function setTracking(
   const inTheWay = waiting.filter(({ createdAt }) => createdAt <= newest).map(({ name }) => name);
 
   const affected = [...added, ...freed, ...waiting.map(({ name }) => name)];
-  const patches = new Map([...untrack, ...inTheWay].map((name) => [name, { tracked: false }]));
-  for (const name of track) patches.set(name, { tracked: true });
+  const patches = new Map<string, Patch<Keyword>>([...untrack, ...inTheWay].map((name) => [name, { tracked: false }]));
+  for (const name of track)
+    patches.set(name, { tracked: true, ...(liveKeyword(change, name).parks && { parks: false }) });
   return restating(change, affected, () => saveKeywords(change, patches));
 }
 

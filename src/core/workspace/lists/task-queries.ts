@@ -1,4 +1,4 @@
-import { ATTENTION_KINDS, attentionCounts, type AttentionKind, attentionRows } from "@/core/db/queries/attention";
+import { hasMoved } from "@/core/db/queries/has-moved";
 import { indexOf, rankedPage, ranksById, ranksMatching } from "@/core/db/queries/ranked";
 import type { Reader } from "@/core/db/engine/reader";
 import { taskRow } from "@/core/db/queries/task-rows";
@@ -11,8 +11,6 @@ import type { Page, Range, TaskRow } from "@/core/domain/records/task-row";
 import { siblingsUnder } from "../moves/lists";
 import type { Query } from "../query";
 
-export { ATTENTION_KINDS, type AttentionKind };
-
 /** A window of the Task List (`parentId` null) or of a task's open subtasks, in ranked order. */
 export function rankedQuery(parentId: string | null, range: Range, filter?: Filter): Query<Page<TaskRow>> {
   const list = siblingsUnder(parentId, filter);
@@ -23,15 +21,7 @@ export function doneSubtasksQuery(parentId: string, range: Range): Query<Page<Ta
   return { key: ["doneSubtasks", parentId, range], topics: ["task"], run: (db) => doneSubtasks(db, parentId, range) };
 }
 
-export const attentionCountsQuery: Query<Record<AttentionKind, number>> = {
-  key: ["attentionCounts"],
-  topics: ["task"],
-  run: attentionCounts,
-};
-
-export function attentionRowsQuery(kind: AttentionKind, range: Range): Query<TaskRow[]> {
-  return { key: ["attention", kind, range], topics: ["task"], run: (db) => attentionRows(db, kind, range) };
-}
+export const hasMovedQuery: Query<boolean> = { key: ["hasMoved"], topics: ["activityEvent"], run: hasMoved };
 
 /** Where a task stands among its siblings, from 1. Null if their list does not show it. */
 export async function positionOf(db: Reader, id: string, filter?: Filter): Promise<number | null> {

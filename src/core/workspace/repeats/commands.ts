@@ -4,6 +4,7 @@ import { loadCalendar } from "@/core/domain/dates/load-calendar";
 import type { Due, Repeat } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
 import { parseRule } from "@/core/domain/dates/repeat/rule";
+import { OUT_OF_TODAY } from "@/core/domain/today/plan";
 
 import { applyTaskEdits } from "../tasks/edit-tasks";
 import { liveTasks, taskIsGone } from "../tasks/find-task";
@@ -41,7 +42,9 @@ export function skipOccurrence(workspace: Workspace, id: string): Promise<Outcom
       round.flatMap(({ id: each, dueAt, snoozedUntil, repeat, status, completedAt, sortKey }) => {
         const record = records.get(each);
         if (record?.status === "done") change.log("reopened", each);
-        return record ? { record, patch: { dueAt, snoozedUntil, repeat, status, completedAt, sortKey } } : [];
+        return record
+          ? { record, patch: { ...OUT_OF_TODAY, dueAt, snoozedUntil, repeat, status, completedAt, sortKey } }
+          : [];
       }),
     );
     return { nextDue: occurrence.dueAt };

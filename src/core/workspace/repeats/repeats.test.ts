@@ -9,7 +9,7 @@ import { completeTasks, reopenTask } from "../tasks/completion";
 import { deletedQuery } from "../lists/day-queries";
 import { deleteTasks } from "../tasks/deletion";
 import { editTask, snoozeTasks } from "../tasks/edit-tasks";
-import { attentionCountsQuery } from "../lists/task-queries";
+import { todaySummaryQuery } from "@/core/workspace/today/queries";
 import { setRepeat, skipOccurrence } from "./commands";
 
 const repeat = (rule: string, from: "due" | "completion" = "due") => ({ rule, from });
@@ -82,7 +82,7 @@ describe("the next occurrence", () => {
     expect(await device.texts()).toEqual([]);
     await device.travelTo("2027-03-11T00:00");
     expect(await device.texts()).toEqual(["Stretch @health"]);
-    expect(await device.ask(attentionCountsQuery)).toMatchObject({ today: 1, woken: 0 });
+    expect(await device.ask(todaySummaryQuery)).toMatchObject({ total: 1 });
   });
 
   test("counted from completion sleeps until its day, whatever the old snooze was", async () => {
@@ -94,7 +94,7 @@ describe("the next occurrence", () => {
     await snoozeTasks(device.workspace, [id], local("2027-02-27T09:00"));
     await device.travelTo("2027-03-10T10:00");
     expect(await complete(id)).toMatchObject({ dueAt: "2027-03-14", snoozedUntil: local("2027-03-14T00:00") });
-    expect(await device.ask(attentionCountsQuery)).toMatchObject({ overdue: 0 });
+    expect(await device.ask(todaySummaryQuery)).toMatchObject({ overdue: 0 });
   });
 
   test("of a monthly task wakes a week early, and one with no due date counts from today", async () => {
@@ -238,7 +238,7 @@ describe("changing a repeat", () => {
     for (const edit of [{ dueAt: "2027-03-19" }, { repeat: DAILY }]) {
       await editTask(device.workspace, next.id, edit);
       expect(await device.texts()).toEqual(["Bins"]);
-      expect(await device.ask(attentionCountsQuery)).toMatchObject({ woken: 0 });
+      expect(await device.ask(todaySummaryQuery)).toMatchObject({ total: 0 });
     }
   });
 

@@ -4,6 +4,7 @@ import { dayOf, onDay, parseDue, shiftDay } from "@/core/domain/dates/due";
 import type { Calendar } from "@/core/domain/dates/load-calendar";
 import type { Instant, Task } from "@/core/domain/records/records";
 import type { Occurrence } from "@/core/domain/dates/repeat/occurrences";
+import { OUT_OF_TODAY } from "@/core/domain/today/plan";
 
 import type { Change } from "../change";
 import { seedSortKeys } from "../tasks/seed-sort-keys";
@@ -45,7 +46,12 @@ export function nextRound(
         ...below(child),
       ]);
   };
-  return [{ ...task, ...occurrence }, ...below(task)].map((each) => ({ ...each, status: "open", completedAt: null }));
+  return [{ ...task, ...occurrence }, ...below(task)].map((each) => ({
+    ...each,
+    ...OUT_OF_TODAY,
+    status: "open",
+    completedAt: null,
+  }));
 }
 
 /** A dated task takes its place among equals from its new date, unless a person chose its place. */

@@ -18,7 +18,8 @@ import type { Outcome, Workspace } from "../workspace";
 
 export * from "./typed-lines";
 
-export type TaskInput = Pick<Task, "text"> & Partial<Pick<Task, "parentId" | "notes" | "dueAt" | "repeat">>;
+export type TaskInput = Pick<Task, "text"> &
+  Partial<Pick<Task, "parentId" | "notes" | "dueAt" | "repeat">> & { forToday?: boolean };
 
 export interface AddedTask extends Linked {
   id: string;
@@ -37,6 +38,7 @@ export function addTask(
     const task: Task = {
       ...newTask(change.newId(), checkedText(input.text), createdAt),
       parentId,
+      plannedAt: input.forToday ? createdAt : null,
       notes: checkedNotes(notes),
       dueAt: checkedDue(dueAt),
       repeat: checkedRepeat(repeat),
@@ -52,7 +54,7 @@ const asWritten: TaskOfLine = (text) => ({ text });
 /**
  * One task for each pasted line, in the written order. All arrive, or none. Lines that are not nested start
  * with `start` unless they have its tokens, so that a filtered list shows them all. `taskOf` reads the dates of
- * lines that are not ticked.
+ * lines that are not ticked, and `forToday` gives Do today to those that are not nested.
  */
 export function addOutline(
   workspace: Workspace,
@@ -60,6 +62,7 @@ export function addOutline(
   parentId: string | null = null,
   start = "",
   taskOf: TaskOfLine = asWritten,
+  forToday = false,
 ): Promise<Outcome<Linked & { ids: string[] }>> {
   return workspace.change("Add tasks", async (change) => {
     const items = parseOutline(pasted);
@@ -77,6 +80,7 @@ export function addOutline(
       });
       lineage.length = depth - 1;
       task.parentId = lineage.at(-1)?.id ?? parentId;
+      if (forToday && depth === 1) task.plannedAt = task.createdAt;
       lineage.push(task);
       // An unticked line keeps all above it open, as adding a subtask does.
       for (const member of done ? [task] : lineage) {

@@ -1,4 +1,5 @@
 import { overdueTaskIds } from "@/core/db/queries/overdue";
+import { longOverdueIds } from "@/core/db/queries/today";
 import { batchesOf } from "@/core/db/engine/session";
 import { deadlineOf, isPlainDate, onDay } from "@/core/domain/dates/due";
 import type { Due, Instant, Task } from "@/core/domain/records/records";
@@ -47,8 +48,10 @@ export function setDueDates(workspace: Workspace, ids: readonly string[], due: D
   return workspace.change("Set due date", (change) => redate(change, ids, due));
 }
 
-export function rescheduleOverdue(workspace: Workspace, due: Due): Promise<BulkEdited> {
-  return workspace.change("Reschedule", async (change) => redate(change, await overdueTaskIds(change.db), due));
+/** `long` takes only the tasks that Today folds away. */
+export function rescheduleOverdue(workspace: Workspace, due: Due, which: "all" | "long" = "all"): Promise<BulkEdited> {
+  const idsIn = which === "all" ? overdueTaskIds : longOverdueIds;
+  return workspace.change("Reschedule", async (change) => redate(change, await idsIn(change.db), due));
 }
 
 /** Writes the keyword or tag at the end of each task that lacks it. */

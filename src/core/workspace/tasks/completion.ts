@@ -1,4 +1,6 @@
 import { descendantsOf, doneLineagesOf } from "@/core/db/queries/tree";
+import { dayEnd } from "@/core/domain/dates/due";
+import { OUT_OF_TODAY } from "@/core/domain/today/plan";
 import type { Due } from "@/core/domain/records/records";
 
 import type { Change } from "../change";
@@ -43,7 +45,7 @@ export function reopenTask(workspace: Workspace, id: string): Promise<Outcome> {
   });
 }
 
-/** Reopens these tasks and every ancestor. */
+/** Reopens these tasks and every ancestor. Only those that were completed today go back to Today. */
 export async function reopenLineages(change: Change, ids: readonly string[]): Promise<void> {
   const done = await doneLineagesOf(change.db, ids);
   const superseded = await withdrawSuccessors(change, done);
@@ -51,7 +53,12 @@ export async function reopenLineages(change: Change, ids: readonly string[]): Pr
     "task",
     done.map((record) => ({
       record,
-      patch: { status: "open", completedAt: null, repeat: superseded.has(record.id) ? null : record.repeat },
+      patch: {
+        status: "open",
+        completedAt: null,
+        ...((record.completedAt ?? 0) <= dayEnd(change.now, -1) && OUT_OF_TODAY),
+        repeat: superseded.has(record.id) ? null : record.repeat,
+      },
     })),
   );
   for (const { id } of done) change.log("reopened", id);

@@ -6,6 +6,7 @@ import { checkedRepeat } from "@/core/domain/dates/repeat/checked";
 import { withWakeUpFollowing } from "@/core/domain/dates/repeat/wake-up";
 import { changedFields } from "@/core/domain/merge/stamps";
 import { checkedDue, checkedNotes, checkedSnooze, checkedText } from "@/core/domain/records/task-input";
+import { OUT_OF_TODAY } from "@/core/domain/today/plan";
 import { namesIn } from "@/core/domain/text/tokens";
 
 import type { Change, Edit } from "../change";
@@ -122,6 +123,7 @@ function checkedPatch(task: Task, edit: TaskEdit, now: Instant): Patch<Task> {
     dueAt: dueAt === undefined ? dueAt : checkedDue(dueAt),
     snoozedUntil: snoozedUntil === undefined ? snoozedUntil : checkedSnooze(snoozedUntil, now),
     repeat: repeat && checkedRepeat(repeat),
+    ...(snoozedUntil ? OUT_OF_TODAY : {}),
   });
   // The bias made up for the old keywords. Added to new ones, it would throw the task far from where it was put.
   const keywordsOf = (words: string): string => namesIn(words).keyword.sort().join(" ");

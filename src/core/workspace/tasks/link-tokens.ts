@@ -27,7 +27,7 @@ export async function linkKeywords(change: Change, names: readonly string[], wan
     "keyword",
     deleted.map((record) => ({
       record,
-      patch: { deletedAt: null, elevation: DEFAULT_ELEVATION, tracked: tracked.has(record.name) },
+      patch: { deletedAt: null, elevation: DEFAULT_ELEVATION, tracked: tracked.has(record.name), parks: null },
     })),
   );
   await change.create(

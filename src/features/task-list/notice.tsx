@@ -1,0 +1,44 @@
+import X from "lucide-react-native/icons/x";
+import { StyleSheet, View } from "react-native";
+import { Button, type Glyph, Icon, IconButton, space, TARGET, Text } from "@/ui";
+
+interface Answer {
+  label: string;
+  onPress: () => void;
+}
+
+interface NoticeProps {
+  icon: Glyph;
+  children: string;
+  action?: Answer;
+  /** Drawn as a cross. */
+  dismissal?: Answer;
+}
+
+/** A quiet line beside the list, set like its rows. */
+export function Notice({ icon, children, action, dismissal }: NoticeProps) {
+  return (
+    <View style={styles.notice}>
+      <Icon icon={icon} size={18} />
+      <Text variant="label" weight="regular" color="dim" style={styles.words}>
+        {children}
+      </Text>
+      {action && <Button variant="plain" {...action} style={styles.action} />}
+      {dismissal && <IconButton icon={X} size={16} {...dismissal} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: TARGET,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingLeft: 22,
+    paddingRight: space.sm,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: space.sm, paddingLeft: 15 },
+  action: { paddingHorizontal: space.sm },
+});
