@@ -5,7 +5,7 @@ import { readdirSync, readFileSync } from "node:fs";
 
 import { CONTRACT } from "../test/sqlite/contract";
 import { expect, test } from "./support";
-import { closeApp, writeBrowserFiles } from "./support/browser-files";
+import { closeApp, findDatabase, writeBrowserFiles } from "./support/browser-files";
 import { addTasks, expectOrder } from "./support/tasks";
 
 const SCRIPTS = "_expo/static/js/web";
@@ -38,12 +38,27 @@ test.describe("the browser's SQLite", { tag: "@desktop" }, () => {
     expect(found).toEqual([500, "ok"]);
   });
 
-  test("opens the files that version 0.1.0 left in a browser", async ({ page, device }) => {
+  test("opens the files that version 0.1.0 left in a browser, and copies them before migrating", async ({
+    page,
+    device,
+  }) => {
     await closeApp(page);
-    await writeBrowserFiles(page, "expo-sqlite", unzipSync(readFileSync("test/released/browser-files.zip")));
+    const released = unzipSync(readFileSync("test/released/browser-files.zip"));
+    await writeBrowserFiles(page, "expo-sqlite", released);
     await page.goto("/");
     await addTasks(page, "Added since");
     await expectOrder(await device.relaunch(), ["Grüße an 買い物 @work #travel", "Buy milk @home", "Added since"]);
+
+    await device.page.goto("/settings");
+    await expect(device.page.getByText(/^Daily/)).toBeVisible();
+    await device.page
+      .getByRole("button", { name: /^Backup from/ })
+      .last()
+      .click();
+    const downloading = device.page.waitForEvent("download");
+    await device.page.getByRole("button", { name: "Save as a file" }).click();
+    const copy = readFileSync(await (await downloading).path());
+    expect(copy.equals(findDatabase(released).contents)).toBe(true);
   });
 
   test("says what to do in a window that may store nothing", async ({ page, context }) => {

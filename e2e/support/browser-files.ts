@@ -29,3 +29,10 @@ export function writeBrowserFiles(page: Page, folder: string, files: Files): Pro
   };
   return expect(() => page.evaluate(write, { folder, files })).toPass();
 }
+
+/** Each of SQLite's files starts with 4,096 bytes that name it. `contents` is a view of the rest of `file`. */
+export function findDatabase(files: Files) {
+  const [name, bytes] = Object.entries(files).find(([, file]) => Buffer.from(file).includes("/updraft.db\0"))!;
+  const file = new Uint8Array(bytes);
+  return { name, file, contents: Buffer.from(file.buffer, 4096) };
+}

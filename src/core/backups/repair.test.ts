@@ -3,6 +3,7 @@ import { readFileSync, truncateSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { DAY_MS } from "@/core/domain/dates/due";
+import { setElevation } from "@/core/workspace/keywords/elevation";
 import { changeSettings, settingsQuery } from "@/core/workspace/settings";
 import { deleteTasks } from "@/core/workspace/tasks/deletion";
 import { editTask } from "@/core/workspace/tasks/edit-tasks";
@@ -23,6 +24,7 @@ async function closedAfterSomeWork() {
   const { workspace } = device;
   const [edited, deleted] = [await device.add("To edit"), await device.add("To delete")];
   await importInto(device, { "todo.txt": Array.from({ length: 398 }, (_, n) => `Task ${n} @k${n % 12}`).join("\n") });
+  await setElevation(workspace, "k3", 8);
   await device.backups.takeDaily();
   device.clock.now += 1000;
   await editTask(workspace, edited, { text: "Edited since" });
@@ -66,11 +68,13 @@ test("with a page of tasks lost, an export names the cause, and a repair loses a
 });
 
 test.each(["taskByRank", "taskGroup", "keyword", "localValue"])(
-  "with a page of %s lost, every task is kept",
+  "with a page of %s lost, every task and elevation is kept",
   async (name) => {
     const texts = await closedAfterSomeWork();
     zeroPage(file(), name, 0);
-    expect((await (await repaired()).texts()).sort()).toEqual(texts.sort());
+    const device = await repaired();
+    expect((await device.texts()).sort()).toEqual(texts.sort());
+    expect(device.keyword("k3")?.elevation).toBe(8);
   },
 );
 

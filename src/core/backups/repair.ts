@@ -1,5 +1,4 @@
 import { SIGNED_IN } from "@/core/account/state";
-import { livenessOf } from "@/core/db/derived/liveness";
 import type { Reader } from "@/core/db/engine/reader";
 import { StorageError } from "@/core/db/engine/storage-error";
 import { allLocalValues, countSalvagedTasks, salvage } from "@/core/db/salvage";
@@ -81,15 +80,22 @@ export class Repair {
     // Opened twice, because the keyword limit is read as the database opens.
     await this.inWorkspace((workspace) => this.carryLocalValues(workspace));
     await this.inWorkspace(async (workspace) => {
-      if (salvaged) await addMissing(workspace, await this.preview(workspace, salvaged));
-      for (const backup of this.backups) {
-        const preview = await this.preview(workspace, backup).catch((error: unknown) => {
-          // What damaged the database may have damaged this too.
-          if (!(error instanceof Refusal)) throw error;
-        });
-        if (preview) return addMissing(workspace, preview);
-      }
+      const read = salvaged && (await this.preview(workspace, salvaged));
+      const whole = withMissingRecords(read, await this.latestWholeBackup(workspace));
+      if (whole) await runImport(workspace, whole, firstChoices(whole.census), new Job());
     });
+  }
+
+  private async latestWholeBackup(workspace: Workspace): Promise<Preview | null> {
+    for (const backup of this.backups) {
+      try {
+        return await this.preview(workspace, backup);
+      } catch (error) {
+        // What damaged the database may have damaged this too.
+        if (!(error instanceof Refusal)) throw error;
+      }
+    }
+    return null;
   }
 
   private storeSalvage(): Promise<NamedBackup | null> {
@@ -134,12 +140,14 @@ async function overSalvage<Result>(ports: RepairPorts, read: (db: Reader) => Pro
   }
 }
 
-/** A record that is here is newer than the backup's, even if it is deleted. */
-async function addMissing(workspace: Workspace, preview: Preview): Promise<void> {
+/** A record that was read is newer than the backup's, even if it is deleted. */
+function withMissingRecords(read: Preview | null, backedUp: Preview | null): Preview | null {
+  if (!read?.backup || !backedUp?.backup) return read ?? backedUp;
+  const records = { ...read.backup.records };
   for (const table of TABLES) {
-    const records: readonly { id: string }[] = preview.backup?.records[table] ?? [];
-    const here = await workspace.read((db) => livenessOf(db, table, records));
-    Object.assign(preview.backup?.records ?? {}, { [table]: records.filter(({ id }) => !here.has(id)) });
+    const ids = new Set(records[table].map(({ id }) => id));
+    const missing = backedUp.backup.records[table].filter(({ id }) => !ids.has(id));
+    Object.assign(records, { [table]: [...records[table], ...missing] });
   }
-  await runImport(workspace, preview, firstChoices(preview.census), new Job());
+  return { ...read, backup: { ...read.backup, records } };
 }
