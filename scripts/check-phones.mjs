@@ -2,6 +2,7 @@
 import { cpSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { checkNativeProjects } from "./check-native-projects.mjs";
 import { install } from "./install.mjs";
 import { root, run } from "./run.mjs";
 
@@ -12,8 +13,9 @@ process.on("exit", () => rmSync(scratch, { recursive: true, force: true }));
 run("expo", ["export", "--platform", "ios", "--platform", "android", "--output-dir", ".cache/phones"]);
 
 // Prebuild rewrites package.json, so it gets a copy of the project.
-for (const name of ["package.json", "app.json", "app.config.js", "scripts", "index.ts", "assets"]) {
+for (const name of ["package.json", "app.json", "app.config.js", "plugins", "scripts", "index.ts", "assets"]) {
   cpSync(join(root, name), join(scratch, name), { recursive: true });
 }
 symlinkSync(join(root, "node_modules"), join(scratch, "node_modules"), "junction");
 run("expo", ["prebuild", scratch, "--no-install"], { CI: "1" });
+checkNativeProjects(scratch);

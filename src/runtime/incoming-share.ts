@@ -1,0 +1,1 @@
+export { takeSharedTexts } from "@/platform/files/incoming-share";
