@@ -57,6 +57,18 @@ export class Phone extends TouchScreen {
     });
   }
 
+  /** Sends texts or links from another app's share sheet. */
+  shareToApp(...texts: string[]): Promise<void> {
+    this.device.incomingShare = texts;
+    return this.openLink("/expo-sharing");
+  }
+
+  /** Android's "Force stop", which also cancels the app's alarms. */
+  forceStop(): void {
+    this.kill();
+    for (const id of this.notifications.scheduled.keys()) this.notifications.withoutAlarm.add(id);
+  }
+
   /** Chooses from the menu of the app's icon. */
   quickAction(id: string): Promise<void> {
     return this.bringUp({ quickAction: id }, (app) => app.emitFrom("ExpoQuickActions", "onQuickAction", { id }));

@@ -22,6 +22,7 @@ export function notifications({ device: { notifications: centre } }: AppProcess)
       async scheduleNotificationAsync(identifier: string, content: object, trigger: object) {
         const request = JSON.parse(JSON.stringify({ identifier, content, trigger })) as NotificationRequest;
         centre.scheduled.set(identifier, request);
+        centre.withoutAlarm.delete(identifier);
         return identifier;
       },
       cancelScheduledNotificationAsync: async (identifier: string) => void centre.scheduled.delete(identifier),

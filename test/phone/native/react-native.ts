@@ -62,6 +62,7 @@ export function reactNative(app: AppProcess): StandIns {
     DeviceEventManager: { invokeDefaultBackPressHandler: () => void loop.post(() => app.setState("background")) },
     KeyboardObserver: emitting,
     ModalManager: emitting,
+    FrameRateLogger: null,
     SoundManager: ignoring("playTouchSound"),
     ExceptionsManager: { reportException: ({ message }: Error) => faults.add("Exception", message) },
     NativeMicrotasksCxx: { queueMicrotask: (run: () => void) => void resolved.then(() => run()) },

@@ -29,11 +29,15 @@ export function systemSheets({ device }: AppProcess): StandIns {
           ...withConstants({}),
           isBase64File: async () => false,
           open: async ({ url, urls = [url], type }: { url: string; urls?: [string]; type: string }) => ({
-            success: await share(urls[0], type),
+            // Most Android apps that take a file leave its result at "cancelled".
+            success: (await share(urls[0], type)) && device.platform === "ios",
             message: "",
           }),
         },
     ExpoSharing: {
+      getSharedPayloads: () =>
+        device.incomingShare.map((value) => ({ value, shareType: /^https?:\S+$/.test(value) ? "url" : "text" })),
+      clearSharedPayloads: () => void (device.incomingShare = []),
       shareAsync: async (uri: string, { mimeType }: { mimeType?: string }) => void (await share(uri, mimeType)),
     },
     ExpoDocumentPicker: {

@@ -43,6 +43,9 @@ export class Device {
   /** What becomes of a share sheet. */
   shareOutcome: "shared" | "dismissed" | "failed" | "left open" = "shared";
   readonly sharedFiles: SharedFile[] = [];
+  /** What another app has shared with this one, until the app clears it. */
+  incomingShare: string[] = [];
+  /** Links, and the actions of Android intents. */
   readonly openedUrls: string[] = [];
   readonly haptics: string[] = [];
   /** What the app has had the screen reader say. */

@@ -14,6 +14,8 @@ const TAP = "expo.modules.notifications.actions.DEFAULT";
 /** Follows expo-notifications' types and documentation, not a phone. */
 export class NotificationCentre {
   readonly scheduled = new Map<string, NotificationRequest>();
+  /** Those that Android still lists, but will never ring. */
+  readonly withoutAlarm = new Set<string>();
   permission: "undetermined" | "granted" | "denied" = "undetermined";
   /** What the person answers when asked. */
   allows = true;
@@ -23,6 +25,7 @@ export class NotificationCentre {
   /** "2027-03-11T08:00:00.000Z Pay rent: Due today", soonest first. */
   list(): string[] {
     return [...this.scheduled.values()]
+      .filter(({ identifier }) => !this.withoutAlarm.has(identifier))
       .map(({ content, trigger }) => `${new Date(trigger.timestamp).toISOString()} ${content.title}: ${content.body}`)
       .sort();
   }

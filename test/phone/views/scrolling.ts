@@ -35,9 +35,34 @@ export function scrollIntoView(tree: ViewTree, view: View, always = false): void
   }
 }
 
-/** What a scroll view does by itself: it obeys commands, and stays within content that shrinks. */
+interface Followed {
+  child: View;
+  y: number;
+}
+
+/** The child that `maintainVisibleContentPosition` keeps still: the first whose end is below the top of the view. */
+function childToFollow(scroller: View): Followed | undefined {
+  const asked = scroller.props.maintainVisibleContentPosition as { minIndexForVisible: number } | undefined;
+  const children = asked ? scroller.children.at(-1)?.children.slice(asked.minIndexForVisible) : [];
+  const child = children?.find(({ frame }) => frame.y + frame.height > scroller.scroll.y);
+  return child && { child, y: child.frame.y };
+}
+
+/** What a scroll view does by itself: it obeys commands, keeps its place if asked, and stays within content that shrinks. */
 export function runScrollViews(tree: ViewTree, later: (work: () => void) => void): void {
   const scrollers = new Set<View>();
+  const followed = new WeakMap<View, Followed | undefined>();
+  function keepPlace(scroller: View): void {
+    if (scroller.frame.height === 0) return;
+    const before = followed.get(scroller);
+    const moved = before?.child.isMounted ? before.child.frame.y - before.y : 0;
+    if (moved !== 0) {
+      scroller.scroll = { ...scroller.scroll, y: scroller.scroll.y + moved };
+      later(() => tree.send(scroller, "Scroll", scrollEvent(scroller), { discrete: false }));
+    }
+    followed.set(scroller, childToFollow(scroller));
+  }
+  tree.on("layout", () => scrollers.forEach(keepPlace));
   tree.on("mount", (view) => view.kind === "scroller" && scrollers.add(view));
   tree.on("command", (view, name, [x, y]) => {
     if (name === "scrollTo") later(() => scrollTo(tree, view, { x: Number(x), y: Number(y) }));
