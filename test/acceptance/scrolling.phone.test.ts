@@ -1,6 +1,6 @@
 import { addOutline } from "@/core";
 import { launch, type Phone, PLATFORMS, type Seed } from "@test/phone";
-import { quickAdd } from "@test/phone/tasks";
+import { quickAdd, rowTexts } from "@test/phone/tasks";
 
 const titleOf = (n: number) => `Task ${n} ${"goes on and on ".repeat((n * n) % 7)}`.trim();
 
@@ -62,4 +62,39 @@ test("Show reaches a row far down, and rows that have moved above it leave scrol
   await expectSteady(phone, 400, 6);
   await phone.inApp((core, { workspace }) => core.addOutline(workspace, "One @work\nTwo @work\nThree @work"));
   await expectSteady(phone, -400, 6);
+});
+
+test("a row that is let go exactly in its new place is moved there", async () => {
+  const phone = await launch("/", { seed: (workspace) => addOutline(workspace, "One\nTwo\nThree") });
+  const places = [...rowsInView(phone).values()];
+  const finger = await phone.touch("Three");
+  await phone.wait();
+  for (let y = places[2]; y > places[0]; y--) await finger.moveBy({ y: -1 });
+  finger.lift();
+  await phone.find(/Moved to the top/);
+  await phone.wait();
+  expect(rowTexts(phone)).toEqual(["Three", "One", "Two"]);
+  expect([...rowsInView(phone).values()]).toEqual(places);
+});
+
+test("a row held at the edge stays under the finger while the list scrolls for several screens", async () => {
+  const phone = await launch("/", { seed: tasks(200) });
+  // Past the first rows, which a list always keeps drawn.
+  await expectSteady(phone, 400, 6);
+  const finger = await phone.touch({ role: "button", name: /^Task 28\b/ });
+  await phone.wait();
+  const { y, height } = phone.all(LIST)[0].rect;
+  await finger.moveBy({ y: y + height - 10 - finger.point.y });
+  await phone.waitFor(() => expect(phone.all(LIST)[0].view.scroll.y).toBeGreaterThan(5000), 30_000);
+  await finger.moveBy({ y: -height / 2 });
+  await phone.wait();
+  const { rect } = await phone.find({ role: "listitem", text: /^Task 28/ });
+  expect(Math.abs(rect.y + rect.height / 2 - finger.point.y)).toBeLessThan(rect.height / 2);
+  finger.lift();
+
+  const place = Number(/\d+/.exec((await phone.find(/^Moved to \d+/)).text));
+  await phone.wait();
+  expect(place).toBeGreaterThan(45);
+  expect(rowTexts(phone).join()).toContain([place - 1, 28, place].map(titleOf).join());
+  expect(phone.isInSight({ role: "button", name: /^Task 28\b/ })).toBe(true);
 });

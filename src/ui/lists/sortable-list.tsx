@@ -15,6 +15,8 @@ import { SCREENS_DRAWN, useSteadyList } from "./use-steady-list";
 import type { RowRange } from "./windowed-list.types";
 
 const SETTLE_MS = 200;
+/** After a row has settled, and before a long press can lift the next. */
+const REPORT_DUE_MS = 270;
 const glide = LinearTransition.duration(SETTLE_MS);
 
 /** The library makes a call to the UI thread for each row that goes. For more than these, a new list is quicker. */
@@ -64,14 +66,22 @@ function List({ renderRow, isFixed, onLift, onDrop, header, footer, ref, ...prop
     onLift(index);
   };
   const drop = (from: number, to: number) => {
+    if (lifted.current === null) return;
     lifted.current = null;
     setScreensDragged(0);
     onDrop(from, to);
   };
-  // The list reports only a drop in a new place, and only once the row has settled there.
+  // The list reports a drop once the row has glided into a new place, and so never one that is let go exactly there.
+  // It then leaves its cells displaced too, which new keys put right.
+  const [redraws, setRedraws] = useState(0);
   const afterRelease = (from: number, to: number) => {
     haptics.drop();
-    if (from === to) drop(from, to);
+    if (from === to) return drop(from, to);
+    setTimeout(() => {
+      if (lifted.current !== from) return;
+      setRedraws((count) => count + 1);
+      drop(from, to);
+    }, REPORT_DUE_MS);
   };
 
   return (
@@ -79,6 +89,7 @@ function List({ renderRow, isFixed, onLift, onDrop, header, footer, ref, ...prop
       {...listProps}
       ref={list}
       data={new Array<undefined>(props.count)}
+      keyExtractor={(item, index) => `${redraws} ${listProps.keyExtractor(item, index)}`}
       renderItem={({ index }) => {
         const row = renderRow(index);
         if (!row) return blank(index);

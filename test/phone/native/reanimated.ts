@@ -4,13 +4,19 @@ import { ignoring } from "./bridge";
 
 type Worklet = (event: object) => void;
 
+const RENDERER = "node_modules/react-native/Libraries/ReactNative/RendererProxy.js";
 const SOURCE = "node_modules/react-native-reanimated/src";
 
 /** Reanimated animates by its JavaScript implementation here. These parts stand in for what that leaves out. */
-export function reanimated({ tree }: AppProcess): Replacements {
+export function reanimated(app: AppProcess): Replacements {
+  const { tree } = app;
+  // Until a component has been updated, that implementation gives the component itself in place of its view's tag.
+  const tagOf = (view: unknown) =>
+    app.modules.require<{ findNodeHandle(view: unknown): number }>(RENDERER).findNodeHandle(view);
   const handlers = new Map<number, Map<WorkletEventHandler, string | undefined>>();
 
   class WorkletEventHandler {
+    private readonly tags = new Map<unknown, number>();
     constructor(
       public worklet: Worklet,
       public eventNames: string[],
@@ -18,11 +24,13 @@ export function reanimated({ tree }: AppProcess): Replacements {
     updateEventHandler(worklet: Worklet, eventNames: string[]) {
       Object.assign(this, { worklet, eventNames });
     }
-    registerForEvents(tag: number, prop?: string) {
+    registerForEvents(view: unknown, prop?: string) {
+      const tag = tagOf(view);
+      this.tags.set(view, tag);
       handlers.set(tag, (handlers.get(tag) ?? new Map()).set(this, prop));
     }
-    unregisterFromEvents(tag: number) {
-      handlers.get(tag)?.delete(this);
+    unregisterFromEvents(view: unknown) {
+      handlers.get(this.tags.get(view) ?? -1)?.delete(this);
     }
   }
 
