@@ -55,7 +55,7 @@ interface Point {
 }
 
 /** A finger on a touch screen, and otherwise the mouse. */
-async function pointerOf(page: Page) {
+export async function pointerOf(page: Page) {
   const isTouch = await page.evaluate(() => navigator.maxTouchPoints > 0);
   const session = await page.context().newCDPSession(page);
   const touch = (type: "touchStart" | "touchMove" | "touchEnd", ...touchPoints: Point[]) =>
