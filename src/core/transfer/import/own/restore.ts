@@ -2,11 +2,11 @@ import { type Load, loadOf, type RecordKeys } from "@/core/db/write/load";
 import { DEFAULT_ELEVATION } from "@/core/domain/ranking/keywords";
 import { newRecord } from "@/core/domain/records/new-records";
 import { type Keyword, type Records, type Table, TABLES } from "@/core/domain/records/records";
-import { DEFAULT_SETTINGS, type Settings } from "@/core/domain/records/settings";
+import type { Settings } from "@/core/domain/records/settings";
 import { editStampName } from "@/core/domain/merge/stamps";
 import type { Change } from "@/core/workspace/change";
 import { linkKeywords, linkTags } from "@/core/workspace/tasks/link-tokens";
-import { CHOSEN_SETTINGS } from "@/core/workspace/settings";
+import { CHOSEN_SETTINGS, readSettings } from "@/core/workspace/settings";
 
 import { bring, bringTasks, progressOf } from "../bring";
 import type { Job } from "@/core/transfer/job";
@@ -72,9 +72,9 @@ async function restoreKeywords(change: Change, keywords: readonly Bare<"keyword"
 
 /** What the person has chosen on this device stands. */
 async function restoreSettings({ db }: Change, settings: Partial<Settings>): Promise<void> {
-  const chosen = await db.local(CHOSEN_SETTINGS);
+  const [chosen, present] = await Promise.all([db.local(CHOSEN_SETTINGS), readSettings(db)]);
   const fresh = Object.entries(settings).filter(
-    ([name, value]) => !(name in chosen) && value !== DEFAULT_SETTINGS[name as keyof Settings],
+    ([name, value]) => !(name in chosen) && value !== present[name as keyof Settings],
   );
   if (fresh.length > 0) await db.setLocal(CHOSEN_SETTINGS, { ...Object.fromEntries(fresh), ...chosen });
 }
