@@ -29,6 +29,7 @@ export function notifications({ device: { notifications: centre } }: AppProcess)
       cancelAllScheduledNotificationsAsync: async () => centre.scheduled.clear(),
     },
     ExpoNotificationsEmitter: {
+      ...ignoring("removeListeners"),
       getLastNotificationResponse: () => centre.lastResponse,
       clearLastNotificationResponse: () => void (centre.lastResponse = null),
     },
