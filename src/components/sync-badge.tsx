@@ -7,11 +7,11 @@ import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import type { SignedIn, SyncSummary } from "@/core";
-import { useSignedIn, useStanding } from "@/runtime/use-sync";
+import { useSignedIn, useSyncSummary } from "@/runtime/use-sync";
 import { type Glyph, Icon, radius, space, TARGET, Text, Touchable } from "@/ui";
 
-export const STANDING_ICONS: Record<SyncSummary["kind"], Glyph> = {
-  level: CloudCheck,
+export const SYNC_ICONS: Record<SyncSummary["kind"], Glyph> = {
+  synced: CloudCheck,
   working: RefreshCw,
   waiting: CloudOff,
   stopped: CloudAlert,
@@ -23,12 +23,12 @@ const QUIET_MS = 2000;
 /** Says when changes are waiting or sync has stopped. Otherwise it is not there. */
 export function SyncBadge() {
   const who = useSignedIn();
-  return who ? <WhileNotLevel who={who} /> : null;
+  return who ? <UnlessSynced who={who} /> : null;
 }
 
-function WhileNotLevel({ who }: { who: SignedIn }) {
-  const summary = useStanding(who);
-  return summary.kind === "level" ? null : <Badge summary={summary} />;
+function UnlessSynced({ who }: { who: SignedIn }) {
+  const summary = useSyncSummary(who);
+  return summary.kind === "synced" ? null : <Badge summary={summary} />;
 }
 
 function Badge({ summary: { kind, brief } }: { summary: SyncSummary }) {
@@ -42,7 +42,7 @@ function Badge({ summary: { kind, brief } }: { summary: SyncSummary }) {
   const color = kind === "stopped" ? "danger" : "dim";
   return (
     <Touchable onPress={() => router.navigate("/account")} style={styles.badge}>
-      <Icon icon={STANDING_ICONS[kind]} size={16} color={color} />
+      <Icon icon={SYNC_ICONS[kind]} size={16} color={color} />
       <Text variant="caption" color={color} numeric numberOfLines={2} style={styles.words}>
         {brief}
       </Text>

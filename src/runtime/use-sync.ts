@@ -14,7 +14,7 @@ export function useSyncStatus<Key extends keyof SyncStatus>(key: Key): SyncStatu
   return useStore(status.subscribe, () => status.current[key]);
 }
 
-export function useStanding(who: SignedIn): SyncSummary {
+export function useSyncSummary(who: SignedIn): SyncSummary {
   const backlog = useLiveQuery(backlogQuery).data;
   const status = {
     progress: useSyncStatus("progress"),

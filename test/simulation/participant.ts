@@ -165,7 +165,7 @@ export class Participant {
         });
       };
       tx.put = (table, records) => note(table, records).then(() => put(table, records));
-      tx.add = (table, load) => note(table, load.outlines.map(load.make)).then(() => add(table, load));
+      tx.add = (table, load) => note(table, load.items.map(load.make)).then(() => add(table, load));
       return tx;
     };
     database.write = (work) => (inPerson.getStore() ? write((tx) => work(watch(tx))) : write(work));

@@ -37,7 +37,7 @@ const DEVICE_ID: LocalValue<string | null> = { key: "purchaseDeviceId", initial:
 const MAIL_TIMEOUT_MS = 45_000;
 
 /** Puts a failed request in words for the person. */
-export async function asking<Answer>(unreachable: string, request: () => Promise<Answer>): Promise<Answer> {
+export async function explainingFailure<Answer>(unreachable: string, request: () => Promise<Answer>): Promise<Answer> {
   try {
     return await request();
   } catch (error) {
@@ -82,7 +82,7 @@ export class Account {
       timeoutMs: MAIL_TIMEOUT_MS,
       answer: Message,
     } as const;
-    await asking(CANT_SIGN_IN, async () => this.parts.http(await this.neededAddress(), call));
+    await explainingFailure(CANT_SIGN_IN, async () => this.parts.http(await this.neededAddress(), call));
   }
 
   /**
@@ -93,7 +93,7 @@ export class Account {
     const { http, workspace, entitlements } = this.parts;
     const { action, ...json } = checkedCredentials(credentials);
     const address = await this.neededAddress();
-    const [tokens, details] = await asking(CANT_SIGN_IN, async () => {
+    const [tokens, details] = await explainingFailure(CANT_SIGN_IN, async () => {
       const issued = await http(address, { method: "post", path: `/auth/${action}`, json, answer: Tokens });
       const headers = { Authorization: `Bearer ${issued.access_token}` };
       return [issued, await http(address, { path: "/account", headers, answer: Details })] as const;
@@ -133,7 +133,7 @@ export class Account {
 
   async delete(): Promise<void> {
     const call = { method: "post", path: "/auth/close-account", json: {}, answer: Message } as const;
-    await asking("The server cannot be reached, so the account may not have been deleted. Try again.", () =>
+    await explainingFailure("The server cannot be reached, so the account may not have been deleted. Try again.", () =>
       this.call(call).catch((error: unknown) => {
         // Another device, or an attempt whose answer was lost, may have deleted it already.
         if (!(error instanceof SessionEnded && error.accountDeleted)) throw error;
@@ -149,7 +149,7 @@ export class Account {
   /** Asks whether the account has Pro+Sync now. */
   async check(who: SignedIn, signal?: AbortSignal): Promise<SignedIn> {
     const { proSync } = await this.call({ path: "/account", signal, answer: Details }, who);
-    return this.heard(who, proSync);
+    return this.noteProSync(who, proSync);
   }
 
   /** Tells the server of a purchase or cancellation made on this device, once, or `again`. */
@@ -169,11 +169,11 @@ export class Account {
       if (again || !isRejection(error, "billing_not_local")) throw error;
     }
     await setLocalValue(workspace, TOLD_OF_PURCHASE, proSync ? ownerOf(who) : null);
-    return this.heard(who, details.proSync);
+    return this.noteProSync(who, details.proSync);
   }
 
   /** Notes what the server has just shown about the account's Pro+Sync. */
-  async heard(who: SignedIn, proSync: boolean): Promise<SignedIn> {
+  async noteProSync(who: SignedIn, proSync: boolean): Promise<SignedIn> {
     if (proSync !== who.proSync) await this.update(who, { proSync });
     await this.parts.entitlements.heardFromAccount(proSync);
     return { ...who, proSync };
@@ -187,7 +187,7 @@ export class Account {
     } catch (error) {
       if (error instanceof SessionEnded) {
         await this.update(who, { expired: true, deleted: error.accountDeleted });
-        if (error.accountDeleted) await this.heard(who, false);
+        if (error.accountDeleted) await this.noteProSync(who, false);
       }
       throw error;
     }

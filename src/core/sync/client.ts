@@ -1,4 +1,4 @@
-import { Account, type AccountParts, asking } from "@/core/account/account";
+import { Account, type AccountParts, explainingFailure } from "@/core/account/account";
 import type { Credentials, MailRequest } from "@/core/account/credentials";
 import { countLiveTasks, holdsNoRecords } from "@/core/db/write/contents";
 import { setLocalValue } from "@/core/workspace/settings";
@@ -47,7 +47,7 @@ export class SyncClient {
 
   /** How many tasks there are on each side, for the merge prompt. */
   async mergeCounts(): Promise<{ device: number; account: number }> {
-    const { tasks } = await asking(UNREACHABLE, () => this.account.usage());
+    const { tasks } = await explainingFailure(UNREACHABLE, () => this.account.usage());
     return { device: await this.parts.workspace.read(countLiveTasks), account: tasks };
   }
 
@@ -59,7 +59,7 @@ export class SyncClient {
   /** For an account that has lost Pro+Sync although this device's purchase still stands. */
   async reportPurchase(): Promise<void> {
     const who = await this.account.current();
-    if (who) await asking(UNREACHABLE, () => this.account.reportPurchase(who, { again: true }));
+    if (who) await explainingFailure(UNREACHABLE, () => this.account.reportPurchase(who, { again: true }));
   }
 
   address(): Promise<string> {

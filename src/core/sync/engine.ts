@@ -30,7 +30,7 @@ export interface EngineParts {
   onFault: (error: unknown) => void;
 }
 
-/** Polling costs no writes: the time of the last sync is stored, and strays are looked for, this often at most. */
+/** Polling costs no writes: the time of the last sync is stored, and `tidy` runs, this often at most. */
 const UPKEEP_MS = 60_000;
 
 /** Runs one sync at a time. When to run is the scheduler's business. */
@@ -95,12 +95,12 @@ export class Engine {
         await workspace.database.write((tx) => restartLink(tx, { stage: "put-back" }));
         return this.exchange(run);
       });
-      await account.heard(who, true);
+      await account.noteProSync(who, true);
       status.update({ syncedAt: workspace.now() });
       return { outcome: "synced", received };
     } catch (error) {
       if (!(error instanceof Rejection && error.status === 402)) throw error;
-      await account.heard(who, false);
+      await account.noteProSync(who, false);
       return { outcome: "waiting" };
     }
   }

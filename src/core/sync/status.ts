@@ -8,7 +8,7 @@ export interface Progress {
 }
 
 export interface Trouble {
-  /** `unreachable` mends itself. `stopped` needs the person or the server's operator. */
+  /** `unreachable` passes by itself. `stopped` needs the person or the server's operator. */
   kind: "unreachable" | "stopped";
   message: string;
 }

@@ -6,8 +6,8 @@ import type { Progress, SyncStatus } from "./status";
 
 /** How sync stands, in words. */
 export interface SyncSummary extends Backlog {
-  /** `waiting` mends itself. `stopped` needs the person. */
-  kind: "level" | "working" | "waiting" | "stopped";
+  /** `waiting` passes by itself. `stopped` needs the person. */
+  kind: "synced" | "working" | "waiting" | "stopped";
   /** Fits beside a screen's title. */
   brief: string;
   message: string;
@@ -30,7 +30,7 @@ export function summarizeSync(who: SignedIn, status: Omit<SyncStatus, "syncedAt"
   if (refused.length > 0) {
     return stopped("Not all synced", `The server refused ${countOf(refused.length, "change")}. Everything else syncs.`);
   }
-  if (!trouble && changes === 0) return { ...backlog, kind: "level", brief: "Up to date", message: "" };
+  if (!trouble && changes === 0) return { ...backlog, kind: "synced", brief: "Up to date", message: "" };
   return {
     ...backlog,
     kind: "waiting",

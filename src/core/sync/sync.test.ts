@@ -291,7 +291,7 @@ describe("other clients", () => {
     });
     await editTask(a.workspace, id, { dueAt: null });
     await syncAll(a, b);
-    expect([await b.texts(), (await a.summary()).kind]).toEqual([["Sound", "Damaged"], "level"]);
+    expect([await b.texts(), (await a.summary()).kind]).toEqual([["Sound", "Damaged"], "synced"]);
   });
 });
 

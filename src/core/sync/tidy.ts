@@ -8,7 +8,7 @@ import { applyPatch } from "@/core/domain/merge/stamps";
 /** Long enough for every part of a rename to arrive, and well within the 30 days before the server's purge. */
 const CARRIED_FOR_MS = 7 * DAY_MS;
 
-async function findStrays(db: Reader): Promise<[Keyword[], Tag[], TextCopy[]]> {
+async function findLeftovers(db: Reader): Promise<[Keyword[], Tag[], TextCopy[]]> {
   const before = db.now - CARRIED_FOR_MS;
   return [
     await carriedThoughDeleted(db, "keyword", before),
@@ -24,7 +24,7 @@ async function findStrays(db: Reader): Promise<[Keyword[], Tag[], TextCopy[]]> {
  */
 export function tidy(database: Database): Promise<boolean> {
   return database.write(async (tx) => {
-    const [keywords, tags, copies] = await findStrays(tx);
+    const [keywords, tags, copies] = await findLeftovers(tx);
     await tx.put(
       "keyword",
       keywords.map((record) => applyPatch(record, { deletedAt: null }, "edit", tx.now)),

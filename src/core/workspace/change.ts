@@ -47,8 +47,8 @@ export class Change {
   }
 
   async createAll<T extends Table>(table: T, load: Load<T>): Promise<void> {
-    if (load.outlines.length === 0) return;
-    this.steps.push({ table, kind: "create", ids: load.outlines.map(({ id }) => id) });
+    if (load.items.length === 0) return;
+    this.steps.push({ table, kind: "create", ids: load.items.map(({ id }) => id) });
     await this.db.add(table, load);
   }
 

@@ -4,7 +4,7 @@ import Trash from "lucide-react-native/icons/trash";
 
 import type { SignedIn } from "@/core";
 import { countOf } from "@/core/domain/text/wording";
-import { useStanding } from "@/runtime/use-sync";
+import { useSyncSummary } from "@/runtime/use-sync";
 import { FieldError, ListRow, ListSection, useDialog, useToast } from "@/ui";
 
 import { SyncSection } from "./sync-section";
@@ -13,7 +13,7 @@ import { useAccountAction } from "./use-account-action";
 export function SignedInSections({ who }: { who: SignedIn }) {
   const dialog = useDialog();
   const toast = useToast();
-  const summary = useStanding(who);
+  const summary = useSyncSummary(who);
   const { busy, errors, run } = useAccountAction();
 
   async function signOut(): Promise<void> {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { lastSyncedQuery, type SignedIn, type SyncSummary } from "@/core";
 import { instantWords } from "@/components/date-words";
-import { STANDING_ICONS } from "@/components/sync-badge";
+import { SYNC_ICONS } from "@/components/sync-badge";
 import { withCommas } from "@/core/domain/text/wording";
 import { useServices } from "@/runtime/provider";
 import { useEntitlement } from "@/runtime/use-entitlement";
@@ -20,13 +20,13 @@ export function SyncSection({ who, summary }: { who: SignedIn; summary: SyncSumm
   const { kind, brief, message, done, changes, refused } = summary;
   const syncedAt = useLastSynced();
   const today = useToday();
-  const isFirst = kind === "level" && syncedAt === null;
+  const isFirst = kind === "synced" && syncedAt === null;
   return (
     <>
       <ListSection title="Sync">
         <View style={styles.summary}>
           <View style={styles.headline}>
-            <Icon icon={STANDING_ICONS[isFirst ? "working" : kind]} color={kind === "stopped" ? "danger" : "accent"} />
+            <Icon icon={SYNC_ICONS[isFirst ? "working" : kind]} color={kind === "stopped" ? "danger" : "accent"} />
             <Text weight="semibold" numeric style={styles.words}>
               {isFirst ? "Syncing" : brief}
             </Text>

@@ -25,7 +25,7 @@ const isLifeEvent = (event: RecordKeys<"activityEvent">): event is Arrival =>
 
 /** Runs the write of some events, and brings the totals behind Insights up to date with them. */
 export async function rollingUp(db: Writer, events: Load<"activityEvent">, write: () => Promise<void>): Promise<void> {
-  const ofLife = events.outlines.filter(isLifeEvent);
+  const ofLife = events.items.filter(isLifeEvent);
   const taskIds = await valuesToLookUp(db, ofLife, ({ taskId }) => taskId, ["activityEvent", "taskId"]);
   const stored = await lifeEventsOf(db, taskIds);
   await write();

@@ -35,14 +35,14 @@ const isOpen = ({ status, deletedAt }: Task): boolean => status === "open" && de
  */
 export async function writeTasks(
   db: Writer,
-  { outlines, make, onStored }: Load<"task">,
+  { items, make, onStored }: Load<"task">,
   found: readonly CachedTask[],
 ): Promise<Set<string>> {
   const stored = new Map(found.map((cached) => [cached.task.id, cached]));
   // All reading comes first, so that SQLite can store one batch while the next is prepared.
   const [tree, groups, lastStoredRow] = await Promise.all([
-    mendTree(db, outlines, stored),
-    GroupTally.open(db, outlines.length),
+    mendTree(db, items, stored),
+    GroupTally.open(db, items.length),
     lastRowNumber(db, "task"),
   ]);
   const workload = new SlotTally();
@@ -64,13 +64,13 @@ export async function writeTasks(
     await storeRows(db, writes);
   };
   await db.inBatches([...tree.rehung.values()], (batch) => store(batch.map(({ task }) => task)));
-  const storeOutlined = async (batch: readonly RecordKeys<"task">[]): Promise<void> => {
+  const storeItems = async (batch: readonly RecordKeys<"task">[]): Promise<void> => {
     await store(batch.map(make));
     onStored?.(batch.length);
   };
   // A batch that has to ask for its groups waits for an answer, so there are fewer of those.
   const size = groups.knowsAll ? undefined : BATCH_SIZE;
-  await loading(db, "task", outlines.length - stored.size, () => db.inBatches(outlines, storeOutlined, size));
+  await loading(db, "task", items.length - stored.size, () => db.inBatches(items, storeItems, size));
   await workload.store(db);
   return groups.store(db.keywords.elevations);
 }

@@ -65,8 +65,8 @@ export class Transaction extends Writer {
 
   /** As `put`, for records that are known not to be stored. Nothing is read between their batches. */
   async add<T extends Table>(table: T, load: Load<T>): Promise<void> {
-    if (table !== "task") return this.store(table, load, load.outlines.length);
-    if (load.outlines.length > 0) await this.tasksChanged(await writeTasks(this, load as unknown as Load<"task">, []));
+    if (table !== "task") return this.store(table, load, load.items.length);
+    if (load.items.length > 0) await this.tasksChanged(await writeTasks(this, load as unknown as Load<"task">, []));
   }
 
   async setLocal<Value>(local: LocalValue<Value>, value: Value): Promise<void> {
@@ -101,19 +101,19 @@ export class Transaction extends Writer {
   }
 
   private async store<T extends Table>(table: T, load: Load<T>, newCount: number): Promise<void> {
-    if (load.outlines.length === 0) return;
+    if (load.items.length === 0) return;
     this.changed.add(table);
     const columns = fieldsOf<Records[T]>(columnNames(table));
     const write = (): Promise<void> =>
       loading(this, table, newCount, () =>
-        this.inBatches(load.outlines, async (batch) => {
+        this.inBatches(load.items, async (batch) => {
           await upsertRows(this, table, columns, batch.map(load.make));
           load.onStored?.(batch.length);
         }),
       );
     await (table === "activityEvent" ? rollingUp(this, load as unknown as Load<"activityEvent">, write) : write());
     if (table !== "keyword") return;
-    const edited = withEdits(this.keywords, load.outlines.map(load.make) as Keyword[]);
+    const edited = withEdits(this.keywords, load.items.map(load.make) as Keyword[]);
     await (edited ? this.useKeywords(edited) : this.reloadKeywords());
   }
 

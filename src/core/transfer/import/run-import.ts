@@ -9,7 +9,7 @@ import { linkKeywords, linkTags } from "@/core/workspace/tasks/link-tokens";
 import { seedSortKeys } from "@/core/workspace/tasks/seed-sort-keys";
 import type { Outcome, Workspace } from "@/core/workspace/workspace";
 
-import { bring, bringTasks, progressOf } from "./bring";
+import { addMissing, addMissingTasks, progressOf } from "./add-missing";
 import type { Job } from "../job";
 import { type Choices, chosenText, namesOfKind, trackedNames } from "./names";
 import { restore } from "./own/restore";
@@ -79,12 +79,12 @@ async function addTasks(change: Change, preview: Preview, choices: Choices, job:
     completions.push({ id: `${id}.d`, type: "completed", taskId: id, at, deletedAt: null, task });
   });
   const { ofTasks, ofEvents } = progressOf(job, tasks.length, completions.length);
-  const { arrived, staying } = await bringTasks(change, { outlines: tasks, make: recordOf, onStored: ofTasks });
+  const { arrived, staying } = await addMissingTasks(change, { items: tasks, make: recordOf, onStored: ofTasks });
 
   const history = completions.filter(({ taskId }) => !staying.has(taskId));
   const eventOf = ({ id, type, taskId, at, task }: Completion): ActivityEvent =>
     Object.assign(newEvent(id, type, taskId, at, { createdAt: task.createdAt }), { updatedAt: now, stamps });
-  await bring(change, "activityEvent", { outlines: history, make: eventOf, onStored: ofEvents });
+  await addMissing(change, "activityEvent", { items: history, make: eventOf, onStored: ofEvents });
   return arrived;
 }
 

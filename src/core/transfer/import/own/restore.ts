@@ -8,7 +8,7 @@ import type { Change } from "@/core/workspace/change";
 import { linkKeywords, linkTags } from "@/core/workspace/tasks/link-tokens";
 import { CHOSEN_SETTINGS, readSettings } from "@/core/workspace/settings";
 
-import { bring, bringTasks, progressOf } from "../bring";
+import { addMissing, addMissingTasks, progressOf } from "../add-missing";
 import type { Job } from "@/core/transfer/job";
 import { type Census, namesFrom } from "../names";
 import type { Backup, Bare } from "./backup";
@@ -21,8 +21,8 @@ function unsynced<T extends Table>(record: Bare<T>): Records[T] {
   return Object.assign(newRecord("", 0), record) as unknown as Records[T];
 }
 
-function asLoad<T extends Table>(outlines: readonly (Bare<T> & RecordKeys<T>)[]): Load<T, Bare<T> & RecordKeys<T>> {
-  return { outlines, make: unsynced };
+function asLoad<T extends Table>(items: readonly (Bare<T> & RecordKeys<T>)[]): Load<T, Bare<T> & RecordKeys<T>> {
+  return { items, make: unsynced };
 }
 
 /** Gives how many tasks arrived. */
@@ -33,7 +33,7 @@ export async function restore(
   job: Job,
 ): Promise<number> {
   await restoreKeywords(change, records.keyword);
-  for (const table of PLAIN_TABLES) await bring(change, table, asLoad<typeof table>(records[table]));
+  for (const table of PLAIN_TABLES) await addMissing(change, table, asLoad<typeof table>(records[table]));
   // A title that was changed in a spreadsheet may have names that no row has.
   const without = (names: string[], known: readonly { id: string }[]): string[] => {
     const ids = new Set(known.map(({ id }) => id));
@@ -43,15 +43,15 @@ export async function restore(
   await linkTags(change, without(namesFrom(census, ["tag"]), records.tag));
 
   const { ofTasks, ofEvents } = progressOf(job, records.task.length, records.activityEvent.length);
-  const { arrived, revived, staying } = await bringTasks(change, {
+  const { arrived, revived, staying } = await addMissingTasks(change, {
     ...asLoad<"task">(records.task),
     onStored: ofTasks,
   });
   // The history of a task that stays as it is here would no longer match it.
   const history = asLoad<"activityEvent">(records.activityEvent.filter(({ taskId }) => !staying.has(taskId)));
-  await bring(change, "activityEvent", { ...history, onStored: ofEvents }, revived.length > 0);
+  await addMissing(change, "activityEvent", { ...history, onStored: ofEvents }, revived.length > 0);
   const copies = records.textCopy.filter(({ taskId }) => !staying.has(taskId));
-  await bring(change, "textCopy", asLoad<"textCopy">(copies));
+  await addMissing(change, "textCopy", asLoad<"textCopy">(copies));
   await restoreSettings(change, settings);
   return arrived;
 }
@@ -63,7 +63,7 @@ async function restoreKeywords(change: Change, keywords: readonly Bare<"keyword"
       keyword.elevation === DEFAULT_ELEVATION ? {} : { elevation: 1, [editStampName("elevation")]: 0 };
     return { ...unsynced<"keyword">(keyword), stamps };
   });
-  await bring(change, "keyword", loadOf<"keyword">(records));
+  await addMissing(change, "keyword", loadOf<"keyword">(records));
   const fromFile = new Map(keywords.map((keyword) => [keyword.id, keyword.elevation]));
   const unlearned = (await change.db.get("keyword", [...fromFile.keys()])).filter(({ stamps }) => !stamps.elevation);
   const edits = unlearned.map((record) => ({ record, patch: { elevation: fromFile.get(record.id) } }));

@@ -8,10 +8,10 @@ import type { Change } from "@/core/workspace/change";
 import type { Job } from "../job";
 import { CARRIED_FIELDS } from "./prepare";
 
-interface Brought<Seed> {
+interface Added<Item> {
   /** How many are live now, and were not. */
   arrived: number;
-  revived: Seed[];
+  revived: Item[];
   /** The ids of those that are left as they are here. */
   staying: Set<string | null>;
 }
@@ -19,23 +19,23 @@ interface Brought<Seed> {
 const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
 
 /** Stores the records that are not here, and brings back those that were deleted. A live record is left as it is. */
-export async function bring<T extends Table, Seed extends RecordKeys<T>>(
+export async function addMissing<T extends Table, Item extends RecordKeys<T>>(
   change: Change,
   table: T,
-  load: Load<T, Seed>,
+  load: Load<T, Item>,
   mayRevive = true,
-): Promise<Brought<Seed>> {
-  const isLive = await livenessOf(change.db, table, load.outlines);
-  const [added, revived, staying] = [[] as Seed[], [] as Seed[], new Set<string>()];
-  await change.db.slicer.each(load.outlines, (outline) => {
+): Promise<Added<Item>> {
+  const isLive = await livenessOf(change.db, table, load.items);
+  const [added, revived, staying] = [[] as Item[], [] as Item[], new Set<string>()];
+  await change.db.slicer.each(load.items, (item) => {
     // Looking up an id costs as much as making it, even in an empty map.
-    const here = isLive.size === 0 ? undefined : isLive.get(outline.id);
-    if (here === undefined) added.push(outline);
-    else if (!here && mayRevive && outline.deletedAt === null) revived.push(outline);
-    else staying.add(outline.id);
+    const here = isLive.size === 0 ? undefined : isLive.get(item.id);
+    if (here === undefined) added.push(item);
+    else if (!here && mayRevive && item.deletedAt === null) revived.push(item);
+    else staying.add(item.id);
   });
   load.onStored?.(staying.size);
-  await change.createAll(table, { ...load, outlines: added });
+  await change.createAll(table, { ...load, items: added });
   for (const batch of batchesOf(revived)) {
     await change.editAll<Table>(table, await change.db.get(table, idsOf(batch)), { deletedAt: null });
     load.onStored?.(batch.length);
@@ -44,13 +44,13 @@ export async function bring<T extends Table, Seed extends RecordKeys<T>>(
 }
 
 /** A task that comes back keeps what a person edited. The rest is as the file and its preview have it now. */
-export async function bringTasks<Seed extends RecordKeys<"task">>(
+export async function addMissingTasks<Item extends RecordKeys<"task">>(
   change: Change,
-  load: Load<"task", Seed>,
-): Promise<Brought<Seed>> {
-  const brought = await bring(change, "task", load);
-  for (const batch of batchesOf(brought.revived)) {
-    const fromFile = new Map(batch.map((outline) => [outline.id, load.make(outline)]));
+  load: Load<"task", Item>,
+): Promise<Added<Item>> {
+  const added = await addMissing(change, "task", load);
+  for (const batch of batchesOf(added.revived)) {
+    const fromFile = new Map(batch.map((item) => [item.id, load.make(item)]));
     const ids = [...fromFile.keys()];
     const edits = (await change.db.get("task", ids)).map((record) => {
       const unedited = CARRIED_FIELDS.filter((field) => editStamp(record, stampName(field)) === 0);
@@ -60,7 +60,7 @@ export async function bringTasks<Seed extends RecordKeys<"task">>(
     for (const id of await withLoggedDelete(change.db, ids)) change.log("restored", id);
     load.onStored?.(0);
   }
-  return brought;
+  return added;
 }
 
 type OnStored = (count: number) => void;
