@@ -2,4 +2,4 @@
 // lazy parts of the web app import is moved into the code that loads before the first row.
 export { firstDayOf, nextOccurrence } from "./repeat/occurrences";
 export { successorId } from "./repeat/successor";
-export { readDateText, readTypedDate, readTypedLine } from "./typed/read";
+export { readDateText, readTypedLine } from "./typed/read";

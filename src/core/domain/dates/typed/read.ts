@@ -71,11 +71,6 @@ export function readDateText(text: string, circumstances: Circumstances): When |
   return (terms && resolve(terms, "", circumstances, HALF_A_YEAR)[0]) ?? null;
 }
 
-export function readTypedDate(text: string, circumstances: Circumstances): (When & { title: string }) | null {
-  const { task, date } = readTypedLine(text, circumstances);
-  return date && { ...date, title: task.text };
-}
-
 /** Todoist's shorthand, which in a title would be ordinary words. */
 function spelledOut(text: string): string {
   return text

@@ -61,7 +61,7 @@ const SCHEDULES = grammarOf<(words: string) => Rule | null>([
 /** Kept apart, since V8 is several times slower to compile them as one pattern. */
 export const SCHEDULE_FORMS = SCHEDULES.patterns;
 
-/** The rule for words matching `SCHEDULE`, less the `WEEKDAYS` in `except`. Null if no rule says that. */
+/** The rule for words matching one of `SCHEDULE_FORMS`, less the `WEEKDAYS` in `except`. Null if no rule says that. */
 export function ruleFrom(words: string, except?: string): Rule | null {
   const whole = SCHEDULES.meaningOf(words)?.(words);
   const rule = whole && except !== undefined ? without(whole, weekdaysIn(except)) : whole;
