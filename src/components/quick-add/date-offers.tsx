@@ -1,9 +1,9 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import type { Due, Filter } from "@/core/domain/records/records";
 import { namesIn } from "@/core/domain/text/tokens";
 import { countOf, ordinal } from "@/core/domain/text/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
-import { makeStyles, space, TARGET, Text, useWide } from "@/ui";
+import { makeStyles, space, TARGET, Text } from "@/ui";
 import { landingQuery } from "@/core";
 import { MAX_DATED_LINES } from "./entry";
 import { TypedDateChip } from "./typed-date-chip";
@@ -38,12 +38,17 @@ function ChipWithLanding({ offer, parentId, filter, dueAt }: LineDateProps & { d
   return <TypedDateChip offer={offer} note={position ? `lands ${ordinal(position)}` : undefined} />;
 }
 
+/** About how much of a phone's height the keyboard, the header and the rest of quick-add take. */
+const KEYBOARD_AND_FIELD = 520;
+
 /** The dates in a pasted list, each beside the title that its line will get. */
 export function ListDates({ offers, lineCount }: { offers: DateOffer[]; lineCount: number }) {
   const styles = useStyles();
-  const isWide = useWide();
+  const room = useWindowDimensions().height - KEYBOARD_AND_FIELD;
+  // Half a row shows that there are more.
+  const maxHeight = Math.min(Math.max(room, 1.5 * TARGET), 4.6 * TARGET);
   return (
-    <ScrollView style={[styles.list, isWide && styles.wideList]} keyboardShouldPersistTaps="always" nestedScrollEnabled>
+    <ScrollView style={[styles.list, { maxHeight }]} keyboardShouldPersistTaps="always" nestedScrollEnabled>
       {lineCount > MAX_DATED_LINES && (
         <Text variant="caption" color="dim">
           Dates stay as words in a list of over {countOf(MAX_DATED_LINES, "line")}.
@@ -63,8 +68,7 @@ export function ListDates({ offers, lineCount }: { offers: DateOffer[]; lineCoun
 
 const useStyles = makeStyles(({ colors }) => ({
   single: { marginTop: -space.xs, paddingHorizontal: space.md },
-  list: { flexGrow: 0, maxHeight: 2.6 * TARGET, paddingHorizontal: space.md },
-  wideList: { maxHeight: 5.6 * TARGET },
+  list: { flexGrow: 0, paddingHorizontal: space.md },
   item: {
     flexDirection: "row",
     flexWrap: "wrap",
