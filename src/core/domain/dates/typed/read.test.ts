@@ -142,6 +142,8 @@ test.each([
   ["every 27", "2027-03-27 | Every month on the 27th"],
   ["every 2, 15", "2027-03-15 | Every month on the 2nd and 15th"],
   ["after 10 days", "2027-03-10 | Every 10 days after completion"],
+  ["every 3 workdays starting march 8", "2027-03-11 | Every 3 workdays"],
+  ["every other weekday", "2027-03-10 | Every 2 workdays"],
   ["every 3 hours", null],
   ["friday or so", null],
   ["", null],

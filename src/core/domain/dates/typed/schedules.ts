@@ -40,7 +40,6 @@ const PERIOD = either(
 /** Repeats that a rule of days cannot hold. */
 export const UNSUPPORTED_SCHEDULE = either(
   `${EVERY} (?:other |half (?:an )?|few |${NUMBER} ?)?(?:hours?|hrs?|h|min(?:ute)?s?)|hourly`,
-  `${EVERY} (?:other|${NUMBER}) ${WORKDAY}s?`,
   `(?:twice|${NUMBER} times|\\d ?x) (?:(?:an?|per|${EVERY}) (?:${UNIT}|hour)|${ADVERB})`,
   `${EVERY} (?:few|couple(?: of)?|${NUMBER}(?:[-.]| to | or )${NUMBER}) ${UNIT}s|(?:bi|semi)-?(?:monthly|annually)`,
 );
@@ -51,6 +50,7 @@ const SCHEDULES = grammarOf<(words: string) => Rule | null>([
   [`${EVERY} ${PLACES} (?:of|in) ${MONTH}`, (words) => inYear(1, words)],
   [`${EVERY} ${PLACES} of (?:the|${EVERY}) month`, (words) => inMonth(1, words)],
   [`(?:on )?(?:the )?${PLACES} (?:of )?${EVERY} month`, (words) => inMonth(1, words)],
+  [`${EVERY} (?:other|${NUMBER}) ${WORKDAY}s?`, (words) => everyNthWorkday(numberIn(words))],
   [`${EVERY} (?:other )?${WEEKDAYS}`, (words) => inWeek(numberIn(words), words)],
   [`${PERIOD}(?: on (?:${DAY_OF_YEAR}|(?:the )?${PLACES})| (?:on )?${WEEKDAYS})?`, periodic],
   [`${EVERY} ${PLACES}`, (words) => inMonth(1, words)],
@@ -79,6 +79,10 @@ function periodic(words: string): Rule | null {
   if (unit === "day" && amount > 1) return null;
   if (unit === "month" && monthIn(days) !== undefined) return null;
   return { day: inWeek, week: inWeek, month: inMonth, year: inYear }[unit](amount, days);
+}
+
+function everyNthWorkday(interval: number): Rule | null {
+  return interval < 1 ? null : every(interval, "day", { weekdays: onWeekdays(WORKDAYS), countsWorkdays: true });
 }
 
 const EACH_DAYS_OF_WEEK = new RegExp(`\\b${DAYS_OF_WEEK}`, "g");
