@@ -43,6 +43,7 @@ export * from "./workspace/tasks/landing";
 export * from "./workspace/tasks/link-tokens";
 export * from "./workspace/tasks/reparent";
 export * from "./workspace/tasks/text-copies";
+export * from "./workspace/tasks/typed-lines";
 export * from "./workspace/today/ordering";
 export * from "./workspace/today/planning";
 export * from "./workspace/today/queries";

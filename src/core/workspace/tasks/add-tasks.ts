@@ -16,8 +16,6 @@ import type { TaskOfLine } from "./typed-lines";
 import { positionOf } from "../lists/task-queries";
 import type { Outcome, Workspace } from "../workspace";
 
-export * from "./typed-lines";
-
 export type TaskInput = Pick<Task, "text"> &
   Partial<Pick<Task, "parentId" | "notes" | "dueAt" | "repeat">> & { forToday?: boolean };
 
