@@ -10,6 +10,7 @@ import { useSignedIn } from "@/runtime/use-sync";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Button, Empty } from "@/ui";
 import { offListQuery, rankedQuery } from "@/core";
+import { WhereBackupsAre } from "./where-backups-are";
 
 /** `token` is the keyword or tag that the list is filtered by, and `parked` finds the tasks that it folds away. */
 export function NoTasks({ token, parked }: { token?: string; parked: Filter }) {
@@ -40,6 +41,7 @@ export function NoTasks({ token, parked }: { token?: string; parked: Filter }) {
           {isSignedOut && <Button variant="plain" label="Sign in" onPress={() => router.navigate("/account")} />}
         </Empty>
       )}
+      {!hasTasks && <WhereBackupsAre />}
     </View>
   );
 }

@@ -5,26 +5,31 @@ import { Button, type Glyph, Icon, IconButton, space, TARGET, Text } from "@/ui"
 interface Answer {
   label: string;
   onPress: () => void;
+  busy?: boolean;
 }
 
 interface NoticeProps {
   icon: Glyph;
   children: string;
   action?: Answer;
+  secondAction?: Answer;
   /** Drawn as a cross. */
   dismissal?: Answer;
 }
 
 /** A quiet line beside the list, set like its rows. */
-export function Notice({ icon, children, action, dismissal }: NoticeProps) {
+export function Notice({ icon, children, action, secondAction, dismissal }: NoticeProps) {
   return (
     <View style={styles.notice}>
       <Icon icon={icon} size={18} />
-      <Text variant="label" weight="regular" color="dim" style={styles.words}>
+      <Text variant="label" weight="regular" color="dim" style={[styles.words, secondAction && styles.wideWords]}>
         {children}
       </Text>
-      {action && <Button variant="plain" {...action} style={styles.action} />}
-      {dismissal && <IconButton icon={X} size={16} {...dismissal} />}
+      <View style={styles.answers}>
+        {action && <Button variant="plain" {...action} style={styles.action} />}
+        {secondAction && <Button variant="plain" {...secondAction} style={styles.action} />}
+        {dismissal && <IconButton icon={X} size={16} {...dismissal} />}
+      </View>
     </View>
   );
 }
@@ -40,5 +45,8 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: space.sm, paddingLeft: 15 },
+  // On a phone, two buttons go below the words.
+  wideWords: { flexBasis: 260 },
+  answers: { flexDirection: "row", alignItems: "center" },
   action: { paddingHorizontal: space.sm },
 });

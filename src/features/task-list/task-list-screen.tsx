@@ -13,6 +13,7 @@ import { useWorkspaceState } from "@/runtime/use-workspace-state";
 import { Chip, Screen, space } from "@/ui";
 import { rankedQuery } from "@/core";
 import { DragHint } from "./drag-hint";
+import { EvictionWarning } from "./eviction-warning";
 import { NoTasks } from "./no-tasks";
 import { SortOutSheet } from "./sort-out-sheet";
 import { TodayLine } from "./today-line";
@@ -75,6 +76,7 @@ export function TaskListScreen() {
           token ? null : (
             <>
               <TodayLine />
+              <EvictionWarning />
               {notices.aboveList}
             </>
           )
