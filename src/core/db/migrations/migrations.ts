@@ -22,6 +22,10 @@ ALTER TABLE task ADD COLUMN plannedAt INTEGER;
 ALTER TABLE task ADD COLUMN todayPlace TEXT;
 ALTER TABLE task ADD COLUMN dismissedAt INTEGER;
 ALTER TABLE keyword ADD COLUMN parks INTEGER;
+-- With these columns, Today is put in order without reading a task.
+DROP INDEX taskByDeadline;
+CREATE INDEX taskByDeadline ON task (overdue, deadline, sortKey, asleep, snoozedUntil, groupId, dueAt, todayPlace, createdAt, id)
+  WHERE deadline IS NOT NULL AND layer < 2;
 CREATE INDEX taskByPlan ON task (plannedAt) WHERE plannedAt IS NOT NULL AND layer < 2;
 CREATE INDEX taskByAge ON task (layer, createdAt, groupId, asleep) WHERE deletedAt IS NULL;`,
   },

@@ -22,12 +22,16 @@ function plannedOrWoken(now: Instant, condition: Sql): Sql {
     UNION SELECT t.n FROM task t INDEXED BY taskBySnooze WHERE ${IS_OPEN} AND t.asleep = 0 AND ${isJustWoken(now)} AND ${condition}`;
 }
 
-function members(now: Instant): Sql {
-  return sql`${plannedOrWoken(now, sql`NOT ${isDue(now)}`)} UNION ALL SELECT t.n ${DATED} AND ${isDue(now)}`;
+function members(now: Instant, columns = sql`t.n`): Sql {
+  return sql`SELECT ${columns} FROM task t WHERE t.n IN (${plannedOrWoken(now, sql`NOT ${isDue(now)}`)})
+    UNION ALL SELECT ${columns} ${DATED} AND ${isDue(now)}`;
 }
 
+/** All that the order depends on, which the index of deadlines holds. */
+const ORDERING_COLUMNS = sql`t.n, t.id, t.groupId, t.sortKey, t.createdAt, t.snoozedUntil, t.dueAt, t.deadline, t.todayPlace`;
+
 function inOrder(now: Instant): Sql {
-  return sql`FROM (${members(now)}) member CROSS JOIN task t ON t.n = member.n CROSS JOIN taskGroup g ON g.id = t.groupId
+  return sql`FROM (${members(now, ORDERING_COLUMNS)}) t CROSS JOIN taskGroup g ON g.id = t.groupId
     ORDER BY ${todayPosition(now)} NULLS LAST, ${RANK_ORDER}`;
 }
 
