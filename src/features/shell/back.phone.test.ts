@@ -32,6 +32,14 @@ test.each(PLATFORMS)("the system's way back leaves every screen under More, on %
   await expectBackTo(phone, "/more");
 });
 
+test("a screen that replaces another is the one shown", async () => {
+  const phone = await launch("/", { seed });
+  for (const name of ["Today", "Upcoming", "Completed", "Keywords"]) {
+    phone.app.modules.require("node_modules/expo-router/build/index.js").router.replace(`/${name.toLowerCase()}`);
+    await phone.find({ role: "heading", name });
+  }
+});
+
 if (PLATFORMS.includes("android")) {
   test("Android's Back closes a sheet, a selection, a task, a tab and a filter, and then the app", async () => {
     const phone = await launch("/", { platform: "android", seed });

@@ -23,9 +23,11 @@ export function TabsLayout() {
 }
 
 /** The tab that was open last, followed by the screens opened since. */
-function stackOf({ routes, history }: FrameProps["state"]): Route[] {
+function stackOf({ routes, history, index }: FrameProps["state"]): Route[] {
   const more = routes.filter(({ name }) => name === destinations.more.route);
-  const opened = [...more, ...history.flatMap((entry) => routes.filter(({ key }) => key === entry.key))];
+  const earlier = history.flatMap((entry) => routes.filter(({ key }, place) => key === entry.key && place !== index));
+  // After a `replace`, the history may lack the screen that is open.
+  const opened = [...more, ...earlier, ...routes.slice(index, index + 1)];
   return opened.slice(opened.map(({ name }) => isTab(name)).lastIndexOf(true));
 }
 
