@@ -11,8 +11,8 @@ import { useMoves } from "../commands/use-moves";
 
 export interface RankedListHandle {
   isInView(index: number): boolean;
-  /** Scrolls to a task and tints it for a moment. False if the list cannot get there. */
-  show(id: string, index: number): boolean;
+  /** Scrolls to a task and tints it for a moment. */
+  show(id: string, index: number): void;
 }
 
 export interface RankedListProps {
@@ -47,7 +47,7 @@ export function RankedList({ paged, filter, label, header, footer, onOpen, ref }
     isInView: (index) => list.current?.isInView(index) ?? true,
     show: (id, index) => {
       setHighlightedId(id);
-      return list.current?.scrollToIndex(index) ?? false;
+      list.current?.scrollToIndex(index);
     },
   }));
   useEffect(() => {

@@ -21,7 +21,8 @@ export function useLanding(
 
   async function show(id: string): Promise<void> {
     const position = await workspace.read((db) => positionOf(db, id, filter)).catch(() => null);
-    if (position === null || !list.current?.show(id, position - 1)) openTask(id);
+    if (position === null || !list.current) openTask(id);
+    else list.current.show(id, position - 1);
   }
 
   return (added) => {

@@ -55,10 +55,7 @@ function List({ renderRow, isFixed, onLift, onDrop, header, footer, ref, ...prop
   );
   useImperativeHandle(ref, () => ({
     isInView: (index) => viewport.isInView(index),
-    scrollToIndex: (index) => {
-      list.current?.scrollToOffset(viewport.aimAt(index));
-      return true;
-    },
+    scrollToIndex: (index) => list.current?.scrollToOffset(viewport.aimAt(index)),
   }));
 
   const lift = (index: number) => {

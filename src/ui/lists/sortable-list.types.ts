@@ -3,8 +3,7 @@ import type { WindowedListProps } from "./windowed-list.types";
 
 export interface SortableListHandle {
   isInView(index: number): boolean;
-  /** False if the row is too far away for this platform's list to reach. */
-  scrollToIndex(index: number): boolean;
+  scrollToIndex(index: number): void;
 }
 
 export interface SortableListProps extends Omit<WindowedListProps, "ref" | "rowKey"> {
