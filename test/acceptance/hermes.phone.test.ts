@@ -9,8 +9,8 @@ import { NOW } from "@test/support/workspace";
 
 test("every test title is read as it is on Node", async () => {
   const phone = await launch("/");
-  await quickAdd(phone, "Pay rent every month on the 1st");
-  await phone.find(/^Pay rent, due Thu, Apr 1, repeats Every month/);
+  await quickAdd(phone, "Pay rent every month on the 15th");
+  await phone.find(/^Pay rent, due Mon, repeats Every month/);
 
   const onPhone = phone.app.modules.require("src/core/domain/dates/calendar.ts");
   const circumstances = { now: NOW, dayFirst: true, weekStart: 1 };

@@ -2,6 +2,9 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import type { Due, Filter } from "@/core/domain/records/records";
 import { namesIn } from "@/core/domain/text/tokens";
 import { countOf, ordinal } from "@/core/domain/text/wording";
+import { deadlineOf } from "@/core/domain/dates/due";
+import { startsLater } from "@/core/domain/dates/repeat/wake-up";
+import { useToday } from "@/runtime/use-workspace-state";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { makeStyles, space, TARGET, Text } from "@/ui";
 import { landingQuery } from "@/core";
@@ -35,6 +38,8 @@ export function LineDate(props: LineDateProps) {
 function ChipWithLanding({ offer, parentId, filter, dueAt }: LineDateProps & { dueAt: Due }) {
   const unsaved = { parentId, keywords: namesIn(offer.task.text).keyword, dueAt };
   const position = useLiveQuery(landingQuery(unsaved, filter), { keepPrevious: true }).data;
+  const today = useToday();
+  if (startsLater(offer.task, deadlineOf(today))) return <TypedDateChip offer={offer} note="waits in Upcoming" />;
   return <TypedDateChip offer={offer} note={position ? `lands ${ordinal(position)}` : undefined} />;
 }
 

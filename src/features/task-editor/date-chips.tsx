@@ -8,6 +8,7 @@ import { useToday } from "@/runtime/use-workspace-state";
 import { Chip, FieldError, space } from "@/ui";
 import type { TaskDetail } from "@/core";
 import { RepeatChip } from "./repeat-chip";
+import { ScheduleNote } from "./schedule-note";
 import { TodayChip } from "./today-chip";
 import type { TaskForm } from "./use-task-form";
 
@@ -58,6 +59,7 @@ export function DateChips({ detail: { task, row }, form }: { detail: TaskDetail;
         )}
         {task.status === "open" && <RepeatChip task={task} />}
       </View>
+      {task.status === "open" && <ScheduleNote task={task} />}
       {!!error && <FieldError>{error}</FieldError>}
     </View>
   );

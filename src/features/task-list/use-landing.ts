@@ -29,8 +29,9 @@ export function useLanding(
     const { id, position } = added;
     const isInView = position !== null && (list.current?.isInView(position - 1) ?? true);
     const toTop = { label: "Move to top", onPress: () => void moves.toTop(id).then((moved) => moved && show(id)) };
+    const elsewhere = added.waits ? "Added to Upcoming" : "Added, outside this list";
     announce(added, {
-      message: position === null ? "Added, outside this list" : `Added ${ordinal(position)}`,
+      message: position === null ? elsewhere : `Added ${ordinal(position)}`,
       actions: isInView ? [] : [{ label: "Show", onPress: () => void show(id) }, ...(position === null ? [] : [toTop])],
     });
   };

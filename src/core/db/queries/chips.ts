@@ -13,7 +13,7 @@ import { listOf } from "../engine/session";
 const TITLES_LEARNED_FROM = 600;
 const NEW_FOR_DAYS = 7;
 
-/** The latest titles that may have a keyword, open or done, newest first. The rounds of a repeat count once. */
+/** The latest titles that may have a keyword, open or done, newest first. The occurrences of a repeat count once. */
 export function recentTitles(db: Reader): Promise<string[]> {
   const layers = Object.values(LAYER).map(
     (layer) => sql`SELECT t.n, t.createdAt FROM task t INDEXED BY taskByAge

@@ -21,7 +21,7 @@ export function isDue(now: Instant): Sql {
   return sql`(t.deadline IS NOT NULL AND t.deadline > ${longOverdueAt(now)} AND t.deadline <= ${dayEnd(now)})`;
 }
 
-/** A routine that comes round again is listed when it is due, not as news. */
+/** The end of a repeat's own snooze does not count: that occurrence is listed when it is due. */
 export function isJustWoken(now: Instant): Sql {
   return sql`(t.snoozedUntil IS NOT NULL AND t.snoozedUntil > ${now - DAY_MS} AND ${SNOOZED_BY_HAND})`;
 }

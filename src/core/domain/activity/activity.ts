@@ -61,7 +61,7 @@ export function lifeOf(events: readonly LifeEvent[]): Life {
     if (isOpen !== wasOpen) life.workload.push({ at: event.at, by: isOpen ? 1 : -1 });
     [wasOpen, arrivals, completions] = [isOpen, 0, 0];
   }
-  // A repeat's round that comes back is created anew, so the last creation is the task's own.
+  // A withdrawn occurrence can come back with a new `createdAt`, so the last creation is the one that the task holds.
   const countedFrom = sorted.flatMap(creationIn).at(-1) ?? life.workload[0]?.at;
   if (wasOpen && countedFrom !== undefined) life.workload.push({ at: countedFrom, by: -1 });
   return life;

@@ -1,11 +1,18 @@
 // The kinds of value that records hold. An object may gain keys, which every version carries along. The first release
 // resets a key whose value it does not know, so a new meaning takes a new key.
+import { parseIsoInstant } from "../dates/iso-instant";
 
 /** Milliseconds since 1970. Records use ISO strings only on the wire and in exports. */
 export type Instant = number;
 
 /** An ISO instant in UTC, or a plain date (`2027-03-15`) that means that day in every time zone. */
 export type Due = string;
+
+const PLAIN_DATE_LENGTH = 10;
+
+export function isDue(text: string): boolean {
+  return parseIsoInstant(text.length === PLAIN_DATE_LENGTH ? `${text}T00:00:00.000Z` : text) !== undefined;
+}
 
 export type Json = string | number | boolean | null | Json[] | { [key: string]: Json };
 export type JsonObject = Record<string, Json>;
@@ -24,12 +31,16 @@ export type Repeat = {
   from: "due" | "completion";
   /** The snooze that the repeat gave this occurrence. It is no person's snooze, so its end is not announced. */
   wakesAt?: Instant;
+  /** The date that the series gave this occurrence. Later ones count from it, wherever this one is moved. */
+  scheduledFor?: Due;
 };
 
 export function usableRepeat(given: JsonObject): Repeat | undefined {
   const { rule, from, wakesAt = 0 } = given;
   const isUsable = isText(rule) && (from === "due" || from === "completion") && typeof wakesAt === "number";
-  return isUsable ? (given as Repeat) : undefined;
+  if (!isUsable) return undefined;
+  const { scheduledFor, ...unscheduled } = given;
+  return (isText(scheduledFor) && isDue(scheduledFor) ? given : unscheduled) as Repeat;
 }
 
 /** Where a drag in Today put a task, when, and the due date that it had then. */

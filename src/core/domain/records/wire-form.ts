@@ -3,11 +3,10 @@ import { parseIsoInstant } from "../dates/iso-instant";
 import { sameValue, stampName } from "../merge/stamps";
 import type { Field } from "./field-types";
 import { FIELDS, type Records, type Synced, type Table } from "./records";
-import { isJsonObject, type Json, type JsonObject } from "./values";
+import { isDue, isJsonObject, type Json, type JsonObject } from "./values";
 
 /** Parts of a row that are no fields. */
 const ENVELOPE = new Set(["table", "rev", "purged", "stamps"]);
-const PLAIN_DATE_LENGTH = 10;
 
 /** A server checks only the fields that it knows, so every value's type is checked here. Undefined if it is unusable. */
 function readValue(field: Field, value: Json): Json | undefined {
@@ -25,11 +24,8 @@ function readValue(field: Field, value: Json): Json | undefined {
       return typeof value === "boolean" ? value : undefined;
     case "time":
       return typeof value === "string" ? parseIsoInstant(value) : undefined;
-    case "due": {
-      if (typeof value !== "string") return undefined;
-      const instant = value.length === PLAIN_DATE_LENGTH ? `${value}T00:00:00.000Z` : value;
-      return parseIsoInstant(instant) === undefined ? undefined : value;
-    }
+    case "due":
+      return typeof value === "string" && isDue(value) ? value : undefined;
     case "object":
       return isJsonObject(value) ? field.usable(value) : undefined;
   }

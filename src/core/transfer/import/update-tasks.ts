@@ -1,4 +1,5 @@
 import { batchesOf } from "@/core/db/engine/session";
+import { scheduledOn } from "@/core/domain/dates/repeat/schedule";
 import { withWakeUpFollowing } from "@/core/domain/dates/repeat/wake-up";
 import { editStamp, TYPED_FIELDS } from "@/core/domain/merge/stamps";
 import type { Patch, Task } from "@/core/domain/records/records";
@@ -44,6 +45,9 @@ export async function updateTasks(
         task,
         TYPED_FIELDS.filter((field) => field in patch && editStamp(task, field) > 0),
       );
+      // The file's date is the series' own, and no move of one occurrence.
+      if (patch.dueAt !== undefined && patch.repeat === undefined && task.repeat)
+        patch.repeat = scheduledOn(task.repeat, null);
       edits.push({ record: task, patch: withWakeUpFollowing(task, patch, now) });
     }
     await linkTokens(

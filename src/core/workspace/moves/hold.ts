@@ -80,7 +80,7 @@ async function readList(db: Reader, parentId: string | null, { tasks, dropped }:
   return { list, rows, others, distant: [...distant.values()] };
 }
 
-/** For a move that is not in the log, such as one that a repeat's earlier round made. */
+/** For a move that is not in the log, such as one that a repeat's earlier occurrence made. */
 function directionOfBias({ manualBias }: Rank): Direction | undefined {
   if (manualBias === 0) return undefined;
   return manualBias > 0 ? "up" : "down";

@@ -31,10 +31,10 @@ async function complete(id: string) {
 }
 
 /** Completes each occurrence on its due day, and gives the due dates that follow. */
-async function duesAfter(dueAt: string, rule: string, rounds: number) {
+async function duesAfter(dueAt: string, rule: string, count: number) {
   let task = await device.task(await device.add("Routine", { dueAt, repeat: repeat(rule) }));
   const dues = [];
-  while (task && dues.length < rounds) {
+  while (task && dues.length < count) {
     await device.travelTo(task.dueAt);
     task = await complete(task.id);
     dues.push(task?.dueAt);
@@ -103,7 +103,7 @@ describe("the next occurrence", () => {
     expect(repeatInWords(next.repeat)).toBe("Every month on the 10th");
   });
 
-  test("has its subtasks open again, while the finished round stays done", async () => {
+  test("has its subtasks open again, while the finished occurrence stays done", async () => {
     const id = await device.add("Clean the fish tank", { dueAt: "2027-03-10", repeat: WEEKLY });
     const filter = await device.add("Rinse filter", { parentId: id, dueAt: "2027-03-09" });
     await completeTasks(device.workspace, [filter, await device.add("Change water", { parentId: id })]);
@@ -144,7 +144,7 @@ describe("a repeating subtask", () => {
     expect(openIds()).toEqual([]);
   });
 
-  test("goes into its parent's next round once", async () => {
+  test("goes into its parent's next occurrence once", async () => {
     const parentId = await device.add("Week plan", { repeat: WEEKLY });
     await complete(await device.add("Practise", { parentId, repeat: DAILY }));
     const next = await complete(parentId);

@@ -1,15 +1,17 @@
 import type { Reader } from "@/core/db/engine/reader";
 import { descendantsOf } from "@/core/db/queries/tree";
 import { type Calendar, loadCalendar } from "@/core/domain/dates/load-calendar";
-import { newDerivedRecord } from "@/core/domain/records/new-records";
-import type { Due, Synced, Task } from "@/core/domain/records/records";
-import { sameValue } from "@/core/domain/merge/stamps";
+import type { Due, Task } from "@/core/domain/records/records";
+import { sameValue, stampName } from "@/core/domain/merge/stamps";
 
 import type { Change } from "../change";
 import { distinct } from "../tasks/find-task";
-import { childrenByParent, nextRound, withSortKeys } from "./rounds";
+import { advancedTree, childrenByParent, withSortKeys } from "./next-occurrence";
+import { COPIED_FIELDS, isUntouched } from "./own-edits";
+import { copyOfTask, storeCopies } from "./store-copies";
 
 const idsOf = (tasks: readonly Task[]): string[] => tasks.map(({ id }) => id);
+const byId = (tasks: readonly Task[]): Map<string, Task> => new Map(tasks.map((task) => [task.id, task]));
 const isLive = ({ deletedAt }: Task): boolean => deletedAt === null;
 
 /**
@@ -23,24 +25,31 @@ export async function openSuccessors(change: Change, completed: readonly Task[])
   const calendar = await loadCalendar();
   const continued = await alreadyContinued(change.db, calendar, repeating);
   const children = childrenByParent(await descendantsOf(change.db, idsOf(repeating)));
+  const { successorId } = calendar;
+  const withdrawn = byId(await change.db.get("task", idsOf(repeating).map(successorId)));
 
-  const rounds = repeating.flatMap((task) => {
-    const occurrence = continued.has(task.id) ? null : calendar.nextOccurrence(task, change.now);
-    if (!occurrence) return [];
-    const copies = nextRound(calendar, task, children, occurrence, change.now).map((each): Task => ({
-      ...each,
-      ...newDerivedRecord(calendar.successorId(each.id), change.now),
-      parentId: each.id === task.id ? each.parentId : calendar.successorId(each.parentId ?? ""),
-      extra: each.extra,
-      createdAt: change.now,
-    }));
-    return { copies, dueAt: occurrence.dueAt };
+  const trees = repeating.flatMap((task) => {
+    if (continued.has(task.id)) return [];
+    const earlier = withdrawn.get(successorId(task.id));
+    const resumed = earlier && calendar.resumedOccurrence(task, earlier, change.now);
+    const occurrence = resumed ?? calendar.nextOccurrence(task, change.now);
+    return occurrence ? [advancedTree(calendar, task, children, occurrence, change.now)] : [];
   });
+  if (trees.length === 0) return [];
 
-  const made = rounds.map(({ copies }) => copies);
-  await store(change, await withSortKeys(change, distinct(made.flat())));
-  if (made.length > 0) change.spareOnUndo((db) => changedRounds(db, made));
-  return rounds.map(({ dueAt }) => dueAt);
+  const reparented = trees.flatMap((tree) =>
+    tree.map((task, index) => (index === 0 ? task : { ...task, parentId: successorId(task.parentId ?? "") })),
+  );
+  const copies = (await withSortKeys(change.db, distinct(reparented))).map((source) => ({
+    source,
+    copy: copyOfTask(source, successorId(source.id), change.now),
+  }));
+  await storeCopies(change, copies);
+
+  const made = trees.map((tree) => idsOf(tree).map(successorId));
+  const asMade = byId(await withDescendants(change.db, made.flat()));
+  change.spareOnUndo((db) => changedOccurrences(db, made, asMade));
+  return trees.flatMap(([task]) => task?.dueAt ?? []);
 }
 
 /** The tasks that have a later occurrence already, however many deleted ones lie between. */
@@ -59,54 +68,38 @@ async function alreadyContinued(db: Reader, { successorId }: Calendar, tasks: re
   return continued;
 }
 
-/** A copy that was withdrawn or deleted before comes back as new. One that is live is left as it is. */
-async function store(change: Change, copies: readonly Task[]): Promise<void> {
-  const stored = new Map((await change.db.get("task", idsOf(copies))).map((task) => [task.id, task]));
-  const fresh = copies.filter(({ id }) => !stored.has(id));
-  const revived = copies.flatMap((copy) => {
-    const record = stored.get(copy.id);
-    if (!record || isLive(record)) return [];
-    // Made at the stamp of this very write, so that `isUntouched` holds for it.
-    const createdAt = Math.max(change.now, record.updatedAt + 1);
-    return { record, patch: { ...contentOf(copy), createdAt, deletedAt: null } };
-  });
-  await change.create("task", fresh);
-  await change.edit("task", revived);
-  for (const { id } of fresh) change.log("created", id);
-  for (const { record, patch } of revived)
-    change.log("restored", record.id, { status: "open", createdAt: patch.createdAt });
+async function withDescendants(db: Reader, ids: readonly string[]): Promise<Task[]> {
+  return [...(await db.get("task", ids)), ...(await descendantsOf(db, ids))];
 }
 
-function contentOf(task: Task): Omit<Task, keyof Synced | "createdAt"> {
-  const { id, updatedAt, deletedAt, stamps, pending, rev, base, extra, createdAt, ...content } = task;
-  return content;
+/** The ids in those occurrences that were changed, or gained a subtask, after they were made. A move in the list does not count. */
+async function changedOccurrences(
+  db: Reader,
+  occurrences: readonly string[][],
+  asMade: ReadonlyMap<string, Task>,
+): Promise<string[]> {
+  const compared = COPIED_FIELDS.filter((field) => stampName(field) !== "rank");
+  const changed = new Set(
+    (await withDescendants(db, occurrences.flat())).flatMap((task) => {
+      const before = asMade.get(task.id);
+      if (!before) return task.parentId ?? [];
+      return compared.every((field) => sameValue(before[field], task[field])) ? [] : task.id;
+    }),
+  );
+  return occurrences.filter((ids) => ids.some((id) => changed.has(id))).flat();
 }
 
-/** The ids in those rounds that no longer read as they were made. Their place in the list does not count. */
-async function changedRounds(db: Reader, rounds: readonly Task[][]): Promise<string[]> {
-  const made = idsOf(rounds.flat());
-  const current = [...(await db.get("task", made)), ...(await descendantsOf(db, made))];
-  const byId = new Map(current.map((task) => [task.id, task]));
-  const isCopy = new Set(made);
-  const gainedSubtask = new Set(current.filter(({ id }) => !isCopy.has(id)).map(({ parentId }) => parentId));
-  const gist = (task: Task): unknown =>
-    (["text", "notes", "status", "dueAt", "snoozedUntil", "repeat", "parentId"] as const).map((field) => task[field]);
-  const differs = (copy: Task): boolean =>
-    gainedSubtask.has(copy.id) || !sameValue(gist(byId.get(copy.id) ?? copy), gist(copy));
-  return idsOf(rounds.filter((round) => round.some(differs)).flat());
+export interface Withdrawal {
+  withdrawn: Pick<Task, "text" | "dueAt">[];
+  /** The ids of tasks that still have a later occurrence. They come back as one-offs, since only one is open at a time. */
+  superseded: Set<string>;
 }
 
-function isUntouched({ stamps, createdAt }: Task): boolean {
-  return Object.entries(stamps).every(([field, at]) => field === "deletedAt" || at <= createdAt);
-}
-
-/**
- * Withdraws the untouched successors of tasks that are about to be reopened. Gives the ids of those whose repeat has
- * moved on without them: they must come back as one-off tasks, since only one occurrence is open at a time.
- */
-export async function withdrawSuccessors(change: Change, reopened: readonly Task[]): Promise<Set<string>> {
+/** Withdraws the untouched successors of tasks that are about to be reopened. */
+export async function withdrawSuccessors(change: Change, reopened: readonly Task[]): Promise<Withdrawal> {
   const repeating = reopened.filter(({ repeat }) => repeat !== null);
-  if (repeating.length === 0) return new Set();
+  const withdrawn: Withdrawal["withdrawn"] = [];
+  if (repeating.length === 0) return { withdrawn, superseded: new Set() };
   const { db } = change;
   const calendar = await loadCalendar();
   const { successorId } = calendar;
@@ -114,11 +107,13 @@ export async function withdrawSuccessors(change: Change, reopened: readonly Task
     const [successor] = (await db.get("task", [successorId(task.id)])).filter(isLive);
     if (!successor) continue;
     const subtasks = await descendantsOf(db, [successor.id]);
-    const round = [successor, ...subtasks];
-    const wasAdded = ({ createdAt, stamps }: Task): boolean => createdAt > successor.createdAt && !stamps.createdAt;
-    if (!round.every(isUntouched) || subtasks.some(wasAdded)) continue;
-    await change.editAll("task", round, { deletedAt: change.now });
-    for (const { id, status } of round) change.log("deleted", id, { status, withdrawn: true });
+    const tree = [successor, ...subtasks];
+    const copied = new Set(idsOf(await descendantsOf(db, [task.id])).map(successorId));
+    const wasAdded = ({ id, createdAt }: Task): boolean => createdAt > successor.createdAt && !copied.has(id);
+    if (!tree.every(isUntouched) || subtasks.some(wasAdded)) continue;
+    await change.editAll("task", tree, { deletedAt: change.now });
+    for (const { id, status } of tree) change.log("deleted", id, { status, withdrawn: true });
+    withdrawn.push({ text: successor.text, dueAt: successor.dueAt });
   }
-  return alreadyContinued(db, calendar, repeating);
+  return { withdrawn, superseded: await alreadyContinued(db, calendar, repeating) };
 }

@@ -1,9 +1,11 @@
 import { lineageOf } from "@/core/db/queries/tree";
 import { newTask } from "@/core/domain/records/new-records";
 import { parseOutline } from "@/core/domain/text/outline";
-import type { Filter, Task } from "@/core/domain/records/records";
+import type { Filter, Instant, Task } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
 import { checkedRepeat } from "@/core/domain/dates/repeat/checked";
+import { scheduledOn } from "@/core/domain/dates/repeat/schedule";
+import { startsLater, withWakeUp } from "@/core/domain/dates/repeat/wake-up";
 import { checkDepth, checkedDue, checkedNotes, checkedText } from "@/core/domain/records/task-input";
 import { findTokens } from "@/core/domain/text/tokens";
 
@@ -23,6 +25,8 @@ export interface AddedTask extends Linked {
   id: string;
   /** Where it landed in the list that was asked about, from 1. Null if that does not show it, or none was. */
   position: number | null;
+  /** It is a repeat that starts later, so only Upcoming shows it for now. */
+  waits: boolean;
 }
 
 export function addTask(
@@ -43,7 +47,8 @@ export function addTask(
     };
     checkDepth((await openParent(change, parentId)) + 1);
     const linked = await insertTasks(change, [task]);
-    return { id: task.id, ...linked, position: list ? await positionOf(change.db, task.id, list.filter) : null };
+    const position = list ? await positionOf(change.db, task.id, list.filter) : null;
+    return { id: task.id, ...linked, position, waits: asFirstOccurrence(task, change.now).snoozedUntil !== null };
   });
 }
 
@@ -117,6 +122,13 @@ async function openParent(change: Change, id: string | null): Promise<number> {
   return length;
 }
 
+function asFirstOccurrence(task: Task, now: Instant): Task {
+  if (task.repeat === null) return task;
+  const repeat = scheduledOn(task.repeat, task.dueAt);
+  const sleeps = task.plannedAt === null && startsLater(task, now);
+  return { ...task, ...(sleeps ? withWakeUp(repeat, task.dueAt, now) : { repeat }) };
+}
+
 /** Stores new tasks with their sort keys, keywords, tags and events. */
 async function insertTasks(change: Change, tasks: readonly Task[]): Promise<Linked> {
   const linked = await linkTokens(
@@ -126,7 +138,7 @@ async function insertTasks(change: Change, tasks: readonly Task[]): Promise<Link
   const sortKeys = await seedSortKeysInLists(change.db, tasks);
   await change.create(
     "task",
-    tasks.map((task, index) => ({ ...task, sortKey: sortKeys[index] ?? task.sortKey })),
+    tasks.map((task, index) => ({ ...asFirstOccurrence(task, change.now), sortKey: sortKeys[index] ?? task.sortKey })),
   );
   for (const { id, status } of tasks) {
     change.log("created", id);

@@ -5,7 +5,7 @@ import type { Due } from "@/core/domain/records/records";
 
 import type { Change } from "../change";
 import { distinct, liveTasks } from "./find-task";
-import { openSuccessors, withdrawSuccessors } from "../repeats/successors";
+import { openSuccessors, type Withdrawal, withdrawSuccessors } from "../repeats/successors";
 import type { Outcome, Workspace } from "../workspace";
 
 /** What becomes of open subtasks. Those that are kept show at top level while their parent is done. */
@@ -38,17 +38,24 @@ export function countOpenSubtasks(workspace: Workspace, ids: readonly string[]):
   return workspace.read(async (db) => (await descendantsOf(db, ids)).filter(({ status }) => status === "open").length);
 }
 
-export function reopenTask(workspace: Workspace, id: string): Promise<Outcome> {
+export interface Reopened {
+  /** The next occurrences of repeats that were taken back. Completing the task again brings them back. */
+  withdrawn: Withdrawal["withdrawn"];
+  /** Whether a repeat came back as a one-off, because its next occurrence is already in use. */
+  stoppedRepeating: boolean;
+}
+
+export function reopenTask(workspace: Workspace, id: string): Promise<Outcome<Reopened>> {
   return workspace.change("Reopen", async (change) => {
     await liveTasks(change.db, [id]);
-    await reopenLineages(change, [id]);
+    return reopenLineages(change, [id]);
   });
 }
 
 /** Reopens these tasks and every ancestor. Only those that were completed today go back to Today. */
-export async function reopenLineages(change: Change, ids: readonly string[]): Promise<void> {
+export async function reopenLineages(change: Change, ids: readonly string[]): Promise<Reopened> {
   const done = await doneLineagesOf(change.db, ids);
-  const superseded = await withdrawSuccessors(change, done);
+  const { withdrawn, superseded } = await withdrawSuccessors(change, done);
   await change.edit(
     "task",
     done.map((record) => ({
@@ -62,4 +69,5 @@ export async function reopenLineages(change: Change, ids: readonly string[]): Pr
     })),
   );
   for (const { id } of done) change.log("reopened", id);
+  return { withdrawn, stoppedRepeating: superseded.size > 0 };
 }

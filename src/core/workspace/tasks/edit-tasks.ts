@@ -1,8 +1,9 @@
 import { ranksById } from "@/core/db/queries/ranked";
 import { deadlineOf } from "@/core/domain/dates/due";
 import { newRecord } from "@/core/domain/records/new-records";
-import type { Instant, Patch, Task, TextCopy } from "@/core/domain/records/records";
+import type { Instant, Patch, Repeat, Task, TextCopy } from "@/core/domain/records/records";
 import { checkedRepeat } from "@/core/domain/dates/repeat/checked";
+import { withScheduleKept } from "@/core/domain/dates/repeat/schedule";
 import { withWakeUpFollowing } from "@/core/domain/dates/repeat/wake-up";
 import { changedFields } from "@/core/domain/merge/stamps";
 import { checkedDue, checkedNotes, checkedSnooze, checkedText } from "@/core/domain/records/task-input";
@@ -78,17 +79,25 @@ export async function applyTaskEdits(
   change: Change,
   requested: readonly { record: Task; patch: TaskEdit }[],
 ): Promise<Linked> {
-  const edits = requested.map(({ record, patch }): Edit<Task> => ({
-    record,
-    patch: withWakeUpFollowing(record, checkedPatch(record, patch, change.now), change.now),
-  }));
+  // What a new date alone changes inside `repeat` is written automatically, so that it never beats a new rule from another device.
+  const adjusted = new Map<string, Repeat>();
+  const edits = requested.map(({ record, patch: edit }): Edit<Task> => {
+    const checked = checkedPatch(record, edit, change.now);
+    const isNewRule = checked.repeat !== undefined;
+    const { repeat, ...patch } = withScheduleKept(record, withWakeUpFollowing(record, checked, change.now), isNewRule);
+    if (repeat && !isNewRule) adjusted.set(record.id, repeat);
+    if (checked.snoozedUntil) change.log("snoozed", record.id);
+    return { record, patch: isNewRule ? { ...patch, repeat } : patch };
+  });
   const linked = await linkTokens(
     change,
     edits.flatMap(({ record, patch }) => patch.text ?? (record.deletedAt === null ? [] : record.text)),
   );
   await writeInPlace(change, edits);
+  const redated = await change.db.get("task", [...adjusted.keys()]);
+  const adjustments = redated.map((record) => ({ record, patch: { repeat: adjusted.get(record.id) } }));
+  await change.edit("task", adjustments, "automatic");
   for (const { record, patch } of edits) {
-    if (patch.snoozedUntil && !patch.repeat?.wakesAt) change.log("snoozed", record.id);
     if (record.deletedAt !== null && Object.keys(patch).length > 0)
       change.log("restored", record.id, { status: record.status, createdAt: record.createdAt });
   }

@@ -112,7 +112,7 @@ describe("Do today", () => {
     expect(await textsOf()).toEqual(["Early"]);
   });
 
-  test("does not pass to a repeat's next round or its subtasks, even if an older app copies it", async () => {
+  test("does not pass to a repeat's next occurrence or its subtasks, even if an older app copies it", async () => {
     const repeat = { rule: "FREQ=WEEKLY", from: "due" };
     const [done, skipped] = [await planned("Bins", { repeat }), await planned("Gym", { repeat })];
     for (const parentId of [done, skipped]) await planned("Step", { parentId });

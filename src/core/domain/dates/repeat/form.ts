@@ -1,5 +1,6 @@
 import { addYears } from "date-fns/addYears";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { isLastDayOfMonth } from "date-fns/isLastDayOfMonth";
 
 import { dayOf, parseDue } from "../due";
 import type { Repeat } from "@/core/domain/records/records";
@@ -58,6 +59,22 @@ export function monthlyRules(day: string): Rule[] {
     ...(date.getDate() + 7 > getDaysInMonth(date) ? [onWeekday(-1)] : []),
     every(1, "month", { monthDays: [-1] }),
   ];
+}
+
+/** The repeat on the weekday, or the day of the month or year, of `day`. A rule that names several days keeps them. */
+export function repeatMovedTo(repeat: Repeat, day: string): Repeat {
+  const rule = parseRule(repeat.rule);
+  if (!rule || rule.unit === "day" || rule.weekdays.length + rule.monthDays.length !== 1) return repeat;
+  const kindOf = ({ weekdays: [weekday], monthDays: [monthDay = 0] }: Rule): string =>
+    weekday ? `weekday ${Math.sign(weekday.nth)}` : `day ${Math.sign(monthDay)}`;
+  const monthly = monthlyRules(day).filter(({ monthDays }) => monthDays[0] !== -1 || isLastDayOfMonth(parseDue(day)));
+  const choices = rule.weekdays[0]?.nth === 0 ? [ruleOnDay("week", day)] : monthly;
+  const { weekdays, monthDays } =
+    choices.find((choice) => kindOf(choice) === kindOf(rule)) ??
+    choices.find((choice) => choice.weekdays.length === rule.weekdays.length) ??
+    rule;
+  const months = rule.unit === "year" && rule.months.length === 1 ? ruleOnDay("year", day).months : rule.months;
+  return { ...repeat, rule: formatRule({ ...rule, weekdays, monthDays, months }) };
 }
 
 export function formOf(repeat: Repeat | null, day: string): RepeatForm {

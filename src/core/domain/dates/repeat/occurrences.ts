@@ -1,7 +1,8 @@
 import { dayOf, isPlainDate, onDay, parseDue, shiftDay } from "../due";
-import type { Due, Instant, Repeat } from "@/core/domain/records/records";
+import type { Due, Instant, Repeat, Task } from "@/core/domain/records/records";
 import { anchored, daysThrough } from "./days";
-import { formatRule, parseRule, type Rule } from "./rule";
+import { formatRule, namesItsDays, parseRule, type Rule } from "./rule";
+import { type Dated, scheduledDue } from "./schedule";
 import { withWakeUp } from "./wake-up";
 
 export interface Occurrence {
@@ -17,28 +18,36 @@ export function firstDayOf(rule: Rule, earliest: string): string | null {
   return day !== undefined && day <= (rule.until ?? day) ? day : null;
 }
 
+const later = (a: string, b: string): string => (a > b ? a : b);
+const dayOfDue = (due: Due | null): string | null => due && dayOf(parseDue(due));
+
 /**
- * The first occurrence after today and after the task's own due date, or null when the repeat has ended.
- * One with no due date counts from today. A skipped one counts as completed on time.
+ * The series' first occurrence after this one and after today, or null when the repeat has ended.
+ * One with no due date counts from today. A skipped one counts as completed on its due date, or today if that is past.
  */
 export function nextOccurrence(
-  { dueAt, repeat }: { dueAt: Due | null; repeat: Repeat | null },
+  task: Dated,
   now: Instant,
   ending: "completed" | "skipped" = "completed",
 ): Occurrence | null {
+  const { repeat } = task;
   const parsed = repeat && parseRule(repeat.rule);
   if (!repeat || !parsed) return null;
   const today = dayOf(now);
-  const dueDay = dueAt === null ? today : dayOf(parseDue(dueAt));
-  const past = dueDay > today ? dueDay : today;
+  const dueDay = dayOfDue(task.dueAt) ?? today;
+  const scheduledDay = dayOfDue(scheduledDue(task)) ?? today;
+  const endDay = ending === "skipped" ? later(dueDay, today) : today;
   const isFixed = repeat.from === "due";
-  const start = isFixed ? dueDay : ending === "skipped" ? past : today;
+  const start = isFixed ? scheduledDay : endDay;
+  const past = isFixed || namesItsDays(parsed) ? later(scheduledDay, endDay) : endDay;
   const rule = isFixed ? anchored(parsed, start) : parsed;
 
+  // An occurrence that was moved onto a later one's day stands for both.
+  const isLeftOut = (day: string): boolean => rule.exceptDays.includes(day) || (isFixed && day === dueDay);
   const daysUpTo = (last: string): string[] => {
     const all = daysThrough(rule, start, last).filter((day) => day > start);
     const next = all.at(-1) ?? last;
-    return next > last && rule.exceptDays.includes(next) ? daysUpTo(next) : all;
+    return next > last && isLeftOut(next) ? daysUpTo(next) : all;
   };
   const days = daysUpTo(past);
   const day = days.at(-1);
@@ -47,11 +56,22 @@ export function nextOccurrence(
   if (day === undefined || day <= past || day > (rule.until ?? day) || (count !== null && count < 1)) return null;
 
   const exceptDays = rule.exceptDays.filter((except) => except > day);
-  const { due, usualTime } = atUsualTime(day, dueAt, rule.usualTime);
-  return {
-    dueAt: due,
-    ...withWakeUp({ rule: formatRule({ ...rule, count, usualTime, exceptDays }), from: repeat.from }, due, now),
-  };
+  const { due, usualTime } = atUsualTime(day, scheduledDue(task), rule.usualTime);
+  const next = { rule: formatRule({ ...rule, count, usualTime, exceptDays }), from: repeat.from, scheduledFor: due };
+  return { dueAt: due, ...withWakeUp(next, due, now) };
+}
+
+/**
+ * The occurrence that reopening this task withdrew, if completing it again should bring that date back: on the same
+ * day, or on a fixed schedule until the date has passed. Null if not, or if the task's rule no longer gives that date.
+ */
+export function resumedOccurrence(task: Dated, withdrawn: Task, now: Instant): Occurrence | null {
+  const first = nextOccurrence(task, withdrawn.createdAt);
+  const day = dayOfDue(scheduledDue(withdrawn));
+  if (!first || day === null || day !== dayOfDue(first.dueAt)) return null;
+  const today = dayOf(now);
+  const isCurrent = dayOf(withdrawn.deletedAt ?? now) === today || (first.repeat.from === "due" && day >= today);
+  return isCurrent ? { ...first, ...withWakeUp(first.repeat, first.dueAt, now) } : null;
 }
 
 /** On the night the clocks go forward, 02:30 becomes 03:30. The rule remembers 02:30 for the night after. */

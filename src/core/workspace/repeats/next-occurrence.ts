@@ -1,12 +1,13 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
+import type { Reader } from "@/core/db/engine/reader";
 import { dayOf, onDay, parseDue, shiftDay } from "@/core/domain/dates/due";
 import type { Calendar } from "@/core/domain/dates/load-calendar";
-import type { Instant, Task } from "@/core/domain/records/records";
+import type { Due, Instant, Task } from "@/core/domain/records/records";
 import type { Occurrence } from "@/core/domain/dates/repeat/occurrences";
+import { scheduledDue, scheduledOn } from "@/core/domain/dates/repeat/schedule";
 import { OUT_OF_TODAY } from "@/core/domain/today/plan";
 
-import type { Change } from "../change";
 import { seedSortKeys } from "../tasks/seed-sort-keys";
 
 export function childrenByParent(tasks: readonly Task[]): Map<string | null, Task[]> {
@@ -20,17 +21,18 @@ export function childrenByParent(tasks: readonly Task[]): Map<string | null, Tas
 }
 
 /**
- * A task and its subtasks as they are in the next round, under their old ids. Subtasks are open again, and their due
- * dates move by as many days as the task's. Of a subtask that repeats by itself, only the latest occurrence goes along.
+ * A task and its subtasks as they are in the next occurrence, under their old ids. Subtasks are open again, and their due
+ * dates move by as many days as the schedule does. Of a subtask that repeats by itself, only the latest occurrence goes along.
  */
-export function nextRound(
+export function advancedTree(
   { successorId }: Calendar,
   task: Task,
   children: ReadonlyMap<string | null, Task[]>,
   occurrence: Occurrence,
   now: Instant,
 ): Task[] {
-  const days = differenceInCalendarDays(parseDue(occurrence.dueAt), task.dueAt === null ? now : parseDue(task.dueAt));
+  const days = differenceInCalendarDays(parseDue(occurrence.dueAt), parseDue(scheduledDue(task) ?? dayOf(now)));
+  const shifted = (due: Due | null): Due | null => due && onDay(due, shiftDay(dayOf(parseDue(due)), days));
   const below = (parent: Task): Task[] => {
     const siblings = children.get(parent.id) ?? [];
     const ids = new Set(siblings.map(({ id }) => id));
@@ -39,9 +41,11 @@ export function nextRound(
       .flatMap((child) => [
         {
           ...child,
-          dueAt: child.dueAt && onDay(child.dueAt, shiftDay(dayOf(parseDue(child.dueAt)), days)),
+          dueAt: shifted(child.dueAt),
           snoozedUntil: null,
-          repeat: child.repeat && { rule: child.repeat.rule, from: child.repeat.from },
+          repeat:
+            child.repeat &&
+            scheduledOn({ rule: child.repeat.rule, from: child.repeat.from }, shifted(scheduledDue(child))),
         },
         ...below(child),
       ]);
@@ -49,13 +53,14 @@ export function nextRound(
   return [{ ...task, ...occurrence }, ...below(task)].map((each) => ({
     ...each,
     ...OUT_OF_TODAY,
+    dismissedAt: null,
     status: "open",
     completedAt: null,
   }));
 }
 
 /** A dated task takes its place among equals from its new date, unless a person chose its place. */
-export async function withSortKeys({ db }: Change, tasks: readonly Task[]): Promise<Task[]> {
+export async function withSortKeys(db: Reader, tasks: readonly Task[]): Promise<Task[]> {
   const keys = await seedSortKeys(db, tasks);
   return tasks.map((task, index) =>
     task.dueAt === null || task.movedAt !== null ? task : { ...task, sortKey: keys[index] ?? task.sortKey },
