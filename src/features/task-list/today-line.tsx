@@ -41,7 +41,7 @@ export function TodayLine() {
     >
       <Icon icon={Star} size={18} color="accent" />
       <View style={styles.words}>
-        <Text variant="label" weight="semibold" numberOfLines={1} style={styles.title}>
+        <Text variant="label" weight="semibold" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         {details.length > 0 && (
