@@ -109,7 +109,7 @@ test("all of a long list is selected and given a date", async ({ page }) => {
   await expect(page.getByText("150 selected")).toBeVisible();
   await page.getByRole("button", { name: "Set due date" }).click();
   await page.getByRole("button", { name: "Tomorrow" }).click();
-  await expect(page.getByRole("button", { name: "150 due tomorrow" })).toBeVisible();
+  await expect(page.getByRole("status")).toContainText("150 tasks due Tomorrow");
   await expect(rowOf(page, "Task 1 @work")).toContainText("Tomorrow");
 });
 
