@@ -1,6 +1,6 @@
 import { expect, test } from "./support";
 import { violationsIn } from "./support/axe";
-import { addTasks, checkboxOf, chooseFromRowMenu, drag, expectOrder, pasteTasks, toasts } from "./support/tasks";
+import { addTasks, checkboxOf, chooseFromRowMenu, drag, expectOrder, pasteTasks, rowOf, toasts } from "./support/tasks";
 
 test.beforeEach(({ page }) => page.goto("/"));
 
@@ -43,4 +43,29 @@ test("Keywords offers a fit of the moves, with a preview and one undo @desktop",
   await expect(first).toContainText("@work");
   await page.getByRole("button", { name: "Undo" }).click();
   await expect(first).toContainText("@health");
+});
+
+test("the dropped row stays still, and the rows that its lesson re-sorts follow after a beat", async ({ page }) => {
+  const tall = `Report${" with more to say".repeat(4)} @work`;
+  await pasteTasks(page, ["Weed @garden", "Dishes @home", "Mail @work", tall, ...Array(20).fill("Dust @home")]);
+  const dropped = rowOf(page, "Mail @work");
+  const changes = await dropped.evaluateHandle((row) => {
+    const seen: { first: string; top: number }[] = [];
+    const list = row.parentElement!;
+    new MutationObserver(() => {
+      if (list.children[1] !== row) return;
+      seen.push({ first: list.children[0]!.textContent, top: row.getBoundingClientRect().top });
+    }).observe(list, { childList: true });
+    return seen;
+  });
+  await drag(dropped, rowOf(page, "Dishes @home"));
+  await expect(rowOf(page, tall)).toHaveAttribute("aria-posinset", "1");
+
+  const seen = await changes.jsonValue();
+  const [asDropped, resorted] = [seen[0]!, seen.find(({ first }) => first.includes("Report"))!];
+  expect(asDropped.first).toContain("Weed");
+  expect(resorted.top).toBeCloseTo(asDropped.top, 0);
+  expect((await dropped.boundingBox())!.y).toBeCloseTo(asDropped.top, 0);
+  await page.waitForTimeout(400);
+  await page.screenshot({ path: "/tmp/scratch/drops/web.png" });
 });

@@ -5,6 +5,8 @@ interface Props {
   rowKey: (index: number) => string | undefined;
   still: boolean;
   dragging: boolean;
+  /** Called when rows have moved by themselves, before their new places are measured. */
+  onResorted: () => void;
   children: ReactNode;
 }
 
@@ -38,10 +40,11 @@ export class GlidingRows extends Component<Props> {
     };
   }
 
-  override componentDidUpdate(_props: Props, _state: unknown, before: Before | null): void {
+  override componentDidUpdate(previous: Props, _state: unknown, before: Before | null): void {
     if (!before?.tops.size || !this.box.current) return;
     const rows = this.rows();
     for (const animation of this.running.splice(0)) animation.cancel();
+    if (!previous.dragging) this.props.onResorted();
     const view = this.box.current.getBoundingClientRect();
     const tops = rows.map((row) => row.getBoundingClientRect().top);
     const gone = before.leaving.filter(({ row }) => !row.isConnected);

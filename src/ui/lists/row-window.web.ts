@@ -67,6 +67,12 @@ export class RowWindow {
     view.scroller.scrollTop += top + height / 2 - (view.top + view.bottom) / 2;
   }
 
+  /** Just after the rows were re-sorted, scrolls by as much as those above this one have changed in height. */
+  keepStill(index: number): void {
+    const [view, top] = [this.view(), this.heights.topOf(index)];
+    if (view && top >= view.top && top < view.bottom) this.measure(index);
+  }
+
   private follow(batchSize = 0): void {
     const view = this.view();
     if (!this.shown || !view) return;
@@ -88,15 +94,15 @@ export class RowWindow {
   }
 
   /** After a layout. When rows turn out to have other heights, what is in view stays still, or stays at the end. */
-  private measure(): void {
+  private measure(anchor?: number): void {
     const view = this.view();
     if (!this.shown || !view) return;
     const { list, drawn } = this.shown;
-    const firstInView = this.heights.indexAt(view.top);
+    const stillRow = anchor ?? this.heights.indexAt(view.top);
     let [growthAbove, hasChanged] = [0, false];
     [...list.children].forEach((row, place) => {
       const growth = this.heights.set(drawn.start + place, row.getBoundingClientRect().height);
-      if (drawn.start + place < firstInView) growthAbove += growth;
+      if (drawn.start + place < stillRow) growthAbove += growth;
       hasChanged ||= growth !== 0;
     });
     this.heights.forgetFrom(drawn.start + list.children.length);

@@ -21,6 +21,11 @@ export function SortableList({ renderRow, rowKey, isFixed, onLift, onDrop, ref, 
   const still = useReducedMotion();
   const list = useRef<WindowedListHandle>(null);
   const [drag, setDrag] = useState<Drag | null>(null);
+  const dropped = useRef<{ key: string | undefined; index: number }>(null);
+  const keepDropStill = () => {
+    const row = dropped.current;
+    if (row && rowKey(row.index) === row.key) list.current?.keepStill?.(row.index);
+  };
 
   useImperativeHandle(ref, () => ({
     isInView: (index) => list.current?.isInView?.(index) ?? false,
@@ -39,6 +44,7 @@ export function SortableList({ renderRow, rowKey, isFixed, onLift, onDrop, ref, 
       }}
       onOver={(to) => setDrag((now) => now && { ...now, to })}
       onDrop={(from, to) => {
+        dropped.current = { key: drag?.key, index: to };
         setDrag(null);
         haptics.drop();
         onDrop(from, to);
@@ -52,7 +58,13 @@ export function SortableList({ renderRow, rowKey, isFixed, onLift, onDrop, ref, 
       }
     >
       {(overlay) => (
-        <GlidingRows count={props.count} rowKey={rowKey} still={still} dragging={drag !== null}>
+        <GlidingRows
+          count={props.count}
+          rowKey={rowKey}
+          still={still}
+          dragging={drag !== null}
+          onResorted={keepDropStill}
+        >
           <WindowedList
             {...props}
             ref={list}

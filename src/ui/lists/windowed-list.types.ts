@@ -8,8 +8,9 @@ export interface RowRange {
 
 export interface WindowedListHandle {
   scrollToIndex(index: number): void;
-  /** In a browser only. */
+  /** These are in a browser only. */
   isInView?(index: number): boolean;
+  keepStill?(index: number): void;
 }
 
 export interface WindowedListProps {

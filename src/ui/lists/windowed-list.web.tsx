@@ -40,6 +40,7 @@ export function WindowedList({ label, count, renderRow, rowKey, onRangeChange, r
   useImperativeHandle(ref, () => ({
     scrollToIndex: (index) => rows.reveal(index),
     isInView: (index) => rows.isInView(index),
+    keepStill: (index) => rows.keepStill(index),
   }));
 
   return (
