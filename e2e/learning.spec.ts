@@ -67,5 +67,4 @@ test("the dropped row stays still, and the rows that its lesson re-sorts follow 
   expect(resorted.top).toBeCloseTo(asDropped.top, 0);
   expect((await dropped.boundingBox())!.y).toBeCloseTo(asDropped.top, 0);
   await page.waitForTimeout(400);
-  await page.screenshot({ path: "/tmp/scratch/drops/web.png" });
 });

@@ -5,6 +5,24 @@ import { rowTexts } from "@test/phone/tasks";
 const LINES = ["Weed @garden", "Dishes @home", "Mail @work", "Report @work"];
 const open = () => launch("/", { seed: (workspace) => addOutline(workspace, LINES.join("\n")) });
 
+test("the list stays as it was dropped for a beat, and then re-sorts around the dropped row", async () => {
+  const phone = await open();
+  const [from, to] = [await phone.find("Complete Mail @work"), await phone.find("Complete Dishes @home")];
+  const finger = await phone.touch("Mail @work");
+  await phone.wait();
+  await finger.moveBy({ y: to.rect.y - from.rect.y });
+  await phone.wait(100);
+  finger.lift();
+  await phone.wait(400);
+  expect(phone.has("@work now ranks above @home")).toBe(true);
+  expect(rowTexts(phone)).toEqual(["Weed @garden", "Mail @work", "Dishes @home", "Report @work"]);
+  await phone.wait();
+  expect(rowTexts(phone)).toEqual(["Report @work", "Mail @work", "Weed @garden", "Dishes @home"]);
+  await phone.screenshot("/tmp/scratch/drops/beat.png");
+  await phone.tap("Only this task");
+  expect(rowTexts(phone)).toEqual(["Weed @garden", "Mail @work", "Dishes @home", "Report @work"]);
+});
+
 test("a dragged task that stands against its keyword can be let follow", async () => {
   const phone = await open();
   await phone.drag("Dishes @home", { to: "Weed @garden" });
