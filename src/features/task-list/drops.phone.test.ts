@@ -14,11 +14,10 @@ test("the list stays as it was dropped for a beat, and then re-sorts around the 
   await phone.wait(100);
   finger.lift();
   await phone.wait(400);
-  expect(phone.has("@work now ranks above @home")).toBe(true);
+  expect(phone.has(/@work now ranks above @home/)).toBe(true);
   expect(rowTexts(phone)).toEqual(["Weed @garden", "Mail @work", "Dishes @home", "Report @work"]);
   await phone.wait();
   expect(rowTexts(phone)).toEqual(["Report @work", "Mail @work", "Weed @garden", "Dishes @home"]);
-  await phone.screenshot("/tmp/scratch/drops/beat.png");
   await phone.tap("Only this task");
   expect(rowTexts(phone)).toEqual(["Weed @garden", "Mail @work", "Dishes @home", "Report @work"]);
 });
@@ -29,7 +28,6 @@ test("a dragged task that stands against its keyword can be let follow", async (
   await phone.tap("Keywords");
   await phone.submit("Elevation of home", "1");
   await phone.find(/1 task that you moved stays where you put it/);
-  await phone.screenshot("/tmp/scratch/drops/offer.png");
   await phone.tap("Let it follow", "Tasks");
   expect(rowTexts(phone).at(-1)).toBe("Dishes @home");
 });

@@ -1,16 +1,18 @@
 import { addsAndMoves, loggedElevations, loggedMoves } from "@/core/db/queries/learning-log";
+import { movedAmong } from "@/core/db/queries/moved";
 import type { Reader } from "@/core/db/engine/reader";
 import { topicOf } from "@/core/db/write/transaction";
 import { DAY_MS, dayEnd, dayOf } from "@/core/domain/dates/due";
 import { FITTED_MOVES } from "@/core/domain/learning/fit";
 import { evidenceOf, historiesOf, type HistoryEntry } from "@/core/domain/learning/learning-log";
-import type { ElevationCause } from "@/core/domain/ranking/move-detail";
+import type { ElevationChange } from "@/core/domain/learning/learn";
 import type { Instant } from "@/core/domain/records/records";
 import { elevationByOrder, MOVES_BETWEEN_SUGGESTIONS, suggest, type Suggestion } from "@/core/domain/learning/refit";
 import type { Outcome, Workspace } from "../workspace";
 
 import type { Change } from "../change";
 import { type Restated, restating } from "../moves/bias";
+import { holding } from "../moves/hold";
 import type { Query } from "../query";
 import { CHOSEN_SETTINGS, type LocalValue, readSettings, setLocalValue } from "../settings";
 import { writeElevations } from "./elevation";
@@ -38,27 +40,29 @@ export function declineSuggestion(workspace: Workspace): Promise<void> {
 }
 
 /** Keywords that have gone since the person saw them are passed over. */
-function setElevations(
-  change: Change,
-  wanted: readonly { name: string; after: number }[],
-  cause: ElevationCause,
-): Promise<Restated> {
-  const changes = wanted.flatMap(({ name, after }) => {
-    const before = change.db.keywords.byName.get(name)?.elevation;
+function changesTo({ db }: Change, wanted: readonly { name: string; after: number }[]): ElevationChange[] {
+  return wanted.flatMap(({ name, after }) => {
+    const before = db.keywords.byName.get(name)?.elevation;
     return before === undefined ? [] : { name, before, after };
   });
-  const names = changes.map(({ name }) => name);
-  return restating(change, names, () => writeElevations(change, changes, cause));
 }
 
+/** A suggestion comes from the moves, so it holds moved tasks as a lesson does. */
 export function acceptSuggestion(workspace: Workspace, { changes }: Suggestion): Promise<Outcome> {
-  return workspace.change("Accept suggestion", (change) => setElevations(change, changes, "fit"));
+  const names = changes.map(({ name }) => name);
+  return workspace.change("Accept suggestion", async (change) =>
+    holding(change, { tasks: await movedAmong(change.db, names), prefers: "fewestWrites" }, () =>
+      writeElevations(change, changesTo(change, changes), "fit"),
+    ),
+  );
 }
 
 /** The quick start: sets elevations from an order, most important first. */
 export function orderKeywords(workspace: Workspace, names: readonly string[]): Promise<Outcome<Restated>> {
   const spread = names.map((name, index) => ({ name, after: elevationByOrder(index, names.length) }));
-  return workspace.change("Order keywords", (change) => setElevations(change, spread, "order"));
+  return workspace.change("Order keywords", (change) =>
+    restating(change, names, () => writeElevations(change, changesTo(change, spread), "order")),
+  );
 }
 
 const TREND_DAYS = 7;
