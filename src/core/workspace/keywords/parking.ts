@@ -1,8 +1,8 @@
 import type { Keywords } from "@/core/domain/ranking/keywords";
 
+import { restating } from "../moves/bias";
 import type { Outcome, Workspace } from "../workspace";
-import { saveKeywords } from "./save";
-import { setTracking } from "./tracking";
+import { liveKeyword, saveKeywords } from "./save";
 
 /** Keywords that usually mean "not now". */
 export const PARKING_NAMES: readonly string[] = ["someday", "waiting", "maybe", "later"];
@@ -15,8 +15,8 @@ export function keywordToOfferParking({ byName }: Keywords): string | undefined 
 /** It is stored untracked, so that it takes no free slot, in an app that knows nothing of parking either. */
 export function parkKeyword(workspace: Workspace, name: string): Promise<Outcome> {
   return workspace.change("Park keyword", async (change) => {
-    await setTracking(change, [], [name]);
-    await saveKeywords(change, new Map([[name, { parks: true }]]));
+    liveKeyword(change, name);
+    await restating(change, [name], () => saveKeywords(change, new Map([[name, { tracked: false, parks: true }]])));
   });
 }
 

@@ -13,11 +13,7 @@ class KeywordLimitRefusal extends Refusal {
   }
 }
 
-export async function setTracking(
-  change: Change,
-  track: readonly string[],
-  untrack: readonly string[],
-): Promise<Restated> {
+async function setTracking(change: Change, track: readonly string[], untrack: readonly string[]): Promise<Restated> {
   const { keywords } = change.db;
   const added = track.filter((name) => !liveKeyword(change, name).tracked);
   const freed = untrack.filter((name) => liveKeyword(change, name).tracked);

@@ -7,6 +7,7 @@ import { DAY_MS, dayOf } from "@/core/domain/dates/due";
 
 import { setElevation } from "../keywords/elevation";
 import { orderKeywords } from "../keywords/learning";
+import { parkKeyword } from "../keywords/parking";
 import { renameKeyword } from "../keywords/rename";
 import { trackKeywords, untrackKeyword } from "../keywords/tracking";
 import { addOutline } from "../tasks/add-tasks";
@@ -60,6 +61,15 @@ test.each([false, true])("a stored bias of 12 comes back within reach (snoozed: 
   await orderKeywords(device.workspace, ["work", "garden", "home"]);
   await device.travelTo(device.clock.now + DAY_MS);
   await expectOnTopWithinReach(device);
+});
+
+test("a moved task stays between its neighbours when the rows above them are parked", async () => {
+  const device = await deviceWith({}, ["@later", "@later", "@maybe", "@maybe", "a @work", "b @work", "c @work"]);
+  await drag(device, 6, 5);
+  await parkKeyword(device.workspace, "later");
+  expect(await device.texts()).toEqual(["@maybe", "@maybe", "a @work", "c @work", "b @work"]);
+  await renameKeyword(device.workspace, "maybe", "later");
+  expect(await device.texts()).toEqual(["a @work", "c @work", "b @work"]);
 });
 
 test("putting off an overdue task day after day piles up no bias", async () => {

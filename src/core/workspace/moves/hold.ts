@@ -58,7 +58,7 @@ export async function holding<Result>(change: Change, hold: Hold, rescore: () =>
   const parentIds = [...new Set(hold.tasks.map(({ parentId }) => parentId))];
   const lists = await Promise.all(parentIds.map((parentId) => readList(change.db, parentId, hold)));
   const result = await rescore();
-  for (const before of lists) await restoreRows(change, before, hold);
+  for (const before of lists) await restoreRows(change, await withOthersRescored(change.db, before), hold);
   return result;
 }
 
@@ -86,6 +86,22 @@ function directionOfBias({ manualBias }: Rank): Direction | undefined {
   return manualBias > 0 ? "up" : "down";
 }
 
+/** Others may have left the list, as by parking. The held tasks below them close up. */
+async function withOthersRescored(db: Reader, before: ListBefore): Promise<ListBefore> {
+  const ranks = new Map(
+    (await ranksMatching(db, idsOf(before.others), before.list.filter)).map((row) => [row.id, row]),
+  );
+  const others: Rank[] = [];
+  const leftAbove = [0];
+  for (const { id } of before.others) {
+    const rank = ranks.get(id);
+    if (rank) others.push(rank);
+    leftAbove.push(others.length);
+  }
+  const rows = before.rows.map((row) => ({ ...row, othersAbove: leftAbove[row.othersAbove] ?? 0 }));
+  return { ...before, others, rows };
+}
+
 async function restoreRows(change: Change, before: ListBefore, { prefers, dropped }: Hold): Promise<void> {
   const { db } = change;
   const { list, others, distant } = before;
@@ -100,13 +116,12 @@ async function restoreRows(change: Change, before: ListBefore, { prefers, droppe
   if (rows.length === 0) return;
 
   const tasks = rows.map(({ task }) => task);
-  const [rescored, claims, barrier] = await Promise.all([
+  const [rescored, barrier] = await Promise.all([
     ranksById(db, idsOf(tasks)),
-    claimsOf(db, rows, others, resorted),
     dropped?.task.parentId === list.parentId ? dropped.barrierFor(tasks) : NO_BARRIER,
   ]);
   const slots = settleSlots(
-    claims.map(({ kept, beside, direction }, index) => ({
+    claimsOf(rows, others, resorted).map(({ kept, beside, direction }, index) => ({
       kept: barrier.confine(kept, index),
       beside: barrier.confine(beside, index),
       direction,
@@ -174,21 +189,12 @@ async function holdScores(
   return topDown(rising.filter(({ id }) => stopped.has(id))).map((task) => ({ task, othersAbove: resorted.length }));
 }
 
-async function claimsOf(
-  db: Reader,
-  rows: readonly HeldRow[],
-  others: readonly Rank[],
-  resorted: readonly Rank[],
-): Promise<Claim[]> {
+function claimsOf(rows: readonly HeldRow[], others: readonly Rank[], resorted: readonly Rank[]): Claim[] {
   const indexes = new Map(resorted.map(({ id }, index) => [id, index]));
-  const neighbours = rows.map(({ othersAbove, direction }) => others[othersAbove - Number(direction === "down")]);
-  const sunk = neighbours.flatMap((row) => (row && !indexes.has(row.id) ? row.id : []));
-  const ranks = new Map([...resorted, ...(await ranksById(db, sunk))].map((row) => [row?.id, row]));
-  return rows.map(({ othersAbove, direction }, index) => {
-    const [kept, neighbour] = [resorted[othersAbove - 1], neighbours[index]];
-    if (!neighbour) return { kept, beside: kept, direction };
-    const overNeighbour = resorted[(indexes.get(neighbour.id) ?? othersAbove) - 1];
-    return { kept, beside: direction === "up" ? overNeighbour : ranks.get(neighbour.id), direction };
+  return rows.map(({ othersAbove, direction }) => {
+    const [over, under] = [others[othersAbove - 1], others[othersAbove]];
+    const underIndex = (under && indexes.get(under.id)) ?? othersAbove;
+    return { kept: resorted[othersAbove - 1], beside: direction === "up" ? resorted[underIndex - 1] : over, direction };
   });
 }
 
