@@ -44,6 +44,7 @@ function writeServiceWorker(folder) {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     navigateFallback: "/index.html",
     navigateFallbackAllowlist: [new RegExp(`^/(${screens.join("|")})?([/?]|$)`)],
+    importScripts: ["notification-click.js"],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

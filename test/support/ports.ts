@@ -19,6 +19,8 @@ export function nodePorts(file = ":memory:", canBindMany = false) {
       permission: async () => "refused",
       ask: async () => "refused",
       schedule: async () => undefined,
+      shown: async () => [],
+      dismiss: async () => undefined,
       onResponse: neverHappens,
     },
     backupStore: backupStoreAt(join(dirname(file), "backups"), file),

@@ -67,6 +67,20 @@ test("Snooze on a reminder asks until when, and the new time rings", async () =>
   await phone.waitFor(() => expect(phone.notifications.list()).toContain(back));
 });
 
+test("a reminder that has rung is taken down when its task is done, and its Snooze then says so", async () => {
+  const phone = await withRentDue();
+  const shown = () => phone.notifications.shown(phone.device.now);
+  phone.device.now = Date.parse("2027-03-11T09:00:00Z");
+  await phone.relaunch();
+  await phone.wait(3000);
+  expect(shown()).toHaveLength(1);
+  await phone.tap("Complete Pay rent");
+  await phone.waitFor(() => expect(shown()).toEqual([]));
+  await phone.tapNotification("Pay rent", "snooze");
+  await phone.tap("Later today");
+  await phone.find("That task is already done.");
+});
+
 test("from a cold start, a tap opens the task and Complete completes it, each once", async () => {
   const phone = await withRentDue();
   phone.kill();

@@ -8,7 +8,7 @@ import { quickAction } from "@/runtime/quick-action";
 import { useToast } from "@/ui";
 import type { ReminderResponse } from "@/core";
 
-const REMINDER_ON_SCREEN_MS = 60_000;
+const OFFER_ON_SCREEN_MS = 60_000;
 
 /** Acts on what reaches the app from outside its screens: a reminder, and the icon's quick action. */
 export function OutsideRequests() {
@@ -25,13 +25,19 @@ export function OutsideRequests() {
   }
 
   const respond = useEffectEvent(({ action, reminder: { taskId, title, body } }: ReminderResponse) => {
+    const key = `reminder ${taskId ?? title}`;
+    toast.dismiss(key);
+    if (action === "hide") return;
     if (action !== "show") return act(action, taskId);
-    const offers =
-      taskId === null ? ({ Show: "open" } as const) : ({ Snooze: "snooze", Complete: "complete" } as const);
+    const actions = [
+      { label: "Snooze", onPress: () => act("snooze", taskId) },
+      { label: "Complete", onPress: () => act("complete", taskId) },
+    ];
     toast.show(taskId === null ? title : `${body}: ${title}`, {
-      key: `reminder ${taskId}`,
-      duration: REMINDER_ON_SCREEN_MS,
-      actions: Object.entries(offers).map(([label, chosen]) => ({ label, onPress: () => act(chosen, taskId) })),
+      key,
+      pinned: true,
+      onPress: () => act("open", taskId),
+      actions: taskId === null ? [] : actions,
     });
   });
 
@@ -39,7 +45,7 @@ export function OutsideRequests() {
     const fail = () => toast.error("Open Android’s Settings, and search for “Alarms & reminders”.");
     toast.show("To ring on time, Updraft needs “Alarms & reminders”.", {
       key: "exact alarms",
-      duration: REMINDER_ON_SCREEN_MS,
+      duration: OFFER_ON_SCREEN_MS,
       actions: [{ label: "Open settings", onPress: () => void exactAlarms?.openSettings().catch(fail) }],
     });
   });

@@ -52,11 +52,14 @@ function add({ id, at, taskId, title, body }: Reminder): Promise<string> {
   });
 }
 
+const taskIdOf = ({ data }: Notifications.NotificationContent): string | null =>
+  typeof data?.taskId === "string" ? data.taskId : null;
+
 function responseOf({ actionIdentifier, notification }: Notifications.NotificationResponse): ReminderResponse {
-  const { title, body, data } = notification.request.content;
+  const { content } = notification.request;
   return {
     action: actionIdentifier === "complete" || actionIdentifier === "snooze" ? actionIdentifier : "open",
-    reminder: { taskId: typeof data?.taskId === "string" ? data.taskId : null, title: title ?? "", body: body ?? "" },
+    reminder: { taskId: taskIdOf(content), title: content.title ?? "", body: content.body ?? "" },
   };
 }
 
@@ -89,6 +92,12 @@ export const notifier: Notifier = {
       setSinceReturn.add(reminder.id);
     }
   },
+
+  async shown() {
+    const presented = await Notifications.getPresentedNotificationsAsync();
+    return presented.map(({ request }) => ({ id: request.identifier, taskId: taskIdOf(request.content) }));
+  },
+  dismiss: Notifications.dismissNotificationAsync,
 
   onResponse(listener) {
     Notifications.setNotificationHandler({

@@ -21,16 +21,20 @@ export interface ToastOptions {
   key?: string;
   /** Milliseconds on screen, or Infinity. */
   duration?: number;
+  /** It stays until it is dismissed, and no other toast pushes it out. */
+  pinned?: boolean;
+  /** For a tap on the message. */
+  onPress?: () => void;
 }
 
 export interface Toaster {
   show(message: string, options?: ToastOptions): void;
   error(message: string, options?: ToastOptions): void;
-  /** Removes the toast with this key, or all of them. */
+  /** Removes the toast with this key, or all that are not pinned. */
   dismiss(key?: string): void;
 }
 
-interface Toast extends Required<ToastOptions> {
+interface Toast extends Required<Omit<ToastOptions, "onPress">>, Pick<ToastOptions, "onPress"> {
   id: number;
   message: string;
   isError: boolean;
@@ -38,6 +42,8 @@ interface Toast extends Required<ToastOptions> {
 }
 
 const MOST_AT_ONCE = 2;
+/** Further pinned toasts wait their turn. */
+const MOST_PINNED = 3;
 /** The least time that a toast has left once the pointer or the focus leaves it. */
 const PARTING_MS = 2000;
 
@@ -47,10 +53,12 @@ function createToasts() {
 
   function add(message: string, isError: boolean, { actions = [], detail = "", ...options }: ToastOptions = {}) {
     const key = options.key ?? (isError ? "error" : "status");
-    const duration = options.duration ?? (isError ? 12_000 : actions.length > 0 ? 8000 : 4000);
+    const { pinned = false, onPress } = options;
+    const duration = pinned ? Infinity : (options.duration ?? (isError ? 12_000 : actions.length > 0 ? 8000 : 4000));
     const others = store.value.filter((toast) => toast.key !== key);
-    const toast = { id: ++lastId, message, detail, isError, actions, key, duration, shownAt: performance.now() };
-    store.set([...others, toast].slice(-MOST_AT_ONCE));
+    const toast = { id: ++lastId, message, detail, isError, actions, key, duration, pinned, onPress };
+    const all = [...others, { ...toast, shownAt: performance.now() }];
+    store.set([...all.filter((each) => each.pinned), ...all.filter((each) => !each.pinned).slice(-MOST_AT_ONCE)]);
     // Android and browsers read live regions out by themselves.
     if (process.env.EXPO_OS === "ios") AccessibilityInfo.announceForAccessibility(`${message}\n${detail}`.trim());
   }
@@ -58,7 +66,7 @@ function createToasts() {
   const toaster: Toaster = {
     show: (message, options) => add(message, false, options),
     error: (message, options) => add(message, true, options),
-    dismiss: (key) => store.set(store.value.filter((toast) => key !== undefined && toast.key !== key)),
+    dismiss: (key) => store.set(store.value.filter((toast) => (key === undefined ? toast.pinned : toast.key !== key))),
   };
   return { store, toaster };
 }
@@ -84,8 +92,9 @@ export function useToast(): Toaster {
 export function ToastOutlet() {
   const toasts = useOutlet(useToasts().store);
   if (!toasts) return null;
+  const shown = toasts.filter(({ pinned }, index) => !pinned || index < MOST_PINNED);
   const bars = (errors: boolean) =>
-    toasts.filter((toast) => toast.isError === errors).map((toast) => <ToastBar key={toast.id} toast={toast} />);
+    shown.filter((toast) => toast.isError === errors).map((toast) => <ToastBar key={toast.id} toast={toast} />);
   return (
     <>
       {bars(true)}
@@ -100,7 +109,7 @@ function ToastBar({ toast }: { toast: Toast }) {
   const styles = useStyles();
   const toaster = useToast();
   const [held, setHeld] = useState<boolean>();
-  const { key, duration, isError, shownAt } = toast;
+  const { key, duration, isError, shownAt, onPress } = toast;
   const ink = isError ? "danger" : "background";
 
   useEffect(() => {
@@ -113,6 +122,34 @@ function ToastBar({ toast }: { toast: Toast }) {
 
   // A browser needs the status role on the lasting region above; a phone needs it on the text that it focuses.
   const statusRole = process.env.EXPO_OS === "web" ? undefined : "status";
+  const messageStyle = [
+    styles.message,
+    toast.detail !== "" ? styles.fullWidth : toast.message.length < 20 && styles.brief,
+  ];
+  const message = (
+    <Text
+      role={isError ? "alert" : statusRole}
+      aria-live={isError ? "assertive" : undefined}
+      variant="label"
+      numberOfLines={onPress && 2}
+      weight={toast.detail === "" ? "regular" : "semibold"}
+      color={ink}
+      style={!onPress && messageStyle}
+    >
+      {toast.message}
+      {toast.detail !== "" && (
+        <Text variant="caption" color={ink} numeric style={styles.detail}>
+          {`\n${toast.detail}`}
+        </Text>
+      )}
+    </Text>
+  );
+
+  function choose(act: () => void): void {
+    toaster.dismiss(key);
+    act();
+  }
+
   return (
     <PlainView
       style={[styles.bar, isError && styles.errorBar]}
@@ -121,32 +158,16 @@ function ToastBar({ toast }: { toast: Toast }) {
       onFocus={() => setHeld(true)}
       onBlur={() => setHeld(false)}
     >
-      <Text
-        role={isError ? "alert" : statusRole}
-        aria-live={isError ? "assertive" : undefined}
-        variant="label"
-        weight={toast.detail === "" ? "regular" : "semibold"}
-        color={ink}
-        style={[styles.message, toast.detail !== "" ? styles.fullWidth : toast.message.length < 20 && styles.brief]}
-      >
-        {toast.message}
-        {toast.detail !== "" && (
-          <Text variant="caption" color={ink} numeric style={styles.detail}>
-            {`\n${toast.detail}`}
-          </Text>
-        )}
-      </Text>
+      {onPress ? (
+        <Touchable feedback="fade" style={[messageStyle, styles.pressable]} onPress={() => choose(onPress)}>
+          {message}
+        </Touchable>
+      ) : (
+        message
+      )}
       <PlainView style={[styles.actions, toast.detail !== "" && styles.belowDetail]}>
         {toast.actions.map((action) => (
-          <Touchable
-            key={action.label}
-            feedback="fade"
-            style={styles.action}
-            onPress={() => {
-              toaster.dismiss(key);
-              action.onPress();
-            }}
-          >
+          <Touchable key={action.label} feedback="fade" style={styles.action} onPress={() => choose(action.onPress)}>
             <Text variant="label" weight="bold" color={ink}>
               {action.label}
             </Text>
@@ -174,6 +195,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   errorBar: { backgroundColor: colors.softDanger },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: space.md, paddingRight: 10 },
+  pressable: { flexBasis: 120, minHeight: TARGET, justifyContent: "center", borderRadius: radius.sm },
   brief: { flexBasis: "auto" },
   fullWidth: { flexBasis: "100%" },
   detail: { opacity: 0.85 },

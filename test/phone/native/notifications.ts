@@ -3,7 +3,8 @@ import type { NotificationRequest } from "../system/notification-centre";
 import { ignoring, type StandIns } from "./bridge";
 
 /** The modules of expo-notifications. */
-export function notifications({ device: { notifications: centre } }: AppProcess): StandIns {
+export function notifications({ device }: AppProcess): StandIns {
+  const centre = device.notifications;
   const permissions = () => {
     const status = centre.permission;
     return { status, granted: status === "granted", canAskAgain: status !== "denied", expires: "never" };
@@ -35,7 +36,11 @@ export function notifications({ device: { notifications: centre } }: AppProcess)
     },
     ExpoNotificationCategoriesModule: ignoring("setNotificationCategoryAsync"),
     ExpoNotificationChannelManager: ignoring("setNotificationChannelAsync"),
-    ExpoNotificationPresenter: ignoring("dismissNotificationAsync"),
+    ExpoNotificationPresenter: {
+      getPresentedNotificationsAsync: async () =>
+        centre.shown(device.now).map((request) => ({ date: request.trigger.timestamp, request })),
+      dismissNotificationAsync: async (identifier: string) => void centre.dismissed.add(identifier),
+    },
     NotificationsServerRegistrationModule: ignoring("getRegistrationInfoAsync"),
   };
 }

@@ -16,6 +16,7 @@ export class NotificationCentre {
   readonly scheduled = new Map<string, NotificationRequest>();
   /** Those that Android still lists, but will never ring. */
   readonly withoutAlarm = new Set<string>();
+  readonly dismissed = new Set<string>();
   permission: "undetermined" | "granted" | "denied" = "undetermined";
   /** What the person answers when asked. */
   allows = true;
@@ -28,6 +29,13 @@ export class NotificationCentre {
       .filter(({ identifier }) => !this.withoutAlarm.has(identifier))
       .map(({ content, trigger }) => `${new Date(trigger.timestamp).toISOString()} ${content.title}: ${content.body}`)
       .sort();
+  }
+
+  /** Those that have rung by `now`, and have not been dismissed. */
+  shown(now: number): NotificationRequest[] {
+    return [...this.scheduled.values()].filter(
+      ({ identifier, trigger }) => trigger.timestamp <= now && !this.dismissed.has(identifier),
+    );
   }
 
   respond(title: string, actionIdentifier = TAP): NotificationResponse {

@@ -1,4 +1,5 @@
-import { isPlainDate } from "./due";
+import { isPlainDate, parseDue } from "./due";
+import { editStamp } from "../merge/stamps";
 import type { Instant, Task } from "../records/records";
 import { morningOf } from "./snooze";
 import { countOf } from "../text/wording";
@@ -16,6 +17,20 @@ export interface Reminder {
   taskId: string | null;
   title: string;
   body: string;
+}
+
+export type ShownReminder = Pick<Reminder, "id" | "taskId">;
+
+/** Whether a reminder that has rung is no longer true: its task is done, gone, snoozed since, or due at another time. */
+export function isOutdated({ id }: ShownReminder, task: Task | undefined, now: Instant): boolean {
+  if (task?.status !== "open" || task.deletedAt !== null) return true;
+  const at = parseInt(id, 10);
+  const { dueAt, snoozedUntil } = task;
+  if ((snoozedUntil ?? now) > now && editStamp(task, "snoozedUntil") >= at) return true;
+  return (
+    at !== snoozedUntil &&
+    (dueAt === null || at !== (isPlainDate(dueAt) ? morningOf(parseDue(dueAt)) : +parseDue(dueAt)))
+  );
 }
 
 /** The open tasks that share a deadline, or the end of a person's snooze. */

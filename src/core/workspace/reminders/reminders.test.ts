@@ -5,7 +5,7 @@ import { MOST_REMINDERS } from "@/core/domain/dates/reminders";
 
 import { completeTasks } from "../tasks/completion";
 import { deleteTasks } from "../tasks/deletion";
-import { snoozeTasks } from "../tasks/edit-tasks";
+import { editTask, snoozeTasks } from "../tasks/edit-tasks";
 import { plannedReminders } from "./reminders";
 
 const iso = (time: string) => new Date(time).toISOString();
@@ -47,6 +47,23 @@ test("a repeat's own wake-up rings nothing, and mornings follow the time zone", 
     await device.travelTo(device.clock.now);
     expect(await plan()).toEqual(["03-17T16:00 Bins: Due today"]);
   });
+});
+
+test("a reminder that has rung stays up only while it is true", async () => {
+  const { workspace, reminders } = device.updraft;
+  const ids = [];
+  for (const minute of "12345") ids.push(await device.add("Call", { dueAt: iso(`2027-03-10T10:0${minute}`) }));
+  const rung = await workspace.read(plannedReminders);
+  const dismiss = jest.fn();
+  Object.assign(reminders.notifier, { shown: async () => rung, dismiss });
+  await device.travelTo("2027-03-10T10:30");
+  await editTask(workspace, ids[0], { notes: "Still due" });
+  await completeTasks(workspace, [ids[1]]);
+  await deleteTasks(workspace, [ids[2]]);
+  await snoozeTasks(workspace, [ids[3]], Date.parse("2027-03-10T15:00"));
+  await editTask(workspace, ids[4], { dueAt: "2027-03-12" });
+  await reminders.refresh();
+  expect(dismiss.mock.calls.flat()).toEqual(rung.slice(1).map(({ id }) => id));
 });
 
 test("many tasks at one moment ring once", async () => {

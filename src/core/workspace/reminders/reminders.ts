@@ -1,7 +1,7 @@
 import type { LocalValue } from "@/core/db/engine/local-values";
 import type { Reader } from "@/core/db/engine/reader";
 import { comingMoments } from "@/core/db/queries/reminders";
-import { planReminders, type Reminder } from "@/core/domain/dates/reminders";
+import { isOutdated, planReminders, type Reminder } from "@/core/domain/dates/reminders";
 import type { Notifier } from "@/core/ports/notifier";
 
 import { setLocalValue } from "../settings";
@@ -27,12 +27,13 @@ export class Reminders {
     readonly notifier: Notifier,
   ) {}
 
-  /** Schedules what should ring. Calls take turns, so an older plan never overwrites a newer one. */
+  /** Schedules what should ring, and takes down what is outdated. Calls take turns, so an older plan never overwrites a newer one. */
   refresh(): Promise<void> {
     const turn = this.queue.then(async () => {
       const plan = await this.workspace.read(plannedReminders);
       const permission = await this.notifier.permission();
       await this.notifier.schedule(permission === "granted" || this.notifier.needsOpenApp ? plan : []);
+      await this.dismissOutdated();
       return plan.length > 0 && permission === "unasked";
     });
     this.queue = turn.catch(() => undefined);
@@ -40,6 +41,17 @@ export class Reminders {
     return turn.then(async (needsPermission) => {
       if (needsPermission && !(await this.workspace.read((db) => db.local(HAS_ASKED)))) await this.ask();
     });
+  }
+
+  private async dismissOutdated(): Promise<void> {
+    const shown = (await this.notifier.shown()).flatMap(({ id, taskId }) => (taskId === null ? [] : { id, taskId }));
+    if (shown.length === 0) return;
+    const outdated = await this.workspace.read(async (db) => {
+      const ids = shown.map(({ taskId }) => taskId);
+      const tasks = new Map((await db.get("task", ids)).map((task) => [task.id, task]));
+      return shown.filter((reminder) => isOutdated(reminder, tasks.get(reminder.taskId), db.now));
+    });
+    for (const { id } of outdated) await this.notifier.dismiss(id);
   }
 
   async ask(): Promise<void> {

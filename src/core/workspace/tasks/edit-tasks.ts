@@ -2,6 +2,7 @@ import { ranksById } from "@/core/db/queries/ranked";
 import { deadlineOf } from "@/core/domain/dates/due";
 import { newRecord } from "@/core/domain/records/new-records";
 import type { Instant, Patch, Repeat, Task, TextCopy } from "@/core/domain/records/records";
+import { Refusal } from "@/core/domain/refusal";
 import { checkedRepeat } from "@/core/domain/dates/repeat/checked";
 import { withScheduleKept } from "@/core/domain/dates/repeat/schedule";
 import { withWakeUpFollowing } from "@/core/domain/dates/repeat/wake-up";
@@ -66,7 +67,8 @@ export function keepCopies(change: Change, task: Task, fields: readonly TextCopy
 /** Null wakes them. */
 export function snoozeTasks(workspace: Workspace, ids: readonly string[], until: Instant | null): Promise<Outcome> {
   return workspace.change(until === null ? "Wake" : "Snooze", async (change) => {
-    const tasks = await liveTasks(change.db, ids);
+    const tasks = (await liveTasks(change.db, ids)).filter(({ status }) => status === "open");
+    if (tasks.length === 0 && ids.length > 0) throw new Refusal("That task is already done.");
     await applyTaskEdits(
       change,
       tasks.map((record) => ({ record, patch: { snoozedUntil: until } })),
