@@ -41,6 +41,27 @@ RSpec.describe "HTTP" do
     expect(server.log).not_to include("Confidential", device.email, key, device.access_token, Client::PASSWORD)
   end
 
+  context "with one thread" do
+    let(:server) { Server.new(THREADS: "1").start }
+
+    after { server.stop }
+
+    it "keeps nobody waiting for clients that ask for a large page or file and do not read it" do
+      File.write(File.join(server.env["WEB_DIR"], "large.js"), "x" * 9_000_000)
+      device.push(Array.new(300) { task("t#{_1}", notes: "\u0001" * 5000) }).ok!
+      stalled = ["GET /sync HTTP/1.1\r\nAuthorization: Bearer #{device.access_token}", "GET /large.js HTTP/1.1"].to_h do |request|
+        socket = TCPSocket.new("127.0.0.1", server.env["PORT"])
+        socket.write("#{request}\r\nHost: localhost\r\nConnection: close\r\n\r\n")
+        [socket, socket.gets("\r\n\r\n")[/content-length: (\d+)/i, 1].to_i]
+      end
+      device.get("/health").ok!
+
+      # Had the server waited for its thread, it would have freed it by cutting a client off.
+      expect(stalled.keys.map { _1.read.bytesize }).to eq(stalled.values)
+      stalled.each_key(&:close)
+    end
+  end
+
   describe "the web app" do
     let(:browser) { server.client }
     let(:script) { "entry-#{"0" * 32}.js" }
@@ -58,21 +79,6 @@ RSpec.describe "HTTP" do
     it "has its files typed, compressed and cached" do
       expect(browser.get("/#{script}")).to have_attributes(text: "run()", headers: include("cache-control" => include("immutable"), "content-encoding" => "gzip"))
       expect(browser.get("/sqlite.wasm").headers).to include("content-type" => "application/wasm")
-    end
-
-    it "keeps nobody waiting for clients that ask for a large file or page and do not read it" do
-      File.write(File.join(server.env["WEB_DIR"], "large.js"), "x" * 20_000_000)
-      device.push(Array.new(500) { task("t#{_1}", notes: "\u0001" * 5000) }).ok!
-      requests = ["GET /large.js HTTP/1.1"] * 20 + ["GET /sync HTTP/1.1\r\nAuthorization: Bearer #{device.access_token}"] * 6
-      stalled = requests.map do |request|
-        TCPSocket.new("127.0.0.1", server.env["PORT"]).tap { _1.write("#{request}\r\nHost: localhost\r\nConnection: close\r\n\r\n") }
-      end
-      lengths = stalled.map { _1.gets("\r\n\r\n")[/content-length: (\d+)/i, 1].to_i }
-      browser.get("/health").ok!
-
-      # Had the server waited for a free thread, it would have got one by cutting a client off.
-      expect(stalled.map { _1.read.bytesize }).to eq(lengths)
-      stalled.each(&:close)
     end
 
     it "hides no endpoint, and no missing file" do
