@@ -45,7 +45,7 @@ export function ComingWeeks({ first, chosen, onPick }: ComingWeeksProps) {
             {monthName(date)}
           </Text>
         )}
-        <Text color={isChosen ? "onAccent" : "text"} numeric maxFontSizeMultiplier={1.4}>
+        <Text color={isChosen ? "onAccent" : "text"} numeric maxFontSizeMultiplier={1.4} style={styles.number}>
           {date.getDate()}
         </Text>
       </Touchable>
@@ -103,6 +103,7 @@ const useStyles = makeStyles(({ colors }) => ({
   name: { flex: 1, marginBottom: space.xs },
   place: { flex: 1 },
   day: { minHeight: TARGET, alignItems: "center", justifyContent: "center", borderRadius: radius.md },
+  number: { marginVertical: 11 },
   month: { position: "absolute", top: 0 },
   chosen: { backgroundColor: colors.accent },
 }));

@@ -61,7 +61,9 @@ export function Screen({ title, subtitle, compact, actions, onBack, scroll, foot
         ]}
         {...(process.env.EXPO_OS === "web" && { onWheel: scrollListFromMargin })}
       >
-        <View style={[styles.column, styles.header, compact && !beside && styles.compactHeader]}>
+        <View
+          style={[styles.column, styles.header, compact && !beside && styles.compactHeader, !scroll && styles.yielding]}
+        >
           {back && !beside && (
             <IconButton label="Back" icon={ChevronLeft} size={26} color="accent" onPress={back} style={styles.back} />
           )}
@@ -128,6 +130,8 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingBottom: space.sm,
   },
   compactHeader: { paddingTop: space.sm },
+  // Above the keyboard of a small phone, the title gives way to the field being typed in.
+  yielding: { flexShrink: 1, overflow: "hidden" },
   back: { marginLeft: -space.lg },
   titles: {
     flex: 1,
