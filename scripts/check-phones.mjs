@@ -10,7 +10,13 @@ install();
 const scratch = mkdtempSync(join(tmpdir(), "updraft-phones-"));
 process.on("exit", () => rmSync(scratch, { recursive: true, force: true }));
 
-run("expo", ["export", "--platform", "ios", "--platform", "android", "--output-dir", ".cache/phones"]);
+// The bundles that the tests run must also compile for Hermes.
+const system = { darwin: "osx", win32: "win64" }[process.platform] ?? "linux64";
+const hermesc = join(root, "node_modules", "hermes-compiler", "hermesc", `${system}-bin`, "hermesc");
+for (const platform of ["ios", "android"]) {
+  run("node", ["scripts/phone/bundle.mjs", platform]);
+  run(hermesc, ["-emit-binary", "-w", "-O0", "-out", join(scratch, "app.hbc"), `.cache/phone/updraft.${platform}.js`]);
+}
 
 // Prebuild rewrites package.json, so it gets a copy of the project.
 for (const name of ["package.json", "app.json", "app.config.js", "plugins", "scripts", "index.ts", "assets"]) {
