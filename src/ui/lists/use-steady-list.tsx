@@ -47,7 +47,8 @@ export function useSteadyList(
       ),
       ListHeaderComponent: <View onLayout={measureHeader}>{header}</View>,
       ListFooterComponent: footer,
-      initialNumToRender: 20,
+      // About a screenful, since the first row waits for all of these.
+      initialNumToRender: 12,
       windowSize: SCREENS_DRAWN,
       keyboardShouldPersistTaps: "handled",
       keyboardDismissMode: "on-drag",
