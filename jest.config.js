@@ -14,7 +14,7 @@ const unit = {
   displayName: "unit",
   testEnvironment: "node",
   roots,
-  testMatch: ["**/*.test.ts?(x)", "!**/*.phone.test.ts", "!**/task-list-screen.test.tsx"],
+  testMatch: ["**/*.test.ts?(x)", "!**/*.phone.test.ts"],
   moduleNameMapper,
   transform: { "\\.(tsx?|m?js)$": "<rootDir>/test/support/esbuild-transform.js" },
   transformIgnorePatterns: [`/node_modules/(?!(${esmOnly})/)`],

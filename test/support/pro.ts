@@ -3,7 +3,7 @@ import type { Entitlements } from "@/core/billing/entitlements";
 type Holder = { entitlements: Entitlements };
 const agree = async () => true;
 
-/** Buys a plan as the Paywall does: `renderApp("/", { seed: (_, services) => buyPro(services) })`. */
+/** Buys a plan as the Paywall does: `launch("/", { seed: (_, services) => buyPro(services) })`. */
 export const buyPro = ({ entitlements }: Holder, productId = "pro_monthly") => entitlements.purchase(productId, agree);
 
 export const buyProSync = (holder: Holder) => buyPro(holder, "pro_sync_monthly");
