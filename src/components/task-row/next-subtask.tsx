@@ -49,7 +49,14 @@ export function NextSubtask({ subtask: { id, text }, disabled, onPress }: NextSu
 
 const styles = StyleSheet.create({
   // The target reaches up into the title's padding, so that the two read as one row.
-  line: { width: "100%", flexDirection: "row", marginTop: -14, paddingLeft: space.xxl },
+  line: {
+    width: "100%",
+    flexDirection: "row",
+    position: "relative",
+    top: -14,
+    marginBottom: -14,
+    paddingLeft: space.xxl,
+  },
   words: { flex: 1, minHeight: TARGET, justifyContent: "center", marginRight: space.gutter, borderRadius: radius.sm },
   text: { textAlign: "left", marginLeft: -space.xs },
 });

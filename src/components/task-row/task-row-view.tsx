@@ -104,7 +104,6 @@ export const TaskRowView = memo(function TaskRowView({
 
   return (
     <Swipeable
-      testID={`swipe ${row.text}`}
       leaving={isTicked}
       right={swipe("toggle", Check, colors.accent)}
       left={swipe("snooze", Moon, colors.elevationHigh)}
@@ -183,6 +182,9 @@ function pointOf(event: GestureResponderEvent | undefined): Anchor | undefined {
   return x && y ? { x, y } : undefined;
 }
 
+// Not a margin, which Yoga ignores at the top of a row that wraps.
+const LEVEL_WITH_TITLE = { position: "relative", top: 3 } as const;
+
 const useStyles = makeStyles(({ colors }) => ({
   row: {
     flexDirection: "row",
@@ -194,7 +196,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   pressed: { backgroundColor: colors.pressed },
   marked: { backgroundColor: colors.softAccent },
-  check: { marginTop: 3 },
+  check: LEVEL_WITH_TITLE,
   body: {
     flex: 1,
     alignSelf: "stretch",
@@ -206,7 +208,7 @@ const useStyles = makeStyles(({ colors }) => ({
   // Right-to-left text too stays beside its checkbox and above its date.
   text: { textAlign: "left" },
   bodyAlone: { paddingLeft: 11 },
-  trailing: { marginTop: 3, paddingHorizontal: space.sm },
+  trailing: { ...LEVEL_WITH_TITLE, paddingHorizontal: space.sm },
   menu: {
     minWidth: TARGET,
     minHeight: TARGET,
@@ -214,7 +216,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "flex-end",
     gap: 6,
-    marginTop: 3,
+    ...LEVEL_WITH_TITLE,
     marginRight: space.xs,
     paddingLeft: space.sm,
     paddingRight: 6,

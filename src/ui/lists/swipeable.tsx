@@ -9,7 +9,7 @@ import { SWIPE_DISTANCE, type SwipeableProps } from "./swipeable.types";
 
 const linger = FadeOut.duration(200);
 
-export function Swipeable({ right, left, leaving, children, testID }: SwipeableProps) {
+export function Swipeable({ right, left, leaving, children }: SwipeableProps) {
   const offset = useSharedValue(0);
   const [side, setSide] = useState(0);
   const [least, most] = [left ? -Infinity : 0, right ? Infinity : 0];
@@ -17,7 +17,6 @@ export function Swipeable({ right, left, leaving, children, testID }: SwipeableP
   const tick = haptics.tick;
 
   const pan = Gesture.Pan()
-    .withTestId(testID ?? "swipe")
     .activeOffsetX([-14, 14])
     .failOffsetY([-12, 12])
     .onUpdate(({ translationX }) => {

@@ -13,7 +13,6 @@ export interface SwipeableProps {
   /** The row is about to go, and lingers for a moment as it looks now. */
   leaving?: boolean;
   /** Names the gesture for native tests. */
-  testID?: string;
   children: ReactNode;
 }
 
