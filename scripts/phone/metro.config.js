@@ -1,4 +1,4 @@
-// The two ways in which the headless phone's bundle differs from a store's.
+// Metro's configuration for the headless phone.
 const { existsSync } = require("node:fs");
 const { relative } = require("node:path");
 const config = require("../../metro.config");
