@@ -1,10 +1,9 @@
 import type { Page } from "@playwright/test";
-import { readFileSync } from "node:fs";
 import { expect } from "./support";
 import { violationsIn } from "./support/axe";
-import { button, openTask, titleField } from "./support/editor";
+import { button, goTo, openTask, titleField } from "./support/editor";
 import { accountWith, showSyncedTasks, signIn, signUp, test } from "./support/sync";
-import { addTasks, expectOrder } from "./support/tasks";
+import { addTasks, expectOrder, quickAdd } from "./support/tasks";
 
 async function retitle(page: Page, from: string, to: string) {
   await openTask(page, from);
@@ -63,15 +62,31 @@ test("a change that arrives leaves typing alone, and the text that loses can be 
   await expectOrder(page, ["Book a ferry"]);
 });
 
-test("using the account's tasks saves this device's to a file first @desktop", async ({ page, syncServer }) => {
+test("using the account's tasks keeps a backup, and removing everything leaves nothing @desktop", async ({
+  page,
+  syncServer,
+}) => {
   const email = await accountWith(syncServer, "In the account");
   await page.goto("/");
   await addTasks(page, "Only here", "Also only here");
+  await quickAdd(page).fill("Half typed");
   await signIn(page, syncServer, email);
-  await expect(page.getByRole("main")).toContainText(`This device2 tasks${email}1 task`);
+  await expect(page.getByRole("main")).toContainText(`This device2 open, 0 done2 tasks${email}1 open, 0 done1 task`);
+  await button(page, "Use the account's tasks").click();
+  await showSyncedTasks(page);
+  await expectOrder(page, ["In the account"]);
+  await goTo(page, "Settings");
+  const backup = page.getByText("Before your tasks were replaced · 2 tasks");
+  await expect(backup).toBeVisible();
 
-  const [file] = await Promise.all([page.waitForEvent("download"), button(page, "Use the account's tasks").click()]);
-  expect(JSON.parse(readFileSync(await file.path(), "utf8")).tasks).toHaveLength(2);
+  await page.getByRole("button", { name: "Remove everything from this device" }).click();
+  await button(page, "Remove everything").click();
+  await expect(page.getByText("Everything was removed")).toBeVisible();
+  await expect(backup).toBeHidden();
+  await page.goto("/");
+  await expect(quickAdd(page)).toHaveValue("");
+  await expectOrder(page, []);
+  await signIn(page, syncServer, email);
   await showSyncedTasks(page);
   await expectOrder(page, ["In the account"]);
 });

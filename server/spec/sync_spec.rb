@@ -207,10 +207,10 @@ RSpec.describe "Sync" do
 
     it "counts its own live tasks and all its rows, with or without the entitlement" do
       server.sign_up.push(task).ok!
-      device.push(task("a"), task("b", deletedAt: Helpers::NOON), {table: "tag", id: "g", name: "g", updatedAt: Helpers::NOON}).ok!
+      device.push(task("a"), task("b", deletedAt: Helpers::NOON), task("c", status: "done"), {table: "tag", id: "g", name: "g", updatedAt: Helpers::NOON}).ok!
       device.put("/account/entitlement", {proSync: false}).ok!
 
-      expect(device.get("/account/usage").json).to eq("tasks" => 1, "rows" => 3)
+      expect(device.get("/account/usage").json).to eq("tasks" => 2, "openTasks" => 1, "rows" => 4)
     end
 
     it "answers 402 without the entitlement, and keeps the rows for its return" do

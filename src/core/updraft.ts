@@ -1,6 +1,7 @@
 import { Backups, copyBeforeMigrating } from "./backups/backups";
 import { Entitlements } from "./billing/entitlements";
 import { localBilling } from "./billing/local-billing";
+import { clearDevice } from "./clear-device";
 import { watchingForDamage } from "./db/engine/storage-error";
 import type { Ports } from "./ports";
 import { SyncService } from "./sync/sync-service";
@@ -25,6 +26,8 @@ export interface Updraft {
   startUpkeep(onNewDay: () => void): void;
   /** Syncs, re-ranks, plans reminders and backs up once, as when the system wakes the app in the background. */
   refresh(): Promise<void>;
+  /** Signs out, and erases every record and backup on this device. Settings, purchases and the account stay as they are. */
+  clearDevice(): Promise<void>;
   /** Stops all background work, finishes the queued writes and closes the database. */
   close(): Promise<void>;
 }
@@ -34,9 +37,9 @@ export async function openUpdraft(ports: Ports): Promise<Updraft> {
   const { connection, damageFound } = watchingForDamage(ports.connection);
   const workspace = await Workspace.open({ ...ports, connection, beforeMigrating: () => copyBeforeMigrating(ports) });
   const entitlements = await Entitlements.open(workspace, localBilling(workspace));
-  const sync = new SyncService(workspace, entitlements, ports);
-  const reminders = new Reminders(workspace, ports.notifier);
   const backups = new Backups(workspace, ports);
+  const sync = new SyncService(workspace, entitlements, backups, ports);
+  const reminders = new Reminders(workspace, ports.notifier);
   let stops: (() => void)[] = [];
 
   return {
@@ -61,6 +64,7 @@ export async function openUpdraft(ports: Ports): Promise<Updraft> {
       await reminders.refresh();
       await backups.takeDaily();
     },
+    clearDevice: () => clearDevice(workspace, sync, backups),
     async close() {
       for (const stop of stops) stop();
       await sync.stop();

@@ -1,2 +1,2 @@
-export { files } from "@/platform/files/files";
+export { files, removeCachedExports } from "@/platform/files/files";
 export { installing } from "@/platform/storage/installing";

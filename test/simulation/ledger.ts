@@ -8,6 +8,17 @@ export type Contents = Map<string, Synced>;
 
 export const keyOf = (table: Table, id: string) => `${table} ${id}`;
 
+export const liveKeys = (contents: Contents, table: Table) =>
+  [...contents].flatMap(([key, { deletedAt }]) => (key.startsWith(`${table} `) && deletedAt === null ? key : []));
+
+/** One record as a person's command wrote it. */
+export interface Write {
+  now: number;
+  table: Table;
+  before: Synced | undefined;
+  after: Records[Table];
+}
+
 export class Violation extends Error {
   constructor(guarantee: number, detail: string) {
     super(`Guarantee ${guarantee}: ${detail}`);
@@ -33,9 +44,13 @@ const markIn = (text: string | undefined) => MARK.exec(text ?? "")?.[0];
 
 interface History {
   /** Versions that somebody saw and wrote over, and whether their clock was behind the record at the time. */
-  overwritten: Map<string, { wasBehind: boolean }>;
+  overwritten: Map<string, { device: string; wasBehind: boolean }>;
   /** Typed marks that nobody has knowingly removed, with who typed each in this episode. */
   marks: Map<string, string | null>;
+  /** By any command but the undo of an import. */
+  wasDeleted?: boolean;
+  /** A device kept its version out of the account, which may never have had the row. */
+  wasLeftBehind?: boolean;
 }
 
 /** What people did, as seen from outside sync, and so what must hold once all devices have synced. */
@@ -51,15 +66,16 @@ export class Ledger {
     return this.edited.get(device) ?? new Set();
   }
 
-  wrote(device: string, now: number, table: Table, before: Synced | undefined, after: Records[Table]): void {
+  wrote(device: string, { now, table, before, after }: Write): void {
     const key = keyOf(table, after.id);
-    const history = this.rows.get(key) ?? { overwritten: new Map(), marks: new Map() };
-    this.rows.set(key, history);
+    const history = this.historyOf(key);
     if (!before || before.stamps.deletedAt !== after.stamps.deletedAt) addTo(this.edited, device, key);
+    history.wasDeleted ||= after.deletedAt !== null;
 
     const current = versionsOf(after);
     for (const [name, version] of before ? versionsOf(before) : []) {
-      if (version !== current.get(name)) history.overwritten.set(version, { wasBehind: now < before!.updatedAt });
+      if (version !== current.get(name))
+        history.overwritten.set(version, { device, wasBehind: now < before!.updatedAt });
     }
     if (table === "task") this.typed(device, history, before as Task | undefined, after as Task);
     if (table === "textCopy") {
@@ -67,6 +83,24 @@ export class Ledger {
       this.knownCopies.add(id);
       if (deletedAt !== null) this.rows.get(keyOf("task", taskId))?.marks.delete(markIn(value) ?? "");
     }
+  }
+
+  /** Undoing or redoing an import puts earlier versions back as they were, and overwrites nothing. */
+  rewound({ table, before, after }: Write): void {
+    const { overwritten, marks } = this.historyOf(keyOf(table, after.id));
+    for (const version of versionsOf(after).values()) overwritten.delete(version);
+    for (const field of table === "task" && before ? TYPED_FIELDS : []) {
+      const old = markIn((before as Task)[field]);
+      if (old && old !== markIn((after as Task)[field])) marks.delete(old);
+    }
+  }
+
+  /** The device deleted the row while it was in no account, so what it did to the row need not arrive. */
+  leftBehind(device: string, key: string): void {
+    const history = this.historyOf(key);
+    history.wasLeftBehind = true;
+    for (const [version, by] of history.overwritten) if (by.device === device) history.overwritten.delete(version);
+    for (const [mark, typist] of history.marks) if (typist === device) history.marks.delete(mark);
   }
 
   /** A purge has erased the row. */
@@ -77,7 +111,7 @@ export class Ledger {
   /** The row came back after a purge. Only what `keeper` has typed into it in this episode must have survived. */
   restart(key: string, keeper: string | undefined): void {
     const marks = [...(this.rows.get(key)?.marks ?? [])].filter(([, device]) => device === keeper);
-    this.rows.set(key, { overwritten: new Map(), marks: new Map(marks) });
+    this.rows.set(key, { ...this.rows.get(key), overwritten: new Map(), marks: new Map(marks) });
   }
 
   /** Ends an episode. `lossGuarantee` is the one that a missing row breaks. */
@@ -90,9 +124,15 @@ export class Ledger {
       copies.filter(({ deletedAt }) => deletedAt === null).map((copy) => copy.taskId + markIn(copy.value)),
     );
 
-    for (const [key, { overwritten, marks }] of this.rows) {
+    for (const [key, { overwritten, marks, wasDeleted, wasLeftBehind }] of this.rows) {
       const record = contents.get(key);
+      if (!record && wasLeftBehind) {
+        this.rows.delete(key);
+        continue;
+      }
       if (!record) throw new Violation(lossGuarantee, `${key} is gone`);
+      if (record.deletedAt !== null && !wasDeleted && marks.size > 0)
+        throw new Violation(10, `undoing an import took away ${key}, which somebody typed into`);
       for (const version of versionsOf(record).values()) {
         const lost = overwritten.get(version);
         if (lost) throw new Violation(lost.wasBehind ? 4 : 2, `an edit to ${key} is lost: it holds ${version} again`);
@@ -111,12 +151,17 @@ export class Ledger {
     }
     for (const { id, taskId, field } of copies) {
       const isNeedless = !this.knownCopies.has(id) && (this.writers.get(taskId + field)?.size ?? 0) < 2;
-      if (isNeedless && !allowsNeedlessCopies)
+      if (isNeedless && !allowsNeedlessCopies && !this.rows.get(keyOf("task", taskId))?.wasLeftBehind)
         throw new Violation(5, `${taskId} has a copy of its ${field}, and no clash`);
       this.knownCopies.add(id);
     }
     this.writers = new Map();
     this.edited = new Map();
+  }
+
+  private historyOf(key: string): History {
+    if (!this.rows.has(key)) this.rows.set(key, { overwritten: new Map(), marks: new Map() });
+    return this.rows.get(key)!;
   }
 
   private typed(device: string, { marks }: History, before: Task | undefined, after: Task): void {

@@ -1,7 +1,9 @@
-import { AsyncLocalStorage } from "node:async_hooks";
-import { join } from "node:path";
+import { mkdirSync } from "node:fs";
+import { dirname, join } from "node:path";
 
 import type { Transaction } from "@/core/db/write/transaction";
+import { isLocalOnly, isWithdrawn } from "@/core/domain/merge/withdrawn";
+import type { MergeChoice } from "@/core/sync/link";
 import type { Records, Table } from "@/core/domain/records/records";
 import { recordsOf } from "@test/support/contents";
 import { memorySecrets, type SyncDevice, type Wire } from "@test/support/sync-device";
@@ -9,7 +11,7 @@ import type { SyncServer } from "@test/support/sync-server";
 
 import { Random } from "../../bench/workspaces/random";
 import type { App } from "../versions";
-import { type Contents, keyOf, type Ledger } from "./ledger";
+import { type Contents, keyOf, type Ledger, Violation, type Write } from "./ledger";
 
 /** What the participants of one account share. */
 export interface Scene {
@@ -21,13 +23,13 @@ export interface Scene {
   weather: "fair" | "stormy" | "slow";
   /** The latest version that any device runs. */
   newest: App;
+  /** JSON exports that any device has made. */
+  exports: string[];
   newMark(): string;
   count(what: string): void;
 }
 
 const isRefusal = (error: unknown) => (error as Error).name === "Refusal";
-
-const inPerson = new AsyncLocalStorage<true>();
 
 /** One person's device: a whole client stack on a file of its own, behind an unreliable network. */
 export class Participant {
@@ -40,6 +42,8 @@ export class Participant {
   private readonly luck: Random;
   private launches = 0;
   private statementsToLive = Infinity;
+  /** Set while a person's command runs. */
+  private writes: Write[] | undefined;
 
   constructor(
     readonly name: string,
@@ -56,7 +60,8 @@ export class Participant {
     const { server, email, now } = this.scene;
     if (this.device?.connection.sqlite.open) this.device.connection.sqlite.close();
     this.statementsToLive = Infinity;
-    const file = join(server.folder, `${email}-${this.name}.db`);
+    const file = join(server.folder, `${email}-${this.name}`, "updraft.db");
+    mkdirSync(dirname(file), { recursive: true });
     const name = `${this.name}${++this.launches}-`;
     this.device = await this.app.openSyncDevice(server, { file, name, now: now + this.skewMs, secrets: this.secrets });
     this.device.connection.sqlite.exec("PRAGMA synchronous = OFF; PRAGMA journal_mode = MEMORY");
@@ -75,7 +80,7 @@ export class Participant {
     const pick = this.random.weighted(edits.map(([, [weight]]) => weight));
     for (;;) {
       const [kind, [, edit]] = edits[pick()]!;
-      const result = await inPerson.run(true, edit as () => Promise<{ entry?: unknown } | null>).catch((error) => {
+      const result = await this.inPerson(edit as () => Promise<{ entry?: unknown } | null>).catch((error) => {
         if (isRefusal(error)) return null;
         throw error;
       });
@@ -85,6 +90,35 @@ export class Participant {
     }
   }
 
+  async saveExport(): Promise<void> {
+    this.scene.exports.push((await this.app.exported(this.device.workspace, "json")).text);
+  }
+
+  /** Afterwards the device must show, or offer as a copy, all the text of the file's live tasks. */
+  async restoreExport(): Promise<void> {
+    const json = this.random.pick(this.scene.exports.slice(-3));
+    await this.importFile("restored exports", { "a.json": json });
+    const query = `SELECT id || text FROM task WHERE deletedAt IS NULL UNION ALL SELECT id || notes FROM task
+      UNION ALL SELECT taskId || value FROM textCopy WHERE deletedAt IS NULL`;
+    const held = new Set(this.device.connection.sqlite.prepare(query).pluck().all());
+    for (const { id, text, notes, deletedAt } of JSON.parse(json).tasks) {
+      if (deletedAt === null && [text, notes].some((value) => value && !held.has(id + value)))
+        throw new Violation(11, `a restore did not bring back the text of ${id}`);
+    }
+  }
+
+  /** Few enough lines that several devices import the same ones. They are old, so that edits pick them often. */
+  importList(): Promise<void> {
+    const lines = Array.from({ length: 3 }, () => `2020-01-01 Imported ${this.random.below(12)} @home`);
+    return this.importFile("imported lists", { "todo.txt": [...new Set(lines)].join("\n") });
+  }
+
+  async undoImport(): Promise<void> {
+    const { workspace } = this.device;
+    const entry = workspace.history.undoable.filter(({ label }) => label === "Import").at(-1);
+    if (entry && (await this.inPerson(() => workspace.undo(entry)))) this.scene.count("undone imports");
+  }
+
   /** Signs in again if the server has forgotten the session. Gives whether the sync finished. */
   async sync(): Promise<boolean> {
     const outcome = await this.device.sync();
@@ -92,11 +126,17 @@ export class Participant {
     return outcome === "synced";
   }
 
-  async signIn(): Promise<void> {
+  async signIn(choice: MergeChoice = "merge"): Promise<void> {
     await this.device.signIn(this.scene.email).catch((error) => {
       if (!isRefusal(error)) throw error;
     });
-    await this.device.client.answerMerge("merge");
+    await this.answerMerge(choice);
+  }
+
+  async answerMerge(choice: MergeChoice): Promise<void> {
+    const known = new Set(this.localOnlyKeys());
+    await this.device.client.answerMerge(choice);
+    for (const key of this.localOnlyKeys()) if (!known.has(key)) this.scene.ledger.leftBehind(this.name, key);
   }
 
   /** The process ends at some statement in the middle of a sync. */
@@ -111,9 +151,35 @@ export class Participant {
     const contents: Contents = new Map();
     for (const table of this.app.TABLES) {
       for (const record of await recordsOf(this.device, table))
-        contents.set(keyOf(table, record.id), this.inNewestForm(table, record));
+        if (!isLocalOnly(record)) contents.set(keyOf(table, record.id), this.inNewestForm(table, record));
     }
     return contents;
+  }
+
+  private localOnlyKeys(): string[] {
+    const keys = this.app.TABLES.map(
+      (table) => `SELECT '${table} ' || id FROM ${table} WHERE rev IS NULL AND NOT pending`,
+    );
+    return this.device.connection.sqlite.prepare(keys.join(" UNION ALL ")).pluck().all() as string[];
+  }
+
+  private async importFile(kind: string, file: Record<string, string>): Promise<void> {
+    if ((await this.inPerson(() => this.app.importInto(this.device, file))).entry) this.scene.count(kind);
+  }
+
+  /** Runs a person's command, and tells the ledger what it wrote. */
+  private async inPerson<Result extends object | null>(command: () => Promise<Result>): Promise<Result> {
+    const { ledger } = this.scene;
+    const writes: Write[] = (this.writes = []);
+    const result = await command().finally(() => (this.writes = undefined));
+    const revertsImport = result !== null && "label" in result && result.label === "Import";
+    for (const write of writes) {
+      const { before, after } = write;
+      if (isLocalOnly(after)) continue;
+      if (revertsImport || (before && isWithdrawn(before))) ledger.rewound(write);
+      else ledger.wrote(this.name, write);
+    }
+    return result;
   }
 
   /** So that records compare alike whichever of their fields this version knows. */
@@ -147,7 +213,7 @@ export class Participant {
     return new Response("<h1>Gateway</h1>", { status: weather === "slow" ? 504 : 502 });
   };
 
-  /** Tells the ledger of each record that a person's command commits. */
+  /** Notes each record that a person's command commits. */
   private watchWrites(): void {
     const { database } = this.device.workspace;
     const write = database.write.bind(database);
@@ -161,20 +227,26 @@ export class Participant {
         const before = new Map(stored.map((record) => [record.id, this.inNewestForm(table, record)]));
         tx.afterCommit.push(() => {
           for (const after of records)
-            this.scene.ledger.wrote(this.name, tx.now, table, before.get(after.id), this.inNewestForm(table, after));
+            this.writes?.push({
+              now: tx.now,
+              table,
+              before: before.get(after.id),
+              after: this.inNewestForm(table, after),
+            });
         });
       };
       tx.put = (table, records) => note(table, records).then(() => put(table, records));
       tx.add = (table, load) => note(table, load.items.map(load.make)).then(() => add(table, load));
       return tx;
     };
-    database.write = (work) => (inPerson.getStore() ? write((tx) => work(watch(tx))) : write(work));
+    database.write = (work) => (this.writes ? write((tx) => work(watch(tx))) : write(work));
   }
 
   private watchStatements(): void {
     const { connection } = this.device;
     const { run } = connection;
     connection.run = async (statements) => {
+      if (this.statementsToLive === Infinity) return run(statements);
       const results = [];
       for (const statement of statements) {
         if (--this.statementsToLive === 0) connection.sqlite.close();

@@ -1,5 +1,7 @@
 // SIM_EDITS and SIM_SEED make a longer or another run; docs/sync.md describes it.
+import type * as localOnly from "@/core/db/write/local-only";
 import type * as merge from "@/core/domain/merge/merge";
+import type * as change from "@/core/workspace/change";
 import { SyncServer } from "@test/support/sync-server";
 
 import { firstReleaseApp, nextApp, nextServer } from "../versions";
@@ -9,9 +11,11 @@ const EPISODES: Episode[] = [
   "ordinary",
   "slowLink",
   "putBack",
-  "ordinary",
+  "importing",
   "lateReturn",
   "pastThePurge",
+  "joining",
+  "importing",
   "emptied",
   "ordinary",
 ];
@@ -29,7 +33,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 test(
-  "three devices keep all seven guarantees through faults, restores and a purge",
+  "three devices keep every guarantee through faults, restores, imports, changes of account and a purge",
   async () => {
     const tally = new Map<string, number>();
     for (let seed = SEED; (tally.get("edits") ?? 0) < EDITS; seed++) {
@@ -51,7 +55,14 @@ test(
           .map((line) => line.join(": "))
           .join("\n")}\n`,
       );
-    for (const met of ["crashes", "dropped responses", "recoveries", "text copies"])
+    for (const met of [
+      "crashes",
+      "dropped responses",
+      "recoveries",
+      "text copies",
+      "restored exports",
+      "undone imports",
+    ])
       expect(tally.get(met)).toBeGreaterThan(0);
   },
   300_000 + EDITS * 100,
@@ -83,18 +94,75 @@ test(
   300_000 + EDITS * 100,
 );
 
-test("the simulation catches a merge that takes the later record whole", async () => {
-  const mergeRecords: typeof merge.mergeRecords = (local, remote) => ({
-    record: local.updatedAt > remote.updatedAt ? { ...local, rev: remote.rev } : remote,
-    lost: [],
-  });
-  jest.resetModules();
-  jest.doMock("@/core/domain/merge/merge", () => ({
-    ...jest.requireActual("@/core/domain/merge/merge"),
-    mergeRecords,
-  }));
-  const world: World = new (require("./world").World)(server, emptyCopy, SEED, new Map());
-
-  await world.begin();
-  await expect(world.play("ordinary", 200)).rejects.toThrow(/^Guarantee [234]: .* is lost/);
+const wholeRecords: typeof merge.mergeRecords = (local, remote) => ({
+  record: local.updatedAt > remote.updatedAt ? { ...local, rev: remote.rev } : remote,
+  lost: [],
 });
+
+test.each<
+  [
+    fault: string,
+    path: string,
+    broken: (real: typeof localOnly & typeof change) => object,
+    episode: Episode,
+    caught: RegExp,
+  ]
+>([
+  [
+    "a merge that takes the later record whole",
+    "domain/merge/merge",
+    () => ({ mergeRecords: wholeRecords }),
+    "ordinary",
+    /^Guarantee [234]: .* is lost/,
+  ],
+  [
+    "a join that sends every delete",
+    "db/write/local-only",
+    () => ({ keepDeletedLocal: async () => false }),
+    "joining",
+    /^Guarantee 8/,
+  ],
+  [
+    "a change of account that takes deleted tasks along",
+    "db/write/local-only",
+    (real) => ({
+      keepDeletedLocal: (...[tx, sendable, isSameAccount]: Parameters<typeof real.keepDeletedLocal>) =>
+        isSameAccount && real.keepDeletedLocal(tx, sendable, true),
+    }),
+    "joining",
+    /^Guarantee 9/,
+  ],
+  [
+    "an import that is undone with ordinary deletes",
+    "workspace/change",
+    (real) => ({
+      Change: class extends real.Change {
+        beginImport() {}
+      },
+    }),
+    "importing",
+    /^Guarantee 10/,
+  ],
+  [
+    "a restore that leaves the tasks that are here as they are",
+    "transfer/import/own/merge-restored",
+    () => ({ findMerges: async () => [] }),
+    "importing",
+    /^Guarantee 11/,
+  ],
+])(
+  "the simulation catches %s",
+  async (_, path, broken, episode, caught) => {
+    jest.resetModules();
+    jest.doMock(`@/core/${path}`, () => {
+      const real = jest.requireActual(`@/core/${path}`);
+      return { ...real, ...broken(real) };
+    });
+    const world: World = new (require("./world").World)(server, emptyCopy, 1, new Map());
+    await world.begin();
+    await expect(
+      world.play(episode, episode === "joining" ? 30 : 200).finally(() => jest.dontMock(`@/core/${path}`)),
+    ).rejects.toThrow(caught);
+  },
+  120_000,
+);

@@ -8,10 +8,12 @@ import { NOW } from "@test/support/workspace";
 import { Random } from "../../bench/workspaces/random";
 import type { App } from "../versions";
 import * as present from "../versions/app";
-import { type Contents, Ledger, Violation } from "./ledger";
+import { SECRET, WAYS_TO_JOIN } from "./joining";
+import { type Contents, Ledger, liveKeys, Violation } from "./ledger";
 import { Participant, type Scene } from "./participant";
 
-export type Episode = "ordinary" | "slowLink" | "putBack" | "emptied" | "lateReturn" | "pastThePurge";
+export type Episode =
+  "ordinary" | "slowLink" | "putBack" | "emptied" | "lateReturn" | "pastThePurge" | "importing" | "joining";
 
 const isLive = (record: Synced | undefined) => record?.deletedAt === null;
 const deletedIn = (contents: Contents) => [...contents].filter(([, record]) => !isLive(record)).map(([key]) => key);
@@ -20,6 +22,7 @@ const deletedIn = (contents: Contents) => [...contents].filter(([, record]) => !
 export class World implements Scene {
   readonly email = newEmail();
   readonly ledger = new Ledger();
+  readonly exports: string[] = [];
   now = NOW;
   newest: App = present;
   weather: Scene["weather"] = "fair";
@@ -63,14 +66,16 @@ export class World implements Scene {
     if (isRestore) await this.loseServerData(episode, edits);
     else if (episode === "lateReturn") await this.returnLate(edits);
     else if (episode === "pastThePurge") await this.returnPastThePurge(edits);
-    else await this.bustle(this.people, edits);
+    else if (episode === "importing") await this.importAmidEdits(edits);
+    else if (episode === "joining") await this.leaveAndJoin(edits);
+    else await this.editAndSync(this.people, edits);
 
     const contents = await this.settle(this.people);
     for (const [key, record] of this.settled)
       if (this.isExpiring(record) && !contents.has(key)) this.ledger.forget(key);
     this.ledger.check(contents, {
       lossGuarantee: isRestore ? 7 : 5,
-      allowsNeedlessCopies: isRestore || episode === "slowLink",
+      allowsNeedlessCopies: isRestore || ["slowLink", "importing", "joining"].includes(episode),
     });
     this.settled = contents;
   }
@@ -82,7 +87,7 @@ export class World implements Scene {
     const later = [install(second), () => this.server.upgradeTo(serverRoot)];
     [this.newest, this.weather] = [app, "stormy"];
     for (const step of [install(first), ...(this.random.chance(0.5) ? later : later.reverse())]) {
-      await this.bustle(this.people, edits / 4);
+      await this.editAndSync(this.people, edits / 4);
       await step();
     }
     await this.play("ordinary", edits / 4);
@@ -107,7 +112,7 @@ export class World implements Scene {
     }
   }
 
-  private async bustle(people: Participant[], edits: number): Promise<void> {
+  private async editAndSync(people: Participant[], edits: number): Promise<void> {
     for (const last = this.edits + edits; this.edits < last;) {
       this.now += this.random.pick([0, 1, 1000, 60_000]);
       const person = this.random.pick(people);
@@ -121,19 +126,51 @@ export class World implements Scene {
     }
   }
 
+  private async importAmidEdits(edits: number): Promise<void> {
+    const actions = ["saveExport", "restoreExport", "importList", "undoImport", "undoImport"] as const;
+    await this.editAndSync(this.people.slice(0, 1), 5);
+    await this.people[0]!.saveExport();
+    for (const last = this.edits + edits; this.edits < last;) {
+      await this.editAndSync(this.people, 3);
+      await this.random.pick(this.people)[this.random.pick(actions)]();
+    }
+    // A restart ends undo, so that no later episode meets an import.
+    for (const person of this.people) await person.launch();
+  }
+
+  private async leaveAndJoin(edits: number): Promise<void> {
+    const ways = Object.entries(WAYS_TO_JOIN);
+    for (const [name, leaveAndJoin] of ways) {
+      this.weather = "stormy";
+      await this.editAndSync(this.people, edits / ways.length);
+      const before = await this.settle(this.people);
+      const person = this.random.pick(this.people);
+      await person.saveExport();
+      await leaveAndJoin(person, this.random);
+      await person.crash();
+      const after = await this.settle(this.people);
+      const held = (["task", "savedView", "activityEvent"] as const).flatMap((table) => liveKeys(before, table));
+      const lost = held.find((key) => !isLive(after.get(key)));
+      if (lost) throw new Violation(8, `${lost} is gone from the account after: ${name}`);
+      if (JSON.stringify([...after.values()]).includes(SECRET))
+        throw new Violation(9, `a deleted task was sent after: ${name}`);
+      this.count(`joins: ${name}`);
+    }
+  }
+
   private async loseServerData(episode: Episode, edits: number): Promise<void> {
-    await this.bustle(this.people, edits / 3);
+    await this.editAndSync(this.people, edits / 3);
     const copy = episode === "emptied" ? this.emptyCopy : await this.server.copy();
-    await this.bustle(this.people, edits / 3);
+    await this.editAndSync(this.people, edits / 3);
     await this.server.putBack(copy);
     if (episode === "emptied") {
       const buyer = this.people[0]!;
       [this.weather, buyer.isOffline] = ["fair", false];
       await buyer.device.signUp(this.email);
-      await buyer.device.client.answerMerge("merge");
+      await buyer.answerMerge("merge");
       this.weather = "stormy";
     }
-    await this.bustle(this.people, edits / 3);
+    await this.editAndSync(this.people, edits / 3);
   }
 
   /** One device edits offline while the others carry on, and then days pass. */
@@ -142,7 +179,7 @@ export class World implements Scene {
     const others = this.people.filter((person) => person !== away);
     away.isOffline = true;
     for (let done = 0; done < edits / 8; done++) await away.edit();
-    await this.bustle(others, edits - edits / 8);
+    await this.editAndSync(others, edits - edits / 8);
     const [theirs, own] = [await this.settle(others), await away.contents()];
     const edited = [...this.ledger.editedBy(away.name)];
     return { away, theirs, own, edited: new Set(edited), editedAndLive: edited.filter((key) => isLive(own.get(key))) };

@@ -14,7 +14,7 @@ export async function contentsOf(device: Device) {
   for (const table of TABLES) {
     contents[table] = (await recordsOf(device, table))
       .filter(({ deletedAt }) => deletedAt === null)
-      .map((record) => ({ ...record, updatedAt: null, stamps: null }));
+      .map((record) => ({ ...record, updatedAt: null, stamps: null, base: null }));
   }
   return contents;
 }

@@ -32,3 +32,7 @@ export function csvRows(text: string) {
   if (errors.length > 0) throw new Error(errors[0].message);
   return data;
 }
+
+/** A JSON export as version 0.1.0 wrote it. */
+export const withoutStamps = (json: string) =>
+  JSON.stringify(JSON.parse(json), (key, value) => (key === "stamps" ? undefined : value));

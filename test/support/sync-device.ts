@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { join } from "node:path";
 
 import { SIGNED_IN } from "@/core/account/state";
 import type { Secrets } from "@/core/ports/secrets";
 import { backlogQuery } from "@/core/sync/queries";
 import { summarizeSync } from "@/core/sync/summary";
+import { backupStoreAt } from "@/platform/storage/node/backup-store";
 
 import { buyProSync } from "./pro";
 import type { SyncServer } from "./sync-server";
@@ -43,6 +45,7 @@ export async function openSyncDevice(
         secrets,
         defaultServer: async () => server.url,
       }),
+      ...(!options.file && { backupStore: backupStoreAt(join(server.folder, randomUUID()), ":memory:") }),
       reportError: (error) => faults.push(error),
       ...options.ports,
     },
@@ -111,4 +114,17 @@ export function measure(...devices: Pick<SyncDevice, "net">[]) {
     };
   }
   return traffic;
+}
+
+/** Everything in the device's account, as the API gives it. */
+export async function rowsOnServer({ secrets, who }: SyncDevice) {
+  const { tokens } = JSON.parse((await secrets.read("updraft.session"))!);
+  const headers = { Authorization: `Bearer ${tokens.access_token}` };
+  const rows: Record<string, unknown>[] = [];
+  for (let query = ""; ;) {
+    const page = await (await fetch(`${(await who())!.address}/sync${query}`, { headers })).json();
+    rows.push(...page.changes);
+    if (!page.more) return rows;
+    query = `?since=${page.cursor}`;
+  }
 }

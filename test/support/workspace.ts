@@ -1,5 +1,7 @@
 import { openUpdraft, type Ports } from "@/core";
+import { DAY_MS } from "@/core/domain/dates/due";
 import type { Filter } from "@/core/domain/records/records";
+import { purge } from "@/core/upkeep/purge";
 import { addTask, type TaskInput } from "@/core/workspace/tasks/add-tasks";
 import type { Query } from "@/core/workspace/query";
 import { setPro } from "@/core/workspace/settings";
@@ -55,6 +57,17 @@ export async function openDevice({
       return catchUp(workspace);
     },
   };
+}
+
+/** Time passes, and the app is opened at least once a week. */
+export async function passDays(days: number, ...devices: Device[]) {
+  for (const device of devices) {
+    await purge(device.workspace);
+    for (let left = days; left > 0; left -= 7) {
+      await device.travelTo(device.clock.now + Math.min(left, 7) * DAY_MS);
+      await purge(device.workspace);
+    }
+  }
 }
 
 export type Device = Awaited<ReturnType<typeof openDevice>>;

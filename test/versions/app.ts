@@ -1,7 +1,7 @@
 // What tests use of one version of the app.
 export { DEFAULTS, TABLES } from "@/core/domain/records/records";
 export { withExtraAdopted } from "@/core/domain/records/wire-form";
-export { purge } from "@/core/workspace/upkeep";
+export { purge } from "@/core/upkeep/purge";
 export { exported } from "@test/support/files";
 export { importInto } from "@test/support/import";
 export { openSyncDevice } from "@test/support/sync-device";

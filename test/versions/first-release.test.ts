@@ -68,7 +68,7 @@ test.each(["export.json", "export.csv"])("its %s restores whole", async (name) =
   const device = await openDevice({ pro: true, name: "new" });
   const { preview } = await importInto(device, { [name]: released(name) });
   expect(preview.warnings).toEqual([]);
-  await expectWhole(device, ({ stamps, base, updatedAt, ...fields }) => fields);
+  await expectWhole(device, ({ stamps, base, pending, updatedAt, ...fields }) => fields);
 });
 
 test("the columns of its CSV keep their places", async () => {

@@ -13,7 +13,7 @@ import {
   planForToday,
   removeFromToday,
   reopenTask,
-  restoreTask,
+  restoreTasks,
   skipOccurrence,
   snoozeTasks,
 } from "@/core";
@@ -31,7 +31,7 @@ export interface TaskActions {
   wake(ids: readonly string[]): Promise<boolean>;
   skip(id: string): Promise<boolean>;
   remove(ids: readonly string[]): Promise<boolean>;
-  restore(id: string): Promise<boolean>;
+  restore(ids: readonly string[]): Promise<boolean>;
 }
 
 /** "Completed", or "3 tasks completed". */
@@ -99,6 +99,6 @@ export function useTaskActions(): TaskActions {
       });
       return confirmed && !!(await run(deleteTasks(workspace, ids), ({ count }) => didTo(count, "Deleted")));
     },
-    restore: async (id) => !!(await run(restoreTask(workspace, id), ({ count }) => didTo(count, "Restored"))),
+    restore: async (ids) => !!(await run(restoreTasks(workspace, ids), ({ count }) => didTo(count, "Restored"))),
   };
 }

@@ -58,7 +58,7 @@ export function useRowActions(): ActionsOf {
       actions.push({ name, label, icon, destructive: name === "remove", onPress: async () => act() });
 
     if (row.deletedAt !== null) {
-      offer("toggle", "Restore", RotateCcw, () => tasks.restore(id));
+      offer("toggle", "Restore", RotateCcw, () => tasks.restore([id]));
       return actions;
     }
     if (row.status === "done") {

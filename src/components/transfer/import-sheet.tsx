@@ -87,7 +87,7 @@ function PreviewBody({ name, preview, importing }: { name: string; preview: Prev
       )}
       <Differences differing={preview.differing} choices={choices} onDecide={importing.decide} />
       {!preview.backup && <FileReadings files={preview.files} onCorrect={importing.correct} />}
-      {!preview.backup && <NameChoices census={preview.census} choices={choices} onChange={setChoices} />}
+      <NameChoices preview={preview} choices={choices} onChange={setChoices} />
       <Remarks preview={preview} />
     </View>
   );

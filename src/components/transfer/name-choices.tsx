@@ -5,7 +5,7 @@ import { freeSlots } from "@/core/domain/ranking/keywords";
 import type { TokenKind } from "@/core/domain/text/tokens";
 import { countOf, withCommas } from "@/core/domain/text/wording";
 import { useWorkspaceState } from "@/runtime/use-workspace-state";
-import { type Census, type Choices, groupsIn, namesFrom, newKeywords, trackedNames } from "@/core/transfer/import";
+import { type Arriving, type Choices, groupsIn, namesFrom, newKeywords, trackedNames } from "@/core/transfer/import";
 import { Button, Chip, Segmented, space, Text } from "@/ui";
 
 import { Part } from "./part";
@@ -18,12 +18,13 @@ const KINDS: { value: TokenKind; label: string }[] = [
 ];
 
 interface Props {
-  census: Census;
+  preview: Arriving;
   choices: Choices;
   onChange(choices: Choices): void;
 }
 
-export function NameChoices({ census, choices, onChange }: Props) {
+export function NameChoices({ preview, choices, onChange }: Props) {
+  const { census } = preview;
   const groups = groupsIn(census);
   return (
     <>
@@ -49,7 +50,7 @@ export function NameChoices({ census, choices, onChange }: Props) {
           ))}
         </Part>
       )}
-      <TrackedChoice census={census} choices={choices} onChange={onChange} />
+      <TrackedChoice preview={preview} choices={choices} onChange={onChange} />
     </>
   );
 }
@@ -60,20 +61,21 @@ function examples(names: readonly string[]): string {
 }
 
 /** Shown only if the free plan has no room for all the new keywords. */
-function TrackedChoice({ census, choices, onChange }: Props) {
+function TrackedChoice({ preview, choices, onChange }: Props) {
   const keywords = useWorkspaceState(({ database }) => database.keywords);
   const [shown, setShown] = useState(CHIPS_AT_A_TIME);
-  const names = newKeywords(census, choices, keywords);
+  const names = newKeywords(preview, choices, keywords);
   const slots = freeSlots(keywords);
   if (names.length <= slots) return null;
 
-  const tracked = trackedNames(census, choices, keywords);
+  const tracked = trackedNames(preview, choices, keywords);
   const isFull = tracked.length >= slots;
   const limit = `The free plan ranks by ${countOf(keywords.limit ?? 0, "keyword")}`;
+  const cost = "A task with no tracked keyword goes to the bottom of the list.";
   const note =
     slots === 0
-      ? `${limit}, and you track that many already. The new ones come untracked, and you can swap them in Keywords.`
-      : `${limit}. The others come untracked.${isFull ? " Choosing one more replaces the last." : ""}`;
+      ? `${limit}, and you track that many already. The new ones come untracked, and you can swap them in Keywords. ${cost}`
+      : `${limit}, and this file brings ${withCommas(names.length)}. ${cost}${isFull ? " Choosing one more replaces the last." : ""}`;
   const toggle = (name: string): void =>
     onChange({
       ...choices,

@@ -68,6 +68,11 @@ function detailsOf(preview: Preview): string[] {
       "task is already here, and is updated",
       "tasks are already here, and are updated",
     ),
+    are(
+      preview.textsCopied,
+      "title or note differs. Both versions are kept, and the editor offers the other one",
+      "titles or notes differ. Both versions are kept, and the editor offers the other one",
+    ),
     are(counts.present, "task is already here, and stays as it is", "tasks are already here, and stay as they are"),
     are(comments, "comment goes into the notes", "comments go into the notes"),
     leftOut.size === 0 ? "" : `Left out: ${[...leftOut].map(([kind, count]) => countOf(count, kind)).join(", ")}.`,

@@ -9,6 +9,7 @@ import { setLocalValue } from "@/core/workspace/settings";
 import type { Workspace } from "@/core/workspace/workspace";
 
 import { checkedCredentials, checkedEmail, type Credentials, type MailRequest } from "./credentials";
+import { EndedSessions } from "./ended-sessions";
 import { type Call, type Http, isRejection, Rejection, Unreachable } from "./http";
 import { checkedServerAddress } from "./server-address";
 import { Session, SessionEnded, Tokens } from "./session";
@@ -25,13 +26,22 @@ export interface AccountParts {
 
 const Details = v.object({ userId: v.pipe(v.unknown(), v.transform(String)), email: v.string(), proSync: v.boolean() });
 const Message = v.object({ message: v.string() });
-const Usage = v.object({ tasks: v.number(), rows: v.number() });
+const Usage = v.object({ tasks: v.number(), openTasks: v.optional(v.number()), rows: v.number() });
 
 /** The account that has been told of this device's purchase of Pro+Sync, and must be told when it ends. */
 const TOLD_OF_PURCHASE: LocalValue<string | null> = { key: "purchaseReportedTo", initial: null };
 
 /** Tells this device's purchase from those of the account's other devices. It outlasts signing out. */
 const DEVICE_ID: LocalValue<string | null> = { key: "purchaseDeviceId", initial: null };
+
+/** The e-mail addresses to which this device last had links sent, in lower case. */
+const LINKS_ASKED_FOR: LocalValue<string[]> = { key: "sync.linksAskedFor", initial: [] };
+
+/** A session that the server has begun, and that this device has not yet entered. */
+export interface NewSession {
+  who: Pick<SignedIn, "address" | "userId" | "email" | "proSync">;
+  tokens: Tokens;
+}
 
 /** The server answers only once the mail server has, and some pause for many seconds on purpose. */
 const MAIL_TIMEOUT_MS = 45_000;
@@ -51,9 +61,11 @@ const CANT_SIGN_IN = "Can't sign in right now";
 
 /** Signing in and out, and the requests that are made as the signed-in person. */
 export class Account {
+  readonly endedSessions: EndedSessions;
   private readonly session: Session;
 
   constructor(private readonly parts: AccountParts) {
+    this.endedSessions = new EndedSessions(parts);
     this.session = new Session(parts.http, parts.secrets);
   }
 
@@ -83,51 +95,59 @@ export class Account {
       answer: Message,
     } as const;
     await explainingFailure(CANT_SIGN_IN, async () => this.parts.http(await this.neededAddress(), call));
+    await this.parts.workspace.database.write(async (tx) =>
+      tx.setLocal(LINKS_ASKED_FOR, [...(await tx.local(LINKS_ASKED_FOR)).slice(-2), call.json.email.toLowerCase()]),
+    );
+  }
+
+  /** Changes nothing on this device. Follow it with `signIn` or `decline`. */
+  async authenticate(credentials: Credentials): Promise<NewSession> {
+    const { http } = this.parts;
+    const { action, ...json } = checkedCredentials(credentials);
+    const address = await this.neededAddress();
+    return explainingFailure(CANT_SIGN_IN, async () => {
+      const tokens = await http(address, { method: "post", path: `/auth/${action}`, json, answer: Tokens });
+      const headers = { Authorization: `Bearer ${tokens.access_token}` };
+      return { tokens, who: { address, ...(await http(address, { path: "/account", headers, answer: Details })) } };
+    });
+  }
+
+  /** Whether this device asked for a link to that account, or is signed in to it already. */
+  async expects({ who }: NewSession): Promise<boolean> {
+    const [current, asked] = await this.parts.workspace.read((db) =>
+      Promise.all([db.local(SIGNED_IN), db.local(LINKS_ASKED_FOR)]),
+    );
+    return asked.includes(who.email.toLowerCase()) || (current !== null && ownerOf(current) === ownerOf(who));
+  }
+
+  decline({ who, tokens }: NewSession): Promise<void> {
+    return this.endedSessions.add({ address: who.address, refreshToken: tokens.refresh_token });
   }
 
   /**
    * Renewing a session that had run out keeps the person's answer to the merge prompt.
    * `alongside` is stored with the sign-in, so that closing the app cannot leave one without the other.
    */
-  async signIn(credentials: Credentials, alongside: (tx: Transaction) => Promise<void>): Promise<void> {
-    const { http, workspace, entitlements } = this.parts;
-    const { action, ...json } = checkedCredentials(credentials);
-    const address = await this.neededAddress();
-    const [tokens, details] = await explainingFailure(CANT_SIGN_IN, async () => {
-      const issued = await http(address, { method: "post", path: `/auth/${action}`, json, answer: Tokens });
-      const headers = { Authorization: `Bearer ${issued.access_token}` };
-      return [issued, await http(address, { path: "/account", headers, answer: Details })] as const;
-    });
+  async signIn({ who, tokens }: NewSession, alongside: (tx: Transaction) => Promise<void>): Promise<void> {
+    const { workspace, entitlements } = this.parts;
     const before = await this.current();
-    const who = { address, ...details };
+    await this.leaveSession();
     const signedIn = { ...who, expired: false, approved: !!before?.approved && ownerOf(before) === ownerOf(who) };
     await this.session.begin(who, tokens);
     await workspace.database.write(async (tx) => {
       await tx.setLocal(SIGNED_IN, signedIn);
-      if (entitlements.boughtSync && !details.proSync) await tx.setLocal(TOLD_OF_PURCHASE, null);
+      if (entitlements.boughtSync && !who.proSync) await tx.setLocal(TOLD_OF_PURCHASE, null);
+      await tx.setLocal(LINKS_ASKED_FOR, []);
       await alongside(tx);
     });
-    await entitlements.heardFromAccount(details.proSync);
+    await entitlements.heardFromAccount(who.proSync);
     // The account is signed in either way, and each sync tries again.
     await this.reportPurchase(signedIn).catch(() => undefined);
   }
 
-  /** Works offline too: the tokens are forgotten here whether or not the server hears of it. */
+  /** Needs no network: the session waits in `endedSessions`. */
   async signOut(): Promise<void> {
-    const who = await this.current();
-    if (who && !who.expired) {
-      const patience = new AbortController();
-      const timer = setTimeout(() => patience.abort(), 2000);
-      const logout = {
-        method: "post",
-        path: "/auth/logout",
-        json: {},
-        signal: patience.signal,
-        answer: Message,
-      } as const;
-      await this.session.call(who, logout).catch(() => undefined);
-      clearTimeout(timer);
-    }
+    await this.leaveSession();
     await this.forget();
   }
 
@@ -207,6 +227,12 @@ export class Account {
       const stored = await tx.local(SIGNED_IN);
       if (stored && ownerOf(stored) === ownerOf(who)) await tx.setLocal(SIGNED_IN, { ...stored, ...changes });
     });
+  }
+
+  private async leaveSession(): Promise<void> {
+    const who = await this.current();
+    const tokens = who && (await this.session.keptTokens(who));
+    if (tokens && !who.expired) await this.decline({ who, tokens });
   }
 
   private async forget(): Promise<void> {

@@ -23,7 +23,8 @@ export class SessionEnded extends Error {
   }
 }
 
-const isUnauthorized = (error: unknown): error is Rejection => error instanceof Rejection && error.status === 401;
+export const isUnauthorized = (error: unknown): error is Rejection =>
+  error instanceof Rejection && error.status === 401;
 
 /** Keeps the tokens, and sends them to nobody but the server that issued them. */
 export class Session {
@@ -66,10 +67,15 @@ export class Session {
     }
   }
 
-  private async tokensOf(who: Who): Promise<Tokens> {
+  async keptTokens(who: Who): Promise<Tokens | null> {
     if (this.kept === undefined) this.kept = JSON.parse((await this.secrets.read(SECRET)) ?? "null") as null;
-    if (this.kept?.owner !== ownerOf(who)) throw new SessionEnded();
-    return this.kept.tokens;
+    return this.kept?.owner === ownerOf(who) ? this.kept.tokens : null;
+  }
+
+  private async tokensOf(who: Who): Promise<Tokens> {
+    const tokens = await this.keptTokens(who);
+    if (!tokens) throw new SessionEnded();
+    return tokens;
   }
 
   private async refresh(who: Who, signal: AbortSignal | undefined): Promise<Tokens> {

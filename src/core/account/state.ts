@@ -16,6 +16,9 @@ export interface SignedIn {
 
 export const SIGNED_IN: LocalValue<SignedIn | null> = { key: "account", initial: null };
 
+/** Whether a server has yet to hear of a sign-out. Asking this needs no keychain. */
+export const HAS_SESSIONS_TO_END: LocalValue<boolean> = { key: "hasSessionsToEnd", initial: false };
+
 /** Null stands for the app's default. */
 export const CHOSEN_ADDRESS: LocalValue<string | null> = { key: "serverAddress", initial: null };
 

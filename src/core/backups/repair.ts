@@ -82,7 +82,8 @@ export class Repair {
     await this.inWorkspace(async (workspace) => {
       const read = salvaged && (await this.preview(workspace, salvaged));
       const whole = withMissingRecords(read, await this.latestWholeBackup(workspace));
-      if (whole) await runImport(workspace, whole, firstChoices(whole.census), new Job());
+      const tracked = whole?.backup?.records.keyword.map(({ id }) => id) ?? null;
+      if (whole) await runImport(workspace, whole, { ...firstChoices(whole.census), tracked }, new Job());
     });
   }
 

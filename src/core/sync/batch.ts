@@ -1,5 +1,6 @@
 import type { Rejection } from "@/core/account/http";
 import type { LocalValue } from "@/core/db/engine/local-values";
+import { sendHistoryOf } from "@/core/db/write/local-only";
 import type { Transaction } from "@/core/db/write/transaction";
 import {
   forgetDeletes,
@@ -13,6 +14,7 @@ import {
 import { parseIsoInstant } from "@/core/domain/dates/iso-instant";
 import { FIELDS, type Instant, type Synced } from "@/core/domain/records/records";
 import { type Base, baseOf, type Typed } from "@/core/domain/merge/stamps";
+import type { History } from "@/core/workspace/undo/history";
 
 import { receive } from "./receive";
 import { updateLink } from "./sync-run";
@@ -42,6 +44,7 @@ const updatedAtOf = (sent: Upload | undefined): Instant => parseIsoInstant(Strin
 export async function openBatch(tx: Transaction, batchId: string, limit: number): Promise<Batch | null> {
   const refusedRows = await tx.local(REFUSED_ROWS);
   const changes: Upload[] = [];
+  const restored: string[] = [];
   let characters = 0;
   for (const table of await tablesWithUnsent(tx)) {
     if (changes.length >= limit || characters > MOST_CHARACTERS) break;
@@ -52,16 +55,19 @@ export async function openBatch(tx: Transaction, batchId: string, limit: number)
       if (characters > MOST_CHARACTERS) break;
       characters += typedLength(record);
       changes.push(toUpload(table, record));
+      // One that was typed here has no base, and no local-only history either.
+      if (table === "task" && record.rev === null && record.base !== null) restored.push(record.id);
     }
     changes.push(...(await unsentDeletes(tx, table, limit - changes.length)).map(toPurgedUpload));
   }
   if (changes.length === 0) return null;
+  await sendHistoryOf(tx, restored);
   await tx.setLocal(BATCH, { batchId, changes });
   return { batchId, changes };
 }
 
 /** Takes in the server's answer. Gives whether the device now has all that the server has. */
-export async function closeBatch(tx: Transaction, batch: Batch, receipt: Receipt): Promise<boolean> {
+export async function closeBatch(tx: Transaction, batch: Batch, receipt: Receipt, history: History): Promise<boolean> {
   const sentByTable = byTable(batch.changes);
   for (const [table, accepted] of byTable(receipt.accepted)) {
     const sent = new Map(sentByTable.get(table)?.map((change) => [change.id, change]));
@@ -89,7 +95,7 @@ export async function closeBatch(tx: Transaction, batch: Batch, receipt: Receipt
       missing.map(({ id }) => id),
     );
   }
-  await receive(tx, receipt.conflicts);
+  await receive(tx, receipt.conflicts, history);
   await tx.setLocal(BATCH, null);
 
   const { cursor } = await tx.local(LINK);

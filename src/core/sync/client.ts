@@ -1,14 +1,30 @@
 import { Account, type AccountParts, explainingFailure } from "@/core/account/account";
 import type { Credentials, MailRequest } from "@/core/account/credentials";
-import { countLiveTasks, holdsNoRecords } from "@/core/db/write/contents";
+import type { Backups } from "@/core/backups/backups";
+import { countLive, holdsNoRecords, type LiveCounts } from "@/core/db/write/contents";
+import type { Instant } from "@/core/domain/records/records";
+import { Refusal } from "@/core/domain/refusal";
 import { setLocalValue } from "@/core/workspace/settings";
 
 import { Engine, type EngineParts, type Result } from "./engine";
-import { approveLink, type MergeChoice } from "./link";
+import { approveLink, type MergeChoice, prepareToLeave } from "./link";
 import { REFUSED_ROWS } from "./state";
 import { IDLE } from "./status";
 
-export type ClientParts = AccountParts & Pick<EngineParts, "status" | "onFault">;
+export type ClientParts = AccountParts &
+  Pick<EngineParts, "status" | "onFault"> & { backups: Pick<Backups, "takeBeforeReplacing"> };
+
+export interface MergeCounts {
+  /** What Merge sends, with the keywords, tags and history of those tasks. */
+  device: LiveCounts;
+  /** A server of version 0.1.0 does not say how many of its tasks are open. */
+  account: { tasks: number; open: number | undefined };
+}
+
+/** How long signing out waits for the server to end the session. The request carries on afterwards. */
+const LOGOUT_WAIT_MS = 2000;
+/** While syncs follow each other within seconds, an old session's server is asked only this often. */
+const LOGOUT_RETRY_MS = 300_000;
 
 const UNREACHABLE = "The server cannot be reached. Try again in a moment.";
 
@@ -16,14 +32,18 @@ const UNREACHABLE = "The server cannot be reached. Try again in a moment.";
 export class SyncClient {
   private readonly account: Account;
   private readonly engine: Engine;
+  private logoutsTriedAt: Instant = 0;
 
   constructor(private readonly parts: ClientParts) {
     this.account = new Account(parts);
     this.engine = new Engine({ ...parts, account: this.account });
   }
 
-  sync(): Promise<Result> {
-    return this.engine.sync();
+  async sync(): Promise<Result> {
+    const result = await this.engine.sync();
+    const isRetryDue = Math.abs(this.parts.workspace.now() - this.logoutsTriedAt) >= LOGOUT_RETRY_MS;
+    if (result.outcome === "off" || isRetryDue) await this.sendLogouts();
+    return result;
   }
 
   /** Gives records that the server refused another chance in the next sync. */
@@ -35,25 +55,43 @@ export class SyncClient {
     return this.account.requestMail(request, email);
   }
 
-  /** With anything in the workspace, nothing is synced until `answerMerge`. */
-  signIn(credentials: Credentials): Promise<void> {
-    const { workspace } = this.parts;
-    return this.changingAccount(() =>
-      this.account.signIn(credentials, async (tx) => {
-        if (await holdsNoRecords(tx)) await approveLink(tx, workspace, "merge");
+  /**
+   * With anything in the workspace, nothing is synced until `answerMerge`. A link that this device did not ask for may be
+   * somebody else's, so `confirm` must agree to its account. Gives whether the device was signed in.
+   */
+  async signIn(credentials: Credentials, confirm?: (email: string) => Promise<boolean>): Promise<boolean> {
+    const { account, parts } = this;
+    const session = await account.authenticate(credentials);
+    if (credentials.action !== "login" && !(await account.expects(session)) && !(await confirm?.(session.who.email))) {
+      await account.decline(session);
+      await this.sendLogouts();
+      return false;
+    }
+    await this.leaving(() =>
+      account.signIn(session, async (tx) => {
+        if (await holdsNoRecords(tx)) await approveLink(tx, parts.workspace, "merge");
       }),
     );
+    return true;
   }
 
-  /** How many tasks there are on each side, for the merge prompt. */
-  async mergeCounts(): Promise<{ device: number; account: number }> {
-    const { tasks } = await explainingFailure(UNREACHABLE, () => this.account.usage());
-    return { device: await this.parts.workspace.read(countLiveTasks), account: tasks };
+  async mergeCounts(): Promise<MergeCounts> {
+    const { tasks, openTasks } = await explainingFailure(UNREACHABLE, () => this.account.usage());
+    return { device: await this.parts.workspace.read(countLive), account: { tasks, open: openTasks } };
   }
 
-  answerMerge(choice: MergeChoice): Promise<void> {
-    const { workspace } = this.parts;
-    return this.changingAccount(() => workspace.database.write((tx) => approveLink(tx, workspace, choice)));
+  /** `use-account` first keeps a backup on the device, and is refused if that fails. */
+  async answerMerge(choice: MergeChoice): Promise<void> {
+    const { workspace, backups } = this.parts;
+    const { undoable } = workspace.history;
+    if (choice === "use-account") await backups.takeBeforeReplacing();
+    await this.changingAccount(() =>
+      workspace.database.write((tx) => {
+        if (choice === "use-account" && workspace.history.undoable !== undoable)
+          throw new Refusal("Your tasks changed while they were being backed up, so nothing was replaced. Try again.");
+        return approveLink(tx, workspace, choice);
+      }),
+    );
   }
 
   /** For an account that has lost Pro+Sync although this device's purchase still stands. */
@@ -67,11 +105,11 @@ export class SyncClient {
   }
 
   setAddress(typed: string): Promise<void> {
-    return this.changingAccount(() => this.account.setAddress(typed));
+    return this.leaving(() => this.account.setAddress(typed));
   }
 
   signOut(): Promise<void> {
-    return this.changingAccount(() => this.account.signOut());
+    return this.leaving(() => this.account.signOut());
   }
 
   deleteAccount(): Promise<void> {
@@ -81,6 +119,20 @@ export class SyncClient {
   /** Ends a running sync at its next pause. The next one resumes from there. */
   interrupt(): Promise<void> {
     return this.engine.halted(() => Promise.resolve());
+  }
+
+  /** For work that may end the present session. */
+  private async leaving(work: () => Promise<void>): Promise<void> {
+    await this.changingAccount(() => this.parts.workspace.database.write(prepareToLeave).then(work));
+    await this.sendLogouts();
+  }
+
+  private async sendLogouts(): Promise<void> {
+    this.logoutsTriedAt = this.parts.workspace.now();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const waited = new Promise((resolve) => (timer = setTimeout(resolve, LOGOUT_WAIT_MS)));
+    await Promise.race([this.account.endedSessions.tellServers(), waited]);
+    clearTimeout(timer);
   }
 
   private changingAccount(work: () => Promise<void>): Promise<void> {

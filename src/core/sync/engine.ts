@@ -10,11 +10,12 @@ import type { Workspace } from "@/core/workspace/workspace";
 import { detach, restartLink } from "./link";
 import { pull } from "./pull";
 import { push } from "./push";
-import { type SyncRun, BatchSizes } from "./sync-run";
+import { followServerPurge } from "./server-purge";
+import { type SyncRun, BatchSizes, updateLink } from "./sync-run";
 import { LAST_SYNCED, LINK } from "./state";
 import type { StatusStore, Trouble } from "./status";
 import { tidy } from "./tidy";
-import { rewindForNewTables } from "./upgrades";
+import { resumeOldMerge, rewindForNewTables } from "./upgrades";
 
 /** `waiting` is for Pro+Sync or for the merge prompt's answer. `off` lasts until somebody signs in. */
 export type Result =
@@ -32,6 +33,7 @@ export interface EngineParts {
 
 /** Polling costs no writes: the time of the last sync is stored, and `tidy` runs, this often at most. */
 const UPKEEP_MS = 60_000;
+const PURGE_CHECK_MS = 6 * 3_600_000;
 
 /** Runs one sync at a time. When to run is the scheduler's business. */
 export class Engine {
@@ -39,6 +41,7 @@ export class Engine {
   private queue: Promise<unknown> = Promise.resolve();
   private halting = new AbortController();
   private lastUpkeep: Instant = 0;
+  private lastPurgeCheck: Instant = 0;
 
   constructor(private readonly parts: EngineParts) {}
 
@@ -109,14 +112,20 @@ export class Engine {
   private async exchange(run: SyncRun): Promise<boolean> {
     const { workspace, status } = this.parts;
     await rewindForNewTables(workspace.database);
-    const { stage } = await workspace.read((db) => db.local(LINK));
+    await resumeOldMerge(workspace.database);
+    const { stage, isJoining } = await workspace.read((db) => db.local(LINK));
     if (stage === "new-owner" || stage === "put-back") await detach(run, stage);
-    if (stage === "linked" && (await push(run))) return false;
+    if (stage === "linked" && (await push(run)) && !isJoining) return false;
 
     const received = await pull(run);
     const isUpkeepDue = status.current.syncedAt === null || Math.abs(run.now() - this.lastUpkeep) >= UPKEEP_MS;
+    if (isUpkeepDue && Math.abs(run.now() - this.lastPurgeCheck) >= PURGE_CHECK_MS) {
+      await followServerPurge(run);
+      this.lastPurgeCheck = run.now();
+    }
     const tidied = (received || isUpkeepDue) && (await tidy(workspace.database));
     if (stage !== "linked" || received || tidied) await push(run);
+    if (isJoining) await workspace.database.write((tx) => updateLink(tx, { isJoining: false }));
     if (isUpkeepDue) {
       await setLocalValue(workspace, LAST_SYNCED, run.now());
       this.lastUpkeep = run.now();
@@ -128,6 +137,7 @@ export class Engine {
     const { account, workspace, status } = this.parts;
     return {
       database: workspace.database,
+      history: workspace.history,
       now: workspace.now,
       newId: workspace.newId,
       signal,

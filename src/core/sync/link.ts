@@ -1,5 +1,6 @@
 import { ownerOf, SIGNED_IN } from "@/core/account/state";
-import { eraseRecords } from "@/core/db/write/contents";
+import { eraseRecords, holdsNoRecords } from "@/core/db/write/contents";
+import { keepDeletedLocal, unsentDeleteKeys } from "@/core/db/write/local-only";
 import { TABLES } from "@/core/domain/records/records";
 import type { Transaction } from "@/core/db/write/transaction";
 import { lastRowNumber } from "@/core/db/write/bulk";
@@ -8,7 +9,7 @@ import type { Workspace } from "@/core/workspace/workspace";
 
 import { BATCH } from "./batch";
 import { inPieces, type SyncRun, updateLink } from "./sync-run";
-import { LAST_SYNCED, type Link, LINK, REFUSED_ROWS } from "./state";
+import { DELETES_BEFORE_LEAVING, LAST_SYNCED, type Link, LINK, REFUSED_ROWS } from "./state";
 
 /** The answers to the merge prompt that lead to a sync. Neither removes anything from the server. */
 export type MergeChoice = "merge" | "use-account";
@@ -21,9 +22,27 @@ export async function approveLink(tx: Transaction, workspace: Workspace, choice:
   if (choice === "use-account") {
     await eraseRecords(tx);
     tx.afterCommit.push(() => workspace.history.clear());
-  } else if ((await tx.local(LINK)).owner === ownerOf(who)) return;
-  await tx.setLocal(LAST_SYNCED, null);
-  await restartLink(tx, { owner: ownerOf(who), stage: "new-owner" });
+  }
+  if (choice === "use-account" || (await tx.local(LINK)).owner !== ownerOf(who)) {
+    await tx.setLocal(LAST_SYNCED, null);
+    await tx.setLocal(DELETES_BEFORE_LEAVING, []);
+    await restartLink(tx, { owner: ownerOf(who), stage: "new-owner" });
+  }
+  await beginJoining(tx);
+}
+
+/** Joining deletes nothing from an account, and sends it nothing that was deleted outside it. */
+export async function beginJoining(tx: Transaction): Promise<void> {
+  const { stage, cursor } = await tx.local(LINK);
+  const keptAny = await keepDeletedLocal(tx, await tx.local(DELETES_BEFORE_LEAVING), stage !== "new-owner");
+  await tx.setLocal(DELETES_BEFORE_LEAVING, []);
+  // A pull from the beginning brings the account's version of those rows.
+  await updateLink(tx, { isJoining: !(await holdsNoRecords(tx)), cursor: keptAny ? null : cursor });
+}
+
+/** Call it before anything that may sign the person out. */
+export async function prepareToLeave(tx: Transaction): Promise<void> {
+  if ((await tx.local(SIGNED_IN))?.approved) await tx.setLocal(DELETES_BEFORE_LEAVING, await unsentDeleteKeys(tx));
 }
 
 /** Forgets the cursor, the head and the batch. */

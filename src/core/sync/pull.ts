@@ -29,7 +29,7 @@ export async function pull(run: SyncRun): Promise<boolean> {
     count: changes.length,
     async work(tx, start, end) {
       if (isLong) run.report({ step: "receiving", done: received, total });
-      await receive(tx, changes.slice(start, end));
+      await receive(tx, changes.slice(start, end), run.history);
       received += end - start;
       await updateLink(tx, { cursor: changes[end - 1]?.rev, head, received: isFirst ? received : 0 });
     },

@@ -25,7 +25,7 @@ export async function push(run: SyncRun): Promise<boolean> {
     const receipt = await send(run, batch);
     if (!receipt) continue;
     // The answer to a batch that was sent again tells how things stood at the first attempt.
-    isUpToDate = (await database.write((tx) => closeBatch(tx, batch, receipt))) && !unanswered;
+    isUpToDate = (await database.write((tx) => closeBatch(tx, batch, receipt, run.history))) && !unanswered;
     done += receipt.accepted.length;
   }
   throw new Interrupted();

@@ -1,5 +1,6 @@
 import { SIGNED_IN } from "@/core/account/state";
 import { TABLES } from "@/core/domain/records/records";
+import { countLiveTasks } from "@/core/db/write/contents";
 import { topicOf } from "@/core/db/write/transaction";
 import { countUnsent } from "@/core/db/queries/unsent";
 import { localValueQuery, type Query } from "@/core/workspace/query";
@@ -28,5 +29,27 @@ export const backlogQuery: Query<Backlog> = {
       refused.push({ ...row, label: text ?? name ?? null });
     }
     return { changes: (await countUnsent(db)).changes, refused };
+  },
+};
+
+/** What clearing this device would lose. */
+export interface OnlyHere {
+  tasks: number;
+  /** Null unless an account is known to have the rest. */
+  unsentChanges: number | null;
+}
+
+export const onlyHereQuery: Query<OnlyHere> = {
+  key: ["onlyHere"],
+  topics: [...TABLES, topicOf(LINK), topicOf(SIGNED_IN)],
+  run: async (db) => {
+    const [tasks, { changes }, { stage }, who] = await Promise.all([
+      countLiveTasks(db),
+      countUnsent(db),
+      db.local(LINK),
+      db.local(SIGNED_IN),
+    ]);
+    // Once signed out, the device cannot tell whether its last account still exists.
+    return { tasks, unsentChanges: who?.approved && !who.deleted && stage === "linked" ? changes : null };
   },
 };

@@ -1,54 +1,60 @@
-import { purgeCutoff, purgeDeleted } from "@/core/db/write/purge";
+import { dropHistoryOf } from "@/core/db/write/local-only";
+import { purgeById } from "@/core/db/write/purge";
 import type { Transaction } from "@/core/db/write/transaction";
 import { forgetDeletes, type UnsentDelete, unsentDeletesById } from "@/core/db/queries/unsent";
-import { derivedId } from "@/core/domain/merge/derived-id";
-import { type LostText, mergeRecords, outlivesPurge } from "@/core/domain/merge/merge";
-import { newRecord } from "@/core/domain/records/new-records";
-import {
-  DEFAULTS,
-  type Instant,
-  type Records,
-  type Synced,
-  type Table,
-  type TextCopy,
-} from "@/core/domain/records/records";
+import { parseIsoInstant } from "@/core/domain/dates/iso-instant";
+import { mergeRecords, outlivesPurge } from "@/core/domain/merge/merge";
+import { copyOf } from "@/core/domain/merge/text-copy";
+import { isLocalOnly, isWithdrawn, WITHDRAWN_AT } from "@/core/domain/merge/withdrawn";
+import type { Records, Synced, Table, TextCopy } from "@/core/domain/records/records";
 import { fromWire } from "@/core/domain/records/wire-form";
+import type { History } from "@/core/workspace/undo/history";
 
+import { LINK } from "./state";
 import { byTable, type ServerRow } from "./wire";
 
 /** Takes in rows from the server, from a pull or from a push's conflicts. */
-export async function receive(tx: Transaction, rows: readonly ServerRow[]): Promise<void> {
+export async function receive(tx: Transaction, rows: readonly ServerRow[], history: History): Promise<void> {
+  const isJoining = rows.length > 0 && (await tx.local(LINK)).isJoining === true;
   const copies: TextCopy[] = [];
-  let dropsAny = false;
+  const dropped: ServerRow[] = [];
+  const replacedTasks: string[] = [];
   for (const [table, received] of byTable(rows)) {
     const ids = received.map(({ id }) => id);
     const stored = new Map((await tx.get(table, ids)).map((record) => [record.id, record]));
     const deletes = new Map((await unsentDeletesById(tx, table, ids)).map((unsent) => [unsent.id, unsent]));
     const records: Records[Table][] = [];
     for (const row of received) {
-      const local = stored.get(row.id);
+      const { id, rev } = row;
+      const local = stored.get(id);
+      // A task that was deleted outside the account may have been purged here since.
+      if (table === "task" && (local ? isLocalOnly(local) : isJoining)) replacedTasks.push(id);
       if (row.purged === true) {
-        if (local) records.push(afterPurge(local, row.rev, tx.now));
-        dropsAny ||= local !== undefined;
-      } else if (local?.rev !== row.rev) {
-        const remote = fromWire(table, row, row.rev);
-        const unsent = local ?? withDelete(remote, deletes.get(row.id));
+        if (!local) continue;
+        const stays = outlivesPurge(local, { rev, deletedAt: parseIsoInstant(String(row.deletedAt)) ?? 0 }, isJoining);
+        // Deleting it first takes it out of all that is derived.
+        records.push({ ...local, rev, base: null, ...(!stays && { pending: false, deletedAt: WITHDRAWN_AT }) });
+        if (!stays) dropped.push(row);
+      } else if (local?.rev !== rev) {
+        const remote = fromWire(table, row, rev);
+        const unsent = local ?? withDelete(remote, deletes.get(id));
         const { record, lost } = unsent?.pending ? mergeRecords(unsent, remote, tx.now) : { record: remote, lost: [] };
+        if (unsent?.pending && remote.deletedAt === null) history.foundInAccount(id);
         records.push(record);
-        for (const text of lost) copies.push(copyOf(row.id, text));
+        for (const text of lost) copies.push(copyOf(id, text));
       }
     }
     await tx.put(table, records);
     await forgetDeletes(tx, table, [...deletes.keys()]);
   }
+  await dropHistoryOf(tx, replacedTasks);
   await keepCopies(tx, copies);
-  if (dropsAny) await purgeDeleted(tx);
-}
-
-/** A record that is to be dropped is marked as deleted long ago, for the device's own purge to erase. */
-function afterPurge<R extends Synced>(local: R, rev: string, now: Instant): R {
-  if (outlivesPurge(local, rev)) return { ...local, rev, base: null };
-  return { ...local, rev, base: null, pending: false, deletedAt: purgeCutoff(now) - 1 };
+  for (const [table, gone] of byTable(dropped))
+    await purgeById(
+      tx,
+      table,
+      gone.map(({ id }) => id),
+    );
 }
 
 /** Stands in for a record that was purged here before its delete was sent. */
@@ -59,19 +65,13 @@ function withDelete<R extends Synced>(remote: R, unsent: UnsentDelete | undefine
   return { ...remote, deletedAt, updatedAt: deletedAt, stamps: { ...remote.stamps, deletedAt }, pending: true, base };
 }
 
-/** The id is derived, so devices that settle the same clash make the same copy. */
-function copyOf(taskId: string, { field, value, typedAt }: LostText): TextCopy {
-  const id = derivedId(JSON.stringify(["textCopy", taskId, field, value, typedAt]));
-  return { ...newRecord(id, typedAt), ...DEFAULTS.textCopy, taskId, field, value, createdAt: typedAt };
-}
-
 /** A copy that exists already may have been dismissed, and stays so. */
 async function keepCopies(tx: Transaction, copies: readonly TextCopy[]): Promise<void> {
   const stored = await tx.get(
     "textCopy",
     copies.map(({ id }) => id),
   );
-  const known = new Set(stored.map(({ id }) => id));
+  const known = new Set(stored.filter((copy) => !isLocalOnly(copy) && !isWithdrawn(copy)).map(({ id }) => id));
   await tx.put(
     "textCopy",
     copies.filter(({ id }) => !known.has(id)),

@@ -1,4 +1,5 @@
 import { createHttp } from "@/core/account/http";
+import type { Backups } from "@/core/backups/backups";
 import type { Entitlements } from "@/core/billing/entitlements";
 import { SyncClient } from "./client";
 import type { Result } from "./engine";
@@ -16,6 +17,7 @@ export interface RunningSync {
 export function startSync(
   workspace: Workspace,
   entitlements: Entitlements,
+  backups: Backups,
   status: StatusStore,
   ports: Ports & SyncPorts,
   isScheduled: boolean,
@@ -24,6 +26,7 @@ export function startSync(
   const client = new SyncClient({
     workspace,
     entitlements,
+    backups,
     status,
     secrets,
     http: createHttp(fetch),

@@ -1,4 +1,5 @@
 import type { LocalValue } from "@/core/db/engine/local-values";
+import type { DeleteKey } from "@/core/db/write/local-only";
 import type { Instant, Table } from "@/core/domain/records/records";
 
 /** How far this device has come with one account on one server. */
@@ -13,12 +14,17 @@ export interface Link {
   head: string | null;
   /** Rows received so far in the first pull. */
   received: number;
+  /** From a merge until its first sync has finished. Version 0.1.0 left it out. */
+  isJoining?: boolean;
 }
 
 export const LINK: LocalValue<Link> = {
   key: "sync.link",
   initial: { owner: null, stage: "new-owner", cursor: null, head: null, received: 0 },
 };
+
+/** The deletes that were unsent when the device left the account of its link. They are sent if it joins that one again. */
+export const DELETES_BEFORE_LEAVING: LocalValue<DeleteKey[]> = { key: "sync.deletesBeforeLeaving", initial: [] };
 
 /** A record that the server refused. It is tried again when it is edited, when the server is upgraded, and on "Sync now". */
 export interface RefusedRow {

@@ -3,6 +3,7 @@ import type { Database } from "@/core/db/engine/database";
 import type { Transaction } from "@/core/db/write/transaction";
 import { yieldToEventLoop } from "@/core/db/engine/time-slicer";
 import type { Instant } from "@/core/domain/records/records";
+import type { History } from "@/core/workspace/undo/history";
 
 import { type Link, LINK } from "./state";
 import type { Progress } from "./status";
@@ -22,6 +23,7 @@ export class BatchSizes {
 /** What the steps of one sync share. */
 export interface SyncRun {
   database: Database;
+  history: History;
   now: () => Instant;
   newId: () => string;
   /** Set when the sync is to end at its next pause. */

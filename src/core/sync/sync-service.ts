@@ -1,4 +1,5 @@
-import { SIGNED_IN } from "@/core/account/state";
+import { HAS_SESSIONS_TO_END, SIGNED_IN } from "@/core/account/state";
+import type { Backups } from "@/core/backups/backups";
 import type { Entitlements } from "@/core/billing/entitlements";
 import type { SyncClient } from "./client";
 import type { Result } from "./engine";
@@ -23,13 +24,14 @@ export class SyncService {
   constructor(
     private readonly workspace: Workspace,
     private readonly entitlements: Entitlements,
+    private readonly backups: Backups,
     private readonly ports: Ports,
   ) {}
 
   /** From now on sync runs by itself. Call it before anything else here. */
   startSchedule(): void {
     this.isScheduled = true;
-    this.timer = setTimeout(() => this.startIfSignedIn(), START_MS);
+    this.timer = setTimeout(() => this.startIfNeeded(), START_MS);
   }
 
   async client(): Promise<SyncClient> {
@@ -38,7 +40,7 @@ export class SyncService {
 
   /** One whole sync, as for a background task. With no account it loads nothing. */
   async syncOnce(): Promise<Result> {
-    return (await this.isSignedIn()) ? (await this.load()).syncOnce() : { outcome: "off" };
+    return (await this.hasWork()) ? (await this.load()).syncOnce() : { outcome: "off" };
   }
 
   /** What the button does: it also ends a pause, and retries records that the server refused. */
@@ -59,15 +61,19 @@ export class SyncService {
     await (await this.running?.catch(() => undefined))?.stop();
   }
 
-  private async isSignedIn(): Promise<boolean> {
+  async isSignedIn(): Promise<boolean> {
     return (await this.workspace.read((db) => db.local(SIGNED_IN))) !== null;
   }
 
-  private startIfSignedIn(): void {
-    this.isSignedIn()
-      .then((isSignedIn) => (isSignedIn ? this.load() : undefined))
+  private async hasWork(): Promise<boolean> {
+    return (await this.isSignedIn()) || this.workspace.read((db) => db.local(HAS_SESSIONS_TO_END));
+  }
+
+  private startIfNeeded(): void {
+    this.hasWork()
+      .then((hasWork) => (hasWork ? this.load() : undefined))
       .catch(() => {
-        if (!this.isStopped) this.timer = setTimeout(() => this.startIfSignedIn(), LOAD_RETRY_MS);
+        if (!this.isStopped) this.timer = setTimeout(() => this.startIfNeeded(), LOAD_RETRY_MS);
       });
   }
 
@@ -75,7 +81,14 @@ export class SyncService {
     if (this.isStopped) return Promise.reject(new Error("The app is closing"));
     this.running ??= Promise.all([import("./start-sync"), this.ports.loadSyncPorts()]).then(
       ([{ startSync }, syncPorts]) =>
-        startSync(this.workspace, this.entitlements, this.status, { ...this.ports, ...syncPorts }, this.isScheduled),
+        startSync(
+          this.workspace,
+          this.entitlements,
+          this.backups,
+          this.status,
+          { ...this.ports, ...syncPorts },
+          this.isScheduled,
+        ),
       (error: unknown) => {
         this.running = undefined;
         throw error;

@@ -1,9 +1,16 @@
-// What sync makes up for once this app, or the server, knows more kinds of row than it did.
+// What sync makes up for after an upgrade of this app or of the server.
 import type { Database } from "@/core/db/engine/database";
 import { TABLES } from "@/core/domain/records/records";
 
-import { PULLED_TABLES, REFUSED_ROWS, type RefusedRow } from "./state";
+import { beginJoining } from "./link";
+import { LAST_SYNCED, LINK, PULLED_TABLES, REFUSED_ROWS, type RefusedRow } from "./state";
 import { updateLink } from "./sync-run";
+
+/** Version 0.1.0 may have left a merge agreed to and not carried out, with every deleted row waiting to be sent. */
+export async function resumeOldMerge(database: Database): Promise<void> {
+  const [link, syncedAt] = await database.read((db) => Promise.all([db.local(LINK), db.local(LAST_SYNCED)]));
+  if (link.isJoining === undefined && link.stage !== "linked" && syncedAt === null) await database.write(beginJoining);
+}
 
 /** A pull passes over the rows of a table that the app does not know, so with a new table it starts from the beginning. */
 export async function rewindForNewTables(database: Database): Promise<void> {

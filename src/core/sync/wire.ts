@@ -41,8 +41,12 @@ export function toUpload(table: Table, record: Synced): Upload {
   return Object.assign(toWire(table, record), { table, id: record.id, baseRev: record.rev });
 }
 
-export function toPurgedUpload({ table, id, rev, deletedAt }: UnsentDelete): Upload {
-  return { table, id, baseRev: rev, purged: true, deletedAt: new Date(deletedAt).toISOString() };
+/**
+ * It is based on no revision, so a server that has the row answers with it. The delete is then sent as an ordinary one,
+ * and the task gets its 30 days in Recently deleted on the other devices.
+ */
+export function toPurgedUpload({ table, id, deletedAt }: UnsentDelete): Upload {
+  return { table, id, baseRev: null, purged: true, deletedAt: new Date(deletedAt).toISOString() };
 }
 
 /** Rows by table, in their order. Tables that this version does not know are left out, and pulled again after an upgrade. */

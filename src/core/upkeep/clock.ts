@@ -1,7 +1,9 @@
 import type { Lifecycle } from "@/core/ports/lifecycle";
 import { dayOf, zoneSignature } from "@/core/domain/dates/due";
-import { catchUp, nextCatchUp, purge } from "@/core/workspace/upkeep";
+import { catchUp, nextCatchUp } from "@/core/workspace/upkeep";
 import type { Workspace } from "@/core/workspace/workspace";
+
+import { purge } from "./purge";
 
 /** Timers stop while a device sleeps, and nothing announces a new time zone, so the clock is read at least this often. */
 const LONGEST_WAIT_MS = 30_000;

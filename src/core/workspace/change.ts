@@ -1,5 +1,6 @@
 import { type Load, loadOf } from "@/core/db/write/load";
 import type { Reader } from "@/core/db/engine/reader";
+import { batchesOf } from "@/core/db/engine/session";
 import type { Transaction } from "@/core/db/write/transaction";
 import { newEvent } from "@/core/domain/records/new-records";
 import type {
@@ -12,25 +13,23 @@ import type {
   Synced,
   Table,
 } from "@/core/domain/records/records";
-import { applyPatch, changedFields, type WriteKind } from "@/core/domain/merge/stamps";
+import { fingerprint } from "@/core/domain/merge/fingerprint";
+import { applyPatch, applyStamped, changedFields, type WriteKind } from "@/core/domain/merge/stamps";
+
+import { type Fields, type ImportStep, type Step, taskEditsIn } from "./undo/steps";
 
 export interface Edit<R extends Synced> {
   record: R;
   patch: Patch<R>;
+  /** The patched fields take these stamps instead of new ones. */
+  stamps?: Synced["stamps"];
 }
-
-export type Fields = Record<string, unknown>;
-
-/** What one call wrote, in enough detail to take it back. */
-export type Step =
-  | { table: Table; kind: "create"; ids: string[] }
-  | { table: Table; kind: WriteKind; edits: { id: string; before: Fields; after: Fields }[] }
-  | { kind: "spare"; pick: (db: Reader) => Promise<string[]> };
 
 /** The writes of one command. It stamps them for sync, and records them for undo. */
 export class Change {
   steps: Step[] = [];
   private events: ActivityEvent[] = [];
+  private imported: ImportStep | undefined;
 
   constructor(
     readonly db: Transaction,
@@ -48,26 +47,43 @@ export class Change {
 
   async createAll<T extends Table>(table: T, load: Load<T>): Promise<void> {
     if (load.items.length === 0) return;
-    this.steps.push({ table, kind: "create", ids: load.items.map(({ id }) => id) });
-    await this.db.add(table, load);
+    this.noteCreated(table, load.items);
+    await this.db.add(table, { ...load, make: (item) => this.fingerprinted(table, load.make(item)) });
+  }
+
+  /** As `create`, for records that take the place of withdrawn ones. */
+  async createAgain<T extends Table>(table: T, records: readonly Records[T][]): Promise<void> {
+    if (records.length === 0) return;
+    this.noteCreated(table, records);
+    await this.db.put(
+      table,
+      records.map((record) => this.fingerprinted(table, record)),
+    );
+  }
+
+  /** Has the writes that follow undone as an import's are. */
+  beginImport(): void {
+    this.imported = { kind: "import", added: [], fingerprints: new Map(), inAccount: new Set() };
   }
 
   /** Each record must have been read since it was last written. Fields that already hold their value are left alone. */
   async edit<T extends Table>(table: T, edits: readonly Edit<Records[T]>[], kind: WriteKind = "edit"): Promise<void> {
     const real = edits
-      .map(({ record, patch }) => ({ record, patch: changedFields(record, patch) }))
+      .map(({ record, patch, stamps }) => ({ record, patch: changedFields(record, patch), stamps }))
       .filter(({ patch }) => Object.keys(patch).length > 0);
     if (real.length === 0) return;
-    const undoable = real.map(({ record, patch }) => {
+    const undoable = real.map(({ record, patch, stamps }) => {
       const revives = kind === "edit" && record.deletedAt !== null;
       const after: Fields = revives ? { deletedAt: null, ...patch } : patch;
       const before = Object.fromEntries(Object.keys(after).map((field) => [field, record[field as keyof Synced]]));
-      return { id: record.id, before, after };
+      return { id: record.id, before, after, stamps: stamps && record.stamps };
     });
     this.steps.push({ table, kind, edits: undoable });
     await this.db.put(
       table,
-      real.map(({ record, patch }) => applyPatch(record, patch, kind, this.now)),
+      real.map(({ record, patch, stamps }) =>
+        stamps ? applyStamped(record, patch, stamps) : applyPatch(record, patch, kind, this.now),
+      ),
     );
   }
 
@@ -88,9 +104,26 @@ export class Change {
     this.events.push(newEvent(this.newId(), type, taskId, this.now, detail));
   }
 
-  /** Stores the logged events, all in one go. */
+  /** Stores the logged events, all in one go, and completes the steps. */
   async finish(): Promise<void> {
     await this.create("activityEvent", this.events);
     this.events = [];
+    if (!this.imported || this.imported.added.length + this.steps.length === 0) return;
+    const revived = taskEditsIn(this.steps).flatMap(({ id, after }) => (after.deletedAt === null ? id : []));
+    for (const ids of batchesOf(revived))
+      for (const task of await this.db.get("task", ids)) this.fingerprinted("task", task);
+    this.steps.push(this.imported);
+  }
+
+  private noteCreated(table: Table, records: readonly { id: string }[]): void {
+    const ids = records.map(({ id }) => id);
+    if (this.imported) this.imported.added.push({ table, ids });
+    else this.steps.push({ table, kind: "create", ids });
+  }
+
+  private fingerprinted<R extends Synced>(table: Table, record: R): R {
+    if (table === "task" || table === "savedView")
+      this.imported?.fingerprints.set(record.id, fingerprint(table, record));
+    return record;
   }
 }

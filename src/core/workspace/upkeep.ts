@@ -1,5 +1,4 @@
 import { catchUpWithClock, nextClockChange } from "@/core/db/derived/deadlines";
-import { purgeDeleted } from "@/core/db/write/purge";
 import { dayEnd } from "@/core/domain/dates/due";
 import type { Instant } from "@/core/domain/records/records";
 
@@ -12,8 +11,4 @@ export function catchUp(workspace: Workspace): Promise<void> {
 /** When the passing of time alone next changes what a list shows. */
 export function nextCatchUp(workspace: Workspace): Promise<Instant> {
   return workspace.read(async (db) => Math.min((await nextClockChange(db)) ?? Infinity, dayEnd(db.now) + 1));
-}
-
-export function purge(workspace: Workspace): Promise<void> {
-  return workspace.database.write(purgeDeleted);
 }

@@ -71,7 +71,7 @@ test("the merge prompt counts both sides, and offline edits are counted until th
   const phone = await launch("/account", { seed: (workspace) => addTask(workspace, { text: "From the phone" }) });
   await signIn(phone, email, PASSWORD);
   await phone.find("2 tasks");
-  await phone.find("1 task");
+  await phone.find("1 open, 0 done");
   await phone.tap("Merge");
   await phone.find("Up to date");
 
@@ -87,6 +87,7 @@ test("the merge prompt counts both sides, and offline edits are counted until th
   expect(await a.texts()).toEqual(expect.arrayContaining(["From the phone", "Made offline"]));
 
   await phone.tap("Sign out");
+  await phone.find(/^Signed out/);
   expect(phone.device.keychain.size).toBe(0);
 });
 
@@ -102,4 +103,37 @@ test("a phone whose account was deleted elsewhere says so, and carries on withou
   await phone.find(/has been deleted, so sync has stopped/);
   await phone.tap("Carry on without an account");
   expect(phone.device.keychain.size).toBe(0);
+});
+
+test("somebody else's link names its account and waits for a yes", async () => {
+  const { a, email } = await openPair(server);
+  await a.client.requestMail("email-auth-request", email);
+  const phone = await launch(`/account?action=email-auth&key=${server.linkFor(email).key}`);
+  await phone.fill("Server address", server.url);
+  await phone.tap("Sign in");
+  await phone.find(new RegExp(`signs in as ${email}`));
+  expect(phone.device.keychain.size).toBe(0);
+  await phone.tap("Yes, sign in");
+  await phone.find("Up to date");
+});
+
+test("removing everything at sign-out warns of unsent changes, and takes drafts too", async () => {
+  const { email } = await openPair(server);
+  const phone = await launch("/account");
+  await signIn(phone, email, PASSWORD);
+  await phone.find("Up to date");
+  await phone.setOnline(false);
+  await phone.relaunch();
+  await quickAdd(phone, "Made offline");
+  await phone.fill("Add a task", "Half typed");
+  await phone.tap("1 change waiting");
+  await phone.tap("Sign out and remove everything from this device");
+  await phone.find(/1 change has not been sent/);
+  await phone.tap("Remove everything");
+  await phone.find("Everything was removed from this device.");
+  for (const showTasks of [() => phone.tap("Back"), () => phone.relaunch()]) {
+    await showTasks();
+    expect((await phone.find({ role: "textbox", name: "Add a task" })).text).toBe("");
+    expect(phone.has("Complete Made offline")).toBe(false);
+  }
 });

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { type LinkAction, MIN_PASSWORD, type SignedIn } from "@/core";
-import { Button, FieldError, Heading, Text } from "@/ui";
+import { Button, FieldError, Heading, Text, useDialog } from "@/ui";
 
 import { PasswordField } from "./password-field";
 import { ServerAddressField, useServerAddress } from "./server-address";
@@ -23,6 +23,7 @@ interface MailedLinkProps {
 /** Spends a mailed key with the server that the app is set to. A link never names the server. */
 export function MailedLink({ action: kind, linkKey: key, who, onDone }: MailedLinkProps) {
   const action = useAccountAction();
+  const dialog = useDialog();
   const address = useServerAddress();
   const [password, setPassword] = useState("");
   const [replaces] = useState(who?.expired ? null : who);
@@ -31,14 +32,21 @@ export function MailedLink({ action: kind, linkKey: key, who, onDone }: MailedLi
   const [offersAddress, setOffersAddress] = useState(false);
   if ((errors.form || errors.address) && !offersAddress) setOffersAddress(true);
 
+  const confirmAccount = (email: string) =>
+    dialog.confirm({
+      title: "Is this your account?",
+      message: `This link signs in as ${email}, and this device did not ask for it. Whoever owns that account will see the tasks that you add.`,
+      confirmLabel: "Yes, sign in",
+    });
+
   function spend(): void {
     const credentials = kind === "email-auth" ? { action: kind, key } : { action: kind, key, password };
     void action
-      .run("spend", (client) => address.save(client).then(() => client.signIn(credentials)))
+      .run("spend", (client) => address.save(client).then(() => client.signIn(credentials, confirmAccount)))
       .then((worked) => worked && onDone());
   }
 
-  // A link must not switch accounts unasked.
+  // Only a spent key names its account. With somebody signed in, even spending it waits for the button.
   const hasTried = useRef(kind !== "email-auth" || replaces !== null);
   const spendAtOnce = useEffectEvent(spend);
   useEffect(() => {

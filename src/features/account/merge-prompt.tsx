@@ -1,30 +1,22 @@
 import { useQuery } from "@tanstack/react-query";
 import { StyleSheet, View } from "react-native";
 
-import type { SignedIn, SyncClient } from "@/core";
+import type { SignedIn } from "@/core";
 import { useCommand } from "@/components/commands/use-command";
-import { useExport } from "@/components/transfer/use-export";
-import { Refusal } from "@/core/domain/refusal";
-import { countOf } from "@/core/domain/text/wording";
+import { countOf, withCommas } from "@/core/domain/text/wording";
 import { useServices } from "@/runtime/provider";
-import { Button, Failed, FieldError, Heading, ListRow, ListSection, Loading, space, Text, useDialog } from "@/ui";
+import { Button, Failed, FieldError, Heading, ListRow, ListSection, Loading, space, Text } from "@/ui";
 
 import { useAccountAction } from "./use-account-action";
 
-const IS_IT_SAVED = {
-  title: "Did you save the file?",
-  message: "It will be the only copy of this device's tasks.",
-  confirmLabel: "Yes, replace them",
-  destructive: true,
-};
+const openAndDone = (tasks: number, open: number | undefined): string | undefined =>
+  tasks === 0 || open === undefined ? undefined : `${withCommas(open)} open, ${withCommas(tasks - open)} done`;
 
 /** Asked before any task leaves a device that had some of its own. */
 export function MergePrompt({ who }: { who: SignedIn }) {
-  const { sync, workspace } = useServices();
+  const { sync } = useServices();
   const { explain } = useCommand();
   const { busy, errors, run } = useAccountAction();
-  const dialog = useDialog();
-  const { save } = useExport();
   const {
     data: counts,
     error,
@@ -35,17 +27,6 @@ export function MergePrompt({ who }: { who: SignedIn }) {
     staleTime: 0,
     gcTime: 0,
   });
-
-  async function replaceWorkspace(client: SyncClient): Promise<void> {
-    const { undoable } = workspace.history;
-    if (!(await save("json"))) return;
-    // Android does not say whether its share sheet was closed without saving.
-    if (process.env.EXPO_OS === "android" && !(await dialog.confirm(IS_IT_SAVED))) return;
-    if (workspace.history.undoable !== undoable) {
-      throw new Refusal("Your tasks changed while they were being saved, so nothing was replaced. Try again.");
-    }
-    await client.answerMerge("use-account");
-  }
 
   const cancel = (
     <Button
@@ -64,15 +45,29 @@ export function MergePrompt({ who }: { who: SignedIn }) {
   }
   if (!counts) return <Loading />;
   // On a new account, replacing the device's tasks leaves none, and the button must say so.
-  const isEmpty = counts.account === 0;
+  const isEmpty = counts.account.tasks === 0;
+  const { device, account } = counts;
+  const tasksHere = device.open + device.done;
+  const detailsHere = [
+    openAndDone(tasksHere, device.open),
+    device.savedViews > 0 && countOf(device.savedViews, "saved view"),
+  ];
 
   return (
     <>
       <Heading>Merge this device's tasks?</Heading>
       <Text color="dim">Nothing has been sent yet, and no choice here removes anything from the account.</Text>
-      <ListSection>
-        <ListRow title="This device" value={countOf(counts.device, "task")} />
-        <ListRow title={who.email} value={countOf(counts.account, "task")} />
+      <ListSection note="Recently deleted, and keywords that no task has, are not sent.">
+        <ListRow
+          title="This device"
+          subtitle={detailsHere.filter(Boolean).join(" · ")}
+          value={countOf(tasksHere, "task")}
+        />
+        <ListRow
+          title={who.email}
+          subtitle={openAndDone(account.tasks, account.open)}
+          value={countOf(account.tasks, "task")}
+        />
       </ListSection>
       {!!errors.form && <FieldError>{errors.form}</FieldError>}
       <View style={styles.choice}>
@@ -94,11 +89,11 @@ export function MergePrompt({ who }: { who: SignedIn }) {
           label={isEmpty ? "Start with no tasks" : "Use the account's tasks"}
           disabled={!who.proSync}
           busy={busy === "replace"}
-          onPress={() => void run("replace", replaceWorkspace)}
+          onPress={() => void run("replace", (client) => client.answerMerge("use-account"))}
         />
         <Text variant="caption" color="dim" center>
           {who.proSync
-            ? `Saves this device's tasks to a file, then ${isEmpty ? "removes" : "replaces"} them.`
+            ? `${isEmpty ? "Removes" : "Replaces"} this device's tasks. A backup of them is kept in Settings.`
             : "Needs Pro+Sync, which this account does not have."}
         </Text>
       </View>

@@ -27,7 +27,7 @@ export function SignInForm({ expired }: { expired: SignedIn | null }) {
   const [mailed, setMailed] = useState<MailRequest | null>(null);
   const { busy, errors } = action;
 
-  const send = (name: string, work: (client: SyncClient) => Promise<void>) =>
+  const send = (name: string, work: (client: SyncClient) => Promise<unknown>) =>
     action.run(name, (client) => address.save(client).then(() => work(client)));
   const signIn = () => void send("login", (client) => client.signIn({ action: "login", email, password }));
   const mailing = (request: MailRequest) => ({

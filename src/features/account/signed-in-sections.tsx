@@ -1,7 +1,9 @@
 import CircleUser from "lucide-react-native/icons/circle-user";
+import Eraser from "lucide-react-native/icons/eraser";
 import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
 
+import { useClearDevice } from "@/components/commands/use-clear-device";
 import type { SignedIn } from "@/core";
 import { countOf } from "@/core/domain/text/wording";
 import { useSyncSummary } from "@/runtime/use-sync";
@@ -14,6 +16,7 @@ export function SignedInSections({ who }: { who: SignedIn }) {
   const dialog = useDialog();
   const toast = useToast();
   const summary = useSyncSummary(who);
+  const clearDevice = useClearDevice();
   const { busy, errors, run } = useAccountAction();
 
   async function signOut(): Promise<void> {
@@ -41,6 +44,12 @@ export function SignedInSections({ who }: { who: SignedIn }) {
       <ListSection title="Signed in">
         <ListRow title={who.email} subtitle={who.address} icon={CircleUser} />
         <ListRow title="Sign out" icon={LogOut} disabled={busy !== null} onPress={() => void signOut()} />
+        <ListRow
+          title="Sign out and remove everything from this device"
+          icon={Eraser}
+          disabled={busy !== null}
+          onPress={() => void clearDevice()}
+        />
         <ListRow
           title="Delete account"
           icon={Trash}

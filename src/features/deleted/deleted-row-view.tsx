@@ -3,20 +3,37 @@ import ListTree from "lucide-react-native/icons/list-tree";
 import { View } from "react-native";
 import { TaskFacts, type Fact } from "@/components/task-row/task-facts";
 import { TokenText } from "@/components/task-row/token-text";
-import { useTaskActions } from "@/components/commands/use-task-actions";
 import type { DeletedRow } from "@/core/domain/dates/day-groups";
 import { countOf } from "@/core/domain/text/wording";
-import { Button, makeStyles, space } from "@/ui";
+import { Button, Checkbox, makeStyles, space } from "@/ui";
 
-export function DeletedRowView({ row: { id, text, parentText, subtasks } }: { row: DeletedRow }) {
+interface DeletedRowProps {
+  row: DeletedRow;
+  isSelected: boolean;
+  onSelect(isSelected: boolean): void;
+  onRestore(): void;
+}
+
+export function DeletedRowView({
+  row: { text, parentText, subtasks },
+  isSelected,
+  onSelect,
+  onRestore,
+}: DeletedRowProps) {
   const styles = useStyles();
-  const { restore } = useTaskActions();
   const facts: Fact[] = [];
   const withIt = `with ${countOf(subtasks, "subtask")}`;
   if (parentText !== null) facts.push({ icon: CornerDownRight, text: parentText, spoken: `under ${parentText}` });
   if (subtasks > 0) facts.push({ icon: ListTree, text: withIt, spoken: withIt });
   return (
     <View style={styles.row}>
+      <Checkbox
+        shape="square"
+        label={`Select ${text}`}
+        checked={isSelected}
+        onChange={onSelect}
+        style={styles.button}
+      />
       <View style={styles.body}>
         <TokenText text={text} color="dim" inert />
         <TaskFacts facts={facts} />
@@ -25,7 +42,7 @@ export function DeletedRowView({ row: { id, text, parentText, subtasks } }: { ro
         variant="plain"
         label="Restore"
         aria-label={`Restore ${text}`}
-        onPress={() => void restore(id)}
+        onPress={onRestore}
         style={styles.button}
       />
     </View>
@@ -36,8 +53,7 @@ const useStyles = makeStyles(({ colors }) => ({
   row: {
     flexDirection: "row",
     alignItems: "flex-start",
-    paddingLeft: space.gutter,
-    paddingRight: space.sm,
+    paddingHorizontal: space.sm,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },

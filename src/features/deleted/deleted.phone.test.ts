@@ -11,3 +11,15 @@ test("a deleted task says how long it will wait, and is restored with its subtas
   await phone.find("3 tasks restored");
   await phone.find("Nothing deleted");
 });
+
+test("many tasks are restored at once, also those that are not on screen", async () => {
+  const lines = Array.from({ length: 100 }, (_, index) => `Task ${index}`).join("\n");
+  const phone = await launch("/deleted", {
+    seed: async (workspace) => deleteTasks(workspace, (await addOutline(workspace, lines)).ids),
+  });
+  await phone.tap("Select all");
+  await phone.tap("Select Task 99");
+  await phone.tap("Restore 99");
+  await phone.find("99 tasks restored");
+  await phone.find("Restore Task 99");
+});

@@ -30,7 +30,7 @@ export function BackupsSection() {
   const mirror = useBackupMirror();
   const [sheet, setSheet] = useState<ReactNode>(null);
   const note =
-    "One is made each day that something changes. Restoring brings back what is missing, and deletes nothing.";
+    "One is made each day that something changes. Restoring brings back what is missing or newer, and deletes nothing.";
   return (
     <>
       <ListSection title="Backups on this device" note={mirror ? `${note} Copies also go to ${mirror.folder}.` : note}>
@@ -55,7 +55,7 @@ function BackupRow({ backup, showSheet }: { backup: StoredBackup; showSheet(shee
 
   async function restore(): Promise<void> {
     const [{ file, joins }, { ImportSheet }] = await Promise.all([backups.openToRestore(backup), loadImporters()]);
-    const message = `This backup is from before you signed in. Its tasks, recently deleted ones too, will sync to ${joins}.`;
+    const message = `This backup is from before you signed in. Its tasks will sync to ${joins}.`;
     if (joins && !(await dialog.confirm({ title: "Add to your account?", message, confirmLabel: "Continue" }))) return;
     showSheet(<ImportSheet picked={{ files: [file], release: () => {} }} onClose={() => showSheet(null)} />);
   }

@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
 
+import { useClearDevice } from "@/components/commands/use-clear-device";
 import { LegalLinks } from "@/components/legal-links";
 import { tierName } from "@/core";
 import { useEntitlement } from "@/runtime/use-entitlement";
@@ -15,6 +16,7 @@ import { RemindersSection } from "./reminders-section";
 export function SettingsScreen() {
   const entitlement = useEntitlement();
   const who = useSignedIn();
+  const clearDevice = useClearDevice();
   return (
     <Screen title="Settings" scroll>
       <PreferencesSection />
@@ -29,6 +31,14 @@ export function SettingsScreen() {
           onPress={() => router.navigate("/subscription")}
         />
         <ListRow title="Account" subtitle={who?.email} chevron onPress={() => router.navigate("/account")} />
+      </ListSection>
+      <ListSection>
+        <ListRow
+          destructive
+          title="Remove everything from this device"
+          subtitle="An account keeps its own copy."
+          onPress={() => void clearDevice()}
+        />
       </ListSection>
       <LegalLinks />
       <Text variant="caption" color="dim" center>

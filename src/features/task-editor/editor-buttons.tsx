@@ -16,7 +16,7 @@ export function EditorButtons({ task, form }: { task: Task; form: TaskForm }) {
   const { errors } = form;
 
   const complete = async () => (await form.save()) && (await actions.complete([task.id])) && goBack();
-  const restore = async () => (await actions.restore(task.id)) && form.save();
+  const restore = async () => (await actions.restore([task.id])) && form.save();
   // Beside the list the editor covers nothing, so it stays.
   const save = async () => (await form.save()) && !beside && goBack();
   const discard = () => toast.show("Edit discarded", { actions: [{ label: "Undo", onPress: form.discard() }] });

@@ -16,11 +16,18 @@ async function share({ uri, name }: File, mimeType: string): Promise<boolean> {
   return !dismissedAction;
 }
 
+const exportsFolder = () => new Directory(Paths.cache, "exports");
+
+export function removeCachedExports(): void {
+  const folder = exportsFolder();
+  if (folder.exists) folder.delete();
+}
+
 export const files: Files = {
   create(name, mimeType) {
     // Android shares only from the cache. The app that took the last file may read it late, so it stays until now.
-    const folder = new Directory(Paths.cache, "exports");
-    if (folder.exists) folder.delete();
+    removeCachedExports();
+    const folder = exportsFolder();
     folder.create();
     const file = new File(folder, name);
     file.create();

@@ -3,6 +3,9 @@ import type { Files } from "@/core/ports/files";
 /** A browser may still be asking where to save the file. */
 const KEEP_ADDRESS_MS = 5 * 60_000;
 
+/** A download is the person's own file, and the app keeps no copy. */
+export function removeCachedExports(): void {}
+
 export const files: Files = {
   create(name, type) {
     // The browser keeps a Blob outside the page's heap, and on disk if it is large.

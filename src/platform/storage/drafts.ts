@@ -22,4 +22,9 @@ export const drafts: Drafts = {
     // On a full disk the draft stays in memory; saving the task is what reports the trouble.
     writing = writing.then(() => flush(key)).catch(() => {});
   },
+  async clear() {
+    unwritten.clear();
+    await writing;
+    await Storage.clearAsync();
+  },
 };

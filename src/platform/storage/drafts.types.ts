@@ -3,4 +3,5 @@ export interface Drafts {
   read(key: string): string | null;
   /** Null forgets the draft. */
   write(key: string, text: string | null): void;
+  clear(): Promise<void>;
 }

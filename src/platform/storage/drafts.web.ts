@@ -13,4 +13,7 @@ export const drafts: Drafts = {
       localStorage.removeItem(PREFIX + key);
     }
   },
+  async clear() {
+    for (const key of Object.keys(localStorage)) if (key.startsWith(PREFIX)) localStorage.removeItem(key);
+  },
 };

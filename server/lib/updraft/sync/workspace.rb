@@ -19,7 +19,10 @@ module Updraft
       raise Refusal.new(:unknown_head, "The server's data is older than this device's last sync. Pull everything and merge.")
     end
 
-    def usage = {tasks: owned(:tasks).where(deleted_at: nil).count, rows: Rows::TABLES.values.sum { |table| owned(table.sql_name).count }}
+    def usage
+      tasks = owned(:tasks).where(deleted_at: nil)
+      {tasks: tasks.count, openTasks: tasks.where(status: "open").count, rows: Rows::TABLES.values.sum { |table| owned(table.sql_name).count }}
+    end
 
     # The stored records that the changes name, by table and id. Their size is limited, since a short change may name a long row.
     def records(changes)

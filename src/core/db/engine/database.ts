@@ -69,6 +69,16 @@ export class Database {
     return () => void this.listeners.delete(listener);
   }
 
+  /** Rewrites the file and empties its journal, both of which keep the bytes of erased rows. */
+  scrub(): Promise<void> {
+    return this.enqueue(async () => {
+      const [limit] = await this.connection.run([["PRAGMA journal_size_limit", []]]);
+      await this.connection.exec(
+        `PRAGMA journal_size_limit = 0; VACUUM; PRAGMA wal_checkpoint(TRUNCATE); PRAGMA journal_size_limit = ${Number(limit)}`,
+      );
+    });
+  }
+
   /** Finishes the work that is queued first. */
   close(): Promise<void> {
     return this.enqueue(() => this.connection.close());

@@ -2,6 +2,7 @@ import sql, { join } from "sql-template-tag";
 
 import { type DeletedRow, type Grouped, OVERDUE, UPCOMING_DAYS } from "@/core/domain/dates/day-groups";
 import { dayEnd, dayOf, deadlineOf } from "@/core/domain/dates/due";
+import { WITHDRAWN_AT } from "@/core/domain/merge/withdrawn";
 import type { Instant } from "@/core/domain/records/records";
 import type { Page, Range, TaskRow } from "@/core/domain/records/task-row";
 
@@ -84,12 +85,18 @@ const WENT_WITH_IT = sql`(
     UNION SELECT c.id FROM below CROSS JOIN task c INDEXED BY taskByParent ON c.parentId = below.id AND c.deletedAt = t.deletedAt)
   SELECT count(*) - 1 FROM below)`;
 
+const RECENTLY_DELETED = sql`FROM task t INDEXED BY taskDeleted
+  WHERE t.deletedAt > ${WITHDRAWN_AT} AND NOT ${WAS_WITHDRAWN} AND ${WENT_FIRST}`;
+
+export function deletedIds(db: Reader): Promise<string[]> {
+  return db.jsonRows(sql`SELECT json_quote(t.id) AS item ${RECENTLY_DELETED}`);
+}
+
 export async function deletedPage(db: Reader, range: Range): Promise<Page<Grouped<DeletedRow>>> {
   const read = ({ offset, limit }: Range): Promise<DeletedRow[]> =>
     db.jsonRows(sql`
       SELECT json_object('id', t.id, 'text', t.text, 'deletedAt', t.deletedAt, 'subtasks', ${WENT_WITH_IT},
         'parentText', (SELECT p.text FROM task p WHERE p.id = t.parentId)) AS item
-      FROM task t INDEXED BY taskDeleted WHERE t.deletedAt IS NOT NULL AND NOT ${WAS_WITHDRAWN} AND ${WENT_FIRST}
-      ORDER BY t.deletedAt DESC, t.n DESC LIMIT ${limit} OFFSET ${offset}`);
+      ${RECENTLY_DELETED} ORDER BY t.deletedAt DESC, t.n DESC LIMIT ${limit} OFFSET ${offset}`);
   return openEndedPage(await inGroups(range, read, ({ deletedAt }) => dayOf(deletedAt)), range);
 }

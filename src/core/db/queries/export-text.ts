@@ -1,5 +1,6 @@
 import sql, { raw, type Sql } from "sql-template-tag";
 
+import { WITHDRAWN_AT } from "@/core/domain/merge/withdrawn";
 import {
   CSV_COLUMNS,
   EXPORTED,
@@ -43,7 +44,7 @@ function sourceOf(kind: RecordKind, first: number, tags: readonly string[]): Sql
     case "activityEvent":
       return sql`activityEvent t WHERE t.rowid ${inRange} AND t.deletedAt IS NULL`;
     default:
-      return sql`${raw(kind)} t WHERE t.rowid ${inRange}`;
+      return sql`${raw(kind)} t WHERE t.rowid ${inRange} AND t.deletedAt IS NOT ${WITHDRAWN_AT}`;
   }
 }
 

@@ -2,8 +2,12 @@ import sql from "sql-template-tag";
 
 import type { TextCopy } from "@/core/domain/records/records";
 
-import type { Session } from "../engine/session";
+import { listOf, type Session } from "../engine/session";
 import { recordsWhere } from "../tables";
+
+export function liveCopiesOfAll(db: Session, taskIds: readonly string[]): Promise<TextCopy[]> {
+  return recordsWhere(db, "textCopy", sql`t.taskId IN ${listOf(taskIds)} AND t.deletedAt IS NULL`);
+}
 
 /** Newest first. */
 export function liveCopiesOf(db: Session, taskId: string): Promise<TextCopy[]> {

@@ -22,17 +22,17 @@ export function descendantsOf(db: Session, ids: readonly string[]): Promise<Task
   );
 }
 
-/** The descendants that were deleted together with a task. */
-export function deletedWith(db: Session, { id, deletedAt }: Task): Promise<Task[]> {
+/** Those of the tasks that are deleted, and the descendants that were deleted together with them. */
+export function deletedWithDescendants(db: Session, ids: readonly string[]): Promise<Task[]> {
   return recordsWhere(
     db,
     "task",
-    sql`t.id <> ${id} AND t.id IN (
-      WITH RECURSIVE below(id) AS (
-        SELECT ${id}
-        UNION SELECT c.id FROM below CROSS JOIN task c INDEXED BY taskByParent
-          ON c.parentId = below.id AND c.deletedAt = ${deletedAt})
-      SELECT id FROM below)`,
+    sql`t.n IN (
+      WITH RECURSIVE below(id, n, deletedAt) AS (
+        SELECT c.id, c.n, c.deletedAt FROM ${each(ids)} given CROSS JOIN task c ON c.id = given.value AND +c.deletedAt IS NOT NULL
+        UNION SELECT c.id, c.n, c.deletedAt FROM below CROSS JOIN task c INDEXED BY taskByParent
+          ON c.parentId = below.id AND c.deletedAt = below.deletedAt)
+      SELECT n FROM below)`,
   );
 }
 

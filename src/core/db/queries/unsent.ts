@@ -69,14 +69,17 @@ export async function forgetDeletes(db: Writer, table: Table, ids: readonly stri
   if (ids.length > 0) await db.run(sql`DELETE FROM unsentDelete WHERE tableName = ${table} AND id IN ${listOf(ids)}`);
 }
 
-/** Notes the revisions that the server gave. Gives the ids of the records that have changed since they were sent. */
+/**
+ * Notes the revisions that the server gave, except on rows that have become local-only. Gives the ids of the records that
+ * have changed since they were sent.
+ */
 export async function markStored(
   db: Writer,
   table: Table,
   sent: readonly [id: string, rev: string, updatedAt: Instant][],
 ): Promise<string[]> {
   await db.run(sql`UPDATE ${raw(table)} AS t SET rev = s.value ->> 1, pending = t.updatedAt <> s.value ->> 2, base = NULL
-    FROM ${each(sent)} s WHERE t.id = s.value ->> 0`);
+    FROM ${each(sent)} s WHERE t.id = s.value ->> 0 AND +t.pending`);
   return db.jsonRows(sql`SELECT json_quote(t.id) AS item
     FROM ${each(sent.map(([id]) => id))} s CROSS JOIN ${raw(table)} t ON t.id = s.value WHERE t.pending`);
 }
@@ -99,8 +102,10 @@ export async function markMissing(db: Writer, table: Table, ids: readonly string
  * for a server that has only been put back. Running it twice does no harm.
  */
 export function markUnsynced(db: Writer, table: Table, after: number, last: number, remember: boolean): Promise<void> {
-  const base = remember ? "json_set(coalesce(base, json_object('stamps', json(stamps))), '$.rev', rev)" : "NULL";
-  const isSynced = remember ? "rev IS NOT NULL" : "(rev IS NOT NULL OR base IS NOT NULL)";
+  const base = remember
+    ? "json_set(coalesce(base, json_object('stamps', json(stamps))), '$.rev', rev)"
+    : "json_remove(base, '$.rev')";
+  const isSynced = remember ? "rev IS NOT NULL" : "(rev IS NOT NULL OR base ->> 'rev' IS NOT NULL)";
   return db.run(sql`UPDATE ${raw(table)} SET base = ${raw(base)}, rev = NULL, pending = 1
     WHERE rowid > ${after} AND rowid <= ${last} AND ${raw(isSynced)}`);
 }

@@ -8,6 +8,22 @@ export async function countLiveTasks(db: Session): Promise<number> {
   return (await db.value<number>(sql`SELECT sum(live) FROM taskGroup`)) ?? 0;
 }
 
+export interface LiveCounts {
+  open: number;
+  done: number;
+  savedViews: number;
+}
+
+export async function countLive(db: Session): Promise<LiveCounts> {
+  const [counts] = await db.jsonRows<LiveCounts>(sql`SELECT json_object('open', total(open), 'done', total(live - open),
+    'savedViews', (SELECT count(*) FROM savedView WHERE deletedAt IS NULL)) AS item FROM taskGroup`);
+  return counts as LiveCounts;
+}
+
+export function eraseLocalValues(tx: Transaction, keyPrefix: string): Promise<void> {
+  return tx.run(sql`DELETE FROM localValue WHERE instr(key, ${keyPrefix}) = 1`);
+}
+
 export async function holdsNoRecords(db: Session): Promise<boolean> {
   const probes = [...TABLES, "unsentDelete"].map((table) => raw(`EXISTS (SELECT 1 FROM ${table})`));
   return (await db.value<number>(sql`SELECT ${join(probes, " OR ")}`)) === 0;

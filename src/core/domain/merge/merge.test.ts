@@ -65,9 +65,10 @@ test("a change from a client that sends no stamps is not reverted", () => {
 });
 
 test("a purged record comes back only with an edit of this device's own", () => {
-  expect(outlivesPurge(START, "r2")).toBe(false);
-  expect(outlivesPurge(automatic(START, { text: "Start @new" }), "r2")).toBe(false);
-  expect(outlivesPurge(edit(START, { notes: "Mine" }, 1), "r2")).toBe(true);
+  const purged = { rev: "r2", deletedAt: 5000 };
+  expect(outlivesPurge(START, purged, false)).toBe(false);
+  expect(outlivesPurge(automatic(START, { text: "Start @new" }), purged, false)).toBe(false);
+  expect(outlivesPurge(edit(START, { notes: "Mine" }, 1), purged, false)).toBe(true);
 });
 
 test("whichever of two devices merges, the content and the lost text are the same", () => {

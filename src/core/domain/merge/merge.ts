@@ -2,6 +2,7 @@ import type { Instant, Synced } from "../records/records";
 import {
   type Base,
   baseOf,
+  copyStamp,
   editStamp,
   editStampName,
   sameValue,
@@ -10,6 +11,7 @@ import {
   TYPED_FIELDS,
   type TypedField,
 } from "./stamps";
+import { isWithdrawn, MADE_BY_HAND } from "./withdrawn";
 
 /** Text or notes that somebody typed, and that lost to an edit made without sight of it. */
 export interface LostText {
@@ -32,17 +34,27 @@ type Values = Record<string, unknown>;
  */
 export function mergeRecords<R extends Synced>(local: R, remote: R, now: Instant): Merged<R> {
   const base = commonBase(local, remote);
+  // The account had the record before the import that was undone here.
+  if (isWithdrawn(local) && base === null) return { record: remote, lost: [] };
   const [ours, theirs] = [valuesOf(local), valuesOf(remote)];
   const record: R = { ...remote, stamps: { ...remote.stamps } };
 
   for (const [name, fields] of fieldsByStamp({ ...ours, ...theirs })) {
     // A client that sends no stamps changes a value and leaves its stamp as it was.
     const isUntouched = name !== "deletedAt" && base !== null && base.stamps[name] === local.stamps[name];
-    const lead = stampLead(local, remote, name) || (isUntouched ? 0 : valueLead(ours, theirs, fields));
+    const lead =
+      (name === "deletedAt" && withdrawalLead(local, remote, base)) ||
+      stampLead(local, remote, name) ||
+      (isUntouched ? 0 : valueLead(ours, theirs, fields));
     if (lead > 0) takeFields(record, local, name, fields);
   }
 
   const lost = TYPED_FIELDS.flatMap((field) => settleClash(record, local, remote, base, field) ?? []);
+  const isMadeHere = local.rev === null && local.base === null && ("text" in local || "filter" in local);
+  if (isMadeHere && record.deletedAt === null && !(MADE_BY_HAND in record.stamps)) {
+    record.stamps[MADE_BY_HAND] = 1;
+    record.pending = true;
+  }
   const survivor = [local, remote].find(({ deletedAt }) => deletedAt === null);
   const isTask = "text" in record;
   if (isTask && record.deletedAt !== null && survivor && hasEditsSince(survivor, base) && record.deletedAt < now) {
@@ -55,11 +67,23 @@ export function mergeRecords<R extends Synced>(local: R, remote: R, now: Instant
   return { record: { ...record, updatedAt, base: baseOf(remote) }, lost };
 }
 
-/** Whether a record must be uploaded whole although the server purged it at `purgedRev`, or else dropped. */
-export function outlivesPurge(local: Synced, purgedRev: string): boolean {
+/** What the server keeps of a purged row. */
+export interface PurgedRow {
+  rev: string;
+  deletedAt: Instant;
+}
+
+/**
+ * Whether a record must be uploaded whole although the server has purged it, or else dropped. A record that is new to
+ * the account is uploaded, unless it comes with a device that `isJoining` and nobody has edited it.
+ */
+export function outlivesPurge(local: Synced, purged: PurgedRow, isJoining: boolean): boolean {
   const base = local.base as Base | null;
-  const cameBackLater = local.rev === null && base?.rev !== undefined && base.rev > purgedRev;
-  return local.pending && (cameBackLater || hasEditsSince(local, base));
+  if (!local.pending || isWithdrawn(local)) return false;
+  if (local.rev !== null) return hasEditsSince(local, base);
+  if (base !== null && hasEditsSince(local, base)) return true;
+  if (base?.rev !== undefined) return base.rev > purged.rev;
+  return !isJoining || editStamp(local, "deletedAt") > purged.deletedAt;
 }
 
 /** The copy that both rows descend from, if that is known. */
@@ -83,7 +107,18 @@ function fieldsByStamp(values: Values): Map<string, string[]> {
   return groups;
 }
 
-function stampLead(a: Synced, b: Synced, name: string): number {
+/** An undone import takes a record away only from a side that has it from that import, and has not edited it. */
+function withdrawalLead(local: Synced, remote: Synced, base: Base | null): number {
+  if (isWithdrawn(local) === isWithdrawn(remote)) return 0;
+  const [gone, other] = isWithdrawn(local) ? [local, remote] : [remote, local];
+  // The other side has imported it again.
+  const wasSeen = base !== null && stampLead(gone, base, "deletedAt") === 0;
+  const winner = wasSeen || hasEditsSince(other, base) ? other : gone;
+  return winner === local ? 1 : -1;
+}
+
+/** Positive if `a` has the later edit under a stamp, or else the later automatic write. */
+export function stampLead(a: Synced, b: Pick<Synced, "stamps">, name: string): number {
   return editStamp(a, name) - editStamp(b, name) || (a.stamps[name] ?? 0) - (b.stamps[name] ?? 0);
 }
 
@@ -106,11 +141,7 @@ function takeFields<R extends Synced>(record: R, source: R, name: string, fields
     if (newer !== undefined) extra[field] = newer;
     record.extra = Object.keys(extra).length === 0 ? null : extra;
   }
-  for (const key of [name, editStampName(name)]) {
-    const stamp = source.stamps[key];
-    if (stamp === undefined) delete record.stamps[key];
-    else record.stamps[key] = stamp;
-  }
+  copyStamp(record.stamps, source.stamps, name);
   record.pending = true;
 }
 

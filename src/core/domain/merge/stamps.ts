@@ -38,6 +38,14 @@ export function editStamp({ stamps }: Pick<Synced, "stamps">, name: string): Ins
   return stamps[editStampName(name)] ?? stamps[name] ?? 0;
 }
 
+export function copyStamp(to: Synced["stamps"], from: Synced["stamps"], name: string): void {
+  for (const key of [name, editStampName(name)]) {
+    const stamp = from[key];
+    if (stamp === undefined) delete to[key];
+    else to[key] = stamp;
+  }
+}
+
 export const TYPED_FIELDS = ["text", "notes"] as const;
 export type TypedField = (typeof TYPED_FIELDS)[number];
 export type Typed = Partial<Record<TypedField, string>>;
@@ -96,4 +104,11 @@ export function applyPatch<R extends Synced>(record: R, patch: Patch<R>, kind: W
     delete stamps[editStampName(name)];
   }
   return { ...record, deletedAt: null, ...patch, ...written };
+}
+
+/** For values that were edited at another time or place, and keep the stamps that they got there. */
+export function applyStamped<R extends Synced>(record: R, patch: Patch<R>, stamps: Synced["stamps"]): R {
+  const written = applyPatch(record, patch, "automatic", 0);
+  for (const field of Object.keys(patch)) copyStamp(written.stamps, stamps, stampName(field));
+  return { ...written, updatedAt: Math.max(written.updatedAt, ...Object.values(written.stamps)) };
 }

@@ -1,5 +1,5 @@
 import { RECORDS } from "./declaration";
-import { type Field, id } from "./field-types";
+import { type Field, id, object } from "./field-types";
 import { byEachTable, FIELDS, type Table } from "./records";
 
 /** Updraft's own files, for writing and for reading. docs/import-and-export.md describes them. */
@@ -12,7 +12,8 @@ export type RecordKind = Table | "taskKeyword" | "taskTag";
 
 /** The fields of each kind of record, in the order in which both are written. */
 export const EXPORTED: Record<RecordKind, ReadonlyMap<string, Field>> = {
-  ...FIELDS,
+  // With its stamps, a restored record merges as the exported one would have.
+  ...byEachTable((table) => new Map([...FIELDS[table], ["stamps", object(2048, (stamps) => stamps)]])),
   // An event is never edited, and one that an undo withdrew is left out.
   activityEvent: new Map(Object.entries<Field>({ id, ...RECORDS.activityEvent.fields })),
   taskKeyword: new Map(Object.entries({ taskId: id, keywordId: id })),

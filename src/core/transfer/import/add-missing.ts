@@ -1,8 +1,9 @@
 import type { Load, RecordKeys } from "@/core/db/write/load";
-import { livenessOf, withLoggedDelete } from "@/core/db/derived/liveness";
+import { livenessOf, withdrawnIds, withLoggedDelete } from "@/core/db/derived/liveness";
 import { batchesOf } from "@/core/db/engine/session";
 import type { Table } from "@/core/domain/records/records";
 import { editStamp, stampName } from "@/core/domain/merge/stamps";
+import { isLocalOnly, reinstated } from "@/core/domain/merge/withdrawn";
 import type { Change } from "@/core/workspace/change";
 
 import type { Job } from "../job";
@@ -26,21 +27,33 @@ export async function addMissing<T extends Table, Item extends RecordKeys<T>>(
   mayRevive = true,
 ): Promise<Added<Item>> {
   const isLive = await livenessOf(change.db, table, load.items);
-  const [added, revived, staying] = [[] as Item[], [] as Item[], new Set<string>()];
+  const withdrawn = new Set(await withdrawnIds(change.db, table));
+  const [added, addedAgain, revived, staying] = [[] as Item[], [] as Item[], [] as Item[], new Set<string>()];
   await change.db.slicer.each(load.items, (item) => {
     // Looking up an id costs as much as making it, even in an empty map.
     const here = isLive.size === 0 ? undefined : isLive.get(item.id);
-    if (here === undefined) added.push(item);
+    if (here === undefined) (withdrawn.size > 0 && withdrawn.has(item.id) ? addedAgain : added).push(item);
     else if (!here && mayRevive && item.deletedAt === null) revived.push(item);
     else staying.add(item.id);
   });
   load.onStored?.(staying.size);
   await change.createAll(table, { ...load, items: added });
+  for (const batch of batchesOf(addedAgain)) {
+    const stored = new Map((await change.db.get(table, idsOf(batch))).map((record) => [record.id, record]));
+    const records = batch.flatMap((item) => {
+      const gone = stored.get(item.id);
+      // A file's delete must not reach an account.
+      return gone && (item.deletedAt === null || isLocalOnly(gone)) ? [reinstated(gone, load.make(item))] : [];
+    });
+    await change.createAgain(table, records);
+    load.onStored?.(batch.length);
+  }
   for (const batch of batchesOf(revived)) {
     await change.editAll<Table>(table, await change.db.get(table, idsOf(batch)), { deletedAt: null });
     load.onStored?.(batch.length);
   }
-  return { arrived: revived.length + added.filter(({ deletedAt }) => deletedAt === null).length, revived, staying };
+  const arrived = revived.length + added.concat(addedAgain).filter(({ deletedAt }) => deletedAt === null).length;
+  return { arrived, revived, staying };
 }
 
 /** A task that comes back keeps what a person edited. The rest is as the file and its preview have it now. */
@@ -57,10 +70,14 @@ export async function addMissingTasks<Item extends RecordKeys<"task">>(
       return { record, patch: Object.fromEntries(unedited.map((field) => [field, fromFile.get(record.id)?.[field]])) };
     });
     await change.edit("task", edits, "automatic");
-    for (const id of await withLoggedDelete(change.db, ids)) change.log("restored", id);
+    await logRestored(change, ids);
     load.onStored?.(0);
   }
   return added;
+}
+
+export async function logRestored(change: Change, taskIds: readonly string[]): Promise<void> {
+  for (const id of await withLoggedDelete(change.db, taskIds)) change.log("restored", id);
 }
 
 type OnStored = (count: number) => void;

@@ -86,7 +86,7 @@ test("Undo takes it all back, and importing again brings it back under the new c
   expect(await contentsOf(device)).toEqual(nothing);
 
   const { preview, entry } = await importInto(device, file, { kinds: { Contexts: "tag" } });
-  expect(preview.counts).toMatchObject({ open: 1, done: 1, returning: 2 });
+  expect(preview.counts).toMatchObject({ open: 1, done: 1, returning: 0 });
   expect(await device.texts()).toEqual(["Sweep #home"]);
   expect((await eventsOf(device)).sort()).toEqual(["completed"]);
   await expectCachesRight(device);

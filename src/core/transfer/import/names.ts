@@ -3,6 +3,7 @@ import { freeSlots, type Keywords } from "@/core/domain/ranking/keywords";
 import { findTokens, type TokenKind } from "@/core/domain/text/tokens";
 
 import { BIAS } from "../priority";
+import type { Backup } from "./own/backup";
 import type { Incoming } from "./prepare";
 import { type Group } from "./source";
 
@@ -75,12 +76,24 @@ export function namesOfKind(census: Census, { kinds }: Choices, kind: TokenKind)
   return namesFrom(census, [kind, ...groupsIn(census).filter((group) => kinds[group] === kind)]);
 }
 
-export function newKeywords(census: Census, choices: Choices, { byName }: Keywords): string[] {
-  return namesOfKind(census, choices, "keyword").filter((name) => !byName.has(name));
+/** The part of a preview that says which keywords arrive. */
+export interface Arriving {
+  census: Census;
+  backup: Pick<Backup, "records"> | null;
 }
 
-export function trackedNames(census: Census, choices: Choices, keywords: Keywords): readonly string[] {
-  return choices.tracked ?? newKeywords(census, choices, keywords).slice(0, freeSlots(keywords));
+/** The best to track come first. Of an export, those are the ones that put open tasks highest. */
+export function newKeywords({ census, backup }: Arriving, choices: Choices, { byName }: Keywords): string[] {
+  if (!backup) return namesOfKind(census, choices, "keyword").filter((name) => !byName.has(name));
+  const hasOpenTask = (name: string): number => Math.sign(census.get("keyword")?.get(name)?.open ?? 0);
+  return backup.records.keyword
+    .filter(({ id, tracked, deletedAt }) => tracked && deletedAt === null && !byName.has(id))
+    .sort((a, b) => hasOpenTask(b.id) - hasOpenTask(a.id) || b.elevation - a.elevation)
+    .map(({ id }) => id);
+}
+
+export function trackedNames(arriving: Arriving, choices: Choices, keywords: Keywords): readonly string[] {
+  return choices.tracked ?? newKeywords(arriving, choices, keywords).slice(0, freeSlots(keywords));
 }
 
 export function chosenText({ text, marks = [] }: Incoming, { kinds }: Choices): string {

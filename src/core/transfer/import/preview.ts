@@ -1,10 +1,12 @@
 import { livenessOf } from "@/core/db/derived/liveness";
+import { batchesOf } from "@/core/db/engine/session";
 import type { IncomingFile } from "@/core/ports/picker";
 import type { Workspace } from "@/core/workspace/workspace";
 
 import type { Job } from "../job";
 import { findMatches, type Matches } from "./match";
-import type { Backup } from "./own/backup";
+import { findMerges } from "./own/merge-restored";
+import { type BackupPreview, STANDALONE_TABLES } from "./own/restore";
 import { type Decisions, type Plan, planImport } from "./plan";
 import { type Incoming, prepare } from "./prepare";
 import { noTasks, readFiles } from "./read-files";
@@ -22,8 +24,10 @@ export interface Preview extends Plan {
   tasks: readonly Incoming[];
   matches: Matches;
   /** Set for one of our own exports. */
-  backup: Pick<Backup, "records" | "settings"> | null;
-  /** How many of its keywords and saved views are not here. */
+  backup: BackupPreview | null;
+  /** How many titles and notes differ between it and the tasks here. The version that loses is kept as a copy. */
+  textsCopied: number;
+  /** How many of its records, besides tasks and history, are not here or are newer. */
   otherRecords: number;
   /** How many records go into the notes of a task. */
   comments: number;
@@ -50,12 +54,27 @@ export async function previewImport(
 
   const matches = await findMatches(workspace, tasks, job);
   const plan = await planImport(tasks, matches, new Map(), job);
-  let otherRecords = 0;
-  for (const table of ["keyword", "savedView"] as const) {
+  const merging = new Set<string>();
+  let [textsCopied, otherRecords] = [0, 0];
+  const known = backup && matches.isLive.size > 0 ? backup.records.task.filter(({ id }) => matches.isLive.get(id)) : [];
+  for (const batch of batchesOf(known)) {
+    for (const { record, copies } of await workspace.read((db) => findMerges(db, "task", batch))) {
+      merging.add(record.id);
+      textsCopied += copies.length;
+    }
+    await job.yieldIfDue();
+  }
+  plan.counts.updated += merging.size;
+  plan.counts.present -= merging.size;
+  for (const table of [...STANDALONE_TABLES, "textCopy"] as const) {
     const live = backup?.records[table].filter(({ deletedAt }) => deletedAt === null) ?? [];
     if (live.length === 0) continue;
-    const isLive = await workspace.read((db) => livenessOf(db, table, live));
-    otherRecords += live.filter(({ id }) => !isLive.get(id)).length;
+    const [isLive, merges] = await workspace.read((db) =>
+      Promise.all([livenessOf(db, table, live), findMerges(db, table, live)]),
+    );
+    // A copy that was dismissed here is no reason to import.
+    otherRecords +=
+      merges.length + live.filter(({ id }) => (table === "textCopy" ? !isLive.has(id) : !isLive.get(id))).length;
   }
   job.throwIfCancelled();
 
@@ -69,7 +88,8 @@ export async function previewImport(
     }),
     tasks,
     matches,
-    backup: backup && { records: backup.records, settings: backup.settings },
+    backup: backup && { records: backup.records, settings: backup.settings, merging },
+    textsCopied,
     otherRecords,
     comments: read.reduce((sum, { comments }) => sum + comments, 0),
     omissions: read.flatMap(({ omissions }) => omissions),

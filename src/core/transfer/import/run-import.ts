@@ -26,7 +26,11 @@ export function runImport(
 ): Promise<Outcome<{ arrived: number }>> {
   return workspace.change("Import", async (change) => {
     const { backup, census } = preview;
-    const arrived = await (backup ? restore(change, backup, census, job) : addTasks(change, preview, choices, job));
+    change.beginImport();
+    const tracked = trackedNames(preview, choices, change.db.keywords);
+    const arrived = await (backup
+      ? restore(change, backup, census, tracked, job)
+      : addTasks(change, preview, choices, job));
     job.throwIfCancelled();
     return { arrived };
   });
@@ -42,11 +46,13 @@ async function addTasks(change: Change, preview: Preview, choices: Choices, job:
   const { adding: tasks, census, differing } = preview;
   const { db, now } = change;
   await linkTags(change, namesOfKind(census, choices, "tag"));
-  await linkKeywords(change, namesOfKind(census, choices, "keyword"), trackedNames(census, choices, db.keywords));
+  await linkKeywords(change, namesOfKind(census, choices, "keyword"), trackedNames(preview, choices, db.keywords));
   await updateTasks(change, differing, choices, job);
   const nextSortKey = await sortKeysInOrder(db, tasks, job);
   // As for any record with a derived id, this stamp alone says that it should exist.
   const stamps = { deletedAt: now };
+  // Lets sync tell what is edited after the import.
+  const base = { stamps };
   const recordOf = (task: Incoming): Task => ({
     id: task.id,
     parentId: task.parentId,
@@ -69,7 +75,7 @@ async function addTasks(change: Change, preview: Preview, choices: Choices, job:
     stamps,
     pending: true,
     rev: null,
-    base: null,
+    base,
     extra: null,
   });
   const completions: Completion[] = [];

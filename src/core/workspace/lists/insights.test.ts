@@ -11,7 +11,7 @@ import { inZone } from "@test/support/zone";
 import { completeTasks, reopenTask } from "../tasks/completion";
 import { deleteTasks, restoreTask } from "../tasks/deletion";
 import { insightsQuery } from "./insights";
-import { purge } from "../upkeep";
+import { purge } from "@/core/upkeep/purge";
 
 const ZONES = ["Europe/Berlin", "Asia/Kathmandu", "America/St_Johns", "Australia/Lord_Howe", "America/Los_Angeles"];
 

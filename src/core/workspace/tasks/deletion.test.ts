@@ -1,14 +1,14 @@
 import { DAY_MS } from "@/core/domain/dates/due";
 import { expectCachesRight } from "@test/support/cache-check";
 import { eventsOf, recordsOf, refusal } from "@test/support/contents";
-import { type Device, NOW, openDevice } from "@test/support/workspace";
+import { type Device, NOW, openDevice, passDays } from "@test/support/workspace";
 
 import { addOutline } from "./add-tasks";
 import { completeTasks } from "./completion";
-import { deleteTasks, restoreTask } from "./deletion";
+import { deleteTasks, restoreTask, restoreTasks } from "./deletion";
 import { editTask } from "./edit-tasks";
 import { deleteKeyword } from "../keywords/rename";
-import { purge } from "../upkeep";
+import { purge } from "@/core/upkeep/purge";
 
 let device: Device;
 let trip: string, pack: string, socks: string, book: string;
@@ -59,8 +59,7 @@ test("restoring revives a keyword that was deleted meanwhile", async () => {
 test("the purge waits 30 days, erases the text with its copies, and keeps the events and the unsent delete", async () => {
   await editTask(device.workspace, book, { text: "Book a room" }, { text: "An older text" });
   await deleteTasks(device.workspace, [book]);
-  await device.travelTo(NOW + 30 * DAY_MS);
-  await purge(device.workspace);
+  await passDays(30, device);
   expect(await device.task(book)).toBeDefined();
 
   await device.travelTo(NOW + 30 * DAY_MS + 1);
@@ -73,4 +72,29 @@ test("the purge waits 30 days, erases the text with its copies, and keeps the ev
   ]);
   await expect(restoreTask(device.workspace, book)).rejects.toEqual(refusal("erased"));
   expect(await device.workspace.undo()).toMatchObject({ skipped: 1 });
+});
+
+test.each([
+  ["one start a year ahead", 0, [365, 1]],
+  ["a delete while it was 40 days slow", -40, [-40, 0, 1]],
+])("a wrong clock purges nothing: %s", async (_, deletedOn, starts) => {
+  await purge(device.workspace);
+  await device.travelTo(NOW + deletedOn * DAY_MS);
+  await deleteTasks(device.workspace, [book]);
+  for (const day of starts) {
+    await device.travelTo(NOW + day * DAY_MS + 1000);
+    await purge(device.workspace);
+  }
+  await passDays(21, device);
+  expect(await device.task(book)).toBeDefined();
+  await passDays(9, device);
+  expect(await device.task(book)).toBeUndefined();
+});
+
+test("many tasks are restored in one step", async () => {
+  const other = await device.add("Other");
+  await deleteTasks(device.workspace, [trip, other]);
+  expect(await restoreTasks(device.workspace, [pack, trip, other, "erased"])).toMatchObject({ count: 5 });
+  await device.workspace.undo();
+  expect(await device.texts()).toEqual([]);
 });

@@ -1,4 +1,5 @@
-import { deletedWith, descendantsOf } from "@/core/db/queries/tree";
+import { batchesOf } from "@/core/db/engine/session";
+import { deletedWithDescendants, descendantsOf } from "@/core/db/queries/tree";
 import { Refusal } from "@/core/domain/refusal";
 
 import { reopenLineages } from "./completion";
@@ -16,20 +17,32 @@ export function deleteTasks(workspace: Workspace, ids: readonly string[]): Promi
   });
 }
 
-/** Brings a task back, with the descendants that were deleted with it. */
-export function restoreTask(workspace: Workspace, id: string): Promise<Outcome<{ count: number }>> {
+/** Brings tasks back, with the descendants that were deleted with them. */
+export function restoreTasks(workspace: Workspace, ids: readonly string[]): Promise<Outcome<{ count: number }>> {
   return workspace.change("Restore", async (change) => {
-    const [task] = await change.db.get("task", [id]);
-    if (!task) throw new Refusal("That task has been erased for good.");
-    if (task.deletedAt === null) return { count: 0 };
-    const tasks = [task, ...(await deletedWith(change.db, task))];
-    await linkTokens(
-      change,
-      tasks.map(({ text }) => text),
-    );
-    await change.editAll("task", tasks, { deletedAt: null });
-    for (const { id, status, createdAt } of tasks) change.log("restored", id, { status, createdAt });
-    if (task.status === "open") await reopenLineages(change, [id]);
-    return { count: tasks.length };
+    let count = 0;
+    for (const batch of batchesOf(ids)) {
+      const tasks = await deletedWithDescendants(change.db, batch);
+      await linkTokens(
+        change,
+        tasks.map(({ text }) => text),
+      );
+      await change.editAll("task", tasks, { deletedAt: null });
+      for (const { id, status, createdAt } of tasks) change.log("restored", id, { status, createdAt });
+      const chosen = new Set(batch);
+      await reopenLineages(
+        change,
+        tasks.flatMap(({ id, status }) => (status === "open" && chosen.has(id) ? id : [])),
+      );
+      count += tasks.length;
+    }
+    if (count === 0 && (await change.db.get("task", ids)).length < ids.length)
+      throw new Refusal(
+        ids.length === 1 ? "That task has been erased for good." : "Those tasks have been erased for good.",
+      );
+    return { count };
   });
 }
+
+export const restoreTask = (workspace: Workspace, id: string): ReturnType<typeof restoreTasks> =>
+  restoreTasks(workspace, [id]);

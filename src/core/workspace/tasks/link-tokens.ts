@@ -1,4 +1,5 @@
 import { DEFAULT_ELEVATION, freeSlots } from "@/core/domain/ranking/keywords";
+import { isLocalOnly, isWithdrawn } from "@/core/domain/merge/withdrawn";
 import { newKeyword, newTag } from "@/core/domain/records/new-records";
 import { namesIn } from "@/core/domain/text/tokens";
 
@@ -27,7 +28,13 @@ export async function linkKeywords(change: Change, names: readonly string[], wan
     "keyword",
     deleted.map((record) => ({
       record,
-      patch: { deletedAt: null, elevation: DEFAULT_ELEVATION, tracked: tracked.has(record.name), parks: null },
+      patch: {
+        deletedAt: null,
+        // A reset is an edit, which would beat the elevation of an account that never deleted the keyword.
+        elevation: isLocalOnly(record) || isWithdrawn(record) ? record.elevation : DEFAULT_ELEVATION,
+        tracked: tracked.has(record.name),
+        parks: null,
+      },
     })),
   );
   await change.create(

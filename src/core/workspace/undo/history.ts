@@ -1,6 +1,6 @@
 import type { Instant } from "@/core/domain/records/records";
 
-import type { Step } from "../change";
+import type { Step } from "./steps";
 
 const MAX_ENTRIES = 100;
 /** Bounds the memory that bulk edits pin. The largest entry is not counted, so that a whole import stays undoable. */
@@ -16,8 +16,11 @@ export interface Entry {
 }
 
 function recordCount({ steps }: Entry): number {
-  const lists = steps.map((step) => ("ids" in step ? step.ids : "edits" in step ? step.edits : []));
-  return lists.reduce((count, { length }) => count + length, 0);
+  const counts = steps.map((step) => {
+    if (step.kind === "import") return step.fingerprints.size;
+    return "ids" in step ? step.ids.length : "edits" in step ? step.edits.length : 0;
+  });
+  return counts.reduce((sum, count) => sum + count, 0);
 }
 
 /** The newest entries that fit the limits. */
@@ -54,6 +57,14 @@ export class History {
 
   forget(entry: Entry): void {
     this.undoable = this.undoable.filter((other) => other !== entry);
+  }
+
+  /** Sync has met another device's version of a record, so undoing an import must leave that record alone. */
+  foundInAccount(id: string): void {
+    for (const { steps } of this.undoable) {
+      const last = steps.at(-1);
+      if (last?.kind === "import") last.inAccount.add(id);
+    }
   }
 
   clear(): void {

@@ -2,13 +2,26 @@ import { batchesOf } from "@/core/db/engine/session";
 import type { Synced } from "@/core/domain/records/records";
 import { sameValue, stampName } from "@/core/domain/merge/stamps";
 
-import type { Change, Fields, Step } from "../change";
+import type { Change } from "../change";
+import type { Fields, Step } from "./steps";
+import { importedToKeep, reinstateImported, withdrawImported } from "./undo-import";
 
 /** Takes steps back with ordinary new writes, so an undo syncs. Gives how many edits it had to leave, in whole or part. */
 export async function revert(change: Change, steps: readonly Step[]): Promise<number> {
   let skipped = 0;
   let spared = new Set<string>();
+  const imported = steps.find((step) => step.kind === "import");
   for (const step of [...steps].reverse()) {
+    if (step.kind === "withdraw") {
+      await reinstateImported(change, step);
+      continue;
+    }
+    if (step.kind === "import") {
+      const kept = await importedToKeep(change, step);
+      spared = new Set([...kept, ...step.inAccount]);
+      skipped += kept.size;
+      continue;
+    }
     if (step.kind === "spare") {
       spared = new Set(await step.pick(change.db));
       skipped += spared.size;
@@ -27,15 +40,17 @@ export async function revert(change: Change, steps: readonly Step[]): Promise<nu
         batch.map(({ id }) => id),
       );
       const records = new Map(stored.map((record) => [record.id, record]));
-      const edits = batch.flatMap(({ id, before, after }) => {
+      const edits = batch.flatMap(({ id, before, after, stamps }) => {
         const record = records.get(id);
         const patch = record ? stillRevertible(record, before, after) : {};
         if (Object.keys(patch).length < Object.keys(before).length) skipped++;
-        return record ? { record, patch } : [];
+        return record ? { record, patch, stamps } : [];
       });
-      await change.edit(step.table, edits, step.kind);
+      await change.edit(step.table, edits, imported ? "automatic" : step.kind);
     }
   }
+  if (imported) await withdrawImported(change, imported, steps, spared);
+  await change.finish();
   return skipped;
 }
 

@@ -1,5 +1,5 @@
 import { FORMAT_VERSION } from "@/core/domain/records/export-format";
-import { byEachTable, type Records, type Table } from "@/core/domain/records/records";
+import { byEachTable, type Records, type Synced, type Table } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
 import { LEARNING_RATES, type Settings, WEEKDAYS } from "@/core/domain/records/settings";
 import { undatedSortKey } from "@/core/domain/ranking/sort-key";
@@ -7,10 +7,11 @@ import { undatedSortKey } from "@/core/domain/ranking/sort-key";
 import { type Fields, textOf } from "../input/json";
 import { MAX_TASKS, tooManyTasks } from "../refusals";
 import { quoted, type Source } from "../source";
-import { CHECKS, isBlank } from "./fields";
+import { CHECKS, checkedStamps, isBlank } from "./fields";
 
-/** A record without sync's bookkeeping. */
-export type Bare<T extends Table> = Omit<Records[T], "stamps" | "pending" | "rev" | "base" | "extra">;
+/** A record as a file has it. One from version 0.1.0 has no stamps. */
+export type Bare<T extends Table> = Omit<Records[T], "stamps" | "pending" | "rev" | "base" | "extra"> &
+  Pick<Synced, "id" | "deletedAt"> & { stamps: Synced["stamps"] | null };
 
 const SETTINGS: Record<keyof Settings, readonly (string | number)[]> = {
   learningRate: Object.keys(LEARNING_RATES),
@@ -59,6 +60,8 @@ export class Backup {
     this.ids.set(table, ids);
     if (ids.size === ids.add(record.id).size) return warn("Its id was used before, so it is left out.");
     record.updatedAt ??= record.createdAt ?? record.at;
+    record.stamps =
+      table === "activityEvent" ? null : checkedStamps(table, valueOf("stamps"), Number(record.updatedAt));
     if (table === "task") {
       if (ids.size > MAX_TASKS) throw tooManyTasks();
       record.sortKey ??= undatedSortKey(Number(record.createdAt));

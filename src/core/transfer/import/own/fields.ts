@@ -1,9 +1,16 @@
 // Our own files are input like any other. Each check gives the value to store, or undefined if there is none.
 import { parseIsoInstant } from "@/core/domain/dates/iso-instant";
 import { parseRule } from "@/core/domain/dates/repeat/rule";
-import { sameValue } from "@/core/domain/merge/stamps";
+import { editStampName, sameValue, stampName } from "@/core/domain/merge/stamps";
 import type { Field } from "@/core/domain/records/field-types";
-import { byEachTable, FIELDS, type JsonObject } from "@/core/domain/records/records";
+import {
+  byEachTable,
+  FIELDS,
+  type Instant,
+  type JsonObject,
+  type Synced,
+  type Table,
+} from "@/core/domain/records/records";
 import { characterCount, MAX_TEXT, storable } from "@/core/domain/records/task-input";
 import { isJsonObject } from "@/core/domain/records/values";
 import { namesIn } from "@/core/domain/text/tokens";
@@ -88,14 +95,17 @@ function isStorable(value: unknown, depth = 0): boolean {
   );
 }
 
-/** In a CSV it comes as text. */
-function object(given: unknown, maxBytes: number): JsonObject | undefined {
-  let value = given;
+/** In a CSV an object comes as text. */
+function parsed(given: unknown): unknown {
   try {
-    if (typeof given === "string") value = JSON.parse(given);
+    return typeof given === "string" && given !== "" ? JSON.parse(given) : given;
   } catch {
     return undefined;
   }
+}
+
+function object(given: unknown, maxBytes: number): JsonObject | undefined {
+  const value = parsed(given);
   if (!isJsonObject(value) || !isStorable(value)) return undefined;
   const json = JSON.stringify(value);
   const fits = json.length * 3 <= maxBytes || new TextEncoder().encode(json).length <= maxBytes;
@@ -137,3 +147,19 @@ export const CHECKS = byEachTable((table) =>
     return [fieldName, fallback === undefined ? checkOf(field) : orElse(checkOf(field), fallback)];
   }),
 );
+
+const STAMP_NAMES = byEachTable(
+  (table) => new Set([...FIELDS[table].keys()].map(stampName).flatMap((stamp) => [stamp, editStampName(stamp)])),
+);
+
+/** No stamp is later than `updatedAt`, so that the next edit outranks them all. Null if the file has none to use. */
+export function checkedStamps(table: Table, given: unknown, updatedAt: Instant): Synced["stamps"] | null {
+  const written = parsed(given);
+  if (!isJsonObject(written)) return null;
+  const stamps: Synced["stamps"] = {};
+  for (const key in written) {
+    const stamp = written[key];
+    if (STAMP_NAMES[table].has(key) && Number.isSafeInteger(stamp)) stamps[key] = Math.min(stamp as number, updatedAt);
+  }
+  return stamps;
+}

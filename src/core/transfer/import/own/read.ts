@@ -48,7 +48,7 @@ export async function readOwnCsv(source: Source, header: Header): Promise<Backup
     } else if (written === "setting") backup.addSetting(row.get("name"), row.get("value"));
     else if (!kind) source.warn(row.number, `Its kind ${quoted(written)} is unknown, so it is left out.`);
     else if (isTable(kind))
-      backup.add(kind, (field) => unescapeFormula(row.exact(COLUMNS.get(field) ?? "")), row.number);
+      backup.add(kind, (field) => unescapeFormula(row.exact(COLUMNS.get(field) ?? field)), row.number);
   });
   if (!isWhole) throw cutShort(source.file.name, "its last row, of kind “export”, is missing");
   return backup;

@@ -1,39 +1,50 @@
+import { batchesOf } from "@/core/db/engine/session";
 import { type Load, loadOf, type RecordKeys } from "@/core/db/write/load";
-import { DEFAULT_ELEVATION } from "@/core/domain/ranking/keywords";
-import { newRecord } from "@/core/domain/records/new-records";
-import { type Keyword, type Records, type Table, TABLES } from "@/core/domain/records/records";
+import type { Keywords } from "@/core/domain/ranking/keywords";
+import { type Table, TABLES } from "@/core/domain/records/records";
 import type { Settings } from "@/core/domain/records/settings";
-import { editStampName } from "@/core/domain/merge/stamps";
 import type { Change } from "@/core/workspace/change";
-import { linkKeywords, linkTags } from "@/core/workspace/tasks/link-tokens";
+import { linkKeywords, linkTags, linkTokens } from "@/core/workspace/tasks/link-tokens";
 import { CHOSEN_SETTINGS, readSettings } from "@/core/workspace/settings";
 
-import { addMissing, addMissingTasks, progressOf } from "../add-missing";
+import { addMissing, logRestored, progressOf } from "../add-missing";
 import type { Job } from "@/core/transfer/job";
 import { type Census, namesFrom } from "../names";
 import type { Backup, Bare } from "./backup";
+import { findMerges, restoredRecord } from "./merge-restored";
 
-/** Those that need no more than to be stored. A table that is added is one of them. */
-const PLAIN_TABLES = TABLES.filter((table) => !["task", "keyword", "activityEvent", "textCopy"].includes(table));
-
-/** With no stamp, nothing in an old export outranks an edit or a delete made since. */
-function unsynced<T extends Table>(record: Bare<T>): Records[T] {
-  return Object.assign(newRecord("", 0), record) as unknown as Records[T];
+export interface BackupPreview extends Pick<Backup, "records" | "settings"> {
+  /** The ids of the tasks that are live here, and differ from the file. */
+  merging: ReadonlySet<string>;
 }
 
-function asLoad<T extends Table>(items: readonly (Bare<T> & RecordKeys<T>)[]): Load<T, Bare<T> & RecordKeys<T>> {
-  return { items, make: unsynced };
-}
+/** Those whose records belong to no task. A table that is added is one of them. */
+export const STANDALONE_TABLES = TABLES.filter((table) => !["task", "activityEvent", "textCopy"].includes(table));
 
-/** Gives how many tasks arrived. */
+type Restorable<T extends Table> = Bare<T> & RecordKeys<T>;
+
+const isLive = ({ deletedAt }: { deletedAt: number | null }): boolean => deletedAt === null;
+
+/** Adds what is missing, revives what was deleted, and merges the rest field by field. Gives how many tasks arrived. */
 export async function restore(
   change: Change,
-  { records, settings }: Pick<Backup, "records" | "settings">,
+  backup: BackupPreview,
   census: Census,
+  tracked: readonly string[],
   job: Job,
 ): Promise<number> {
-  await restoreKeywords(change, records.keyword);
-  for (const table of PLAIN_TABLES) await addMissing(change, table, asLoad<typeof table>(records[table]));
+  const records = { ...backup.records, keyword: withTracking(backup.records.keyword, tracked, change.db.keywords) };
+  // What the file has in Recently deleted stays on this device, with its history: an account may have it live.
+  const deletedTasks = new Set<unknown>(records.task.flatMap((task) => (isLive(task) ? [] : task.id)));
+  const load = <T extends Table>(table: T, items: readonly Bare<T>[]): Load<T, Restorable<T>> => ({
+    items: items as Restorable<T>[],
+    make: (item) => restoredRecord(table, item, isLive(item) && !("taskId" in item && deletedTasks.has(item.taskId))),
+  });
+
+  for (const table of STANDALONE_TABLES) {
+    await addMissing(change, table, load(table, records[table]));
+    await merge(change, table, records[table]);
+  }
   // A title that was changed in a spreadsheet may have names that no row has.
   const without = (names: string[], known: readonly { id: string }[]): string[] => {
     const ids = new Set(known.map(({ id }) => id));
@@ -43,31 +54,77 @@ export async function restore(
   await linkTags(change, without(namesFrom(census, ["tag"]), records.tag));
 
   const { ofTasks, ofEvents } = progressOf(job, records.task.length, records.activityEvent.length);
-  const { arrived, revived, staying } = await addMissingTasks(change, {
-    ...asLoad<"task">(records.task),
+  const { arrived, revived, staying } = await addMissing(change, "task", {
+    ...load("task", records.task),
     onStored: ofTasks,
   });
-  // The history of a task that stays as it is here would no longer match it.
-  const history = asLoad<"activityEvent">(records.activityEvent.filter(({ taskId }) => !staying.has(taskId)));
+  // The file's history of these tasks would not match them.
+  const unmatched = new Set(staying);
+  const merging = backup.merging.size === 0 ? [] : records.task.filter(({ id }) => backup.merging.has(id));
+  for (const batch of batchesOf([...revived, ...merging])) {
+    await merge(change, "task", batch);
+    const statuses = new Map(
+      (
+        await change.db.get(
+          "task",
+          batch.map(({ id }) => id),
+        )
+      ).map(({ id, status }) => [id, status]),
+    );
+    for (const task of batch) {
+      if (isLive(task) && statuses.get(task.id) === task.status) unmatched.delete(task.id);
+      else unmatched.add(task.id);
+    }
+    await job.yieldIfDue();
+  }
+  await logRestored(
+    change,
+    revived.map(({ id }) => id),
+  );
+
+  const history = load(
+    "activityEvent",
+    records.activityEvent.filter(({ taskId }) => !unmatched.has(taskId)),
+  );
   await addMissing(change, "activityEvent", { ...history, onStored: ofEvents }, revived.length > 0);
-  const copies = records.textCopy.filter(({ taskId }) => !staying.has(taskId));
-  await addMissing(change, "textCopy", asLoad<"textCopy">(copies));
-  await restoreSettings(change, settings);
+  await addMissing(change, "textCopy", load("textCopy", records.textCopy), revived.length > 0);
+  await restoreSettings(change, backup.settings);
   return arrived;
 }
 
-/** A learned elevation is written on the side, so that it beats a fresh 5.0, here or on another device, and no edit. */
-async function restoreKeywords(change: Change, keywords: readonly Bare<"keyword">[]): Promise<void> {
-  const records = keywords.map((keyword): Keyword => {
-    const stamps: Keyword["stamps"] =
-      keyword.elevation === DEFAULT_ELEVATION ? {} : { elevation: 1, [editStampName("elevation")]: 0 };
-    return { ...unsynced<"keyword">(keyword), stamps };
+async function merge<T extends Table>(change: Change, table: T, records: readonly Bare<T>[]): Promise<void> {
+  const merges = await findMerges(change.db, table, records);
+  if (merges.length === 0) return;
+  if (table === "task")
+    await linkTokens(
+      change,
+      merges.flatMap(({ patch }) => (patch as { text?: string }).text ?? []),
+    );
+  await change.edit(table, merges, "automatic");
+  await addMissing(change, "textCopy", loadOf<"textCopy">(merges.flatMap(({ copies }) => copies)));
+}
+
+/**
+ * On the free plan the oldest tracked keywords count, so those that would take the slot of a chosen one come untracked.
+ * That gets no stamp, so an account that tracks them goes on doing so.
+ */
+function withTracking(
+  keywords: readonly Bare<"keyword">[],
+  chosen: readonly string[],
+  here: Keywords,
+): Bare<"keyword">[] {
+  const names = new Set(chosen);
+  const counting = [
+    ...keywords.filter(({ id }) => names.has(id)),
+    ...[...here.byName.values()].filter(({ tracked }) => tracked),
+  ];
+  const newest =
+    counting.length < (here.limit ?? Infinity) ? Infinity : Math.max(...counting.map(({ createdAt }) => createdAt));
+  return keywords.map((keyword) => {
+    const isInTheWay =
+      isLive(keyword) && keyword.createdAt <= newest && !names.has(keyword.id) && !here.byName.has(keyword.id);
+    return isInTheWay ? { ...keyword, tracked: false } : keyword;
   });
-  await addMissing(change, "keyword", loadOf<"keyword">(records));
-  const fromFile = new Map(keywords.map((keyword) => [keyword.id, keyword.elevation]));
-  const unlearned = (await change.db.get("keyword", [...fromFile.keys()])).filter(({ stamps }) => !stamps.elevation);
-  const edits = unlearned.map((record) => ({ record, patch: { elevation: fromFile.get(record.id) } }));
-  await change.edit("keyword", edits, "automatic");
 }
 
 /** What the person has chosen on this device stands. */
