@@ -56,7 +56,7 @@ export function Screen({ title, subtitle, compact, actions, onBack, scroll, foot
     <AboveKeyboard style={[styles.screen, beside && styles.pane]}>
       <View
         style={[
-          styles.fill,
+          styles.frame,
           { paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : Math.max(insets.bottom, space.xs) },
         ]}
         {...(process.env.EXPO_OS === "web" && { onWheel: scrollListFromMargin })}
@@ -130,7 +130,8 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingBottom: space.sm,
   },
   compactHeader: { paddingTop: space.sm },
-  // Above the keyboard of a small phone, the title gives way to the field being typed in.
+  // Above the keyboard of a small phone, the title and then the toasts give way to the field being typed in.
+  frame: { flex: 1, justifyContent: "flex-end" },
   yielding: { flexShrink: 1, overflow: "hidden" },
   back: { marginLeft: -space.lg },
   titles: {
