@@ -1,31 +1,27 @@
+import { LinkifyIt } from "linkify-it";
+
 export interface Link {
   url: string;
   start: number;
   end: number;
 }
 
-const ADDRESS = /\b(?:https?:\/\/|mailto:)[^\s<>"]+/gi;
-const CLOSERS: Record<string, string> = { ")": "(", "]": "[" };
+const linkify = new LinkifyIt({ urlAuth: true });
 
-/** Punctuation after an address belongs to the sentence, and so does a bracket that the address did not open. */
-function withoutSentenceEnd(url: string): string {
-  let end = url.length;
-  const unopened = new Map(
-    Object.entries(CLOSERS).map(([close, open]) => [close, url.split(close).length - url.split(open).length]),
-  );
-  for (; end > 0; end--) {
-    const last = url.charAt(end - 1);
-    const excess = unopened.get(last) ?? 0;
-    if (excess > 0) unopened.set(last, excess - 1);
-    else if (!".,;:!?'’”»".includes(last)) break;
-  }
-  return url.slice(0, end);
-}
+/**
+ * Only http, https and mailto addresses are links, so no text can run code or open another app. One may follow a word
+ * with no space, as in Chinese, and it stops short of Markdown's marks and of the next address in a list.
+ */
+const CANDIDATE = /(?<![a-z\d])(?:https?:\/\/|mailto:)(?:(?![,;|](?:https?:\/\/|mailto:)|\*\*|~~)[^\s`]){1,4000}/gi;
 
-/** Only http, https and mailto addresses are links, so no text can run code or open another app. */
 export function findLinks(text: string): Link[] {
-  return [...text.matchAll(ADDRESS)]
-    .map(({ 0: found, index: start }) => ({ url: withoutSentenceEnd(found), start }))
-    .filter(({ url }) => /^(?:https?:\/\/|mailto:)./i.test(url))
-    .map((link) => ({ ...link, end: link.start + link.url.length }));
+  const links: Link[] = [];
+  for (let match; (match = CANDIDATE.exec(text));) {
+    const start = match.index;
+    const closers = text[start - 1] === "_" ? /[_*:.,]{1,4}$/ : /[*:.,]{1,4}$/;
+    const url = linkify.matchAtStart(match[0].replace(closers, ""))?.raw;
+    if (url) links.push({ url, start, end: start + url.length });
+    CANDIDATE.lastIndex = start + (url ?? match[0]).length;
+  }
+  return links;
 }
