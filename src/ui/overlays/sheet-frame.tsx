@@ -2,6 +2,7 @@ import X from "lucide-react-native/icons/x";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Animated, Easing, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ignoringSecondTap } from "../controls/double-tap";
 import { IconButton } from "../controls/button";
 import { AboveKeyboard, useFieldInView } from "../layout/keyboard";
 import { useReducedMotion } from "../theme/reduced-motion";
@@ -55,7 +56,7 @@ function Presented({ title, onClose, children, footer, scroll = true, anchor, ou
         <Animated.View
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={ignoringSecondTap(onClose)}
           style={[StyleSheet.absoluteFill, !popover && styles.scrim, { opacity: entrance }]}
         />
         <Animated.View

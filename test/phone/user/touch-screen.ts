@@ -1,3 +1,4 @@
+import { viewAt } from "../views/hit-test";
 import { scrollEvent, scrollIntoView, scrollTo } from "../views/scrolling";
 import { centreOf, type Point, type View } from "../views/view";
 import type { Element } from "./element";
@@ -7,6 +8,7 @@ import { describe, Screen } from "./screen";
 
 const CONTROLS = /^(button|link|checkbox|radio|switch|tab|textbox|searchbox|combobox|menuitem|option|slider)$/;
 const TAP_MS = 40;
+const BETWEEN_TAPS_MS = 250;
 const HOLD_MS = 700;
 
 const isField = ({ view }: Element) => view.kind === "input";
@@ -23,6 +25,18 @@ export abstract class TouchScreen extends Screen {
       if (isField(element)) this.app.keyboard.focus(element.view);
       await this.wait();
     }
+  }
+
+  /** Taps twice in one place, whatever has come there meanwhile. */
+  async doubleTap(target: Target): Promise<void> {
+    const first = await this.touch(target);
+    await this.wait(TAP_MS);
+    first.lift();
+    await this.wait(BETWEEN_TAPS_MS);
+    const second = new Finger(this.app, viewAt(this.app.tree.front, first.point)!, first.point);
+    await this.wait(TAP_MS);
+    second.lift();
+    await this.wait();
   }
 
   /** Puts a finger down, for a gesture of the test's own. */
