@@ -94,7 +94,12 @@ async function visitEverything(page: Page, check: (place: string) => Promise<voi
   };
   for (const [path, words] of Object.entries(screens)) {
     await page.goto(path);
-    await page.locator("main, aside").getByText(words).filter({ visible: true }).first().waitFor();
+    await page
+      .locator("[role=main], [role=complementary]")
+      .getByText(words)
+      .filter({ visible: true })
+      .first()
+      .waitFor();
     await expect(page).toHaveURL(path);
     await check(path);
   }

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support";
-import { expectOrder, pasteTasks, quickAdd, rowOf, toasts } from "./support/tasks";
+import { button, notesField, titleField } from "./support/editor";
+import { addTasks, expectOrder, pasteTasks, quickAdd, rowOf, toasts } from "./support/tasks";
 
 test.use({ now: "2027-03-10T10:00:00+01:00" });
 test.beforeEach(({ page }) => page.goto("/"));
@@ -126,4 +127,119 @@ test("a task moves under another, and back to the top level", async ({ page }) =
   await expect(toasts(page)).toContainText("Moved to the top level");
   await page.goBack();
   await expectOrder(page, ["Plan the trip", "Book trains"]);
+});
+
+test("Ctrl+Z belongs to a field that was just emptied, and a held key acts once @desktop", async ({ page }) => {
+  const hold = async (key: string) => {
+    for (let repeats = 0; repeats < 12; repeats++) await page.keyboard.down(key);
+    await page.keyboard.up(key);
+  };
+  await addTasks(page, "One", "Two", "Three");
+  await page.keyboard.type("typo");
+  await press(page, "ControlOrMeta+a", "Backspace", "ControlOrMeta+z");
+  await expect(quickAdd(page)).toHaveValue("typo");
+  await page.keyboard.down("ControlOrMeta");
+  await hold("z");
+  await page.keyboard.up("ControlOrMeta");
+  await addTasks(page, "Four");
+  await page.keyboard.down("ControlOrMeta");
+  await hold("z");
+  await page.keyboard.up("ControlOrMeta");
+  await expectOrder(page, ["Three", "Two", "One"]);
+  await press(page, "Escape", "j");
+  await page.keyboard.down("x");
+  await expect(rowButton(page, "Two")).toBeFocused();
+  await hold("x");
+  await addTasks(page, "Five");
+  await expectOrder(page, ["Five", "Two", "One"]);
+});
+
+test("the focus goes on from where the person was @desktop", async ({ page }) => {
+  const editor = page.getByRole("complementary");
+  await pasteTasks(page, ["One", "Two", "  Step", "Three"]);
+  await quickAdd(page).fill("Draft");
+  await page.reload();
+  await rowButton(page, "One").press("n");
+  await page.keyboard.type("ed");
+  await expect(quickAdd(page)).toHaveValue("Drafted");
+  await press(page, "Escape");
+  await expect(rowButton(page, "One")).toBeFocused();
+
+  await press(page, "Enter");
+  await titleField(page).waitFor();
+  await press(page, "e", "s");
+  await expect(titleField(page)).toHaveValue("Ones");
+  await button(page, "Discard").press("Enter");
+  await expect(editor).toBeFocused();
+  await button(page, "Complete").press("Enter");
+  await expect(rowButton(page, "Two")).toBeFocused();
+  await button(page, "Undo").press("Enter");
+  await expect(rowButton(page, "Two")).toBeFocused();
+
+  await press(page, "Enter");
+  await editor.getByRole("button", { name: /^Step/ }).press("Enter");
+  await expect(titleField(page)).toHaveValue("Step");
+  await expect(editor).toBeFocused();
+  await notesField(page).press("Escape");
+  await expect(editor).toBeFocused();
+
+  await press(page, "/");
+  await page.getByRole("textbox", { name: "Search" }).fill("three");
+  await expectOrder(page, ["Three"], page.getByRole("list", { name: "Search results" }));
+  await press(page, "ArrowDown");
+  await expect(rowButton(page, "Three")).toBeFocused();
+});
+
+test("a key does not act on a task that has been scrolled away @desktop", async ({ page }) => {
+  await pasteTasks(page, ["First", ...Array.from({ length: 60 }, (_, n) => `Task ${n}`)]);
+  const scrollAway = () =>
+    rowButton(page, "First").evaluate((row) => row.closest("[role=list]")!.parentElement!.scrollBy(0, 300));
+  await press(page, "Escape", "j");
+  await scrollAway();
+  await press(page, "x");
+  await expect(rowButton(page, "First")).toBeInViewport();
+  await scrollAway();
+  await press(page, "j");
+  await expect(page.locator("[data-opens]:focus")).toBeInViewport();
+  await expect(rowButton(page, "Task 0")).not.toBeInViewport();
+  await expect(page.getByText("61 open")).toBeVisible();
+});
+
+test("keys work on a Russian layout, and the Enter that ends a composition saves nothing @desktop", async ({
+  page,
+}) => {
+  await quickAdd(page).waitFor();
+  await page.getByRole("main").dispatchEvent("keydown", { key: "т", code: "KeyN" });
+  await expect(quickAdd(page)).toBeFocused();
+  await page.keyboard.insertText("掃除");
+  await quickAdd(page).dispatchEvent("keydown", { key: "Enter", code: "Enter", keyCode: 229 });
+  await page.keyboard.insertText("する");
+  await press(page, "Enter");
+  await expectOrder(page, ["掃除する"]);
+});
+
+test("typing goes on in the editor when the window changes its layout @desktop", async ({ page }) => {
+  const resize = async (width: number, role: "main" | "complementary") => {
+    await page.setViewportSize({ width, height: 800 });
+    await page.locator(`[role=${role}] [aria-label="Task text"]`).waitFor();
+  };
+  await addTasks(page, "Report");
+  await page.goto("/search");
+  await rowButton(page, "Report").press("Enter");
+  await titleField(page).fill("Report tomorrow");
+  await notesField(page).fill("Two");
+  await resize(700, "main");
+  await page.keyboard.type(" green");
+  await resize(1280, "complementary");
+  await page.keyboard.type(" pages");
+  await expect(notesField(page)).toHaveValue("Two green pages");
+  await button(page, "Save").click();
+  await expect(titleField(page)).toHaveValue("Report");
+  await expect(button(page, "Discard")).toBeHidden();
+
+  await button(page, "Repeat").click();
+  await button(page, "Custom…").click();
+  await page.getByRole("textbox", { name: "Every" }).fill("17");
+  await resize(700, "main");
+  await expect(page.getByRole("textbox", { name: "Every" })).toHaveValue("17");
 });

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
@@ -6,6 +5,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { goTo } from "@/components/navigation/go-to";
 import type { SignedIn, SyncSummary } from "@/core";
 import { useSignedIn, useSyncSummary } from "@/runtime/use-sync";
 import { type Glyph, Icon, radius, space, TARGET, Text, Touchable } from "@/ui";
@@ -41,7 +41,7 @@ function Badge({ summary: { kind, brief } }: { summary: SyncSummary }) {
 
   const color = kind === "stopped" ? "danger" : "dim";
   return (
-    <Touchable onPress={() => router.navigate("/account")} style={styles.badge}>
+    <Touchable onPress={() => goTo("/account")} style={styles.badge}>
       <Icon icon={SYNC_ICONS[kind]} size={16} color={color} />
       <Text variant="caption" color={color} numeric numberOfLines={2} style={styles.words}>
         {brief}

@@ -34,13 +34,13 @@ async function start(takesOver: boolean): Promise<Stage> {
   }
 }
 
-// In a browser SQLite's worker can boot while the rest of the code loads. A phone may have been woken with no screen.
-let headStart = process.env.EXPO_OS === "web" ? start(false) : undefined;
+// A page starts once, while the rest of its code loads, and keeps the database for as long as it lives: after a reload,
+// Back and Forward mount the root layout again. A phone may have been woken with no screen.
+let pageStart = process.env.EXPO_OS === "web" ? start(false) : undefined;
 
-function startOrTakeHeadStart(takesOver: boolean): Promise<Stage> {
-  const starting = headStart ?? start(takesOver);
-  headStart = undefined;
-  return starting;
+function startOrJoin(takesOver: boolean): Promise<Stage> {
+  if (pageStart && takesOver) pageStart = start(true);
+  return pageStart ?? start(takesOver);
 }
 
 /** Gains the database, opens it and builds the services; closes them when the app goes. */
@@ -50,11 +50,12 @@ export function useStartup(): Startup {
   const [isDamaged, setIsDamaged] = useState(false);
 
   useEffect(() => {
-    const starting = startOrTakeHeadStart(attempt.takesOver);
+    const starting = startOrJoin(attempt.takesOver);
     void starting.then((result) => {
       setStage(result);
       if (result.stage === "ready") void result.services.damageFound.then(() => setIsDamaged(true));
     });
+    if (pageStart) return;
     return () => void starting.then((result) => (result.stage === "ready" ? result.release() : undefined));
   }, [attempt]);
 

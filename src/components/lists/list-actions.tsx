@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import Redo2 from "lucide-react-native/icons/redo-2";
 import Search from "lucide-react-native/icons/search";
 import Undo2 from "lucide-react-native/icons/undo-2";
+import { goTo } from "@/components/navigation/go-to";
 import { useWorkspace } from "@/runtime/provider";
 import { IconButton, Menu, type MenuItem, useWide } from "@/ui";
 import { useCommand } from "../commands/use-command";
@@ -15,9 +15,7 @@ export function ListActions({ items = [] }: { items?: readonly MenuItem[] }) {
   return (
     <>
       <SyncBadge />
-      {!hasSidebar && (
-        <IconButton role="link" label="Search" icon={Search} onPress={() => router.navigate("/search")} />
-      )}
+      {!hasSidebar && <IconButton role="link" label="Search" icon={Search} onPress={() => goTo("/search")} />}
       <Menu
         label="List options"
         items={() => {

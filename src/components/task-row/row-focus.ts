@@ -1,9 +1,14 @@
 /** Finding and focusing task rows in the page. A row's own button is what takes the focus. */
 
-const isShown = (element: HTMLElement): boolean => element.offsetParent !== null && !element.closest("[inert]");
+export const PANE = "[role=main], [role=complementary]";
+/** A row that shows less than this of itself is out of view. */
+const SLIVER = 12;
 
-export function shownElement(selector: string): HTMLElement | undefined {
-  return [...document.querySelectorAll<HTMLElement>(selector)].find(isShown);
+export const isShown = (element: Element): boolean =>
+  element.getClientRects().length > 0 && !element.closest("[inert]");
+
+export function shownElements(selector: string, within: ParentNode = document): HTMLElement[] {
+  return [...within.querySelectorAll<HTMLElement>(selector)].filter(isShown);
 }
 
 export function rowAround(element: Element | null): HTMLElement | null {
@@ -12,8 +17,8 @@ export function rowAround(element: Element | null): HTMLElement | null {
 
 /** The rows in the same pane as an element, or else those of the main one. */
 export function rowsNear(element: Element | null): HTMLElement[] {
-  const pane = element?.closest("main, aside") ?? shownElement("main");
-  return [...(pane?.querySelectorAll<HTMLElement>("[data-task]") ?? [])].filter(isShown);
+  const pane = element?.closest(PANE) ?? shownElements(PANE)[0];
+  return pane ? shownElements("[data-task]", pane) : [];
 }
 
 export function rowBeside(row: HTMLElement, step: 1 | -1): HTMLElement | undefined {
@@ -21,7 +26,19 @@ export function rowBeside(row: HTMLElement, step: 1 | -1): HTMLElement | undefin
   return rows[rows.indexOf(row) + step];
 }
 
+export function isInView(row: HTMLElement): boolean {
+  let scroller = row.parentElement;
+  while (scroller && getComputedStyle(scroller).overflowY !== "auto") scroller = scroller.parentElement;
+  const view = (scroller ?? document.body).getBoundingClientRect();
+  const { top, bottom } = row.getBoundingClientRect();
+  return bottom > view.top + SLIVER && top < view.bottom - SLIVER;
+}
+
+export function buttonOf(row: HTMLElement | undefined): HTMLElement | undefined {
+  return row?.querySelector<HTMLElement>("[data-opens]") ?? undefined;
+}
+
 export function focusRow(row: HTMLElement | undefined): void {
-  row?.querySelector<HTMLElement>("[data-opens]")?.focus({ preventScroll: true });
+  buttonOf(row)?.focus({ preventScroll: true });
   row?.scrollIntoView({ block: "nearest" });
 }

@@ -1,7 +1,7 @@
-import { use, useLayoutEffect, useRef, type KeyboardEvent, type MouseEvent } from "react";
+import { use, type KeyboardEvent, type MouseEvent } from "react";
 import type { ViewProps } from "react-native";
 import { keyOf } from "../lists/key-of";
-import { focusRow, rowBeside } from "./row-focus";
+import { focusRow, isInView, rowBeside, rowsNear } from "./row-focus";
 import type { RowKeyHandlers } from "./row-keys.types";
 import { ListIdsContext, useSelection } from "../lists/selection";
 import type { RowActionName } from "./use-row-actions";
@@ -16,19 +16,21 @@ const ACTIONS: Record<string, RowActionName | undefined> = {
 
 /** The keys that act on the row that has the focus, and its right-click. */
 export function useRowKeys({ id, perform, showMenu }: RowKeyHandlers): ViewProps {
-  const ref = useRef<HTMLElement>(null);
   const selection = useSelection();
   const list = use(ListIdsContext);
 
-  // A row that leaves while the keyboard is on it hands the focus on.
-  useLayoutEffect(() => {
-    const row = ref.current;
-    return () => {
-      if (!row?.querySelector(":focus-visible")) return;
-      const heirs = [rowBeside(row, 1), rowBeside(row, -1)];
-      queueMicrotask(() => !row.isConnected && focusRow(heirs.find((heir) => heir?.isConnected)));
-    };
-  }, []);
+  // Once the row has been scrolled away, arrows go on from what is in view, and a key that would act only shows it.
+  const onKeyDownCapture = (event: KeyboardEvent<HTMLElement>) => {
+    const { altKey, ctrlKey, metaKey, shiftKey, currentTarget: row } = event;
+    const key = keyOf(event);
+    const isForRow = key in STEPS || key in ACTIONS || ["m", "t", "Enter", " "].includes(key);
+    if (!isForRow || altKey || ctrlKey || metaKey || shiftKey || selection.ids.size > 0 || isInView(row)) return;
+    const inView = rowsNear(row).filter(isInView);
+    const isAbove = !!inView[0] && row.getBoundingClientRect().top < inView[0].getBoundingClientRect().top;
+    focusRow((key in STEPS && inView.at(isAbove ? 0 : -1)) || row);
+    event.preventDefault();
+    event.stopPropagation();
+  };
 
   const onKeyDown = (event: KeyboardEvent<HTMLElement>) => {
     const { altKey, shiftKey, currentTarget: row } = event;
@@ -50,7 +52,7 @@ export function useRowKeys({ id, perform, showMenu }: RowKeyHandlers): ViewProps
         selection.toggle(nextId, list, true);
       }
       focusRow(next);
-    } else if (selection.ids.size > 0 || altKey) return;
+    } else if (selection.ids.size > 0 || altKey || event.repeat) return;
     else if (key === "m") showMenu();
     else if (key === "t") void (perform("plan") ?? perform("unplan"));
     else if (action) void perform(action);
@@ -64,5 +66,5 @@ export function useRowKeys({ id, perform, showMenu }: RowKeyHandlers): ViewProps
     if ((event.nativeEvent as PointerEvent).pointerType !== "touch") showMenu({ x: event.clientX, y: event.clientY });
   };
 
-  return { ref, "data-task": id, onKeyDown, onContextMenu } as ViewProps;
+  return { "data-task": id, onKeyDownCapture, onKeyDown, onContextMenu } as ViewProps;
 }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 
+import { goTo } from "@/components/navigation/go-to";
 import { goBack } from "@/components/navigation/go-back";
 import { useCommand } from "@/components/commands/use-command";
 import { useFollowOffer } from "@/components/commands/use-follow-offer";
@@ -65,7 +66,7 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
     if (proSync && !isSignedIn) {
       toast.show("You have Pro+Sync. It syncs through your account.", {
         duration: TIME_TO_DECIDE_MS,
-        actions: [{ label: "Open Account", onPress: () => router.navigate("/account") }],
+        actions: [{ label: "Open Account", onPress: () => goTo("/account") }],
       });
     } else toast.show(`You have ${proSync ? "Pro+Sync" : "Pro"}. Thank you.`);
     if (!hadPro) offerToTrackAll();

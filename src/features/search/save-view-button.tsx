@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
 import Lock from "lucide-react-native/icons/lock";
+import { goTo } from "@/components/navigation/go-to";
 import { filterWords } from "@/components/filter-words";
 import { useCommand } from "@/components/commands/use-command";
 import type { Filter } from "@/core/domain/records/records";
@@ -17,7 +18,7 @@ export function SaveViewButton({ filter }: { filter: Filter }) {
 
   const save = (name: string) =>
     saveView(workspace, name, filter).then((saved) => {
-      const open = { label: "Open", onPress: () => router.navigate(`/views/${saved.id}`) };
+      const open = { label: "Open", onPress: () => goTo(`/views/${saved.id}`) };
       announce(saved, { message: "View saved", actions: [open] });
     }, explain);
 

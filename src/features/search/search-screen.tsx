@@ -1,6 +1,7 @@
+import { useNavigation } from "expo-router";
 import SearchIcon from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
-import { useEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 import { filterWords } from "@/components/filter-words";
 import { ListIdsContext } from "@/components/lists/selection";
@@ -43,9 +44,9 @@ export function SearchScreen() {
 
   // On a phone the keyboard would hide the chips and the tabs.
   const wide = useWide();
-  useEffect(() => {
-    if (wide) field.current?.focus();
-  }, [wide]);
+  const navigation = useNavigation();
+  const takeFocus = useEffectEvent(() => wide && navigation.isFocused() && field.current?.focus());
+  useEffect(() => void takeFocus(), []);
 
   const change = (next: Filter) => {
     setFilter(next);

@@ -1,5 +1,6 @@
 import { router, useGlobalSearchParams, usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
+import { useOnLaunch } from "@/runtime/use-on-launch";
 import { isInstalled } from "@/runtime/installed";
 import { useWorkspace } from "@/runtime/provider";
 import { useLiveQuery } from "@/runtime/use-live-query";
@@ -12,11 +13,10 @@ export function LastListMemory() {
   const params = useGlobalSearchParams();
   const opensOnToday = useLiveQuery(localValueQuery(OPENS_ON_TODAY)).data;
 
-  const open = useEffectEvent(() => {
+  useOnLaunch(() => {
     if (opensOnToday && isInstalled() && pathname === "/" && Object.keys(params).length === 0)
       router.navigate("/today");
   });
-  useEffect(() => open(), []);
 
   const remember = useEffectEvent((isToday: boolean) => {
     // If storage is failing, the person hears of it when they next save.

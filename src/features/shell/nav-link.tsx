@@ -10,6 +10,9 @@ interface NavLinkProps extends Omit<TouchableProps, "onPress"> {
 /** A tab on a phone, and a real link in a browser. */
 export function NavLink({ href, current, onFollow, ...props }: NavLinkProps) {
   const follow = (event?: GestureResponderEvent) => {
+    // With a modifier key held, the browser opens the link its own way.
+    const { ctrlKey, metaKey, shiftKey } = (event?.nativeEvent ?? {}) as Partial<MouseEvent>;
+    if (ctrlKey || metaKey || shiftKey) return;
     event?.preventDefault();
     onFollow(href);
   };

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
+import { goTo } from "@/components/navigation/go-to";
 import { useOpenTask } from "@/components/navigation/use-open-task";
 import { useTaskActions } from "@/components/commands/use-task-actions";
 import { exactAlarms } from "@/runtime/exact-alarms";
@@ -18,7 +19,7 @@ export function OutsideRequests() {
   const toast = useToast();
 
   function act(action: ReminderResponse["action"], taskId: string | null): void {
-    if (taskId === null) router.navigate("/upcoming");
+    if (taskId === null) goTo("/upcoming");
     else if (action === "complete") void tasks.complete([taskId]);
     else if (action === "snooze") void tasks.snooze([taskId]);
     else openTask(taskId);

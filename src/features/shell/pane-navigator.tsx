@@ -3,6 +3,7 @@ import { Activity, type ComponentProps } from "react";
 import { View } from "react-native";
 import { goBack } from "@/components/navigation/go-back";
 import { makeStyles, PlacementContext, useWide } from "@/ui";
+import { Landmark } from "./landmark";
 import { TabsCoveredContext } from "./tabs-layout";
 
 const TABS = "(tabs)";
@@ -35,9 +36,9 @@ function Panes({ state, descriptors }: PanesProps) {
           </View>
         ) : (
           <Activity key={key} mode={shown ? "visible" : "hidden"}>
-            <View role={beside ? "complementary" : "main"} style={beside ? styles.pane : styles.fill}>
+            <Landmark role={beside ? "complementary" : "main"} style={beside ? styles.pane : styles.fill}>
               <PlacementContext value={{ beside, onBack: goBack }}>{screen}</PlacementContext>
-            </View>
+            </Landmark>
           </Activity>
         );
       })}

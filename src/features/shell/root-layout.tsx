@@ -11,6 +11,7 @@ import { ScreenBarContext, UiProvider } from "@/ui";
 import { AppKeys } from "./app-keys";
 import { DamageNotice } from "./damage-notice";
 import { ErrorBoundary } from "./error-boundary";
+import { NavigationWatcher } from "./navigation-watcher";
 import { RootNavigator } from "./root-navigator";
 import { SelectionBar } from "./selection-bar";
 import { StartupScreen } from "./startup-screen";
@@ -64,6 +65,7 @@ function App({ children }: { children: ReactNode }) {
           {process.env.EXPO_OS === "web" && <AppKeys />}
         </SelectionProvider>
       </ErrorBoundary>
+      <NavigationWatcher />
       <UpdateOffer />
       <DamageNotice />
       {children}

@@ -65,7 +65,7 @@ function Bar() {
       remove,
     ]);
 
-  useKeyDown(({ key, command, field }) => {
+  useKeyDown(({ key, command, field, isHeld }) => {
     const keys: Record<string, (() => void) | undefined> = {
       x: complete.onPress,
       t: plan.onPress,
@@ -75,7 +75,7 @@ function Bar() {
       m: showAll,
     };
     const action = command || field ? undefined : keys[key];
-    action?.();
+    if (!isHeld) action?.();
     return !!action;
   });
 

@@ -2,11 +2,14 @@ import { router } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import { Activity, createContext, use, useState, type ComponentProps } from "react";
 import { View } from "react-native";
+import { goBackOr } from "@/components/navigation/go-back";
 import { makeStyles, PlacementContext, useWide } from "@/ui";
 import { destinations, isTab } from "./destinations";
+import { Landmark } from "./landmark";
 import { PushedScreens } from "./pushed-screens";
 import { Sidebar } from "./sidebar";
 import { TabBar } from "./tab-bar";
+import { type ListParams, withListsInHistory } from "./tab-history";
 import { useAndroidBack } from "./use-android-back";
 
 /** Whether another screen fills the window in front of the tabs. */
@@ -19,7 +22,13 @@ type Route = FrameProps["state"]["routes"][number];
 
 export function TabsLayout() {
   // A browser retraces every step. A phone's history holds each screen once, as a stack needs.
-  return <Tabs backBehavior={IS_WEB ? "fullHistory" : "history"} layout={(props) => <Frame {...props} />} />;
+  return (
+    <Tabs
+      backBehavior={IS_WEB ? "fullHistory" : "history"}
+      UNSTABLE_router={IS_WEB ? withListsInHistory : undefined}
+      layout={(props) => <Frame {...props} />}
+    />
+  );
 }
 
 /** The tab that was open last, followed by the screens opened since. */
@@ -37,7 +46,7 @@ function Frame({ state, descriptors }: FrameProps) {
   const wide = useWide();
   const covered = use(TabsCoveredContext);
   const { name: route = destinations.tasks.route, params } = state.routes[state.index] ?? {};
-  const { id, keyword, tag }: { id?: string; keyword?: string; tag?: string } = params ?? {};
+  const { id, keyword, tag }: ListParams = params ?? {};
   useAndroidBack(route, !!(keyword ?? tag));
 
   const isStacked = !IS_WEB && !wide;
@@ -47,13 +56,13 @@ function Frame({ state, descriptors }: FrameProps) {
   if (!visited.includes(base)) setVisited([...visited, base]);
 
   const screen = ({ key, name }: Route, shown: boolean) => (
-    <View key={key} role="main" style={shown ? styles.screen : styles.hidden}>
+    <Landmark key={key} role="main" style={shown ? styles.screen : styles.hidden}>
       <Activity mode={shown ? "visible" : "hidden"}>
         <PlacementContext value={wide ? BESIDE_SIDEBAR : isTab(name) ? A_TAB : UNDER_MORE}>
           {descriptors[key]?.render()}
         </PlacementContext>
       </Activity>
-    </View>
+    </Landmark>
   );
   const screens = state.routes
     .filter(({ name }) => visited.includes(name) && (!isStacked || isTab(name)))
@@ -75,8 +84,7 @@ function Frame({ state, descriptors }: FrameProps) {
 }
 
 function backToMore() {
-  if (router.canGoBack()) router.back();
-  else router.navigate(destinations.more.href);
+  goBackOr(() => router.navigate(destinations.more.href));
 }
 
 const BESIDE_SIDEBAR = {};

@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
 import { keyOf } from "@/components/lists/key-of";
 
+export type Field = HTMLInputElement | HTMLTextAreaElement;
+
 export interface KeyPress {
   /** Letters are in lower case. */
   key: string;
@@ -8,7 +10,9 @@ export interface KeyPress {
   /** Ctrl, or ⌘. */
   command: boolean;
   /** The field that has the focus, if one does. */
-  field: HTMLInputElement | HTMLTextAreaElement | null;
+  field: Field | null;
+  /** The key is repeating. Nothing that changes tasks should repeat with it. */
+  isHeld: boolean;
 }
 
 /** Hears the keys that nothing nearer has used, while no dialog is open. The handler returns true if it used one. */
@@ -20,7 +24,8 @@ export function useKeyDown(handle: (press: KeyPress) => boolean): void {
     if (event.altKey && !altGraph) return;
     const field = (event.target as Element).closest<HTMLInputElement>("input, textarea, select");
     const command = (event.ctrlKey || event.metaKey) && !altGraph;
-    if (handle({ key: keyOf(event), shift: event.shiftKey, command, field })) event.preventDefault();
+    if (handle({ key: keyOf(event), shift: event.shiftKey, command, field, isHeld: event.repeat }))
+      event.preventDefault();
   });
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useEffect, useEffectEvent } from "react";
+import { useOnLaunch } from "@/runtime/use-on-launch";
 import { useOpenTaskId } from "@/components/navigation/use-open-task";
 import { useWorkspace } from "@/runtime/provider";
 import { useDraft } from "@/runtime/use-draft";
@@ -20,14 +20,14 @@ export function UnsavedEditOffer() {
   const [id] = useDraft(LAST_EDITED_KEY);
   const [stored, store] = useDraft(draftKey(id));
 
-  const offer = useEffectEvent(async () => {
+  async function offer(): Promise<void> {
     if (stored === "" || id === openId) return;
     const [task] = await workspace.read((db) => db.get("task", [id]));
     if (!task || unsavedFields(parseDraft(stored), task).length === 0) return store("");
     const options = { key: UNSAVED_TOAST, duration: Infinity, actions: [openTaskAction(id)] };
     toast.show("You were editing a task, and that edit is not saved yet.", options);
-  });
+  }
   // If the task cannot be read now, its draft still waits in the editor.
-  useEffect(() => void offer().catch(() => undefined), []);
+  useOnLaunch(() => void offer().catch(() => undefined));
   return null;
 }

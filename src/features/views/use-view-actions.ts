@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import Search from "lucide-react-native/icons/search";
 import Trash from "lucide-react-native/icons/trash";
+import { goTo } from "@/components/navigation/go-to";
 import { toParams } from "@/components/navigation/filter-address";
 import { useCommand } from "@/components/commands/use-command";
 import type { SavedView } from "@/core/domain/records/records";
@@ -31,7 +31,7 @@ export function useViewActions(onDeleted?: () => void): (view: SavedView, moves?
     const search = {
       label: "Open in Search",
       icon: Search,
-      onPress: () => router.navigate({ pathname: "/search", params: toParams(filter) }),
+      onPress: () => goTo({ pathname: "/search", params: toParams(filter) }),
     };
     if (!pro) return [search];
     return [

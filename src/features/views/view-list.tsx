@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import { useState } from "react";
 import { View } from "react-native";
+import { goTo } from "@/components/navigation/go-to";
 import { filterWords } from "@/components/filter-words";
 import { useCommand } from "@/components/commands/use-command";
 import type { SavedView } from "@/core/domain/records/records";
@@ -72,7 +72,7 @@ function ViewRow({ view, actions }: { view: SavedView; actions: () => MenuItem[]
         icon={Bookmark}
         title={view.name}
         subtitle={filterWords(view.filter)}
-        onPress={() => router.navigate(`/views/${view.id}`)}
+        onPress={() => goTo(`/views/${view.id}`)}
         onLongPress={lift}
         delayLongPress={LONG_PRESS_MS}
         trailing={<Menu label={`Actions for ${view.name}`} title={view.name} items={actions} />}

@@ -1,6 +1,7 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import { StyleSheet } from "react-native";
+import { goTo } from "@/components/navigation/go-to";
 import { AddField } from "@/components/quick-add/add-field";
 import { filterWords, tokenWords } from "@/components/filter-words";
 import { goBack } from "@/components/navigation/go-back";
@@ -27,7 +28,7 @@ export function ViewScreen() {
         <Loading />
       ) : (
         <Empty icon={Bookmark} title="No such view" message="It may have been deleted. Its tasks are untouched.">
-          <Button label="Show all views" onPress={() => router.navigate("/views")} />
+          <Button label="Show all views" onPress={() => goTo("/views")} />
         </Empty>
       )}
     </Screen>

@@ -11,6 +11,9 @@ import { Text } from "../controls/text";
 import { Input } from "./text-field";
 import { useTheme } from "../theme/theme";
 
+/** Safari ends a composition before it sends the Enter that confirmed it, which only this key code gives away. */
+const TAKEN_BY_INPUT_METHOD = 229;
+
 /** A browser's field has one colour, so its own text is clear and a coloured twin lies behind it, which also sizes it. */
 export function MarkedInput({ children, style, onKeyPress, onSubmitEditing, ...props }: MarkedInputProps) {
   const { colors } = useTheme();
@@ -18,9 +21,10 @@ export function MarkedInput({ children, style, onKeyPress, onSubmitEditing, ...p
 
   // react-native-web submits a field of several lines only if it may also take the focus away.
   const submitOnEnter = (event: TextInputKeyPressEvent) => {
+    const { key, keyCode, shiftKey, nativeEvent, target } = event as unknown as KeyboardEvent;
+    if (nativeEvent.isComposing || keyCode === TAKEN_BY_INPUT_METHOD) return;
     onKeyPress?.(event);
-    const { key, shiftKey, nativeEvent, target } = event as unknown as KeyboardEvent;
-    if (key !== "Enter" || shiftKey || nativeEvent.isComposing || event.isDefaultPrevented()) return;
+    if (key !== "Enter" || shiftKey || event.isDefaultPrevented()) return;
     event.preventDefault();
     onSubmitEditing?.({ nativeEvent: { text: (target as HTMLTextAreaElement).value } } as TextInputSubmitEditingEvent);
   };
