@@ -70,7 +70,7 @@ test("the first task with only a tag gets a hint, once", async ({ page }) => {
   await expect(toasts(page)).toContainText("#errand only labels a task");
   await page.reload();
   await addTasks(page, "Post the letter #errand");
-  await expect(toasts(page)).toHaveText(/^Added 1st\s*Undo$/);
+  await expect(toasts(page)).toHaveText(/^Added at the top\s*Undo$/);
 });
 
 test("an address fills quick-add and saves nothing until Enter", async ({ page }) => {

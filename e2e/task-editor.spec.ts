@@ -38,6 +38,7 @@ test("another day keeps the time, a past snooze is refused, and both can be clea
   await page.getByLabel("Date", { exact: true }).fill("2027-03-09");
   await page.getByLabel("Time", { exact: true }).fill("14:30");
   await answer(page, "Done");
+  await button(page, /^Why it ranks here/).click();
   await expect(page.getByText("+2.0")).toBeVisible();
   await button(page, "Overdue since Yesterday 14:30").click();
   await answer(page, "Tomorrow");

@@ -167,13 +167,13 @@ test("a task that lands out of sight says where, and can be shown or moved to th
   );
   await quickAdd(page).fill("Buried");
   await quickAdd(page).press("Enter");
-  await expect(toasts(page)).toContainText("Added 128th");
+  await expect(toasts(page)).toContainText("Added in 128th place");
   await page.getByRole("button", { name: "Show", exact: true }).click();
   await expect(rowOf(page, "Buried")).toBeInViewport();
 
   await quickAdd(page).fill("Urgent @work");
   await quickAdd(page).press("Enter");
-  await expect(toasts(page)).toContainText("Added 1st");
+  await expect(toasts(page)).toContainText("Added at the top");
   await page.getByRole("button", { name: "Show", exact: true }).click();
   await quickAdd(page).fill("Also buried");
   await quickAdd(page).press("Enter");

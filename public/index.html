@@ -99,6 +99,9 @@
         [data-feedback="fade"]:hover {
           filter: brightness(0.95);
         }
+        [data-task]:not(:hover, :focus-within) [data-on-hover] {
+          opacity: 0;
+        }
       }
       [data-feedback="tint"]:active,
       [data-feedback="row"]:has(> [data-opens]:active) {

@@ -1,5 +1,6 @@
 // npm run screenshots -- [--tasks FILE] [path ...]
 // Writes screenshots/<path>-<phone|desktop>-<light|dark>.png, after typing each line of FILE into quick-add.
+// With no FILE, the app holds a busy person's 120 tasks.
 // The headless phone draws the same into screenshots/<path>-native.png.
 import { expect } from "@playwright/test";
 import { readFileSync } from "node:fs";
@@ -7,7 +8,9 @@ import { parseArgs } from "node:util";
 import { drawPhoneScreens } from "../../test/phone/tour";
 import { devices, startAppServer } from "./browser";
 import build from "./build";
+import { BUSY_DAY, importBusyList } from "./busy-list";
 import { Device } from "./device";
+import { buyPro } from "./pro";
 
 const nameOf = (path: string) => path.slice(1).replace(/\W+/g, "-") || "tasks";
 
@@ -17,9 +20,16 @@ async function main() {
   console.log((await drawPhoneScreens(positionals, tasks, nameOf)).join("\n"));
   build();
   const server = await startAppServer(Number(process.env.PORT ?? 0));
-  const device = await Device.launch({ baseURL: server.url, serviceWorkers: "block", reducedMotion: "reduce" });
+  const device = await Device.launch({
+    baseURL: server.url,
+    serviceWorkers: "block",
+    reducedMotion: "reduce",
+    now: BUSY_DAY,
+    timezoneId: "Europe/Berlin",
+  });
   const { page } = device;
   try {
+    if (tasks.length === 0) await buyPro(page).then(() => importBusyList(page));
     await page.goto("/");
     for (const task of tasks) {
       const field = page.getByRole("textbox", { name: "Add a task" });

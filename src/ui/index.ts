@@ -3,6 +3,7 @@ export { Card, SectionTitle } from "./layout/card";
 export { Checkbox } from "./controls/checkbox";
 export { Chip } from "./controls/chip";
 export { DateInput } from "./fields/date-input";
+export { Disclosure } from "./layout/disclosure";
 export { useDialog, type Dialogs } from "./overlays/dialog";
 export { haptics } from "./theme/haptics";
 export { Icon, type Glyph } from "./controls/icon";

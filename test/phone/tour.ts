@@ -1,8 +1,6 @@
 // The phone's part of `npm run screenshots`.
-import { addOutline, addTask, deleteTasks, saveView, setElevation } from "@/core";
-import { NO_FILTER } from "@/core/domain/records/filter";
-
 import { disposePhones, launch, type Phone, type PhoneOptions, PLATFORMS, type Seed } from ".";
+import { addBusyList } from "../support/busy-list";
 import { buyPro } from "../support/pro";
 import { quickAdd } from "./tasks";
 import { drawScreen, paint } from "./views/screenshot";
@@ -16,35 +14,22 @@ const PHONES: PhoneOptions[] = [
   { size: "medium", fontScale: 1.6, platform: first },
 ];
 
-const TASKS = `Write the quarterly report for the board, and send it round before the meeting @work
-Plan the move @home
-  Book the van
-  - [x] Measure the sofa
-Buy stamps #errand
-Sort the photos
-${"- [x] Water the fern @home\n".repeat(5)}`;
-
 const seed: Seed = async (workspace, services) => {
   await buyPro(services);
-  await addOutline(workspace, TASKS);
-  await addTask(workspace, { text: "Pay rent @home", dueAt: "2027-03-09" });
-  await addTask(workspace, { text: "Call dentist @health #phone", dueAt: "2027-03-11T14:00:00.000Z" });
-  await deleteTasks(workspace, [(await addTask(workspace, { text: "Learn the oboe" })).id]);
-  await setElevation(workspace, "work", 8);
-  await saveView(workspace, "Errands", { ...NO_FILTER, tagIds: ["errand"] });
+  await addBusyList(workspace);
 };
 
 type Scene = [address: string, act?: (phone: Phone) => Promise<void>];
 
 const SCREENS = "/ /today /upcoming /search /keywords /more /views /completed /deleted /insights /account /settings"
   .split(" ")
-  .concat("/paywall", "/subscription", "/keyword-order");
+  .concat("/paywall", "/subscription", "/keyword-order", "/help");
 const MOMENTS: Record<string, Scene> = {
   typing: ["/", (phone) => phone.fill("Add a task", "Renew the passport friday 3pm @ho")],
-  "row-menu": ["/", (phone) => phone.tap(/^Actions for Pay rent/)],
-  selection: ["/", (phone) => phone.tap(/^Actions for Pay rent/, "Select")],
-  task: ["/", (phone) => phone.tap({ role: "button", name: /^Plan the move/ })],
-  "due-date": ["/", (phone) => phone.tap("Sort the photos", "Due date")],
+  "row-menu": ["/", (phone) => phone.tap(/^Actions for Send the VAT/)],
+  selection: ["/", (phone) => phone.tap(/^Actions for Send the VAT/, "Select")],
+  task: ["/", (phone) => phone.tap({ role: "button", name: /^Draft the Q2/ })],
+  "due-date": ["/", (phone) => phone.tap({ role: "button", name: /^Find last year/ }, "Due date")],
   import: ["/settings", (phone) => phone.tap("Import file")],
 };
 

@@ -20,6 +20,8 @@ import { useTypedDates } from "./use-typed-dates";
 export interface AddFieldHandle {
   /** Puts the caret in the field, after adding `words` to whatever is there. */
   focus(words?: string): void;
+  /** Adds what has been typed, if anything. Gives false if that was refused, and is still in the field. */
+  addTyped(): Promise<boolean>;
 }
 
 export interface AddFieldProps {
@@ -74,27 +76,21 @@ export function AddField({ label, parentId = null, start = "", list, inline, for
     return () => void replaceStart(start, "");
   }, [start]);
 
-  useImperativeHandle(ref, () => ({
-    focus: (words) => {
-      if (words && !latest.current.includes(words)) type([latest.current.trimEnd(), words].filter(Boolean).join(" "));
-      input.current?.focus();
-    },
-  }));
-
   const save = (typed: string, add: () => Promise<unknown>) => {
     const putBack = (problem: unknown) => {
       const since = latest.current.trim() === start.trim() ? "" : latest.current;
       setText([typed, since].filter((part) => part.trim() !== "").join("\n"));
       setError(explain(problem));
+      return false;
     };
     type(start);
-    add().catch(putBack);
+    return add().then(() => true, putBack);
   };
 
   const saveAsOne = () => {
     const typed = latest.current;
     const [title = "", ...notes] = typed.trim().split("\n");
-    save(typed, () => addOne({ text: title, notes: notes.join("\n").trim() }).then(onAdded));
+    void save(typed, () => addOne({ text: title, notes: notes.join("\n").trim() }).then(onAdded));
   };
 
   const addEntry = async (entry: Entry) => {
@@ -109,8 +105,20 @@ export function AddField({ label, parentId = null, start = "", list, inline, for
     const isBlank = typed.trim() === start.trim();
     // A phone's keyboard has no other key that puts it away.
     if (isBlank && process.env.EXPO_OS !== "web") input.current?.blur();
-    else save(typed, () => (isBlank ? addOne({ text: "" }) : addEntry(entryOf(typed, start))));
+    else void save(typed, () => (isBlank ? addOne({ text: "" }) : addEntry(entryOf(typed, start))));
   };
+
+  useImperativeHandle(ref, () => ({
+    focus: (words) => {
+      if (words && !latest.current.split("\n").includes(words))
+        type([latest.current.trimEnd(), words].filter(Boolean).join("\n"));
+      input.current?.focus();
+    },
+    addTyped: async () => {
+      const typed = latest.current;
+      return typed.trim() === start.trim() || save(typed, () => addEntry(entryOf(typed, start)));
+    },
+  }));
 
   const takeChip = (withKeyword: string) => {
     type(withKeyword);

@@ -1,4 +1,5 @@
 import { MAX_TEXT } from "@/core/domain/records/task-input";
+import { directionOf } from "@/core/domain/text/direction";
 import { findTokens } from "@/core/domain/text/tokens";
 import { MarkedInput, type MarkedInputProps } from "@/ui";
 import { TokenSpan, withSpans, type Span } from "../task-row/token-text";
@@ -11,10 +12,14 @@ export function TokenInput({ spans = [], ...props }: Omit<MarkedInputProps, "chi
   const tokens = findTokens(props.value.slice(0, MOST_COLOURED)).map((token) => ({
     ...token,
     render: (part: string) => (
-      <TokenSpan key={token.start} token={token} plain>
+      <TokenSpan key={token.start} token={token}>
         {part}
       </TokenSpan>
     ),
   }));
-  return <MarkedInput {...props}>{withSpans(props.value, [...tokens, ...spans])}</MarkedInput>;
+  return (
+    <MarkedInput dir={directionOf(props.value.slice(0, MAX_TEXT))} {...props}>
+      {withSpans(props.value, [...tokens, ...spans])}
+    </MarkedInput>
+  );
 }

@@ -15,7 +15,7 @@ interface NextSubtaskProps {
 
 /** The next step of a task, under its title. Give it the subtask's id as its `key`. */
 export function NextSubtask({ subtask: { id, text }, disabled, onPress }: NextSubtaskProps) {
-  const { complete } = useRowTools();
+  const { complete, dense } = useRowTools();
   const lift = useLift();
   const [isTicked, setTicked] = useState(false);
   const tick = () => {
@@ -23,15 +23,22 @@ export function NextSubtask({ subtask: { id, text }, disabled, onPress }: NextSu
     void complete([id]).then((done) => done || setTicked(false));
   };
   return (
-    <PlainView style={styles.line}>
-      <Checkbox small label={`Complete next subtask, ${text}`} checked={isTicked} disabled={disabled} onChange={tick} />
+    <PlainView style={[styles.line, !dense && styles.tucked]}>
+      <Checkbox
+        small
+        label={`Complete next subtask, ${text}`}
+        checked={isTicked}
+        disabled={disabled}
+        onChange={tick}
+        style={dense && styles.dense}
+      />
       <PlainPressable
         aria-hidden
         tabIndex={-1}
         onPress={onPress}
         onLongPress={lift}
         delayLongPress={LONG_PRESS_MS}
-        style={styles.words}
+        style={[styles.words, dense && styles.dense]}
       >
         <TokenText
           inert
@@ -48,15 +55,10 @@ export function NextSubtask({ subtask: { id, text }, disabled, onPress }: NextSu
 }
 
 const styles = StyleSheet.create({
+  line: { width: "100%", flexDirection: "row", paddingLeft: space.xxl },
   // The target reaches up into the title's padding, so that the two read as one row.
-  line: {
-    width: "100%",
-    flexDirection: "row",
-    position: "relative",
-    top: -14,
-    marginBottom: -14,
-    paddingLeft: space.xxl,
-  },
+  tucked: { position: "relative", top: -14, marginBottom: -14 },
+  dense: { height: 24, minHeight: 24, marginBottom: 2 },
   words: { flex: 1, minHeight: TARGET, justifyContent: "center", marginRight: space.gutter, borderRadius: radius.sm },
   text: { textAlign: "left", marginLeft: -space.xs },
 });

@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from "react";
-import { useMenu } from "@/ui";
+import { useDense, useMenu } from "@/ui";
 import { useTaskActions, type TaskActions } from "../commands/use-task-actions";
 import { useOpenTask } from "../navigation/use-open-task";
 import { useRowActions, type ActionsOf } from "./use-row-actions";
@@ -9,6 +9,7 @@ interface RowTools {
   complete: TaskActions["complete"];
   openMenu: ReturnType<typeof useMenu>;
   openTask: (id: string) => void;
+  dense: boolean;
 }
 
 const RowToolsContext = createContext<RowTools | null>(null);
@@ -16,7 +17,13 @@ const RowToolsContext = createContext<RowTools | null>(null);
 /** What every task row needs, built once: the hooks behind it cost more than drawing a row. */
 export function RowToolsProvider({ children }: { children: ReactNode }) {
   const { complete } = useTaskActions();
-  const tools = { actionsOf: useRowActions(), complete, openMenu: useMenu(), openTask: useOpenTask() };
+  const tools = {
+    actionsOf: useRowActions(),
+    complete,
+    openMenu: useMenu(),
+    openTask: useOpenTask(),
+    dense: useDense(),
+  };
   return <RowToolsContext value={tools}>{children}</RowToolsContext>;
 }
 

@@ -1,5 +1,6 @@
 import Calendar from "lucide-react-native/icons/calendar";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Clock from "lucide-react-native/icons/clock";
 import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import ListTree from "lucide-react-native/icons/list-tree";
 import Moon from "lucide-react-native/icons/moon";
@@ -7,12 +8,13 @@ import Repeat from "lucide-react-native/icons/repeat";
 import Star from "lucide-react-native/icons/star";
 import TextAlignStart from "lucide-react-native/icons/text-align-start";
 import { StyleSheet } from "react-native";
-import { dayOf, parseDue } from "@/core/domain/dates/due";
+import { dayOf, isPlainDate, parseDue } from "@/core/domain/dates/due";
 import { repeatInWords } from "@/core/domain/dates/repeat/words";
 import type { TaskRow } from "@/core/domain/records/task-row";
+import { readableText } from "@/core/domain/text/shown-links";
 import type { SuggestionReason } from "@/core/domain/today/suggestions";
 import { Icon, PlainView, space, Text, type ColorName, type Glyph } from "@/ui";
-import { dueWords, instantWords } from "../date-words";
+import { dueWords, instantWords, timeWords } from "../date-words";
 import { reasonInWords } from "./reason-words";
 
 export interface Fact {
@@ -28,28 +30,41 @@ export interface FactOptions {
   showParent?: boolean;
   /** The row is in Today's own list. */
   onToday?: boolean;
+  /** A heading above names the day on which the task is due or wakes. */
+  underItsDay?: boolean;
   /** Why the task is suggested. */
   reason?: SuggestionReason;
 }
 
 /** The small print under a row's title. */
-export function factsOf(row: TaskRow, today: string, { showParent, onToday, reason }: FactOptions): Fact[] {
+export function factsOf(
+  row: TaskRow,
+  today: string,
+  { showParent, onToday, underItsDay, reason }: FactOptions,
+): Fact[] {
   const { parent, dueAt, overdue, asleepUntil, subtasks } = row;
   const facts: Fact[] = [];
-  if (showParent && parent) facts.push({ icon: CornerDownRight, text: parent.text, spoken: `under ${parent.text}` });
+  if (showParent && parent) {
+    const text = readableText(parent.text);
+    facts.push({ icon: CornerDownRight, text, spoken: `under ${text}` });
+  }
   if (reason) {
     const { icon, text } = reasonInWords(reason, today);
     facts.push({ icon, text, spoken: text });
   }
   if (row.inToday === "planned" && !onToday)
-    facts.push({ icon: Star, text: "In Today", spoken: "in Today", color: "accent" });
+    facts.push({ icon: Star, text: "In Today", spoken: "in Today", color: "attention" });
   if (row.inToday === "woken" && onToday)
     facts.push({ icon: Moon, text: "Back from snooze", spoken: "back from snooze" });
   if (dueAt !== null && reason?.kind !== "due") {
     const text = dueWords(dueAt, today);
     const isToday = row.status === "open" && dayOf(parseDue(dueAt)) === today;
-    const color = overdue ? "danger" : isToday ? "accent" : undefined;
-    facts.push({ icon: Calendar, text, color, spoken: `${overdue ? "overdue since" : "due"} ${text}` });
+    const color = overdue ? "danger" : isToday ? "attention" : undefined;
+    const spoken = `${overdue ? "overdue since" : "due"} ${text}`;
+    const isDayKnown = onToday ? isToday : underItsDay && !overdue && asleepUntil === null;
+    if (!isDayKnown) facts.push({ icon: Calendar, text, color, spoken });
+    else if (!isPlainDate(dueAt)) facts.push({ icon: Clock, text: timeWords(parseDue(dueAt)), color, spoken });
+    else if (onToday) facts.push({ icon: Calendar, text, color, spoken });
   }
   if (row.repeat !== null && row.status === "open") {
     const text = repeatInWords(row.repeat);
@@ -69,10 +84,11 @@ export function factsOf(row: TaskRow, today: string, { showParent, onToday, reas
   return facts;
 }
 
-export function TaskFacts({ facts }: { facts: readonly Fact[] }) {
+/** `beside` is for facts on the title's own line. */
+export function TaskFacts({ facts, beside }: { facts: readonly Fact[]; beside?: boolean }) {
   if (facts.length === 0) return null;
   return (
-    <PlainView style={styles.facts}>
+    <PlainView style={[styles.facts, beside ? styles.beside : styles.below]}>
       {facts.map(({ icon, text, spoken, color = "dim" }) => (
         <PlainView key={spoken} style={styles.fact}>
           <Icon icon={icon} size={13} color={color} />
@@ -80,6 +96,7 @@ export function TaskFacts({ facts }: { facts: readonly Fact[] }) {
             <Text
               variant="caption"
               color={color}
+              weight={color === "dim" ? undefined : "medium"}
               numberOfLines={icon === CornerDownRight ? 1 : undefined}
               style={styles.text}
             >
@@ -93,7 +110,10 @@ export function TaskFacts({ facts }: { facts: readonly Fact[] }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md, marginTop: 3 },
+  facts: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md, maxWidth: "100%" },
+  // Dates then line up at the far edge.
+  beside: { flexDirection: "row-reverse" },
+  below: { marginTop: 2 },
   fact: { flexDirection: "row", alignItems: "center", gap: 5, maxWidth: "100%", minHeight: 18 },
   text: { flexShrink: 1 },
 });

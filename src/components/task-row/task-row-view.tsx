@@ -1,12 +1,14 @@
 import Check from "lucide-react-native/icons/check";
-import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Moon from "lucide-react-native/icons/moon";
 import { memo, use, useState, type ReactNode } from "react";
 import type { GestureResponderEvent } from "react-native";
 import type { TaskRow } from "@/core/domain/records/task-row";
+import { readableText } from "@/core/domain/text/shown-links";
 import { useToday } from "@/runtime/use-workspace-state";
 import {
   Checkbox,
+  DENSE_TARGET,
   Icon,
   LONG_PRESS_MS,
   makeStyles,
@@ -51,6 +53,7 @@ export const TaskRowView = memo(function TaskRowView({
   row,
   showParent,
   onToday,
+  underItsDay,
   reason,
   trailing,
   moves,
@@ -59,11 +62,11 @@ export const TaskRowView = memo(function TaskRowView({
 }: TaskRowViewProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { actionsOf, openMenu, openTask } = useRowTools();
+  const { actionsOf, openMenu, openTask, dense } = useRowTools();
   const lift = useLift();
   const isOpenBeside = useOpenTaskId() === row.id;
   const [isPressed, setPressed] = useState(false);
-  const facts = factsOf(row, useToday(), { showParent, onToday, reason });
+  const facts = factsOf(row, useToday(), { showParent, onToday, underItsDay, reason });
   const selection = useSelection();
   const list = use(ListIdsContext);
   const actions = () => actionsOf(row, moves, list);
@@ -92,7 +95,7 @@ export const TaskRowView = memo(function TaskRowView({
     isOpen && !isSelecting
       ? { color, content: <Icon icon={icon} size={22} color="onAccent" />, onSwipe: () => perform(name) }
       : undefined;
-  const showMenu = (at?: Anchor) => void openMenu(row.text, actions(), at);
+  const showMenu = (at?: Anchor) => void openMenu(readableText(row.text), actions(), at);
   const keys = useRowKeys({ id: row.id, perform, showMenu });
 
   const press = (event?: GestureResponderEvent) => {
@@ -106,7 +109,7 @@ export const TaskRowView = memo(function TaskRowView({
     <Swipeable
       leaving={isTicked}
       right={swipe("toggle", Check, colors.accent)}
-      left={swipe("snooze", Moon, colors.elevationHigh)}
+      left={swipe("snooze", Moon, colors.attention)}
     >
       <PlainView
         {...keys}
@@ -119,7 +122,7 @@ export const TaskRowView = memo(function TaskRowView({
             label={`Select ${row.text}`}
             checked={isSelected}
             onChange={() => press()}
-            style={styles.check}
+            style={dense && styles.denseCheck}
           />
         )}
         {isLive && !isSelecting && (
@@ -127,12 +130,12 @@ export const TaskRowView = memo(function TaskRowView({
             label={`Complete ${row.text}`}
             checked={isTicked || row.status === "done"}
             onChange={() => perform("toggle")}
-            style={styles.check}
+            style={dense && styles.denseCheck}
           />
         )}
         <PlainPressable
           role="button"
-          aria-label={[row.text, ...facts.map(({ spoken }) => spoken)].join(", ")}
+          aria-label={[readableText(row.text), ...facts.map(({ spoken }) => spoken)].join(", ")}
           accessibilityActions={
             process.env.EXPO_OS === "web" ? undefined : actions().map(({ name, label }) => ({ name, label }))
           }
@@ -143,31 +146,32 @@ export const TaskRowView = memo(function TaskRowView({
           delayLongPress={LONG_PRESS_MS}
           onPressIn={() => setPressed(true)}
           onPressOut={() => setPressed(false)}
-          style={[styles.body, !isLive && styles.bodyAlone]}
+          style={[styles.body, dense && styles.denseBody, !isLive && styles.bodyAlone]}
         >
           <TokenText
             text={row.text}
             color={isOpen && !isTicked && row.asleepUntil === null ? "text" : "dim"}
             numberOfLines={row.text.length > LONG_TEXT ? 5 : undefined}
-            style={styles.text}
+            style={[styles.text, dense && styles.denseText]}
             inert={isSelecting}
             onTokenPress={isLive && !isSelecting ? showToken : undefined}
           />
-          <TaskFacts facts={facts} />
+          <TaskFacts facts={facts} beside={dense} />
         </PlainPressable>
         {trailing ? (
-          <PlainView style={styles.trailing}>{trailing}</PlainView>
+          <PlainView style={dense && styles.denseTrailing}>{trailing}</PlainView>
         ) : (
           <Touchable
             aria-label={`Actions for ${row.text}`}
             aria-haspopup="dialog"
             onPress={(event) => showMenu(pointOf(event))}
-            style={styles.menu}
+            data-on-hover=""
+            style={[styles.menu, dense && styles.denseMenu]}
           >
-            {!onToday && row.score !== null && (row.parent === null || row.score !== 0) && (
+            {dense && !onToday && row.score !== null && (row.parent === null || row.score !== 0) && (
               <ScoreMark score={row.score} />
             )}
-            <Icon icon={EllipsisVertical} size={16} color="outline" />
+            <Icon icon={Ellipsis} size={16} color="outline" />
           </Touchable>
         )}
         {next && <NextSubtask key={next.id} subtask={next} disabled={isSelecting} onPress={press} />}
@@ -182,33 +186,28 @@ function pointOf(event: GestureResponderEvent | undefined): Anchor | undefined {
   return x && y ? { x, y } : undefined;
 }
 
-// Not a margin, which Yoga ignores at the top of a row that wraps.
-const LEVEL_WITH_TITLE = { position: "relative", top: 3 } as const;
-
 const useStyles = makeStyles(({ colors }) => ({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "flex-start",
-    paddingLeft: 9,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
+    marginHorizontal: space.sm,
+    borderRadius: radius.sm,
   },
   pressed: { backgroundColor: colors.pressed },
   marked: { backgroundColor: colors.softAccent },
-  check: LEVEL_WITH_TITLE,
   body: {
     flex: 1,
     alignSelf: "stretch",
-    paddingVertical: 14,
-    paddingLeft: 2,
+    // Right-to-left text too stays beside its checkbox and above its date.
+    alignItems: "flex-start",
+    paddingVertical: 11,
+    paddingLeft: 3,
     borderRadius: radius.sm,
     outlineOffset: -2,
   },
-  // Right-to-left text too stays beside its checkbox and above its date.
-  text: { textAlign: "left" },
-  bodyAlone: { paddingLeft: 11 },
-  trailing: { ...LEVEL_WITH_TITLE, paddingHorizontal: space.sm },
+  bodyAlone: { paddingLeft: space.md },
+  text: { maxWidth: "100%" },
   menu: {
     minWidth: TARGET,
     minHeight: TARGET,
@@ -216,10 +215,13 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "flex-end",
     gap: 6,
-    ...LEVEL_WITH_TITLE,
-    marginRight: space.xs,
-    paddingLeft: space.sm,
-    paddingRight: 6,
+    paddingRight: 14,
     borderRadius: radius.sm,
   },
+  denseCheck: { height: DENSE_TARGET, width: DENSE_TARGET, marginHorizontal: 5 },
+  // The facts share the title's line while both fit.
+  denseBody: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md, paddingVertical: 6 },
+  denseText: { fontSize: 15, marginRight: "auto" },
+  denseMenu: { minHeight: DENSE_TARGET, minWidth: 70 },
+  denseTrailing: { marginVertical: (DENSE_TARGET - TARGET) / 2 },
 }));

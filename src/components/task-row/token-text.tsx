@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import type { MouseEvent, ReactNode } from "react";
 import { Linking, StyleSheet, type GestureResponderEvent } from "react-native";
-import { findLinks } from "@/core/domain/text/links";
+import { directionOf } from "@/core/domain/text/direction";
+import { shownLinks } from "@/core/domain/text/shown-links";
 import { findTokens, type Token } from "@/core/domain/text/tokens";
 import { useWorkspaceState } from "@/runtime/use-workspace-state";
 import { elevationColor, Text, useLift, type ColorName, type TextProps } from "@/ui";
@@ -31,17 +32,10 @@ function useKeywordColor(name: string): ColorName | null | undefined {
   });
 }
 
-interface TokenSpanProps extends TextProps {
-  token: Token;
-  /** Inside a field, where a bolder span would no longer line up with the caret. */
-  plain?: boolean;
-}
-
-export function TokenSpan({ token, plain, ...props }: TokenSpanProps) {
+export function TokenSpan({ token, style, ...props }: TextProps & { token: Token }) {
   const color = useKeywordColor(token.kind === "keyword" ? token.name : "");
-  if (token.kind === "tag") return <Text variant="inherit" color="dim" {...props} />;
-  if (color === null) return <Text variant="inherit" color="dim" style={styles.untracked} {...props} />;
-  return <Text variant="inherit" color={color ?? "accent"} weight={plain ? undefined : "semibold"} {...props} />;
+  const ink = token.kind === "tag" || color === null ? "dim" : (color ?? "accent");
+  return <Text variant="inherit" color={ink} style={[color === null && styles.untracked, style]} {...props} />;
 }
 
 interface TokenTextProps extends Omit<TextProps, "children"> {
@@ -51,15 +45,20 @@ interface TokenTextProps extends Omit<TextProps, "children"> {
   inert?: boolean;
 }
 
+/** Every platform takes a paragraph's direction from its first letter, and these unseen ones count. */
+const DIRECTION_MARKS = { ltr: "\u200e", rtl: "\u200f" };
+
 /** A task's text, with its keywords, tags and links picked out. */
-export function TokenText({ text, onTokenPress, inert, ...props }: TokenTextProps) {
+export function TokenText({ text, onTokenPress, inert, style, ...props }: TokenTextProps) {
   const lift = useLift();
-  const pressing = (action: () => void) => ({
+  const direction = directionOf(text);
+  // Among words that run the other way, "@home" would otherwise read "home@".
+  const isolated = (part: string) => (direction ? `\u2068${part}\u2069` : part);
+  const pressing = (action: () => void, selects: (keys: Partial<MouseEvent>) => unknown) => ({
     onLongPress: lift,
     onPress: (event?: GestureResponderEvent) => {
       // With a modifier key held, the click is for selecting the row.
-      const { shiftKey, ctrlKey, metaKey } = (event?.nativeEvent ?? {}) as Partial<MouseEvent>;
-      if (shiftKey || ctrlKey || metaKey) return;
+      if (selects((event ?? {}) as Partial<MouseEvent>)) return;
       event?.stopPropagation();
       action();
     },
@@ -67,27 +66,46 @@ export function TokenText({ text, onTokenPress, inert, ...props }: TokenTextProp
   const tokens = findTokens(text).map((token) => ({
     ...token,
     render: (part: string) => (
-      <TokenSpan key={token.start} token={token} {...(onTokenPress && pressing(() => onTokenPress(token)))}>
-        {part}
+      <TokenSpan
+        key={token.start}
+        token={token}
+        style={styles.token}
+        {...(onTokenPress && pressing(() => onTokenPress(token), hasModifier))}
+      >
+        {isolated(part)}
       </TokenSpan>
     ),
   }));
-  const links = (inert ? [] : findLinks(text)).map((link) => ({
-    ...link,
-    render: (part: string) => (
-      <Text
-        key={link.start}
-        variant="inherit"
-        color="accent"
-        style={styles.link}
-        {...pressing(() => openLink(link.url))}
-      >
-        {part}
-      </Text>
-    ),
+  const links = shownLinks(text).map(({ url, label, ...place }) => ({
+    ...place,
+    render: () =>
+      inert ? (
+        isolated(label)
+      ) : (
+        <Text
+          key={place.start}
+          variant="inherit"
+          color="accent"
+          style={styles.link}
+          {...pressing(() => openLink(url), hasShift)}
+          {...(process.env.EXPO_OS === "web" && {
+            onAuxClick: ({ button }: MouseEvent) => button === 1 && openLink(url),
+          })}
+        >
+          {isolated(label)}
+        </Text>
+      ),
   }));
-  return <Text {...props}>{withSpans(text, [...tokens, ...links])}</Text>;
+  return (
+    <Text {...props} style={[style, direction === "rtl" && styles.fromRight]}>
+      {direction && DIRECTION_MARKS[direction]}
+      {withSpans(text, [...tokens, ...links])}
+    </Text>
+  );
 }
+
+const hasShift = ({ shiftKey }: Partial<MouseEvent>) => shiftKey;
+const hasModifier = ({ shiftKey, ctrlKey, metaKey }: Partial<MouseEvent>) => shiftKey || ctrlKey || metaKey;
 
 export function openLink(url: string): void {
   // A phone with no mail app refuses, and the address is still there to copy.
@@ -95,6 +113,8 @@ export function openLink(url: string): void {
 }
 
 const styles = StyleSheet.create({
+  token: { fontSize: 14 },
+  fromRight: { textAlign: "right" },
   untracked: { textDecorationLine: "underline", textDecorationStyle: "dotted" },
   link: { textDecorationLine: "underline" },
 });

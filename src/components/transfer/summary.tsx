@@ -25,17 +25,17 @@ export function Summary({ name, preview }: { name: string; preview: Preview }) {
         </Text>
       ))}
       {preview.files.some(({ isGuess, table }) => isGuess && table) && (
-        <Text variant="label" color="elevationHigh">
+        <Text variant="label" color="attention">
           No heading says which column has the titles. Please check the columns below.
         </Text>
       )}
       {preview.files.some(({ table }) => table?.columns.every(({ field }) => field !== "title")) && (
-        <Text variant="label" color="elevationHigh">
+        <Text variant="label" color="attention">
           Choose a column for the title.
         </Text>
       )}
       {preview.warnings.length > 0 && (
-        <Text variant="label" color="elevationHigh">
+        <Text variant="label" color="attention">
           {`See ${countOf(preview.warnings.length, "warning")} below.`}
         </Text>
       )}

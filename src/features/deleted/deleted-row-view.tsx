@@ -1,11 +1,11 @@
 import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import ListTree from "lucide-react-native/icons/list-tree";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { TaskFacts, type Fact } from "@/components/task-row/task-facts";
 import { TokenText } from "@/components/task-row/token-text";
 import type { DeletedRow } from "@/core/domain/dates/day-groups";
 import { countOf } from "@/core/domain/text/wording";
-import { Button, Checkbox, makeStyles, space } from "@/ui";
+import { Button, Checkbox, space } from "@/ui";
 
 interface DeletedRowProps {
   row: DeletedRow;
@@ -20,43 +20,23 @@ export function DeletedRowView({
   onSelect,
   onRestore,
 }: DeletedRowProps) {
-  const styles = useStyles();
   const facts: Fact[] = [];
   const withIt = `with ${countOf(subtasks, "subtask")}`;
   if (parentText !== null) facts.push({ icon: CornerDownRight, text: parentText, spoken: `under ${parentText}` });
   if (subtasks > 0) facts.push({ icon: ListTree, text: withIt, spoken: withIt });
   return (
     <View style={styles.row}>
-      <Checkbox
-        shape="square"
-        label={`Select ${text}`}
-        checked={isSelected}
-        onChange={onSelect}
-        style={styles.button}
-      />
+      <Checkbox shape="square" label={`Select ${text}`} checked={isSelected} onChange={onSelect} />
       <View style={styles.body}>
         <TokenText text={text} color="dim" inert />
         <TaskFacts facts={facts} />
       </View>
-      <Button
-        variant="plain"
-        label="Restore"
-        aria-label={`Restore ${text}`}
-        onPress={onRestore}
-        style={styles.button}
-      />
+      <Button variant="plain" label="Restore" aria-label={`Restore ${text}`} onPress={onRestore} />
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "flex-start",
-    paddingHorizontal: space.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-  },
-  body: { flex: 1, paddingVertical: 14 },
-  button: { marginTop: 3 },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-start", paddingHorizontal: space.sm },
+  body: { flex: 1, paddingVertical: 11, paddingLeft: 3 },
+});

@@ -25,7 +25,6 @@ interface KeywordRowProps {
 export function KeywordRowView({ keyword, trend, menuFor }: KeywordRowProps) {
   const { name, elevation, tracked } = keyword;
   const form = useElevationForm(keyword);
-  const color = tracked ? elevationColor(elevation) : "dim";
   const use = describeUse(keyword) + (keyword.parks ? " · parked" : "");
 
   return (
@@ -38,7 +37,7 @@ export function KeywordRowView({ keyword, trend, menuFor }: KeywordRowProps) {
       />
       <View style={styles.line}>
         <View aria-hidden style={styles.words}>
-          <Text weight="semibold" color={color} style={styles.name}>
+          <Text weight="medium" color={tracked ? "text" : "dim"} style={styles.name}>
             @{name}
           </Text>
           <Text variant="caption" color="dim" numeric>
@@ -54,7 +53,7 @@ export function KeywordRowView({ keyword, trend, menuFor }: KeywordRowProps) {
         )}
       </View>
       <View style={styles.below}>
-        <ProgressBar value={elevation / MAX_ELEVATION} color={tracked ? color : "outline"} />
+        <ProgressBar value={elevation / MAX_ELEVATION} color={tracked ? elevationColor(elevation) : "outline"} />
         {!!form.error && <FieldError>{form.error}</FieldError>}
       </View>
     </View>
@@ -73,6 +72,6 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     pointerEvents: "none",
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, maxWidth: "100%" },
   below: { gap: space.sm, paddingRight: space.gutter, pointerEvents: "none" },
 });

@@ -17,7 +17,7 @@ test("an elevation is saved by a button, since the keypad has no Enter, and stay
 
   phone.disk.full = false;
   await phone.tap("Save elevation of home");
-  await phone.find("@home 5.0 → 7.5");
+  await phone.find("@home matters more now");
   expect(await elevations(phone)).toEqual({ home: 7.5 });
 });
 
@@ -58,4 +58,14 @@ test("an unused keyword is deleted, and one that completed tasks carry says why 
   await phone.find(/written in 1 completed task/);
   await phone.tap("Keep it", "Options for @unused", "Delete");
   expect(phone.names(/^Elevation of/)).toEqual(["Elevation of old"]);
+});
+
+test("a keyword of 40 letters stays clear of its elevation on a small phone", async () => {
+  const name = "w".repeat(40);
+  const phone = await launch("/keywords", { size: "small", seed: (workspace) => addOutline(workspace, `Go @${name}`) });
+  const [{ rect: words }, { rect: field }] = [
+    await phone.find({ text: `@${name}` }),
+    await phone.find(`Elevation of ${name}`),
+  ];
+  expect(words.x + words.width).toBeLessThanOrEqual(field.x);
 });

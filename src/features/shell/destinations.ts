@@ -4,6 +4,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleUser from "lucide-react-native/icons/circle-user";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Menu from "lucide-react-native/icons/menu";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
@@ -35,6 +36,7 @@ export const destinations = {
   deleted: at("deleted", "Recently deleted", Trash),
   account: at("account", "Account", CircleUser),
   settings: at("settings", "Settings", Settings),
+  help: at("help", "Help", LifeBuoy),
 } satisfies Record<string, Destination>;
 
 const { tasks, today, upcoming, keywords, more } = destinations;

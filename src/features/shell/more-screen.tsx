@@ -3,7 +3,7 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { ListRow, ListSection, Screen } from "@/ui";
 import { destinations, type Destination } from "./destinations";
 
-const { search, views, completed, insights, deleted, account, settings } = destinations;
+const { search, views, completed, insights, deleted, account, settings, help } = destinations;
 const paywall = { href: "/paywall", label: "Updraft Pro", icon: Sparkles };
 
 const row = ({ href, label, icon }: Omit<Destination, "route">) => (
@@ -14,7 +14,7 @@ export function MoreScreen() {
   return (
     <Screen title="More" scroll>
       <ListSection>{[search, views, completed, insights, deleted].map(row)}</ListSection>
-      <ListSection>{[paywall, account, settings].map(row)}</ListSection>
+      <ListSection>{[paywall, account, settings, help].map(row)}</ListSection>
     </Screen>
   );
 }

@@ -1,28 +1,38 @@
-import { router, useSegments } from "expo-router";
+import { useGlobalSearchParams } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import ListTodo from "lucide-react-native/icons/list-todo";
 import Wind from "lucide-react-native/icons/wind";
-import { useDeferredValue, useEffect, useRef, useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { goTo } from "@/components/navigation/go-to";
 import { useLiveQuery } from "@/runtime/use-live-query";
-import { Icon, makeStyles, radius, space, TARGET, Text, Touchable } from "@/ui";
-import { viewsQuery } from "@/core";
+import { DENSE_TARGET, Icon, makeStyles, radius, space, TARGET, Text, Touchable, useDense } from "@/ui";
+import { topKeywordNamesQuery, viewsQuery } from "@/core";
 import { destinations, type Destination } from "./destinations";
 import { KeyList } from "./key-list";
 import { NavLink } from "./nav-link";
+import { OpenCount, TodayCount } from "./sidebar-counts";
 
-const { tasks, today, upcoming, search, completed, keywords, insights, views, deleted, account, settings } =
+const { tasks, today, upcoming, search, completed, keywords, insights, views, deleted, account, settings, help } =
   destinations;
 const upper = [{ ...tasks, icon: ListTodo }, today, upcoming, search, completed, keywords, insights];
-const lower = [deleted, account, settings];
+const lower = [deleted, account, settings, help];
+const TOP_KEYWORDS = 5;
+
+const keywordLink = (name: string) => ({
+  route: `@${name}`,
+  href: `/?keyword=${encodeURIComponent(name)}`,
+  label: name,
+  spoken: `@${name}`,
+  icon: keywords.icon,
+});
 
 /** `viewId` is the saved view that is open, if one is. */
 export function Sidebar({ route, viewId }: { route: string; viewId?: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const follow = useFollowAfterClosingPane();
   // The tasks get the first frame to themselves.
   const isDrawn = useDeferredValue(true, false);
   const saved = (useLiveQuery(viewsQuery).data ?? []).map(({ id, name }) => ({
@@ -31,17 +41,23 @@ export function Sidebar({ route, viewId }: { route: string; viewId?: string }) {
     label: name,
     icon: views.icon,
   }));
+  const topKeywords = useLiveQuery(topKeywordNamesQuery(TOP_KEYWORDS), { enabled: isDrawn }).data ?? [];
+  const { keyword = "" } = useGlobalSearchParams<{ keyword?: string }>();
+  const showsKeyword = route === tasks.route && topKeywords.includes(keyword);
+  const currentRoute = viewId ? `views/${viewId}` : showsKeyword ? `@${keyword}` : route;
+  const linkStyle = useLinkStyle();
 
-  const link = ({ href, label, icon, ...destination }: Destination) => {
-    const current = destination.route === (viewId ? `views/${viewId}` : route);
+  const link = ({ href, label, icon, spoken = label, ...destination }: Destination & { spoken?: string }) => {
+    const current = destination.route === currentRoute;
     return (
       <NavLink
         key={href}
         href={href}
+        aria-label={spoken}
         current={current}
-        onFollow={follow}
+        onFollow={goTo}
         feedback={current ? "fade" : "tint"}
-        style={[styles.link, current && styles.current]}
+        style={[linkStyle, current && styles.current]}
       >
         <Icon icon={icon} size={18} color={current ? "accent" : "dim"} />
         <Text
@@ -52,6 +68,8 @@ export function Sidebar({ route, viewId }: { route: string; viewId?: string }) {
         >
           {label}
         </Text>
+        {href === tasks.href && <OpenCount />}
+        {href === today.href && <TodayCount />}
       </NavLink>
     );
   };
@@ -77,8 +95,8 @@ export function Sidebar({ route, viewId }: { route: string; viewId?: string }) {
             <NavLink
               href={views.href}
               current={route === views.route}
-              onFollow={follow}
-              style={[styles.link, styles.section, route === views.route && styles.current]}
+              onFollow={goTo}
+              style={[linkStyle, styles.section, route === views.route && styles.current]}
             >
               <Text
                 variant="caption"
@@ -92,6 +110,12 @@ export function Sidebar({ route, viewId }: { route: string; viewId?: string }) {
             </NavLink>
           )}
           {saved.map(link)}
+          {topKeywords.length > 0 && (
+            <Text variant="caption" weight="semibold" color="dim" style={styles.heading}>
+              Top keywords
+            </Text>
+          )}
+          {topKeywords.map(keywordLink).map(link)}
           <View style={styles.spacer} />
           {lower.map(link)}
           {process.env.EXPO_OS === "web" && <KeysButton />}
@@ -101,12 +125,18 @@ export function Sidebar({ route, viewId }: { route: string; viewId?: string }) {
   );
 }
 
+function useLinkStyle() {
+  const styles = useStyles();
+  return [styles.link, useDense() && styles.denseLink];
+}
+
 function KeysButton() {
   const styles = useStyles();
+  const linkStyle = useLinkStyle();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Touchable aria-haspopup="dialog" onPress={() => setOpen(true)} style={styles.link}>
+      <Touchable aria-haspopup="dialog" onPress={() => setOpen(true)} style={linkStyle}>
         <Icon icon={Keyboard} size={18} />
         <Text style={styles.label}>Shortcuts</Text>
         <Text aria-hidden variant="caption" weight="medium" color="dim">
@@ -116,23 +146,6 @@ function KeysButton() {
       {isOpen && <KeyList onClose={() => setOpen(false)} />}
     </>
   );
-}
-
-/** Closing the pane and changing screen in one step would drop the screen that is left from the browser's history. */
-function useFollowAfterClosingPane(): (href: string) => void {
-  const paneOpen = useSegments()[0] !== "(tabs)";
-  const waiting = useRef<string>(null);
-  useEffect(() => {
-    const href = waiting.current;
-    if (paneOpen || !href) return;
-    waiting.current = null;
-    setTimeout(() => router.navigate(href));
-  }, [paneOpen]);
-  return (href) => {
-    if (!paneOpen) return router.navigate(href);
-    waiting.current = href;
-    router.dismissAll();
-  };
 }
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -154,8 +167,10 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.md,
   },
+  denseLink: { minHeight: DENSE_TARGET, borderRadius: radius.sm },
+  heading: { marginTop: space.lg, marginBottom: space.xs, paddingHorizontal: space.md },
   current: { backgroundColor: colors.softAccent },
-  label: { flex: 1, fontSize: 15 },
+  label: { flex: 1, minWidth: 0, fontSize: 15 },
   section: { marginTop: space.sm },
   fill: { flex: 1 },
   spacer: { flexGrow: 1, minHeight: space.lg },

@@ -1,6 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import { useOpenTask } from "@/components/navigation/use-open-task";
+import { readableText } from "@/core/domain/text/shown-links";
 import { Icon, radius, space, TARGET, Text, Touchable } from "@/ui";
 import type { TaskDetail } from "@/core";
 
@@ -16,7 +17,7 @@ export function AncestorPath({ ancestors }: Pick<TaskDetail, "ancestors">) {
           style={[styles.step, ancestors.length > 1 && styles.oneOfSeveral]}
         >
           <Text variant="label" color="accent" numberOfLines={1} style={styles.text}>
-            {text}
+            {readableText(text)}
           </Text>
           <Icon icon={ChevronRight} size={14} />
         </Touchable>

@@ -131,9 +131,11 @@ test("a day of the coming weeks is one tap, and days that have gone are not offe
 
 test("the score is explained term by term, and the adjustment can be reset", async () => {
   const phone = await openEditor({ dueAt: "2027-03-09", manualBias: -1.125, movedAt: NOW });
+  expect([phone.has("5.9"), phone.has("5.875")]).toEqual([true, false]);
+  await phone.tap("Why it ranks here");
   for (const term of ["@home elevation", "5.0", "+2.0", "−1.125", "5.875"]) await phone.find(term);
   await phone.tap("Reset your adjustment");
-  await phone.find("7.0");
+  expect(phone.all("7.0")).toHaveLength(2);
 });
 
 test("a done task can be reopened", async () => {
@@ -154,4 +156,36 @@ test("a long press in Notes is left to the field, and subtasks can be dragged af
 
   await phone.drag("Two", { to: "One" });
   expect(phone.names(/^Complete (One|Two)$/)).toEqual(["Complete Two", "Complete One"]);
+});
+
+test("Save adds what is typed in Add subtask, and stays if that is refused", async () => {
+  const phone = await openEditor();
+  await phone.fill("Add subtask", "x".repeat(501));
+  await phone.tap("Save");
+  expect([phone.pathname, (await typed(phone, "Add subtask")).length]).toEqual(["/task/milk", 501]);
+  await phone.fill("Add subtask", "Find the bottles");
+  await phone.tap("Save");
+  expect([phone.pathname, phone.has("Complete next subtask, Find the bottles")]).toEqual(["/", true]);
+});
+
+test("the header says where a task stands, and the fifth level offers no subtask", async () => {
+  const phone = await openEditor();
+  await phone.find({ role: "heading", name: "1st in Tasks" });
+  for (const text of ["Two", "Three", "Four", "Five"]) {
+    await phone.submit("Add subtask", text);
+    await phone.hideKeyboard();
+    await phone.tap({ role: "button", name: text });
+  }
+  await phone.find({ role: "heading", name: "1st subtask" });
+  expect([await typed(phone, "Task text"), phone.has("Add subtask")]).toEqual(["Five", false]);
+});
+
+test("notes show their Markdown until they are tapped, and their links open", async () => {
+  const notes = "- **Oat** or <b>soy</b>\n- see [the shop](https://example.org/shop)";
+  const phone = await openEditor({ notes });
+  expect([phone.all("•").length, phone.has("Oat or <b>soy</b>")]).toEqual([2, true]);
+  await phone.tap("the shop");
+  expect(phone.device.openedUrls).toEqual(["https://example.org/shop"]);
+  await phone.tap("Oat or <b>soy</b>");
+  expect([phone.has("•"), await typed(phone, "Notes")]).toEqual([false, notes]);
 });

@@ -1,11 +1,13 @@
 import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import Trash from "lucide-react-native/icons/trash";
+import { useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { AddField } from "@/components/quick-add/add-field";
+import { AddField, type AddFieldHandle } from "@/components/quick-add/add-field";
 import { goBack } from "@/components/navigation/go-back";
 import { RankedList } from "@/components/lists/ranked-list";
 import { useBulkActions } from "@/components/commands/use-bulk-actions";
 import { useTaskActions } from "@/components/commands/use-task-actions";
+import { MAX_DEPTH } from "@/core/domain/records/task-input";
 import type { TaskRow } from "@/core/domain/records/task-row";
 import { withCommas } from "@/core/domain/text/wording";
 import type { Paged } from "@/runtime/use-paged";
@@ -15,11 +17,12 @@ import { AncestorPath } from "./ancestor-path";
 import { DateChips } from "./date-chips";
 import { DoneSubtasks } from "./done-subtasks";
 import { EditorButtons } from "./editor-buttons";
-import { RankingCard } from "./ranking-card";
+import { ScoreDetails } from "./score-details";
 import { StatusNote } from "./status-note";
 import { TaskLinks } from "./task-links";
 import { TextCopies } from "./text-copies";
 import { NotesField, TitleField } from "./text-fields";
+import { useStanding } from "./use-standing";
 import { useTaskForm } from "./use-task-form";
 
 interface TaskEditorProps {
@@ -35,6 +38,10 @@ export function TaskEditor({ detail, subtasks, reload }: TaskEditorProps) {
   const { moveUnder } = useBulkActions();
   const isLive = task.deletedAt === null;
   const { done, total } = row.subtasks;
+  const standing = useStanding(detail);
+  const takesSubtasks = ancestors.length + 1 < MAX_DEPTH;
+  const subtaskField = useRef<AddFieldHandle>(null);
+  const saveWithSubtask = async () => (await form.save()) && (await subtaskField.current?.addTyped()) !== false;
 
   async function remove(): Promise<void> {
     await form.save();
@@ -48,17 +55,19 @@ export function TaskEditor({ detail, subtasks, reload }: TaskEditorProps) {
       <AncestorPath ancestors={ancestors} />
       <StatusNote task={task} />
       <TitleField form={form} readOnly={!isLive} />
+      <TaskLinks text={form.values.text} />
       <NotesField form={form} readOnly={!isLive} />
-      <TaskLinks text={`${form.values.text}\n${form.values.notes}`} />
       {isLive && (
         <>
           <TextCopies taskId={task.id} saveForm={form.save} />
           <DateChips detail={detail} form={form} />
-          <View style={styles.sectionTitle}>
-            <SectionTitle>
-              {total === 0 ? "Subtasks" : `Subtasks · ${withCommas(done)}/${withCommas(total)}`}
-            </SectionTitle>
-          </View>
+          {(takesSubtasks || total > 0) && (
+            <View style={styles.sectionTitle}>
+              <SectionTitle>
+                {total === 0 ? "Subtasks" : `Subtasks · ${withCommas(done)}/${withCommas(total)}`}
+              </SectionTitle>
+            </View>
+          )}
         </>
       )}
     </View>
@@ -66,16 +75,20 @@ export function TaskEditor({ detail, subtasks, reload }: TaskEditorProps) {
 
   const afterSubtasks = (
     <View style={styles.after}>
-      <AddField inline label="Add subtask" parentId={task.id} />
+      {takesSubtasks && <AddField ref={subtaskField} inline label="Add subtask" parentId={task.id} />}
       {done > 0 && <DoneSubtasks parentId={task.id} />}
-      {ranking && <RankingCard detail={detail} ranking={ranking} />}
+      {ranking && (
+        <View style={styles.score}>
+          <ScoreDetails detail={detail} ranking={ranking} />
+        </View>
+      )}
     </View>
   );
 
   return (
     <Screen
       compact
-      title={ancestors.length > 0 ? "Subtask" : "Task"}
+      title={standing}
       subtitle={form.hasUnsaved ? "Edited" : undefined}
       actions={
         isLive && (
@@ -89,7 +102,7 @@ export function TaskEditor({ detail, subtasks, reload }: TaskEditorProps) {
           </>
         )
       }
-      footer={<EditorButtons task={task} form={form} />}
+      footer={<EditorButtons task={task} form={{ ...form, save: saveWithSubtask }} />}
     >
       {isLive ? (
         <RankedList paged={subtasks} label="Subtasks" header={fields} footer={afterSubtasks} />
@@ -103,5 +116,6 @@ export function TaskEditor({ detail, subtasks, reload }: TaskEditorProps) {
 const styles = StyleSheet.create({
   fields: { paddingHorizontal: space.gutter },
   sectionTitle: { marginTop: space.lg, marginBottom: space.xs },
+  score: { marginTop: space.md, paddingHorizontal: space.sm },
   after: { paddingBottom: space.xl },
 });

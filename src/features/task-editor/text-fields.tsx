@@ -1,9 +1,10 @@
-import { useId, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useId, useRef, useState } from "react";
+import { Pressable, StyleSheet, View, type TextInput } from "react-native";
 import { TokenInput } from "@/components/quick-add/token-input";
 import { dateHighlights, TypedDateChip } from "@/components/quick-add/typed-date-chip";
 import { useTokenCompletion } from "@/components/quick-add/use-token-completion";
 import { FieldError, Input, space, TARGET, Text, typography } from "@/ui";
+import { FormattedNotes, useMarkdown } from "./formatted-notes";
 import type { TaskForm } from "./use-task-form";
 
 interface FieldProps {
@@ -57,31 +58,50 @@ export function TitleField({ form, readOnly }: FieldProps) {
 /** A browser's field does not grow with its text, so there an unseen copy of the text gives it its height. */
 const NEEDS_SIZING = process.env.EXPO_OS === "web";
 
+/** Markdown is drawn over the field until that has the focus, so the keyboard and screen readers always find it. */
 export function NotesField({ form, readOnly }: FieldProps) {
   const { notes } = form.values;
   const { error, errorProps } = useError(form.errors.notes);
+  const input = useRef<TextInput>(null);
+  const [isEditing, setEditing] = useState(false);
+  const blocks = useMarkdown(isEditing ? "" : notes);
   if (readOnly && notes === "") return null;
   return (
     <View>
       {error}
-      <View>
-        {NEEDS_SIZING && (
-          <Text aria-hidden selectable={false} style={[styles.notes, styles.unseen]}>
-            {notes}
-            {"\u200b"}
-          </Text>
+      <View style={styles.layers}>
+        <View style={[styles.layer, blocks && styles.unseen]}>
+          {NEEDS_SIZING && (
+            <Text aria-hidden selectable={false} style={[styles.notes, styles.unseen]}>
+              {notes}
+              {"\u200b"}
+            </Text>
+          )}
+          <Input
+            ref={input}
+            multiline
+            label="Notes"
+            placeholder="Notes"
+            value={notes}
+            readOnly={readOnly}
+            scrollEnabled={false}
+            style={[styles.notes, NEEDS_SIZING && styles.overCopy]}
+            onChangeText={(typed) => form.change({ notes: typed })}
+            onFocus={() => setEditing(true)}
+            onBlur={() => setEditing(false)}
+            {...errorProps}
+          />
+        </View>
+        {blocks && (
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => input.current?.focus()}
+            style={[styles.layer, styles.upperLayer]}
+          >
+            <FormattedNotes blocks={blocks} />
+          </Pressable>
         )}
-        <Input
-          multiline
-          label="Notes"
-          placeholder="Notes"
-          value={notes}
-          readOnly={readOnly}
-          scrollEnabled={false}
-          style={[styles.notes, NEEDS_SIZING && styles.overCopy]}
-          onChangeText={(typed) => form.change({ notes: typed })}
-          {...errorProps}
-        />
       </View>
     </View>
   );
@@ -92,12 +112,17 @@ const styles = StyleSheet.create({
     ...typography.heading,
     fontSize: 22,
     lineHeight: 28,
+    fontWeight: "600",
     minHeight: TARGET,
     paddingTop: space.sm,
     paddingBottom: space.sm,
   },
   longTitle: { fontSize: 17, lineHeight: 24 },
-  notes: { minHeight: TARGET + space.md, paddingTop: space.xs, paddingBottom: space.sm, textAlignVertical: "top" },
+  notes: { minHeight: 2 * TARGET, paddingTop: space.xs, paddingBottom: space.sm, textAlignVertical: "top" },
+  // Both layers give the height, so nothing below moves away from a tap that ends the editing.
+  layers: { flexDirection: "row" },
+  layer: { width: "100%" },
+  upperLayer: { left: "-100%", paddingTop: space.xs, paddingBottom: space.sm, cursor: "auto" },
   unseen: { opacity: 0 },
   overCopy: { position: "absolute", inset: 0, overflow: "hidden" },
 });

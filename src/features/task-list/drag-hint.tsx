@@ -8,10 +8,10 @@ import { useLocalValue } from "./use-local-value";
 const DISMISSED: LocalValue<boolean> = { key: "dragHintDismissed", initial: false };
 
 /** From the second keyword, when there is first something to teach, until the first move. */
-export function DragHint() {
+export function useDragHint(taskCount: number) {
   const [isDismissed = true, setDismissed] = useLocalValue(DISMISSED);
   const canTeach = useWorkspaceState(({ database }) => database.keywords.elevations.size >= 2);
-  const isWanted = canTeach && !isDismissed;
+  const isWanted = canTeach && taskCount > 1 && !isDismissed;
   const { data: hasMoved = true } = useLiveQuery(hasMovedQuery, { enabled: isWanted });
   if (!isWanted || hasMoved) return null;
   return (

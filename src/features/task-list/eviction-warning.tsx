@@ -23,22 +23,22 @@ const HOW_TO_INSTALL =
   "Safari starts the installed app empty, so export your tasks here and import them there.";
 
 /** Shows while a browser that may evict them holds the only copy of a person's tasks. */
-export function EvictionWarning() {
+export function useEvictionWarning() {
   const isSignedOut = useSignedIn() === null;
-  const enabled = useIsPersistent() === false && isSignedOut;
+  const isMirrored = useBackupMirror() !== null;
+  const enabled = useIsPersistent() === false && isSignedOut && !isMirrored;
   const hasEnough = useLiveQuery(hasTasksQuery(TASKS_WORTH_A_WARNING), { enabled }).data;
-  return enabled && hasEnough ? <Warning /> : null;
+  const [dismissedAt, dismiss] = useLocalValue(DISMISSED_AT);
+  const quietSince = parseDue(useToday()).getTime() - QUIET_MS;
+  const answeredAt = [useLiveQuery(localValueQuery(LAST_EXPORT), { enabled }).data, dismissedAt];
+  const isQuiet = answeredAt.some((at) => at === undefined || (at ?? 0) > quietSince);
+  return enabled && hasEnough && !isQuiet ? <Warning dismiss={dismiss} /> : null;
 }
 
-function Warning() {
+function Warning({ dismiss }: { dismiss: (at: Instant) => void }) {
   const { workspace, askToPersist } = useServices();
   const dialog = useDialog();
   const exporter = useExport();
-  const [dismissedAt, dismiss] = useLocalValue(DISMISSED_AT);
-  const mirror = useBackupMirror();
-  const quietSince = parseDue(useToday()).getTime() - QUIET_MS;
-  const answeredAt = [useLiveQuery(localValueQuery(LAST_EXPORT)).data, dismissedAt];
-  if (mirror !== null || answeredAt.some((at) => at === undefined || (at ?? 0) > quietSince)) return null;
 
   const save = () => void exporter.save("json");
   async function install(): Promise<void> {

@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import Wind from "lucide-react-native/icons/wind";
 import { StyleSheet, View } from "react-native";
+import { goTo } from "@/components/navigation/go-to";
 import { ImportButton } from "@/components/transfer/import-button";
 import { instantWords } from "@/components/date-words";
 import type { Filter } from "@/core/domain/records/records";
@@ -38,7 +38,7 @@ export function NoTasks({ token, parked }: { token?: string; parked: Filter }) {
           message="No tasks yet — type one below, e.g. 'Call plumber @home'."
         >
           <ImportButton />
-          {isSignedOut && <Button variant="plain" label="Sign in" onPress={() => router.navigate("/account")} />}
+          {isSignedOut && <Button variant="plain" label="Sign in" onPress={() => goTo("/account")} />}
         </Empty>
       )}
       {!hasTasks && <WhereBackupsAre />}

@@ -12,13 +12,10 @@ import { withCommas } from "@/core/domain/text/wording";
 import { useWorkspaceState } from "@/runtime/use-workspace-state";
 import { Chip, Screen, space } from "@/ui";
 import { rankedQuery } from "@/core";
-import { DragHint } from "./drag-hint";
-import { EvictionWarning } from "./eviction-warning";
 import { NoTasks } from "./no-tasks";
 import { SortOutSheet } from "./sort-out-sheet";
-import { TodayLine } from "./today-line";
+import { useBanner } from "./use-banner";
 import { useLanding } from "./use-landing";
-import { useNotices } from "./use-notices";
 
 type Params = { keyword?: string; tag?: string; add?: string };
 
@@ -37,7 +34,7 @@ export function TaskListScreen() {
   const field = useRef<AddFieldHandle>(null);
   const onAdded = useLanding(list, filter);
   const [isSortingOut, setSortingOut] = useState(false);
-  const notices = useNotices(() => setSortingOut(true));
+  const banner = useBanner(paged.total ?? 0, () => setSortingOut(true));
 
   useEffect(() => {
     if (add === undefined) return;
@@ -52,7 +49,7 @@ export function TaskListScreen() {
       actions={<ListActions />}
       footer={
         <>
-          {!token && (paged.total ?? 0) > 1 && <DragHint />}
+          {!token && banner.aboveField}
           <AddField ref={field} label="Add a task" start={token && `${token} `} list={{ filter }} onAdded={onAdded} />
         </>
       }
@@ -72,19 +69,11 @@ export function TaskListScreen() {
         paged={paged}
         filter={filter}
         label="Tasks"
-        header={
-          token ? null : (
-            <>
-              <TodayLine />
-              <EvictionWarning />
-              {notices.aboveList}
-            </>
-          )
-        }
+        header={token ? null : banner.aboveList}
         footer={
           <>
             {paged.total === 0 && <NoTasks token={token} parked={parked} />}
-            {!token && notices.belowList}
+            {!token && banner.lastLine}
             {!showsParked && (
               <FoldedTasks label="Parked" words="parked" queryFor={(range) => rankedQuery(null, range, parked)} />
             )}

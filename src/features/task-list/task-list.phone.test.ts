@@ -84,6 +84,30 @@ test("several tasks are selected and changed as one undo step", async () => {
 
 test("a link in a title opens", async () => {
   const phone = await listWith("Read https://example.org/guide.");
-  await phone.tap("https://example.org/guide");
+  await phone.tap("example.org/guide");
   expect([phone.device.openedUrls, phone.pathname]).toEqual([["https://example.org/guide"], "/"]);
+});
+
+test("a Markdown link in a title shows by its name, and is stored as typed", async () => {
+  const text = "Read [the guide](https://example.org/guide)";
+  const phone = await listWith(text);
+  await phone.find({ text: "Read the guide" });
+  await phone.tap("the guide");
+  expect([phone.device.openedUrls, rowTexts(phone)]).toEqual([["https://example.org/guide"], [text]]);
+});
+
+test("one banner shows at a time, and the next takes its place", async () => {
+  const phone = await listWith(
+    ...Array.from({ length: 40 }, (_, n) => `Task ${n} @k${n % 6}`),
+    "Sail @someday",
+    "Loose",
+  );
+  await quickAdd(phone, "Pay rent today @k1");
+  await phone.hideKeyboard();
+  const banners = [/^Fold @someday/, /^Which keywords/, /^Due next/, /not ranked yet$/, /^Hold and drag/];
+  const answers = ["No thanks", "No thanks", "Complete Pay rent @k1", "Not now", "Hide this hint"];
+  for (const [index, answer] of answers.entries()) {
+    expect(banners.filter((banner) => phone.has(banner) && phone.isInSight(banner))).toEqual([banners[index]]);
+    await phone.tap(answer);
+  }
 });

@@ -1,8 +1,9 @@
-import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Star from "lucide-react-native/icons/star";
 import { View } from "react-native";
 import { dueWords } from "@/components/date-words";
+import { goTo } from "@/components/navigation/go-to";
+import { readableText } from "@/core/domain/text/shown-links";
 import { findTokens, withoutTokens } from "@/core/domain/text/tokens";
 import { countOf, withCommas } from "@/core/domain/text/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
@@ -18,17 +19,20 @@ function wordsOf({ total, overdue, next }: TodaySummary, today: string) {
   if (next && others > 0) details.push({ text: `${withCommas(others)}${next.inToday ? " more" : ""} in Today` });
   if (othersOverdue > 0) details.push({ text: `${withCommas(othersOverdue)} overdue`, isLate: true });
   const title = next
-    ? withoutTokens(next.text, findTokens(next.text)) || next.text
+    ? readableText(withoutTokens(next.text, findTokens(next.text)) || next.text)
     : `${countOf(total, "task")} in Today`;
   return { title, details };
 }
 
 /** The score knows nothing of when, so this names what is due next however low it ranks, and leads to Today. */
-export function TodayLine() {
+export function useTodayLine() {
+  const summary = useLiveQuery(todaySummaryQuery).data;
+  return summary && (summary.total > 0 || summary.next) ? <TodayLine summary={summary} /> : null;
+}
+
+function TodayLine({ summary }: { summary: TodaySummary }) {
   const styles = useStyles();
   const today = useToday();
-  const summary = useLiveQuery(todaySummaryQuery).data;
-  if (!summary || (summary.total === 0 && !summary.next)) return null;
   const { title, details } = wordsOf(summary, today);
 
   return (
@@ -36,18 +40,18 @@ export function TodayLine() {
       aria-label={[summary.next ? `Due next: ${title}` : title, ...details.map(({ text }) => text)].join(", ")}
       accessibilityHint="Opens Today"
       feedback="fade"
-      onPress={() => router.navigate("/today")}
+      onPress={() => goTo("/today")}
       style={styles.line}
     >
-      <Icon icon={Star} size={18} color="accent" />
+      <Icon icon={Star} size={18} color="attention" />
       <View style={styles.words}>
-        <Text variant="label" weight="semibold" numberOfLines={2} style={styles.title}>
+        <Text variant="label" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         {details.length > 0 && (
-          <Text variant="caption" color="accent">
+          <Text variant="caption" weight="medium" color="attention">
             {details.map(({ text, isLate }, index) => (
-              <Text key={text} variant="inherit" color={isLate ? "danger" : "accent"}>
+              <Text key={text} variant="inherit" color={isLate ? "danger" : "attention"}>
                 {index > 0 && " · "}
                 {text}
               </Text>
@@ -55,7 +59,7 @@ export function TodayLine() {
           </Text>
         )}
       </View>
-      <Icon icon={ChevronRight} size={16} color="accent" />
+      <Icon icon={ChevronRight} size={16} color="attention" />
     </Touchable>
   );
 }
@@ -70,8 +74,16 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: 10,
     paddingVertical: space.sm,
     borderRadius: radius.md,
-    backgroundColor: colors.softAccent,
+    backgroundColor: colors.softAttention,
   },
-  words: { flex: 1, paddingLeft: 15, paddingRight: space.sm },
-  title: { textAlign: "left" },
+  words: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.md,
+    paddingLeft: 15,
+    paddingRight: space.sm,
+  },
+  title: { maxWidth: "100%", marginRight: "auto" },
 }));

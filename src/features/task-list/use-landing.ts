@@ -31,7 +31,8 @@ export function useLanding(
     const toTop = { label: "Move to top", onPress: () => void moves.toTop(id).then((moved) => moved && show(id)) };
     const elsewhere = added.waits ? "Added to Upcoming" : "Added, outside this list";
     announce(added, {
-      message: position === null ? elsewhere : `Added ${ordinal(position)}`,
+      message:
+        position === null ? elsewhere : position === 1 ? "Added at the top" : `Added in ${ordinal(position)} place`,
       actions: isInView ? [] : [{ label: "Show", onPress: () => void show(id) }, ...(position === null ? [] : [toTop])],
     });
   };

@@ -1,5 +1,5 @@
-import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
+import { goTo } from "@/components/navigation/go-to";
 import { isRestorable } from "@/core";
 import { useBackupMirror, useBackups } from "@/runtime/use-backups";
 import { Button, space, Text } from "@/ui";
@@ -10,7 +10,7 @@ export function WhereBackupsAre() {
   const isOnDevice = useBackups()?.list.some(isRestorable);
   return (
     <View style={styles.place}>
-      {isOnDevice && <Button variant="plain" label="Restore a backup" onPress={() => router.navigate("/settings")} />}
+      {isOnDevice && <Button variant="plain" label="Restore a backup" onPress={() => goTo("/settings")} />}
       {!!mirror?.copies && (
         <Text variant="caption" color="dim" center selectable style={styles.words}>
           Missing your tasks? Daily copies are in {mirror.folder}. Import the newest to bring them back.

@@ -29,7 +29,7 @@ export function Checkbox({ label, checked, onChange, shape = "round", small, sty
       <PlainView
         style={[styles.box, small && styles.small, shape === "square" && styles.square, checked && styles.checked]}
       >
-        {checked && <Icon icon={Check} size={small ? 11 : 14} color="onAccent" strokeWidth={3} />}
+        {checked && <Icon icon={Check} size={small ? 10 : 13} color="onAccent" strokeWidth={3} />}
       </PlainView>
     </Touchable>
   );
@@ -38,15 +38,15 @@ export function Checkbox({ label, checked, onChange, shape = "round", small, sty
 const useStyles = makeStyles(({ colors }) => ({
   target: { width: TARGET, height: TARGET, alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
   box: {
-    width: 22,
-    height: 22,
+    width: 20,
+    height: 20,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.pill,
     borderWidth: 1.5,
     borderColor: colors.outline,
   },
-  small: { width: 16, height: 16 },
+  small: { width: 15, height: 15 },
   square: { borderRadius: 6 },
   checked: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

@@ -7,7 +7,7 @@ import type { PlainPressableProps } from "./plain.types";
 /** What react-native-web's components call to turn styles into class names and an inline rest. */
 const resolve = StyleSheet as unknown as (styles: unknown[]) => [classes: string, inline: object | null];
 const FOR_THE_PAGE =
-  /^(aria-|data-|on(Key|Mouse|Pointer|ContextMenu|Focus|Blur)|(children|role|ref|id|dir|href|tabIndex)$)/;
+  /^(aria-|data-|on(Key|Mouse|Pointer|ContextMenu|AuxClick|Focus|Blur)|(children|role|ref|id|dir|href|tabIndex)$)/;
 
 /** Props that only a phone knows, such as a long press, are left out. */
 function element(tag: string, base: string, styles: unknown[], props: object, own?: object): ReactElement {
@@ -24,6 +24,8 @@ function clicking(onPress: PlainPressableProps["onPress"] | TextProps["onPress"]
   };
 }
 
+const OPENS_ELSEWHERE = { target: "_blank", rel: "noopener noreferrer", onClick: clicking(undefined) };
+
 export function PlainView(props: ViewProps) {
   return element("div", "view", [props.style], props);
 }
@@ -37,6 +39,7 @@ export function PlainText(props: TextProps & { "aria-level"?: number }) {
     onPress && styles.pressable,
     style,
   ];
+  if ("href" in props) return element("a", "text", looks, props, OPENS_ELSEWHERE);
   return element(level ? `h${level}` : "span", "text", looks, props, onPress && { onClick: clicking(onPress) });
 }
 

@@ -11,7 +11,7 @@ export interface ProgressBarProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ value, label, color = "accent", height = 6, style }: ProgressBarProps) {
+export function ProgressBar({ value, label, color = "accent", height = 4, style }: ProgressBarProps) {
   const { colors } = useTheme();
   const percent = Math.round(100 * Math.min(1, Math.max(0, value || 0)));
   return (

@@ -15,7 +15,14 @@ import { useTheme } from "../theme/theme";
 const TAKEN_BY_INPUT_METHOD = 229;
 
 /** A browser's field has one colour, so its own text is clear and a coloured twin lies behind it, which also sizes it. */
-export function MarkedInput({ children, style, onKeyPress, onSubmitEditing, ...props }: MarkedInputProps) {
+export function MarkedInput({
+  children,
+  style,
+  dir = "auto",
+  onKeyPress,
+  onSubmitEditing,
+  ...props
+}: MarkedInputProps) {
   const { colors } = useTheme();
   const clear = { color: "transparent", caretColor: colors.accent, overflow: "hidden" } as TextStyle;
 
@@ -31,11 +38,17 @@ export function MarkedInput({ children, style, onKeyPress, onSubmitEditing, ...p
 
   return (
     <View>
-      <Text aria-hidden selectable={false} style={style}>
+      <Text aria-hidden selectable={false} {...{ dir }} style={style}>
         {children}
         {"\u200b"}
       </Text>
-      <Input multiline {...props} onKeyPress={submitOnEnter} style={[style, StyleSheet.absoluteFill, clear]} />
+      <Input
+        multiline
+        {...props}
+        {...{ dir }}
+        onKeyPress={submitOnEnter}
+        style={[style, StyleSheet.absoluteFill, clear]}
+      />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, type ReactNode } from "react";
 import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from "react-native";
 import { useStore } from "@/use-store";
+import { hasMouse } from "./mouse";
 
 const lightColors = {
   background: "#fbfaf8",
@@ -13,12 +14,19 @@ const lightColors = {
   accent: "#0b6e75",
   softAccent: "#e3f1f1",
   onAccent: "#ffffff",
-  elevationHigh: "#b4470f",
-  elevationMiddle: "#0b6e75",
-  elevationLow: "#56657e",
+  /** One hue that fades with elevation, so that warm colours are left to mean time. */
+  elevationHigh: "#17727a",
+  elevationMiddle: "#3f7079",
+  elevationLow: "#5c6b80",
+  /** Today, and warnings. */
+  attention: "#945700",
+  softAttention: "#faf0dc",
   /** Overdue dates, errors and destructive actions. */
   danger: "#c02630",
   softDanger: "#fcebec",
+  toast: "#222d38",
+  onToast: "#f4f6f8",
+  toastAccent: "#8adde2",
   hover: "#17212b0a",
   pressed: "#17212b17",
   scrim: "#11171d66",
@@ -37,11 +45,16 @@ const darkColors: Colors = {
   accent: "#5cc8cf",
   softAccent: "#16333a",
   onAccent: "#0a2024",
-  elevationHigh: "#ffa566",
-  elevationMiddle: "#5cc8cf",
-  elevationLow: "#9fb0cc",
+  elevationHigh: "#66b8bf",
+  elevationMiddle: "#7aabb3",
+  elevationLow: "#8f9fb8",
+  attention: "#f0bd5e",
+  softAttention: "#2a261c",
   danger: "#ff8a8f",
   softDanger: "#3a1f24",
+  toast: "#2f3b47",
+  onToast: "#f4f6f8",
+  toastAccent: "#8adde2",
   hover: "#e9eef20d",
   pressed: "#e9eef21c",
   scrim: "#000000a0",
@@ -66,6 +79,8 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32
 export const radius = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 44;
+/** The height of a row that a mouse points at. */
+export const DENSE_TARGET = 34;
 export const MAX_CONTENT_WIDTH = 760;
 
 const fontFamily = process.env.EXPO_OS === "web" ? "Inter Variable, system-ui, sans-serif" : "Inter";
@@ -118,4 +133,9 @@ export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: T
 /** Whether the window has room for the sidebar, a list and the editor side by side. */
 export function useWide(): boolean {
   return useWindowDimensions().width >= 960;
+}
+
+/** Whether rows may be set close: a wide window with a mouse, which needs less room than a thumb. */
+export function useDense(): boolean {
+  return useWide() && hasMouse();
 }

@@ -50,6 +50,14 @@ export async function keywordUse(db: Session): Promise<Map<string, KeywordUse>> 
   );
 }
 
+/** The first of these names that an open task carries. It counts nothing, so it costs the same at any size. */
+export function withOpenTasks(db: Session, names: readonly string[], limit: number): Promise<string[]> {
+  return db.jsonRows(sql`SELECT json_quote(name.value) AS item FROM json_each(${JSON.stringify(names)}) name
+    WHERE EXISTS (SELECT 1 FROM groupKeyword k CROSS JOIN taskGroup g ON g.id = k.groupId
+      WHERE k.keyword = name.value AND g.open > 0)
+    ORDER BY name.key LIMIT ${limit}`);
+}
+
 export async function isCarried(db: Session, name: string): Promise<boolean> {
   return (await db.value(sql`SELECT 1 FROM groupKeyword WHERE keyword = ${name} LIMIT 1`)) !== null;
 }

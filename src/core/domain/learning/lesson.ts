@@ -13,7 +13,9 @@ export function describeShift({ before, after }: Omit<ElevationChange, "name">):
   return `${before.toFixed(decimals)} → ${after.toFixed(decimals)}`;
 }
 
-export const describeChange = (change: ElevationChange): string => `@${change.name} ${describeShift(change)}`;
+export function describeChange({ name, before, after }: ElevationChange): string {
+  return `@${name} matters ${after > before ? "more" : "less"} now`;
+}
 
 function overtaking(changes: readonly ElevationChange[]): string | undefined {
   for (const riser of changes) {
@@ -29,7 +31,6 @@ export function describeLesson({ changes, followers }: Lesson): { headline: stri
   const [most] = [...followers].sort((a, b) => b.count - a.count);
   const followed =
     most && `${countOf(most.count, `other @${most.name} task`)} moved ${rose(most.name) ? "up" : "down"}`;
-  const first = changes[0]?.name ?? "";
-  const headline = overtaking(changes) ?? `@${first} matters ${rose(first) ? "more" : "less"} now`;
-  return { headline, followed };
+  const [firstChange = ""] = changes.map(describeChange);
+  return { headline: overtaking(changes) ?? firstChange, followed };
 }

@@ -1,4 +1,4 @@
-import { carriedTags, type KeywordUse, keywordUse } from "@/core/db/derived/keywords";
+import { carriedTags, type KeywordUse, keywordUse, withOpenTasks } from "@/core/db/derived/keywords";
 import type { LiveKeyword } from "@/core/domain/ranking/keywords";
 
 import type { Query } from "../query";
@@ -18,5 +18,21 @@ export const keywordRowsQuery: Query<KeywordRow[]> = {
       .sort((a, b) => Number(b.tracked) - Number(a.tracked) || b.elevation - a.elevation || (a.name < b.name ? -1 : 1));
   },
 };
+
+/** The names of the highest tracked keywords that have open tasks. */
+export function topKeywordNamesQuery(limit: number): Query<string[]> {
+  return {
+    key: ["topKeywordNames", limit],
+    topics: ["keyword", "task"],
+    run: (db) => {
+      const highestFirst = [...db.keywords.elevations].sort(([a, x], [b, y]) => y - x || (a < b ? -1 : 1));
+      return withOpenTasks(
+        db,
+        highestFirst.map(([name]) => name),
+        limit,
+      );
+    },
+  };
+}
 
 export const tagNamesQuery: Query<string[]> = { key: ["tagNames"], topics: ["tag", "task"], run: carriedTags };

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { ScoreMark } from "@/components/task-row/score-mark";
 import { TokenText } from "@/components/task-row/token-text";
 import { useCommand } from "@/components/commands/use-command";
 import { toPoints } from "@/core/domain/ranking/score";
 import { ordinal } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
-import { useKeywords } from "@/runtime/use-workspace-state";
-import { Button, Card, makeStyles, space, Text } from "@/ui";
+import { Button, Disclosure, makeStyles, space, Text } from "@/ui";
 import { resetBias, type TaskDetail } from "@/core";
 
 /** One to three decimals: enough to show what a drag did. */
@@ -19,27 +19,30 @@ const figure = (points: number): string =>
 const signed = (points: number): string => (points > 0 ? "+" : "") + figure(points);
 const named = (keywords: readonly string[]): string => keywords.map((name) => `@${name}`).join(" ");
 
-interface RankingCardProps {
+interface ScoreDetailsProps {
   detail: TaskDetail;
   ranking: NonNullable<TaskDetail["ranking"]>;
 }
 
-/** The score, term by term. */
-export function RankingCard({ detail: { task, row }, ranking }: RankingCardProps) {
+/** The score on one quiet line, which opens to add it up term by term. */
+export function ScoreDetails({ detail: { task, row }, ranking }: ScoreDetailsProps) {
   const styles = useStyles();
   const workspace = useWorkspace();
   const { run } = useCommand();
   const { position, score, terms, untracked } = ranking;
   const { lead, elevation, others, othersBonus, overdueBonus, manualBias } = terms;
   const isHidden = row.parent === null && row.asleepUntil !== null;
-  const { byName } = useKeywords();
-  const isParked = row.parent === null && untracked.some((name) => byName.get(name)?.parks);
-  const place = isParked
-    ? "parked"
-    : `${ordinal(position)}${row.parent ? " subtask" : ""}${isHidden ? " when it wakes" : ""}`;
+  const summary = (
+    <>
+      <Text variant="label" weight="regular" color="dim" style={styles.label}>
+        Why it ranks here
+      </Text>
+      <ScoreMark score={score} />
+    </>
+  );
 
   return (
-    <Card title="Why it ranks here" style={styles.card}>
+    <Disclosure summary={summary}>
       <Term label={lead === null ? "No tracked keyword" : `@${lead} elevation`} value={figure(elevation)} />
       {others.length > 0 && <Term label={`Also ${named(others)}`} value={signed(othersBonus)} />}
       {untracked.length > 0 && <Term label={`Untracked ${named(untracked)}`} value={figure(0)} />}
@@ -56,13 +59,10 @@ export function RankingCard({ detail: { task, row }, ranking }: RankingCardProps
         )}
       </Term>
       <View style={[styles.term, styles.total]}>
-        <Text variant="label" weight="bold" style={styles.label}>
-          Score{" "}
-          <Text variant="inherit" weight="regular" color="dim">
-            · {place}
-          </Text>
+        <Text variant="label" style={styles.label}>
+          {isHidden ? `Score · ${ordinal(position)} when it wakes` : "Score"}
         </Text>
-        <Text variant="label" weight="bold" numeric>
+        <Text variant="label" numeric>
           {figure(toPoints(score))}
         </Text>
       </View>
@@ -71,7 +71,7 @@ export function RankingCard({ detail: { task, row }, ranking }: RankingCardProps
           Write an @keyword in the text, and the task ranks by itself.
         </Text>
       )}
-    </Card>
+    </Disclosure>
   );
 }
 
@@ -81,7 +81,7 @@ function Term({ label, value, children }: { label: string; value: string; childr
     <View style={styles.term}>
       <TokenText inert text={label} variant="label" weight="regular" style={styles.label} />
       {children}
-      <Text variant="label" weight="semibold" numeric>
+      <Text variant="label" weight="regular" numeric>
         {value}
       </Text>
     </View>
@@ -89,7 +89,6 @@ function Term({ label, value, children }: { label: string; value: string; childr
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  card: { marginHorizontal: space.gutter, marginTop: space.lg },
   term: { flexDirection: "row", alignItems: "center", gap: space.sm },
   label: { flex: 1 },
   reset: { marginVertical: -space.md, paddingHorizontal: space.sm },

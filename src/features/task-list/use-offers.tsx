@@ -20,36 +20,27 @@ import { useLocalValue } from "./use-local-value";
 /** The creation time of the newest task that the person has declined to sort out. */
 const SORTING_DECLINED_UP_TO: LocalValue<number> = { key: "sortingDeclinedUpTo", initial: 0 };
 
-interface Notices {
-  /** One at most. */
-  aboveList: ReactElement | null;
-  belowList: ReactElement | null;
-}
-
-export function useNotices(onSortOut: () => void): Notices {
-  const [parking, quickStart] = [useParkingOffer(), useQuickStartOffer()];
-  const offer = parking ?? quickStart;
+/** A new task with no keyword sinks out of sight, so it is news. Older ones are only counted. */
+export function useSortOutOffer(onSortOut: () => void): Record<"news" | "count", ReactElement | null> {
   const ranksAny = useWorkspaceState(({ database }) => database.keywords.elevations.size > 0);
   const unranked = useLiveQuery(unrankedCountQuery, { enabled: ranksAny }).data;
   const [declinedUpTo = Infinity, declineUpTo] = useLocalValue(SORTING_DECLINED_UP_TO);
-  if (!ranksAny || !unranked?.count) return { aboveList: offer, belowList: null };
+  if (!ranksAny || !unranked?.count) return { news: null, count: null };
 
-  // A new task sinks out of sight, so it is announced at the top. Older ones are counted where they lie.
   const newestAt = unranked.newestAt ?? 0;
-  const leads = !offer && newestAt > declinedUpTo;
-  const sortOut = (
-    <Notice
-      icon={AtSign}
-      action={{ label: "Sort out", onPress: onSortOut }}
-      dismissal={leads ? { label: "Not now", onPress: () => declineUpTo(newestAt) } : undefined}
-    >
-      {`${countOf(unranked.count, "task")} not ranked yet`}
-    </Notice>
-  );
-  return leads ? { aboveList: sortOut, belowList: null } : { aboveList: offer, belowList: sortOut };
+  const offer = {
+    icon: AtSign,
+    action: { label: "Sort out", onPress: onSortOut },
+    children: `${countOf(unranked.count, "task")} not ranked yet`,
+  };
+  const dismissal = { label: "Not now", onPress: () => declineUpTo(newestAt) };
+  return {
+    news: newestAt > declinedUpTo ? <Notice {...offer} dismissal={dismissal} /> : null,
+    count: <Notice {...offer} />,
+  };
 }
 
-function useParkingOffer(): ReactElement | null {
+export function useParkingOffer(): ReactElement | null {
   const name = useWorkspaceState(({ database }) => keywordToOfferParking(database.keywords));
   const { park, decline } = useParking();
   if (name === undefined) return null;
@@ -65,7 +56,7 @@ function useParkingOffer(): ReactElement | null {
 }
 
 /** Stays until it is answered, once, either way. */
-function useQuickStartOffer(): ReactElement | null {
+export function useQuickStartOffer(): ReactElement | null {
   const isReady = useWorkspaceState(({ database }) => isReadyForQuickStart(database.keywords));
   const [wasOffered = true, setOffered] = useLocalValue(QUICK_START_OFFERED);
   if (!isReady || wasOffered) return null;

@@ -1,0 +1,3 @@
+import { lazyScreen } from "@/features/shell/lazy-screen";
+
+export default lazyScreen(async () => (await import("@/features/help/help-screen")).HelpScreen);

@@ -1,0 +1,3 @@
+const MOUSE = matchMedia("(hover: hover) and (pointer: fine)");
+
+export const hasMouse = (): boolean => MOUSE.matches;
