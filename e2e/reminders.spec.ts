@@ -18,6 +18,8 @@ function tapNotification(context: BrowserContext, title: string, action = "") {
   })`);
 }
 
+const nextToast = (page: Page) => page.getByRole("button", { name: "Next message, 2 waiting" }).click();
+
 async function ringThree(page: Page) {
   await page.goto("/");
   await page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -31,7 +33,10 @@ async function ringThree(page: Page) {
   await quickAdd(page).press("Enter");
   await expect(checkboxOf(page, "Wash up")).toBeVisible();
   await page.clock.fastForward("21:00");
-  for (const title of ["Bread", "Cake", "Pie"]) await expect(toasts(page)).toContainText(`Due now: ${title}`);
+  for (const title of ["Bread", "Cake", "Pie"]) {
+    await expect(toasts(page)).toContainText(`Due now: ${title}`);
+    await nextToast(page);
+  }
 }
 
 test(
@@ -59,6 +64,9 @@ test("without notifications, reminders show inside the app, and Settings names a
   await ringThree(page);
   await toasts(page).getByRole("button", { name: "Complete" }).first().click();
   await expectOrder(page, ["Cake", "Pie", "Wash up"]);
+  await expect(toasts(page)).toContainText("Completed");
+  await nextToast(page);
+  await nextToast(page);
   await toasts(page).getByRole("button", { name: "Due now: Pie" }).click();
   await expect(page.getByRole("textbox", { name: "Task text" })).toHaveValue("Pie");
 

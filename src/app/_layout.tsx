@@ -1,11 +1,13 @@
 import { LastListMemory } from "@/features/shell/last-list-memory";
 import { OutsideRequests } from "@/features/shell/outside-requests";
 import { RootLayout } from "@/features/shell/root-layout";
+import { ToastScreen } from "@/features/shell/toast-screen";
 import { UnsavedEditOffer } from "@/features/task-editor/unsaved-edit-offer";
 
 export default function Layout() {
   return (
     <RootLayout>
+      <ToastScreen />
       <LastListMemory />
       <UnsavedEditOffer />
       <OutsideRequests />

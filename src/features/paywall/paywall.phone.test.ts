@@ -36,10 +36,11 @@ test("buying offers to track every keyword, and Pro+Sync points to the account",
   const phone = await openPaywall({ seed: (workspace) => addTask(workspace, { text }) });
   await phone.tap(/^Pro\+Sync, yearly/, "Confirm");
   await phone.find("2 keywords are not tracked yet.");
-  await phone.tap("Open Account");
-  expect(phone.pathname).toBe("/account");
   await phone.tap("Track all");
   expect(Object.keys(await elevations(phone))).toHaveLength(12);
+  await phone.wait(8000);
+  await phone.tap("Open Account");
+  expect(phone.pathname).toBe("/account");
 });
 
 test("a pending purchase, a failed one and an empty Restore each say so, and Restore grants what it finds", async () => {

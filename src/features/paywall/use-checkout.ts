@@ -65,6 +65,7 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
     const { proSync } = entitlements.current;
     if (proSync && !isSignedIn) {
       toast.show("You have Pro+Sync. It syncs through your account.", {
+        key: "account",
         duration: TIME_TO_DECIDE_MS,
         actions: [{ label: "Open Account", onPress: () => goTo("/account") }],
       });

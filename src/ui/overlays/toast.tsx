@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import { createContext, use, useEffect, useState, type ReactNode } from "react";
+import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { IconButton } from "../controls/button";
 import { OutletStore, useOutlet } from "./outlet";
@@ -7,25 +7,7 @@ import { PlainView } from "../controls/plain";
 import { Text } from "../controls/text";
 import { makeStyles, radius, space, TARGET } from "../theme/theme";
 import { Touchable } from "../controls/touchable";
-
-export interface ToastAction {
-  label: string;
-  onPress: () => void;
-}
-
-export interface ToastOptions {
-  /** A smaller second line. */
-  detail?: string;
-  actions?: readonly ToastAction[];
-  /** A toast replaces the one with the same key. Give a key to one that should stay beside the usual one. */
-  key?: string;
-  /** Milliseconds on screen, or Infinity. */
-  duration?: number;
-  /** It stays until it is dismissed, and no other toast pushes it out. */
-  pinned?: boolean;
-  /** For a tap on the message. */
-  onPress?: () => void;
-}
+import { ToastQueue, type ShownToast, type ToastOptions } from "./toast-queue";
 
 export interface Toaster {
   show(message: string, options?: ToastOptions): void;
@@ -34,41 +16,20 @@ export interface Toaster {
   dismiss(key?: string): void;
 }
 
-interface Toast extends Required<Omit<ToastOptions, "onPress">>, Pick<ToastOptions, "onPress"> {
-  id: number;
-  message: string;
-  isError: boolean;
-  shownAt: number;
-}
-
-const MOST_AT_ONCE = 2;
-/** Further pinned toasts wait their turn. */
-const MOST_PINNED = 3;
-/** The least time that a toast has left once the pointer or the focus leaves it. */
-const PARTING_MS = 2000;
-
 function createToasts() {
-  const store = new OutletStore<readonly Toast[]>([]);
-  let lastId = 0;
-
-  function add(message: string, isError: boolean, { actions = [], detail = "", ...options }: ToastOptions = {}) {
-    const key = options.key ?? (isError ? "error" : "status");
-    const { pinned = false, onPress } = options;
-    const duration = pinned ? Infinity : (options.duration ?? (isError ? 12_000 : actions.length > 0 ? 8000 : 4000));
-    const others = store.value.filter((toast) => toast.key !== key);
-    const toast = { id: ++lastId, message, detail, isError, actions, key, duration, pinned, onPress };
-    const all = [...others, { ...toast, shownAt: performance.now() }];
-    store.set([...all.filter((each) => each.pinned), ...all.filter((each) => !each.pinned).slice(-MOST_AT_ONCE)]);
+  const store = new OutletStore<ShownToast | null>(null);
+  const queue = new ToastQueue((shown) => {
     // Android and browsers read live regions out by themselves.
-    if (process.env.EXPO_OS === "ios") AccessibilityInfo.announceForAccessibility(`${message}\n${detail}`.trim());
-  }
-
+    if (process.env.EXPO_OS === "ios" && shown && shown.toast !== store.value?.toast)
+      AccessibilityInfo.announceForAccessibility([shown.toast.message, shown.toast.detail].join("\n").trim());
+    store.set(shown);
+  });
   const toaster: Toaster = {
-    show: (message, options) => add(message, false, options),
-    error: (message, options) => add(message, true, options),
-    dismiss: (key) => store.set(store.value.filter((toast) => (key === undefined ? toast.pinned : toast.key !== key))),
+    show: (message, options) => queue.add(message, false, options),
+    error: (message, options) => queue.add(message, true, options),
+    dismiss: (key) => queue.dismiss(key),
   };
-  return { store, toaster };
+  return { store, queue, toaster };
 }
 
 const ToastContext = createContext<ReturnType<typeof createToasts> | null>(null);
@@ -88,75 +49,72 @@ export function useToast(): Toaster {
   return useToasts().toaster;
 }
 
-/** Where toasts appear. They take room in the layout instead of floating, so they never cover a control. */
+/** Names the screen that new toasts are about. A passing screen hands its toasts on to the next. */
+export function useToastScreen(name: string, isPassing: boolean): void {
+  const { queue } = useToasts();
+  useLayoutEffect(() => queue.enterScreen(name, isPassing), [queue, name, isPassing]);
+}
+
+/** Where the toast appears. It takes room in the layout instead of floating, so it never covers a control. */
 export function ToastOutlet() {
-  const toasts = useOutlet(useToasts().store);
-  if (!toasts) return null;
-  const shown = toasts.filter(({ pinned }, index) => !pinned || index < MOST_PINNED);
-  const bars = (errors: boolean) =>
-    shown.filter((toast) => toast.isError === errors).map((toast) => <ToastBar key={toast.id} toast={toast} />);
+  const shown = useOutlet(useToasts().store);
+  if (shown === undefined) return null;
+  const bar = shown && <ToastBar key={shown.toast.id} {...shown} />;
   return (
     <>
-      {bars(true)}
+      {shown?.toast.isError && bar}
       <View role={process.env.EXPO_OS === "web" ? "status" : undefined} aria-live="polite">
-        {bars(false)}
+        {!shown?.toast.isError && bar}
       </View>
     </>
   );
 }
 
-function ToastBar({ toast }: { toast: Toast }) {
+function ToastBar({ toast, waiting }: ShownToast) {
   const styles = useStyles();
-  const toaster = useToast();
-  const [held, setHeld] = useState<boolean>();
-  const { key, duration, isError, shownAt, onPress } = toast;
-  const ink = isError ? "danger" : "background";
-
-  useEffect(() => {
-    if (held || duration === Infinity) return;
-    // Each screen draws the toast afresh, which must not start its time again.
-    const left = Math.max(shownAt + duration - performance.now(), held === false ? PARTING_MS : 0);
-    const timer = setTimeout(() => toaster.dismiss(key), left);
-    return () => clearTimeout(timer);
-  }, [toaster, key, duration, shownAt, held]);
+  const { queue } = useToasts();
+  const { key, detail, duration, isError, onPress } = toast;
+  const ink = isError ? "danger" : "onToast";
+  const actionInk = isError ? "danger" : "toastAccent";
+  const hold = () => queue.hold(true);
+  const release = () => queue.hold(false);
+  // A bar that goes with its sheet or screen gets no word that the pointer has left.
+  useEffect(() => () => queue.hold(false), [queue]);
 
   // A browser needs the status role on the lasting region above; a phone needs it on the text that it focuses.
   const statusRole = process.env.EXPO_OS === "web" ? undefined : "status";
-  const messageStyle = [
-    styles.message,
-    toast.detail !== "" ? styles.fullWidth : toast.message.length < 20 && styles.brief,
-  ];
+  const messageStyle = [styles.message, detail ? styles.withDetail : toast.message.length < 20 && styles.brief];
   const message = (
     <Text
       role={isError ? "alert" : statusRole}
       aria-live={isError ? "assertive" : undefined}
       variant="label"
       numberOfLines={onPress && 2}
-      weight={toast.detail === "" ? "regular" : "semibold"}
+      weight={detail ? "semibold" : "regular"}
       color={ink}
       style={!onPress && messageStyle}
     >
       {toast.message}
-      {toast.detail !== "" && (
+      {!!detail && (
         <Text variant="caption" color={ink} numeric style={styles.detail}>
-          {`\n${toast.detail}`}
+          {`\n${detail}`}
         </Text>
       )}
     </Text>
   );
 
   function choose(act: () => void): void {
-    toaster.dismiss(key);
+    queue.dismiss(key);
     act();
   }
 
   return (
     <PlainView
       style={[styles.bar, isError && styles.errorBar]}
-      onPointerEnter={() => setHeld(true)}
-      onPointerLeave={() => setHeld(false)}
-      onFocus={() => setHeld(true)}
-      onBlur={() => setHeld(false)}
+      onPointerEnter={hold}
+      onPointerLeave={release}
+      onFocus={hold}
+      onBlur={release}
     >
       {onPress ? (
         <Touchable feedback="fade" style={[messageStyle, styles.pressable]} onPress={() => choose(onPress)}>
@@ -165,16 +123,28 @@ function ToastBar({ toast }: { toast: Toast }) {
       ) : (
         message
       )}
-      <PlainView style={[styles.actions, toast.detail !== "" && styles.belowDetail]}>
+      <PlainView style={styles.actions}>
         {toast.actions.map((action) => (
           <Touchable key={action.label} feedback="fade" style={styles.action} onPress={() => choose(action.onPress)}>
-            <Text variant="label" weight="bold" color={ink}>
+            <Text variant="label" weight="semibold" color={actionInk}>
               {action.label}
             </Text>
           </Touchable>
         ))}
+        {waiting > 0 && (
+          <Touchable
+            aria-label={`Next message, ${waiting} waiting`}
+            feedback="fade"
+            style={styles.action}
+            onPress={() => queue.showNext()}
+          >
+            <Text variant="caption" weight="medium" color={ink} numeric center style={styles.waiting}>
+              +{waiting}
+            </Text>
+          </Touchable>
+        )}
         {(isError || duration === Infinity) && (
-          <IconButton label="Dismiss" icon={X} size={16} color={ink} onPress={() => toaster.dismiss(key)} />
+          <IconButton label="Dismiss" icon={X} size={16} color={ink} onPress={() => queue.dismiss(key)} />
         )}
       </PlainView>
     </PlainView>
@@ -190,16 +160,22 @@ const useStyles = makeStyles(({ colors }) => ({
     marginVertical: space.xs,
     paddingLeft: space.lg,
     paddingRight: 6,
-    borderRadius: radius.md,
-    backgroundColor: colors.text,
+    borderRadius: radius.md + 2,
+    backgroundColor: colors.toast,
   },
   errorBar: { backgroundColor: colors.softDanger },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: space.md, paddingRight: 10 },
   pressable: { flexBasis: 120, minHeight: TARGET, justifyContent: "center", borderRadius: radius.sm },
   brief: { flexBasis: "auto" },
-  fullWidth: { flexBasis: "100%" },
+  withDetail: { flexBasis: 160, paddingVertical: space.sm },
   detail: { opacity: 0.85 },
   actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", marginLeft: "auto", maxWidth: "100%" },
-  belowDetail: { marginTop: -space.md },
   action: { minHeight: TARGET, justifyContent: "center", paddingHorizontal: 10, borderRadius: radius.sm },
+  waiting: {
+    minWidth: 28,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
 }));
