@@ -105,3 +105,18 @@ test("a line entered before the date reader has loaded still gets its date", { t
   arrive();
   await expect(rowOf(page, "Pay rent")).toContainText("Tomorrow");
 });
+
+test(
+  "a repeat that is ticked beside its editor passes on what was being typed",
+  { tag: "@desktop" },
+  async ({ page }) => {
+    await page.goto("/");
+    await addDated(page, "Stretch every day");
+    await rowOf(page, "Stretch").getByText("Stretch").click();
+    await page.getByRole("textbox", { name: "Task text" }).fill("Stretch both legs");
+    await checkboxOf(page, "Stretch").click();
+    await expect(toasts(page)).toContainText("Completed. Next: Tomorrow");
+    await page.goto("/upcoming");
+    await expect(checkboxOf(page, "Stretch both legs")).toBeVisible();
+  },
+);

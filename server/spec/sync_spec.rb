@@ -8,7 +8,7 @@ RSpec.describe "Sync" do
       "table" => "task", "id" => "k3f9Qa", "rev" => be_a(String), "text" => "Call plumber @home", "notes" => "", "status" => "open",
       "updatedAt" => "2025-03-02T10:14:00.000Z", "createdAt" => "2025-03-02T10:14:00.000Z", "deletedAt" => nil, "parentId" => nil,
       "dueAt" => nil, "snoozedUntil" => nil, "movedAt" => nil, "completedAt" => nil, "repeat" => nil, "manualBias" => 0, "sortKey" => 8_259_089_560_000,
-      "plannedAt" => nil, "todayPlace" => nil, "dismissedAt" => nil
+      "plannedAt" => nil, "todayPlace" => nil, "dismissedAt" => nil, "remindBefore" => nil
     }])
   end
 
@@ -20,7 +20,7 @@ RSpec.describe "Sync" do
       {table: "keyword", id: "k:घर", name: "घर_2-\u{11F04}", elevation: 4.025, tracked: false, parks: true, **created},
       {table: "task", id: "🪁" * 128, parentId: "absent", text: "🪁" * 500, notes: "é\r\n" * 1666, status: "done", dueAt: "2028-02-29",
        snoozedUntil: "9999-12-31T23:59:59.999Z", manualBias: -0.1, sortKey: 1.5, movedAt: "1582-10-10T00:00:00.000Z",
-       plannedAt: Helpers::NOON, todayPlace: {position: 1, at: 2, dueAt: nil}, dismissedAt: Helpers::NOON,
+       plannedAt: Helpers::NOON, todayPlace: {position: 1, at: 2, dueAt: nil}, dismissedAt: Helpers::NOON, remindBefore: 90,
        repeat: {rule: "FREQ=DAILY", nested: [1, nil, "\\u0000"]}, completedAt: Helpers::LATER, **created},
       {table: "tag", id: "g", name: "errand", **created},
       {table: "activityEvent", id: "e", type: "elevation", taskId: nil, at: Helpers::NOON, localHour: 23, weekday: 0, detail: {from: 5}, **common},

@@ -12,13 +12,15 @@ import {
   type OpenSubtasks,
   planForToday,
   removeFromToday,
+  type Reopened,
   reopenTask,
   restoreTasks,
   skipOccurrence,
   snoozeTasks,
 } from "@/core";
 import { dueWords, instantWords } from "../date-words";
-import { useCommand } from "./use-command";
+import { saveOpenEdits } from "./open-edits";
+import { type Report, useCommand } from "./use-command";
 import { useSnoozePicker } from "./use-snooze-picker";
 
 /** Each asks what it needs to, reports with a toast that offers Undo, and resolves to whether it was done. */
@@ -64,17 +66,27 @@ export function useTaskActions(): TaskActions {
     return `. Next: ${dueWords(due, dayOf(workspace.now()))}`;
   }
 
+  function reopened({ withdrawn, stoppedRepeating }: Reopened): Report {
+    const details = withdrawn.map(({ text, dueAt }) => {
+      const when = dueAt === null ? "" : ` (${dueWords(dueAt, dayOf(workspace.now()))})`;
+      return `The next “${text}”${when} is withdrawn until this one is done`;
+    });
+    if (stoppedRepeating) details.push("It no longer repeats, since the next one is already in use");
+    return { message: "Reopened", detail: details.join(". ") };
+  }
+
   return {
     async complete(ids) {
       const openSubtasks = await askAboutSubtasks(ids);
       if (openSubtasks === null) return false;
+      await saveOpenEdits(ids);
       const done = await run(completeTasks(workspace, ids, openSubtasks), ({ count, nextDues }) =>
         count > 0 ? didTo(count, "Completed") + whenNext(nextDues) : null,
       );
       if (done) haptics.success();
       return !!done;
     },
-    reopen: async (id) => !!(await run(reopenTask(workspace, id), "Reopened")),
+    reopen: async (id) => !!(await run(reopenTask(workspace, id), reopened)),
     plan: async (ids) =>
       !!(await run(planForToday(workspace, ids), ({ count }) => `${didTo(count, "Added")} to Today`)),
     unplan: async (ids) =>

@@ -49,6 +49,7 @@ const JOBS: Record<string, (device: Awaited<ReturnType<typeof livedIn>>) => Prom
   subtasks: ({ ask, parent }) => ask(core.rankedQuery(parent, WINDOW)),
   "the editor": ({ ask, parent }) => ask(core.taskDetailQuery(parent)),
   Upcoming: ({ ask }) => ask(core.upcomingQuery(WINDOW)),
+  reminders: ({ workspace }) => workspace.read(core.plannedReminders),
   Completed: ({ ask }) => ask(core.completedQuery(WINDOW)),
   "Recently deleted": ({ ask }) => ask(core.deletedQuery(WINDOW)),
   Keywords: ({ ask }) => ask(core.keywordRowsQuery),

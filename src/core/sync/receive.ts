@@ -8,6 +8,7 @@ import { copyOf } from "@/core/domain/merge/text-copy";
 import { isLocalOnly, isWithdrawn, WITHDRAWN_AT } from "@/core/domain/merge/withdrawn";
 import type { Records, Synced, Table, TextCopy } from "@/core/domain/records/records";
 import { fromWire } from "@/core/domain/records/wire-form";
+import { noteReceivedRepeats, type ReceivedTask } from "@/core/workspace/repeats/reconcile";
 import type { History } from "@/core/workspace/undo/history";
 
 import { LINK } from "./state";
@@ -19,6 +20,7 @@ export async function receive(tx: Transaction, rows: readonly ServerRow[], histo
   const copies: TextCopy[] = [];
   const dropped: ServerRow[] = [];
   const replacedTasks: string[] = [];
+  const changedTasks: ReceivedTask[] = [];
   for (const [table, received] of byTable(rows)) {
     const ids = received.map(({ id }) => id);
     const stored = new Map((await tx.get(table, ids)).map((record) => [record.id, record]));
@@ -41,6 +43,8 @@ export async function receive(tx: Transaction, rows: readonly ServerRow[], histo
         const { record, lost } = unsent?.pending ? mergeRecords(unsent, remote, tx.now) : { record: remote, lost: [] };
         if (unsent?.pending && remote.deletedAt === null) history.foundInAccount(id);
         records.push(record);
+        if (table === "task" && local && !isLocalOnly(local))
+          changedTasks.push({ local, remote, merged: record } as ReceivedTask);
         for (const text of lost) copies.push(copyOf(id, text));
       }
     }
@@ -48,7 +52,7 @@ export async function receive(tx: Transaction, rows: readonly ServerRow[], histo
     await forgetDeletes(tx, table, [...deletes.keys()]);
   }
   await dropHistoryOf(tx, replacedTasks);
-  await keepCopies(tx, copies);
+  await keepCopies(tx, [...copies, ...(await noteReceivedRepeats(tx, changedTasks))]);
   for (const [table, gone] of byTable(dropped))
     await purgeById(
       tx,

@@ -1,10 +1,12 @@
 import type { Ports } from "@/core/ports";
 import { topicOf } from "@/core/db/write/transaction";
 import { type Reminders, REMINDERS_ON } from "@/core/workspace/reminders/reminders";
+import { CHOSEN_SETTINGS } from "@/core/workspace/settings";
 import type { Workspace } from "@/core/workspace/workspace";
 
 /** A burst of changes is planned once, after the screen's own reads. */
 const SETTLE_MS = 700;
+const TOPICS = ["task", topicOf(REMINDERS_ON), topicOf(CHOSEN_SETTINGS)] as const;
 
 /**
  * Plans reminders again after launch, after tasks change (by an edit, a sync, the clock or a new time zone), and when
@@ -31,7 +33,7 @@ export function keepRemindersScheduled(
   }
 
   const unsubscribe = workspace.database.subscribe((changed) => {
-    if (changed.has("task") || changed.has(topicOf(REMINDERS_ON))) refreshSoon();
+    if (TOPICS.some((topic) => changed.has(topic))) refreshSoon();
   });
   const stopWatching = lifecycle.onVisibilityChange(refreshSoon);
   timer = setTimeout(refresh, 2 * SETTLE_MS);

@@ -3,12 +3,14 @@ import { AppState, Linking } from "react-native";
 
 import { timeWords } from "@/components/date-words";
 import { useCommand } from "@/components/commands/use-command";
-import { morningOf } from "@/core/domain/dates/snooze";
+import { HOURS } from "@/core/domain/records/settings";
 import { exactAlarms } from "@/runtime/exact-alarms";
 import { useServices } from "@/runtime/provider";
-import { useLiveQuery } from "@/runtime/use-live-query";
-import { Button, ListRow, ListSection, Switch, useToast } from "@/ui";
-import { localValueQuery, type Permission, REMINDERS_ON, setLocalValue } from "@/core";
+import { useLiveQuery, useSettings } from "@/runtime/use-live-query";
+import { Button, ListRow, ListSection, Switch, useDialog, useToast } from "@/ui";
+import { changeSettings, localValueQuery, type Permission, REMINDERS_ON, setLocalValue } from "@/core";
+
+const MORNING_FIRST = [...HOURS.slice(5), ...HOURS.slice(0, 5)];
 
 const ON_A_PHONE = {
   unasked: "Reminders cannot ring until you allow notifications.",
@@ -22,10 +24,14 @@ const IN_A_BROWSER = {
 const BROWSER_LIMIT =
   "In a browser, reminders ring only while Updraft is open. The phone app rings when it is closed too.";
 
+const hourWords = (hour: number): string => timeWords(new Date(2027, 0, 1, hour));
+
 export function RemindersSection() {
   const { workspace, reminders } = useServices();
   const { notifier } = reminders;
   const toast = useToast();
+  const dialog = useDialog();
+  const { reminderHour } = useSettings();
   const { explain } = useCommand();
   const isOn = useLiveQuery(localValueQuery(REMINDERS_ON)).data ?? REMINDERS_ON.initial;
   const [permission, setPermission] = useState<Permission>("granted");
@@ -39,13 +45,22 @@ export function RemindersSection() {
 
   const fail = (error: unknown) => toast.error(explain(error));
   const allow = () => reminders.ask().then(notifier.permission).then(setPermission, fail);
-  const morning = timeWords(new Date(morningOf(workspace.now())));
+
+  async function chooseHour(): Promise<void> {
+    const options = MORNING_FIRST.map((hour) => ({
+      value: hour,
+      label: hourWords(hour),
+      selected: hour === reminderHour,
+    }));
+    const chosen = await dialog.choose({ title: "Remind me at", options });
+    if (chosen !== null) await changeSettings(workspace, { reminderHour: chosen }).catch(fail);
+  }
 
   return (
     <ListSection title="Reminders" note={notifier.needsOpenApp ? BROWSER_LIMIT : undefined}>
       <ListRow
         title="Remind me"
-        subtitle={`At a task’s due time, at ${morning} for a date with no time, and when a snooze ends.`}
+        subtitle="When a task is due, before that if you ask, and when a snooze ends."
         trailing={
           <Switch
             label="Reminders"
@@ -54,6 +69,14 @@ export function RemindersSection() {
           />
         }
       />
+      {isOn && (
+        <ListRow
+          title="For a date with no time"
+          value={hourWords(reminderHour)}
+          chevron
+          onPress={() => void chooseHour()}
+        />
+      )}
       {isOn && permission !== "granted" && (
         <ListRow
           title="Notifications"

@@ -7,6 +7,7 @@ import { useSnoozePicker } from "@/components/commands/use-snooze-picker";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Chip, FieldError, space } from "@/ui";
 import type { TaskDetail } from "@/core";
+import { ReminderChip } from "./reminder-chip";
 import { RepeatChip } from "./repeat-chip";
 import { ScheduleNote } from "./schedule-note";
 import { TodayChip } from "./today-chip";
@@ -58,6 +59,7 @@ export function DateChips({ detail: { task, row }, form }: { detail: TaskDetail;
           />
         )}
         {task.status === "open" && <RepeatChip task={task} />}
+        {task.status === "open" && dueAt !== null && <ReminderChip dueAt={dueAt} form={form} />}
       </View>
       {task.status === "open" && <ScheduleNote task={task} />}
       {!!error && <FieldError>{error}</FieldError>}

@@ -1,4 +1,5 @@
 import { useRef, useState } from "react";
+import { useOpenEdit } from "@/components/commands/open-edits";
 import { useCommand } from "@/components/commands/use-command";
 import { useKeywordLimit } from "@/components/commands/use-keyword-limit";
 import { type DateOffer, useTypedDates } from "@/components/quick-add/use-typed-dates";
@@ -90,6 +91,7 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
     return problem;
   }
 
+  useOpenEdit(task, save);
   useOnLeave(async () => {
     const problem = await save();
     if (problem)

@@ -1,12 +1,11 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import { StyleSheet } from "react-native";
 import { DayHeading, DayList, GroupHeading } from "@/components/lists/day-list";
 import { RescheduleButton } from "@/components/commands/reschedule-button";
 import { TaskRowView } from "@/components/task-row/task-row-view";
-import { OVERDUE, UPCOMING_DAYS } from "@/core/domain/dates/day-groups";
+import { LATER, OVERDUE } from "@/core/domain/dates/day-groups";
 import { countOf } from "@/core/domain/text/wording";
 import { usePaged } from "@/runtime/use-paged";
-import { Empty, Screen, space, Text } from "@/ui";
+import { Empty, Screen } from "@/ui";
 import { type UpcomingPage, upcomingQuery } from "@/core";
 
 export function UpcomingScreen() {
@@ -25,6 +24,8 @@ export function UpcomingScreen() {
               color="danger"
               action={<RescheduleButton />}
             />
+          ) : group === LATER ? (
+            <GroupHeading title="Later" />
           ) : (
             <DayHeading day={group} />
           )
@@ -34,17 +35,10 @@ export function UpcomingScreen() {
           <Empty
             icon={CalendarDays}
             title="Nothing coming up"
-            message={`Give a task a due date or snooze it, and it shows here for the next ${UPCOMING_DAYS} days.`}
+            message="Give a task a due date or snooze it, and it shows here."
           />
-        }
-        footer={
-          <Text variant="caption" color="dim" center style={styles.end}>
-            That is all for the next {UPCOMING_DAYS} days.
-          </Text>
         }
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ end: { padding: space.xl } });

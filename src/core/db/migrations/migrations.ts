@@ -29,4 +29,9 @@ CREATE INDEX taskByDeadline ON task (overdue, deadline, sortKey, asleep, snoozed
 CREATE INDEX taskByPlan ON task (plannedAt) WHERE plannedAt IS NOT NULL AND layer < 2;
 CREATE INDEX taskByAge ON task (layer, createdAt, groupId, asleep) WHERE deletedAt IS NULL;`,
   },
+  {
+    sql: `
+ALTER TABLE task ADD COLUMN remindBefore INTEGER;
+CREATE INDEX taskByReminder ON task (deadline - remindBefore * 60000) WHERE remindBefore IS NOT NULL AND layer < 2;`,
+  },
 ];

@@ -1,12 +1,12 @@
 import sql, { join } from "sql-template-tag";
 
-import { type DeletedRow, type Grouped, OVERDUE, UPCOMING_DAYS } from "@/core/domain/dates/day-groups";
+import { type DeletedRow, type Grouped, LATER, OVERDUE, UPCOMING_DAYS } from "@/core/domain/dates/day-groups";
 import { dayEnd, dayOf, deadlineOf } from "@/core/domain/dates/due";
 import { WITHDRAWN_AT } from "@/core/domain/merge/withdrawn";
 import type { Instant } from "@/core/domain/records/records";
 import type { Page, Range, TaskRow } from "@/core/domain/records/task-row";
 
-import { IS_DONE, IS_OPEN, IS_TOP } from "../derived/layers";
+import { IS_DONE, IS_OPEN, IS_TOP, SNOOZED_BY_HAND } from "../derived/layers";
 import { openEndedPage } from "./pages";
 import type { Reader } from "../engine/reader";
 import { taskRows } from "./task-rows";
@@ -29,23 +29,30 @@ export interface UpcomingPage extends Page<Grouped<TaskRow>> {
   overdue: number;
 }
 
-function upcomingGroup({ overdue, dueAt, asleepUntil }: TaskRow): string {
-  return overdue ? OVERDUE : dayOf(Math.min(dueAt === null ? Infinity : deadlineOf(dueAt), asleepUntil ?? Infinity));
+function upcomingGroup({ overdue, dueAt, asleepUntil, repeat }: TaskRow, now: Instant): string {
+  if (overdue) return OVERDUE;
+  const wakesAt = dueAt !== null && asleepUntil === repeat?.wakesAt ? null : asleepUntil;
+  const at = Math.min(dueAt === null ? Infinity : deadlineOf(dueAt), wakesAt ?? Infinity);
+  return at > dayEnd(now, UPCOMING_DAYS) ? LATER : dayOf(at);
 }
 
-/** A task shows once: when it is due or when it wakes, whichever is sooner. */
+/** A task shows once: when it is due or when a person's snooze ends, whichever is sooner. */
 export async function upcomingPage(db: Reader, range: Range): Promise<UpcomingPage> {
-  const end = dayEnd(db.now, UPCOMING_DAYS);
+  const wakesFirst = sql`(t.deadline >= t.snoozedUntil AND ${SNOOZED_BY_HAND})`;
   const dated = sql`SELECT t.n, t.deadline AS at, t.sortKey AS tie FROM task t INDEXED BY taskByDeadline
     WHERE ${IS_OPEN} AND t.deadline IS NOT NULL`;
   const parts = [
     sql`${dated} AND t.overdue = 1`,
-    sql`${dated} AND t.overdue = 0 AND t.deadline <= ${end} AND (NOT t.asleep OR t.deadline < t.snoozedUntil)`,
+    sql`${dated} AND t.overdue = 0 AND (NOT t.asleep OR NOT ${wakesFirst})`,
     sql`SELECT t.n, t.snoozedUntil, t.deadline FROM task t INDEXED BY taskBySnooze
-      WHERE ${IS_OPEN} AND t.asleep = 1 AND t.snoozedUntil <= ${end} AND (t.deadline IS NULL OR t.deadline >= t.snoozedUntil)`,
+      WHERE ${IS_OPEN} AND t.asleep = 1 AND t.snoozedUntil IS NOT NULL AND (t.deadline IS NULL OR ${wakesFirst})`,
   ];
   const ordered = sql`${join(parts, " UNION ALL ")} ORDER BY at, tie`;
-  const rows = await inGroups(range, (wider) => taskRows(db, ordered, wider), upcomingGroup);
+  const rows = await inGroups(
+    range,
+    (wider) => taskRows(db, ordered, wider),
+    (row) => upcomingGroup(row, db.now),
+  );
   const counts = parts.map((part) => sql`SELECT count(*) AS item FROM (${part})`);
   const [overdue = 0, due = 0, waking = 0] = await db.jsonRows<number>(join(counts, " UNION ALL "));
   return { offset: range.offset, rows, total: overdue + due + waking, overdue };
@@ -74,7 +81,7 @@ const WENT_FIRST = sql`(t.parentId IS NULL OR (
     UNION SELECT p.id, p.parentId FROM above CROSS JOIN task p ON p.id = above.parentId AND p.deletedAt = t.deletedAt)
   SELECT coalesce(min(id), t.id) = t.id FROM above))`;
 
-/** A repeat's next round that Undo or Reopen took back was deleted by nobody, and restoring it would double the repeat. */
+/** A repeat's next occurrence that Undo or Reopen took back was deleted by nobody, and restoring it would double the repeat. */
 const WAS_WITHDRAWN = sql`(t.repeat IS NOT NULL AND NOT EXISTS (
   SELECT 1 FROM activityEvent e INDEXED BY eventByType
   WHERE e.type = 'deleted' AND e.at = t.deletedAt AND e.deletedAt IS NULL AND e.detail ->> 'withdrawn' IS NULL))`;

@@ -6,17 +6,22 @@ import { type Moment, MOST_AT_ONCE, MOST_REMINDERS } from "@/core/domain/dates/r
 import { IS_OPEN, SNOOZED_BY_HAND } from "../derived/layers";
 import type { Reader } from "../engine/reader";
 
-/** The soonest deadlines and ends of snoozes: enough for a full plan of reminders, and each read by its index. */
+/** A clock change between an early reminder and its due date puts the real time this far from the indexed one. */
+const CLOCK_CHANGE_MS = 3_600_000;
+
+/** The soonest deadlines, early reminders and ends of snoozes: enough for a full plan of reminders, and each read by its index. */
 export async function comingMoments(db: Reader): Promise<Moment[]> {
   const due = sql`FROM task t INDEXED BY taskByDeadline WHERE ${IS_OPEN} AND t.overdue = 0`;
   const asleep = sql`FROM task t INDEXED BY taskBySnooze WHERE ${IS_OPEN} AND t.asleep = 1 AND ${SNOOZED_BY_HAND}`;
+  const early = sql`FROM task t INDEXED BY taskByReminder WHERE ${IS_OPEN} AND t.remindBefore IS NOT NULL`;
   return [
+    ...(await momentsOf(db, "early", early, raw("t.deadline - t.remindBefore * 60000"), CLOCK_CHANGE_MS)),
     ...(await momentsOf(db, "due", due, raw("t.deadline"))),
     ...(await momentsOf(db, "wake", asleep, raw("t.snoozedUntil"))),
   ];
 }
 
-async function momentsOf(db: Reader, kind: Moment["kind"], tasks: Sql, time: Sql): Promise<Moment[]> {
+async function momentsOf(db: Reader, kind: Moment["kind"], tasks: Sql, time: Sql, slack = 0): Promise<Moment[]> {
   // One more than is needed, since the morning of today's plain dates may be over.
   const last = await db.value<number>(sql`
     WITH RECURSIVE next(at, step) AS (
@@ -27,9 +32,9 @@ async function momentsOf(db: Reader, kind: Moment["kind"], tasks: Sql, time: Sql
   // A plain date rings before the times of its day, though its deadline follows them. So the last day is read whole.
   return db.jsonRows(sql`
     SELECT json_object('kind', ${kind}, 'at', at, 'count', size, 'tasks', json((
-      SELECT json_group_array(json_object('id', id, 'text', text, 'dueAt', dueAt))
-      FROM (SELECT t.id, t.text, t.dueAt ${tasks} AND ${time} = moment.at LIMIT ${MOST_AT_ONCE})))) AS item
+      SELECT json_group_array(json_object('id', id, 'text', text, 'dueAt', dueAt, 'remindBefore', remindBefore))
+      FROM (SELECT t.id, t.text, t.dueAt, t.remindBefore ${tasks} AND ${time} = moment.at LIMIT ${MOST_AT_ONCE})))) AS item
     FROM (
-      SELECT ${time} AS at, count(*) AS size ${tasks} AND ${time} > ${db.now} AND ${time} <= ${dayEnd(last ?? db.now)}
+      SELECT ${time} AS at, count(*) AS size ${tasks} AND ${time} > ${db.now - slack} AND ${time} <= ${dayEnd(last ?? db.now) + slack}
       GROUP BY ${time}) moment`);
 }

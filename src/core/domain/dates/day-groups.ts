@@ -1,8 +1,10 @@
 import type { Instant } from "../records/records";
 
-/** The group of Upcoming that comes before the days. Every other group is a plain date. */
+/** The groups of Upcoming that come before and after the days. Every other group is a plain date. */
 export const OVERDUE = "overdue";
+export const LATER = "later";
 
+/** How many days ahead have groups of their own. */
 export const UPCOMING_DAYS = 30;
 
 /** The first row of a group names it. */

@@ -1,7 +1,10 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { addDays } from "date-fns/addDays";
+
 import { isPlainDate, parseDue } from "./due";
+import { leadTimeInWords, MINUTES_IN } from "./lead-time";
 import { editStamp } from "../merge/stamps";
-import type { Instant, Task } from "../records/records";
-import { morningOf } from "./snooze";
+import type { Due, Instant, Task } from "../records/records";
 import { countOf } from "../text/wording";
 
 /** iOS keeps the 64 soonest notifications of an app, and drops the rest. */
@@ -21,53 +24,65 @@ export interface Reminder {
 
 export type ShownReminder = Pick<Reminder, "id" | "taskId">;
 
-/** Whether a reminder that has rung is no longer true: its task is done, gone, snoozed since, or due at another time. */
-export function isOutdated({ id }: ShownReminder, task: Task | undefined, now: Instant): boolean {
-  if (task?.status !== "open" || task.deletedAt !== null) return true;
-  const at = parseInt(id, 10);
-  const { dueAt, snoozedUntil } = task;
-  if ((snoozedUntil ?? now) > now && editStamp(task, "snoozedUntil") >= at) return true;
-  return (
-    at !== snoozedUntil &&
-    (dueAt === null || at !== (isPlainDate(dueAt) ? morningOf(parseDue(dueAt)) : +parseDue(dueAt)))
-  );
+/** A plain date counts from `hour` on its day. Whole days before are calendar days, which a clock change leaves alone. */
+export function reminderTime(due: Due, hour: number, minutesBefore = 0): Instant {
+  const date = parseDue(due);
+  const at = isPlainDate(due) ? date.setHours(hour) : date.getTime();
+  const days = minutesBefore / MINUTES_IN.day;
+  return days > 0 && Number.isInteger(days) ? addDays(at, -days).getTime() : at - minutesBefore * 60_000;
 }
 
-/** The open tasks that share a deadline, or the end of a person's snooze. */
+/** Whether a reminder that has rung is no longer true: its task is done, gone, snoozed since, or due at another time. */
+export function isOutdated({ id }: ShownReminder, task: Task | undefined, hour: number, now: Instant): boolean {
+  if (task?.status !== "open" || task.deletedAt !== null) return true;
+  const at = parseInt(id, 10);
+  const { dueAt, snoozedUntil, remindBefore } = task;
+  if ((snoozedUntil ?? now) > now && editStamp(task, "snoozedUntil") >= at) return true;
+  const dueTimes = dueAt === null ? [] : [0, remindBefore ?? 0].map((minutes) => reminderTime(dueAt, hour, minutes));
+  return at !== snoozedUntil && !dueTimes.includes(at);
+}
+
+/** The open tasks that share a deadline, the time of an early reminder, or the end of a person's snooze. */
 export interface Moment {
-  kind: "due" | "wake";
+  kind: "due" | "early" | "wake";
   at: Instant;
   count: number;
   /** The first `MOST_AT_ONCE` of them. */
-  tasks: Pick<Task, "id" | "text" | "dueAt">[];
+  tasks: Pick<Task, "id" | "text" | "dueAt" | "remindBefore">[];
 }
 
-const hasNoTime = ({ kind, tasks }: Moment): boolean => kind === "due" && isPlainDate(tasks[0]?.dueAt ?? "");
-
-function reasonOf(moment: Moment): string {
-  if (moment.kind === "wake") return "Back from snooze";
-  return hasNoTime(moment) ? "Due today" : "Due now";
+function timeOf({ kind, at, tasks: [task] }: Moment, hour: number): Instant {
+  if (kind === "wake" || !task?.dueAt) return at;
+  return reminderTime(task.dueAt, hour, kind === "early" ? (task.remindBefore ?? 0) : 0);
 }
 
-/** What should ring after `now`, soonest first: at a due time, in the morning of a plain date, and when a snooze ends. */
-export function planReminders(moments: readonly Moment[], now: Instant): Reminder[] {
+function reasonOf(kind: Moment["kind"], { dueAt, remindBefore }: Moment["tasks"][number], at: Instant): string {
+  if (kind === "wake" || dueAt === null) return "Back from snooze";
+  if (!isPlainDate(dueAt)) return kind === "due" ? "Due now" : `Due in ${leadTimeInWords(remindBefore ?? 0)}`;
+  const days = differenceInCalendarDays(parseDue(dueAt), at);
+  return ["Due today", "Due tomorrow"][days] ?? `Due in ${days} days`;
+}
+
+/** What should ring after `now`, soonest first. `hour` is that of reminders on plain dates. */
+export function planReminders(moments: readonly Moment[], hour: number, now: Instant): Reminder[] {
   const reminders = new Map<string, Reminder>();
-  // A task that wakes just as it falls due rings once, as due.
-  const wakesFirst = [...moments].sort((a, b) => Number(a.kind === "due") - Number(b.kind === "due"));
+  // A task that wakes just as its due date rings does so once, as due.
+  const wakesFirst = [...moments].sort((a, b) => Number(b.kind === "wake") - Number(a.kind === "wake"));
   for (const moment of wakesFirst) {
-    const at = hasNoTime(moment) ? morningOf(moment.at) : moment.at;
-    if (at <= now) continue;
-    const reason = reasonOf(moment);
+    const { kind, tasks } = moment;
+    const at = timeOf(moment, hour);
+    if (at <= now || !tasks[0]) continue;
     if (moment.count > MOST_AT_ONCE) {
+      const reason = kind === "early" ? "Due soon" : reasonOf(kind, tasks[0], at);
       const id = `${at} ${reason}`;
       const title = `${countOf(moment.count, "task")} ${reason.toLowerCase()}`;
-      const body = [...moment.tasks.map(({ text }) => text), "…"].join("\n");
+      const body = [...tasks.map(({ text }) => text), "…"].join("\n");
       reminders.set(id, { id, at, taskId: null, title, body });
       continue;
     }
-    for (const { id: taskId, text } of moment.tasks) {
-      const id = `${at} ${taskId}`;
-      reminders.set(id, { id, at, taskId, title: text, body: reason });
+    for (const task of tasks) {
+      const id = `${at} ${task.id}`;
+      reminders.set(id, { id, at, taskId: task.id, title: task.text, body: reasonOf(kind, task, at) });
     }
   }
   return [...reminders.values()].sort((a, b) => a.at - b.at).slice(0, MOST_REMINDERS);

@@ -51,6 +51,8 @@ export const RECORDS = {
       todayPlace: nullable(object(KB, usableTodayPlace)),
       /** When the person last turned it down as a suggestion. */
       dismissedAt: nullable(time),
+      /** Minutes before the due date, up to a year, at which a further reminder rings. */
+      remindBefore: nullable(whole(1, 365 * 24 * 60)),
       createdAt: time,
     },
   },

@@ -46,7 +46,7 @@ test("JSON holds every kind of record under the spec's names, with ISO times", a
   const file = await jsonOf(device);
 
   expect(file).toMatchObject({ format: "updraft", version: 1, exportedAt: AT });
-  expect(file.settings).toEqual({ learningRate: "high", weekStart: 1, theme: "system" });
+  expect(file.settings).toEqual({ learningRate: "high", weekStart: 1, theme: "system", reminderHour: 9 });
   expect(file.tasks[0]).toEqual({
     id: milk,
     text: "Buy milk @home @shop #errand",
@@ -64,6 +64,7 @@ test("JSON holds every kind of record under the spec's names, with ISO times", a
     plannedAt: null,
     todayPlace: null,
     dismissedAt: null,
+    remindBefore: null,
     createdAt: AT,
     updatedAt: AT,
     deletedAt: null,

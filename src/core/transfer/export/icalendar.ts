@@ -3,6 +3,7 @@ import type ICAL from "ical.js";
 
 import type { ShownTask } from "@/core/db/queries/export-tasks";
 import { dayOf, deadlineOf, isPlainDate, parseDue } from "@/core/domain/dates/due";
+import { inLargestUnit } from "@/core/domain/dates/lead-time";
 import { OWN_UID_SUFFIX } from "@/core/domain/records/export-format";
 import type { Instant } from "@/core/domain/records/records";
 import { formatRule, parseRule, withClampSpelledOut } from "@/core/domain/dates/repeat/rule";
@@ -52,8 +53,16 @@ function todoOf({ stringify, design, helpers }: typeof ICAL, task: ShownTask, no
     priority > 0 && `PRIORITY:${priority}`,
     task.parentId && text("related-to", task.parentId + OWN_UID_SUFFIX),
     ...(repeatLines(task, now) ?? dateLines(task, now)).map((line) => helpers.foldline(line)),
+    ...alarmLines(task, text("description", task.text)),
     "END:VTODO",
   ]);
+}
+
+function alarmLines({ dueAt, remindBefore, status }: ShownTask, description: string | false): (string | false)[] {
+  if (dueAt === null || remindBefore === null || status === "done") return [];
+  const { count, unit } = inLargestUnit(remindBefore);
+  const duration = { day: `P${count}D`, hour: `PT${count}H`, minute: `PT${count}M` }[unit];
+  return ["BEGIN:VALARM", "ACTION:DISPLAY", description, `TRIGGER;RELATED=END:-${duration}`, "END:VALARM"];
 }
 
 /** A start must be of the due date's kind, and before it. */

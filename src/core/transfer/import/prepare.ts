@@ -17,6 +17,7 @@ export const CARRIED_FIELDS = [
   "dueAt",
   "snoozedUntil",
   "repeat",
+  "remindBefore",
   "manualBias",
 ] as const;
 
@@ -75,6 +76,7 @@ export async function prepare(sources: readonly Source[], job: Job, now: Instant
       dueAt: item.dueAt,
       snoozedUntil: !isDone && hiddenUntil !== null && hiddenUntil > now ? hiddenUntil : null,
       repeat: isDone ? null : item.repeat,
+      remindBefore: item.remindBefore,
       manualBias: item.bias,
       createdAt,
       deletedAt: null,
@@ -99,6 +101,7 @@ function continuation(task: Incoming, origin: Origin, notes: readonly string[], 
     dueAt: null,
     snoozedUntil: null,
     repeat: null,
+    remindBefore: null,
     manualBias: 0,
     marks: [],
     isTimeless: task.status === "done",

@@ -1,3 +1,4 @@
+import { plannedReminders } from "@/core";
 import { repeatInWords } from "@/core/domain/dates/repeat/words";
 import { completeTasks } from "@/core/workspace/tasks/completion";
 import { recordsOf } from "@test/support/contents";
@@ -83,6 +84,19 @@ test.each(["TRIGGER;RELATED=END:-P2D", "TRIGGER:-P1D", "TRIGGER;VALUE=DATE-TIME:
     const { tasks } = await read(
       vtodo("DTSTART:20270402T090000Z", "DUE:20270403T090000Z", "BEGIN:VALARM", trigger, "END:VALARM"),
     );
-    expect(tasks).toMatchObject([{ notes: "Reminder: 2 days before" }]);
+    expect(tasks).toMatchObject([{ notes: "", remindBefore: 2880 }]);
   },
 );
+
+test("an imported alarm rings, is exported, and comes back from the export", async () => {
+  const alarms = ["-P1DT15H", "-PT15H"].flatMap((before) => ["BEGIN:VALARM", `TRIGGER:${before}`, "END:VALARM"]);
+  const device = await openDevice();
+  await importInto(device, vtodo("DUE;VALUE=DATE:20270320", ...alarms));
+  const [first] = await device.workspace.read(plannedReminders);
+  expect(first).toMatchObject({ at: Date.parse("2027-03-18T09:00+01:00"), body: "Due in 2 days" });
+  const { name, text } = await exported(device.workspace, "icalendar");
+  expect(text).toMatch(/BEGIN:VALARM\r\nACTION:DISPLAY\r\nDESCRIPTION:.+\r\nTRIGGER;RELATED=END:-P2D\r\nEND:VALARM/);
+  expect((await read({ [name]: text })).tasks).toMatchObject([
+    { remindBefore: 2880, notes: "Reminder: 15 hours before" },
+  ]);
+});

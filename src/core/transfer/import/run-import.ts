@@ -68,6 +68,7 @@ async function addTasks(change: Change, preview: Preview, choices: Choices, job:
     plannedAt: null,
     todayPlace: null,
     dismissedAt: null,
+    remindBefore: task.remindBefore,
     createdAt: task.createdAt,
     completedAt: task.completedAt,
     updatedAt: now,

@@ -48,6 +48,8 @@ export interface Item {
   isDueRelative: boolean;
   hiddenUntil: Instant | null;
   repeat: Repeat | null;
+  /** In minutes. */
+  remindBefore: number | null;
   bias: number;
 }
 
@@ -130,6 +132,7 @@ export class Source implements Input {
       isDueRelative: false,
       hiddenUntil: null,
       repeat: null,
+      remindBefore: null,
       bias: BIAS.none,
     };
     this.items.push(item);

@@ -10,7 +10,7 @@ const ALL = { offset: 0, limit: 60 };
 const outline = ({ rows }: { rows: { startsGroup: string | null; text: string }[] }) =>
   rows.flatMap(({ startsGroup, text }) => (startsGroup ? [startsGroup, text] : [text]));
 
-test("Upcoming shows each task once: overdue first, then on the day that it is due or wakes, for 30 days", async () => {
+test("Upcoming shows each task once: overdue first, then on the day that it is due or wakes, and after 30 days as Later", async () => {
   const device = await openDevice();
   const add = async (text: string, dueAt: string | null, wakes?: string) => {
     const id = await device.add(text, { dueAt });
@@ -25,7 +25,11 @@ test("Upcoming shows each task once: overdue first, then on the day that it is d
   await add("due before it wakes", "2027-03-12", "2027-05-01");
   await add("wakes before it is due", "2027-03-20", "2027-03-13");
   await add("last day", "2027-04-09");
-  await add("too far", "2027-04-10");
+  await add("far", "2027-04-10");
+  await add("wakes in summer", null, "2027-07-01");
+  await device.add("rent", { dueAt: "2027-03-31", repeat: { rule: "FREQ=MONTHLY", from: "due" } });
+  const yearly = await device.add("yearly", { dueAt: "2027-03-10", repeat: { rule: "FREQ=YEARLY", from: "due" } });
+  await completeTasks(device.workspace, [yearly]);
   await completeTasks(device.workspace, [await add("done", "2027-03-10")]);
 
   const page = await device.ask(upcomingQuery(ALL));
@@ -36,10 +40,12 @@ test("Upcoming shows each task once: overdue first, then on the day that it is d
       ["2027-03-11", "wakes"],
       ["2027-03-12", "due before it wakes"],
       ["2027-03-13", "wakes before it is due"],
+      ["2027-03-31", "rent"],
       ["2027-04-09", "last day"],
+      ["later", "far", "wakes in summer", "yearly"],
     ].flat(),
   );
-  expect(page).toMatchObject({ total: 8, overdue: 2 });
+  expect(page).toMatchObject({ total: 12, overdue: 2 });
   expect(outline(await device.ask(upcomingQuery({ offset: 3, limit: 2 })))).toEqual(["all day", "2027-03-11", "wakes"]);
 });
 

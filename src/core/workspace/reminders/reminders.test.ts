@@ -3,6 +3,7 @@ import { inZone } from "@test/support/zone";
 
 import { MOST_REMINDERS } from "@/core/domain/dates/reminders";
 
+import { changeSettings } from "../settings";
 import { completeTasks } from "../tasks/completion";
 import { deleteTasks } from "../tasks/deletion";
 import { editTask, snoozeTasks } from "../tasks/edit-tasks";
@@ -64,6 +65,33 @@ test("a reminder that has rung stays up only while it is true", async () => {
   await editTask(workspace, ids[4], { dueAt: "2027-03-12" });
   await reminders.refresh();
   expect(dismiss.mock.calls.flat()).toEqual(rung.slice(1).map(({ id }) => id));
+});
+
+test("an early reminder rings as well, keeps its time over a clock change, and passes to the next occurrence", async () => {
+  const add = async (text: string, dueAt: string, remindBefore: number, more = {}) => {
+    const id = await device.add(text, { dueAt, ...more });
+    await editTask(device.workspace, id, { remindBefore });
+    return id;
+  };
+  await changeSettings(device.workspace, { reminderHour: 18 });
+  await add("Call", iso("2027-03-10T15:00"), 90);
+  await add("Soon", iso("2027-03-10T10:20"), 30);
+  await add("Flight", iso("2027-03-29T12:00"), 2880);
+  await completeTasks(device.workspace, [
+    await add("Bins", "2027-03-10", 1440, { repeat: { rule: "FREQ=WEEKLY", from: "due" } }),
+  ]);
+  const flight = ["03-27T11:00 Flight: Due in 2 days", "03-29T10:00 Flight: Due now"];
+  expect(await plan()).toEqual([
+    "03-10T09:20 Soon: Due now",
+    "03-10T12:30 Call: Due in 90 minutes",
+    "03-10T14:00 Call: Due now",
+    "03-16T17:00 Bins: Due tomorrow",
+    "03-17T17:00 Bins: Due today",
+    ...flight,
+  ]);
+  await device.travelTo("2027-03-27T11:59");
+  expect(await plan()).toEqual(flight);
+  await expect(add("Never", "2027-04-01", 0)).rejects.toThrow("up to 365 days");
 });
 
 test("many tasks at one moment ring once", async () => {

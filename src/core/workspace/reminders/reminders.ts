@@ -4,7 +4,7 @@ import { comingMoments } from "@/core/db/queries/reminders";
 import { isOutdated, planReminders, type Reminder } from "@/core/domain/dates/reminders";
 import type { Notifier } from "@/core/ports/notifier";
 
-import { setLocalValue } from "../settings";
+import { readSettings, setLocalValue } from "../settings";
 import type { Workspace } from "../workspace";
 
 export type { Permission, ReminderResponse } from "@/core/ports/notifier";
@@ -14,7 +14,8 @@ export const REMINDERS_ON: LocalValue<boolean> = { key: "remindersOn", initial: 
 const HAS_ASKED: LocalValue<boolean> = { key: "askedToNotify", initial: false };
 
 export async function plannedReminders(db: Reader): Promise<Reminder[]> {
-  return (await db.local(REMINDERS_ON)) ? planReminders(await comingMoments(db), db.now) : [];
+  if (!(await db.local(REMINDERS_ON))) return [];
+  return planReminders(await comingMoments(db), (await readSettings(db)).reminderHour, db.now);
 }
 
 /** Keeps the device's notifications in step with the tasks. */
@@ -49,7 +50,8 @@ export class Reminders {
     const outdated = await this.workspace.read(async (db) => {
       const ids = shown.map(({ taskId }) => taskId);
       const tasks = new Map((await db.get("task", ids)).map((task) => [task.id, task]));
-      return shown.filter((reminder) => isOutdated(reminder, tasks.get(reminder.taskId), db.now));
+      const { reminderHour } = await readSettings(db);
+      return shown.filter((reminder) => isOutdated(reminder, tasks.get(reminder.taskId), reminderHour, db.now));
     });
     for (const { id } of outdated) await this.notifier.dismiss(id);
   }

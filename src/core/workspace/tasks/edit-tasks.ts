@@ -1,5 +1,6 @@
 import { ranksById } from "@/core/db/queries/ranked";
 import { deadlineOf } from "@/core/domain/dates/due";
+import { checkedLeadTime } from "@/core/domain/dates/lead-time";
 import { newRecord } from "@/core/domain/records/new-records";
 import type { Instant, Patch, Repeat, Task, TextCopy } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
@@ -20,7 +21,7 @@ import { type Linked, linkTokens } from "./link-tokens";
 import { seedSortKeysInLists } from "./seed-sort-keys";
 import type { Outcome, Workspace } from "../workspace";
 
-export type TaskEdit = Partial<Pick<Task, "text" | "notes" | "dueAt" | "snoozedUntil" | "repeat">>;
+export type TaskEdit = Partial<Pick<Task, "text" | "notes" | "dueAt" | "snoozedUntil" | "repeat" | "remindBefore">>;
 
 export interface Edited extends Linked {
   /** Where a moved task went because its keywords changed, from 1. Null for any other edit. */
@@ -127,13 +128,14 @@ async function writeInPlace(change: Change, edits: readonly Edit<Task>[]): Promi
 }
 
 function checkedPatch(task: Task, edit: TaskEdit, now: Instant): Patch<Task> {
-  const { text, notes, dueAt, snoozedUntil, repeat } = changedFields(task, edit);
+  const { text, notes, dueAt, snoozedUntil, repeat, remindBefore } = changedFields(task, edit);
   const patch = changedFields(task, {
     text: text === undefined ? text : checkedText(text),
     notes: notes === undefined ? notes : checkedNotes(notes),
     dueAt: dueAt === undefined ? dueAt : checkedDue(dueAt),
     snoozedUntil: snoozedUntil === undefined ? snoozedUntil : checkedSnooze(snoozedUntil, now),
     repeat: repeat && checkedRepeat(repeat),
+    remindBefore: remindBefore === undefined ? remindBefore : checkedLeadTime(remindBefore),
     ...(snoozedUntil ? OUT_OF_TODAY : {}),
   });
   // The bias made up for the old keywords. Added to new ones, it would throw the task far from where it was put.

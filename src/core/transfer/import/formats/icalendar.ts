@@ -1,12 +1,12 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
 import { formatRule, parseRule } from "@/core/domain/dates/repeat/rule";
-import { DAY_MS, dayOf, parseDue, shiftDay } from "@/core/domain/dates/due";
+import { DAY_MS, dayOf, isPlainDate, parseDue, shiftDay } from "@/core/domain/dates/due";
+import { isLeadTime, leadTimeInWords, MINUTES_IN } from "@/core/domain/dates/lead-time";
 import { OWN_UID_SUFFIX } from "@/core/domain/records/export-format";
 import { type Calendar, loadCalendar } from "@/core/domain/dates/load-calendar";
 import type { Instant } from "@/core/domain/records/records";
 
-import { countOf } from "@/core/domain/text/wording";
 import { BIAS } from "@/core/transfer/priority";
 import { dueOf, instantOf } from "../input/dates";
 import { definedZone, eachComponent, type Ical } from "../input/icalendar";
@@ -193,7 +193,7 @@ function exceptDays(item: Item, days: readonly string[]): void {
     source.unreadable(item, "Excepted dates", coming.slice(MAX_EXCEPT_DAYS).join(", "));
 }
 
-/** An alarm is set for a time, or counts from the start or the due date. */
+/** An alarm is set for a time, or counts from the start or the due date. A task holds one, so the others go into its notes. */
 function readAlarms(ical: Ical, item: Item, triggers: readonly Property[], start: Instant | null): void {
   if (item.isDone) return;
   const due = item.dueAt === null ? NaN : parseDue(item.dueAt).getTime();
@@ -202,16 +202,14 @@ function readAlarms(ical: Ical, item: Item, triggers: readonly Property[], start
     const date = item.source.dates.read(text);
     const from = textOf(parameters.related).toUpperCase() === "END" ? due : (start ?? due);
     const minutes = Math.round((due - (date ? instantOf(date) : from + lengthOf(ical, text))) / 60_000);
-    if (minutes !== 0) note(item, "Reminder", minutes > 0 ? `${durationWords(minutes)} before` : text);
+    if (minutes === 0) continue;
+    // Other apps count back from a plain date's midnight, so their 15 hours before is the day before.
+    const inDays = isPlainDate(item.dueAt ?? "") && !item.uid.endsWith(OWN_UID_SUFFIX);
+    const lead = inDays ? Math.ceil(minutes / MINUTES_IN.day) * MINUTES_IN.day : minutes;
+    if (item.remindBefore === null && isLeadTime(lead)) item.remindBefore = lead;
+    else note(item, "Reminder", minutes > 0 ? `${leadTimeInWords(minutes)} before` : text);
   }
 }
-
-const durationWords = (minutes: number): string =>
-  minutes % 1440 === 0
-    ? countOf(minutes / 1440, "day")
-    : minutes % 60 === 0
-      ? countOf(minutes / 60, "hour")
-      : countOf(minutes, "minute");
 
 /** A duration in milliseconds, or NaN. */
 function lengthOf(ical: Ical, duration: string): number {

@@ -1,7 +1,7 @@
 import { FORMAT_VERSION } from "@/core/domain/records/export-format";
 import { byEachTable, type Records, type Synced, type Table } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
-import { LEARNING_RATES, type Settings, WEEKDAYS } from "@/core/domain/records/settings";
+import { HOURS, LEARNING_RATES, type Settings, WEEKDAYS } from "@/core/domain/records/settings";
 import { undatedSortKey } from "@/core/domain/ranking/sort-key";
 
 import { type Fields, textOf } from "../input/json";
@@ -17,6 +17,7 @@ const SETTINGS: Record<keyof Settings, readonly (string | number)[]> = {
   learningRate: Object.keys(LEARNING_RATES),
   weekStart: WEEKDAYS.map((_, day) => day),
   theme: ["system", "light", "dark"],
+  reminderHour: HOURS,
 };
 
 /** The checked contents of one of our own exports. */

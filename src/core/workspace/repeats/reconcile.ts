@@ -1,0 +1,137 @@
+// Sync merges each task by itself, but a successor is copied from its predecessor as one device saw it. So when a
+// finished occurrence turns out to differ from that, its successor is worked out again.
+import type { LocalValue } from "@/core/db/engine/local-values";
+import type { Reader } from "@/core/db/engine/reader";
+import { liveCopiesOf } from "@/core/db/queries/text-copies";
+import type { Transaction } from "@/core/db/write/transaction";
+import { DAY_MS } from "@/core/domain/dates/due";
+import { type Calendar, loadCalendar } from "@/core/domain/dates/load-calendar";
+import { type Dated, isOffSchedule } from "@/core/domain/dates/repeat/schedule";
+import { derivedId } from "@/core/domain/merge/derived-id";
+import { applyPatch, changedFields, editStamp, TYPED_FIELDS } from "@/core/domain/merge/stamps";
+import { copyOf } from "@/core/domain/merge/text-copy";
+import type { Task, TextCopy } from "@/core/domain/records/records";
+
+import { withSortKeys } from "./next-occurrence";
+import { wasCopiedAgain, wasEdited, withoutOwnEdits } from "./own-edits";
+
+const INHERITED = ["text", "notes", "remindBefore"] as const;
+/** How long a successor that has not arrived is waited for. It may be in a later batch than its predecessor. */
+const LONGEST_WAIT_MS = 7 * DAY_MS;
+
+/** What a finished occurrence has yet to pass on. */
+interface Correction {
+  id: string;
+  fields: (typeof INHERITED)[number][];
+  /** Hashes of the texts that the two devices' successors started with. */
+  copiedTexts: string[];
+  changesSchedule: boolean;
+}
+
+const CORRECTIONS: LocalValue<Correction[]> = { key: "successorCorrections", initial: [] };
+
+export interface ReceivedTask {
+  local: Task;
+  remote: Task;
+  merged: Task;
+}
+
+/** Notes which successors `reconcileSuccessors` must look at. Gives the text copies that should be kept. */
+export async function noteReceivedRepeats(tx: Transaction, received: readonly ReceivedTask[]): Promise<TextCopy[]> {
+  const corrections = received.flatMap((task) => correctionFrom(task) ?? []);
+  if (corrections.length > 0) await tx.setLocal(CORRECTIONS, [...(await tx.local(CORRECTIONS)), ...corrections]);
+  return received.flatMap(overwrittenTexts);
+}
+
+function correctionFrom({ local, remote, merged }: ReceivedTask): Correction | undefined {
+  if (merged.status !== "done") return undefined;
+  const sideOf = (field: string): Task => (editStamp(local, field) > editStamp(remote, field) ? local : remote);
+  // Reopen also takes a repeat away, in the same write as the status, and that does not end the series.
+  const ruler = sideOf("repeat");
+  const wasStopped = ruler.status === "open" && editStamp(ruler, "repeat") > editStamp(ruler, "status");
+  const hasNewRule = editStamp(local, "repeat") !== editStamp(remote, "repeat");
+  const wasCompletedTwice = local.status === remote.status && local.completedAt !== remote.completedAt;
+  // Version 0.1.0 counts the next date from where the occurrence was moved to.
+  const wasMoved = local.status === "open" && isOffSchedule(merged);
+  const changesSchedule = merged.repeat ? hasNewRule || wasCompletedTwice || wasMoved : hasNewRule && wasStopped;
+
+  const mayHaveSuccessor = merged.repeat !== null || changesSchedule || (merged.parentId !== null && local.pending);
+  const fields = INHERITED.filter((field) => {
+    if (!mayHaveSuccessor || local[field] === remote[field]) return false;
+    const author = sideOf(field);
+    return author.status === "open" || editStamp(author, field) < editStamp(author, "status");
+  });
+  if (fields.length === 0 && !changesSchedule) return undefined;
+  const copiedTexts = fields.flatMap((field) => [local, remote].map((side) => derivedId(String(side[field]))));
+  return { id: merged.id, fields, copiedTexts, changesSchedule };
+}
+
+/** Version 0.1.0 writes over what was typed on a withdrawn successor when it brings that back. */
+function overwrittenTexts({ local, merged }: ReceivedTask): TextCopy[] {
+  return TYPED_FIELDS.filter(
+    (field) =>
+      local[field] !== merged[field] && local[field] !== "" && wasEdited(local, field) && wasCopiedAgain(merged, field),
+  ).map((field) => copyOf(local.id, { field, value: local[field], typedAt: editStamp(local, field) }));
+}
+
+/** For a device that has just pulled everything. Its writes are automatic, so any edit of the successor wins. */
+export async function reconcileSuccessors(tx: Transaction): Promise<void> {
+  const corrections = await tx.local(CORRECTIONS);
+  if (corrections.length === 0) return;
+  const calendar = await loadCalendar();
+  const waiting: Correction[] = [];
+  for (const correction of corrections) {
+    const [finished] = await tx.get("task", [correction.id]);
+    if (finished?.status !== "done") continue;
+    const later = await laterOccurrences(tx, calendar, finished);
+    if (later.length > 0) await correct(tx, calendar, correction, finished, later);
+    else if (finished.repeat && finished.updatedAt > tx.now - LONGEST_WAIT_MS) waiting.push(correction);
+  }
+  if (waiting.length < corrections.length) await tx.setLocal(CORRECTIONS, waiting);
+}
+
+async function laterOccurrences(db: Reader, calendar: Calendar, { id }: Task): Promise<Task[]> {
+  const [next] = await db.get("task", [calendar.successorId(id)]);
+  if (!next) return [];
+  return next.status === "open" ? [next] : [next, ...(await laterOccurrences(db, calendar, next))];
+}
+
+async function correct(
+  tx: Transaction,
+  calendar: Calendar,
+  { fields, copiedTexts, changesSchedule }: Correction,
+  finished: Task,
+  later: readonly Task[],
+): Promise<void> {
+  const open = later.at(-1);
+  if (open?.status !== "open" || open.deletedAt !== null) return;
+  const inherited = fields.filter((field) => !later.some((task) => wasEdited(task, field)));
+  const keepsSchedule = !changesSchedule || later.some((task) => wasEdited(task, "repeat"));
+  const copy: Partial<Task> = {
+    ...Object.fromEntries(inherited.map((field) => [field, finished[field]])),
+    ...(!keepsSchedule && scheduleAfter(calendar, finished, later)),
+  };
+  const patch = changedFields(open, withoutOwnEdits(open, copy));
+  const [placed] = patch.dueAt === undefined ? [] : await withSortKeys(tx, [{ ...open, ...patch }]);
+  const changed = changedFields(open, { ...patch, sortKey: placed?.sortKey });
+  if (Object.keys(changed).length > 0) await tx.put("task", [applyPatch(open, changed, "automatic", tx.now)]);
+
+  // Two successors that began with different texts looked like a clash, though nobody typed on either.
+  const needless = (await liveCopiesOf(tx, open.id))
+    .filter(({ field, value }) => inherited.includes(field) && copiedTexts.includes(derivedId(value)))
+    .map((record) => applyPatch(record, { deletedAt: tx.now }, "edit", tx.now));
+  await tx.put("textCopy", needless);
+}
+
+/** Each occurrence was made when the one before it was completed. Of two such times, a merge keeps the earlier. */
+function scheduleAfter({ nextOccurrence }: Calendar, finished: Task, later: readonly Task[]): Partial<Task> {
+  let previous: Dated = finished;
+  let schedule: Partial<Task> = {};
+  for (const task of later) {
+    const next = nextOccurrence(previous, task.createdAt);
+    if (!next) return { repeat: null, snoozedUntil: null };
+    schedule = next;
+    previous = wasEdited(task, "dueAt") ? { ...next, dueAt: task.dueAt } : next;
+  }
+  return schedule;
+}
