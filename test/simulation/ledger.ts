@@ -49,8 +49,8 @@ interface History {
   marks: Map<string, string | null>;
   /** By any command but the undo of an import. */
   wasDeleted?: boolean;
-  /** A device kept its version out of the account, which may never have had the row. */
-  wasLeftBehind?: boolean;
+  /** A device withdrew its version or kept it to itself, and the account may have no other. */
+  mayBeAbsent?: boolean;
 }
 
 /** What people did, as seen from outside sync, and so what must hold once all devices have synced. */
@@ -66,10 +66,13 @@ export class Ledger {
     return this.edited.get(device) ?? new Set();
   }
 
-  wrote(device: string, { now, table, before, after }: Write): void {
+  wrote(device: string, { now, table, before, after }: Write, isImport: boolean): void {
     const key = keyOf(table, after.id);
+    const isNew = !this.rows.has(key);
     const history = this.historyOf(key);
     if (!before || before.stamps.deletedAt !== after.stamps.deletedAt) addTo(this.edited, device, key);
+    // The account may have purged it.
+    history.mayBeAbsent ||= isImport && isNew;
     history.wasDeleted ||= after.deletedAt !== null;
 
     const current = versionsOf(after);
@@ -77,7 +80,7 @@ export class Ledger {
       if (version !== current.get(name))
         history.overwritten.set(version, { device, wasBehind: now < before!.updatedAt });
     }
-    if (table === "task") this.typed(device, history, before as Task | undefined, after as Task);
+    if (table === "task" && !isImport) this.typed(device, history, before as Task | undefined, after as Task);
     if (table === "textCopy") {
       const { id, taskId, value, deletedAt } = after as TextCopy;
       this.knownCopies.add(id);
@@ -87,7 +90,9 @@ export class Ledger {
 
   /** Undoing or redoing an import puts earlier versions back as they were, and overwrites nothing. */
   rewound({ table, before, after }: Write): void {
-    const { overwritten, marks } = this.historyOf(keyOf(table, after.id));
+    const history = this.historyOf(keyOf(table, after.id));
+    const { overwritten, marks } = history;
+    history.mayBeAbsent ||= after.deletedAt !== null;
     for (const version of versionsOf(after).values()) overwritten.delete(version);
     for (const field of table === "task" && before ? TYPED_FIELDS : []) {
       const old = markIn((before as Task)[field]);
@@ -98,7 +103,7 @@ export class Ledger {
   /** The device deleted the row while it was in no account, so what it did to the row need not arrive. */
   leftBehind(device: string, key: string): void {
     const history = this.historyOf(key);
-    history.wasLeftBehind = true;
+    history.mayBeAbsent = true;
     for (const [version, by] of history.overwritten) if (by.device === device) history.overwritten.delete(version);
     for (const [mark, typist] of history.marks) if (typist === device) history.marks.delete(mark);
   }
@@ -124,12 +129,9 @@ export class Ledger {
       copies.filter(({ deletedAt }) => deletedAt === null).map((copy) => copy.taskId + markIn(copy.value)),
     );
 
-    for (const [key, { overwritten, marks, wasDeleted, wasLeftBehind }] of this.rows) {
+    for (const [key, { overwritten, marks, wasDeleted, mayBeAbsent }] of this.rows) {
       const record = contents.get(key);
-      if (!record && wasLeftBehind) {
-        this.rows.delete(key);
-        continue;
-      }
+      if (!record && mayBeAbsent) continue;
       if (!record) throw new Violation(lossGuarantee, `${key} is gone`);
       if (record.deletedAt !== null && !wasDeleted && marks.size > 0)
         throw new Violation(10, `undoing an import took away ${key}, which somebody typed into`);
@@ -151,7 +153,7 @@ export class Ledger {
     }
     for (const { id, taskId, field } of copies) {
       const isNeedless = !this.knownCopies.has(id) && (this.writers.get(taskId + field)?.size ?? 0) < 2;
-      if (isNeedless && !allowsNeedlessCopies && !this.rows.get(keyOf("task", taskId))?.wasLeftBehind)
+      if (isNeedless && !allowsNeedlessCopies && !this.rows.get(keyOf("task", taskId))?.mayBeAbsent)
         throw new Violation(5, `${taskId} has a copy of its ${field}, and no clash`);
       this.knownCopies.add(id);
     }

@@ -91,12 +91,14 @@ export class Participant {
   }
 
   async saveExport(): Promise<void> {
-    this.scene.exports.push((await this.app.exported(this.device.workspace, "json")).text);
+    const { text } = await this.app.exported(this.device.workspace, "json");
+    if (JSON.parse(text).tasks.length > 0) this.scene.exports.push(text);
   }
 
   /** Afterwards the device must show, or offer as a copy, all the text of the file's live tasks. */
   async restoreExport(): Promise<void> {
     const json = this.random.pick(this.scene.exports.slice(-3));
+    if (!json) return;
     await this.importFile("restored exports", { "a.json": json });
     const query = `SELECT id || text FROM task WHERE deletedAt IS NULL UNION ALL SELECT id || notes FROM task
       UNION ALL SELECT taskId || value FROM textCopy WHERE deletedAt IS NULL`;
@@ -174,10 +176,10 @@ export class Participant {
     const result = await command().finally(() => (this.writes = undefined));
     const revertsImport = result !== null && "label" in result && result.label === "Import";
     for (const write of writes) {
-      const { before, after } = write;
-      if (isLocalOnly(after)) continue;
-      if (revertsImport || (before && isWithdrawn(before))) ledger.rewound(write);
-      else ledger.wrote(this.name, write);
+      const { table, before, after } = write;
+      if (isLocalOnly(after)) ledger.leftBehind(this.name, keyOf(table, after.id));
+      else if (revertsImport || (before && isWithdrawn(before))) ledger.rewound(write);
+      else ledger.wrote(this.name, write, result !== null && "preview" in result);
     }
     return result;
   }
@@ -236,7 +238,9 @@ export class Participant {
         });
       };
       tx.put = (table, records) => note(table, records).then(() => put(table, records));
-      tx.add = (table, load) => note(table, load.items.map(load.make)).then(() => add(table, load));
+      // Version 0.1.0 has another name for the items.
+      tx.add = (table, load) =>
+        note(table, (load.items ?? Reflect.get(load, "outlines")).map(load.make)).then(() => add(table, load));
       return tx;
     };
     database.write = (work) => (this.writes ? write((tx) => work(watch(tx))) : write(work));

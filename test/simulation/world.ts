@@ -8,7 +8,7 @@ import { NOW } from "@test/support/workspace";
 import { Random } from "../../bench/workspaces/random";
 import type { App } from "../versions";
 import * as present from "../versions/app";
-import { SECRET, WAYS_TO_JOIN } from "./joining";
+import { WAYS_TO_JOIN } from "./joining";
 import { type Contents, Ledger, liveKeys, Violation } from "./ledger";
 import { Participant, type Scene } from "./participant";
 
@@ -146,13 +146,14 @@ export class World implements Scene {
       const before = await this.settle(this.people);
       const person = this.random.pick(this.people);
       await person.saveExport();
-      await leaveAndJoin(person, this.random);
+      const secret = `secret${++this.marks}x`;
+      await leaveAndJoin(person, this.random, secret);
       await person.crash();
       const after = await this.settle(this.people);
       const held = (["task", "savedView", "activityEvent"] as const).flatMap((table) => liveKeys(before, table));
       const lost = held.find((key) => !isLive(after.get(key)));
       if (lost) throw new Violation(8, `${lost} is gone from the account after: ${name}`);
-      if (JSON.stringify([...after.values()]).includes(SECRET))
+      if (JSON.stringify([...after.values()]).includes(secret))
         throw new Violation(9, `a deleted task was sent after: ${name}`);
       this.count(`joins: ${name}`);
     }

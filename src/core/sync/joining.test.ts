@@ -383,6 +383,21 @@ describe("undoing an import", () => {
     },
   );
 
+  test.each(["before", "after"])(
+    "spares notes that their own device synced, %s this one heard of that",
+    async (when) => {
+      const { a, b, bank } = await accountInUse();
+      await editTask(b.workspace, bank, { notes: "Typed there" });
+      await importInto(a, await backupOf(b));
+      await a.sync();
+      await b.sync();
+      if (when === "after") await a.sync();
+      await a.workspace.undo();
+      await syncAll(a, b);
+      expect(await b.task(bank)).toMatchObject({ notes: "Typed there" });
+    },
+  );
+
   test("spares the tasks of the device that made them, although it joined after the import", async () => {
     const { a, email } = await openPair(server);
     const old = await newDevice();

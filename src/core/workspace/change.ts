@@ -16,7 +16,7 @@ import type {
 import { fingerprint } from "@/core/domain/merge/fingerprint";
 import { applyPatch, applyStamped, changedFields, type WriteKind } from "@/core/domain/merge/stamps";
 
-import { type Fields, type ImportStep, type Step, taskEditsIn } from "./undo/steps";
+import { type Fields, FINGERPRINTED, type ImportStep, type Step, taskEditsIn } from "./undo/steps";
 
 export interface Edit<R extends Synced> {
   record: R;
@@ -122,8 +122,7 @@ export class Change {
   }
 
   private fingerprinted<R extends Synced>(table: Table, record: R): R {
-    if (table === "task" || table === "savedView")
-      this.imported?.fingerprints.set(record.id, fingerprint(table, record));
+    if (FINGERPRINTED.includes(table)) this.imported?.fingerprints.set(record.id, fingerprint(table, record));
     return record;
   }
 }

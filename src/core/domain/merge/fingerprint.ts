@@ -1,5 +1,5 @@
 import { byEachTable, FIELDS, type Synced, type Table } from "../records/records";
-import { MADE_BY_HAND } from "./withdrawn";
+import { claimsOn } from "./withdrawn";
 
 /** The app and sync change these by themselves. */
 const IGNORED = ["id", "updatedAt", "createdAt", "deletedAt", "sortKey", "manualBias"];
@@ -7,7 +7,7 @@ const COMPARED = byEachTable((table) => [...FIELDS[table].keys()].filter((name) 
 
 /** Changes when a person changes the record. It is far smaller than a copy, and far quicker than a real hash. */
 export function fingerprint(table: Table, record: Synced): number {
-  let hash = Number(record.deletedAt === null) + 2 * Number(MADE_BY_HAND in record.stamps);
+  let hash = Number(record.deletedAt === null) + 2 * claimsOn(record);
   for (const name of COMPARED[table]) {
     const value = record[name as keyof Synced];
     const text = typeof value === "string" ? value : value === null ? "" : JSON.stringify(value);

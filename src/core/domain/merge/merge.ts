@@ -11,7 +11,7 @@ import {
   TYPED_FIELDS,
   type TypedField,
 } from "./stamps";
-import { isWithdrawn, MADE_BY_HAND } from "./withdrawn";
+import { CLAIMS, claimsOn, isWithdrawn } from "./withdrawn";
 
 /** Text or notes that somebody typed, and that lost to an edit made without sight of it. */
 export interface LostText {
@@ -50,9 +50,9 @@ export function mergeRecords<R extends Synced>(local: R, remote: R, now: Instant
   }
 
   const lost = TYPED_FIELDS.flatMap((field) => settleClash(record, local, remote, base, field) ?? []);
-  const isMadeHere = local.rev === null && local.base === null && ("text" in local || "filter" in local);
-  if (isMadeHere && record.deletedAt === null && !(MADE_BY_HAND in record.stamps)) {
-    record.stamps[MADE_BY_HAND] = 1;
+  const claims = Math.max(claimsOn(local), claimsOn(remote) + Number(isOwnWorkFoundIn(local, remote)));
+  if (claims > claimsOn(remote) && record.deletedAt === null) {
+    record.stamps[CLAIMS] = claims;
     record.pending = true;
   }
   const survivor = [local, remote].find(({ deletedAt }) => deletedAt === null);
@@ -105,6 +105,16 @@ function fieldsByStamp(values: Values): Map<string, string[]> {
     groups.set(stampName(field), [...(groups.get(stampName(field)) ?? []), field]);
   }
   return groups;
+}
+
+/** Whether the server has a task, view or copy that was made here, or text that was typed here, before this device sent it. */
+function isOwnWorkFoundIn(local: Synced, remote: Synced): boolean {
+  const base = local.base as Base | null;
+  if (base === null) return local.rev === null && ["text", "filter", "value"].some((field) => field in local);
+  return TYPED_FIELDS.some(
+    (field) =>
+      editStamp(local, field) !== editStamp(base, field) && editStamp(local, field) === editStamp(remote, field),
+  );
 }
 
 /** An undone import takes a record away only from a side that has it from that import, and has not edited it. */

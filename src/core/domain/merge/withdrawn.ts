@@ -8,10 +8,12 @@ import { applyPatch, editStampName } from "./stamps";
 export const WITHDRAWN_AT = 1;
 
 /**
- * A stamp of no field. The device that made a task or view sets it on finding the record in the account already, where
- * an import of its export may have put it. Undoing that import then leaves the record alone.
+ * A stamp of no field. A device raises it on finding its own unsent work in the account already, where an import of its
+ * export may have put it. Undoing that import then leaves the record alone.
  */
-export const MADE_BY_HAND = "madeByHand";
+export const CLAIMS = "claims";
+
+export const claimsOn = ({ stamps }: Pick<Synced, "stamps">): number => stamps[CLAIMS] ?? 0;
 
 export const isWithdrawn = ({ deletedAt }: Pick<Synced, "deletedAt">): boolean => deletedAt === WITHDRAWN_AT;
 

@@ -17,7 +17,7 @@ export async function revert(change: Change, steps: readonly Step[]): Promise<nu
       continue;
     }
     if (step.kind === "import") {
-      const kept = await importedToKeep(change, step);
+      const kept = await importedToKeep(change, step, steps);
       spared = new Set([...kept, ...step.inAccount]);
       skipped += kept.size;
       continue;

@@ -12,11 +12,14 @@ export interface EditStep {
   edits: { id: string; before: Fields; after: Fields; stamps?: Synced["stamps"] }[];
 }
 
+/** Those whose records hold what somebody typed. */
+export const FINGERPRINTED: readonly Table[] = ["task", "savedView", "textCopy"];
+
 /** The last step of an import. It stands for all the records that the import made. */
 export interface ImportStep {
   kind: "import";
   added: { table: Table; ids: string[] }[];
-  /** Of the tasks and saved views that it made or revived, by id. */
+  /** Of the records that it made or revived, by id. */
   fingerprints: Map<string, number>;
   /** The ids under which sync has since met another device's version. */
   inAccount: Set<string>;

@@ -3,20 +3,26 @@
 import { batchesOf } from "@/core/db/engine/session";
 import { carriedAmong, dependentsOfTasks } from "@/core/db/queries/dependents";
 import { fingerprint } from "@/core/domain/merge/fingerprint";
-import { isWithdrawn, reinstated, withdrawn } from "@/core/domain/merge/withdrawn";
+import { claimsOn, isWithdrawn, reinstated, withdrawn } from "@/core/domain/merge/withdrawn";
 import { type Records, type Table, TABLES, type TextCopy } from "@/core/domain/records/records";
 
 import type { Change } from "../change";
-import { type ImportStep, type Step, taskEditsIn, type WithdrawStep } from "./steps";
+import { FINGERPRINTED, type ImportStep, type Step, taskEditsIn, type WithdrawStep } from "./steps";
 
 const addedTo = ({ added }: ImportStep, wanted: Table): string[] =>
   added.flatMap(({ table, ids }) => (table === wanted ? ids : []));
 
-/** The imported tasks and views that have changed, that the account had too, or that something newer hangs from. */
-export async function importedToKeep({ db }: Change, step: ImportStep): Promise<Set<string>> {
+/** The imported records that have changed, that the account had too, or that something newer hangs from. */
+export async function importedToKeep({ db }: Change, step: ImportStep, steps: readonly Step[]): Promise<Set<string>> {
   const kept = new Set<string>();
+  const claimsBefore = new Map(
+    taskEditsIn(steps).flatMap(({ id, stamps }) => (stamps ? [[id, claimsOn({ stamps })] as const] : [])),
+  );
+  for (const ids of batchesOf([...claimsBefore.keys()])) {
+    for (const task of await db.get("task", ids)) if (claimsOn(task) !== claimsBefore.get(task.id)) kept.add(task.id);
+  }
   for (const ids of batchesOf([...step.fingerprints.keys()])) {
-    for (const table of ["task", "savedView"] as const) {
+    for (const table of FINGERPRINTED) {
       for (const record of await db.get(table, ids)) {
         const { id } = record;
         if (step.inAccount.has(id) || fingerprint(table, record) !== step.fingerprints.get(id)) kept.add(id);

@@ -69,7 +69,11 @@ function losingText(here: Task, file: Task, patch: object): TextCopy[] {
   return TYPED_FIELDS.flatMap((field) => {
     const loser = field in patch ? here : file;
     if (here[field] === file[field] || loser[field] === "") return [];
-    return copyOf(here.id, { field, value: loser[field], typedAt: Math.max(editStamp(loser, field), loser.createdAt) });
+    return copyOf(
+      here.id,
+      { field, value: loser[field], typedAt: Math.max(editStamp(loser, field), loser.createdAt) },
+      "restoredText",
+    );
   });
 }
 
