@@ -1,5 +1,5 @@
 import type { Records, Synced, Table, Task, TextCopy } from "@/core/domain/records/records";
-import { stampName, TYPED_FIELDS } from "@/core/domain/merge/stamps";
+import { editStamp, stampName, TYPED_FIELDS } from "@/core/domain/merge/stamps";
 
 import { MARK } from "./edits";
 
@@ -173,8 +173,9 @@ export class Ledger {
       const [old, mark] = [markIn(before?.[field]), markIn(after[field])];
       if (old === mark) continue;
       if (old) marks.delete(old);
-      // A repeat's successor starts with text that was typed elsewhere.
-      if (mark && (before || !this.knownMarks.has(mark))) marks.set(mark, device);
+      // A repeat's successor is given text that was typed elsewhere.
+      const isEdit = before && editStamp(after, field) > editStamp(before, field);
+      if (mark && (isEdit || !this.knownMarks.has(mark))) marks.set(mark, device);
       if (mark) this.knownMarks.add(mark);
     }
   }

@@ -11,8 +11,8 @@ export function fingerprint(table: Table, record: Synced): number {
   for (const name of COMPARED[table]) {
     const value = record[name as keyof Synced];
     const text = typeof value === "string" ? value : value === null ? "" : JSON.stringify(value);
-    for (let at = 0; at < text.length; at++) hash = (hash * 65599 + text.charCodeAt(at)) | 0;
-    hash = (hash * 65599 + 1) | 0;
+    for (let at = 0; at < text.length; at++) hash = ((hash << 6) + (hash << 16) - hash + text.charCodeAt(at)) | 0;
+    hash = Math.imul(hash + 1, 65599);
   }
   return hash;
 }
