@@ -7,6 +7,7 @@ import { gunzipSync } from "node:zlib";
 import { completeTasks, insightsQuery, settingsQuery } from "@/core";
 import { MIGRATIONS } from "@/core/db/migrations/migrations";
 import { rebuildDerived } from "@/core/db/write/rebuild";
+import { NO_FILTER } from "@/core/domain/records/filter";
 import type { Synced, Table } from "@/core/domain/records/records";
 import { expectCachesRight } from "@test/support/cache-check";
 import { recordsOf } from "@test/support/contents";
@@ -76,4 +77,24 @@ test("the columns of its CSV keep their places", async () => {
   const columns = headerOf(String(released("export.csv")));
   const { text } = await exported((await openDevice()).workspace, "csv");
   expect(headerOf(text).slice(0, columns.length)).toEqual(columns);
+});
+
+test("names that it did not read, or spelled otherwise, get records and keep what they learned", async () => {
+  const file = releasedDatabase();
+  const dotted = "İş".toLowerCase();
+  new Sqlite(file)
+    .exec(`UPDATE task SET text = 'Ayşe’s report @İş,@desk,#soon' WHERE text LIKE 'Write the report%'`)
+    .exec(`UPDATE keyword SET id = '${dotted}', name = '${dotted}', elevation = 8.5 WHERE id = 'work'`)
+    .close();
+  const device = await openDevice({ file, name: "new" });
+  expect(device.keyword("iş")).toMatchObject({ elevation: 8.5, tracked: true });
+  expect(device.keyword("desk")).toMatchObject({ elevation: 5, tracked: true, onlyCarried: false });
+  expect(device.keyword(dotted)).toBeUndefined();
+  expect(await recordsOf(device, "tag")).toContainEqual(expect.objectContaining({ id: "soon", pending: true }));
+  expect(await device.texts(null, { ...NO_FILTER, query: "ayse's", keywordIds: [dotted] })).toHaveLength(1);
+  await expectCachesRight(device);
+
+  const restored = await openDevice({ pro: true, name: "other" });
+  await importInto(restored, { "export.json": (await exported(device.workspace, "json")).text });
+  expect(restored.keyword("iş")).toMatchObject({ elevation: 8.5 });
 });

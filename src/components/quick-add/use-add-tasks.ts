@@ -52,7 +52,7 @@ export function useAddTasks(parentId: string | null, list?: { filter?: Filter },
       return added;
     },
     async addLines(pasted, start, taskOf) {
-      const added = await addOutline(workspace, pasted, parentId, start, taskOf, forToday);
+      const added = await addOutline(workspace, pasted, parentId, start, taskOf, { forToday });
       keywordLimit.offer(added.untracked);
       announce(added, `${countOf(added.ids.length, "task")} added`);
     },

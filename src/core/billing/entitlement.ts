@@ -48,6 +48,8 @@ export const tierName = ({ pro, proSync }: Entitlement): string => (proSync ? "P
 export function coverage({ products, pro, proSync }: Entitlement, product: Product): "held" | "included" | null {
   if (products.some(({ productId }) => productId === product.productId)) return "held";
   if (!isSubscription(product)) return null;
-  if (product.entitlement === "pro") return pro ? "included" : null;
+  // A subscription bought here gives way to any other, so it can step down as well as up.
+  const canStepDown = products.length > 0 && products.every(isSubscription);
+  if (product.entitlement === "pro") return pro && !canStepDown ? "included" : null;
   return proSync && !grantsSync(products) ? "included" : null;
 }

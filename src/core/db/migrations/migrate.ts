@@ -7,6 +7,7 @@ import { withExtraAdopted } from "@/core/domain/records/wire-form";
 import type { Connection } from "../engine/connection";
 import { inTransaction } from "../engine/pipeline";
 import { batchesOf, Session } from "../engine/session";
+import { recordMissingNames } from "../write/missing-names";
 import { rebuildDerived } from "../write/rebuild";
 import { readKeywords, Transaction } from "../write/transaction";
 import { MIGRATIONS } from "./migrations";
@@ -40,7 +41,10 @@ export async function migrate(connection: Connection, now: Instant, beforeMigrat
     await connection.exec([...due.map((step) => step.sql), `PRAGMA user_version = ${MIGRATIONS.length};`].join("\n"));
     if (found === 0) return;
     const tx = new Transaction(pipeline, now, await readKeywords(new Session(pipeline)));
-    if (due.some((step) => step.rebuildsDerived)) await rebuildDerived(tx);
+    if (due.some((step) => step.rebuildsDerived)) {
+      await rebuildDerived(tx);
+      await recordMissingNames(tx);
+    }
     await adoptExtra(tx);
   });
 }

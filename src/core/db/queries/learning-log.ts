@@ -28,6 +28,12 @@ export function loggedElevations(db: Session, since: Instant): Promise<Logged<El
     AND at >= ${since} AND json_type(detail, '$.changes') = 'array' ORDER BY at DESC, rowid DESC LIMIT ${MOST_ELEVATION_EVENTS}`);
 }
 
+/** Every rename and merge of keywords, oldest first. */
+export function loggedRenames(db: Session): Promise<{ at: Instant; from: string; to: string }[]> {
+  return db.jsonRows(sql`SELECT json_set(detail -> 'renamed', '$.at', at) AS item ${eventsOf("elevation")}
+    AND json_type(detail, '$.renamed') = 'object' ORDER BY at, rowid LIMIT -1`);
+}
+
 /** For each span of time, how many tasks were added and how many moves were made. */
 export function addsAndMoves(
   db: Session,

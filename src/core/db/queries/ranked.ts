@@ -1,6 +1,6 @@
 import sql, { empty, raw, type Sql } from "sql-template-tag";
 
-import { searchWords, withTypedTokens } from "@/core/domain/records/filter";
+import { conditionsOf } from "@/core/domain/records/filter";
 import type { Direction } from "@/core/domain/learning/learn";
 import type { Filter, Instant } from "@/core/domain/records/records";
 import type { Place } from "@/core/domain/ranking/order";
@@ -44,7 +44,7 @@ function rowsOf({ parentId, filter, among }: RankedList, now: Instant): Sql {
   if (among) {
     return sql`FROM ${each(among)} known CROSS JOIN task t ON t.n = known.value ${WITH_GROUP} WHERE ${IS_TOP} AND ${matching}`;
   }
-  const [tag] = withTypedTokens(filter).tagIds;
+  const [tag] = conditionsOf(filter).tagIds;
   if (tag !== undefined) {
     return sql`FROM taskTag link CROSS JOIN task t ON t.n = link.task ${WITH_GROUP}
       WHERE link.tag = ${tag} AND ${IS_TOP} AND ${matching}`;
@@ -58,7 +58,7 @@ const SCARCE = 200;
 
 /** Looks for a list's words once. If few tasks have them, the list need not be walked for each question about it. */
 export async function narrowed(db: Reader, list: RankedList): Promise<RankedList> {
-  const words = searchWords(withTypedTokens(list.filter).query);
+  const { words } = conditionsOf(list.filter);
   if (list.parentId !== null || words.length === 0) return list;
   const among = await db.jsonRows<number>(
     sql`SELECT task AS item FROM taskWords WHERE ${hasWords(words)} LIMIT ${SCARCE}`,
@@ -68,9 +68,9 @@ export async function narrowed(db: Reader, list: RankedList): Promise<RankedList
 
 /** FROM and WHERE for the groups whose `listed` counts add up to this list, if there are such groups. */
 function groupsOf({ parentId, filter }: RankedList): Sql | undefined {
-  const { query, tagIds, status, due } = withTypedTokens(filter);
-  if (parentId !== null || query !== "" || tagIds.length > 0 || due !== "any" || status.join() !== "open")
-    return undefined;
+  const { words, tagIds, excluded, status, due, nested } = conditionsOf(filter);
+  const readsTasks = nested || [...words, ...tagIds, ...due].length > 0 || excluded.some(({ kind }) => kind === "tag");
+  if (parentId !== null || readsTasks || status.join() !== "open") return undefined;
   return sql`FROM taskGroup g INDEXED BY groupByScore WHERE g.open > 0 AND ${groupMatches(filter)}`;
 }
 

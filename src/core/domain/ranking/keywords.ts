@@ -1,6 +1,7 @@
 import { RECORDS } from "../records/declaration";
 import type { Instant, Keyword } from "../records/records";
 import { Refusal } from "../refusal";
+import { normalName } from "../text/tokens";
 
 export const FREE_KEYWORD_LIMIT = 10;
 export const DEFAULT_ELEVATION = RECORDS.keyword.fields.elevation.default;
@@ -38,6 +39,8 @@ export function applyLimit(oldestFirst: readonly StoredKeyword[], limit: number 
   const byName = new Map<string, LiveKeyword>();
   const elevations = new Map<string, number>();
   for (const keyword of oldestFirst) {
+    // No text can name a keyword in a spelling that only version 0.1.0 makes, so it must not hold a slot.
+    if (keyword.name !== normalName(keyword.name)) continue;
     const tracked = keyword.storedTracked && elevations.size < (limit ?? Infinity);
     if (tracked) elevations.set(keyword.name, keyword.elevation);
     byName.set(keyword.name, { ...keyword, tracked });

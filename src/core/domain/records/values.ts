@@ -64,7 +64,16 @@ export type Filter = {
   tagIds: string[];
   status: StatusChip[];
   due: DueRange;
+  /** Further ranges, of which any one will do in place of `due`. */
+  alsoDue?: DueRange[];
+  withoutKeywordIds?: string[];
+  withoutTagIds?: string[];
+  /** Those of its keywords and tags, with their sigils, that were typed. They match in notes too. */
+  alsoInNotes?: string[];
 };
+
+const knownAmong = <Known extends string>(list: Json | undefined, known: readonly Known[]): Known[] =>
+  textsIn(list).flatMap((text) => known.filter((each) => each === text));
 
 export function usableFilter(given: JsonObject): Filter {
   return {
@@ -72,8 +81,12 @@ export function usableFilter(given: JsonObject): Filter {
     query: isText(given.query) ? given.query : "",
     keywordIds: textsIn(given.keywordIds),
     tagIds: textsIn(given.tagIds),
-    status: textsIn(given.status).flatMap((status) => STATUS_CHIPS.filter((known) => known === status)),
+    status: knownAmong(given.status, STATUS_CHIPS),
     due: DUE_RANGES.find((known) => known === given.due) ?? "any",
+    ...("alsoDue" in given && { alsoDue: knownAmong(given.alsoDue, DUE_RANGES) }),
+    ...("withoutKeywordIds" in given && { withoutKeywordIds: textsIn(given.withoutKeywordIds) }),
+    ...("withoutTagIds" in given && { withoutTagIds: textsIn(given.withoutTagIds) }),
+    ...("alsoInNotes" in given && { alsoInNotes: textsIn(given.alsoInNotes) }),
   };
 }
 

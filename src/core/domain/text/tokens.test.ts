@@ -12,6 +12,9 @@ describe("finding keywords and tags", () => {
     ["case and composition are ignored", "@Café @CAFE\u0301 #Errand #errand", ["café"], ["errand"]],
     ["brackets and quotes open a token", `(@a) [#b] "@c" “@d”`, ["a", "c", "d"], ["b"]],
     ["punctuation ends one", "@home, @deep-work. #q_2!", ["home", "deep-work"], ["q_2"]],
+    ["a list needs no spaces", "@home,@work;#a/#b @家、@庭", ["home", "work", "家", "庭"], ["a", "b"]],
+    ["a joiner opens a token only after a token", "example.org/@docs color:#fff,#000 a@b,@c", [], []],
+    ["Turkish İ is the capital of i", "Fatura öde @İş, Rapor yaz @iş @I\u0307ş", ["iş"], []],
     ["a clock time is not a keyword", "Call @3pm, @10:30 or @9 a.m. about @3d", ["3d"], []],
     ["a handle with a host is not a keyword", "Follow @ada@example.social", [], []],
     ["a bare sigil is text", "3 @ 5 # 7", [], []],
@@ -39,6 +42,8 @@ describe("renaming in a text", () => {
     ["Read https://example.org/@docs/guide#setup @docs", "Read https://example.org/@docs/guide#setup @manual"],
     ["Write @docs the @manual", "Write the @manual"],
     ["@docs @manual", "@manual"],
+    ["Write @docs,@manual now", "Write @manual now"],
+    ["Write @manual,@docs now", "Write @manual now"],
   ])("%s", (text, renamed) => {
     expect(renameToken(text, "keyword", "docs", "manual")).toBe(renamed);
   });

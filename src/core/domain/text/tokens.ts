@@ -16,7 +16,11 @@ export interface Token {
 }
 
 const NAME_CHARACTER = String.raw`[\p{L}\p{M}\p{Nd}_-]`;
-const AFTER_OPENER = String.raw`(?<=^|[\s\p{Ps}\p{Pi}\p{Pf}<"'])`;
+/** Opens a token only straight after another, as in `@home,@work`. */
+const JOINER = "[,;/+&|、，；،]";
+const AFTER_OPENER = String.raw`(?=[@#])(?<=(?:^|[\s\p{Ps}\p{Pi}\p{Pf}<"'])(?:[@#]${NAME_CHARACTER}{1,${MAX_NAME}}${JOINER}){0,20})`;
+const JOINED_TO_NEXT = new RegExp(`^${JOINER}[@#]`);
+const SEPARATOR = new RegExp(` |${JOINER}`);
 // Addresses are matched too, only so that what looks like a token inside one is passed over.
 const ADDRESS = String.raw`(?::\/\/|\bwww\.|\bmailto:)\S+|"[^"\s@#]{1,64}"@\S+\.\S+`;
 const SCANNER = new RegExp(`${ADDRESS}|${AFTER_OPENER}([@#])(${NAME_CHARACTER}*)`, "giu");
@@ -28,8 +32,16 @@ const CLOCK_TIME = new RegExp(
 
 export function normalName(name: string): string {
   const lower = name.toLowerCase();
-  return /^[\w-]*$/.test(lower) ? lower : lower.normalize("NFC");
+  // Turkish İ lowers to an i with a second dot.
+  return /^[\w-]*$/.test(lower) ? lower : lower.replace(/i\u0307+/g, "i").normalize("NFC");
 }
+
+export type TokenName = Pick<Token, "kind" | "name">;
+
+export const withSigil = ({ kind, name }: TokenName): string => SIGILS[kind] + name;
+
+/** A name as typed into a form, with or without its sigil. */
+export const typedName = (typed: string): string => normalName(typed.trim().replace(/^[@#]/, ""));
 
 /** Every sigil that may start a token, whatever follows it. */
 function candidates(text: string): Token[] {
@@ -64,9 +76,8 @@ export function tokenAtCaret(text: string, caret: number): Token | undefined {
   return candidates(text).find(({ start, end }) => start < caret && caret <= end);
 }
 
-/** A name as typed into a form, with or without its sigil. */
 export function checkedName(typed: string, kind: TokenKind): string {
-  const name = normalName(typed.trim().replace(/^[@#]/, ""));
+  const name = typedName(typed);
   if (!VALID_NAME.test(name)) {
     throw new Refusal(`A name is 1 to ${MAX_NAME} letters, digits, "-" or "_", with no spaces.`, "name");
   }
@@ -74,13 +85,13 @@ export function checkedName(typed: string, kind: TokenKind): string {
   return name;
 }
 
-/** Cuts tokens out, each with one of the spaces beside it. */
+/** Cuts tokens out, each with one of the spaces or joiners beside it. */
 export function withoutTokens(text: string, tokens: readonly Token[]): string {
   return tokens
-    .reduceRight(
-      (rest, { start, end }) => rest.slice(0, rest[start - 1] === " " ? start - 1 : start) + rest.slice(end),
-      text,
-    )
+    .reduceRight((rest, { start, end }) => {
+      if (JOINED_TO_NEXT.test(rest.slice(end, end + 2))) return rest.slice(0, start) + rest.slice(end + 1);
+      return rest.slice(0, SEPARATOR.test(rest.charAt(start - 1)) ? start - 1 : start) + rest.slice(end);
+    }, text)
     .trim();
 }
 

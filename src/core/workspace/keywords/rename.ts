@@ -7,7 +7,7 @@ import type { ElevationDetail } from "@/core/domain/ranking/move-detail";
 import type { Keyword, Patch } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
 import { characterCount, MAX_TEXT } from "@/core/domain/records/task-input";
-import { checkedName, renameToken } from "@/core/domain/text/tokens";
+import { checkedName, renameToken, typedName } from "@/core/domain/text/tokens";
 
 import type { Change } from "../change";
 import { holding } from "../moves/hold";
@@ -23,7 +23,8 @@ export function renameKeyword(
   from: string,
   typed: string,
 ): Promise<Outcome<{ name: string; merged: boolean; count: number }>> {
-  return workspace.change("Rename keyword", async (change) => {
+  const merges = workspace.database.keywords.byName.has(typedName(typed));
+  return workspace.change(merges ? "Merge keywords" : "Rename keyword", async (change) => {
     const name = checkedName(typed, "keyword");
     const source = liveKeyword(change, from);
     if (name === from) return { name, merged: false, count: 0 };

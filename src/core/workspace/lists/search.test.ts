@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { DAY_MS, dayEnd, dayOf, deadlineOf } from "@/core/domain/dates/due";
-import { NO_FILTER } from "@/core/domain/records/filter";
+import { NO_FILTER, withTypedTokens } from "@/core/domain/records/filter";
 import { newTask } from "@/core/domain/records/new-records";
 import type { Filter, Task } from "@/core/domain/records/records";
 import { type Device, NOW, openDevice } from "@test/support/workspace";
@@ -10,6 +10,7 @@ import { completeTasks } from "../tasks/completion";
 import { deleteTasks } from "../tasks/deletion";
 import { setElevation } from "../keywords/elevation";
 import { matchCountQuery, searchQuery } from "./search";
+import { rankedQuery } from "./task-queries";
 
 async function found({ ask }: Device, filter: Partial<Filter>) {
   const page = await ask(searchQuery({ filter: { ...NO_FILTER, ...filter } }, { offset: 0, limit: 60 }));
@@ -109,4 +110,33 @@ test("every plan gives what a look at each task gives, in a workspace too large 
     }),
     { seed: 4, numRuns: 200 },
   );
+});
+
+test.each<[Partial<Filter>, string]>([
+  [{ query: "#778" }, "Invoice"],
+  [{ query: "@desk" }, "Invoice Lamp"],
+  [{ keywordIds: ["desk"] }, "Lamp"],
+  [{ query: "@desk.example" }, "Mum’s"],
+  [{ query: "mum's" }, "Mum’s"],
+  [{ query: "o’b “big”" }, "Ring"],
+  [{ query: "-@waiting" }, "Invoice Lamp Mum’s"],
+  [{ query: "-#shop -@Waiting" }, "Invoice Mum’s"],
+  [{ query: "-5" }, "Invoice"],
+  [{ withoutKeywordIds: ["desk", "waiting"] }, "Invoice Mum’s"],
+  [{ due: "overdue", alsoDue: ["today"] }, "Invoice Lamp Ring"],
+  [{ due: "today", alsoDue: ["none"], withoutTagIds: ["shop"] }, "Mum’s Ring"],
+])("the rows, the count and the ranked list of %j agree", async (partial, titles) => {
+  const device = await openDevice();
+  await device.add("Invoice", { notes: "Order #778, at -5%\n(@Desk)", dueAt: "2027-03-01" });
+  await device.add("Lamp @desk #shop", { dueAt: "2027-03-10T07:00:00.000Z" });
+  await device.add("Mum’s gift", { notes: "#7781 @desktop ann@desk.example" });
+  await device.add(`Ring O'Brien "big" @waiting`, { dueAt: "2027-03-10" });
+  const filter = { ...NO_FILTER, ...partial };
+  const firstWords = (texts: string[]) => texts.map((text) => text.split(" ")[0]).sort();
+  const expected = titles.split(" ");
+  expect(firstWords(await found(device, filter))).toEqual(expected);
+  expect(firstWords(await found(device, withTypedTokens(filter)))).toEqual(expected);
+  expect(await device.ask(matchCountQuery({ filter }))).toBe(expected.length);
+  const ranked = await device.ask(rankedQuery(null, { offset: 0, limit: 1 }, { ...filter, status: ["open"] }));
+  expect(ranked.total).toBe(expected.length);
 });

@@ -13,3 +13,16 @@ export function searchQuery(search: Search, range: Range): Query<Page<TaskRow>> 
 export function matchCountQuery(search: Search): Query<number> {
   return { key: ["matchCount", search], topics: ["task"], run: (db) => countMatches(db, search) };
 }
+
+/** As `searchQuery`, with the exact total. */
+export function countedSearchQuery(search: Search, range: Range): Query<Page<TaskRow>> {
+  return {
+    key: ["countedSearch", search, range],
+    topics: ["task"],
+    run: async (db) => {
+      const total = await countMatches(db, search);
+      const rows = total === 0 || range.limit === 0 ? [] : (await searchPage(db, search, range)).rows;
+      return { offset: range.offset, rows, total };
+    },
+  };
+}

@@ -21,6 +21,9 @@ import type { Outcome, Workspace } from "../workspace";
 export type TaskInput = Pick<Task, "text"> &
   Partial<Pick<Task, "parentId" | "notes" | "dueAt" | "repeat">> & { forToday?: boolean };
 
+/** What a list gives to a task that is added to it, so that it shows there. A typed date comes first. */
+export type TaskDefaults = Pick<TaskInput, "forToday" | "dueAt">;
+
 export interface AddedTask extends Linked {
   id: string;
   /** Where it landed in the list that was asked about, from 1. Null if that does not show it, or none was. */
@@ -57,7 +60,7 @@ const asWritten: TaskOfLine = (text) => ({ text });
 /**
  * One task for each pasted line, in the written order. All arrive, or none. Lines that are not nested start
  * with `start` unless they have its tokens, so that a filtered list shows them all. `taskOf` reads the dates of
- * lines that are not ticked, and `forToday` gives Do today to those that are not nested.
+ * lines that are not ticked, and `defaults` are for those that are not nested.
  */
 export function addOutline(
   workspace: Workspace,
@@ -65,7 +68,7 @@ export function addOutline(
   parentId: string | null = null,
   start = "",
   taskOf: TaskOfLine = asWritten,
-  forToday = false,
+  defaults: TaskDefaults = {},
 ): Promise<Outcome<Linked & { ids: string[] }>> {
   return workspace.change("Add tasks", async (change) => {
     const items = parseOutline(pasted);
@@ -83,7 +86,8 @@ export function addOutline(
       });
       lineage.length = depth - 1;
       task.parentId = lineage.at(-1)?.id ?? parentId;
-      if (forToday && depth === 1) task.plannedAt = task.createdAt;
+      if (defaults.forToday && depth === 1) task.plannedAt = task.createdAt;
+      if (depth === 1) task.dueAt ??= checkedDue(defaults.dueAt ?? null);
       lineage.push(task);
       // An unticked line keeps all above it open, as adding a subtask does.
       for (const member of done ? [task] : lineage) {

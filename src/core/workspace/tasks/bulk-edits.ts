@@ -1,11 +1,11 @@
 import { overdueTaskIds } from "@/core/db/queries/overdue";
 import { longOverdueIds } from "@/core/db/queries/today";
 import { batchesOf } from "@/core/db/engine/session";
-import { deadlineOf, isPlainDate, onDay } from "@/core/domain/dates/due";
+import { dayOf, deadlineOf, isPlainDate, onDay, parseDue } from "@/core/domain/dates/due";
 import type { Due, Instant, Task } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
 import { characterCount, checkedDue, MAX_TEXT } from "@/core/domain/records/task-input";
-import { checkedName, findTokens, namesIn, SIGILS, type Token, withoutTokens } from "@/core/domain/text/tokens";
+import { checkedName, findTokens, namesIn, SIGILS, type TokenName, withoutTokens } from "@/core/domain/text/tokens";
 
 import type { Change } from "../change";
 import { applyTaskEdits, type TaskEdit } from "./edit-tasks";
@@ -13,7 +13,7 @@ import { liveTasks } from "./find-task";
 import type { Linked } from "./link-tokens";
 import type { Outcome, Workspace } from "../workspace";
 
-export type TokenName = Pick<Token, "kind" | "name">;
+export type { TokenName };
 export type BulkEdited = Outcome<Linked & { count: number }>;
 
 /** `editOf` gives nothing for a task that stays as it is. */
@@ -46,6 +46,25 @@ function redate(change: Change, ids: readonly string[], due: Due | null): Return
 /** Null takes their due dates away. */
 export function setDueDates(workspace: Workspace, ids: readonly string[], due: Due | null): Promise<BulkEdited> {
   return workspace.change("Set due date", (change) => redate(change, ids, due));
+}
+
+/** Upcoming shows a task when it is due or when it wakes, whichever is sooner. That one moves, and the other if it would be sooner. */
+function onAnotherDay(task: Task, to: Due, now: Instant): TaskEdit {
+  const { dueAt, snoozedUntil, repeat } = task;
+  const due = { dueAt: redated(task, to, now) };
+  // A repeat's own sleep follows its due date.
+  if (snoozedUntil === null || snoozedUntil <= now || snoozedUntil === repeat?.wakesAt) return due;
+  const wakesAt = parseDue(isPlainDate(to) ? onDay(new Date(snoozedUntil).toISOString(), to) : to).getTime();
+  const snooze = { snoozedUntil: wakesAt > now ? wakesAt : null };
+  const deadline = dueAt === null ? Infinity : deadlineOf(dueAt);
+  if (deadline < snoozedUntil) return dayOf(snoozedUntil) < dayOf(wakesAt) ? { ...due, ...snooze } : due;
+  return deadline < wakesAt || (wakesAt <= now && dueAt === null) ? { ...due, ...snooze } : snooze;
+}
+
+export function moveToDay(workspace: Workspace, ids: readonly string[], to: Due): Promise<BulkEdited> {
+  return workspace.change("Move to another day", (change) =>
+    editEach(change, ids, (task) => onAnotherDay(task, checkedDue(to) ?? to, change.now)),
+  );
 }
 
 /** `long` takes only the tasks that Today folds away. */

@@ -1,7 +1,10 @@
 import { batchesOf } from "@/core/db/engine/session";
 import { deletedWithDescendants, descendantsOf } from "@/core/db/queries/tree";
+import type { Task } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
 
+import type { Change } from "../change";
+import { readMissedRenames } from "../keywords/new-names";
 import { reopenLineages } from "./completion";
 import { distinct, liveTasks } from "./find-task";
 import { linkTokens } from "./link-tokens";
@@ -17,17 +20,24 @@ export function deleteTasks(workspace: Workspace, ids: readonly string[]): Promi
   });
 }
 
+async function revive(change: Change, tasks: readonly Task[]): Promise<void> {
+  const withRenames = await readMissedRenames(change.db);
+  const texts = new Map(tasks.map(({ id, text, deletedAt }) => [id, withRenames(text, deletedAt ?? 0)]));
+  await linkTokens(change, [...texts.values()]);
+  await change.editAll("task", tasks, { deletedAt: null });
+  const renamedIds = tasks.flatMap(({ id, text }) => (texts.get(id) === text ? [] : id));
+  const renamed = await change.db.get("task", renamedIds);
+  const edits = renamed.map((record) => ({ record, patch: { text: texts.get(record.id) } }));
+  await change.edit("task", edits, "automatic");
+}
+
 /** Brings tasks back, with the descendants that were deleted with them. */
 export function restoreTasks(workspace: Workspace, ids: readonly string[]): Promise<Outcome<{ count: number }>> {
   return workspace.change("Restore", async (change) => {
     let count = 0;
     for (const batch of batchesOf(ids)) {
       const tasks = await deletedWithDescendants(change.db, batch);
-      await linkTokens(
-        change,
-        tasks.map(({ text }) => text),
-      );
-      await change.editAll("task", tasks, { deletedAt: null });
+      await revive(change, tasks);
       for (const { id, status, createdAt } of tasks) change.log("restored", id, { status, createdAt });
       const chosen = new Set(batch);
       await reopenLineages(

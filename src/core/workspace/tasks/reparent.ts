@@ -1,5 +1,8 @@
+import { matchingParents, searchPage } from "@/core/db/queries/search";
 import { descendantsOf, lineageOf } from "@/core/db/queries/tree";
-import type { Task } from "@/core/domain/records/records";
+import { NO_FILTER } from "@/core/domain/records/filter";
+import type { Filter, Task } from "@/core/domain/records/records";
+import type { TaskRow } from "@/core/domain/records/task-row";
 import { Refusal } from "@/core/domain/refusal";
 import { checkDepth } from "@/core/domain/records/task-input";
 
@@ -7,6 +10,24 @@ import { NO_BIAS } from "../moves/bias";
 import { reopenLineages } from "./completion";
 import { liveTasks, taskIsGone } from "./find-task";
 import type { Outcome, Workspace } from "../workspace";
+
+/** Open tasks with these words that the given ones could move under. Those that have subtasks come first. */
+export function findParents(
+  workspace: Workspace,
+  ids: readonly string[],
+  query: string,
+  limit: number,
+): Promise<TaskRow[]> {
+  return workspace.read(async (db) => {
+    const filter: Filter = { ...NO_FILTER, query, status: ["open", "snoozed"] };
+    const moved = new Set([...ids, ...(await descendantsOf(db, ids)).map(({ id }) => id)]);
+    const enough = limit + moved.size;
+    const parents = await matchingParents(db, { filter }, enough);
+    const { rows } = await searchPage(db, { filter }, { offset: 0, limit: enough });
+    const others = rows.filter(({ subtasks }) => subtasks.total === 0);
+    return [...parents, ...others].filter(({ id }) => !moved.has(id)).slice(0, limit);
+  });
+}
 
 /** Moves tasks, with all under them, to another parent or to the top level. A place chosen among the old siblings is dropped. */
 export function moveUnder(

@@ -3,6 +3,7 @@ import type { TextCopy } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
 
 import type { Change } from "../change";
+import { readMissedRenames } from "../keywords/new-names";
 import { applyTaskEdits, keepCopies } from "./edit-tasks";
 import { taskIsGone } from "./find-task";
 import type { Linked } from "./link-tokens";
@@ -17,11 +18,12 @@ export function textCopiesQuery(taskId: string): Query<TextCopy[]> {
 /** The copy and the task's present version change places, so neither is lost. */
 export function restoreCopy(workspace: Workspace, id: string): Promise<Outcome<Linked>> {
   return workspace.change("Restore text", async (change) => {
-    const { taskId, field, value } = await removeCopy(change, id);
+    const { taskId, field, value, createdAt } = await removeCopy(change, id);
     const [record] = await change.db.get("task", [taskId]);
     if (!record) throw taskIsGone();
     if (record[field] !== value) await keepCopies(change, record, [field]);
-    return applyTaskEdits(change, [{ record, patch: { [field]: value } }]);
+    const restored = field === "text" ? (await readMissedRenames(change.db))(value, createdAt) : value;
+    return applyTaskEdits(change, [{ record, patch: { [field]: restored } }]);
   });
 }
 

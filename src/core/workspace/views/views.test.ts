@@ -30,6 +30,7 @@ test("typed tokens are saved as chips", async () => {
     query: "buy",
     keywordIds: ["home"],
     tagIds: ["errand"],
+    alsoInNotes: ["#errand", "@home"],
   });
 });
 
@@ -50,4 +51,12 @@ test("after a lapse views stay, and cannot be changed until Pro returns", async 
   await setPro(workspace, true);
   await moveView(workspace, ids[0]!, 1);
   expect(await names()).toBe("BA");
+});
+
+test("no two views share a name, though one may change its own case", async () => {
+  const { workspace, ids, names } = await withViews("Home", "Work");
+  await expect(saveView(workspace, " home ", NO_FILTER)).rejects.toThrow("already have a view called “Home”");
+  await expect(renameView(workspace, ids[1]!, "HOME")).rejects.toMatchObject({ field: "name" });
+  await renameView(workspace, ids[0]!, "HOME");
+  expect(await names()).toBe("HOMEWork");
 });

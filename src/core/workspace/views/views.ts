@@ -5,6 +5,7 @@ import type { Filter, SavedView } from "@/core/domain/records/records";
 import { RECORDS } from "@/core/domain/records/declaration";
 import { Refusal } from "@/core/domain/refusal";
 import { checkedLength, MAX_TEXT, storable } from "@/core/domain/records/task-input";
+import { normalName } from "@/core/domain/text/tokens";
 
 import type { Change } from "../change";
 import type { Query } from "../query";
@@ -20,7 +21,7 @@ export function saveView(workspace: Workspace, name: string, filter: Filter): Pr
     const views = await editableViews(change);
     const view: SavedView = {
       ...newRecord(change.newId(), change.now),
-      name: checkedViewName(name),
+      name: checkedViewName(name, views),
       filter: checkedFilter(filter),
       position: (views.at(-1)?.position ?? -1) + 1,
       createdAt: change.now,
@@ -31,9 +32,11 @@ export function saveView(workspace: Workspace, name: string, filter: Filter): Pr
 }
 
 export function renameView(workspace: Workspace, id: string, name: string): Promise<Outcome> {
-  return workspace.change("Rename view", async (change) =>
-    change.editAll("savedView", [find(await editableViews(change), id)], { name: checkedViewName(name) }),
-  );
+  return workspace.change("Rename view", async (change) => {
+    const views = await editableViews(change);
+    const others = views.filter((view) => view.id !== id);
+    await change.editAll("savedView", [find(views, id)], { name: checkedViewName(name, others) });
+  });
 }
 
 export function deleteView(workspace: Workspace, id: string): Promise<Outcome> {
@@ -76,9 +79,11 @@ function find(views: readonly SavedView[], id: string): SavedView {
   return view;
 }
 
-function checkedViewName(typed: string): string {
+function checkedViewName(typed: string, others: readonly SavedView[]): string {
   const name = storable(typed).replace(/\s+/g, " ").trim();
   if (name === "") throw new Refusal("A view needs a name.", "name");
+  const namesake = others.find((view) => normalName(view.name) === normalName(name));
+  if (namesake) throw new Refusal(`You already have a view called “${namesake.name}”.`, "name");
   return checkedLength(name, MAX_VIEW_NAME, "A view's name", "name");
 }
 
