@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
-import { useLayoutEffect, useRef, useState } from "react";
+import { useState } from "react";
 
 import type { Page, Range } from "@/core/domain/records/task-row";
 import type { Query } from "@/core";
@@ -8,7 +8,7 @@ import { FIRST_RANGE, windowAround } from "./page-window";
 import { useWorkspace } from "./provider";
 import { useLiveQuery } from "./use-live-query";
 
-const SELECTABLE_RANGE: Range = { offset: 0, limit: 5000 };
+export const MOST_SELECTABLE = 5000;
 
 export interface Paged<Row> {
   /** Undefined until the first rows have loaded. */
@@ -18,8 +18,8 @@ export interface Paged<Row> {
   page: Page<Row> | undefined;
   /** Tell it which rows are drawn. */
   onRangeChange: (drawn: { start: number; end: number }) => void;
-  /** The ids of the rows from the top, as many as one selection takes. */
-  readIds: () => Promise<string[]>;
+  /** The rows from the top, as many as one selection takes. */
+  readRows: () => Promise<Row[]>;
   error: Error | null;
   retry: () => void;
 }
@@ -42,21 +42,12 @@ export function usePaged<Row extends { id: string }>(queryFor: (range: Range) =>
     refetch,
   } = useLiveQuery(queryFor(range), { keepPrevious: true, structuralSharing: shareRows });
   const workspace = useWorkspace();
-  const latestQueryFor = useRef(queryFor);
-  useLayoutEffect(() => {
-    latestQueryFor.current = queryFor;
-  });
-  // Every row holds this function, so it must not change.
-  const [readIds] = useState(() => async () => {
-    const { rows } = await workspace.read(latestQueryFor.current(SELECTABLE_RANGE).run);
-    return rows.map(({ id }) => id);
-  });
   return {
     total: page?.total,
     rowAt: (index) => page?.rows[index - page.offset],
     page,
     onRangeChange: (drawn) => setRange((current) => windowAround(drawn, current)),
-    readIds,
+    readRows: async () => (await workspace.read(queryFor({ offset: 0, limit: MOST_SELECTABLE }).run)).rows,
     error,
     retry: () => void refetch(),
   };

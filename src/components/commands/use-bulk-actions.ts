@@ -1,39 +1,47 @@
 import ArrowUpLeft from "lucide-react-native/icons/arrow-up-left";
-import { dayOf } from "@/core/domain/dates/due";
-import { NO_FILTER } from "@/core/domain/records/filter";
+import { dayOf, parseDue } from "@/core/domain/dates/due";
+import type { Due } from "@/core/domain/records/records";
+import { namesByElevation } from "@/core/domain/ranking/keywords";
 import { suggestNames } from "@/core/domain/learning/suggestions";
-import { checkedName, normalName, SIGILS, type TokenKind } from "@/core/domain/text/tokens";
+import { checkedName, SIGILS, type TokenKind, typedName, withSigil } from "@/core/domain/text/tokens";
 import { countOf } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { useDialog, useToast } from "@/ui";
 import {
   addToken,
+  duplicateTasks,
+  findParents,
+  moveToDay,
   moveUnder,
   removeToken,
   rescheduleOverdue,
-  searchQuery,
   setDueDates,
   tagNamesQuery,
   type TokenName,
   tokensCarriedBy,
 } from "@/core";
 import { dueWords } from "../date-words";
+import { useOpenTask } from "../navigation/use-open-task";
 import { useCommand } from "./use-command";
 import { NO_DUE_DATE, useDuePicker } from "./use-due-picker";
 import { useKeywordLimit } from "./use-keyword-limit";
 
 /** Each asks what it needs to, is one undo step however many tasks it changes, and resolves to whether it was done. */
 export interface BulkActions {
-  setDue(ids: readonly string[]): Promise<boolean>;
+  /** `current` is given for a single task. */
+  setDue(ids: readonly string[], current?: Due | null): Promise<boolean>;
+  moveToDay(ids: readonly string[]): Promise<boolean>;
+  duplicate(ids: readonly string[]): Promise<boolean>;
   rescheduleOverdue(which?: "all" | "long"): Promise<boolean>;
-  addToken(ids: readonly string[]): Promise<boolean>;
+  /** Those of `carried` show as chosen, and choosing one again takes it off. */
+  addToken(ids: readonly string[], carried?: readonly TokenName[]): Promise<boolean>;
   removeToken(ids: readonly string[]): Promise<boolean>;
   /** `nested` says that one of them may be a subtask, and offers the top level. */
   moveUnder(ids: readonly string[], nested: boolean): Promise<boolean>;
 }
 
 const PARENTS_SHOWN = 7;
-const written = ({ kind, name }: TokenName) => SIGILS[kind] + name;
+const NAMES_SHOWN = { keyword: 10, tag: 4 };
 
 export function useBulkActions(): BulkActions {
   const workspace = useWorkspace();
@@ -42,64 +50,93 @@ export function useBulkActions(): BulkActions {
   const { run } = useCommand();
   const pickDue = useDuePicker();
   const keywordLimit = useKeywordLimit();
-  const dueReport = (count: number, due: string) =>
-    `${countOf(count, "task")} ${due === NO_DUE_DATE ? "without a due date" : `due ${dueWords(due, dayOf(workspace.now()))}`}`;
+  const openTask = useOpenTask();
+  const dueReport = (count: number, due: string) => {
+    if (due === NO_DUE_DATE) return count === 1 ? "Due date removed" : `${countOf(count, "task")} without a due date`;
+    return `${count === 1 ? "Due" : `${countOf(count, "task")} due`} ${dueWords(due, dayOf(workspace.now()))}`;
+  };
+  const takeOff = async (ids: readonly string[], token: TokenName) =>
+    !!(await run(
+      removeToken(workspace, ids, token),
+      ({ count }) => `${withSigil(token)} removed from ${countOf(count, "task")}`,
+    ));
 
-  async function findTokens(typed: string) {
-    const name = normalName(typed.trim().replace(/^[@#]/, ""));
+  async function findTokens(typed: string, isCarried: (token: TokenName) => boolean) {
+    const name = typedName(typed);
     const known = {
-      keyword: [...workspace.database.keywords.byName.keys()],
+      keyword: namesByElevation(workspace.database.keywords),
       tag: await workspace.read(tagNamesQuery.run),
     };
     const kinds = (["keyword", "tag"] satisfies TokenKind[]).filter(
       (kind) => !/^\s*[@#]/.test(typed) || typed.trim().startsWith(SIGILS[kind]),
     );
     const exact = name === "" ? [] : kinds.map((kind) => ({ kind, name: checkedName(name, kind) }));
-    const similar = kinds.flatMap((kind) => suggestNames(name, known[kind]).map((other) => ({ kind, name: other })));
+    const carriedFirst = (kind: TokenKind) =>
+      known[kind].sort((a, b) => Number(isCarried({ kind, name: b })) - Number(isCarried({ kind, name: a })));
+    const similar = kinds.flatMap((kind) =>
+      suggestNames(name, carriedFirst(kind), NAMES_SHOWN[kind]).map((other) => ({ kind, name: other })),
+    );
     const isNew = (token: TokenName) => !known[token.kind].includes(token.name);
-    return [...exact.filter((token) => !isNew(token)), ...exact.filter(isNew), ...similar].map((value) => ({
-      label: written(value),
+    return [...exact.filter((token) => !isNew(token)), ...similar, ...exact.filter(isNew)].map((value) => ({
+      label: withSigil(value),
+      selected: isCarried(value) || undefined,
       detail: isNew(value) ? `New ${value.kind}` : undefined,
       value,
     }));
   }
 
-  async function findParents(query: string, ids: readonly string[], nested: boolean) {
-    const search = searchQuery(
-      { filter: { ...NO_FILTER, query, status: ["open", "snoozed"] } },
-      { offset: 0, limit: 3 * PARENTS_SHOWN },
-    );
-    const rows = (await workspace.read(search.run)).rows.filter(({ id }) => !ids.includes(id)).slice(0, PARENTS_SHOWN);
+  async function parentOptions(query: string, ids: readonly string[], nested: boolean) {
+    const rows = await findParents(workspace, ids, query, PARENTS_SHOWN);
     return [
       ...(nested && query === "" ? [{ label: "Top level", icon: ArrowUpLeft, value: { id: null, text: "" } }] : []),
-      ...rows.map(({ id, text }) => ({ label: text, value: { id, text } })),
+      ...rows.map(({ id, text, subtasks }) => ({
+        label: text,
+        detail: subtasks.total > 0 ? countOf(subtasks.total, "subtask") : undefined,
+        value: { id, text },
+      })),
     ];
   }
 
   return {
-    async setDue(ids) {
-      const due = await pickDue({ removable: true });
+    async setDue(ids, current) {
+      // Only the day is passed, since the command decides whether each time of day can be kept.
+      const due = await pickDue({ current: current && dayOf(parseDue(current)), removable: current !== null });
       if (due === null) return false;
       return !!(await run(setDueDates(workspace, ids, due === NO_DUE_DATE ? null : due), ({ count }) =>
         dueReport(count, due),
       ));
     },
+    async moveToDay(ids) {
+      const day = await pickDue({ title: "Move to another day" });
+      return (
+        day !== null &&
+        !!(await run(moveToDay(workspace, ids, day), `Moved to ${dueWords(day, dayOf(workspace.now()))}`))
+      );
+    },
+    duplicate: async (ids) =>
+      !!(await run(duplicateTasks(workspace, ids), ({ ids: [copy, ...others] }) =>
+        copy !== undefined && others.length === 0
+          ? { message: "Duplicated", actions: [{ label: "Open", onPress: () => openTask(copy) }] }
+          : `${countOf(others.length + 1, "task")} duplicated`,
+      )),
     async rescheduleOverdue(which = "all") {
       const due = await pickDue({ title: `Reschedule ${which} overdue` });
       return (
         due !== null && !!(await run(rescheduleOverdue(workspace, due, which), ({ count }) => dueReport(count, due)))
       );
     },
-    async addToken(ids) {
+    async addToken(ids, carried = []) {
+      const isCarried = (wanted: TokenName) => carried.map(withSigil).includes(withSigil(wanted));
       const token = await dialog.find<TokenName>({
-        title: "Add a keyword or tag",
+        title: carried.length > 0 ? "Add or remove a keyword or tag" : "Add a keyword or tag",
         label: "@keyword or #tag",
-        find: findTokens,
+        find: (typed) => findTokens(typed, isCarried),
       });
       if (!token) return false;
+      if (isCarried(token)) return takeOff(ids, token);
       const added = await run(
         addToken(workspace, ids, token),
-        ({ count }) => `${written(token)} added to ${countOf(count, "task")}`,
+        ({ count }) => `${withSigil(token)} added to ${countOf(count, "task")}`,
       );
       keywordLimit.offer(added?.untracked ?? []);
       return !!added;
@@ -107,19 +144,19 @@ export function useBulkActions(): BulkActions {
     async removeToken(ids) {
       const carried = await tokensCarriedBy(workspace, ids).catch(() => []);
       if (carried.length === 0) toast.show("These tasks have no keyword or tag");
-      const options = carried.map((value) => ({ label: written(value), detail: countOf(value.count, "task"), value }));
+      const options = carried.map((value) => ({
+        label: withSigil(value),
+        detail: countOf(value.count, "task"),
+        value,
+      }));
       const token = carried.length > 0 && (await dialog.choose({ title: "Remove a keyword or tag", options }));
-      if (!token) return false;
-      return !!(await run(
-        removeToken(workspace, ids, token),
-        ({ count }) => `${written(token)} removed from ${countOf(count, "task")}`,
-      ));
+      return !!token && takeOff(ids, token);
     },
     async moveUnder(ids, nested) {
       const parent = await dialog.find<{ id: string | null; text: string }>({
         title: "Move under…",
         label: "Find a task",
-        find: (typed) => findParents(typed, ids, nested),
+        find: (typed) => parentOptions(typed, ids, nested),
       });
       if (!parent) return false;
       const report = parent.id === null ? "Moved to the top level" : "Moved under another task";

@@ -7,7 +7,7 @@ import type { Paged } from "@/runtime/use-paged";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Failed, Heading, Loading, makeStyles, space, Text, WindowedList, type ColorName } from "@/ui";
 import { dayWords, formatter } from "../date-words";
-import { ListIdsContext } from "./selection";
+import { SelectableRows } from "./selectable-rows";
 
 interface DayListProps<Row> {
   /** The accessible name. */
@@ -18,6 +18,8 @@ interface DayListProps<Row> {
   /** Shown in place of a list that has no rows. */
   empty: ReactElement;
   footer?: ReactElement;
+  /** Its rows can be moved to another day. */
+  isSchedule?: boolean;
 }
 
 /** A long list in groups, each under a heading. */
@@ -28,12 +30,13 @@ export function DayList<Row extends { id: string }>({
   renderHeading,
   empty,
   footer,
+  isSchedule,
 }: DayListProps<Row>) {
   if (paged.error) return <Failed message={paged.error.message} onRetry={paged.retry} />;
   if (paged.total === undefined) return <Loading />;
   if (paged.total === 0) return empty;
   return (
-    <ListIdsContext value={paged.readIds}>
+    <SelectableRows readRows={paged.readRows} startsSection={(row) => row.startsGroup !== null} isSchedule={isSchedule}>
       <WindowedList
         label={label}
         count={paged.total}
@@ -53,7 +56,7 @@ export function DayList<Row extends { id: string }>({
           );
         }}
       />
-    </ListIdsContext>
+    </SelectableRows>
   );
 }
 

@@ -8,7 +8,7 @@ import { useLiveQuery } from "@/runtime/use-live-query";
 import { Button, Icon, radius, space, TARGET, Text, Touchable } from "@/ui";
 import type { Query } from "@/core";
 import { TaskRowView } from "../task-row/task-row-view";
-import { ListIdsContext } from "./selection";
+import { SelectableRows } from "./selectable-rows";
 
 interface FoldedTasksProps {
   /** The accessible name of the unfolded list. */
@@ -45,7 +45,7 @@ export function FoldedTasks({ label, words, queryFor, startsOpen = false, action
         {action}
       </View>
       {isOpen && (
-        <ListIdsContext value={async () => rows.map(({ id }) => id)}>
+        <SelectableRows readRows={async () => rows}>
           <View role="list" aria-label={label}>
             {rows.map((row) => (
               <View key={row.id} role="listitem">
@@ -53,7 +53,7 @@ export function FoldedTasks({ label, words, queryFor, startsOpen = false, action
               </View>
             ))}
           </View>
-        </ListIdsContext>
+        </SelectableRows>
       )}
       {isOpen && total > limit && (
         <Button

@@ -4,7 +4,7 @@ import type { TaskRow } from "@/core/domain/records/task-row";
 import { usePaged, type Paged } from "@/runtime/use-paged";
 import { Failed, Loading, SortableList, type SortableListHandle } from "@/ui";
 import { rankedQuery } from "@/core";
-import { ListIdsContext } from "./selection";
+import { SelectableRows } from "./selectable-rows";
 import { TaskRowView } from "../task-row/task-row-view";
 import { useDragOrder } from "./use-drag-order";
 import { useMoves } from "../commands/use-moves";
@@ -59,7 +59,7 @@ export function RankedList({ paged, filter, label, header, footer, onOpen, ref }
   if (paged.error) return <Failed message={paged.error.message} onRetry={paged.retry} />;
   if (paged.total === undefined) return <Loading />;
   return (
-    <ListIdsContext value={paged.readIds}>
+    <SelectableRows readRows={paged.readRows}>
       <SortableList
         ref={list}
         label={label}
@@ -74,6 +74,6 @@ export function RankedList({ paged, filter, label, header, footer, onOpen, ref }
         onRangeChange={paged.onRangeChange}
         {...dragging}
       />
-    </ListIdsContext>
+    </SelectableRows>
   );
 }

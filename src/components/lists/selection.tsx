@@ -1,43 +1,57 @@
 import { createContext, use, useState, type ReactNode } from "react";
 import { useStore } from "@/use-store";
 
-/** The ids of a list's rows, in order, whether or not they are loaded. */
-export type ReadIds = () => Promise<string[]>;
+export interface ShownList {
+  /** The ids of its rows in order, whether or not they are loaded. Given a row, only those of that row's section. */
+  readIds(beside?: string): Promise<string[]>;
+  /** `schedule` is a section for each coming day. */
+  sections: "none" | "headings" | "schedule";
+}
 
-/** A list provides this to its rows, for "Select all" and for selecting a range. */
-export const ListIdsContext = createContext<ReadIds | undefined>(undefined);
+/** Provided by `SelectableRows`. */
+export const ListIdsContext = createContext<ShownList | undefined>(undefined);
 
 /** The tasks chosen for a bulk edit. It lives outside React state, so choosing one renders one row. */
 class Selection {
   ids: ReadonlySet<string> = new Set();
-  /** The list in which the last task was chosen. */
-  readList: ReadIds | undefined;
-  private anchor: string | undefined;
+  /** The task that was chosen last. */
+  anchor: { id: string; list: ShownList | undefined } | undefined;
+  private readonly lists = new Map<string, ShownList | undefined>();
   private readonly listeners = new Set<() => void>();
 
-  toggle(id: string, list: ReadIds | undefined, chosen = !this.ids.has(id)): void {
-    this.anchor = id;
-    this.readList = list;
-    this.set(chosen ? [...this.ids, id] : [...this.ids].filter((other) => other !== id));
+  toggle(id: string, list: ShownList | undefined, chosen = !this.ids.has(id)): void {
+    this.anchor = { id, list };
+    if (chosen) this.add([id], list);
+    else this.remove([id]);
   }
 
   /** Adds every row from the one chosen last to this one. */
-  async extendTo(id: string, list: ReadIds | undefined): Promise<void> {
+  async extendTo(id: string, list: ShownList | undefined): Promise<void> {
     const { anchor } = this;
-    const ids = anchor !== undefined && list ? await list() : [];
-    const ends = [ids.indexOf(anchor ?? ""), ids.indexOf(id)];
+    const ids = anchor && list ? await list.readIds() : [];
+    const ends = [ids.indexOf(anchor?.id ?? ""), ids.indexOf(id)];
     if (ends.includes(-1)) return this.toggle(id, list);
-    this.set([...this.ids, ...ids.slice(Math.min(...ends), Math.max(...ends) + 1)]);
+    this.add(ids.slice(Math.min(...ends), Math.max(...ends) + 1), list);
   }
 
-  async selectAll(list = this.readList): Promise<void> {
-    this.readList = list;
-    if (list) this.set([...this.ids, ...(await list())]);
+  /** Given a row, takes only its section. */
+  async selectAll(list: ShownList | undefined, beside?: string): Promise<void> {
+    if (beside !== undefined) this.anchor = { id: beside, list };
+    if (list) this.add(await list.readIds(beside), list);
+  }
+
+  chosenIn(list: ShownList): string[] {
+    return [...this.ids].filter((id) => this.lists.get(id) === list);
+  }
+
+  remove(ids: readonly string[]): void {
+    for (const id of ids) this.lists.delete(id);
+    if (ids.length > 0) this.publish();
   }
 
   clear(): void {
     this.anchor = undefined;
-    if (this.ids.size > 0) this.set([]);
+    this.remove([...this.ids]);
   }
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -45,8 +59,13 @@ class Selection {
     return () => this.listeners.delete(listener);
   };
 
-  private set(ids: readonly string[]): void {
-    this.ids = new Set(ids);
+  private add(ids: readonly string[], list: ShownList | undefined): void {
+    for (const id of ids) this.lists.set(id, list);
+    this.publish();
+  }
+
+  private publish(): void {
+    this.ids = new Set(this.lists.keys());
     this.listeners.forEach((listener) => listener());
   }
 }

@@ -2,7 +2,8 @@ import { useState, type KeyboardEvent, type MouseEvent, type ReactElement } from
 import { ScrollView, StyleSheet, type TextInputKeyPressEvent, type TextInputProps } from "react-native";
 import { namesByElevation } from "@/core/domain/ranking/keywords";
 import { suggestNames, withTokenFinished } from "@/core/domain/learning/suggestions";
-import { namesIn, SIGILS, tokenAtCaret } from "@/core/domain/text/tokens";
+import { searchable } from "@/core/domain/records/filter";
+import { namesIn, SIGILS, tokenAtCaret, withSigil } from "@/core/domain/text/tokens";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useKeywords } from "@/runtime/use-workspace-state";
 import { Chip, space } from "@/ui";
@@ -11,18 +12,21 @@ import { tagNamesQuery } from "@/core";
 export interface TokenCompletion {
   /** The row of names to choose from, or null. */
   suggestions: ReactElement | null;
-  /** Spread these on the field. */
-  inputProps: Pick<TextInputProps, "selection" | "onSelectionChange" | "onKeyPress">;
+  /** Spread these on the field, after its own. */
+  inputProps: Pick<
+    TextInputProps,
+    "selection" | "onSelectionChange" | "onKeyPress" | "onSubmitEditing" | "submitBehavior"
+  >;
 }
 
-/** Offers to finish the `@` or `#` at the caret. Tab takes the marked name; Enter does so only after an arrow key. */
+/** Offers to finish the `@` or `#` at the caret. Enter takes the marked name, and Tab that or the first. */
 export function useTokenCompletion(text: string, setText: (text: string) => void, active: boolean): TokenCompletion {
   const keywords = useKeywords();
   // Counted from the end, it is still right when the text arrives before the selection does.
   const [fromEnd, setFromEnd] = useState(0);
   const [placed, setPlaced] = useState<{ text: string; caret: number } | null>(null);
   const [choice, setChoice] = useState({ text: "", index: -1, dismissed: false });
-  const { index, dismissed } = choice.text === text ? choice : { index: -1, dismissed: false };
+  const { index: chosen, dismissed } = choice.text === text ? choice : { index: -1, dismissed: false };
 
   const token = active && !dismissed ? tokenAtCaret(text, text.length - fromEnd) : undefined;
   const tags = useLiveQuery(tagNamesQuery, { enabled: token?.kind === "tag" }).data;
@@ -34,6 +38,11 @@ export function useTokenCompletion(text: string, setText: (text: string) => void
         known().filter((name) => !taken.includes(name)),
       )
     : [];
+  // Unasked, a name is marked only if it carries on from letters that are no name themselves.
+  const isUnfinished =
+    !!token?.name && !known().includes(token.name) && searchable(names[0] ?? "").startsWith(searchable(token.name));
+  const index = isUnfinished ? Math.max(0, chosen) : chosen;
+  const marked = names[index];
 
   const finish = (name: string) => {
     if (!token) return;
@@ -45,8 +54,8 @@ export function useTokenCompletion(text: string, setText: (text: string) => void
 
   const onKeyPress = (event: TextInputKeyPressEvent) => {
     const { key, shiftKey } = event as unknown as KeyboardEvent;
-    const marked = names[Math.max(0, index)];
-    if (marked === undefined) return;
+    const [first] = names;
+    if (first === undefined) return;
     if (key === "ArrowDown" || key === "ArrowUp") {
       setChoice({
         text,
@@ -54,7 +63,7 @@ export function useTokenCompletion(text: string, setText: (text: string) => void
         index: key === "ArrowDown" ? (index + 1) % names.length : (index < 1 ? names.length : index) - 1,
       });
     } else if (key === "Escape") setChoice({ text, index, dismissed: true });
-    else if ((key === "Tab" && !shiftKey) || (key === "Enter" && index >= 0)) finish(marked);
+    else if (key === "Tab" && !shiftKey) finish(marked ?? first);
     else return;
     event.preventDefault();
   };
@@ -73,10 +82,17 @@ export function useTokenCompletion(text: string, setText: (text: string) => void
         <Chip
           key={name}
           label={SIGILS[token.kind] + name}
-          tone={place === Math.max(0, index) ? "accent" : "neutral"}
+          tone={place === index ? "accent" : "neutral"}
           onPress={() => finish(name)}
         />
       ))}
+      {isUnfinished && (
+        <Chip
+          label={`New ${withSigil(token)}`}
+          tone="neutral"
+          onPress={() => finish(text.slice(token.start + 1, token.end))}
+        />
+      )}
     </ScrollView>
   );
 
@@ -85,6 +101,7 @@ export function useTokenCompletion(text: string, setText: (text: string) => void
     inputProps: {
       selection: placed?.text === text ? { start: placed.caret, end: placed.caret } : undefined,
       onKeyPress,
+      ...(marked !== undefined && { submitBehavior: "submit", onSubmitEditing: () => finish(marked) }),
       onSelectionChange: ({ nativeEvent }) => {
         setFromEnd(Math.max(0, text.length - nativeEvent.selection.end));
         setPlaced(null);

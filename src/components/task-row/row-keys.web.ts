@@ -10,6 +10,8 @@ const STEPS: Record<string, 1 | -1 | undefined> = { ArrowDown: 1, j: 1, ArrowUp:
 const ACTIONS: Record<string, RowActionName | undefined> = {
   x: "toggle",
   s: "snooze",
+  d: "due",
+  l: "keyword",
   Delete: "remove",
   Backspace: "remove",
 };
@@ -38,7 +40,7 @@ export function useRowKeys({ id, perform, showMenu }: RowKeyHandlers): ViewProps
     const [step, action] = [STEPS[key], ACTIONS[key]];
     if (event.ctrlKey || event.metaKey) {
       if (key !== "a") return;
-      void selection.selectAll(list);
+      void selection.selectAll(list, id);
     } else if (step && altKey) {
       void perform(step < 0 ? "up" : "down")?.then(() =>
         requestAnimationFrame(() => row.scrollIntoView({ block: "nearest" })),
@@ -55,6 +57,7 @@ export function useRowKeys({ id, perform, showMenu }: RowKeyHandlers): ViewProps
     } else if (selection.ids.size > 0 || altKey || event.repeat) return;
     else if (key === "m") showMenu();
     else if (key === "t") void (perform("plan") ?? perform("unplan"));
+    else if (key === "d") void (perform("day") ?? perform("due"));
     else if (action) void perform(action);
     else return;
     event.preventDefault();

@@ -1,7 +1,11 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
+import AtSign from "lucide-react-native/icons/at-sign";
+import Calendar from "lucide-react-native/icons/calendar";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Check from "lucide-react-native/icons/check";
+import CopyPlus from "lucide-react-native/icons/copy-plus";
 import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import Moon from "lucide-react-native/icons/moon";
@@ -15,16 +19,22 @@ import Trash from "lucide-react-native/icons/trash";
 import type { TaskRow } from "@/core/domain/records/task-row";
 import { findTokens, SIGILS } from "@/core/domain/text/tokens";
 import type { MenuItem } from "@/ui";
-import { useSelection, type ReadIds } from "../lists/selection";
+import { useSelection, type ShownList } from "../lists/selection";
 import { showToken } from "../navigation/show-token";
 import { useBulkActions } from "../commands/use-bulk-actions";
 import type { Moves } from "../commands/use-moves";
+import { useShare } from "../commands/use-share";
 import { useTaskActions } from "../commands/use-task-actions";
 
 export type RowActionName =
   | "toggle"
   | "plan"
   | "unplan"
+  | "day"
+  | "due"
+  | "keyword"
+  | "duplicate"
+  | "share"
   | "snooze"
   | "wake"
   | "skip"
@@ -44,12 +54,13 @@ export interface RowAction extends MenuItem {
 /** How a list moves its rows, whether or not that teaches. */
 export type RowMoves = { [Name in "past" | "nudge" | "toTop"]: (...move: Parameters<Moves[Name]>) => Promise<unknown> };
 
-export type ActionsOf = (row: TaskRow, moves: RowMoves | undefined, list: ReadIds | undefined) => RowAction[];
+export type ActionsOf = (row: TaskRow, moves: RowMoves | undefined, list: ShownList | undefined) => RowAction[];
 
 /** All that can be done to a row. Its menu, swipes, keys and screen-reader actions each draw on this one list. */
 export function useRowActions(): ActionsOf {
   const tasks = useTaskActions();
   const bulk = useBulkActions();
+  const sharing = useShare();
   const selection = useSelection();
   return (row, moves, list) => {
     const { id } = row;
@@ -67,6 +78,9 @@ export function useRowActions(): ActionsOf {
       offer("toggle", "Complete", Check, () => tasks.complete([id]));
       if (row.inToday !== "planned") offer("plan", "Do today", Star, () => tasks.plan([id]));
       if (row.inToday && row.inToday !== "due") offer("unplan", "Remove from Today", StarOff, () => tasks.unplan([id]));
+      if (list?.sections === "schedule") offer("day", "Move to another day", CalendarDays, () => bulk.moveToDay([id]));
+      offer("due", "Due date", Calendar, () => bulk.setDue([id], row.dueAt));
+      offer("keyword", "Keyword", AtSign, () => bulk.addToken([id], findTokens(row.text)));
       offer("snooze", "Snooze", Moon, () => tasks.snooze([id]));
       if (row.asleepUntil !== null) offer("wake", "Wake now", Sun, () => tasks.wake([id]));
       if (row.repeat !== null) offer("skip", "Skip this one", SkipForward, () => tasks.skip(id));
@@ -77,6 +91,8 @@ export function useRowActions(): ActionsOf {
       offer("down", "Move down", ArrowDown, () => moves.nudge(id, "down"));
     }
     offer("nest", "Move under…", CornerDownRight, () => bulk.moveUnder([id], row.parent !== null));
+    offer("duplicate", "Duplicate", CopyPlus, () => bulk.duplicate([id]));
+    offer("share", sharing.label, sharing.icon, () => sharing.share([id]));
     offer("select", "Select", SquareCheck, () => selection.toggle(id, list));
     const [token] = findTokens(row.text);
     if (token) offer("filter", `Show only ${SIGILS[token.kind]}${token.name}`, ListFilter, () => showToken(token));

@@ -59,6 +59,7 @@ export function KeywordOrderScreen() {
         <SortableList
           label="Keywords, most important first"
           count={names.length}
+          hasGrips
           header={
             <Text color="dim" style={styles.help}>
               Drag the most important keywords to the top. Roughly is enough: your moves refine it.

@@ -15,3 +15,14 @@ test("the quick start is offered once, sets elevations, and Keywords shows the r
   await phone.tap("Options for @d", "History");
   await phone.find("5.0 → 8.0");
 });
+
+test("a drag by the grip starts at once, and a tap on it moves nothing", async () => {
+  const phone = await launch("/keyword-order", { seed: (workspace) => addOutline(workspace, "@a\n@b\n@c\n@d") });
+  const gripOf = (text: RegExp) => ({ testID: "grip", within: { role: "listitem", text } });
+  await phone.tap(gripOf(/@d/));
+  await phone.swipe(gripOf(/@a/), { y: 110 });
+  await phone.tap("Use this order");
+  expect(await elevations(phone)).toEqual({ b: 8, c: 6, a: 4, d: 2 });
+  // With nothing to go back to, the Task List takes this screen's place.
+  await phone.find({ role: "heading", name: "Tasks" });
+});

@@ -1,8 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
-import GripVertical from "lucide-react-native/icons/grip-vertical";
 import { Pressable, View } from "react-native";
-import { elevationColor, Icon, IconButton, LONG_PRESS_MS, makeStyles, space, Text, useLift } from "@/ui";
+import { elevationColor, Grip, IconButton, LONG_PRESS_MS, makeStyles, space, Text, useLift } from "@/ui";
 
 interface OrderRowProps {
   name: string;
@@ -15,8 +14,8 @@ export function OrderRow({ name, elevation, onStep }: OrderRowProps) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
+      <Grip />
       <Pressable tabIndex={-1} onLongPress={useLift()} delayLongPress={LONG_PRESS_MS} style={styles.handle}>
-        <Icon icon={GripVertical} size={18} color="outline" />
         <Text weight="semibold" color={elevationColor(elevation)} style={styles.name}>
           @{name}
         </Text>
@@ -44,7 +43,6 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: "center",
     gap: space.sm,
     paddingVertical: 14,
-    paddingLeft: space.lg,
     paddingRight: space.sm,
   },
   name: { flex: 1 },

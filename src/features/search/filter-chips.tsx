@@ -2,9 +2,9 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { DUE_LABELS, STATUS_LABELS } from "@/components/filter-words";
+import { DUE_LABELS, exclusionWords, STATUS_LABELS } from "@/components/filter-words";
 import { keepFocusInField } from "@/components/quick-add/use-token-completion";
-import { withToken, withTypedTokens } from "@/core/domain/records/filter";
+import { dueRanges, excludedTokens, withDueRanges, withToken, withTypedTokens } from "@/core/domain/records/filter";
 import type { Filter, StatusChip } from "@/core/domain/records/records";
 import { SIGILS, type TokenKind } from "@/core/domain/text/tokens";
 import { Chip, makeStyles, space, useWide } from "@/ui";
@@ -22,10 +22,14 @@ interface FilterChipsProps {
   onChange: (filter: Filter) => void;
 }
 
+function toggled<Value>(all: readonly Value[], chosen: readonly Value[], value: Value): Value[] {
+  return all.filter((other) => chosen.includes(other) !== (other === value));
+}
+
 export function FilterChips(props: FilterChipsProps) {
   const styles = useStyles();
   const { filter, onChange } = props;
-  const toggled = (chip: StatusChip) => STATUSES.filter((other) => filter.status.includes(other) !== (other === chip));
+  const ranges = dueRanges(filter);
   return (
     <View style={styles.chips}>
       <NameChips kind="keyword" {...props} />
@@ -36,7 +40,7 @@ export function FilterChips(props: FilterChipsProps) {
             key={chip}
             label={STATUS_LABELS[chip]}
             selected={filter.status.includes(chip)}
-            onPress={() => onChange({ ...filter, status: toggled(chip) })}
+            onPress={() => onChange({ ...filter, status: toggled(STATUSES, filter.status, chip) })}
           />
         ))}
         <View style={styles.divider} />
@@ -44,8 +48,8 @@ export function FilterChips(props: FilterChipsProps) {
           <Chip
             key={due}
             label={DUE_LABELS[due]}
-            selected={filter.due === due}
-            onPress={() => onChange({ ...filter, due: filter.due === due ? "any" : due })}
+            selected={ranges.includes(due)}
+            onPress={() => onChange(withDueRanges(filter, toggled(DUE_RANGES, ranges, due)))}
           />
         ))}
       </ChipRow>
@@ -60,11 +64,11 @@ function NameChips({ kind, filter, known, half, onChange }: FilterChipsProps & {
   if (half?.token.kind === kind) {
     return (
       <ChipRow key="suggestions" label="Suggestions" keepsFocus>
-        {half.names.map((name, index) => (
+        {half.names.map((name) => (
           <Chip
             key={name}
             label={SIGILS[kind] + name}
-            tone={index === 0 && half.token.name !== "" ? "accent" : "neutral"}
+            tone={name === half.likeliest ? "accent" : "neutral"}
             onPress={() => onChange(finished(filter, half, name))}
           />
         ))}
@@ -72,11 +76,21 @@ function NameChips({ kind, filter, known, half, onChange }: FilterChipsProps & {
     );
   }
   const chosen = withTypedTokens(filter)[kind === "keyword" ? "keywordIds" : "tagIds"];
-  const names = [...new Set([...chosen, ...known[kind].slice(0, showsMore ? NAMES.more : atFirst)])];
-  if (names.length === 0) return null;
+  const excluded = excludedTokens(withTypedTokens(filter)).flatMap((token) => (token.kind === kind ? token.name : []));
+  const offered = known[kind].slice(0, showsMore ? NAMES.more : atFirst).filter((name) => !excluded.includes(name));
+  const names = [...new Set([...chosen, ...offered])];
+  if (names.length + excluded.length === 0) return null;
   // Chosen names lead, and the key scrolls the row back to them, so no filter is at work out of sight.
   return (
-    <ChipRow scrollKey={chosen.join()} label={kind === "keyword" ? "Keywords" : "Tags"}>
+    <ChipRow scrollKey={[...excluded, ...chosen].join()} label={kind === "keyword" ? "Keywords" : "Tags"}>
+      {excluded.map((name) => (
+        <Chip
+          key={name}
+          label={exclusionWords({ kind, name })}
+          selected
+          onPress={() => onChange(withoutName(filter, kind, name))}
+        />
+      ))}
       {names.map((name) => (
         <Chip
           key={name}
@@ -85,6 +99,12 @@ function NameChips({ kind, filter, known, half, onChange }: FilterChipsProps & {
           onPress={() => onChange((chosen.includes(name) ? withoutName : withToken)(filter, kind, name))}
         />
       ))}
+      <Chip
+        label="Not…"
+        aria-label={`Not a ${kind}`}
+        tone="neutral"
+        onPress={() => onChange({ ...filter, query: `${filter.query} -${SIGILS[kind]}`.trimStart() })}
+      />
       {known[kind].length > atFirst && (
         <Chip
           label={showsMore ? "Fewer" : "More"}

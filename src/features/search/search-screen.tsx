@@ -4,7 +4,7 @@ import X from "lucide-react-native/icons/x";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 import { filterWords } from "@/components/filter-words";
-import { ListIdsContext } from "@/components/lists/selection";
+import { SelectableRows } from "@/components/lists/selectable-rows";
 import { TaskRowView } from "@/components/task-row/task-row-view";
 import { NO_FILTER, withTypedTokens } from "@/core/domain/records/filter";
 import { namesByElevation } from "@/core/domain/ranking/keywords";
@@ -30,7 +30,7 @@ import {
 import { matchCountQuery, searchQuery, tagNamesQuery } from "@/core";
 import { FilterChips } from "./filter-chips";
 import { SaveViewButton } from "./save-view-button";
-import { bestGuess, finished, halfTypedIn } from "./typed-filter";
+import { bestGuess, finished, halfTypedIn, type KnownNames } from "./typed-filter";
 import { useAddressFilter } from "./use-address-filter";
 
 export function SearchScreen() {
@@ -38,7 +38,7 @@ export function SearchScreen() {
   const list = useRef<WindowedListHandle>(null);
   const { filter: typed, setFilter, flush, isSettled } = useAddressFilter();
   const known = { keyword: namesByElevation(useKeywords()), tag: useLiveQuery(tagNamesQuery).data ?? [] };
-  const half = halfTypedIn(typed, known);
+  const half = useHalfTyped(typed, known, isSettled);
   const filter = withTypedTokens(bestGuess(typed, half));
   const { paged, count, countWords } = useResults(filter, isSettled);
 
@@ -74,7 +74,7 @@ export function SearchScreen() {
         enterKeyHint="search"
         blurOnSubmit={!half && !wide}
         onChangeText={(query) => change({ ...typed, query })}
-        onSubmitEditing={() => half?.names[0] && change(finished(typed, half, half.names[0]))}
+        onSubmitEditing={() => half?.likeliest && change(finished(typed, half, half.likeliest))}
         onBlur={flush}
         trailing={typed.query !== "" && <IconButton label="Clear text" icon={X} size={18} onPress={clearText} />}
         containerStyle={styles.field}
@@ -82,7 +82,7 @@ export function SearchScreen() {
       {paged.error ? (
         <Failed message={paged.error.message} onRetry={paged.retry} />
       ) : (
-        <ListIdsContext value={paged.readIds}>
+        <SelectableRows readRows={paged.readRows} filter={filter}>
           <WindowedList
             ref={list}
             label="Search results"
@@ -102,10 +102,18 @@ export function SearchScreen() {
               ) : null
             }
           />
-        </ListIdsContext>
+        </SelectableRows>
       )}
     </Screen>
   );
+}
+
+/** `@desk` is not taken for the start of `@desktop` if a task's notes have it as it stands. */
+function useHalfTyped(typed: Filter, known: KnownNames, isSettled: boolean) {
+  const half = halfTypedIn(typed, known);
+  const mayBeWhole = !!half?.likeliest && !half.token.excluded;
+  const asItStands = useLiveQuery(matchCountQuery({ filter: typed }), { enabled: mayBeWhole && isSettled }).data;
+  return mayBeWhole && asItStands ? { ...half, likeliest: undefined } : half;
 }
 
 /** Rows come first. A long result is counted only once they are there and the typing has paused. */

@@ -37,3 +37,42 @@ test("a view's name stays in the dialog until it is saved", async () => {
   const views = await phone.inApp((core, { workspace }) => workspace.read(core.viewsQuery.run));
   expect(views).toMatchObject([{ name: "Errands", filter: { tagIds: ["errand"] } }]);
 });
+
+test("a keyword is excluded by typing, and a tag by its chip", async () => {
+  const phone = await launch("/search", { seed });
+  await phone.submit("Search", "-@ho");
+  expect(rowTexts(phone)).toEqual([STAMPS]);
+  await phone.tap("Not @home", "Not a tag", { text: "#errand", within: "Suggestions" });
+  expect(rowTexts(phone)).toEqual([DISHES]);
+});
+
+test("a name that notes have is not taken for the start of a longer one", async () => {
+  const phone = await launch("/search", { seed });
+  await phone.inApp((core, { workspace }) => core.addTask(workspace, { text: "Printer", notes: "It shows #err" }));
+  await phone.submit("Search", "#err");
+  expect(rowTexts(phone)).toEqual(["Printer"]);
+});
+
+test("a task that a filter or an edit hides leaves the selection", async () => {
+  const phone = await launch("/search", { seed });
+  await phone.tap(`Actions for ${DISHES}`, "Select", "More actions", "Select all", {
+    role: "checkbox",
+    name: "#errand",
+  });
+  await phone.find("2 selected");
+  const [{ id }] = phone.disk.sql("SELECT id FROM task WHERE status = 'done'") as [{ id: string }];
+  await phone.inApp((core, { workspace }) => core.editTask(workspace, id, { text: "Bulbs" }));
+  await phone.find("1 selected");
+  await phone.tap("More actions", "Delete", "Delete", "Clear search");
+  expect(rowTexts(phone)).toEqual([DISHES, "Bulbs"]);
+});
+
+test.each(["/search", "/"])("the chosen keyword at %s follows a rename, and its undo", async (path) => {
+  const phone = await launch(`${path}?keyword=home&status=open`, { seed });
+  await phone.inApp((core, { workspace }) => core.renameKeyword(workspace, "home", "house"));
+  await phone.wait();
+  expect([rowTexts(phone), phone.has("@home")]).toEqual([["Dishes @house"], false]);
+  await phone.inApp((_, { workspace }) => workspace.undo());
+  await phone.wait();
+  expect([rowTexts(phone), phone.has("@house")]).toEqual([[DISHES], false]);
+});

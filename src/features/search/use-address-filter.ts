@@ -2,6 +2,7 @@ import { useNavigation } from "expo-router";
 import { useRoute } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useState } from "react";
 import { fromParams, toParams, type FilterParams } from "@/components/navigation/filter-address";
+import { useRenamesFollowed } from "@/components/navigation/use-renames-followed";
 import { NO_FILTER } from "@/core/domain/records/filter";
 import type { Filter } from "@/core/domain/records/records";
 
@@ -23,8 +24,10 @@ export interface AddressFilter {
 export function useAddressFilter(): AddressFilter {
   const navigation = useNavigation<{ setParams: (params: FilterParams) => void }>();
   // Not useLocalSearchParams, which decodes a second time, and so would turn a typed "%25" into "%".
-  const addressed = fromParams(useRoute().params ?? {});
-  const address = keyOf(addressed);
+  const params: FilterParams = useRoute().params ?? {};
+  const addressed = fromParams(params);
+  // Asking for any date is not the same as asking for nothing.
+  const address = keyOf(addressed) + (params.due === "any" ? "any" : "");
   const [filter, setFilter] = useState(addressed);
   const [seen, setSeen] = useState(address);
   const [written, setWritten] = useState<string | null>(null);
@@ -48,7 +51,7 @@ export function useAddressFilter(): AddressFilter {
   }, [wanted, address]);
 
   return {
-    filter,
+    filter: useRenamesFollowed(filter),
     setFilter: (next) => {
       setFilter(next);
       const isTyping = next.query !== filter.query;

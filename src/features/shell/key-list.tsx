@@ -10,6 +10,8 @@ const KEYS: [action: string, ...keys: string[]][] = [
   ["Edit the open task", "E"],
   ["Complete or reopen", "X"],
   ["Do today, or take it out again", "T"],
+  ["Due date", "D"],
+  ["Keyword or tag", "L"],
   ["Snooze", "S"],
   ["Delete", "Delete"],
   ["Move up or down", "Alt ↑ ↓"],

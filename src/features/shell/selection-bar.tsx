@@ -1,6 +1,7 @@
 import AtSign from "lucide-react-native/icons/at-sign";
 import Calendar from "lucide-react-native/icons/calendar";
 import Check from "lucide-react-native/icons/check";
+import CopyPlus from "lucide-react-native/icons/copy-plus";
 import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Eraser from "lucide-react-native/icons/eraser";
@@ -14,6 +15,7 @@ import { useEffect } from "react";
 import { BackHandler, useWindowDimensions, View } from "react-native";
 import { useSelected, useSelection } from "@/components/lists/selection";
 import { useBulkActions } from "@/components/commands/use-bulk-actions";
+import { useShare } from "@/components/commands/use-share";
 import { useTaskActions } from "@/components/commands/use-task-actions";
 import { withCommas } from "@/core/domain/text/wording";
 import { IconButton, makeStyles, radius, space, Text, useMenu, type Glyph } from "@/ui";
@@ -36,6 +38,7 @@ function Bar() {
   const count = useSelected((ids) => ids.size);
   const tasks = useTaskActions();
   const bulk = useBulkActions();
+  const sharing = useShare();
   const isRoomy = useWindowDimensions().width >= 390;
   const openMenu = useMenu();
 
@@ -48,20 +51,33 @@ function Bar() {
   const plan = item("Do today", Star, tasks.plan);
   const snooze = item("Snooze", Moon, tasks.snooze);
   const setDue = item("Set due date", Calendar, bulk.setDue);
+  const addToken = item("Add a keyword or tag", AtSign, bulk.addToken);
   const remove = { ...item("Delete", Trash, tasks.remove), destructive: true };
+  const waysToSelectMore = () => {
+    const { id, list } = selection.anchor ?? {};
+    if (!list) return [];
+    const select = (label: string, beside?: string) => ({
+      label,
+      icon: ListChecks,
+      onPress: () => void selection.selectAll(list, beside),
+    });
+    return list.sections === "none"
+      ? [select("Select all")]
+      : [select("Select all in this section", id), select("Select the whole list")];
+  };
   const showAll = () =>
     void openMenu(`${withCommas(count)} selected`, [
-      ...(selection.readList
-        ? [{ label: "Select all", icon: ListChecks, onPress: () => void selection.selectAll() }]
-        : []),
+      ...waysToSelectMore(),
       complete,
       plan,
       item("Remove from Today", StarOff, tasks.unplan),
       snooze,
       setDue,
-      item("Add a keyword or tag", AtSign, bulk.addToken),
+      addToken,
       item("Remove a keyword or tag", Eraser, bulk.removeToken),
       item("Move under…", CornerDownRight, (ids) => bulk.moveUnder(ids, true)),
+      item("Duplicate", CopyPlus, bulk.duplicate),
+      item(sharing.label, sharing.icon, sharing.share),
       remove,
     ]);
 
@@ -70,6 +86,8 @@ function Bar() {
       x: complete.onPress,
       t: plan.onPress,
       s: snooze.onPress,
+      d: setDue.onPress,
+      l: addToken.onPress,
       Delete: remove.onPress,
       Backspace: remove.onPress,
       m: showAll,

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { SelectableRows } from "@/components/lists/selectable-rows";
 import { TaskRowView } from "@/components/task-row/task-row-view";
 import { useOpenTask } from "@/components/navigation/use-open-task";
 import { withCommas } from "@/core/domain/text/wording";
@@ -17,7 +18,7 @@ export function DoneSubtasks({ parentId }: { parentId: string }) {
   const [showsAll, setShowsAll] = useState(false);
   if (!page) return null;
   return (
-    <>
+    <SelectableRows readRows={async () => page.rows}>
       <View role="list" aria-label="Completed subtasks" style={styles.latest}>
         {page.rows.map((row) => (
           <View key={row.id} role="listitem">
@@ -34,7 +35,7 @@ export function DoneSubtasks({ parentId }: { parentId: string }) {
         />
       )}
       {showsAll && <AllDoneSubtasks parentId={parentId} onClose={() => setShowsAll(false)} />}
-    </>
+    </SelectableRows>
   );
 }
 

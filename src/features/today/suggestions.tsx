@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useCommand } from "@/components/commands/use-command";
 import { useTaskActions } from "@/components/commands/use-task-actions";
 import { GroupHeading } from "@/components/lists/day-list";
-import { ListIdsContext } from "@/components/lists/selection";
+import { SelectableRows } from "@/components/lists/selectable-rows";
 import { TaskRowView } from "@/components/task-row/task-row-view";
 import { useWorkspace } from "@/runtime/provider";
 import { useLiveQuery } from "@/runtime/use-live-query";
@@ -21,7 +21,7 @@ export function Suggestions() {
 
   const dismiss = (id: string) => void run(dismissSuggestedTask(workspace, id), "Dismissed for today");
   return (
-    <ListIdsContext value={async () => suggested.map(({ row }) => row.id)}>
+    <SelectableRows readRows={async () => suggested.map(({ row }) => row)}>
       <GroupHeading title="Suggested" />
       <View role="list" aria-label="Suggested">
         {suggested.map(({ row, reason }) => (
@@ -52,7 +52,7 @@ export function Suggestions() {
           </View>
         ))}
       </View>
-    </ListIdsContext>
+    </SelectableRows>
   );
 }
 

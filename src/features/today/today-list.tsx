@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useCommand } from "@/components/commands/use-command";
-import { ListIdsContext } from "@/components/lists/selection";
+import { SelectableRows } from "@/components/lists/selectable-rows";
 import { useDragOrder } from "@/components/lists/use-drag-order";
 import { TaskRowView } from "@/components/task-row/task-row-view";
 import type { RowMoves } from "@/components/task-row/use-row-actions";
@@ -30,7 +30,7 @@ export function TodayList({ paged, footer }: { paged: Paged<TaskRow>; footer: Re
   if (paged.error) return <Failed message={paged.error.message} onRetry={paged.retry} />;
   if (paged.total === undefined) return <Loading />;
   return (
-    <ListIdsContext value={paged.readIds}>
+    <SelectableRows readRows={paged.readRows}>
       <SortableList
         label="Today"
         count={total}
@@ -44,6 +44,6 @@ export function TodayList({ paged, footer }: { paged: Paged<TaskRow>; footer: Re
         onRangeChange={paged.onRangeChange}
         {...dragging}
       />
-    </ListIdsContext>
+    </SelectableRows>
   );
 }

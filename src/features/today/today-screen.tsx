@@ -2,6 +2,7 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { StyleSheet, View } from "react-native";
 import { useBulkActions } from "@/components/commands/use-bulk-actions";
 import { useCommand } from "@/components/commands/use-command";
+import { useShare } from "@/components/commands/use-share";
 import { formatter } from "@/components/date-words";
 import { FoldedTasks } from "@/components/lists/folded-tasks";
 import { ListActions } from "@/components/lists/list-actions";
@@ -24,6 +25,7 @@ export function TodayScreen() {
   const overdue = useLiveQuery(todaySummaryQuery).data?.overdue ?? 0;
   const { rescheduleOverdue } = useBulkActions();
   const { announce } = useCommand();
+  const sharing = useShare();
   const isEmpty = paged.total === 0;
   const rescheduleAll = {
     label: "Reschedule all overdue",
@@ -49,7 +51,7 @@ export function TodayScreen() {
     <Screen
       title="Today"
       subtitle={dateWords(parseDue(today))}
-      actions={<ListActions items={overdue > 0 ? [rescheduleAll] : []} />}
+      actions={<ListActions items={[...(overdue > 0 ? [rescheduleAll] : []), sharing.listItem(todayQuery)]} />}
       footer={<AddField label="Add a task" forToday onAdded={(added) => announce(added, "Added to Today")} />}
     >
       <TodayList paged={paged} footer={afterTasks} />

@@ -1,6 +1,6 @@
 import Bookmark from "lucide-react-native/icons/bookmark";
 import { GroupHeading } from "@/components/lists/day-list";
-import { ListIdsContext } from "@/components/lists/selection";
+import { SelectableRows } from "@/components/lists/selectable-rows";
 import { TaskRowView } from "@/components/task-row/task-row-view";
 import { useDragOrder } from "@/components/lists/use-drag-order";
 import { useMoves } from "@/components/commands/use-moves";
@@ -40,7 +40,11 @@ export function ViewTasks({ filter }: { filter: Filter }) {
     );
   }
   return (
-    <ListIdsContext value={paged.readIds}>
+    <SelectableRows
+      readRows={paged.readRows}
+      filter={filter}
+      startsSection={(row, above) => groupOf(row) !== groupOf(above)}
+    >
       <SortableList
         label="Tasks"
         count={total}
@@ -61,6 +65,6 @@ export function ViewTasks({ filter }: { filter: Filter }) {
         onLift={onLift}
         onDrop={(from, to) => onDrop(from, lastRankedUpTo(to))}
       />
-    </ListIdsContext>
+    </SelectableRows>
   );
 }

@@ -9,6 +9,7 @@ import {
   type Announcements,
   type DragMoveEvent,
   type Modifier,
+  type TouchSensorOptions,
 } from "@dnd-kit/core";
 import { useRef, useState, type CSSProperties, type ReactNode, type SyntheticEvent } from "react";
 import { LONG_PRESS_MS } from "./sortable-list.types";
@@ -24,7 +25,10 @@ interface Props {
 }
 
 const MOUSE = { activationConstraint: { distance: { y: 5 } } };
-const TOUCH = { activationConstraint: { delay: LONG_PRESS_MS, tolerance: 8 } };
+const TOUCH: TouchSensorOptions = {
+  activationConstraint: { delay: LONG_PRESS_MS, tolerance: 8 },
+  bypassActivationConstraint: ({ event }) => !!(event.target as Element).closest("[data-testid=grip]"),
+};
 const AUTO_SCROLL = { threshold: { x: 0, y: 0.12 }, acceleration: 14 };
 const ROW = "[data-index]:not([data-fixed])";
 const upAndDownOnly: Modifier[] = [({ transform }) => ({ ...transform, x: 0 })];

@@ -29,10 +29,10 @@ export function SortableList(props: SortableListProps) {
   return <List key={key} {...props} />;
 }
 
-function List({ renderRow, isFixed, onLift, onDrop, header, footer, ref, ...props }: SortableListProps) {
+function List({ renderRow, isFixed, hasGrips, onLift, onDrop, header, footer, ref, ...props }: SortableListProps) {
   const list = useRef<FlatList<undefined>>(null);
   const reducedMotion = useReducedMotion();
-  const { pan, offRows } = useDragPan();
+  const { pan, offRows } = useDragPan(hasGrips);
   useFieldInView(() => list.current?.getScrollResponder() as ScrollView | null | undefined);
 
   // A row that glided while the scroll position is corrected at once would wobble.

@@ -11,6 +11,8 @@ export interface SortableListProps extends Omit<WindowedListProps, "ref" | "rowK
   rowKey: (index: number) => string | undefined;
   /** Such a row cannot be lifted. */
   isFixed?: (index: number) => boolean;
+  /** Its rows have a `Grip`, and cannot be swiped. */
+  hasGrips?: boolean;
   onLift: (index: number) => void;
   /** Ends every lift. The two are equal if the row was put back. */
   onDrop: (from: number, to: number) => void;

@@ -34,6 +34,22 @@ export function systemSheets({ device }: AppProcess): StandIns {
             message: "",
           }),
         },
+    ShareModule: {
+      async share({ message }: { message: string }) {
+        device.sharedTexts.push(message);
+        return { action: "sharedAction" };
+      },
+    },
+    ActionSheetManager: {
+      showShareActionSheetWithOptions(
+        { message }: { message: string },
+        _onError: unknown,
+        onEnd: (shared: boolean) => void,
+      ) {
+        device.sharedTexts.push(message);
+        onEnd(true);
+      },
+    },
     ExpoSharing: {
       getSharedPayloads: () =>
         device.incomingShare.map((value) => ({ value, shareType: /^https?:\S+$/.test(value) ? "url" : "text" })),

@@ -42,6 +42,7 @@ export class Device {
   dateToPick?: number;
   /** What becomes of a share sheet. */
   shareOutcome: "shared" | "dismissed" | "failed" | "left open" = "shared";
+  readonly sharedTexts: string[] = [];
   readonly sharedFiles: SharedFile[] = [];
   /** What another app has shared with this one, until the app clears it. */
   incomingShare: string[] = [];

@@ -10,6 +10,8 @@ export interface Query {
   /** The accessible name: a label, or else the text. */
   name?: Pattern;
   text?: Pattern;
+  /** For what has no name, because a screen reader is given another way. */
+  testID?: string;
   within?: Target;
 }
 
@@ -40,6 +42,11 @@ export function queryAll(root: View, target: Target): Element[] {
       const isNamedByText = isText(view) || (label === undefined && !CONTAINERS.includes(role));
       return (label !== undefined && fits(target, label)) || (isNamedByText && fits(target, view.text));
     });
+  } else if (target.testID) {
+    const roots = target.within ? queryAll(root, target.within).map(({ view }) => view) : [root];
+    found = roots
+      .flatMap(({ shown }) => shown.filter(({ props }) => props.testID === target.testID))
+      .map((view) => new Element(view));
   } else {
     const roots = target.within ? queryAll(root, target.within).flatMap(({ view }) => view.shownChildren) : [root];
     found = roots

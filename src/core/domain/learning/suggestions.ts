@@ -4,11 +4,11 @@ import { SIGILS, type Token } from "../text/tokens";
 const MOST = 6;
 
 /** The names that could finish what is typed: those that start with it first, and otherwise in the order given. */
-export function suggestNames(typed: string, names: readonly string[]): string[] {
+export function suggestNames(typed: string, names: readonly string[], most = MOST): string[] {
   const wanted = searchable(typed);
   const found = names.filter((name) => name !== typed && searchable(name).includes(wanted));
   const starts = (name: string): number => Number(searchable(name).startsWith(wanted));
-  return found.sort((a, b) => starts(b) - starts(a)).slice(0, MOST);
+  return found.sort((a, b) => starts(b) - starts(a)).slice(0, most);
 }
 
 /** The text with a half-typed token finished, and where the caret goes. */

@@ -49,13 +49,15 @@ export function withToken(filter: Filter, kind: TokenKind, name: string, exclude
 /** Moves `@home`, `#errand` and `-@waiting` out of the words, to where the chips put them. */
 export function withTypedTokens(filter: Filter): Filter {
   const tokens = findSearchTokens(filter.query);
-  const typed = tokens.filter(({ excluded }) => !excluded).map(withSigil);
-  const rest = withoutEmptyLists({
-    ...filter,
-    query: withoutTokens(filter.query, tokens),
-    alsoInNotes: [...new Set([...(filter.alsoInNotes ?? []), ...typed])],
-  });
-  return tokens.reduce((result, { kind, name, excluded }) => withToken(result, kind, name, excluded), rest);
+  return tokens.reduce(
+    (result, token) => {
+      const next = withToken(result, token.kind, token.name, token.excluded);
+      return token.excluded
+        ? next
+        : { ...next, alsoInNotes: [...new Set([...(next.alsoInNotes ?? []), withSigil(token)])] };
+    },
+    { ...filter, query: withoutTokens(filter.query, tokens) },
+  );
 }
 
 const typedTokens = (filter: Filter): TokenName[] =>

@@ -3,6 +3,7 @@ import { type Load, loadOf, type RecordKeys } from "@/core/db/write/load";
 import type { Keywords } from "@/core/domain/ranking/keywords";
 import { type Table, TABLES } from "@/core/domain/records/records";
 import type { Settings } from "@/core/domain/records/settings";
+import { normalName } from "@/core/domain/text/tokens";
 import type { Change } from "@/core/workspace/change";
 import { linkKeywords, linkTags, linkTokens } from "@/core/workspace/tasks/link-tokens";
 import { CHOSEN_SETTINGS, readSettings } from "@/core/workspace/settings";
@@ -33,7 +34,10 @@ export async function restore(
   tracked: readonly string[],
   job: Job,
 ): Promise<number> {
-  const records = { ...backup.records, keyword: withTracking(backup.records.keyword, tracked, change.db.keywords) };
+  const records = {
+    ...backup.records,
+    keyword: withTracking(withRespelled(backup.records.keyword), tracked, change.db.keywords),
+  };
   // What the file has in Recently deleted stays on this device, with its history: an account may have it live.
   const deletedTasks = new Set<unknown>(records.task.flatMap((task) => (isLive(task) ? [] : task.id)));
   const load = <T extends Table>(table: T, items: readonly Bare<T>[]): Load<T, Restorable<T>> => ({
@@ -102,6 +106,15 @@ async function merge<T extends Table>(change: Change, table: T, records: readonl
     );
   await change.edit(table, merges, "automatic");
   await addMissing(change, "textCopy", loadOf<"textCopy">(merges.flatMap(({ copies }) => copies)));
+}
+
+/** A keyword that version 0.1.0 spelled otherwise hands what it learned to its present name. */
+function withRespelled(keywords: readonly Bare<"keyword">[]): Bare<"keyword">[] {
+  const ids = new Set(keywords.map(({ id }) => id));
+  return keywords.flatMap((keyword) => {
+    const name = normalName(keyword.id);
+    return ids.has(name) ? keyword : [keyword, { ...keyword, id: name, name }];
+  });
 }
 
 /**
