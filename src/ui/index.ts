@@ -7,6 +7,7 @@ export { Disclosure } from "./layout/disclosure";
 export { useDialog, type Dialogs } from "./overlays/dialog";
 export { haptics } from "./theme/haptics";
 export { Icon, type Glyph } from "./controls/icon";
+export { Grip } from "./lists/grip";
 export { useLift } from "./theme/lift";
 export { ListRow, ListSection } from "./layout/list-row";
 export { MarkedInput } from "./fields/marked-input";

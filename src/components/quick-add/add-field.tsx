@@ -3,7 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState, type Ref } from "react";
 import { ScrollView, View, type TextInput } from "react-native";
 import { countLines } from "@/core/domain/text/outline";
-import type { Filter } from "@/core/domain/records/records";
+import type { Due, Filter } from "@/core/domain/records/records";
 import { countOf } from "@/core/domain/text/wording";
 import { useDraft } from "@/runtime/use-draft";
 import { Button, FieldError, Icon, IconButton, makeStyles, radius, space, TARGET, Text, useWide } from "@/ui";
@@ -36,18 +36,30 @@ export interface AddFieldProps {
   inline?: boolean;
   /** New tasks get Do today. */
   forToday?: boolean;
+  /** For a new task that is typed without a date. */
+  dueAt?: Due;
   onAdded?: (added: Added) => void;
   ref?: Ref<AddFieldHandle>;
 }
 
 /** Quick-add. Enter clears the field at once, so that typing never waits; text that could not be saved comes back. */
-export function AddField({ label, parentId = null, start = "", list, inline, forToday, onAdded, ref }: AddFieldProps) {
+export function AddField({
+  label,
+  parentId = null,
+  start = "",
+  list,
+  inline,
+  forToday,
+  dueAt,
+  onAdded,
+  ref,
+}: AddFieldProps) {
   const styles = useStyles();
   const input = useRef<TextInput>(null);
   const [text, setDraft] = useDraft(forToday ? "addToday" : `add:${parentId ?? ""}`, start);
   const [focused, setFocused] = useState(false);
   const [error, setError] = useState<string | null>(null);
-  const { addOne, addLines } = useAddTasks(parentId, list, forToday);
+  const { addOne, addLines } = useAddTasks(parentId, list, { forToday, dueAt });
   const hasKeyboard = useWide() && process.env.EXPO_OS === "web";
   const { explain } = useCommand();
 

@@ -10,6 +10,7 @@ import {
   type LocalValue,
   type Outcome,
   setLocalValue,
+  type TaskDefaults,
   type TaskInput,
   type TaskOfLine,
 } from "@/core";
@@ -27,7 +28,11 @@ export interface AddTasks {
 }
 
 /** Adding, with what the person needs to hear about the keywords and tags that they used. */
-export function useAddTasks(parentId: string | null, list?: { filter?: Filter }, forToday = false): AddTasks {
+export function useAddTasks(
+  parentId: string | null,
+  list?: { filter?: Filter },
+  defaults: TaskDefaults = {},
+): AddTasks {
   const workspace = useWorkspace();
   const toast = useToast();
   const { announce } = useCommand();
@@ -45,14 +50,18 @@ export function useAddTasks(parentId: string | null, list?: { filter?: Filter },
 
   return {
     async addOne(input) {
-      const added = await addTask(workspace, { ...input, parentId, forToday }, list);
+      const added = await addTask(
+        workspace,
+        { ...defaults, ...input, dueAt: input.dueAt ?? defaults.dueAt, parentId },
+        list,
+      );
       keywordLimit.offer(added.untracked);
       // The task is saved, and the hint can wait for another.
       hintIfOnlyTagged(input.text).catch(() => undefined);
       return added;
     },
     async addLines(pasted, start, taskOf) {
-      const added = await addOutline(workspace, pasted, parentId, start, taskOf, { forToday });
+      const added = await addOutline(workspace, pasted, parentId, start, taskOf, defaults);
       keywordLimit.offer(added.untracked);
       announce(added, `${countOf(added.ids.length, "task")} added`);
     },

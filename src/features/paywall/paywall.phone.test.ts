@@ -85,3 +85,12 @@ test("a subscription can be ended after a question, and a one-time purchase stay
   expect(await entitlement(phone)).toMatchObject({ pro: true, proSync: false });
   expect(phone.has("End subscription")).toBe(false);
 });
+
+test("Pro+Sync steps down to monthly Pro, after saying that syncing stops", async () => {
+  const phone = await openPaywall({ seed: (_, services) => buyPro(services, "pro_sync_yearly") });
+  await phone.tap(/^Pro, monthly/);
+  await phone.find(/syncing stops/);
+  await phone.tap("Confirm");
+  await phone.find(/^You have Pro\./);
+  expect(await entitlement(phone)).toMatchObject({ proSync: false, products: [{ productId: "pro_monthly" }] });
+});

@@ -10,7 +10,7 @@ import { reportError } from "@/runtime/monitoring";
 import { useServices } from "@/runtime/provider";
 import { useSignedIn } from "@/runtime/use-sync";
 import { useDialog, useToast } from "@/ui";
-import { trackKeywords } from "@/core";
+import { grantsSync, type Product, trackKeywords } from "@/core";
 
 export const RESTORE = "restore";
 const TIME_TO_DECIDE_MS = 20_000;
@@ -59,10 +59,11 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
     });
   }
 
-  function welcome(hadPro: boolean): void {
+  function welcome(hadPro: boolean, products: readonly Product[]): void {
     onGranted();
     toast.dismiss();
-    const { proSync } = entitlements.current;
+    // After a step down, the account may still say Pro+Sync for a moment.
+    const proSync = grantsSync(products);
     if (proSync && !isSignedIn) {
       toast.show("You have Pro+Sync. It syncs through your account.", {
         key: "account",
@@ -79,13 +80,14 @@ export function useCheckout(onGranted: () => void = goBack): Checkout {
       attempt(productId, "The purchase did not go through. Try again in a moment.", async () => {
         const hadPro = entitlements.current.pro;
         const result = await entitlements.purchase(productId, confirm);
-        if (result === "purchased") welcome(hadPro);
+        if (result === "purchased") welcome(hadPro, entitlements.current.products);
         if (result === "pending") toast.show("Your purchase is pending. It starts as soon as the store confirms it.");
       }),
     restore: () =>
       attempt(RESTORE, "Purchases can't be checked right now. Try again in a moment.", async () => {
         const hadPro = entitlements.current.pro;
-        if ((await entitlements.restore()).length > 0) welcome(hadPro);
+        const restored = await entitlements.restore();
+        if (restored.length > 0) welcome(hadPro, restored);
         else toast.show("No purchase was found. If you have Pro+Sync on another device, sign in.");
       }),
     end: (productId) =>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { goTo } from "@/components/navigation/go-to";
 import { ImportButton } from "@/components/transfer/import-button";
 import { instantWords } from "@/components/date-words";
+import type { ListFilter } from "@/core/domain/records/filter";
 import type { Filter } from "@/core/domain/records/records";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useSignedIn } from "@/runtime/use-sync";
@@ -18,12 +19,17 @@ export function NoTasks({ token, parked }: { token?: string; parked: Filter }) {
   const today = useToday();
   const offList = useLiveQuery(offListQuery).data;
   const hasParked = !!useLiveQuery(rankedQuery(null, { offset: 0, limit: 0 }, parked)).data?.total;
-  if (!offList) return null;
+  const unfinished: ListFilter = { ...parked, parked: undefined, status: ["open", "snoozed"] };
+  const elsewhere = useLiveQuery(searchQuery({ filter: unfinished }, { offset: 0, limit: 1 }), {
+    enabled: !!token,
+  }).data;
+  // Subtasks, snoozed and parked tasks are listed below.
+  if (!offList || (token && elsewhere?.total !== 0)) return null;
   const { hasTasks, nextWake } = offList;
   const allDone = hasParked ? "Only parked tasks are left." : "Everything is done.";
   return (
     <View style={styles.place}>
-      {token && !hasParked ? (
+      {token ? (
         <Empty icon={Wind} message={`Nothing on your list has ${token}. Type a task below to add one.`} />
       ) : hasTasks ? (
         <Empty

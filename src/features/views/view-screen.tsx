@@ -6,9 +6,11 @@ import { AddField } from "@/components/quick-add/add-field";
 import { filterWords, tokenWords } from "@/components/filter-words";
 import { goBack } from "@/components/navigation/go-back";
 import { useCommand } from "@/components/commands/use-command";
+import { needsDueToday } from "@/core/domain/records/filter";
 import type { SavedView } from "@/core/domain/records/records";
 import { useEntitlement } from "@/runtime/use-entitlement";
 import { useLiveQuery } from "@/runtime/use-live-query";
+import { useToday } from "@/runtime/use-workspace-state";
 import { Button, Empty, Failed, Loading, Menu, Screen, space, Text } from "@/ui";
 import { viewsQuery } from "@/core";
 import { ReadOnlyNotice } from "./read-only-notice";
@@ -39,6 +41,7 @@ function OpenView({ view }: { view: SavedView }) {
   const { pro } = useEntitlement();
   const { announce } = useCommand();
   const actionsOf = useViewActions(goBack);
+  const today = useToday();
   const tokens = tokenWords(view.filter);
   return (
     <Screen
@@ -49,6 +52,7 @@ function OpenView({ view }: { view: SavedView }) {
         <AddField
           label="Add a task"
           start={tokens && `${tokens} `}
+          dueAt={needsDueToday(view.filter) ? today : undefined}
           onAdded={(added) => announce(added, "Task added")}
         />
       }
