@@ -13,7 +13,7 @@ interface DayListProps<Row> {
   /** The accessible name. */
   label: string;
   paged: Paged<Grouped<Row>>;
-  renderRow: (row: Row) => ReactNode;
+  renderRow: (row: Grouped<Row>) => ReactNode;
   renderHeading?: (group: string) => ReactNode;
   /** Shown in place of a list that has no rows. */
   empty: ReactElement;

@@ -1,4 +1,5 @@
 import type { Database } from "@/core/db/engine/database";
+import { recordMissingNames } from "@/core/db/write/missing-names";
 import { carriedThoughDeleted, copiesOfPurgedTasks } from "@/core/db/write/purge";
 import type { Reader } from "@/core/db/engine/reader";
 import { DAY_MS } from "@/core/domain/dates/due";
@@ -27,6 +28,7 @@ async function findLeftovers(db: Reader): Promise<[Keyword[], Tag[], TextCopy[]]
 export function tidy(database: Database): Promise<boolean> {
   return database.write(async (tx) => {
     await reconcileSuccessors(tx);
+    await recordMissingNames(tx);
     const [keywords, tags, copies] = await findLeftovers(tx);
     await tx.put(
       "keyword",

@@ -20,7 +20,7 @@ test("a drag by the grip starts at once, and a tap on it moves nothing", async (
   const phone = await launch("/keyword-order", { seed: (workspace) => addOutline(workspace, "@a\n@b\n@c\n@d") });
   const gripOf = (text: RegExp) => ({ testID: "grip", within: { role: "listitem", text } });
   await phone.tap(gripOf(/@d/));
-  await phone.swipe(gripOf(/@a/), { y: 110 });
+  await phone.swipe(gripOf(/@a/), { y: 90 });
   await phone.tap("Use this order");
   expect(await elevations(phone)).toEqual({ b: 8, c: 6, a: 4, d: 2 });
   // With nothing to go back to, the Task List takes this screen's place.

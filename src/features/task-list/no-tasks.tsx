@@ -10,7 +10,7 @@ import { useLiveQuery } from "@/runtime/use-live-query";
 import { useSignedIn } from "@/runtime/use-sync";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Button, Empty } from "@/ui";
-import { offListQuery, rankedQuery } from "@/core";
+import { offListQuery, rankedQuery, searchQuery } from "@/core";
 import { WhereBackupsAre } from "./where-backups-are";
 
 /** `token` is the keyword or tag that the list is filtered by, and `parked` finds the tasks that it folds away. */

@@ -1,20 +1,27 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { DayHeading, DayList, GroupHeading } from "@/components/lists/day-list";
 import { RescheduleButton } from "@/components/commands/reschedule-button";
+import { useShare } from "@/components/commands/use-share";
 import { TaskRowView } from "@/components/task-row/task-row-view";
 import { LATER, OVERDUE } from "@/core/domain/dates/day-groups";
 import { countOf } from "@/core/domain/text/wording";
 import { usePaged } from "@/runtime/use-paged";
-import { Empty, Screen } from "@/ui";
+import { Empty, Menu, Screen } from "@/ui";
 import { type UpcomingPage, upcomingQuery } from "@/core";
 
 export function UpcomingScreen() {
+  const sharing = useShare();
   const paged = usePaged(upcomingQuery);
   const overdue = (paged.page as UpcomingPage | undefined)?.overdue ?? 0;
   return (
-    <Screen title="Upcoming" subtitle={paged.total ? countOf(paged.total, "task") : undefined}>
+    <Screen
+      title="Upcoming"
+      actions={<Menu label="List options" items={[sharing.listItem(upcomingQuery)]} />}
+      subtitle={paged.total ? countOf(paged.total, "task") : undefined}
+    >
       <DayList
         label="Upcoming"
+        isSchedule
         paged={paged}
         renderHeading={(group) =>
           group === OVERDUE ? (
@@ -30,7 +37,9 @@ export function UpcomingScreen() {
             <DayHeading day={group} />
           )
         }
-        renderRow={(row) => <TaskRowView row={row} showParent />}
+        renderRow={(row) => (
+          <TaskRowView row={row} showParent underItsDay={row.group !== OVERDUE && row.group !== LATER} />
+        )}
         empty={
           <Empty
             icon={CalendarDays}

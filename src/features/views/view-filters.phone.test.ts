@@ -23,7 +23,7 @@ test("a view of what is overdue or due today gives that date to a task that has 
 });
 
 test("a view with no filter opens in Search as that, whatever was searched before", async () => {
-  const phone = await launch("/search?q=late", { seed, size: { width: 1180, height: 820 } });
+  const phone = await launch("/search?q=late", { seed, size: "tablet" });
   expect(rowTexts(phone)).toEqual(["Late"]);
   await phone.openLink("/views");
   await phone.tap("Actions for Everything", "Open in Search");

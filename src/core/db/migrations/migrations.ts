@@ -34,4 +34,6 @@ CREATE INDEX taskByAge ON task (layer, createdAt, groupId, asleep) WHERE deleted
 ALTER TABLE task ADD COLUMN remindBefore INTEGER;
 CREATE INDEX taskByReminder ON task (deadline - remindBefore * 60000) WHERE remindBefore IS NOT NULL AND layer < 2;`,
   },
+  // Joined tokens and Turkish İ are read anew, and search folds typographic punctuation.
+  { sql: "", rebuildsDerived: true },
 ];

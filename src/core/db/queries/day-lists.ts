@@ -21,7 +21,11 @@ async function inGroups<Row>(
   const rows = await read({ offset: offset - before, limit: limit + before });
   const groups = rows.map(groupOf);
   return rows
-    .map((row, index) => ({ ...row, startsGroup: groups[index] === groups[index - 1] ? null : groupOf(row) }))
+    .map((row, index) => ({
+      ...row,
+      group: groupOf(row),
+      startsGroup: groups[index] === groups[index - 1] ? null : groupOf(row),
+    }))
     .slice(before);
 }
 

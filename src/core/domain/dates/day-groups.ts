@@ -8,7 +8,7 @@ export const LATER = "later";
 export const UPCOMING_DAYS = 30;
 
 /** The first row of a group names it. */
-export type Grouped<Row> = Row & { startsGroup: string | null };
+export type Grouped<Row> = Row & { group: string; startsGroup: string | null };
 
 export interface DeletedRow {
   id: string;
