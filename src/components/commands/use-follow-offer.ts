@@ -11,12 +11,12 @@ export function useFollowOffer(): (message: string) => (restated: Restated) => R
   const { run } = useCommand();
 
   return (message) =>
-    ({ standing }) => {
-      if (standing.length === 0) return message;
-      const isOne = standing.length === 1;
-      const tasks = countOf(standing.length, "task");
+    ({ outOfOrder }) => {
+      if (outOfOrder.length === 0) return message;
+      const isOne = outOfOrder.length === 1;
+      const tasks = countOf(outOfOrder.length, "task");
       const followed = `${tasks} now ${isOne ? "follows its" : "follow their"} keywords`;
-      const follow = () => void run(resetBiases(workspace, standing), followed);
+      const follow = () => void run(resetBiases(workspace, outOfOrder), followed);
       return {
         message,
         detail: `${tasks} that you moved ${isOne ? "stays where you put it" : "stay where you put them"}`,

@@ -35,8 +35,8 @@ export function useTypedDates(lines: string[], focused: boolean, edited?: Pick<T
 
   // A choice lasts as long as the words that it is about: a lone line's phrases, or the whole line in a list.
   const [choices, setChoices] = useState<{ words: string[]; choice: DateChoice }[]>([]);
-  const standing = choices.filter(({ words }) => lines.some((line) => hasAll(line, words)));
-  if (standing.length < choices.length) setChoices(standing);
+  const stillTyped = choices.filter(({ words }) => lines.some((line) => hasAll(line, words)));
+  if (stillTyped.length < choices.length) setChoices(stillTyped);
 
   function offerFor(line: string, read: LineReader | undefined): DateOffer | undefined {
     const currentDue = edited?.dueAt;

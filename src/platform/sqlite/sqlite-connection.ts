@@ -7,7 +7,7 @@ const MOST_STATEMENTS = 200;
 
 export interface Prepared<Bindings = unknown> {
   /** Runs the statement to its end, and gives the first value of its result, if it has one. */
-  execute(params: SqlValue[], repeats?: Bindings): Promise<SqlResult>;
+  execute(params: SqlValue[], bindings?: Bindings): Promise<SqlResult>;
   finalize(): Promise<unknown>;
 }
 
@@ -35,12 +35,12 @@ export function connectionTo<Bindings>(engine: Engine<Bindings>): Connection<Bin
   // Finalizing repeats the error of the statement's last run, which its caller has already had.
   const discard = (statement: Prepared<Bindings>) => statement.finalize().catch(() => {});
 
-  async function value([sql, params, repeats]: Statement<Bindings>): Promise<SqlResult> {
+  async function value([sql, params, bindings]: Statement<Bindings>): Promise<SqlResult> {
     const statement = prepared.get(sql) ?? (await engine.prepare(sql));
     prepared.delete(sql);
     let result: SqlResult;
     try {
-      result = await statement.execute(params, repeats);
+      result = await statement.execute(params, bindings);
     } catch (error) {
       await discard(statement);
       throw error;

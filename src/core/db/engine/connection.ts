@@ -9,7 +9,7 @@ export interface Bindings {
   values: SqlValue[];
 }
 
-export type Statement<Form = Bindings> = [sql: string, params: SqlValue[], repeats?: Form];
+export type Statement<Form = Bindings> = [sql: string, params: SqlValue[], bindings?: Form];
 
 /** One connection to SQLite. `Database` is its only user, and never overlaps two calls. */
 export interface Connection<Form = Bindings> {

@@ -7,9 +7,9 @@ const LARGEST_BACKLOG = 1_000_000;
 
 const TYPICAL_VALUE = 16;
 
-function sizeOf([, params, repeats]: Statement): number {
+function sizeOf([, params, bindings]: Statement): number {
   const size = params.reduce<number>((sum, param) => sum + (typeof param === "string" ? param.length : 0), 0);
-  return size + TYPICAL_VALUE * (repeats?.values.length ?? 0);
+  return size + TYPICAL_VALUE * (bindings?.values.length ?? 0);
 }
 
 /**

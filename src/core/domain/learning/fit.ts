@@ -99,10 +99,10 @@ interface Prior {
 }
 
 /** Centred on 5, leaning half as far as the keyword stands from the others today, and drawn to what the person stated. */
-function priorOf(standing: number, statement: Statement | undefined): Prior {
+function priorOf(lead: number, statement: Statement | undefined): Prior {
   const stated = statement ? STATED_PRECISION * weightAfter(statement.movesSince) : 0;
   const precision = PRIOR_PRECISION + stated;
-  const leaning = DEFAULT_ELEVATION + standing / 2;
+  const leaning = DEFAULT_ELEVATION + lead / 2;
   return { mean: (leaning * PRIOR_PRECISION + (statement?.elevation ?? 0) * stated) / precision, precision };
 }
 

@@ -30,7 +30,7 @@ export function setElevation(workspace: Workspace, name: string, typed: string |
   return workspace.change<Restated>("Set elevation", async (change) => {
     const after = sixDecimals(checkedElevation(typed));
     const before = liveKeyword(change, name).elevation;
-    if (after === before) return { standing: [] };
+    if (after === before) return { outOfOrder: [] };
     return restating(change, [name], () => writeElevations(change, [{ name, before, after }], "hand"));
   });
 }

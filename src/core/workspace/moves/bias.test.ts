@@ -39,17 +39,17 @@ test.each([
   ["raising another keyword", (workspace) => setElevation(workspace, "garden", 10)],
 ])("after %s a dragged task stands against it, until it is let follow", async (_, state) => {
   const device = await dragged();
-  const { standing } = await state(device.workspace);
-  expect(standing).toEqual([device.dishes]);
+  const { outOfOrder } = await state(device.workspace);
+  expect(outOfOrder).toEqual([device.dishes]);
   await expectOnTopWithinReach(device);
-  await resetBiases(device.workspace, standing);
+  await resetBiases(device.workspace, outOfOrder);
   expect((await idsOf(device)).at(-1)).toBe(device.dishes);
 });
 
 test("a task does not stand against a statement that agrees with it, or has nothing to do with it", async () => {
   const device = await dragged();
-  expect(await setElevation(device.workspace, "garden", 4)).toMatchObject({ standing: [] });
-  expect(await setElevation(device.workspace, "home", 10)).toMatchObject({ standing: [] });
+  expect(await setElevation(device.workspace, "garden", 4)).toMatchObject({ outOfOrder: [] });
+  expect(await setElevation(device.workspace, "home", 10)).toMatchObject({ outOfOrder: [] });
   expect((await device.rows())[0]).toMatchObject({ id: device.dishes, score: 10_000_000 });
 });
 

@@ -14,7 +14,7 @@ export const NO_BIAS: Patch<Task> = { manualBias: 0, movedAt: null };
 
 export interface Restated {
   /** The moved tasks that kept their rows against what the keywords now say. */
-  standing: string[];
+  outOfOrder: string[];
 }
 
 /** Makes a change that the person stated to some keywords. Moved tasks keep their rows, with the least bias that does it. */
@@ -28,11 +28,11 @@ export async function restating(
   const after = await ranksById(change.db, idsOf(tasks));
   const sizeOf = (bias = 0): number => Math.abs(toMillionths(bias));
   // A bias within the margin only breaks a tie.
-  const standing = tasks.filter(({ keywords, manualBias }, index) => {
+  const outOfOrder = tasks.filter(({ keywords, manualBias }, index) => {
     const unrelatedBias = keywords.some((name) => names.includes(name)) ? 0 : manualBias;
     return sizeOf(after[index]?.manualBias) - sizeOf(unrelatedBias) > MARGIN;
   });
-  return { standing: idsOf(standing) };
+  return { outOfOrder: idsOf(outOfOrder) };
 }
 
 /** The tasks stand as if they had never been moved. */

@@ -73,10 +73,10 @@ function wrap(sqlite: Sqlite.Database, canBindMany: boolean): NodeConnection {
 
 function prepared(statement: Sqlite.Statement<[SqlValue[]]>): Prepared<Bindings> {
   return {
-    async execute(params, repeats) {
+    async execute(params, bindings) {
       if (statement.reader) return (statement.pluck().get(params) ?? null) as SqlResult;
       statement.run(params);
-      const { times = 0, places = [], values = [] } = repeats ?? {};
+      const { times = 0, places = [], values = [] } = bindings ?? {};
       const row = [...params];
       for (let time = 0, next = 0; time < times; time++) {
         for (const place of places) row[place] = values[next++] ?? null;

@@ -19,7 +19,7 @@ test("any values come out of one buffer as they went in, but for halves of chara
   fc.assert(
     fc.property(fc.array(values), (lists) => {
       const all = lists.map((list) => ({ times: list.length, places: [0], values: list }));
-      const pack = packerInto(new ArrayBuffer(all.reduce((sum, repeats) => sum + roomFor(repeats), 0)));
+      const pack = packerInto(new ArrayBuffer(all.reduce((sum, bindings) => sum + roomFor(bindings), 0)));
       const wellFormed = lists.map((list) =>
         list.map((value) => (typeof value === "string" ? Buffer.from(value).toString() : value)),
       );

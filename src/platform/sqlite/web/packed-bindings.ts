@@ -24,8 +24,8 @@ export function roomFor({ values }: Bindings): number {
   return ALIGNMENT + values.length * BYTES_PER_VALUE + units * MOST_BYTES_PER_UNIT;
 }
 
-/** Gives the function that packs repeats into the buffer, each after the last. */
-export function packerInto(buffer: ArrayBuffer): (repeats: Bindings) => PackedBindings {
+/** Gives the function that packs bindings into the buffer, each after the last. */
+export function packerInto(buffer: ArrayBuffer): (bindings: Bindings) => PackedBindings {
   let used = 0;
   return ({ times, places, values }) => {
     const numbers = new Float64Array(buffer, Math.ceil(used / ALIGNMENT) * ALIGNMENT, values.length);

@@ -7,7 +7,7 @@ export interface Run {
   type: "run";
   statements: readonly Statement<PackedBindings>[];
   /**
-   * Holds all the statements' repeats, and comes back with the reply. A message keeps its buffers until
+   * Holds all the statements' bindings, and comes back with the reply. A message keeps its buffers until
    * a full collection, so with new ones for each trip an import would take 50 MB more.
    */
   carrier: ArrayBuffer;
@@ -24,12 +24,12 @@ export type Reply = { results: SqlResult[]; carrier: ArrayBuffer | undefined } |
 
 /** Uses the spare carrier if it is large enough. */
 export function runOf(statements: readonly Statement[], spare: ArrayBuffer | undefined): Run {
-  const room = statements.reduce((sum, [, , repeats]) => sum + (repeats ? roomFor(repeats) : 0), 0);
+  const room = statements.reduce((sum, [, , bindings]) => sum + (bindings ? roomFor(bindings) : 0), 0);
   const carrier = spare && spare.byteLength >= room ? spare : new ArrayBuffer(2 * room);
   const pack = packerInto(carrier);
   return {
     type: "run",
-    statements: statements.map(([sql, params, repeats]) => [sql, params, repeats && pack(repeats)]),
+    statements: statements.map(([sql, params, bindings]) => [sql, params, bindings && pack(bindings)]),
     carrier,
   };
 }

@@ -64,10 +64,10 @@ export class WasmSqlite {
     const { api } = this;
     for await (const statement of api.statements(database, sql, { unscoped: true })) {
       return {
-        execute: async (params, repeats) => {
+        execute: async (params, bindings) => {
           params.forEach((param, place) => this.bind(statement, place, param));
           const code = this.module._sqlite3_step(statement);
-          if (repeats && code === SQLITE_DONE) this.repeat(statement, repeats);
+          if (bindings && code === SQLITE_DONE) this.repeat(statement, bindings);
           const column = code === SQLITE_ROW ? (api.column(statement, 0) as SqlResult) : null;
           // Bytes are a view of SQLite's memory.
           const value = column instanceof Uint8Array ? column.slice() : column;
