@@ -1,4 +1,5 @@
 import * as core from "@/core";
+import * as calendar from "@/core/domain/dates/calendar";
 import { NO_FILTER } from "@/core/domain/records/filter";
 
 const TASKS: Record<string, [elevation: number, lines: string]> = {
@@ -76,7 +77,7 @@ Start from [last quarter's plan](https://example.org/plans/q1).`;
 
 /** The 120 open tasks of a busy person on 10 March 2027, for judging how screens look when they are full. */
 export async function addBusyList(workspace: core.Workspace) {
-  const read = await core.loadLineReader(workspace, { dayFirst: true, weekStart: 1 });
+  const read = core.lineReader(calendar, workspace, { dayFirst: true, weekStart: 1 });
   for (const [keyword, [elevation, lines]] of Object.entries(TASKS)) {
     for (const line of lines.split(/;\s+/).reverse()) {
       const { task } = read(line);

@@ -88,7 +88,7 @@ export function GroupHeading({ title, detail, color, action }: GroupHeadingProps
   return (
     <View style={styles.heading}>
       <View style={styles.words}>
-        <Heading variant="body" weight="bold" color={color}>
+        <Heading variant="body" weight="semibold" color={color}>
           {title}
         </Heading>
         {!!detail && (
@@ -106,12 +106,12 @@ const useStyles = makeStyles(({ colors }) => ({
   heading: {
     flexDirection: "row",
     alignItems: "flex-end",
-    paddingLeft: space.gutter,
-    paddingRight: space.sm,
+    marginHorizontal: space.gutter,
+    marginBottom: space.xs,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  action: { marginBottom: -3 },
+  action: { marginBottom: -3, marginRight: -space.md },
   words: {
     flex: 1,
     flexDirection: "row",

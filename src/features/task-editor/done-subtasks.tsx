@@ -1,25 +1,24 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SelectableRows } from "@/components/lists/selectable-rows";
 import { TaskRowView } from "@/components/task-row/task-row-view";
 import { useOpenTask } from "@/components/navigation/use-open-task";
 import { withCommas } from "@/core/domain/text/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { usePaged } from "@/runtime/use-paged";
-import { Button, makeStyles, Sheet, space, WindowedList } from "@/ui";
+import { Button, Sheet, space, WindowedList } from "@/ui";
 import { doneSubtasksQuery } from "@/core";
 
 const LATEST = { offset: 0, limit: 8 };
 
 /** The latest few in place. All of them open in a list of their own, which can be of any length. */
 export function DoneSubtasks({ parentId }: { parentId: string }) {
-  const styles = useStyles();
   const { data: page } = useLiveQuery(doneSubtasksQuery(parentId, LATEST));
   const [showsAll, setShowsAll] = useState(false);
   if (!page) return null;
   return (
     <SelectableRows readRows={async () => page.rows}>
-      <View role="list" aria-label="Completed subtasks" style={styles.latest}>
+      <View role="list" aria-label="Completed subtasks">
         {page.rows.map((row) => (
           <View key={row.id} role="listitem">
             <TaskRowView row={row} />
@@ -40,7 +39,6 @@ export function DoneSubtasks({ parentId }: { parentId: string }) {
 }
 
 function AllDoneSubtasks({ parentId, onClose }: { parentId: string; onClose: () => void }) {
-  const styles = useStyles();
   const { total = 0, rowAt, onRangeChange } = usePaged((range) => doneSubtasksQuery(parentId, range));
   const openTask = useOpenTask();
   const open = (id: string) => {
@@ -65,8 +63,7 @@ function AllDoneSubtasks({ parentId, onClose }: { parentId: string; onClose: () 
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  latest: { borderTopWidth: 1, borderColor: colors.line },
+const styles = StyleSheet.create({
   more: { alignSelf: "center", marginTop: space.xs },
   all: { height: 520, flexShrink: 1, marginBottom: space.lg },
-}));
+});
