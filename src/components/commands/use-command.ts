@@ -1,5 +1,5 @@
 import { Refusal } from "@/core/domain/refusal";
-import { countOf } from "@/core/domain/text/wording";
+import { countOf, shortened } from "@/core/domain/text/wording";
 import { reportError } from "@/runtime/monitoring";
 import { useWorkspace } from "@/runtime/provider";
 import { useToast, type ToastAction, type Toaster } from "@/ui";
@@ -37,7 +37,8 @@ function commandsOf(workspace: Workspace, toast: Toaster): Commands {
   function showReverted(reverted: Reverted | null, verb: "Undone" | "Redone", back: ToastAction): void {
     if (!reverted) return toast.show(`Nothing to ${verb === "Undone" ? "undo" : "redo"}`);
     const left = reverted.skipped > 0 ? `. ${countOf(reverted.skipped, "later change")} kept.` : "";
-    toast.show(`${verb}: ${reverted.label.toLowerCase()}${left}`, { actions: [back] });
+    const task = reverted.task === undefined ? "" : ` “${shortened(reverted.task)}”`;
+    toast.show(`${verb}: ${reverted.label.toLowerCase()}${task}${left}`, { actions: [back] });
   }
 
   const fail = (error: unknown): undefined => void toast.error(explain(error));

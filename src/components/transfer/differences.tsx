@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { repeatInWords } from "@/core/domain/dates/repeat/words";
-import { countOf } from "@/core/domain/text/wording";
+import { countOf, shortened } from "@/core/domain/text/wording";
 import {
   type Choices,
   chosenText,
@@ -16,7 +16,6 @@ import { ListRow, ListSection, makeStyles, Segmented, space, Text, useDialog } f
 
 import { dueWords } from "../date-words";
 import { Part } from "./part";
-import { shortened } from "./shortened";
 import { ShowMore } from "./show-more";
 
 const DECISIONS: Record<Decision, string> = { update: "Update", add: "Add as new", keep: "Skip" };

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { shortened } from "@/core/domain/text/wording";
 import {
   type Column,
   type Correction,
@@ -13,7 +14,6 @@ import { ListRow, ListSection, Segmented, Switch, useDialog } from "@/ui";
 
 import { Part } from "./part";
 import { ShowMore } from "./show-more";
-import { shortened } from "./shortened";
 
 const PRIORITY_ORDERS = [
   { value: "smallest", label: "1 is highest" },

@@ -2,6 +2,7 @@ import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { View } from "react-native";
 
+import { shortened } from "@/core/domain/text/wording";
 import { deadlineOf } from "@/core/domain/dates/due";
 import type { Instant } from "@/core/domain/records/records";
 import type { TaskRow } from "@/core/domain/records/task-row";
@@ -12,7 +13,6 @@ import { Icon, makeStyles, radius, space, Text } from "@/ui";
 
 import { factsOf, TaskFacts } from "../task-row/task-facts";
 import { TokenText } from "../task-row/token-text";
-import { shortened } from "./shortened";
 
 /** The first few tasks, as the list will show them. */
 export function SampleTasks({ tasks, choices }: { tasks: readonly Incoming[]; choices: Choices }) {

@@ -9,6 +9,7 @@ import type { Instant } from "@/core/domain/records/records";
 import { Change } from "./change";
 import { type Entry, History } from "./undo/history";
 import { revert } from "./undo/revert";
+import { subjectOf } from "./undo/subject";
 
 /** A larger lead over the clock means that the clock was set back, and is not followed. */
 const MAX_LEAD_MS = 60_000;
@@ -25,6 +26,8 @@ export type Outcome<Result = unknown> = Result & { entry: Entry | null };
 
 export interface Reverted {
   label: string;
+  /** The text of the task, if the command was about just one. */
+  task?: string;
   /** How many records had been changed since, and were left as they are. */
   skipped: number;
 }
@@ -105,7 +108,7 @@ export class Workspace {
       const change = new Change(tx, this.newId);
       const skipped = await revert(change, entry.steps);
       tx.afterCommit.push(() => this.history[outcome](entry, { label: entry.label, steps: change.steps }));
-      return { label: entry.label, skipped };
+      return { label: entry.label, task: await subjectOf(tx, entry.steps), skipped };
     });
   }
 }

@@ -13,3 +13,11 @@ export function ordinal(position: number): string {
   const isTeen = Math.floor(position / 10) % 10 === 1;
   return withCommas(position) + ((!isTeen && ["th", "st", "nd", "rd"][position % 10]) || "th");
 }
+
+const LONGEST = 60;
+
+/** The start of a text, on one line. */
+export function shortened(text: string): string {
+  const characters = [...text.slice(0, LONGEST * 4).replace(/\s+/g, " ")];
+  return characters.slice(0, LONGEST).join("") + (characters.length > LONGEST ? "…" : "");
+}
