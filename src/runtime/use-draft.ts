@@ -1,12 +1,34 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { drafts } from "@/platform/storage/drafts";
+import { useStore } from "@/use-store";
 
-const emptyFields = new Set<() => void>();
+/** Every field with the same key shows this one text, which holds even if it cannot be stored. */
+const texts = new Map<string, string>();
+const listeners = new Set<() => void>();
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function readDraft(key: string): string {
+  const text = texts.get(key) ?? drafts.read(key) ?? "";
+  texts.set(key, text);
+  return text;
+}
+
+export function writeDraft(key: string, text: string): void {
+  if (text === readDraft(key)) return;
+  texts.set(key, text);
+  drafts.write(key, text || null);
+  for (const listener of listeners) listener();
+}
 
 /** Forgets every draft, also those in fields that are mounted. */
 export async function clearDrafts(): Promise<void> {
   await drafts.clear();
-  for (const empty of emptyFields) empty();
+  texts.clear();
+  for (const listener of listeners) listener();
 }
 
 /**
@@ -14,15 +36,12 @@ export async function clearDrafts(): Promise<void> {
  * only `prefilled`, which nobody typed.
  */
 export function useDraft(key: string, prefilled = ""): [text: string, setText: (text: string) => void] {
-  const [draft, setDraft] = useState(() => ({ key, text: drafts.read(key) ?? "" }));
-  useEffect(() => {
-    const empty = () => setDraft({ key, text: "" });
-    emptyFields.add(empty);
-    return () => void emptyFields.delete(empty);
-  }, [key]);
+  const typed = useStore(subscribe, () => readDraft(key));
+  const [untyped, setUntyped] = useState("");
   const setText = (text: string) => {
-    drafts.write(key, text.trim() === prefilled.trim() ? null : text);
-    setDraft({ key, text });
+    const isTyped = text.trim() !== "" && text.trim() !== prefilled.trim();
+    setUntyped(isTyped ? "" : text);
+    writeDraft(key, isTyped ? text : "");
   };
-  return [draft.key === key ? draft.text : (drafts.read(key) ?? ""), setText];
+  return [typed || untyped, setText];
 }

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useEffect } from "react";
 
 /** Phones and older browsers have no Navigation API. */
@@ -28,4 +28,10 @@ export function goBackOr(otherwise: () => void): void {
 /** Leaves the current screen, also when it was the first one opened. */
 export function goBack(): void {
   goBackOr(() => router.replace("/"));
+}
+
+/** `goBack` for the end of a save, by when the person may have left the screen already. */
+export function useClose(): () => void {
+  const screen = useNavigation();
+  return () => void (screen.isFocused() && goBack());
 }

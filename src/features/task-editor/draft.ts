@@ -54,6 +54,12 @@ export function withSaved(draft: Draft, saved: TaskEdit): Draft {
   return { ...draft, loaded: { ...draft.loaded, ...saved } };
 }
 
+/** What has been typed since the discard is newer, and stays. */
+export function withRestored(draft: Draft, { typed, loaded }: Draft): Draft {
+  const since = editedFields(draft);
+  return { typed: { ...typed, ...only(draft.typed, since) }, loaded: { ...loaded, ...only(draft.loaded, since) } };
+}
+
 export function serialise(draft: Draft): string {
   const fields = editedFields(draft);
   if (fields.length === 0) return "";

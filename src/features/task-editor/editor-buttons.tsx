@@ -2,7 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { use } from "react";
 import { View } from "react-native";
-import { goBack } from "@/components/navigation/go-back";
+import { useClose } from "@/components/navigation/go-back";
 import { useTaskActions } from "@/components/commands/use-task-actions";
 import type { Task } from "@/core/domain/records/records";
 import { Button, FieldError, makeStyles, PlacementContext, space, useToast } from "@/ui";
@@ -13,12 +13,13 @@ export function EditorButtons({ task, form }: { task: Task; form: TaskForm }) {
   const toast = useToast();
   const actions = useTaskActions();
   const { beside } = use(PlacementContext);
+  const close = useClose();
   const { errors } = form;
 
-  const complete = async () => (await form.save()) && (await actions.complete([task.id])) && goBack();
+  const complete = async () => (await form.save()) && (await actions.complete([task.id])) && close();
   const restore = async () => (await actions.restore([task.id])) && form.save();
   // Beside the list the editor covers nothing, so it stays.
-  const save = async () => (await form.save()) && !beside && goBack();
+  const save = async () => (await form.save()) && !beside && close();
   const discard = () => toast.show("Edit discarded", { actions: [{ label: "Undo", onPress: form.discard() }] });
 
   return (

@@ -3,7 +3,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AddField, type AddFieldHandle } from "@/components/quick-add/add-field";
-import { goBack } from "@/components/navigation/go-back";
+import { useClose } from "@/components/navigation/go-back";
 import { RankedList } from "@/components/lists/ranked-list";
 import { useBulkActions } from "@/components/commands/use-bulk-actions";
 import { useTaskActions } from "@/components/commands/use-task-actions";
@@ -36,6 +36,7 @@ export function TaskEditor({ detail, subtasks, reload }: TaskEditorProps) {
   const form = useTaskForm(task, reload);
   const actions = useTaskActions();
   const { moveUnder } = useBulkActions();
+  const close = useClose();
   const isLive = task.deletedAt === null;
   const { done, total } = row.subtasks;
   const standing = useStanding(detail);
@@ -47,7 +48,7 @@ export function TaskEditor({ detail, subtasks, reload }: TaskEditorProps) {
     await form.save();
     if (!(await actions.remove([task.id]))) return;
     form.discard();
-    goBack();
+    close();
   }
 
   const fields = (

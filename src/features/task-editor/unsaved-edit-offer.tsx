@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useOnLaunch } from "@/runtime/use-on-launch";
 import { useOpenTaskId } from "@/components/navigation/use-open-task";
 import { useWorkspace } from "@/runtime/provider";
-import { useDraft } from "@/runtime/use-draft";
+import { readDraft, writeDraft } from "@/runtime/use-draft";
 import { type ToastAction, useToast } from "@/ui";
 import { draftKey, LAST_EDITED_KEY, parseDraft, unsavedFields } from "./draft";
 
@@ -17,13 +17,13 @@ export function UnsavedEditOffer() {
   const workspace = useWorkspace();
   const toast = useToast();
   const openId = useOpenTaskId();
-  const [id] = useDraft(LAST_EDITED_KEY);
-  const [stored, store] = useDraft(draftKey(id));
 
   async function offer(): Promise<void> {
+    const id = readDraft(LAST_EDITED_KEY);
+    const stored = readDraft(draftKey(id));
     if (stored === "" || id === openId) return;
     const [task] = await workspace.read((db) => db.get("task", [id]));
-    if (!task || unsavedFields(parseDraft(stored), task).length === 0) return store("");
+    if (!task || unsavedFields(parseDraft(stored), task).length === 0) return writeDraft(draftKey(id), "");
     const options = { key: UNSAVED_TOAST, duration: Infinity, actions: [openTaskAction(id)] };
     toast.show("You were editing a task, and that edit is not saved yet.", options);
   }

@@ -6,13 +6,13 @@ import { type DateOffer, useTypedDates } from "@/components/quick-add/use-typed-
 import type { Task } from "@/core/domain/records/records";
 import { ordinal } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
-import { useDraft } from "@/runtime/use-draft";
 import { useToast } from "@/ui";
 import type { TaskEdit } from "@/core";
 import * as drafts from "./draft";
 import { type Errors, errorsIn, saveDraft } from "./save-draft";
 import { openTaskAction, UNSAVED_TOAST } from "./unsaved-edit-offer";
 import { useOnLeave } from "./use-on-leave";
+import { useTaskDraft } from "./use-task-draft";
 
 export interface TaskForm {
   values: drafts.Values;
@@ -25,7 +25,7 @@ export interface TaskForm {
   commit(edit: TaskEdit): void;
   /** Gives whether everything is saved. */
   save(): Promise<boolean>;
-  /** Gives the function that brings the edit back. */
+  /** Gives the function that brings the edit back, and its editor with it. */
   discard(): () => void;
 }
 
@@ -35,43 +35,32 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
   const toast = useToast();
   const { announce, explain } = useCommand();
   const limit = useKeywordLimit();
-  const [stored, store] = useDraft(drafts.draftKey(task.id));
-  const [, setLastEdited] = useDraft(drafts.LAST_EDITED_KEY);
-  const [draft, setDraft] = useState(() => drafts.parseDraft(stored));
+  const { draft, latest, write } = useTaskDraft(task.id);
   const [errors, setErrors] = useState(() => errorsIn(draft, explain));
-  // A save outlasts the render that began it, and even the screen.
-  const latest = useRef(draft);
   const saving = useRef<Promise<unknown>>(Promise.resolve());
   const values = drafts.valuesOf(draft, task);
   const readsDates = task.status === "open" && task.deletedAt === null;
   const typedDates = useTypedDates(readsDates && values.text !== task.text ? [values.text] : [], false, task);
 
-  function write(next: drafts.Draft): void {
-    latest.current = next;
-    setDraft(next);
-    store(drafts.serialise(next));
-  }
-
   function change(edit: TaskEdit): void {
-    write(drafts.withEdit(latest.current, task, edit));
-    setLastEdited(task.id);
+    write(drafts.withEdit(latest(), task, edit));
     setErrors((current) => Object.fromEntries(Object.entries(current).filter(([field]) => !(field in edit))));
   }
 
   /** A date from the picker wins, and the words then stay. */
   function takeTypedDate(): void {
-    const unsaved = drafts.only(latest.current.typed, drafts.unsavedFields(latest.current, task));
+    const unsaved = drafts.only(latest().typed, drafts.unsavedFields(latest(), task));
     if (!readsDates || unsaved.text === undefined || "dueAt" in unsaved) return;
     const read = typedDates.taskOf(unsaved.text);
     if (read.dueAt) change(read);
   }
 
   async function saveNow(): Promise<string | undefined> {
-    if (drafts.serialise(latest.current) === "") return void setErrors({});
-    const attempt = await saveDraft(workspace, task.id, latest.current, explain);
+    if (drafts.serialise(latest()) === "") return void setErrors({});
+    const attempt = await saveDraft(workspace, task.id, latest(), explain);
     // Until the task is read again, a field that let go of its edit would show the old value.
     await reload();
-    write(drafts.withSaved(latest.current, attempt.saved));
+    write(drafts.withSaved(latest(), attempt.saved));
     setErrors(attempt.errors);
     if (attempt.outcome) {
       toast.dismiss(UNSAVED_TOAST);
@@ -110,11 +99,14 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
     },
     save: async () => (await save()) === undefined,
     discard: () => {
-      const discarded = latest.current;
+      const discarded = latest();
       write(drafts.NO_DRAFT);
       setErrors({});
       toast.dismiss(UNSAVED_TOAST);
-      return () => write(discarded);
+      return () => {
+        write(drafts.withRestored(latest(), discarded));
+        openTaskAction(task.id).onPress();
+      };
     },
   };
 }
