@@ -145,6 +145,7 @@ test("Ctrl+Z belongs to a field that was just emptied, and a held key acts once 
   await page.keyboard.down("ControlOrMeta");
   await hold("z");
   await page.keyboard.up("ControlOrMeta");
+  await expect(toasts(page)).toContainText("Undone: add task “Four”");
   await expectOrder(page, ["Three", "Two", "One"]);
   await press(page, "Escape", "j");
   await page.keyboard.down("x");
@@ -183,8 +184,8 @@ test("the focus goes on from where the person was @desktop", async ({ page }) =>
   await notesField(page).press("Escape");
   await expect(editor).toBeFocused();
 
-  await press(page, "/");
-  await page.getByRole("textbox", { name: "Search" }).fill("three");
+  await page.keyboard.type("/three");
+  await expect(page.getByRole("textbox", { name: "Search" })).toHaveValue("three");
   await expectOrder(page, ["Three"], page.getByRole("list", { name: "Search results" }));
   await press(page, "ArrowDown");
   await expect(rowButton(page, "Three")).toBeFocused();

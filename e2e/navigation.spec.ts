@@ -79,7 +79,7 @@ test("Back and Forward work after a reload, and undo outlasts them @desktop", as
   await expectOrder(page, []);
 });
 
-test("Back leaves a keyword for the whole list @both", async ({ page }) => {
+test("Back leaves a keyword for the whole list, and so does Tasks @both", async ({ page }) => {
   await page.goto("/");
   await pasteTasks(page, ["Dishes @home", "Report"]);
   await taskList(page).getByText("@home", { exact: true }).click();
@@ -88,6 +88,8 @@ test("Back leaves a keyword for the whole list @both", async ({ page }) => {
   await expectOrder(page, ["Dishes @home", "Report"]);
   await page.goForward();
   await expectOrder(page, ["Dishes @home"]);
+  await page.getByRole("navigation").locator('[href="/"]').click();
+  await expectOrder(page, ["Dishes @home", "Report"]);
 });
 
 test("a paywall or a task that was reloaded returns to the search that led there", async ({ page }) => {

@@ -1,6 +1,6 @@
 import Constants from "expo-constants";
-import { router } from "expo-router";
 
+import { goTo } from "@/components/navigation/go-to";
 import { useClearDevice } from "@/components/commands/use-clear-device";
 import { LegalLinks } from "@/components/legal-links";
 import { tierName } from "@/core";
@@ -28,9 +28,9 @@ export function SettingsScreen() {
           title="Manage subscription"
           value={tierName(entitlement)}
           chevron
-          onPress={() => router.navigate("/subscription")}
+          onPress={() => goTo("/subscription")}
         />
-        <ListRow title="Account" subtitle={who?.email} chevron onPress={() => router.navigate("/account")} />
+        <ListRow title="Account" subtitle={who?.email} chevron onPress={() => goTo("/account")} />
       </ListSection>
       <ListSection>
         <ListRow

@@ -6,27 +6,15 @@ import { focusRow, isInView, PANE, rowsNear, shownElements } from "@/components/
 import { useSelection } from "@/components/lists/selection";
 import { useMenu } from "@/ui";
 import { destinations } from "./destinations";
+import { fieldNamed, focusField } from "./focus-field";
 import { FocusKeeper } from "./focus-keeper";
 import { KeyList } from "./key-list";
 import { useKeyDown, type Field, type KeyPress } from "./use-key-down";
 import { useUndoKeys } from "./use-undo-keys";
 
-const WAIT_FRAMES = 90;
-
-const fieldNamed = (label: string) =>
-  shownElements(`:is(input, textarea)[aria-label="${label}"]`)[0] as Field | undefined;
-
-/** Puts the caret at the end of a field, which a screen may be only about to show. */
-function focusField(label: string, frames = WAIT_FRAMES): void {
-  const field = fieldNamed(label);
-  field?.focus();
-  field?.setSelectionRange(field.value.length, field.value.length);
-  if (!field && frames > 0) requestAnimationFrame(() => focusField(label, frames - 1));
-}
-
 function goToField(label: string, address: string): void {
   if (!fieldNamed(label)) goTo(address);
-  focusField(label);
+  void focusField(label);
 }
 
 /** The keys that work anywhere in the web app. Those of a row are in components/task-row/row-keys. */
@@ -71,7 +59,7 @@ export function AppKeys() {
   const plainKeys: Record<string, (() => void) | undefined> = {
     n: () => goToField("Add a task", "/"),
     "/": () => goToField("Search", "/search"),
-    e: () => first === "task" && focusField("Task text"),
+    e: () => first === "task" && void focusField("Task text"),
     g: () => void openMenu("Go to", screens),
     "?": () => setShowsKeys(true),
     Escape: escape,

@@ -23,7 +23,7 @@ export function TabBar({ route }: { route: string }) {
             key={tab.route}
             href={tab.href}
             current={current}
-            onFollow={(href) => tab.route !== route && router.navigate(href)}
+            onFollow={(href) => router.navigate(href)}
             feedback="fade"
             style={styles.tab}
           >
