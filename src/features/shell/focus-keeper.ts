@@ -15,7 +15,8 @@ import {
 export class FocusKeeper {
   private focused: Element | null = null;
   private pane: HTMLElement | null = null;
-  private usesKeys = false;
+  /** Null once the pointer has been used. */
+  private lastKey: string | null = null;
   private frame = 0;
   /** For each screen, the task that had the focus last, then the one below it and the one above. */
   private readonly places = new WeakMap<Element, (string | undefined)[]>();
@@ -24,8 +25,8 @@ export class FocusKeeper {
   watch(): () => void {
     const watching = new AbortController();
     const options = { capture: true, signal: watching.signal };
-    addEventListener("keydown", () => (this.usesKeys = true), options);
-    addEventListener("pointerdown", () => (this.usesKeys = false), options);
+    addEventListener("keydown", ({ key }) => (this.lastKey = key), options);
+    addEventListener("pointerdown", () => (this.lastKey = null), options);
     // At a key too, since a row that has moved has other neighbours.
     for (const type of ["focusin", "keydown"])
       addEventListener(type, ({ target }) => target instanceof Element && this.remember(target), options);
@@ -53,12 +54,14 @@ export class FocusKeeper {
 
   /** Does nothing while something on screen has the focus, or a dialog is open. */
   restore(): void {
+    // Tab past the last control leads to the browser's own.
+    if (this.lastKey === "Tab" && this.focused?.isConnected !== false) return;
     const active = document.activeElement;
     if ((active && active !== document.body && isShown(active)) || document.querySelector("[aria-modal]")) return;
     const pane = this.pane && isShown(this.pane) ? this.pane : shownElements(PANE).at(-1);
     if (!pane) return;
     // After a click the focus has no ring, and a stray key must not act on a task that nobody chose.
-    (buttonOf(this.lastRowNear(pane, this.usesKeys)) ?? pane).focus({ preventScroll: true });
+    (buttonOf(this.lastRowNear(pane, this.lastKey !== null)) ?? pane).focus({ preventScroll: true });
   }
 
   private checkSoon(): void {
