@@ -48,6 +48,8 @@ export async function drawPhoneScreens(paths: string[], tasks: string[], nameOf:
     await quickAdd(phone, ...tasks);
     for (const [name, [address, act]] of scenes) {
       await phone.relaunch(address);
+      // The app opens on the list that was used last.
+      if (address === "/") await phone.tap({ role: "tab", name: "Tasks" });
       await act?.(phone);
       (pictures[`screenshots/${name}-native.png`] ??= []).push(drawScreen(phone.app));
       if (name === "typing") await phone.fill("Add a task", "");

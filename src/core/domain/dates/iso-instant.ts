@@ -1,9 +1,7 @@
-import type { Instant } from "../records/values";
-
 const ISO_INSTANT = /^(\d{4})-(0[1-9]|1[0-2])-(\d\d)T([01]\d|2[0-3]):([0-5]\d):([0-5]\d)\.(\d{3})Z$/;
 
 /** Reads what `toISOString` writes, and nothing else. Hermes' own parser takes month 13. */
-export function parseIsoInstant(text: string): Instant | undefined {
+export function parseIsoInstant(text: string): number | undefined {
   const parts = ISO_INSTANT.exec(text);
   if (!parts) return undefined;
   const date = new Date(0);
