@@ -7,7 +7,7 @@ const services = ["workspace", "sync", "account", "billing", "transfer", "upkeep
   (name) => `core/${name}`,
 );
 const foundations = ["core/ports", "core/db", "core/domain"];
-const layers = ["app", "features", "components", "ui", "runtime", "platform", ...services, ...foundations];
+const layers = ["cli", "app", "features", "components", "ui", "runtime", "platform", ...services, ...foundations];
 /** What the core offers to the layers above it, besides `@/core` itself. */
 const entryPoints = "core/(transfer/(import|export)|backups/repair)$";
 
@@ -70,7 +70,7 @@ const hermes = {
 const belowScreens = ["ui", "runtime", "core/domain"];
 
 export default defineConfig(
-  globalIgnores(["dist", ".cache", ".expo", "android", "ios", "server", "test-results"]),
+  globalIgnores(["dist", "dist-cli", ".cache", ".expo", "android", "ios", "server", "test-results"]),
   js.configs.recommended,
   ts.configs.recommended,
   {
@@ -95,6 +95,7 @@ export default defineConfig(
   layer("components", belowScreens),
   layer("ui", [], [{ regex: "^@/core", message: "The kit knows nothing of tasks." }]),
   layer("runtime", ["platform", "core/ports", "core/domain"]),
+  layer("cli", ["platform", "core/ports", "core/domain"]),
   layer("platform", foundations),
   layer("core", [...services, ...foundations], noReactNative),
   layer("core/db", foundations, noReactNative),

@@ -16,6 +16,7 @@ const unit = {
   roots,
   testMatch: ["**/*.test.ts?(x)", "!**/*.phone.test.ts"],
   moduleNameMapper,
+  globalSetup: "<rootDir>/test/support/build-cli.js",
   transform: { "\\.(tsx?|m?js)$": "<rootDir>/test/support/esbuild-transform.js" },
   transformIgnorePatterns: [`/node_modules/(?!(${esmOnly})/)`],
 };

@@ -6,6 +6,8 @@ import type { AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
+import { serveApp } from "@/cli/serve/app-server";
+
 export const devices = {
   desktop: { viewport: { width: 1280, height: 800 } },
   phone: { viewport: { width: 390, height: 780 }, hasTouch: true, isMobile: true },
@@ -19,8 +21,7 @@ export interface AppServer {
 }
 
 /** Serves the production build, on any free port unless given one. */
-export async function startAppServer(port = 0, folder?: string): Promise<AppServer> {
-  const { serveApp } = await import("../../bin/app-server.mjs");
+export async function startAppServer(port = 0, folder = join(__dirname, "../../dist")): Promise<AppServer> {
   const backupFolder = mkdtempSync(join(tmpdir(), "updraft-backups-"));
   const server: Server = await serveApp(port, folder, backupFolder);
   server.once("close", () => rmSync(backupFolder, { recursive: true, force: true }));

@@ -2,7 +2,7 @@
 // their own under transfer/, so that they load only when used.
 export * from "./updraft";
 export type * from "./ports";
-export { isDamage } from "./db/engine/storage-error";
+export { isDamage, StorageError } from "./db/engine/storage-error";
 export { NewerDatabaseError } from "./db/migrations/migrate";
 export type { Topic } from "./db/write/transaction";
 
@@ -13,6 +13,7 @@ export { type BackupReason, isRestorable, type StoredBackup } from "./backups/st
 export * from "./billing/billing";
 export * from "./billing/entitlement";
 export type * from "./sync/client";
+export type { MergeChoice } from "./sync/link";
 export * from "./sync/queries";
 export * from "./sync/status";
 export * from "./sync/summary";
@@ -31,6 +32,7 @@ export * from "./workspace/lists/search";
 export * from "./workspace/lists/task-queries";
 export { resetBias, resetBiases, type Restated } from "./workspace/moves/bias";
 export * from "./workspace/moves/move";
+export * from "./workspace/outcome-words";
 export * from "./workspace/query";
 export * from "./workspace/reminders/reminders";
 export * from "./workspace/repeats/commands";
@@ -42,6 +44,7 @@ export * from "./workspace/tasks/completion";
 export * from "./workspace/tasks/deletion";
 export * from "./workspace/tasks/duplicate";
 export * from "./workspace/tasks/edit-tasks";
+export * from "./workspace/tasks/id-prefixes";
 export * from "./workspace/tasks/landing";
 export * from "./workspace/tasks/link-tokens";
 export * from "./workspace/tasks/reparent";

@@ -11,7 +11,7 @@ import { storagePorts } from "@/runtime/services";
 import { withDatabaseClosed } from "@/runtime/shared-services";
 import { Button, FieldError, ListRow, ListSection, Loading, Screen, Text, useToast } from "@/ui";
 
-import { instantWords } from "../date-words";
+import { instantWords } from "@/core/domain/dates/words";
 
 const FAILED = "That did not work, and nothing more was lost. Check that this device has free space, and try again.";
 

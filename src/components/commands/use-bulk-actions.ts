@@ -20,7 +20,7 @@ import {
   type TokenName,
   tokensCarriedBy,
 } from "@/core";
-import { dueWords } from "../date-words";
+import { dueWords } from "@/core/domain/dates/words";
 import { useOpenTask } from "../navigation/use-open-task";
 import { useCommand } from "./use-command";
 import { NO_DUE_DATE, useDuePicker } from "./use-due-picker";

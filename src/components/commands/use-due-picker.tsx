@@ -7,7 +7,7 @@ import type { Due } from "@/core/domain/records/records";
 import { useWorkspace } from "@/runtime/provider";
 import { useDialog, type Glyph } from "@/ui";
 import { ComingWeeks } from "../lists/coming-weeks";
-import { timeWords } from "../date-words";
+import { timeWords } from "@/core/domain/dates/words";
 
 export const NO_DUE_DATE = "none";
 

@@ -1,9 +1,8 @@
 import { router } from "expo-router";
-import { FREE_KEYWORD_LIMIT } from "@/core/domain/ranking/keywords";
 import { countOf } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { useDialog, useToast } from "@/ui";
-import { keywordRowsQuery, PARKING_NAMES, trackKeywords } from "@/core";
+import { keywordRowsQuery, trackKeywords, untrackedInWords } from "@/core";
 import { useCommand } from "./use-command";
 import { useFollowOffer } from "./use-follow-offer";
 
@@ -41,16 +40,13 @@ export function useKeywordLimit(): KeywordLimit {
   return {
     trackInstead,
     offer(untracked) {
-      // The Task List offers to park those, which takes no slot.
-      const [first, ...others] = untracked.filter((name) => !PARKING_NAMES.includes(name));
-      if (first === undefined) return;
-      const subject =
-        others.length === 0 ? `@${first} is` : `@${first} and ${countOf(others.length, "other keyword")} are`;
-      toast.show(`${subject} not tracked. The free plan ranks by ${FREE_KEYWORD_LIMIT} keywords; Pro has no limit.`, {
+      const words = untrackedInWords(untracked);
+      if (!words) return;
+      toast.show(words.message, {
         key: "offer",
         duration: 12_000,
         actions: [
-          { label: "Track instead of…", onPress: () => void trackInstead(first) },
+          { label: "Track instead of…", onPress: () => void trackInstead(words.first) },
           { label: "Get Pro", onPress: () => router.push("/paywall") },
         ],
       });

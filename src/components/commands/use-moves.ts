@@ -1,9 +1,7 @@
 import type { Direction } from "@/core/domain/learning/learn";
-import { describeLesson } from "@/core/domain/learning/lesson";
 import type { Filter } from "@/core/domain/records/records";
-import { ordinal } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
-import { type Moved, moveTask, moveToEnd, moveWithoutLesson, nudgeTask, type Workspace } from "@/core";
+import { type Moved, movedInWords, moveTask, moveToEnd, moveWithoutLesson, nudgeTask, type Workspace } from "@/core";
 import { useCommand, type Commands, type Report } from "./use-command";
 
 export interface Moves {
@@ -21,13 +19,9 @@ export function useMoves(filter?: Filter): Moves {
 function movesOf(workspace: Workspace, { run }: Commands, filter: Filter | undefined): Moves {
   function report(moved: Moved | null): Report {
     if (!moved) return null;
-    const place = moved.position === 1 ? "the top" : ordinal(moved.position);
-    if (!moved.move) return moved.position === 1 ? "At the top" : `In ${place} place`;
-    if (!moved.lesson) return `Moved to ${place}`;
-    const { headline, followed } = describeLesson(moved.lesson);
+    if (!moved.lesson) return movedInWords(moved);
     return {
-      message: headline,
-      detail: [`Moved to ${place}`, followed].filter(Boolean).join(" · "),
+      ...movedInWords(moved),
       actions: [{ label: "Only this task", onPress: () => void run(moveWithoutLesson(workspace, moved), report) }],
     };
   }

@@ -8,7 +8,7 @@ import { MOST_SELECTABLE } from "@/runtime/use-paged";
 import { useToast, type Glyph, type MenuItem } from "@/ui";
 import { type Query, tasksAsText } from "@/core";
 import type { Page, Range } from "@/core/domain/records/task-row";
-import { formatter, timeWords } from "../date-words";
+import { formatter, timeWords } from "@/core/domain/dates/words";
 import { useCommand } from "./use-command";
 
 export interface Sharing {

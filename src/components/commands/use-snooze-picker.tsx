@@ -10,7 +10,7 @@ import { useWorkspace } from "@/runtime/provider";
 import { useDialog, type Glyph } from "@/ui";
 import { readSettings } from "@/core";
 import { ComingWeeks } from "../lists/coming-weeks";
-import { instantWords, timeWords } from "../date-words";
+import { instantWords, timeWords } from "@/core/domain/dates/words";
 
 const ICONS: Record<string, Glyph> = { "Later today": Clock, Tomorrow: Sunrise, "Next week": CalendarRange };
 

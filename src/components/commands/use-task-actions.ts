@@ -1,7 +1,6 @@
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Check from "lucide-react-native/icons/check";
 import { dayOf } from "@/core/domain/dates/due";
-import type { Due } from "@/core/domain/records/records";
 import { countOf } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { haptics, useDialog } from "@/ui";
@@ -9,18 +8,20 @@ import {
   completeTasks,
   countOpenSubtasks,
   deleteTasks,
+  didTo,
   type OpenSubtasks,
   planForToday,
   removeFromToday,
-  type Reopened,
+  reopenedInWords,
   reopenTask,
   restoreTasks,
   skipOccurrence,
+  snoozedInWords,
   snoozeTasks,
+  withNextDues,
 } from "@/core";
-import { dueWords, instantWords } from "../date-words";
 import { saveOpenEdits } from "./open-edits";
-import { type Report, useCommand } from "./use-command";
+import { useCommand } from "./use-command";
 import { useSnoozePicker } from "./use-snooze-picker";
 
 /** Each asks what it needs to, reports with a toast that offers Undo, and resolves to whether it was done. */
@@ -36,16 +37,12 @@ export interface TaskActions {
   restore(ids: readonly string[]): Promise<boolean>;
 }
 
-/** "Completed", or "3 tasks completed". */
-function didTo(count: number, verb: string): string {
-  return count === 1 ? verb : `${countOf(count, "task")} ${verb.toLowerCase()}`;
-}
-
 export function useTaskActions(): TaskActions {
   const workspace = useWorkspace();
   const dialog = useDialog();
   const { run } = useCommand();
   const pickSnooze = useSnoozePicker();
+  const today = (): string => dayOf(workspace.now());
 
   async function askAboutSubtasks(ids: readonly string[]): Promise<OpenSubtasks | null> {
     const open = await countOpenSubtasks(workspace, ids).catch(() => 0);
@@ -60,33 +57,18 @@ export function useTaskActions(): TaskActions {
     });
   }
 
-  function whenNext([due, ...others]: readonly Due[]): string {
-    if (due === undefined) return "";
-    if (others.length > 0) return `. ${others.length + 1} will repeat`;
-    return `. Next: ${dueWords(due, dayOf(workspace.now()))}`;
-  }
-
-  function reopened({ withdrawn, stoppedRepeating }: Reopened): Report {
-    const details = withdrawn.map(({ text, dueAt }) => {
-      const when = dueAt === null ? "" : ` (${dueWords(dueAt, dayOf(workspace.now()))})`;
-      return `The next “${text}”${when} is withdrawn until this one is done`;
-    });
-    if (stoppedRepeating) details.push("It no longer repeats, since the next one is already in use");
-    return { message: "Reopened", detail: details.join(". ") };
-  }
-
   return {
     async complete(ids) {
       const openSubtasks = await askAboutSubtasks(ids);
       if (openSubtasks === null) return false;
       await saveOpenEdits(ids);
       const done = await run(completeTasks(workspace, ids, openSubtasks), ({ count, nextDues }) =>
-        count > 0 ? didTo(count, "Completed") + whenNext(nextDues) : null,
+        count > 0 ? withNextDues(didTo(count, "Completed"), nextDues, today()) : null,
       );
       if (done) haptics.success();
       return !!done;
     },
-    reopen: async (id) => !!(await run(reopenTask(workspace, id), reopened)),
+    reopen: async (id) => !!(await run(reopenTask(workspace, id), (reopened) => reopenedInWords(reopened, today()))),
     plan: async (ids) =>
       !!(await run(planForToday(workspace, ids), ({ count }) => `${didTo(count, "Added")} to Today`)),
     unplan: async (ids) =>
@@ -97,11 +79,11 @@ export function useTaskActions(): TaskActions {
     async snooze(ids) {
       const until = await pickSnooze();
       if (until === null) return false;
-      const report = `${didTo(ids.length, "Snoozed")} until ${instantWords(until, dayOf(workspace.now()))}`;
-      return !!(await run(snoozeTasks(workspace, ids, until), report));
+      return !!(await run(snoozeTasks(workspace, ids, until), snoozedInWords(ids.length, until, today())));
     },
-    wake: async (ids) => !!(await run(snoozeTasks(workspace, ids, null), "Back on your list")),
-    skip: async (id) => !!(await run(skipOccurrence(workspace, id), ({ nextDue }) => `Skipped${whenNext([nextDue])}`)),
+    wake: async (ids) => !!(await run(snoozeTasks(workspace, ids, null), snoozedInWords(ids.length, null, today()))),
+    skip: async (id) =>
+      !!(await run(skipOccurrence(workspace, id), ({ nextDue }) => withNextDues("Skipped", [nextDue], today()))),
     async remove(ids) {
       const confirmed = await dialog.confirm({
         title: ids.length === 1 ? "Delete this task?" : `Delete ${countOf(ids.length, "task")}?`,

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { parseDue, shiftDay } from "@/core/domain/dates/due";
 import { useSettings } from "@/runtime/use-live-query";
 import { makeStyles, radius, space, TARGET, Text, Touchable } from "@/ui";
-import { formatter } from "../date-words";
+import { formatter } from "@/core/domain/dates/words";
 
 const WEEKS = [0, 1, 2, 3];
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];

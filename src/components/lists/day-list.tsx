@@ -6,7 +6,7 @@ import { parseDue } from "@/core/domain/dates/due";
 import type { Paged } from "@/runtime/use-paged";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Failed, Heading, Loading, makeStyles, space, Text, WindowedList, type ColorName } from "@/ui";
-import { dayWords, formatter } from "../date-words";
+import { dayWords, formatter } from "@/core/domain/dates/words";
 import { SelectableRows } from "./selectable-rows";
 
 interface DayListProps<Row> {

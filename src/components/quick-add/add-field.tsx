@@ -8,7 +8,7 @@ import { countOf } from "@/core/domain/text/wording";
 import { useDraft } from "@/runtime/use-draft";
 import { Button, FieldError, Icon, IconButton, makeStyles, radius, space, TARGET, Text, useWide } from "@/ui";
 import { LineDate, ListDates } from "./date-offers";
-import { type Entry, entryOf } from "./entry";
+import { type Entry, entryOf } from "@/core/domain/text/entry";
 import { KeywordChips } from "./keyword-chips";
 import { TokenInput } from "./token-input";
 import { dateHighlights } from "./typed-date-chip";

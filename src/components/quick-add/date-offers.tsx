@@ -8,7 +8,7 @@ import { useToday } from "@/runtime/use-workspace-state";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { makeStyles, space, TARGET, Text } from "@/ui";
 import { landingQuery } from "@/core";
-import { MAX_DATED_LINES } from "./entry";
+import { MAX_DATED_LINES } from "@/core/domain/text/entry";
 import { TypedDateChip } from "./typed-date-chip";
 import type { DateOffer } from "./use-typed-dates";
 

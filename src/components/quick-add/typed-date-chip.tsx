@@ -6,7 +6,7 @@ import { repeatInWords } from "@/core/domain/dates/repeat/words";
 import type { Due } from "@/core/domain/records/records";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Chip, makeStyles, space, Text } from "@/ui";
-import { fullDueWords, timeWords } from "../date-words";
+import { fullDueWords, timeWords } from "@/core/domain/dates/words";
 import type { Span } from "../task-row/token-text";
 import { keepFocusInField } from "./use-token-completion";
 import type { DateOffer } from "./use-typed-dates";

@@ -4,7 +4,7 @@ import { useWorkspace } from "@/runtime/provider";
 import { useCalendar } from "@/runtime/use-calendar";
 import { useSettings } from "@/runtime/use-live-query";
 import { type DateChoice, lineReader, type LineReader, loadLineReader, type TaskOfLine, type TypedLine } from "@/core";
-import { writesDayFirst } from "../date-words";
+import { writesDayFirst } from "@/core/domain/dates/words";
 
 /** How a line was read, for the person to accept or change. */
 export interface DateOffer extends TypedLine {
@@ -39,16 +39,14 @@ export function useTypedDates(lines: string[], focused: boolean, edited?: Pick<T
   if (stillTyped.length < choices.length) setChoices(stillTyped);
 
   function offerFor(line: string, read: LineReader | undefined): DateOffer | undefined {
-    const currentDue = edited?.dueAt;
-    const found = read?.(line, { currentDue });
+    const found = read?.(line, { edited });
     if (!read || !found || !(found.date || found.hasUnsupportedRepeat)) return undefined;
     const words = (lines.length === 1 && found.date?.ranges.map(({ start, end }) => line.slice(start, end))) || [line];
-    if (edited && hasAll(edited.text, words)) return undefined;
     const made = choices.find((each) => each.words.join("\n") === words.join("\n"));
     if (made?.choice === "text") return undefined;
     const others = choices.filter((each) => each !== made);
     return {
-      ...(made ? read(line, { currentDue, choice: made.choice }) : found),
+      ...(made ? read(line, { edited, choice: made.choice }) : found),
       line,
       keepAsText: () => setChoices([...others, { words, choice: "text" }]),
       takeOtherHalf: () => setChoices(made ? others : [...others, { words, choice: "otherHalf" }]),

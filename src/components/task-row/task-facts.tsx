@@ -1,3 +1,4 @@
+import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import Calendar from "lucide-react-native/icons/calendar";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
@@ -7,15 +8,23 @@ import Moon from "lucide-react-native/icons/moon";
 import Repeat from "lucide-react-native/icons/repeat";
 import Star from "lucide-react-native/icons/star";
 import TextAlignStart from "lucide-react-native/icons/text-align-start";
+import TrendingUp from "lucide-react-native/icons/trending-up";
 import { StyleSheet } from "react-native";
 import { dayOf, isPlainDate, parseDue } from "@/core/domain/dates/due";
 import { repeatInWords } from "@/core/domain/dates/repeat/words";
 import type { TaskRow } from "@/core/domain/records/task-row";
 import { readableText } from "@/core/domain/text/shown-links";
+import { reasonInWords } from "@/core/domain/today/reason-words";
 import type { SuggestionReason } from "@/core/domain/today/suggestions";
 import { Icon, PlainView, space, Text, type ColorName, type Glyph } from "@/ui";
-import { dueWords, instantWords, timeWords } from "../date-words";
-import { reasonInWords } from "./reason-words";
+import { dueWords, instantWords, timeWords } from "@/core/domain/dates/words";
+
+const REASON_ICONS: Record<SuggestionReason["kind"], Glyph> = {
+  due: Calendar,
+  added: Clock,
+  momentum: TrendingUp,
+  top: ArrowUpToLine,
+};
 
 export interface Fact {
   icon: Glyph;
@@ -49,8 +58,8 @@ export function factsOf(
     facts.push({ icon: CornerDownRight, text, spoken: `under ${text}` });
   }
   if (reason) {
-    const { icon, text } = reasonInWords(reason, today);
-    facts.push({ icon, text, spoken: text });
+    const text = reasonInWords(reason, today);
+    facts.push({ icon: REASON_ICONS[reason.kind], text, spoken: text });
   }
   if (row.inToday === "planned" && !onToday)
     facts.push({ icon: Star, text: "In Today", spoken: "in Today", color: "attention" });

@@ -14,7 +14,7 @@ import {
 import { useToday } from "@/runtime/use-workspace-state";
 import { ListRow, ListSection, makeStyles, Segmented, space, Text, useDialog } from "@/ui";
 
-import { dueWords } from "../date-words";
+import { dueWords } from "@/core/domain/dates/words";
 import { Part } from "./part";
 import { ShowMore } from "./show-more";
 

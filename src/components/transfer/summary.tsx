@@ -1,82 +1,30 @@
 import { StyleSheet, View } from "react-native";
 
-import { countOf, withCommas } from "@/core/domain/text/wording";
-import { changesAnything, type Preview } from "@/core/transfer/import";
+import { type Preview, previewInWords } from "@/core/transfer/import";
 import { space, Text } from "@/ui";
 
 export function Summary({ name, preview }: { name: string; preview: Preview }) {
-  const { open, done, updated } = preview.counts;
-  const arriving = `${countOf(open + done, "task")}: ${withCommas(open)} open, ${withCommas(done)} done`;
+  const { headline, details, cautions } = previewInWords(preview);
   return (
     <View style={styles.summary}>
       <Text variant="caption" color="dim">
         {name}
       </Text>
       <Text role="status" weight="semibold">
-        {!changesAnything(preview)
-          ? "Nothing new to import"
-          : open + done === 0 && updated > 0
-            ? `${countOf(updated, "task")} to update`
-            : arriving}
+        {headline}
       </Text>
-      {detailsOf(preview).map((detail) => (
+      {details.map((detail) => (
         <Text key={detail} variant="label" weight="regular" color="dim">
           {detail}
         </Text>
       ))}
-      {preview.files.some(({ isGuess, table }) => isGuess && table) && (
-        <Text variant="label" color="attention">
-          No heading says which column has the titles. Please check the columns below.
+      {cautions.map((caution) => (
+        <Text key={caution} variant="label" color="attention">
+          {caution}
         </Text>
-      )}
-      {preview.files.some(({ table }) => table?.columns.every(({ field }) => field !== "title")) && (
-        <Text variant="label" color="attention">
-          Choose a column for the title.
-        </Text>
-      )}
-      {preview.warnings.length > 0 && (
-        <Text variant="label" color="attention">
-          {`See ${countOf(preview.warnings.length, "warning")} below.`}
-        </Text>
-      )}
+      ))}
     </View>
   );
-}
-
-function detailsOf(preview: Preview): string[] {
-  const { counts, backup, comments, omissions, files } = preview;
-  const leftOut = new Map<string, number>();
-  for (const { kind } of omissions) leftOut.set(kind, (leftOut.get(kind) ?? 0) + 1);
-  const skipped = files.filter(({ kind }) => kind === "skipped").length;
-  if (skipped > 0) leftOut.set("file", skipped);
-  const are = (count: number, one: string, many: string): string =>
-    count === 0 ? "" : `${withCommas(count)} ${count === 1 ? one : many}.`;
-  const live = (records: readonly { deletedAt: number | null }[], noun: string): string[] => {
-    const { length } = records.filter(({ deletedAt }) => deletedAt === null);
-    return length === 0 ? [] : [countOf(length, noun)];
-  };
-  const { keyword = [], savedView = [], activityEvent = [] } = (changesAnything(preview) && backup?.records) || {};
-  const extras = [...live(keyword, "keyword"), ...live(savedView, "saved view")];
-  if (activityEvent.length > 0) extras.push("your history");
-  return [
-    are(counts.subtasks, "is a subtask", "are subtasks"),
-    are(counts.returning, "was deleted here, and comes back", "were deleted here, and come back"),
-    extras.length === 0 ? "" : `With ${extras.join(", ").replace(/, (?!.*, )/, " and ")}.`,
-    are(counts.deleted, "more goes to Recently deleted", "more go to Recently deleted"),
-    are(
-      counts.open + counts.done > 0 ? counts.updated : 0,
-      "task is already here, and is updated",
-      "tasks are already here, and are updated",
-    ),
-    are(
-      preview.textsCopied,
-      "title or note differs. Both versions are kept, and the editor offers the other one",
-      "titles or notes differ. Both versions are kept, and the editor offers the other one",
-    ),
-    are(counts.present, "task is already here, and stays as it is", "tasks are already here, and stay as they are"),
-    are(comments, "comment goes into the notes", "comments go into the notes"),
-    leftOut.size === 0 ? "" : `Left out: ${[...leftOut].map(([kind, count]) => countOf(count, kind)).join(", ")}.`,
-  ].filter(Boolean);
 }
 
 const styles = StyleSheet.create({ summary: { gap: space.xs } });

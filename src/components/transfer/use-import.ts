@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-import { countOf, withCommas } from "@/core/domain/text/wording";
 import type { Picked } from "@/runtime/file-picker";
 import { useWorkspace } from "@/runtime/provider";
 import {
@@ -12,6 +11,7 @@ import {
   type Decisions,
   type Differing,
   firstChoices,
+  importedInWords,
   Job,
   type Preview,
   previewImport,
@@ -20,7 +20,7 @@ import {
 } from "@/core/transfer/import";
 import { haptics } from "@/ui";
 
-import { writesDayFirst } from "../date-words";
+import { writesDayFirst } from "@/core/domain/dates/words";
 import { useCommand } from "../commands/use-command";
 
 /** Each step of the bar costs a render, which the import waits for. */
@@ -118,7 +118,7 @@ export function useImport({ files }: Picked, onClose: () => void): Importing {
       (outcome) => {
         onClose();
         haptics.success();
-        announce(outcome, outcomeWords(outcome.arrived, preview.counts.updated));
+        announce(outcome, importedInWords(outcome.arrived, preview.counts.updated));
       },
       (cause: unknown) =>
         cause instanceof Cancelled ? announce(null, "Import cancelled. Nothing was changed.") : fail(cause),
@@ -149,11 +149,6 @@ export function useImport({ files }: Picked, onClose: () => void): Importing {
       onClose();
     },
   };
-}
-
-function outcomeWords(added: number, updated: number): string {
-  if (added === 0 && updated > 0) return `Updated ${countOf(updated, "task")}`;
-  return `Imported ${countOf(added, "task")}${updated > 0 ? `, and updated ${withCommas(updated)}` : ""}`;
 }
 
 const steppedJob = (onStep: (done: number) => void): Job => new Job((done) => onStep(Math.floor(done * STEPS) / STEPS));

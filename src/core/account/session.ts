@@ -68,8 +68,12 @@ export class Session {
   }
 
   async keptTokens(who: Who): Promise<Tokens | null> {
-    if (this.kept === undefined) this.kept = JSON.parse((await this.secrets.read(SECRET)) ?? "null") as null;
+    if (this.kept === undefined) await this.load();
     return this.kept?.owner === ownerOf(who) ? this.kept.tokens : null;
+  }
+
+  private async load(): Promise<void> {
+    this.kept = JSON.parse((await this.secrets.read(SECRET)) ?? "null") as null;
   }
 
   private async tokensOf(who: Who): Promise<Tokens> {
@@ -79,6 +83,8 @@ export class Session {
   }
 
   private async refresh(who: Who, signal: AbortSignal | undefined): Promise<Tokens> {
+    // Another process may have renewed them since they were read.
+    if (this.kept) await this.load();
     const old = await this.tokensOf(who);
     const json = { refresh_token: old.refresh_token };
     const tokens = await this.http(who.address, {

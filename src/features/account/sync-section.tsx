@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { lastSyncedQuery, type SignedIn, type SyncSummary } from "@/core";
-import { instantWords } from "@/components/date-words";
+import { instantWords } from "@/core/domain/dates/words";
 import { SYNC_ICONS } from "@/components/sync-badge";
 import { withCommas } from "@/core/domain/text/wording";
 import { useServices } from "@/runtime/provider";

@@ -1,4 +1,4 @@
-import { formatter, timeWords } from "@/components/date-words";
+import { formatter, timeWords } from "@/core/domain/dates/words";
 import { parseDue } from "@/core/domain/dates/due";
 import type { Peak } from "@/core/domain/activity/insights";
 import { WEEKDAYS } from "@/core/domain/records/settings";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import Svg, { Line, Polyline } from "react-native-svg";
-import { dayWords } from "@/components/date-words";
+import { dayWords } from "@/core/domain/dates/words";
 import { MAX_ELEVATION } from "@/core/domain/ranking/keywords";
 import type { HistoryEntry } from "@/core/domain/learning/learning-log";
 import { describeShift } from "@/core/domain/learning/lesson";

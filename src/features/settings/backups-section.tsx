@@ -4,7 +4,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
 
 import { useCommand } from "@/components/commands/use-command";
-import { instantWords } from "@/components/date-words";
+import { instantWords } from "@/core/domain/dates/words";
 import { loadImporters } from "@/components/transfer/load-importers";
 import { type BackupReason, isRestorable, type StoredBackup } from "@/core";
 import { countOf } from "@/core/domain/text/wording";

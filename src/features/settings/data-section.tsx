@@ -1,6 +1,6 @@
 import { use } from "react";
 
-import { instantWords } from "@/components/date-words";
+import { instantWords } from "@/core/domain/dates/words";
 import { ExportButtons } from "@/components/transfer/export-buttons";
 import { ImportButton } from "@/components/transfer/import-button";
 import { useExport } from "@/components/transfer/use-export";

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { AppState, Linking } from "react-native";
 
-import { timeWords } from "@/components/date-words";
+import { timeWords } from "@/core/domain/dates/words";
 import { useCommand } from "@/components/commands/use-command";
 import { HOURS } from "@/core/domain/records/settings";
 import { exactAlarms } from "@/runtime/exact-alarms";

@@ -1,7 +1,7 @@
 import Calendar from "lucide-react-native/icons/calendar";
 import Moon from "lucide-react-native/icons/moon";
 import { StyleSheet, View } from "react-native";
-import { dueWords, instantWords } from "@/components/date-words";
+import { dueWords, instantWords } from "@/core/domain/dates/words";
 import { useDuePicker } from "@/components/commands/use-due-picker";
 import { useSnoozePicker } from "@/components/commands/use-snooze-picker";
 import { useToday } from "@/runtime/use-workspace-state";

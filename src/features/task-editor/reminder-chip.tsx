@@ -1,7 +1,7 @@
 import Bell from "lucide-react-native/icons/bell";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useState } from "react";
-import { instantWords } from "@/components/date-words";
+import { instantWords } from "@/core/domain/dates/words";
 import { isPlainDate } from "@/core/domain/dates/due";
 import { leadTimeInWords, MINUTES_IN } from "@/core/domain/dates/lead-time";
 import { reminderTime } from "@/core/domain/dates/reminders";

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { fullDueWords } from "@/components/date-words";
+import { fullDueWords } from "@/core/domain/dates/words";
 import { parseDue } from "@/core/domain/dates/due";
 import type { Calendar } from "@/core/domain/dates/load-calendar";
 import type { Repeat } from "@/core/domain/records/records";

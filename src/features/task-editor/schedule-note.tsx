@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useCommand } from "@/components/commands/use-command";
-import { fullDueWords } from "@/components/date-words";
+import { fullDueWords } from "@/core/domain/dates/words";
 import { isOffSchedule, scheduledDue } from "@/core/domain/dates/repeat/schedule";
 import type { Task } from "@/core/domain/records/records";
 import { useWorkspace } from "@/runtime/provider";

@@ -1,7 +1,7 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
-import { instantWords } from "@/components/date-words";
+import { instantWords } from "@/core/domain/dates/words";
 import type { Task } from "@/core/domain/records/records";
 import { useToday } from "@/runtime/use-workspace-state";
 import { Icon, makeStyles, radius, space, Text } from "@/ui";

@@ -3,7 +3,7 @@ import Wind from "lucide-react-native/icons/wind";
 import { StyleSheet, View } from "react-native";
 import { goTo } from "@/components/navigation/go-to";
 import { ImportButton } from "@/components/transfer/import-button";
-import { instantWords } from "@/components/date-words";
+import { instantWords } from "@/core/domain/dates/words";
 import type { ListFilter } from "@/core/domain/records/filter";
 import type { Filter } from "@/core/domain/records/records";
 import { useLiveQuery } from "@/runtime/use-live-query";

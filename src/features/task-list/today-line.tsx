@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Star from "lucide-react-native/icons/star";
 import { View } from "react-native";
-import { dueWords } from "@/components/date-words";
+import { dueWords } from "@/core/domain/dates/words";
 import { goTo } from "@/components/navigation/go-to";
 import { readableText } from "@/core/domain/text/shown-links";
 import { findTokens, withoutTokens } from "@/core/domain/text/tokens";

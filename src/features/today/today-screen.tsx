@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useBulkActions } from "@/components/commands/use-bulk-actions";
 import { useCommand } from "@/components/commands/use-command";
 import { useShare } from "@/components/commands/use-share";
-import { formatter } from "@/components/date-words";
+import { formatter } from "@/core/domain/dates/words";
 import { FoldedTasks } from "@/components/lists/folded-tasks";
 import { ListActions } from "@/components/lists/list-actions";
 import { AddField } from "@/components/quick-add/add-field";

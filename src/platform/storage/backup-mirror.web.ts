@@ -1,4 +1,4 @@
-// The page's side of bin/backup-endpoint.mjs.
+// The page's side of src/cli/serve/backup-endpoint.ts.
 import type { BackupMirror } from "@/core/ports/backups";
 
 import { storedBlob } from "./backup-store.web";

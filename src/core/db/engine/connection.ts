@@ -15,6 +15,8 @@ export type Statement<Form = Bindings> = [sql: string, params: SqlValue[], bindi
 export interface Connection<Form = Bindings> {
   /** Whether a statement may have `Bindings`. */
   canBindMany: boolean;
+  /** Whether other processes may write to the file. */
+  isShared?: boolean;
   /** Runs several statements, without parameters. */
   exec(sql: string): Promise<void>;
   /**

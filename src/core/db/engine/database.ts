@@ -1,9 +1,9 @@
 import type { Keywords } from "@/core/domain/ranking/keywords";
-import type { Instant } from "@/core/domain/records/records";
+import { type Instant, TABLES } from "@/core/domain/records/records";
 
 import type { Connection } from "./connection";
 import { type BeforeMigrating, migrate } from "../migrations/migrate";
-import { inTransaction, Pipeline } from "./pipeline";
+import { inTransaction, Pipeline, rollBack } from "./pipeline";
 import { Reader } from "./reader";
 import { Session } from "./session";
 import { reportingStorageErrors } from "./storage-error";
@@ -17,6 +17,8 @@ export class Database {
   /** The turn at the end of the queue, if it is for reading and has not begun. */
   private readTurn: { reader: Promise<Reader>; reads: Promise<unknown>[] } | undefined;
   private waiting = 0;
+  /** SQLite changes it whenever another connection commits. */
+  private dataVersion: unknown;
   private readonly listeners = new Set<ChangeListener>();
 
   private constructor(
@@ -48,12 +50,13 @@ export class Database {
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     return this.enqueue(async () => {
       const [tx, result] = await inTransaction(this.connection, async (pipeline) => {
+        if (this.connection.isShared) await this.noticeOtherWriters(pipeline);
         const begun = new Transaction(pipeline, this.clock(), this.keywords);
         return [begun, await work(begun)] as const;
       });
       this.keywords = tx.keywords;
       for (const effect of tx.afterCommit) effect();
-      if (tx.changed.size > 0) for (const listener of this.listeners) listener(tx.changed);
+      if (tx.changed.size > 0) this.announce(tx.changed);
       return result;
     });
   }
@@ -87,12 +90,34 @@ export class Database {
   private addReadTurn(): NonNullable<Database["readTurn"]> {
     const reads: Promise<unknown>[] = [];
     const pipeline = new Pipeline(this.connection);
+    const { isShared } = this.connection;
     const reader = this.enqueue(async () => {
       if (this.readTurn?.reads === reads) this.readTurn = undefined;
+      if (isShared) {
+        // Within a transaction, the turn's statements all see one state of the file.
+        await pipeline.write(["BEGIN", []]);
+        await this.noticeOtherWriters(pipeline);
+      }
       return new Reader(pipeline, this.clock(), this.keywords);
     });
-    void this.enqueue(() => Promise.allSettled(reads).then(() => pipeline.end()));
+    void this.enqueue(async () => {
+      await Promise.allSettled(reads);
+      await pipeline.end();
+      if (isShared) await rollBack(this.connection);
+    });
     return (this.readTurn = { reader, reads });
+  }
+
+  private async noticeOtherWriters(pipeline: Pipeline): Promise<void> {
+    const [known, version] = [this.dataVersion, await pipeline.read(["PRAGMA data_version", []])];
+    if (version === known) return;
+    this.keywords = await readKeywords(new Session(pipeline));
+    this.dataVersion = version;
+    if (known !== undefined) this.announce(new Set(TABLES));
+  }
+
+  private announce(changed: ReadonlySet<Topic>): void {
+    for (const listener of this.listeners) listener(changed);
   }
 
   private enqueue<Result>(job: () => Promise<Result>): Promise<Result> {

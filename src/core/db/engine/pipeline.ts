@@ -79,8 +79,12 @@ export async function inTransaction<Result>(
     return result;
   } catch (error) {
     await pipeline.end();
-    // SQLite refuses if nothing was sent yet, or if it has rolled back already, as it does on a full disk.
-    await connection.run([["ROLLBACK", []]]).catch(() => undefined);
+    await rollBack(connection);
     throw error;
   }
+}
+
+/** SQLite refuses if nothing was sent yet, or if it has rolled back already, as it does on a full disk. */
+export async function rollBack(connection: Connection): Promise<void> {
+  await connection.run([["ROLLBACK", []]]).catch(() => undefined);
 }

@@ -39,6 +39,7 @@ export function reportingStorageErrors(connection: Connection): Connection {
 function onFailure(connection: Connection, fail: (cause: unknown) => never): Connection {
   return {
     canBindMany: connection.canBindMany,
+    isShared: connection.isShared,
     exec: (sql) => connection.exec(sql).catch(fail),
     run: (statements) => connection.run(statements).catch(fail),
     close: () => connection.close(),

@@ -94,12 +94,25 @@ function joined(db: Session, line: string, separator: string, source: Sql): Prom
   return db.value(sql`SELECT CAST(group_concat(${raw(line)}, ${separator}) AS BLOB) FROM ${source}`);
 }
 
-/** JSON objects with `separator` between them. Null if the slice is empty. */
-export function sliceAsJson(db: Session, { kind, source }: Slice, separator: string): Promise<Uint8Array | null> {
+function jsonRecord(kind: RecordKind): string {
   const pairs = [...EXPORTED[kind]].map(
     ([name, { type }]) => `'${name}', ${type === "time" ? isoTime(`t.${name}`) : jsonValueOf(`t.${name}`, type)}`,
   );
-  return joined(db, `json_object(${pairs.join(", ")})`, separator, source);
+  return `json_object(${pairs.join(", ")})`;
+}
+
+/** JSON objects with `separator` between them. Null if the slice is empty. */
+export function sliceAsJson(db: Session, { kind, source }: Slice, separator: string): Promise<Uint8Array | null> {
+  return joined(db, jsonRecord(kind), separator, source);
+}
+
+/** A task with the names and values that the JSON export gives it. */
+export type ExportedTask = Record<string, unknown> & { id: string };
+
+/** In no particular order, and without their stamps. */
+export function exportedTasks(db: Session, ids: readonly string[]): Promise<ExportedTask[]> {
+  const record = raw(`json_remove(${jsonRecord("task")}, '$.stamps')`);
+  return db.jsonRows(sql`SELECT ${record} AS item FROM task t WHERE t.id IN ${listOf(ids)}`);
 }
 
 /** CSV rows with `separator` between them. Null if the slice is empty. */

@@ -5,7 +5,7 @@ import type { Range, TaskRow } from "@/core/domain/records/task-row";
 import { LAYER } from "../derived/layers";
 import { PARKED_GROUPS } from "../derived/parking";
 import type { Reader } from "../engine/reader";
-import { asBoolean } from "../engine/session";
+import { asBoolean, each } from "../engine/session";
 import { todayCause } from "./today-rules";
 
 const CHILDREN = "FROM task c WHERE c.parentId = t.id AND c.nested = 1";
@@ -41,6 +41,12 @@ export function taskRows(db: Reader, ordered: Sql, { offset, limit }: Range): Pr
     FROM task parent CROSS JOIN task t ON t.n = ${nextSubtaskOf("parent.id")} WHERE parent.n = picked.n`;
   return db.jsonRows(sql`SELECT json_object(${ROW_FIELDS}, ${inToday}, 'nextSubtask', json((${nextSubtask}))) AS item
     FROM (${ordered} LIMIT ${limit} OFFSET ${offset}) picked CROSS JOIN task t ON t.n = picked.n`);
+}
+
+/** In the order of `ids`. */
+export function taskRowsById(db: Reader, ids: readonly string[]): Promise<TaskRow[]> {
+  const ordered = sql`SELECT t.n FROM ${each(ids)} wanted CROSS JOIN task t ON t.id = wanted.value`;
+  return taskRows(db, ordered, { offset: 0, limit: ids.length });
 }
 
 export async function taskRow(db: Reader, id: string): Promise<TaskRow | undefined> {

@@ -3,6 +3,7 @@ export * from "./prepare";
 export * from "./preview";
 export * from "./run-import";
 export * from "./source";
+export * from "./words";
 export * from "../job";
 export type { ComparedField, Decision } from "./compare";
 export type { Decisions, Differing } from "./plan";

@@ -1,7 +1,8 @@
+import { type ExportedTask, exportedTasks } from "@/core/db/queries/export-text";
 import { hasMoved } from "@/core/db/queries/has-moved";
 import { indexOf, rankedPage, ranksById, ranksMatching } from "@/core/db/queries/ranked";
 import type { Reader } from "@/core/db/engine/reader";
-import { taskRow } from "@/core/db/queries/task-rows";
+import { taskRow, taskRowsById } from "@/core/db/queries/task-rows";
 import { doneSubtasks, lineageOf } from "@/core/db/queries/tree";
 import { NO_FILTER } from "@/core/domain/records/filter";
 import type { Filter, Task } from "@/core/domain/records/records";
@@ -19,6 +20,14 @@ export function rankedQuery(parentId: string | null, range: Range, filter?: Filt
 
 export function doneSubtasksQuery(parentId: string, range: Range): Query<Page<TaskRow>> {
   return { key: ["doneSubtasks", parentId, range], topics: ["task"], run: (db) => doneSubtasks(db, parentId, range) };
+}
+
+export function taskRowsQuery(ids: readonly string[]): Query<TaskRow[]> {
+  return { key: ["taskRows", ids], topics: ["task"], run: (db) => taskRowsById(db, ids) };
+}
+
+export function exportedTasksQuery(ids: readonly string[]): Query<ExportedTask[]> {
+  return { key: ["exportedTasks", ids], topics: ["task"], run: (db) => exportedTasks(db, ids) };
 }
 
 export const hasMovedQuery: Query<boolean> = { key: ["hasMoved"], topics: ["activityEvent"], run: hasMoved };

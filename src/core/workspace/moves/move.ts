@@ -1,4 +1,12 @@
-import { indexOf, narrowed, type Rank, type RankedList, ranksById, walk } from "@/core/db/queries/ranked";
+import {
+  indexOf,
+  narrowed,
+  type Rank,
+  type RankedList,
+  ranksById,
+  ranksMatching,
+  walk,
+} from "@/core/db/queries/ranked";
 import type { Transaction } from "@/core/db/write/transaction";
 import { type Direction, opposite, signOf } from "@/core/domain/learning/learn";
 import type { Lesson } from "@/core/domain/learning/lesson";
@@ -76,6 +84,24 @@ export function moveToEnd(workspace: Workspace, id: string, direction: Direction
         passed: (await walk(tx, list, { direction: opposite(direction), limit: 1 }))[0],
         direction,
       }),
+    }),
+  );
+}
+
+/** Puts a task just above or below another in its list, as a drag to that row would. */
+export function moveBeside(workspace: Workspace, id: string, side: "above" | "below", otherId: string): Promise<Moved> {
+  return workspace.database.write((tx) =>
+    carryOut(workspace, tx, {
+      id,
+      filter: undefined,
+      target: async (task, list) => {
+        const [other] = await ranksMatching(tx, [otherId], siblingsUnder(task.parentId).filter);
+        if (other?.parentId !== task.parentId) throw new Refusal("Those two tasks are not in the same list.");
+        const direction = (await indexOf(tx, list, other)) < (await indexOf(tx, list, task)) ? "up" : "down";
+        if (otherId === id || (side === "above") === (direction === "up")) return { passed: other, direction };
+        const [passed] = await walk(tx, list, { direction: opposite(direction), from: other, limit: 1 });
+        return { passed, direction };
+      },
     }),
   );
 }

@@ -15,6 +15,8 @@ export interface Completed {
   count: number;
   /** When each repeat among them is next due. */
   nextDues: Due[];
+  /** Those that were completed along with the chosen tasks. */
+  subtaskIds: string[];
 }
 
 export function completeTasks(
@@ -29,7 +31,8 @@ export function completeTasks(
     const nextDues = await openSuccessors(change, open);
     await change.editAll("task", open, { status: "done", completedAt: change.now });
     for (const { id, createdAt } of open) change.log("completed", id, { createdAt });
-    return { count: open.length, nextDues };
+    const named = new Set(ids);
+    return { count: open.length, nextDues, subtaskIds: open.flatMap(({ id }) => (named.has(id) ? [] : id)) };
   });
 }
 
@@ -45,12 +48,15 @@ export interface Reopened {
   stoppedRepeating: boolean;
 }
 
-export function reopenTask(workspace: Workspace, id: string): Promise<Outcome<Reopened>> {
+export function reopenTasks(workspace: Workspace, ids: readonly string[]): Promise<Outcome<Reopened>> {
   return workspace.change("Reopen", async (change) => {
-    await liveTasks(change.db, [id]);
-    return reopenLineages(change, [id]);
+    await liveTasks(change.db, ids);
+    return reopenLineages(change, ids);
   });
 }
+
+export const reopenTask = (workspace: Workspace, id: string): ReturnType<typeof reopenTasks> =>
+  reopenTasks(workspace, [id]);
 
 /** Reopens these tasks and every ancestor. Only those that were completed today go back to Today. */
 export async function reopenLineages(change: Change, ids: readonly string[]): Promise<Reopened> {

@@ -30,20 +30,22 @@ export interface Edited extends Linked {
 
 /**
  * Saves only the fields given. `loaded` is the text that the form started from: if that has changed since, the
- * version about to be overwritten is kept as a copy. Saving a task that was deleted meanwhile brings it back.
+ * version about to be overwritten is kept as a copy, as those of `alwaysKept` are. Saving a task that was deleted
+ * meanwhile brings it back.
  */
 export function editTask(
   workspace: Workspace,
   id: string,
   edit: TaskEdit,
   loaded: Pick<TaskEdit, "text" | "notes"> = {},
+  alwaysKept: readonly TextCopy["field"][] = [],
 ): Promise<Outcome<Edited>> {
   return workspace.change("Edit task", async (change) => {
     const [record] = await change.db.get("task", [id]);
     if (!record) throw taskIsGone();
     const written = checkedPatch(record, edit, change.now);
     const clashing = (["text", "notes"] as const).filter(
-      (field) => field in written && (loaded[field] ?? record[field]) !== record[field],
+      (field) => field in written && (alwaysKept.includes(field) || (loaded[field] ?? record[field]) !== record[field]),
     );
     await keepCopies(change, record, clashing);
     const linked = await applyTaskEdits(change, [{ record, patch: edit }]);

@@ -61,14 +61,14 @@ function readingsOf(terms: Terms, title: string, circumstances: Circumstances): 
 
 /**
  * Reads text that is known to be a date, such as a cell of Todoist's export, if it understands all of it.
- * The day may be past, and one with no year is the nearest.
+ * The day may be past. One with no year lies at most `daysBack` ago.
  */
-export function readDateText(text: string, circumstances: Circumstances): When | null {
+export function readDateText(text: string, circumstances: Circumstances, daysBack = HALF_A_YEAR): When | null {
   if (text.length > MAX_TEXT) return null;
   const line = spelledOut(text.trim().toLowerCase());
   const phrases = findPhrases(line);
   const terms = phrases.length > 0 && !hasWords(without(line, phrases)) ? mergedTerms(phrases) : null;
-  return (terms && resolve(terms, "", circumstances, HALF_A_YEAR)[0]) ?? null;
+  return (terms && resolve(terms, "", circumstances, daysBack)[0]) ?? null;
 }
 
 /** Todoist's shorthand, which in a title would be ordinary words. */

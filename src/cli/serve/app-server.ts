@@ -1,14 +1,12 @@
-import { createServer } from "node:http";
-import { fileURLToPath } from "node:url";
+import { createServer, type IncomingMessage, type Server, type ServerResponse } from "node:http";
 import sirv from "sirv";
-import { backupEndpoint, isBackupRequest } from "./backup-endpoint.mjs";
 
-export const builtApp = fileURLToPath(new URL("../dist", import.meta.url));
+import { backupEndpoint, isBackupRequest } from "./backup-endpoint";
 
 const hasContentHash = /[.-][0-9a-f]{32}\./;
 
-/** Serves the built web app on loopback. Port 0 takes any free one. With `backupFolder`, it keeps the app's backups there. */
-export function serveApp(port, folder = builtApp, backupFolder = undefined) {
+/** Serves the built web app on loopback. Port 0 takes any free one. The app's backups go to `backupFolder`. */
+export function serveApp(port: number, folder: string, backupFolder: string): Promise<Server> {
   const files = sirv(folder, {
     // Looks at the folder on each request, so that a new build is served without a restart.
     dev: true,
@@ -22,10 +20,10 @@ export function serveApp(port, folder = builtApp, backupFolder = undefined) {
       response.setHeader("Content-Security-Policy", "frame-ancestors 'none'");
     },
   });
-  const backups = backupFolder && backupEndpoint(backupFolder);
+  const backups = backupEndpoint(backupFolder);
 
-  async function answer(request, response) {
-    if (backups && isBackupRequest(request)) return backups(request, response);
+  async function answer(request: IncomingMessage, response: ServerResponse): Promise<void> {
+    if (isBackupRequest(request)) return backups(request, response);
     // A server may ignore ranges. The app asks for none, and sirv misreads several forms.
     delete request.headers.range;
     // sirv watches none of its streams, and a file can go while a new build takes its place.
@@ -38,8 +36,8 @@ export function serveApp(port, folder = builtApp, backupFolder = undefined) {
 
   return new Promise((resolve, reject) => {
     const server = createServer((request, response) =>
-      answer(request, response).catch((error) => {
-        console.error(`A request failed: ${error.message}`);
+      answer(request, response).catch((error: Error) => {
+        process.stderr.write(`A request failed: ${error.message}\n`);
         if (response.headersSent) response.destroy();
         else response.writeHead(500).end();
       }),

@@ -1,11 +1,13 @@
-import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { request } from "node:http";
+import type { AddressInfo } from "node:net";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
 
-import { temporaryFolder } from "./support/temporary-folder";
+import { temporaryFolder } from "@test/support/temporary-folder";
+
+import { serveApp } from "./app-server";
 
 jest.mock("@/platform/storage/backup-store.web", () => ({ storedBlob: async (name: string) => new Blob([name]) }));
 const { backupMirror } = require("@/platform/storage/backup-mirror.web");
@@ -20,11 +22,9 @@ let stop: () => void;
 beforeEach(async () => {
   mkdirSync(join(folder(), "site"));
   writeFileSync(join(folder(), "site/index.html"), "The whole page");
-  const script = `const { serveApp } = await import("./bin/app-server.mjs");
-    console.log(String((await serveApp(0, ...process.argv.slice(1))).address().port));`;
-  const server = spawn(process.execPath, ["--input-type=module", "-e", script, join(folder(), "site"), kept()]);
-  stop = () => server.kill();
-  port = Number(await once(server.stdout, "data"));
+  const server = await serveApp(0, join(folder(), "site"), kept());
+  stop = () => server.close().closeAllConnections();
+  ({ port } = server.address() as AddressInfo);
 });
 afterEach(() => void stop());
 

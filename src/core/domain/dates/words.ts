@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { isPlainDate, parseDue } from "@/core/domain/dates/due";
-import type { Due, Instant } from "@/core/domain/records/records";
+import { isPlainDate, parseDue } from "./due";
+import type { Due, Instant } from "../records/records";
 
 /** Making a formatter is slow, so each is made when it is first needed, and again only if the time zone changes. */
 export function formatter(options: Intl.DateTimeFormatOptions): (date: Date) => string {

@@ -1,4 +1,4 @@
-import { countLines, loneListItem, parseOutline } from "@/core/domain/text/outline";
+import { countLines, loneListItem, parseOutline } from "./outline";
 
 /** No date is saved unseen, and nobody checks more chips than this. */
 export const MAX_DATED_LINES = 100;

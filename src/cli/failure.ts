@@ -1,0 +1,12 @@
+import { Refusal } from "@/core/domain/refusal";
+
+const NO_SQLITE = `The commands need the optional package better-sqlite3, which is missing or was not built for this Node.
+Install Updraft again, with its install script allowed, and with a C++ compiler if no ready build suits this machine.
+Serving the app works without it.`;
+
+/** Why a command failed, in words for the person. */
+export function failureWords(error: unknown): string {
+  if (error instanceof Refusal) return error.message;
+  if (/better[-_]sqlite3/.test(String(error))) return NO_SQLITE;
+  return error instanceof Error ? error.message : String(error);
+}

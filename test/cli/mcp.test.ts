@@ -1,0 +1,70 @@
+import { temporaryFolder } from "@test/support/temporary-folder";
+import { terminalAt } from "@test/support/terminal";
+
+let updraft: ReturnType<typeof terminalAt>;
+let client: Awaited<ReturnType<typeof updraft.assistant>>;
+afterEach(() => client.close());
+const folder = temporaryFolder();
+beforeEach(async () => {
+  updraft = terminalAt(folder());
+  client = await updraft.assistant();
+});
+
+async function call(name: string, input = {}) {
+  const { isError, content, structuredContent } = await client.callTool({ name, arguments: input });
+  if (isError) throw new Error(content[0].text);
+  expect(JSON.parse(content[0].text)).toEqual(structuredContent);
+  return structuredContent;
+}
+
+test("each tool is described, and says whether it only reads", async () => {
+  const { tools } = await client.listTools();
+  const named = (readOnly: boolean) =>
+    tools.flatMap(({ name, annotations }) => (annotations.readOnlyHint === readOnly ? name : []));
+  expect(named(true)).toEqual(["next", "today", "search", "show", "keywords"]);
+  expect(named(false)).toEqual(["add", "done", "reopen", "snooze", "edit", "move", "delete", "restore"]);
+  expect(tools.find(({ name }) => name === "add").inputSchema).toMatchObject({ required: ["text"] });
+});
+
+test("it stays right while calls overlap and other commands change the file", async () => {
+  const lines = ["A @work", "B @work", "C @work"];
+  const [[home]] = await Promise.all([updraft.add("H @home"), ...lines.map((text) => call("add", { text }))]);
+  await updraft.run(["move", home, "bottom"]);
+  await updraft.run(["move", home, "top"]);
+  await call("add", { text: "I @home" });
+  const { tasks } = await call("next");
+  expect(tasks).toHaveLength(5);
+  expect(tasks).toEqual(await updraft.json("next"));
+  const { elevation } = (await call("keywords")).keywords.find(({ name }) => name === "home");
+  expect(tasks.find(({ text }) => text === "I @home").score).toBe(elevation);
+});
+
+test("whatever it changes can be restored", async () => {
+  const [task] = (await call("add", { text: "Pay rent every month on the 1st", notes: "Account 12" })).tasks;
+  const { id } = task;
+  const { was } = await call("edit", { id, text: "Oops", notes: "", due: "none", repeat: null });
+  await call("done", { ids: [id] });
+  await call("delete", { ids: [id] });
+
+  expect((await call("search", { deleted: true })).tasks).toMatchObject([{ id }]);
+  await call("restore", { ids: [id] });
+  await call("reopen", { ids: [id] });
+  const { otherVersions } = await call("show", { id });
+  const words = Object.fromEntries(otherVersions.map(({ field, value }) => [field, value]));
+  const {
+    text,
+    notes,
+    dueAt,
+    status,
+    repeat: { rule },
+  } = task;
+  expect((await call("edit", { id, ...was, ...words })).tasks).toMatchObject([
+    { text, notes, dueAt, status, repeat: { rule } },
+  ]);
+});
+
+test("bad input is an error that says why, and the server carries on", async () => {
+  await expect(call("done", { ids: ["nothing"] })).rejects.toThrow("No task has an id");
+  await expect(call("add", { text: "Milk", due: "friday" })).rejects.toThrow("due");
+  expect(await call("today")).toMatchObject({ today: [], suggested: [] });
+});
