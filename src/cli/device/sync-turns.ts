@@ -9,12 +9,16 @@ import {
   summarizeSync,
   type SyncSummary,
   type Trouble,
+  type Updraft,
 } from "@/core";
 import type { Instant } from "@/core/domain/records/records";
 import { tryLock } from "@/platform/sqlite/node/process-lock";
 
 import { withProgress } from "../terminal/progress";
-import type { Device } from "./device";
+
+interface Device extends Pick<Updraft, "sync" | "workspace"> {
+  remark(words: string): void;
+}
 
 /** The last sync that any command tried. */
 const LAST_TRY: LocalValue<{ at: Instant; isSynced: boolean }> = {
