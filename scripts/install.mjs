@@ -4,16 +4,19 @@ import { root, run } from "./run.mjs";
 
 const readJson = (path) => JSON.parse(readFileSync(join(root, path), "utf8"));
 
-function isInstalled() {
+function isInstalled(needed) {
   return Object.entries(readJson("package-lock.json").packages).every(([path, { version, optional }]) => {
-    if (!path || optional) return true;
+    if (!path || (optional && !needed.some((name) => path === `node_modules/${name}`))) return true;
     return existsSync(join(root, path, "package.json")) && readJson(join(path, "package.json")).version === version;
   });
 }
 
-/** Installs the locked packages unless they are there. No install script runs: only tests need the one that compiles. */
-export function install() {
-  if (isInstalled()) return;
+/**
+ * Installs the locked packages unless they are there, where an optional one counts only if it is `needed`.
+ * No install script runs: building and serving need none.
+ */
+export function install(needed = []) {
+  if (isInstalled(needed)) return;
   // npm would link its temporary clone into the global folder, and then delete the clone.
   const { _PACOTE_NO_PREPARE_: fromGit, npm_config_global: global, npm_config_install_links: copies } = process.env;
   if (fromGit && global === "true" && copies !== "true") {

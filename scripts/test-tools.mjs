@@ -38,7 +38,8 @@ function compileSqlite() {
 
 /** Sets up what tests and benchmarks need: packages, SQLite for Node, a browser and the production build. */
 export function installTestTools() {
-  install();
+  // npm removes an optional package that it could not compile.
+  install(["better-sqlite3"]);
   compileSqlite();
   installBrowser();
   run("node", ["scripts/build.mjs"]);
