@@ -126,6 +126,8 @@ describe.each(PLATFORMS)("on %s", (platform) => {
     const phone = await install();
     phone.device.filesToPick = { "todo.txt": TODO_TXT };
     await phone.tap("Import file", "Import");
+    // Android's offer of exact alarms comes first.
+    if (platform === "android") await phone.tap(/^Next message/);
     await phone.find(/^Imported 4 tasks/);
     await quickAdd(phone, "Call dentist @phone tomorrow 3pm");
     const others = ["Renew the passport @travel", "Call dentist @phone", "Water the fern @home"];

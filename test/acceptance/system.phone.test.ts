@@ -10,10 +10,10 @@ describe.each(PLATFORMS)("on %s", (platform) => {
       phone.waitFor(() => expect(phone.notifications.list().map((line) => line.slice(5, 16))).toEqual(expected));
     await rings("07-01T07:00");
 
-    await phone.comeBack({ timeZone: "America/New_York" });
+    await phone.comeBack({ now: "2027-03-10T13:00:00-05:00", timeZone: "America/New_York" });
     await quickAdd(phone, "Call tomorrow 9am");
     await rings("03-11T14:00", "07-01T13:00");
-    await phone.comeBack({ timeZone: "America/Denver" });
+    await phone.comeBack({ now: "2027-03-10T16:00:00-07:00", timeZone: "America/Denver" });
     await rings("03-11T14:00", "07-01T15:00");
 
     // These two differ only in daylight saving, and the app stays in the background.

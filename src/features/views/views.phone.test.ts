@@ -57,5 +57,5 @@ test("after a lapse the views stay, and offer no change", async () => {
   await phone.inApp((_, services) => lapse(services));
   await phone.find("Views are read-only without Pro.");
   await phone.tap("Actions for Errands");
-  expect(phone.names({ role: "button" })).toEqual(["Open in Search", "Close"]);
+  expect(phone.names({ role: "button" })).toEqual(["Open in Search", "Share list as text", "Close"]);
 });

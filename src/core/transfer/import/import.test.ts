@@ -138,11 +138,22 @@ test.each(["todoTxt", "icalendar"] as const)("tasks that leave as %s come back a
   await importInto(device, {
     "more.txt": "Post due:2027-03-11 rec:+3b\nSwim due:2027-03-12 rec:+1w rrule:FREQ=WEEKLY;X-EXCEPT=20270319",
   });
-  await device.add("At midnight", { dueAt: "2027-03-31T22:00:00.000Z", repeat: { rule: "FREQ=DAILY", from: "due" } });
+  await device.add("At midnight", { dueAt: "2027-03-11T23:00:00.000Z", repeat: { rule: "FREQ=DAILY", from: "due" } });
   const { name, text } = await exported(device.workspace, format);
   const tasks = await recordsOf(device, "task");
-  const gist = ({ text, notes, status, dueAt, snoozedUntil, repeat, manualBias, parentId }: Record<string, unknown>) =>
-    JSON.stringify([text, notes, status, dueAt, repeat, manualBias, parentId !== null, snoozedUntil !== null]);
+  const gist = ({
+    text,
+    notes,
+    status,
+    dueAt,
+    snoozedUntil,
+    repeat,
+    manualBias,
+    parentId,
+  }: Record<string, unknown>) => {
+    const schedule = repeat && { scheduledFor: dueAt, ...repeat };
+    return JSON.stringify([text, notes, status, dueAt, schedule, manualBias, parentId !== null, snoozedUntil !== null]);
+  };
 
   const back = await read({ [name]: text });
   expect(back.warnings).toEqual([]);
