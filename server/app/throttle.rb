@@ -3,7 +3,7 @@
 require "ipaddr"
 
 module Updraft
-  # The limits on signing in and on mails, alike for addresses with and without an account.
+  # The limits on calendar feeds, on signing in and on mails. The last two are alike for addresses with and without an account.
   # An address has a low limit for each network, and a higher one that all unknown networks share. So one stranger
   # cannot lock its owner out anywhere, and no number of them can on a network where the owner has signed in.
   class Throttle
@@ -13,6 +13,8 @@ module Updraft
     MAILS_PER_NETWORK = 50
     PASSWORDS_PER_ADDRESS = {each_network: 10, unknown_networks: 50}.freeze
     MAILS_PER_INBOX = {each_network: 5, unknown_networks: 15}.freeze
+    DOWNLOADS_PER_FEED = 5..100
+    EVENTS_PER_FEED = 500_000
     GMAIL = %w[gmail.com googlemail.com].freeze
 
     def key_attempt(ip) = rate_limiter.count(sign_in_counters(ip))
@@ -34,6 +36,11 @@ module Updraft
     def signed_in(account, ip)
       rate_limiter.reset(password_counters(account.email, ip))
       known_network_repo.add(account.id, network_digest(account.email, ip))
+    end
+
+    # A large feed may be fetched less often.
+    def feed_download(key, events)
+      rate_limiter.count({digest("feed downloads", key) => (EVENTS_PER_FEED / [events, 1].max).clamp(DOWNLOADS_PER_FEED)})
     end
 
     private

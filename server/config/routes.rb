@@ -12,6 +12,12 @@ module Updraft
     get "/account/usage", to: "account.usage"
     put "/account/entitlement", to: "account.report_entitlement"
 
+    get "/account/calendar", to: "calendar.show"
+    post "/account/calendar", to: "calendar.create"
+    post "/account/calendar/replace", to: "calendar.replace"
+    post "/account/calendar/revoke", to: "calendar.revoke"
+    get "/calendar.ics", to: "calendar.feed"
+
     post "/auth/create-account", to: "auth.request_sign_in_link"
     post "/auth/email-auth-request", to: "auth.request_sign_in_link"
     post "/auth/reset-password-request", to: "auth.request_reset_link"

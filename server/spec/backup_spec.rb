@@ -37,6 +37,15 @@ RSpec.describe "Backups" do
     expect([Client::PASSWORD, reset[:password]].map { device.post("/auth/login", {email: device.email, password: _1}).status }).to eq([401, 200])
   end
 
+  it "keeps the calendar address in use, and not the backup's" do
+    old = device.post("/account/calendar")["url"]
+    server.operator!("backup", file)
+    current = device.post("/account/calendar/replace")["url"]
+    server.operator!("restore", file, "--replace")
+
+    expect([old, current].map { server.client.get(URI(_1).request_uri).status }).to eq([404, 200])
+  end
+
   it "neither overwrites a file nor restores from one that is no backup" do
     device.push(task).ok!
     File.write(file, "notes " * 1000)

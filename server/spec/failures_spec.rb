@@ -25,6 +25,19 @@ RSpec.describe "Failures" do
     expect(collector.calls.values.join + server.log).not_to match(/confidential|UNIQUE constraint failed|#{device.email}/i)
   end
 
+  it "sends no part of a calendar that it cannot finish, and reports that without its address" do
+    device.push(task("a", dueAt: Helpers::NOON), task("b", dueAt: Helpers::NOON)).ok!
+    url = URI(device.post("/account/calendar")["url"])
+    server.db { _1[:tasks].where(id: "b").update(due_at: "damaged") }
+    wait_until { collector.calls.key?("connect") }
+    expect(server.client.get(url.request_uri)).to be_refused(500, "server_error")
+
+    server.stop
+    expect(collector.calls["error_data"].join).to include("calendar_feed")
+    expect(collector.calls.values.join + server.log).not_to include(url.query[-32..])
+    expect(Dir.children(server.env["DATA_DIR"]).grep(/calendar/)).to be_empty
+  end
+
   context "with a wrong New Relic key" do
     let(:server) { Server.new(**collector.settings, NEW_RELIC_LICENSE_KEY: "wrong" * 8).start }
 

@@ -44,6 +44,19 @@ RSpec.describe "The shipped Caddyfile" do
     expect(log).not_to include("unlogged", caller_address)
   end
 
+  it "passes a calendar's polls on, and logs no address of one" do
+    path = URI(device.post("/account/calendar")["url"]).request_uri
+    start_caddy(server)
+    calendar = Client.new("http://127.0.0.1:#{port}").tap { _1.timeout = 30 }
+    tag = calendar.get(path).ok!.headers["etag"]
+    expect(calendar.get(path, {}, "If-None-Match" => tag).status).to eq(304)
+    server.stop("KILL")
+
+    expect(calendar.get(path).status).to be_between(502, 503)
+    wait_until { log.match?(/"status":50[23]/) }
+    expect(log).not_to include(path[-32..])
+  end
+
   it "serves every request while one of two processes is down" do
     other = server.twin.start
     start_caddy(server, other)

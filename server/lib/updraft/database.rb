@@ -14,7 +14,7 @@ module Updraft
 
     # Failures of the database itself (stopped, full, busy) rather than of a query.
     OUTAGES = [Sequel::DatabaseConnectionError, Sequel::DatabaseDisconnectError, Sequel::PoolTimeout].freeze
-    OUTAGE_CAUSES = /\A(SQLite3::(Full|IO|Busy|CantOpen)Exception|PG::(DiskFull|IoError|AdminShutdown|CrashShutdown|QueryCanceled|LockNotAvailable|TRDeadlockDetected))\z/
+    OUTAGE_CAUSES = /\A(Errno::ENOSPC|SQLite3::(Full|IO|Busy|CantOpen)Exception|PG::(DiskFull|IoError|AdminShutdown|CrashShutdown|QueryCanceled|LockNotAvailable|TRDeadlockDetected))\z/
 
     Sequel.default_timezone = :utc
 

@@ -38,6 +38,16 @@ module Updraft
             db[:accounts].exclude(password_hash: nil).select(:public_id, :password_hash).each do |current|
               copy[:accounts].where(current.slice(:public_id)).update(current.slice(:password_hash))
             end
+            keep_current_calendars(copy)
+          end
+        end
+
+        # The backup's addresses may have been replaced or revoked since.
+        def keep_current_calendars(copy)
+          copy[:calendars].delete
+          db[:calendars].join(:accounts, id: :user_id).select(Sequel[:calendars][:id], :public_id).each do |current|
+            user_id = copy[:accounts].where(current.slice(:public_id)).get(:id)
+            copy[:calendars].insert(id: current[:id], user_id:) if user_id
           end
         end
 

@@ -5,7 +5,7 @@ module Updraft
     module Sessions
       # The four ways to begin a session. Each returns its tokens.
       class SignIn
-        include Deps["identity", "throttle", "tokens", "repos.session_repo"]
+        include Deps["identity", "throttle", "tokens", "repos.calendar_repo", "repos.session_repo"]
 
         def with_password(email, password, ip:)
           throttle.password_attempt(email, ip)
@@ -22,11 +22,12 @@ module Updraft
           start(identity.redeem(Link.new("verify-account", key), password:), ip)
         end
 
-        # Whoever knew the old password is signed out.
+        # Whoever knew the old password is signed out, and loses the calendar address that they could see.
         def reset_password(key, password, ip:)
           throttle.key_attempt(ip)
           account_id = identity.redeem(Link.new("reset-password", key), password:)
           session_repo.delete_all_of(account_id)
+          calendar_repo.delete_of(account_id)
           start(account_id, ip)
         end
 

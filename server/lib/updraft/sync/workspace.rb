@@ -24,6 +24,15 @@ module Updraft
       {tasks: tasks.count, openTasks: tasks.where(status: "open").count, rows: Rows::TABLES.values.sum { |table| owned(table.sql_name).count }}
     end
 
+    # How many open tasks have a due date, and their newest rev. Only an index is read.
+    def due_task_totals = due_tasks.get([Sequel.function(:count, :rev).as(:count), Sequel.function(:max, :rev).as(:newest)])
+
+    # One query, so that a task edited meanwhile is neither missed nor given twice.
+    def each_due_task(&each_record)
+      tasks = due_tasks.select(:id, :text, :due_at, :updated_at).order(:rev)
+      (Database.postgres?(@db) ? tasks.use_cursor(rows_per_fetch: ROWS_PER_READ) : tasks).each(&each_record)
+    end
+
     # The stored records that the changes name, by table and id. Their size is limited, since a short change may name a long row.
     def records(changes)
       bytes = 0
@@ -100,6 +109,9 @@ module Updraft
     end
 
     def owned(sql_name) = @db[sql_name].where(user_id: account.id)
+
+    # The condition is that of tasks_due_index.
+    def due_tasks = owned(:tasks).where(status: "open", deleted_at: nil).exclude(due_at: nil)
 
     def between(table, since, last) = owned(table.sql_name).where(Sequel[:rev] > 0).where(rev: (since + 1)..last).order(:rev)
 

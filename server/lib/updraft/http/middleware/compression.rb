@@ -15,7 +15,7 @@ module Updraft
 
       def call(env)
         status, headers, body = @app.call(env)
-        text = body.first
+        text = body.first if body.is_a?(Array)
         return [status, headers, body] unless text && text.bytesize >= MIN_BYTES && Compression.accepted_encodings(env).include?("gzip")
 
         compressed = Zlib.gzip(text, level: LEVEL)

@@ -4,7 +4,7 @@ module Updraft
   module Middleware
     # Serves the built web app, if there is one, beside the API.
     class WebApp
-      API = %r{\A/(?:sync|health(?:/alive)?|auth/.*|account/.+)\z}
+      API = %r{\A/(?:sync|health(?:/alive)?|auth/.*|account/.+|calendar\.ics)\z}
       FINGERPRINTED = /[.-]\h{32}(?:@\dx)?\.\w+\z/
       TYPES = {".wasm" => "application/wasm", ".webmanifest" => "application/manifest+json"}.freeze
       # The build leaves compressed copies beside its files.
