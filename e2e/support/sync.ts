@@ -5,7 +5,7 @@ import { button, goTo } from "./editor";
 import { test as base } from "./fixtures";
 import { buyPro } from "./pro";
 
-const PASSWORD = "correct horse battery";
+export const PASSWORD = "correct horse battery";
 
 export const test = base.extend<object, { syncServer: SyncServer }>({
   syncServer: [

@@ -6,6 +6,7 @@ export { isDamage, StorageError } from "./db/engine/storage-error";
 export { NewerDatabaseError } from "./db/migrations/migrate";
 export type { Topic } from "./db/write/transaction";
 
+export type { CalendarChange } from "./account/calendar-address";
 export * from "./account/credentials";
 export * from "./account/state";
 export * from "./backups/queries";

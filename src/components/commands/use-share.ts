@@ -24,7 +24,9 @@ const WAYS = {
   share: { verb: "Share", icon: Share, success: null, failure: "The text could not be shared." },
   copy: { verb: "Copy", icon: ClipboardCopy, success: "Copied", failure: "The browser did not allow copying." },
 };
-const { verb, icon, success, failure } = WAYS[textSharing.way];
+/** How this platform's way to pass text on is put to people. */
+export const SHARING = WAYS[textSharing.way];
+const { verb, icon, success, failure } = SHARING;
 
 const dateWords = formatter({ day: "numeric", month: "short", year: "numeric" });
 

@@ -1,4 +1,5 @@
 import { Account, type AccountParts, explainingFailure } from "@/core/account/account";
+import { CalendarAddress } from "@/core/account/calendar-address";
 import type { Credentials, MailRequest } from "@/core/account/credentials";
 import type { Backups } from "@/core/backups/backups";
 import { countLive, holdsNoRecords, type LiveCounts } from "@/core/db/write/contents";
@@ -30,12 +31,14 @@ const UNREACHABLE = "The server cannot be reached. Try again in a moment.";
 
 /** All that a person can do with an account. Whatever changes who is signed in first ends a running sync. */
 export class SyncClient {
+  readonly calendarAddress: CalendarAddress;
   private readonly account: Account;
   private readonly engine: Engine;
   private logoutsTriedAt: Instant = 0;
 
   constructor(private readonly parts: ClientParts) {
     this.account = new Account(parts);
+    this.calendarAddress = new CalendarAddress(this.account);
     this.engine = new Engine({ ...parts, account: this.account });
   }
 

@@ -1,6 +1,7 @@
 import { addTask } from "@/core";
 import { launch, type Phone } from "@test/phone";
 import { quickAdd } from "@test/phone/tasks";
+import { titlesAt } from "@test/support/calendar";
 import { buyProSync } from "@test/support/pro";
 import { newEmail, openPair, PASSWORD } from "@test/support/sync-device";
 import { SyncServer } from "@test/support/sync-server";
@@ -136,4 +137,51 @@ test("removing everything at sign-out warns of unsent changes, and takes drafts 
     expect((await phone.find({ role: "textbox", name: "Add a task" })).text).toBe("");
     expect(phone.has("Complete Made offline")).toBe(false);
   }
+});
+
+test("a calendar address is made, shared, opened, replaced and turned off", async () => {
+  const { a, email } = await openPair(server);
+  await a.add("Pay rent", { dueAt: "2027-04-01" });
+  await a.sync();
+  const phone = await launch("/account");
+  await signIn(phone, email, PASSWORD);
+  await phone.tap({ role: "button", name: /^Show in your calendar/ }, "Make address", "Share address");
+  await phone.tap("Open in calendar app");
+  const [first] = phone.device.sharedTexts;
+  expect(await titlesAt(first)).toEqual(["Pay rent"]);
+  expect(phone.device.openedUrls).toEqual([first.replace("http:", "webcal:")]);
+
+  await phone.tap("Replace address", "Replace");
+  await phone.find(/^Address replaced/);
+  const second = (await phone.find(/calendar\.ics/)).text;
+  await expect(titlesAt(first)).rejects.toThrow("404");
+  expect(await titlesAt(second)).toEqual(["Pay rent"]);
+
+  await phone.tap("Turn calendar off", "Turn off");
+  await phone.find("Tasks with a due date, as events");
+  await expect(titlesAt(second)).rejects.toThrow("404");
+});
+
+test("the calendar says what is wrong when offline, with no calendar app, and without Pro+Sync", async () => {
+  const { a, email } = await openPair(server);
+  const { url } = await a.client.calendarAddress.change("create");
+  const phone = await launch("/account");
+  await signIn(phone, email, PASSWORD);
+  await phone.find(url);
+  await phone.setOnline(false);
+  await phone.tap("Turn calendar off", "Turn off");
+  await phone.find(/may not have been done/);
+
+  await phone.relaunch("/account");
+  await phone.find("Try again");
+  await phone.setOnline(true);
+  phone.device.opensUrls = false;
+  await phone.tap("Try again", "Open in calendar app");
+  await phone.find(/^No app here opens it/);
+
+  await server.operator("revoke", email);
+  await phone.tap("Sync now");
+  await phone.find("Paused until you have Pro+Sync");
+  await phone.tap("Turn calendar off", "Turn off");
+  await phone.find("Needs Pro+Sync");
 });

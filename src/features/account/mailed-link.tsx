@@ -60,6 +60,9 @@ export function MailedLink({ action: kind, linkKey: key, who, onDone }: MailedLi
       {replaces && (
         <Text color="dim">You are signed in as {replaces.email}. Going on signs you in to the link's account.</Text>
       )}
+      {kind === "reset-password" && (
+        <Text color="dim">This signs out your other devices, and turns off your calendar address if you have one.</Text>
+      )}
       {kind !== "email-auth" && (
         <PasswordField
           autoFocus

@@ -9,6 +9,7 @@ import { countOf } from "@/core/domain/text/wording";
 import { useSyncSummary } from "@/runtime/use-sync";
 import { FieldError, ListRow, ListSection, useDialog, useToast } from "@/ui";
 
+import { CalendarSection } from "./calendar-section";
 import { SyncSection } from "./sync-section";
 import { useAccountAction } from "./use-account-action";
 
@@ -41,6 +42,7 @@ export function SignedInSections({ who }: { who: SignedIn }) {
   return (
     <>
       <SyncSection who={who} summary={summary} />
+      <CalendarSection who={who} />
       <ListSection title="Signed in">
         <ListRow title={who.email} subtitle={who.address} icon={CircleUser} />
         <ListRow title="Sign out" icon={LogOut} disabled={busy !== null} onPress={() => void signOut()} />

@@ -54,5 +54,8 @@ export const TOPICS: Record<string, Record<string, string[]>> = {
     "How do I use a second device?": [
       "With Pro+Sync, sign in under Account on each device. Without it, choose “Export JSON” in Settings on one, and import that file on the other.",
     ],
+    "Can my calendar show my tasks?": [
+      "With Pro+Sync, choose “Show in your calendar” under Account. Open tasks with a due date then appear there as events.",
+    ],
   },
 };

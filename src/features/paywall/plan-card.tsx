@@ -10,7 +10,7 @@ import type { Checkout } from "./use-checkout";
 
 const BENEFITS: Record<Product["entitlement"], string[]> = {
   pro: [`Rank by every keyword, not just ${FREE_KEYWORD_LIMIT}`, "Save any search as a view"],
-  pro_sync: ["Everything in Pro", "The same tasks on all your devices"],
+  pro_sync: ["Everything in Pro", "The same tasks on all your devices", "Due dates in your calendar app"],
 };
 
 interface PlanCardProps {

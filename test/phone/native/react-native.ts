@@ -12,7 +12,10 @@ export function reactNative(app: AppProcess): StandIns {
   const resolved = engine.Promise.resolve();
   const answering = (answer: boolean) => (reply: (answer: boolean) => void) => void loop.post(() => reply(answer));
   const announce = (text: string) => void device.announcements.push(text);
-  const open = async (url: string) => void device.openedUrls.push(url);
+  const open = async (url: string) => {
+    if (!device.opensUrls) throw new Error(`No app opens ${url}`);
+    device.openedUrls.push(url);
+  };
   const linking = {
     ...emitting,
     getInitialURL: async () => app.start.url ?? null,

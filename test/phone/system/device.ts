@@ -48,6 +48,8 @@ export class Device {
   incomingShare: string[] = [];
   /** Links, and the actions of Android intents. */
   readonly openedUrls: string[] = [];
+  /** Whether some app takes the addresses that this one hands to the system. */
+  opensUrls = true;
   readonly haptics: string[] = [];
   /** What the app has had the screen reader say. */
   readonly announcements: string[] = [];
