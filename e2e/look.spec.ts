@@ -13,6 +13,7 @@ test("a desktop window shows fourteen tasks, with counts and top keywords beside
   await page.setViewportSize({ width: 1280, height: 720 });
   await importBusyList(page);
   await page.reload();
+  await button(page, "No thanks").click();
   await expect(button(page, /^Due next/)).toBeVisible();
   await expect(taskList(page).getByRole("listitem").nth(13)).toBeInViewport({ ratio: 1 });
 

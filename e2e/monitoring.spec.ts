@@ -26,9 +26,11 @@ const configureKey = (page: Page, collector: string) =>
 /** Opens Settings in a state in which it throws an error that quotes a task. */
 async function crashScreen(page: Page) {
   await page.evaluate((secret) => {
-    navigator.storage.persisted = () => {
-      throw new TypeError(`Cannot draw ${secret}`);
-    };
+    Object.defineProperty(Intl.DateTimeFormat.prototype, "format", {
+      get() {
+        throw new TypeError(`Cannot draw ${secret}`);
+      },
+    });
   }, SECRET);
   await page.getByRole("link", { name: "Settings" }).click();
   await expect(page.getByRole("alert")).toContainText("Something went wrong");

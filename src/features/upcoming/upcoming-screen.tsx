@@ -1,12 +1,13 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { DayHeading, DayList, GroupHeading } from "@/components/lists/day-list";
+import { ListActions } from "@/components/lists/list-actions";
 import { RescheduleButton } from "@/components/commands/reschedule-button";
 import { useShare } from "@/components/commands/use-share";
 import { TaskRowView } from "@/components/task-row/task-row-view";
 import { LATER, OVERDUE } from "@/core/domain/dates/day-groups";
 import { countOf } from "@/core/domain/text/wording";
 import { usePaged } from "@/runtime/use-paged";
-import { Empty, Menu, Screen } from "@/ui";
+import { Empty, Screen } from "@/ui";
 import { type UpcomingPage, upcomingQuery } from "@/core";
 
 export function UpcomingScreen() {
@@ -16,7 +17,7 @@ export function UpcomingScreen() {
   return (
     <Screen
       title="Upcoming"
-      actions={<Menu label="List options" items={[sharing.listItem(upcomingQuery)]} />}
+      actions={<ListActions items={[sharing.listItem(upcomingQuery)]} />}
       subtitle={paged.total ? countOf(paged.total, "task") : undefined}
     >
       <DayList
