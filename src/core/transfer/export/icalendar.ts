@@ -7,6 +7,7 @@ import { inLargestUnit } from "@/core/domain/dates/lead-time";
 import { OWN_UID_SUFFIX } from "@/core/domain/records/export-format";
 import type { Instant } from "@/core/domain/records/records";
 import { formatRule, parseRule, withClampSpelledOut } from "@/core/domain/dates/repeat/rule";
+import { isOffSchedule, scheduledHere } from "@/core/domain/dates/repeat/schedule";
 import { namesIn } from "@/core/domain/text/tokens";
 
 import { priorityOf } from "../priority";
@@ -25,12 +26,21 @@ export const icalendarWriter: ExportWriter = {
   async run(job) {
     const { default: ical } = await import("ical.js");
     job.write(lines(["BEGIN:VCALENDAR", "VERSION:2.0", "PRODID:-//Updraft//Updraft//EN"]));
-    await writeEachTask(job, (task) => todoOf(ical, task, job.exportedAt));
+    await writeEachTask(job, (task) => todosOf(ical, task, job.exportedAt));
     job.write(lines(["END:VCALENDAR"]));
   },
 };
 
-function todoOf({ stringify, design, helpers }: typeof ICAL, task: ShownTask, now: Instant): string {
+/** A series starts on its schedule. If its open occurrence was moved, a second VTODO overrides that one (RFC 5545, 3.8.4.4). */
+function todosOf(ical: typeof ICAL, task: ShownTask, now: Instant): string {
+  const scheduled = task.status === "open" && task.repeat?.from === "due" ? scheduledHere(task) : null;
+  if (scheduled === null) return todoOf(ical, task, now);
+  const series = todoOf(ical, { ...task, dueAt: scheduled }, now);
+  const start = `${lightFormat(parseDue(scheduled), "yyyyMMdd")}T000000`;
+  return isOffSchedule(task) ? series + todoOf(ical, { ...task, repeat: null, snoozedUntil: null }, now, start) : series;
+}
+
+function todoOf({ stringify, design, helpers }: typeof ICAL, task: ShownTask, now: Instant, overrides?: string): string {
   const text = (name: string, ...values: string[]): string | false =>
     values.join("") !== "" &&
     stringify.property(
@@ -43,6 +53,7 @@ function todoOf({ stringify, design, helpers }: typeof ICAL, task: ShownTask, no
   return lines([
     "BEGIN:VTODO",
     text("uid", task.id + OWN_UID_SUFFIX),
+    overrides !== undefined && `RECURRENCE-ID:${overrides}`,
     `DTSTAMP:${inUtc(task.updatedAt)}`,
     `CREATED:${inUtc(task.createdAt)}`,
     text("summary", task.text),

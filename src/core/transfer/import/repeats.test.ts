@@ -1,4 +1,4 @@
-import { plannedReminders } from "@/core";
+import { editTask, plannedReminders } from "@/core";
 import { repeatInWords } from "@/core/domain/dates/repeat/words";
 import { completeTasks } from "@/core/workspace/tasks/completion";
 import { recordsOf } from "@test/support/contents";
@@ -76,6 +76,19 @@ test.each([
   await importInto(device, { "todo.txt": `Swim rec:+1w due:2027-03-12 ${time}` });
   const { text } = await exported(device.workspace, "icalendar");
   expect(text).toContain(`DTSTART:20270312T000000\r\nDUE:20270312T${wanted}\r\nRRULE:FREQ=WEEKLY\r\n`);
+});
+
+test("a moved occurrence is exported as an exception to its series, and comes back as one task", async () => {
+  const device = await openDevice();
+  const id = await device.add("Swim", { dueAt: "2027-03-12", repeat: { rule: "FREQ=WEEKLY;INTERVAL=2", from: "due" } });
+  await editTask(device.workspace, id, { dueAt: "2027-03-15" });
+  const { name, text } = await exported(device.workspace, "icalendar");
+  expect(text).toMatch(/DTSTART:20270312T000000.+RRULE.+RECURRENCE-ID:20270312T000000.+DUE;VALUE=DATE:20270315/s);
+  expect((await read({ [name]: text })).tasks).toMatchObject([
+    { dueAt: "2027-03-15", repeat: { scheduledFor: "2027-03-12" } },
+  ]);
+  await importInto(device, { [name]: text });
+  expect(await device.texts()).toEqual(["Swim"]);
 });
 
 test.each(["TRIGGER;RELATED=END:-P2D", "TRIGGER:-P1D", "TRIGGER;VALUE=DATE-TIME:20270401T090000Z"])(

@@ -1,7 +1,8 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
 import { formatRule, parseRule } from "@/core/domain/dates/repeat/rule";
-import { DAY_MS, dayOf, isPlainDate, parseDue, shiftDay } from "@/core/domain/dates/due";
+import { scheduledOn } from "@/core/domain/dates/repeat/schedule";
+import { DAY_MS, dayEnd, dayOf, isPlainDate, parseDue, shiftDay } from "@/core/domain/dates/due";
 import { isLeadTime, leadTimeInWords, MINUTES_IN } from "@/core/domain/dates/lead-time";
 import { OWN_UID_SUFFIX } from "@/core/domain/records/export-format";
 import { type Calendar, loadCalendar } from "@/core/domain/dates/load-calendar";
@@ -85,7 +86,11 @@ export async function readIcalendar(source: Source): Promise<void> {
     }
     if (at === null) return;
     const uid = todo.text("UID");
-    if (!exceptions.get(uid)?.push({ at, item })) exceptions.set(uid, [{ at, item }]);
+    // Our own export follows a series with its open occurrence, if that was moved. Here the two are one task.
+    const series = source.items.at(-2);
+    const isOwnSeries = uid.endsWith(OWN_UID_SUFFIX) && series?.ref === uid;
+    if (isOwnSeries && takeMove(series, { at, item })) source.items.pop();
+    else if (!exceptions.get(uid)?.push({ at, item })) exceptions.set(uid, [{ at, item }]);
   });
 
   const calendar = source.items.some(({ repeat }) => repeat) ? await loadCalendar() : null;
@@ -231,6 +236,16 @@ function dueAfter(ical: Ical, item: Item, start: { due: string; at: Instant }, d
   }
 }
 
+/** Gives the series the exception's due date, if that is all that the exception changes of its first occurrence. */
+function takeMove(series: Item, { at, item }: Exception): boolean {
+  const { repeat, dueAt } = series;
+  const isSame = item.title === series.title && item.notes.join() === series.notes.join() && !item.isDone;
+  if (!repeat || dueAt === null || dayOf(parseDue(dueAt)) !== dayOf(at) || !isSame) return false;
+  series.repeat = scheduledOn(repeat, dueAt);
+  series.dueAt = item.dueAt ?? dueAt;
+  return true;
+}
+
 /** The series keeps its first due date while occurrences are finished, moved or left out, so it is moved on past those. */
 function passExceptions({ nextOccurrence }: Calendar, series: Item, exceptions: Exception[]): void {
   const first = series.dueAt === null ? null : parseDue(series.dueAt);
@@ -240,7 +255,7 @@ function passExceptions({ nextOccurrence }: Calendar, series: Item, exceptions: 
     if (!series.repeat || series.dueAt === null) return;
     const due = parseDue(series.dueAt).getTime();
     if (item.isDone ? at < due : at !== due) continue;
-    const next = nextOccurrence(series, at);
+    const next = nextOccurrence(series, dayEnd(at));
     series.isDone ||= next === null;
     series.dueAt = next?.dueAt ?? series.dueAt;
     series.repeat = next && { rule: next.repeat.rule, from: next.repeat.from };
