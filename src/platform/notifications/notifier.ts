@@ -44,16 +44,20 @@ function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermis
   return canAskAgain ? "unasked" : "refused";
 }
 
-function add({ id, at, taskId, title, body }: Reminder): Promise<string> {
+function add({ id, at, taskId, groupedIds, title, body }: Reminder): Promise<string> {
+  const about = taskId === null ? { data: { groupedIds } } : { data: { taskId }, categoryIdentifier: ONE_TASK };
   return Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, ...(taskId !== null && { data: { taskId }, categoryIdentifier: ONE_TASK }) },
+    content: { title, body, sound: true, ...about },
     trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
   });
 }
 
 const taskIdOf = ({ data }: Notifications.NotificationContent): string | null =>
   typeof data?.taskId === "string" ? data.taskId : null;
+
+const groupedIdsOf = ({ data }: Notifications.NotificationContent): string[] | undefined =>
+  Array.isArray(data?.groupedIds) ? data.groupedIds.map(String) : undefined;
 
 function responseOf({ actionIdentifier, notification }: Notifications.NotificationResponse): ReminderResponse {
   const { content } = notification.request;
@@ -84,7 +88,8 @@ export const notifier: Notifier = {
       const lateBy = Date.now() - parseInt(identifier, 10);
       const isRinging = lateBy >= 0 && lateBy < LATEST_RING_MS;
       const isWanted = wanted?.title === content.title && wanted.body === content.body;
-      if (isWanted && isLive(identifier)) missing.delete(identifier);
+      const hasSameTasks = wanted?.groupedIds?.join() === groupedIdsOf(content)?.join();
+      if (isWanted && hasSameTasks && isLive(identifier)) missing.delete(identifier);
       if (!isWanted && !isRinging) await Notifications.cancelScheduledNotificationAsync(identifier);
     }
     for (const reminder of missing.values()) {
@@ -95,7 +100,11 @@ export const notifier: Notifier = {
 
   async shown() {
     const presented = await Notifications.getPresentedNotificationsAsync();
-    return presented.map(({ request }) => ({ id: request.identifier, taskId: taskIdOf(request.content) }));
+    return presented.map(({ request: { identifier, content } }) => ({
+      id: identifier,
+      taskId: taskIdOf(content),
+      groupedIds: groupedIdsOf(content),
+    }));
   },
   dismiss: Notifications.dismissNotificationAsync,
 

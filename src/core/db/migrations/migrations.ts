@@ -36,4 +36,5 @@ CREATE INDEX taskByReminder ON task (deadline - remindBefore * 60000) WHERE remi
   },
   // Joined tokens and Turkish İ are read anew, and search folds typographic punctuation.
   { sql: "", rebuildsDerived: true },
+  { sql: "CREATE INDEX taskByRepeat ON task (deadline) WHERE repeat IS NOT NULL AND layer < 2;" },
 ];

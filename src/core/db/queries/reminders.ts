@@ -1,7 +1,8 @@
 import sql, { raw, type Sql } from "sql-template-tag";
 
 import { dayEnd } from "@/core/domain/dates/due";
-import { type Moment, MOST_AT_ONCE, MOST_REMINDERS } from "@/core/domain/dates/reminders";
+import { type Moment, MOST_FOLLOWED, MOST_REMINDERS, type Reminded } from "@/core/domain/dates/reminders";
+import type { Due, Instant, Task } from "@/core/domain/records/records";
 
 import { IS_OPEN, SNOOZED_BY_HAND } from "../derived/layers";
 import type { Reader } from "../engine/reader";
@@ -21,6 +22,18 @@ export async function comingMoments(db: Reader): Promise<Moment[]> {
   ];
 }
 
+export type RemindedRepeat = Reminded & Pick<Task, "repeat" | "snoozedUntil"> & { dueAt: Due };
+
+/** The open repeats on a fixed schedule that are due by `last`. Of too many, the longest overdue are left out. */
+export function scheduledRepeats(db: Reader, last: Instant): Promise<RemindedRepeat[]> {
+  return db.jsonRows(sql`
+    SELECT json_object('id', t.id, 'text', t.text, 'dueAt', t.dueAt, 'remindBefore', t.remindBefore,
+      'snoozedUntil', t.snoozedUntil, 'repeat', json(t.repeat)) AS item
+    FROM task t INDEXED BY taskByRepeat
+    WHERE ${IS_OPEN} AND t.repeat IS NOT NULL AND t.deadline <= ${last} AND t.repeat ->> 'from' = 'due'
+    ORDER BY t.deadline DESC LIMIT ${MOST_REMINDERS}`);
+}
+
 async function momentsOf(db: Reader, kind: Moment["kind"], tasks: Sql, time: Sql, slack = 0): Promise<Moment[]> {
   // One more than is needed, since the morning of today's plain dates may be over.
   const last = await db.value<number>(sql`
@@ -33,7 +46,7 @@ async function momentsOf(db: Reader, kind: Moment["kind"], tasks: Sql, time: Sql
   return db.jsonRows(sql`
     SELECT json_object('kind', ${kind}, 'at', at, 'count', size, 'tasks', json((
       SELECT json_group_array(json_object('id', id, 'text', text, 'dueAt', dueAt, 'remindBefore', remindBefore))
-      FROM (SELECT t.id, t.text, t.dueAt, t.remindBefore ${tasks} AND ${time} = moment.at LIMIT ${MOST_AT_ONCE})))) AS item
+      FROM (SELECT t.id, t.text, t.dueAt, t.remindBefore ${tasks} AND ${time} = moment.at LIMIT ${MOST_FOLLOWED})))) AS item
     FROM (
       SELECT ${time} AS at, count(*) AS size ${tasks} AND ${time} > ${db.now - slack} AND ${time} <= ${dayEnd(last ?? db.now) + slack}
       GROUP BY ${time}) moment`);

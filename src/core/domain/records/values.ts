@@ -33,14 +33,18 @@ export type Repeat = {
   wakesAt?: Instant;
   /** The date that the series gave this occurrence. Later ones count from it, wherever this one is moved. */
   scheduledFor?: Due;
+  /** `scheduledFor` as the clock showed it where it was set, such as `2027-03-16T20:00`. Absent for a plain date. */
+  localTime?: string;
 };
 
 export function usableRepeat(given: JsonObject): Repeat | undefined {
   const { rule, from, wakesAt = 0 } = given;
   const isUsable = isText(rule) && (from === "due" || from === "completion") && typeof wakesAt === "number";
   if (!isUsable) return undefined;
-  const { scheduledFor, ...unscheduled } = given;
-  return (isText(scheduledFor) && isDue(scheduledFor) ? given : unscheduled) as Repeat;
+  const { scheduledFor, localTime, ...unscheduled } = given;
+  if (!isText(scheduledFor) || !isDue(scheduledFor)) return unscheduled as Repeat;
+  const isWhole = localTime === undefined || (isText(localTime) && isDue(`${localTime}:00.000Z`));
+  return (isWhole ? given : { ...unscheduled, scheduledFor }) as Repeat;
 }
 
 /** Where a drag in Today put a task, when, and the due date that it had then. */

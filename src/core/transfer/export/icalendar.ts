@@ -37,10 +37,17 @@ function todosOf(ical: typeof ICAL, task: ShownTask, now: Instant): string {
   if (scheduled === null) return todoOf(ical, task, now);
   const series = todoOf(ical, { ...task, dueAt: scheduled }, now);
   const start = `${lightFormat(parseDue(scheduled), "yyyyMMdd")}T000000`;
-  return isOffSchedule(task) ? series + todoOf(ical, { ...task, repeat: null, snoozedUntil: null }, now, start) : series;
+  return isOffSchedule(task)
+    ? series + todoOf(ical, { ...task, repeat: null, snoozedUntil: null }, now, start)
+    : series;
 }
 
-function todoOf({ stringify, design, helpers }: typeof ICAL, task: ShownTask, now: Instant, overrides?: string): string {
+function todoOf(
+  { stringify, design, helpers }: typeof ICAL,
+  task: ShownTask,
+  now: Instant,
+  overrides?: string,
+): string {
   const text = (name: string, ...values: string[]): string | false =>
     values.join("") !== "" &&
     stringify.property(

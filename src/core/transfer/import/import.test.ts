@@ -151,7 +151,7 @@ test.each(["todoTxt", "icalendar"] as const)("tasks that leave as %s come back a
     manualBias,
     parentId,
   }: Record<string, unknown>) => {
-    const schedule = repeat && { scheduledFor: dueAt, ...repeat };
+    const schedule = repeat && { scheduledFor: dueAt, ...repeat, localTime: undefined };
     return JSON.stringify([text, notes, status, dueAt, schedule, manualBias, parentId !== null, snoozedUntil !== null]);
   };
 

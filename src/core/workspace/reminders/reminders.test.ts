@@ -90,13 +90,76 @@ test("an early reminder rings as well, keeps its time over a clock change, and p
     ...flight,
   ]);
   await device.travelTo("2027-03-27T11:59");
-  expect(await plan()).toEqual(flight);
+  expect(await plan()).toEqual([...flight, "03-30T16:00 Bins: Due tomorrow", "03-31T16:00 Bins: Due today"]);
   await expect(add("Never", "2027-04-01", 0)).rejects.toThrow("up to 365 days");
 });
 
 test("many tasks at one moment ring once", async () => {
   for (const text of "ABCDE") await device.add(text, { dueAt: "2027-03-11" });
   expect(await plan()).toEqual(["03-11T08:00 5 tasks due today: E\nD\nC\n…"]);
+});
+
+test("a reminder for many tasks is taken down when the last of them is done", async () => {
+  const { workspace, reminders } = device.updraft;
+  const ids = [];
+  for (const text of "ABCDE") ids.push(await device.add(text, { dueAt: "2027-03-11" }));
+  const rung = await workspace.read(plannedReminders);
+  const dismiss = jest.fn();
+  Object.assign(reminders.notifier, { shown: async () => rung, dismiss });
+  await device.travelTo("2027-03-11T10:00");
+  await completeTasks(workspace, ids.slice(1));
+  await reminders.refresh();
+  expect(dismiss).not.toHaveBeenCalled();
+  await completeTasks(workspace, ids);
+  await reminders.refresh();
+  expect(dismiss).toHaveBeenCalledWith(rung[0].id);
+});
+
+describe("a repeat that is not ticked", () => {
+  const add = (text: string, dueAt: string, rule = "DAILY", from: "due" | "completion" = "due") =>
+    device.add(text, { dueAt, repeat: { rule: `FREQ=${rule}`, from } });
+
+  test("rings again on each of its days in the coming week, until it ends", async () => {
+    await add("Pill", iso("2027-03-08T10:30"), "DAILY;COUNT=4");
+    await editTask(device.workspace, await add("Bins", "2027-03-02", "WEEKLY"), { remindBefore: 1440 });
+    await add("Plants", "2027-03-09", "DAILY", "completion");
+    expect(await plan()).toEqual([
+      "03-10T09:30 Pill: Due now",
+      "03-11T09:30 Pill: Due now",
+      "03-15T08:00 Bins: Due tomorrow",
+      "03-16T08:00 Bins: Due today",
+    ]);
+  });
+
+  test("is quiet while it is put off", async () => {
+    await editTask(device.workspace, await add("Moved", "2027-03-09"), { dueAt: "2027-03-16" });
+    await snoozeTasks(device.workspace, [await add("Snoozed", "2027-03-09")], Date.parse("2027-03-17T09:00"));
+    expect((await plan()).sort()).toEqual([
+      "03-16T08:00 Moved: Due today",
+      "03-17T08:00 Moved: Due today",
+      "03-17T08:00 Snoozed: Due today",
+    ]);
+  });
+
+  test("rings together with the other tasks of its day", async () => {
+    await add("Bins", "2027-03-04", "WEEKLY");
+    for (const text of "ABC") await device.add(text, { dueAt: "2027-03-11" });
+    expect(await plan()).toEqual(["03-11T08:00 4 tasks due today: C\nB\nA\n…"]);
+  });
+
+  test("keeps that reminder up until it is ticked", async () => {
+    const { workspace, reminders } = device.updraft;
+    const id = await add("Pill", iso("2027-03-09T21:00"));
+    const [rung] = await workspace.read(plannedReminders);
+    const dismiss = jest.fn();
+    Object.assign(reminders.notifier, { shown: async () => [rung], dismiss });
+    await device.travelTo("2027-03-10T21:05");
+    await reminders.refresh();
+    expect(dismiss).not.toHaveBeenCalled();
+    await completeTasks(workspace, [id]);
+    await reminders.refresh();
+    expect(dismiss).toHaveBeenCalledWith(rung.id);
+  });
 });
 
 test("only the soonest are planned, and a plain date comes before the times of its day", async () => {

@@ -1,11 +1,12 @@
 import type { LocalValue } from "@/core/db/engine/local-values";
 import type { Reader } from "@/core/db/engine/reader";
 import { comingMoments } from "@/core/db/queries/reminders";
-import { isOutdated, planReminders, type Reminder } from "@/core/domain/dates/reminders";
+import { isOutdated, planReminders, type Reminder, type ShownReminder } from "@/core/domain/dates/reminders";
 import type { Notifier } from "@/core/ports/notifier";
 
 import { readSettings, setLocalValue } from "../settings";
 import type { Workspace } from "../workspace";
+import { laterMoments } from "./later-occurrences";
 
 export type { Permission, ReminderResponse } from "@/core/ports/notifier";
 
@@ -15,8 +16,11 @@ const HAS_ASKED: LocalValue<boolean> = { key: "askedToNotify", initial: false };
 
 export async function plannedReminders(db: Reader): Promise<Reminder[]> {
   if (!(await db.local(REMINDERS_ON))) return [];
-  return planReminders(await comingMoments(db), (await readSettings(db)).reminderHour, db.now);
+  const moments = [...(await comingMoments(db)), ...(await laterMoments(db))];
+  return planReminders(moments, (await readSettings(db)).reminderHour, db.now);
 }
+
+const taskIdsOf = ({ taskId, groupedIds = [] }: ShownReminder): string[] => (taskId === null ? groupedIds : [taskId]);
 
 /** Keeps the device's notifications in step with the tasks. */
 export class Reminders {
@@ -45,13 +49,15 @@ export class Reminders {
   }
 
   private async dismissOutdated(): Promise<void> {
-    const shown = (await this.notifier.shown()).flatMap(({ id, taskId }) => (taskId === null ? [] : { id, taskId }));
+    const shown = (await this.notifier.shown()).filter((reminder) => taskIdsOf(reminder).length > 0);
     if (shown.length === 0) return;
     const outdated = await this.workspace.read(async (db) => {
-      const ids = shown.map(({ taskId }) => taskId);
+      const ids = [...new Set(shown.flatMap(taskIdsOf))];
       const tasks = new Map((await db.get("task", ids)).map((task) => [task.id, task]));
       const { reminderHour } = await readSettings(db);
-      return shown.filter((reminder) => isOutdated(reminder, tasks.get(reminder.taskId), reminderHour, db.now));
+      return shown.filter((reminder) =>
+        taskIdsOf(reminder).every((id) => isOutdated(reminder, tasks.get(id), reminderHour, db.now)),
+      );
     });
     for (const { id } of outdated) await this.notifier.dismiss(id);
   }

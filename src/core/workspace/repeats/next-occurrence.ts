@@ -5,7 +5,7 @@ import { dayOf, onDay, parseDue, shiftDay } from "@/core/domain/dates/due";
 import type { Calendar } from "@/core/domain/dates/load-calendar";
 import type { Due, Instant, Task } from "@/core/domain/records/records";
 import type { Occurrence } from "@/core/domain/dates/repeat/occurrences";
-import { scheduledDue, scheduledOn } from "@/core/domain/dates/repeat/schedule";
+import { scheduledDue, scheduledHere, scheduledOn } from "@/core/domain/dates/repeat/schedule";
 import { OUT_OF_TODAY } from "@/core/domain/today/plan";
 
 import { seedSortKeys } from "../tasks/seed-sort-keys";
@@ -31,7 +31,7 @@ export function advancedTree(
   occurrence: Occurrence,
   now: Instant,
 ): Task[] {
-  const days = differenceInCalendarDays(parseDue(occurrence.dueAt), parseDue(scheduledDue(task) ?? dayOf(now)));
+  const days = differenceInCalendarDays(parseDue(occurrence.dueAt), parseDue(scheduledHere(task) ?? dayOf(now)));
   const shifted = (due: Due | null): Due | null => due && onDay(due, shiftDay(dayOf(parseDue(due)), days));
   const below = (parent: Task): Task[] => {
     const siblings = children.get(parent.id) ?? [];

@@ -89,17 +89,19 @@ async function changedOccurrences(
   return occurrences.filter((ids) => ids.some((id) => changed.has(id))).flat();
 }
 
-export interface Withdrawal {
-  withdrawn: Pick<Task, "text" | "dueAt">[];
-  /** The ids of tasks that still have a later occurrence. They come back as one-offs, since only one is open at a time. */
-  superseded: Set<string>;
+/** The ids of those that have a later occurrence. Reopened, they are one-offs, since only one is open at a time. */
+export async function supersededAmong(db: Reader, tasks: readonly Task[]): Promise<Set<string>> {
+  const repeating = tasks.filter(({ repeat }) => repeat !== null);
+  return repeating.length === 0 ? new Set() : alreadyContinued(db, await loadCalendar(), repeating);
 }
 
+export type Withdrawn = Pick<Task, "text" | "dueAt">;
+
 /** Withdraws the untouched successors of tasks that are about to be reopened. */
-export async function withdrawSuccessors(change: Change, reopened: readonly Task[]): Promise<Withdrawal> {
+export async function withdrawSuccessors(change: Change, reopened: readonly Task[]): Promise<Withdrawn[]> {
   const repeating = reopened.filter(({ repeat }) => repeat !== null);
-  const withdrawn: Withdrawal["withdrawn"] = [];
-  if (repeating.length === 0) return { withdrawn, superseded: new Set() };
+  const withdrawn: Withdrawn[] = [];
+  if (repeating.length === 0) return withdrawn;
   const { db } = change;
   const calendar = await loadCalendar();
   const { successorId } = calendar;
@@ -115,5 +117,5 @@ export async function withdrawSuccessors(change: Change, reopened: readonly Task
     for (const { id, status } of tree) change.log("deleted", id, { status, withdrawn: true });
     withdrawn.push({ text: successor.text, dueAt: successor.dueAt });
   }
-  return { withdrawn, superseded: await alreadyContinued(db, calendar, repeating) };
+  return withdrawn;
 }

@@ -5,7 +5,7 @@ import type { Due } from "@/core/domain/records/records";
 
 import type { Change } from "../change";
 import { distinct, liveTasks } from "./find-task";
-import { openSuccessors, type Withdrawal, withdrawSuccessors } from "../repeats/successors";
+import { openSuccessors, supersededAmong, type Withdrawn, withdrawSuccessors } from "../repeats/successors";
 import type { Outcome, Workspace } from "../workspace";
 
 /** What becomes of open subtasks. Those that are kept show at top level while their parent is done. */
@@ -43,7 +43,7 @@ export function countOpenSubtasks(workspace: Workspace, ids: readonly string[]):
 
 export interface Reopened {
   /** The next occurrences of repeats that were taken back. Completing the task again brings them back. */
-  withdrawn: Withdrawal["withdrawn"];
+  withdrawn: Withdrawn[];
   /** Whether a repeat came back as a one-off, because its next occurrence is already in use. */
   stoppedRepeating: boolean;
 }
@@ -51,17 +51,21 @@ export interface Reopened {
 export function reopenTasks(workspace: Workspace, ids: readonly string[]): Promise<Outcome<Reopened>> {
   return workspace.change("Reopen", async (change) => {
     await liveTasks(change.db, ids);
-    return reopenLineages(change, ids);
+    const withdrawn = await withdrawSuccessors(change, await doneLineagesOf(change.db, ids));
+    return { withdrawn, ...(await reopenLineages(change, ids)) };
   });
 }
 
 export const reopenTask = (workspace: Workspace, id: string): ReturnType<typeof reopenTasks> =>
   reopenTasks(workspace, [id]);
 
-/** Reopens these tasks and every ancestor. Only those that were completed today go back to Today. */
-export async function reopenLineages(change: Change, ids: readonly string[]): Promise<Reopened> {
+/** Reopens these tasks and every ancestor, and leaves their next occurrences. Only those that were completed today go back to Today. */
+export async function reopenLineages(
+  change: Change,
+  ids: readonly string[],
+): Promise<Pick<Reopened, "stoppedRepeating">> {
   const done = await doneLineagesOf(change.db, ids);
-  const { withdrawn, superseded } = await withdrawSuccessors(change, done);
+  const superseded = await supersededAmong(change.db, done);
   await change.edit(
     "task",
     done.map((record) => ({
@@ -75,5 +79,5 @@ export async function reopenLineages(change: Change, ids: readonly string[]): Pr
     })),
   );
   for (const { id } of done) change.log("reopened", id);
-  return { withdrawn, stoppedRepeating: superseded.size > 0 };
+  return { stoppedRepeating: superseded.size > 0 };
 }

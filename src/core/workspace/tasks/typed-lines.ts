@@ -44,6 +44,9 @@ export function lineReader(calendar: Calendar, workspace: Workspace, conventions
     const read = calendar.readTypedLine(line, circumstances, choice);
     const phrases = read.date?.ranges.map(({ start, end }) => line.slice(start, end)) ?? [line];
     const isOld = edited && phrases.every((phrase) => edited.text.includes(phrase));
-    return isOld ? calendar.readTypedLine(line, circumstances, "text") : read;
+    if (isOld) return calendar.readTypedLine(line, circumstances, "text");
+    // A new date alone moves this occurrence, and leaves the repeat.
+    const { repeat, ...redated } = read.task;
+    return edited && !repeat ? { ...read, task: redated } : read;
   };
 }

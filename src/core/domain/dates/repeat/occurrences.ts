@@ -2,7 +2,7 @@ import { dayOf, isPlainDate, onDay, parseDue, shiftDay } from "../due";
 import type { Due, Instant, Repeat, Task } from "@/core/domain/records/records";
 import { anchored, daysThrough } from "./days";
 import { formatRule, namesItsDays, parseRule, type Rule } from "./rule";
-import { type Dated, scheduledDue } from "./schedule";
+import { type Dated, scheduledDue, scheduledHere, scheduledOn } from "./schedule";
 import { withWakeUp } from "./wake-up";
 
 export interface Occurrence {
@@ -18,11 +18,15 @@ export function firstDayOf(rule: Rule, earliest: string): string | null {
   return day !== undefined && day <= (rule.until ?? day) ? day : null;
 }
 
+/** A tick this shortly before today's time is taken for today's occurrence, as well as for those that were missed. */
+const EARLY_TICK_MS = 2 * 3_600_000;
+
 const later = (a: string, b: string): string => (a > b ? a : b);
 const dayOfDue = (due: Due | null): string | null => due && dayOf(parseDue(due));
 
 /**
  * The series' first occurrence after this one and after today, or null when the repeat has ended.
+ * Today's counts while its time is well ahead: ticking last night's pill at breakfast leaves tonight's.
  * One with no due date counts from today. A skipped one counts as completed on its due date, or today if that is past.
  */
 export function nextOccurrence(
@@ -34,10 +38,13 @@ export function nextOccurrence(
   const parsed = repeat && parseRule(repeat.rule);
   if (!repeat || !parsed) return null;
   const today = dayOf(now);
-  const dueDay = dayOfDue(task.dueAt) ?? today;
-  const scheduledDay = dayOfDue(scheduledDue(task)) ?? today;
-  const endDay = ending === "skipped" ? later(dueDay, today) : today;
+  const scheduled = scheduledHere(task);
+  const scheduledDay = dayOfDue(scheduled) ?? today;
+  const dueDay = task.dueAt === scheduledDue(task) ? scheduledDay : (dayOfDue(task.dueAt) ?? today);
   const isFixed = repeat.from === "due";
+  const timeToday = parseDue(atUsualTime(today, scheduled, parsed.usualTime).due).getTime();
+  const lastDayGone = isFixed && timeToday > now + EARLY_TICK_MS ? shiftDay(today, -1) : today;
+  const endDay = ending === "skipped" ? later(dueDay, lastDayGone) : lastDayGone;
   const start = isFixed ? scheduledDay : endDay;
   const past = isFixed || namesItsDays(parsed) ? later(scheduledDay, endDay) : endDay;
   const rule = isFixed ? anchored(parsed, start) : parsed;
@@ -56,8 +63,8 @@ export function nextOccurrence(
   if (day === undefined || day <= past || day > (rule.until ?? day) || (count !== null && count < 1)) return null;
 
   const exceptDays = rule.exceptDays.filter((except) => except > day);
-  const { due, usualTime } = atUsualTime(day, scheduledDue(task), rule.usualTime);
-  const next = { rule: formatRule({ ...rule, count, usualTime, exceptDays }), from: repeat.from, scheduledFor: due };
+  const { due, usualTime } = atUsualTime(day, scheduled, rule.usualTime);
+  const next = scheduledOn({ rule: formatRule({ ...rule, count, usualTime, exceptDays }), from: repeat.from }, due);
   return { dueAt: due, ...withWakeUp(next, due, now) };
 }
 
@@ -67,7 +74,7 @@ export function nextOccurrence(
  */
 export function resumedOccurrence(task: Dated, withdrawn: Task, now: Instant): Occurrence | null {
   const first = nextOccurrence(task, withdrawn.createdAt);
-  const day = dayOfDue(scheduledDue(withdrawn));
+  const day = dayOfDue(scheduledHere(withdrawn));
   if (!first || day === null || day !== dayOfDue(first.dueAt)) return null;
   const today = dayOf(now);
   const isCurrent = dayOf(withdrawn.deletedAt ?? now) === today || (first.repeat.from === "due" && day >= today);

@@ -1,3 +1,4 @@
+import { dayEnd } from "@/core/domain/dates/due";
 import { loadCalendar } from "@/core/domain/dates/load-calendar";
 
 import { BIAS } from "@/core/transfer/priority";
@@ -63,7 +64,8 @@ export async function readTaskwarrior(source: Source, records: readonly unknown[
     item.uid = key || textOf(task.uuid);
     for (const uuid of blockersOf(task)) note(item, "Depends on", blockers.get(uuid) ?? uuid);
     const lastOccurrence = status === "recurring" && source.dates.read(repeating?.lastDue ?? "");
-    if (lastOccurrence) item.dueAt = calendar?.nextOccurrence(item, instantOf(lastOccurrence))?.dueAt ?? item.dueAt;
+    if (lastOccurrence)
+      item.dueAt = calendar?.nextOccurrence(item, dayEnd(instantOf(lastOccurrence)))?.dueAt ?? item.dueAt;
   });
 }
 
