@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
@@ -10,9 +10,7 @@ import { SHARING } from "@/components/commands/use-share";
 import type { CalendarChange, SignedIn } from "@/core";
 import { textSharing } from "@/runtime/device-files";
 import { useServices } from "@/runtime/provider";
-import { Button, FieldError, ListRow, ListSection, space, Text, useDialog, useToast } from "@/ui";
-
-import { useAccountAction } from "./use-account-action";
+import { Button, ListRow, ListSection, space, Text, useDialog, useToast } from "@/ui";
 
 const QUESTIONS = {
   create: {
@@ -47,27 +45,31 @@ export function CalendarSection({ who }: { who: SignedIn }) {
   const cache = useQueryClient();
   const dialog = useDialog();
   const toast = useToast();
-  const { busy, errors, run } = useAccountAction();
   const queryKey = ["calendarAddress", who.address, who.userId];
   const { data, error, refetch } = useQuery({
     queryKey,
     queryFn: async () => (await sync.client()).calendarAddress.read(),
     staleTime: 0,
   });
-
-  async function change(kind: CalendarChange): Promise<void> {
-    if (!(await dialog.confirm(QUESTIONS[kind]))) return;
-    const worked = await run(kind, async (client) => {
-      const state = await client.calendarAddress.change(kind);
+  const { mutate, isPending } = useMutation({
+    mutationFn: async (change: CalendarChange) => (await sync.client()).calendarAddress.change(change),
+    networkMode: "always",
+    async onSuccess(state, change) {
       await cache.cancelQueries({ queryKey });
       cache.setQueryData(queryKey, state);
-    });
-    if (worked) toast.show(REPORTS[kind]);
-    // Perhaps only the answer was lost.
-    else void refetch();
-  }
+      toast.show(REPORTS[change]);
+    },
+    onError(failure) {
+      toast.error(explain(failure));
+      // Perhaps only the answer was lost.
+      void refetch();
+    },
+  });
 
-  const changing = (kind: CalendarChange) => ({ disabled: busy !== null, onPress: () => void change(kind) });
+  const changing = (change: CalendarChange) => ({
+    disabled: isPending,
+    onPress: () => void dialog.confirm(QUESTIONS[change]).then((isSure) => isSure && mutate(change)),
+  });
 
   function offer() {
     if (!data && error) {
@@ -94,31 +96,38 @@ export function CalendarSection({ who }: { who: SignedIn }) {
   }
 
   const url = data?.url;
+  if (!url) {
+    return (
+      <ListSection title="Calendar">
+        <ListRow title="Show in your calendar" icon={CalendarDays} {...offer()} />
+      </ListSection>
+    );
+  }
+  const turnOff = <ListRow title="Turn calendar off" icon={CalendarOff} destructive {...changing("revoke")} />;
+  if (!who.proSync) {
+    return (
+      <ListSection title="Calendar">
+        <ListRow title="Paused until you have Pro+Sync" subtitle="Your address then works again" icon={CalendarDays} />
+        {turnOff}
+      </ListSection>
+    );
+  }
   return (
-    <>
-      {url ? (
-        <ListSection
-          title="Calendar"
-          note="In Google Calendar or Outlook, add a calendar from this address on their website. Some calendars take hours to show a change."
-        >
-          <View style={styles.address}>
-            <Text weight="semibold">{who.proSync ? "Your private address" : "Paused until you have Pro+Sync"}</Text>
-            <Text variant="caption" color="dim" selectable>
-              {url}
-            </Text>
-          </View>
-          {who.proSync && <ListRow title="Open in calendar app" icon={CalendarPlus} onPress={() => open(url)} />}
-          {who.proSync && <ListRow title={`${SHARING.verb} address`} icon={SHARING.icon} onPress={() => share(url)} />}
-          {who.proSync && <ListRow title="Replace address" icon={KeyRound} {...changing("replace")} />}
-          <ListRow title="Turn calendar off" icon={CalendarOff} destructive {...changing("revoke")} />
-        </ListSection>
-      ) : (
-        <ListSection title="Calendar">
-          <ListRow title="Show in your calendar" icon={CalendarDays} {...offer()} />
-        </ListSection>
-      )}
-      {!!errors.form && <FieldError>{errors.form}</FieldError>}
-    </>
+    <ListSection
+      title="Calendar"
+      note="In Google Calendar or Outlook, add a calendar from this address on their website. Some calendars take hours to show a change."
+    >
+      <View style={styles.address}>
+        <Text weight="semibold">Your private address</Text>
+        <Text variant="caption" color="dim" selectable>
+          {url}
+        </Text>
+      </View>
+      <ListRow title="Open in calendar app" icon={CalendarPlus} onPress={() => open(url)} />
+      <ListRow title={`${SHARING.verb} address`} icon={SHARING.icon} onPress={() => share(url)} />
+      <ListRow title="Replace address" icon={KeyRound} {...changing("replace")} />
+      {turnOff}
+    </ListSection>
   );
 }
 
