@@ -7,18 +7,18 @@ await buildIfStale("dist-cli", hashSources([CLI, "package.json", "scripts/build-
   const { build } = await import("esbuild");
   await build({
     absWorkingDir: root,
-    entryPoints: [`${CLI}/main.ts`],
+    entryPoints: ["launch", "main", "mcp"].map((name) => `${CLI}/${name}.ts`),
     outdir,
-    outExtension: { ".js": ".mjs" },
     bundle: true,
-    // A command loads only the parts that it uses.
-    splitting: true,
-    format: "esm",
+    minify: true,
+    format: "cjs",
+    // A cached script cannot `import()`. A part that is imported so still runs only once it is asked for.
+    supported: { "dynamic-import": false },
     platform: "node",
     mainFields: ["module", "main"],
     target: "node20",
-    external: ["better-sqlite3"],
-    banner: { js: 'const require = process.getBuiltinModule("node:module").createRequire(import.meta.url);' },
+    // The MCP SDK is as large as all the rest, so the other commands do not read it.
+    external: ["better-sqlite3", "./mcp"],
     logLevel: "warning",
   });
 });

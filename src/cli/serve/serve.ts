@@ -1,5 +1,4 @@
 import { join } from "node:path";
-import { fileURLToPath } from "node:url";
 
 import { Refusal } from "@/core/domain/refusal";
 
@@ -8,7 +7,7 @@ import { print } from "../terminal/output";
 import { serveApp } from "./app-server";
 
 /** From dist-cli, where this is bundled. */
-const BUILT_APP = fileURLToPath(new URL("../dist", import.meta.url));
+const BUILT_APP = join(__dirname, "../dist");
 
 export async function serve(): Promise<void> {
   const port = process.env.PORT || "4400";

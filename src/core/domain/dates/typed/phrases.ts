@@ -4,7 +4,7 @@
 import { DAY } from "./days";
 import { SCHEDULE_FORMS, UNSUPPORTED_SCHEDULE, WEEKDAYS } from "./schedules";
 import { BARE_CLOCK, CLOCK, CLOCK_RANGE, DELAY } from "./times";
-import { AMOUNT, either, NEXT, NUMBER, STREET_ADDRESS, TOMORROW, UNIT } from "./vocabulary";
+import { AMOUNT, either, NEXT, NUMBER, onceNeeded, STREET_ADDRESS, TOMORROW, UNIT } from "./vocabulary";
 
 export interface TextRange {
   start: number;
@@ -42,7 +42,7 @@ export interface Phrase extends TextRange {
 
 interface TermForm {
   kind: TermKind;
-  pattern: RegExp;
+  compiled: () => RegExp;
   /** Elsewhere these are ordinary words: they count only straight after another term, or later than a schedule. */
   follows?: "term" | "schedule";
 }
@@ -52,7 +52,7 @@ const END = String.raw`(?=$|[ )]|[,.:;!?]+(?:$|[ )])|,(?=[a-z])|(?<=[a-z]),)`;
 
 function form(kind: TermKind, lead: string, words: string, follows?: TermForm["follows"]): TermForm {
   const filler = kind === "clock" ? "(?:-?ish| ish| sharp)?" : "";
-  return { kind, pattern: new RegExp(`(${lead})(${words})${filler}${END}`, "y"), follows };
+  return { kind, compiled: onceNeeded(`(${lead})(${words})${filler}${END}`, "y"), follows };
 }
 
 const DUE = "(?:due:? (?:on |by )?|deadline:? |by |(?:on or )?before |no later than )";
@@ -126,8 +126,9 @@ function longestTermAt(text: string, start: number, isAfter: Record<"term" | "sc
   PARTICLE.lastIndex = start;
   if (PARTICLE.test(text)) return undefined;
   let longest: Term | undefined;
-  for (const { kind, pattern, follows } of TERM_FORMS) {
+  for (const { kind, compiled, follows } of TERM_FORMS) {
     if (follows && !isAfter[follows]) continue;
+    const pattern = compiled();
     pattern.lastIndex = start;
     const match = pattern.exec(text);
     if (!match || pattern.lastIndex <= (longest?.end ?? start)) continue;

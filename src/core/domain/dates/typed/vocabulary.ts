@@ -5,6 +5,18 @@ import { type Unit, UNITS } from "../repeat/rule";
 
 export const either = (...patterns: string[]): string => `(?:${patterns.join("|")})`;
 
+/** V8 compiles a pattern straight to machine code for a text this long. Going by way of bytecode takes five times longer. */
+const LONG_TEXT = "\0".repeat(1000);
+
+/** A large pattern, compiled when it is first needed. */
+export function onceNeeded(source: string, flags?: string): () => RegExp {
+  let pattern: RegExp | undefined;
+  return () => {
+    if (!pattern) (pattern = new RegExp(source, flags)).test(LONG_TEXT);
+    return pattern;
+  };
+}
+
 const NUMBER_WORDS = "one two three four five six seven eight nine ten eleven twelve".split(" ");
 const ORDINAL_WORDS = "first second third fourth fifth".split(" ");
 const OTHER_NUMBERS: Record<string, number> = { other: 2, couple: 2, last: -1, fifteen: 15, twenty: 20, thirty: 30 };
@@ -38,10 +50,10 @@ export type Form<Meaning> = [pattern: string, meaning: Meaning];
 
 /** The forms' patterns, and the meaning of words that one of them matched. */
 export function grammarOf<Meaning>(forms: Form<Meaning>[]) {
-  const whole = forms.map(([pattern, meaning]) => ({ pattern: new RegExp(`^(?:${pattern})$`), meaning }));
+  const whole = forms.map(([pattern, meaning]) => ({ pattern: onceNeeded(`^(?:${pattern})$`), meaning }));
   return {
     patterns: forms.map(([pattern]) => pattern),
-    meaningOf: (words: string) => whole.find(({ pattern }) => pattern.test(words))?.meaning,
+    meaningOf: (words: string) => whole.find(({ pattern }) => pattern().test(words))?.meaning,
   };
 }
 
