@@ -8,6 +8,7 @@ export { useDialog, type Dialogs } from "./overlays/dialog";
 export { haptics } from "./theme/haptics";
 export { Icon, type Glyph } from "./controls/icon";
 export { Grip } from "./lists/grip";
+export { useCramped } from "./layout/keyboard";
 export { useLift } from "./theme/lift";
 export { ListRow, ListSection } from "./layout/list-row";
 export { MarkedInput } from "./fields/marked-input";

@@ -8,7 +8,7 @@ import type { ElevationCause } from "@/core/domain/ranking/move-detail";
 import { countOf } from "@/core/domain/text/wording";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useToday } from "@/runtime/use-workspace-state";
-import { elevationColor, Empty, Failed, Loading, makeStyles, Sheet, space, Text, useTheme } from "@/ui";
+import { elevationColor, Empty, Failed, fillsLine, Loading, makeStyles, Sheet, space, Text, useTheme } from "@/ui";
 import { keywordHistoryQuery } from "@/core";
 
 const CAUSES: Partial<Record<ElevationCause, string>> = {
@@ -95,5 +95,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  cause: { flexGrow: 1, flexShrink: 1 },
+  cause: fillsLine,
 }));

@@ -6,7 +6,7 @@ import type { Suggestion } from "@/core/domain/learning/refit";
 import { countOf } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { useLiveQuery } from "@/runtime/use-live-query";
-import { Button, Card, elevationColor, ProgressBar, Sheet, space, Text, useToast } from "@/ui";
+import { Button, Card, elevationColor, fillsLine, ProgressBar, Sheet, space, Text, useToast } from "@/ui";
 import { acceptSuggestion, declineSuggestion, suggestionQuery } from "@/core";
 import { Trend } from "./trend";
 
@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   changes: { gap: space.md, outlineOffset: space.xs },
   change: { gap: 6 },
   words: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.md },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: fillsLine,
 });

@@ -18,8 +18,10 @@ import { useBulkActions } from "@/components/commands/use-bulk-actions";
 import { useShare } from "@/components/commands/use-share";
 import { useTaskActions } from "@/components/commands/use-task-actions";
 import { withCommas } from "@/core/domain/text/wording";
-import { IconButton, makeStyles, radius, space, Text, useMenu, type Glyph } from "@/ui";
+import { IconButton, makeStyles, radius, space, TARGET, Text, useMenu, type Glyph } from "@/ui";
 import { useKeyDown } from "./use-key-down";
+
+const COUNT_WIDTH = 76;
 
 /** What can be done to the selected tasks. The selection ends with the screen that it was made on. */
 export function SelectionBar() {
@@ -39,7 +41,9 @@ function Bar() {
   const tasks = useTaskActions();
   const bulk = useBulkActions();
   const sharing = useShare();
-  const isRoomy = useWindowDimensions().width >= 390;
+  const { width, fontScale } = useWindowDimensions();
+  // Two more always show: one stops selecting, and one has all the actions.
+  const roomForButtons = Math.max(0, Math.floor((width - 2 * space.md - COUNT_WIDTH * fontScale) / TARGET) - 2);
   const openMenu = useMenu();
 
   const item = (label: string, icon: Glyph, act: (ids: string[]) => Promise<boolean>) => ({
@@ -112,7 +116,7 @@ function Bar() {
       <Text aria-live="polite" variant="label" weight="semibold" color="accent" numeric style={styles.count}>
         {withCommas(count)} selected
       </Text>
-      {[complete, plan, snooze, ...(isRoomy ? [setDue] : [])].map((action) => (
+      {[complete, plan, snooze, setDue].slice(0, roomForButtons).map((action) => (
         <IconButton key={action.label} {...action} color="accent" />
       ))}
       <IconButton label="More actions" aria-haspopup="dialog" icon={Ellipsis} color="accent" onPress={showAll} />

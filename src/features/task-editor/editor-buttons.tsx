@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useClose } from "@/components/navigation/go-back";
 import { useTaskActions } from "@/components/commands/use-task-actions";
 import type { Task } from "@/core/domain/records/records";
-import { Button, FieldError, makeStyles, PlacementContext, space, useToast } from "@/ui";
+import { Button, FieldError, makeStyles, PlacementContext, space, useCramped, useToast } from "@/ui";
 import type { TaskForm } from "./use-task-form";
 
 export function EditorButtons({ task, form }: { task: Task; form: TaskForm }) {
@@ -15,6 +15,8 @@ export function EditorButtons({ task, form }: { task: Task; form: TaskForm }) {
   const { beside } = use(PlacementContext);
   const close = useClose();
   const { errors } = form;
+  // Three buttons can take two lines, and with them the room to type in.
+  const isOnlyForEdit = useCramped() && form.hasUnsaved;
 
   const complete = async () => (await form.save()) && (await actions.complete([task.id])) && close();
   const restore = async () => (await actions.restore([task.id])) && form.save();
@@ -28,7 +30,7 @@ export function EditorButtons({ task, form }: { task: Task; form: TaskForm }) {
       <View style={styles.buttons}>
         {task.deletedAt !== null ? (
           <Button variant="primary" label="Restore" icon={RotateCcw} onPress={() => void restore()} />
-        ) : task.status === "done" ? (
+        ) : isOnlyForEdit ? null : task.status === "done" ? (
           <Button label="Reopen" icon={RotateCcw} onPress={() => void actions.reopen(task.id)} />
         ) : (
           <Button label="Complete" icon={Check} onPress={() => void complete()} />

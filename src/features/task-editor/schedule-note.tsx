@@ -5,7 +5,7 @@ import { isOffSchedule, scheduledDue } from "@/core/domain/dates/repeat/schedule
 import type { Task } from "@/core/domain/records/records";
 import { useWorkspace } from "@/runtime/provider";
 import { useToday } from "@/runtime/use-workspace-state";
-import { Button, space, Text } from "@/ui";
+import { Button, fillsLine, space, Text } from "@/ui";
 import { moveSeries } from "@/core";
 
 /** For an occurrence that was moved: says that its series was not, and offers to move that too. */
@@ -31,5 +31,5 @@ export function ScheduleNote({ task }: { task: Task }) {
 
 const styles = StyleSheet.create({
   note: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  words: { ...fillsLine, flexBasis: 140 },
 });

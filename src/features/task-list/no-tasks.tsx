@@ -1,6 +1,6 @@
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import Wind from "lucide-react-native/icons/wind";
-import { StyleSheet, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { goTo } from "@/components/navigation/go-to";
 import { ImportButton } from "@/components/transfer/import-button";
 import { instantWords } from "@/core/domain/dates/words";
@@ -9,7 +9,7 @@ import type { Filter } from "@/core/domain/records/records";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { useSignedIn } from "@/runtime/use-sync";
 import { useToday } from "@/runtime/use-workspace-state";
-import { Button, Empty } from "@/ui";
+import { Button, Empty, useCramped } from "@/ui";
 import { offListQuery, rankedQuery, searchQuery } from "@/core";
 import { WhereBackupsAre } from "./where-backups-are";
 
@@ -17,6 +17,8 @@ import { WhereBackupsAre } from "./where-backups-are";
 export function NoTasks({ token, parked }: { token?: string; parked: Filter }) {
   const isSignedOut = useSignedIn() === null;
   const today = useToday();
+  const { height, fontScale } = useWindowDimensions();
+  const isRoomy = !useCramped() && height > 600 * fontScale;
   const offList = useLiveQuery(offListQuery).data;
   const hasParked = !!useLiveQuery(rankedQuery(null, { offset: 0, limit: 0 }, parked)).data?.total;
   const unfinished: ListFilter = { ...parked, parked: undefined, status: ["open", "snoozed"] };
@@ -28,7 +30,7 @@ export function NoTasks({ token, parked }: { token?: string; parked: Filter }) {
   const { hasTasks, nextWake } = offList;
   const allDone = hasParked ? "Only parked tasks are left." : "Everything is done.";
   return (
-    <View style={styles.place}>
+    <View style={{ paddingTop: isRoomy ? 72 : 0 }}>
       {token ? (
         <Empty icon={Wind} message={`Nothing on your list has ${token}. Type a task below to add one.`} />
       ) : hasTasks ? (
@@ -51,5 +53,3 @@ export function NoTasks({ token, parked }: { token?: string; parked: Filter }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ place: { paddingTop: 72 } });

@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
-import { StyleSheet, View } from "react-native";
-import { Button, type Glyph, Icon, IconButton, space, TARGET, Text } from "@/ui";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Button, fillsLine, type Glyph, Icon, IconButton, space, TARGET, Text } from "@/ui";
 
 interface Answer {
   label: string;
@@ -19,10 +19,12 @@ interface NoticeProps {
 
 /** A quiet line beside the list, set like its rows. */
 export function Notice({ icon, children, action, secondAction, dismissal }: NoticeProps) {
+  // On a phone, two buttons go below the words.
+  const flexBasis = (secondAction ? 260 : 110) * useWindowDimensions().fontScale;
   return (
     <View style={styles.notice}>
       <Icon icon={icon} size={18} />
-      <Text variant="label" weight="regular" color="dim" style={[styles.words, secondAction && styles.wideWords]}>
+      <Text variant="label" weight="regular" color="dim" style={[styles.words, { flexBasis }]}>
         {children}
       </Text>
       <View style={styles.answers}>
@@ -44,9 +46,8 @@ const styles = StyleSheet.create({
     paddingLeft: 22,
     paddingRight: space.sm,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: space.sm, paddingLeft: 15 },
-  // On a phone, two buttons go below the words.
-  wideWords: { flexBasis: 260 },
+  // They never leave the icon alone on its line.
+  words: { ...fillsLine, maxWidth: "90%", paddingVertical: space.sm, paddingLeft: 15 },
   answers: { flexDirection: "row", alignItems: "center" },
   action: { paddingHorizontal: space.sm },
 });

@@ -111,3 +111,11 @@ test("one banner shows at a time, and the next takes its place", async () => {
     await phone.tap(answer);
   }
 });
+
+test("a question that is ignored for a day no longer hides what is due next", async () => {
+  const phone = await launch("/");
+  await quickAdd(phone, "Pay rent @home tomorrow", "Italian @someday");
+  expect([phone.has("Park"), phone.has(/^Due next/)]).toEqual([true, false]);
+  await phone.comeBack({ now: "2027-03-11T08:00:00+01:00" });
+  expect([phone.has("Park"), phone.has(/^Due next: Pay rent/)]).toEqual([true, true]);
+});

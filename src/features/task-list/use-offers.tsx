@@ -46,6 +46,7 @@ export function useParkingOffer(): ReactElement | null {
   if (name === undefined) return null;
   return (
     <Notice
+      key={`park ${name}`}
       icon={CircleParking}
       action={{ label: "Park", onPress: () => park(name) }}
       dismissal={{ label: "No thanks", onPress: () => decline(name) }}
@@ -66,6 +67,7 @@ export function useQuickStartOffer(): ReactElement | null {
   };
   return (
     <Notice
+      key="order"
       icon={ArrowDownUp}
       action={{ label: "Put in order", onPress: start }}
       dismissal={{ label: "No thanks", onPress: () => setOffered(true) }}

@@ -19,6 +19,9 @@ export const InputRoot: typeof native.InputRoot = ({ children }) => {
   return <>{children}</>;
 };
 
-export const AboveKeyboard: typeof native.AboveKeyboard = (props) => <View {...props} />;
+export const AboveKeyboard: typeof native.AboveKeyboard = ({ homeBar, ...props }) => <View {...props} />;
 
-export function useFieldInView(): void {}
+export const useCramped: typeof native.useCramped = () => false;
+
+const leaveToBrowser = () => undefined;
+export const useFieldInView: typeof native.useFieldInView = () => leaveToBrowser;

@@ -4,7 +4,7 @@ import { createContext, use, useRef, type ReactNode, type WheelEvent } from "rea
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../controls/button";
-import { AboveKeyboard, useFieldInView } from "./keyboard";
+import { AboveKeyboard, useCramped, useFieldInView } from "./keyboard";
 import { useDocumentTitle } from "./document";
 import { Heading, Text } from "../controls/text";
 import { makeStyles, MAX_CONTENT_WIDTH, space, TARGET } from "../theme/theme";
@@ -51,9 +51,10 @@ export function Screen({ title, subtitle, compact, actions, onBack, scroll, foot
   const scroller = useRef<ScrollView>(null);
   useFieldInView(() => scroller.current);
   useDocumentTitle(title);
+  const isCramped = useCramped();
 
   return (
-    <AboveKeyboard style={[styles.screen, beside && styles.pane]}>
+    <AboveKeyboard homeBar={aboveTabs ? 0 : insets.bottom} style={[styles.screen, beside && styles.pane]}>
       <View
         style={[
           styles.frame,
@@ -62,7 +63,13 @@ export function Screen({ title, subtitle, compact, actions, onBack, scroll, foot
         {...(process.env.EXPO_OS === "web" && { onWheel: scrollListFromMargin })}
       >
         <View
-          style={[styles.column, styles.header, compact && !beside && styles.compactHeader, !scroll && styles.yielding]}
+          style={[
+            styles.column,
+            styles.header,
+            compact && !beside && styles.compactHeader,
+            isCramped && styles.crampedHeader,
+            !scroll && styles.yielding,
+          ]}
         >
           {back && !beside && (
             <IconButton label="Back" icon={ChevronLeft} size={26} color="accent" onPress={back} style={styles.back} />
@@ -70,7 +77,7 @@ export function Screen({ title, subtitle, compact, actions, onBack, scroll, foot
           <View style={styles.titles}>
             <Heading
               level={beside ? 2 : 1}
-              variant={compact || beside ? "heading" : "title"}
+              variant={compact || beside || isCramped ? "heading" : "title"}
               numberOfLines={2}
               // It is large already, and would break in the middle of a word.
               maxFontSizeMultiplier={1.3}
@@ -130,6 +137,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingBottom: space.sm,
   },
   compactHeader: { paddingTop: space.sm },
+  crampedHeader: { paddingTop: 0, paddingBottom: 0 },
   // Above the keyboard of a small phone, the title and then the toasts give way to the field being typed in.
   frame: { flex: 1, justifyContent: "flex-end" },
   yielding: { flexShrink: 1, overflow: "hidden" },

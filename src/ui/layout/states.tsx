@@ -5,6 +5,7 @@ import { Button } from "../controls/button";
 import { Icon, type Glyph } from "../controls/icon";
 import { Text } from "../controls/text";
 import { makeStyles, radius, space, useTheme } from "../theme/theme";
+import { useCramped } from "./keyboard";
 
 interface EmptyProps {
   icon?: Glyph;
@@ -17,9 +18,10 @@ interface EmptyProps {
 
 export function Empty({ icon, title, message, children }: EmptyProps) {
   const styles = useStyles();
+  const isCramped = useCramped();
   return (
-    <View style={styles.state}>
-      {icon && (
+    <View style={[styles.state, isCramped && styles.cramped]}>
+      {icon && !isCramped && (
         <View style={styles.badge}>
           <Icon icon={icon} size={28} color="accent" />
         </View>
@@ -73,6 +75,7 @@ export function Failed({ title = "Something went wrong", message, onRetry, child
 const useStyles = makeStyles(({ colors }) => ({
   fill: { flexGrow: 1 },
   state: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.sm, padding: space.xxl },
+  cramped: { paddingVertical: space.sm },
   badge: { padding: space.lg, marginBottom: space.sm, borderRadius: radius.pill, backgroundColor: colors.softAccent },
   message: { maxWidth: 340 },
   actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: space.sm, marginTop: space.md },

@@ -33,7 +33,7 @@ function List({ renderRow, isFixed, hasGrips, onLift, onDrop, header, footer, re
   const list = useRef<FlatList<undefined>>(null);
   const reducedMotion = useReducedMotion();
   const { pan, offRows } = useDragPan(hasGrips);
-  useFieldInView(() => list.current?.getScrollResponder() as ScrollView | null | undefined);
+  const revealField = useFieldInView(() => list.current?.getScrollResponder() as ScrollView | null | undefined);
 
   // A row that glided while the scroll position is corrected at once would wobble.
   const [isScrolling, setScrolling] = useState(false);
@@ -94,6 +94,8 @@ function List({ renderRow, isFixed, hasGrips, onLift, onDrop, header, footer, re
         return isFixed?.(index) ? <MeasuredRow {...rowProps} /> : <Row {...rowProps} onLift={() => lift(index)} />;
       }}
       windowSize={SCREENS_DRAWN * (1 + screensDragged)}
+      onLayout={revealField}
+      onContentSizeChange={revealField}
       panGesture={pan}
       shouldUpdateActiveItem
       cellAnimations={{ opacity: 1 }}

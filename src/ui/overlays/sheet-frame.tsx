@@ -52,7 +52,10 @@ function Presented({ title, onClose, children, footer, scroll = true, anchor, ou
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <AboveKeyboard style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + space.xl }]}>
+      <AboveKeyboard
+        homeBar={wide ? 0 : insets.bottom}
+        style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
+      >
         <Animated.View
           aria-hidden
           onStartShouldSetResponder={() => true}

@@ -1,13 +1,13 @@
 import X from "lucide-react-native/icons/x";
 import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, useWindowDimensions, View } from "react-native";
 import { IconButton } from "../controls/button";
 import { OutletStore, useOutlet } from "./outlet";
 import { PlainView } from "../controls/plain";
 import { Text } from "../controls/text";
-import { makeStyles, radius, space, TARGET } from "../theme/theme";
+import { fillsLine, makeStyles, radius, space, TARGET } from "../theme/theme";
 import { Touchable } from "../controls/touchable";
-import { ToastQueue, type ShownToast, type ToastOptions } from "./toast-queue";
+import { ToastQueue, type ShownToast, type Toast, type ToastOptions } from "./toast-queue";
 
 export interface Toaster {
   show(message: string, options?: ToastOptions): void;
@@ -70,8 +70,16 @@ export function ToastOutlet() {
   );
 }
 
+/** With less room than this beside its buttons, a message takes a line of its own. */
+function leastWidthOf({ message, detail, onPress }: Toast): number {
+  if (onPress) return 120;
+  if (detail) return 160;
+  return message.length < 22 ? 84 : 180;
+}
+
 function ToastBar({ toast, waiting }: ShownToast) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { queue } = useToasts();
   const { key, detail, duration, isError, onPress } = toast;
   const ink = isError ? "danger" : "onToast";
@@ -83,7 +91,7 @@ function ToastBar({ toast, waiting }: ShownToast) {
 
   // A browser needs the status role on the lasting region above; a phone needs it on the text that it focuses.
   const statusRole = process.env.EXPO_OS === "web" ? undefined : "status";
-  const messageStyle = [styles.message, detail ? styles.withDetail : toast.message.length < 20 && styles.brief];
+  const messageStyle = [styles.message, !!detail && styles.withDetail, { flexBasis: leastWidthOf(toast) * fontScale }];
   const message = (
     <Text
       role={isError ? "alert" : statusRole}
@@ -164,10 +172,9 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.toast,
   },
   errorBar: { backgroundColor: colors.softDanger },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: space.md, paddingRight: 10 },
-  pressable: { flexBasis: 120, minHeight: TARGET, justifyContent: "center", borderRadius: radius.sm },
-  brief: { flexBasis: "auto" },
-  withDetail: { flexBasis: 160, paddingVertical: space.sm },
+  message: { ...fillsLine, paddingVertical: space.md, paddingRight: 10 },
+  pressable: { minHeight: TARGET, justifyContent: "center", borderRadius: radius.sm },
+  withDetail: { paddingVertical: space.sm },
   detail: { opacity: 0.85 },
   actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", marginLeft: "auto", maxWidth: "100%" },
   action: { minHeight: TARGET, justifyContent: "center", paddingHorizontal: 10, borderRadius: radius.sm },

@@ -82,6 +82,8 @@ export const TARGET = 44;
 /** The height of a row that a mouse points at. */
 export const DENSE_TARGET = 34;
 export const MAX_CONTENT_WIDTH = 760;
+/** For the part of a wrapping row that takes the spare room. With `flexShrink` too, Yoga would squeeze it and never wrap. */
+export const fillsLine = { flexGrow: 1, maxWidth: "100%" } as const;
 
 const fontFamily = process.env.EXPO_OS === "web" ? "Inter Variable, system-ui, sans-serif" : "Inter";
 
