@@ -11,6 +11,7 @@ import { OUT_OF_TODAY } from "@/core/domain/today/plan";
 import { applyTaskEdits } from "../tasks/edit-tasks";
 import { liveTasks, taskIsGone } from "../tasks/find-task";
 import type { Outcome, Workspace } from "../workspace";
+import { adjustRepeats } from "./adjust-repeats";
 import { advancedTree, childrenByParent, withSortKeys } from "./next-occurrence";
 import { copyOfTask, storeCopies } from "./store-copies";
 
@@ -64,13 +65,12 @@ export function skipOccurrence(workspace: Workspace, id: string): Promise<Outcom
     const advanced = advancedTree(calendar, task, childrenByParent(subtasks), occurrence, change.now);
     const tree = await withSortKeys(change.db, advanced);
 
-    const movedOn = tree.flatMap(({ id: each, dueAt, snoozedUntil, repeat, sortKey }) => {
+    const movedOn = tree.flatMap(({ id: each, dueAt, snoozedUntil, sortKey }) => {
       const record = records.get(each);
-      return record && !isDone(each)
-        ? { record, patch: { ...OUT_OF_TODAY, dueAt, snoozedUntil, repeat, sortKey } }
-        : [];
+      return record && !isDone(each) ? { record, patch: { ...OUT_OF_TODAY, dueAt, snoozedUntil, sortKey } } : [];
     });
     await change.edit("task", movedOn);
+    await adjustRepeats(change, new Map(tree.filter((each) => !isDone(each.id)).map((each) => [each.id, each.repeat])));
     const finished = subtasks.filter((each) => isDone(each.id) && !isDone(each.parentId));
     await change.editAll("task", finished, { parentId: null });
     const copies = tree

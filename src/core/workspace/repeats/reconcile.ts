@@ -6,14 +6,14 @@ import { liveCopiesOf } from "@/core/db/queries/text-copies";
 import type { Transaction } from "@/core/db/write/transaction";
 import { DAY_MS } from "@/core/domain/dates/due";
 import { type Calendar, loadCalendar } from "@/core/domain/dates/load-calendar";
-import { type Dated, isOffSchedule } from "@/core/domain/dates/repeat/schedule";
+import { type Dated, isOffSchedule, scheduledDue } from "@/core/domain/dates/repeat/schedule";
 import { derivedId } from "@/core/domain/merge/derived-id";
-import { applyPatch, changedFields, editStamp, TYPED_FIELDS } from "@/core/domain/merge/stamps";
+import { applyPatch, type Base, changedFields, editStamp, TYPED_FIELDS } from "@/core/domain/merge/stamps";
 import { copyOf } from "@/core/domain/merge/text-copy";
 import type { Task, TextCopy } from "@/core/domain/records/records";
 
 import { withSortKeys } from "./next-occurrence";
-import { wasCopiedAgain, wasEdited, withoutOwnEdits } from "./own-edits";
+import { type CopiedField, wasCopiedAgain, wasEdited, withoutOwnEdits } from "./own-edits";
 
 const INHERITED = ["text", "notes", "remindBefore"] as const;
 /** How long a successor that has not arrived is waited for. It may be in a later batch than its predecessor. */
@@ -43,27 +43,46 @@ export async function noteReceivedRepeats(tx: Transaction, received: readonly Re
   return received.flatMap(overwrittenTexts);
 }
 
-function correctionFrom({ local, remote, merged }: ReceivedTask): Correction | undefined {
+function correctionFrom(received: ReceivedTask): Correction | undefined {
+  const { local, remote, merged } = received;
   if (merged.status !== "done") return undefined;
-  const sideOf = (field: string): Task => (editStamp(local, field) > editStamp(remote, field) ? local : remote);
-  // Reopen also takes a repeat away, in the same write as the status, and that does not end the series.
-  const ruler = sideOf("repeat");
-  const wasStopped = ruler.status === "open" && editStamp(ruler, "repeat") > editStamp(ruler, "status");
-  const hasNewRule = editStamp(local, "repeat") !== editStamp(remote, "repeat");
+  // Such an edit may have been sent already, and merged by version 0.1.0, which passes nothing on.
+  const wasEditedWhileOpen = (field: CopiedField): boolean => local.status === "open" && wasEdited(local, field);
+  const hasNewRule = editStamp(local, "repeat") !== editStamp(remote, "repeat") || wasEditedWhileOpen("repeat");
   const wasCompletedTwice = local.status === remote.status && local.completedAt !== remote.completedAt;
   // Version 0.1.0 counts the next date from where the occurrence was moved to.
-  const wasMoved = local.status === "open" && isOffSchedule(merged);
-  const changesSchedule = merged.repeat ? hasNewRule || wasCompletedTwice || wasMoved : hasNewRule && wasStopped;
+  const wasMoved = local.status === "open" && isOffSchedule(merged) && scheduledDue(merged) === scheduledDue(remote);
+  const changesSchedule = merged.repeat
+    ? hasNewRule || wasCompletedTwice || wasMoved
+    : hasNewRule && wasStopped(received);
 
   const mayHaveSuccessor = merged.repeat !== null || changesSchedule || (merged.parentId !== null && local.pending);
   const fields = INHERITED.filter((field) => {
-    if (!mayHaveSuccessor || local[field] === remote[field]) return false;
-    const author = sideOf(field);
+    if (!mayHaveSuccessor) return false;
+    if (local[field] === remote[field]) return wasEditedWhileOpen(field);
+    const author = lastToEdit(received, field);
     return author.status === "open" || editStamp(author, field) < editStamp(author, "status");
   });
   if (fields.length === 0 && !changesSchedule) return undefined;
   const copiedTexts = fields.flatMap((field) => [local, remote].map((side) => derivedId(String(side[field]))));
   return { id: merged.id, fields, copiedTexts, changesSchedule };
+}
+
+const lastToEdit = ({ local, remote }: ReceivedTask, field: CopiedField): Task =>
+  editStamp(local, field) > editStamp(remote, field) ? local : remote;
+
+/**
+ * Whether a person took the repeat away before seeing the task finished. Reopen takes it away too, and that does not end
+ * the series: by an automatic write, or in version 0.1.0 by the edit that sets the status.
+ */
+function wasStopped(received: ReceivedTask): boolean {
+  const { local, remote } = received;
+  const ruler = lastToEdit(received, "repeat");
+  const [stoppedAt, statusAt] = [editStamp(ruler, "repeat"), editStamp(ruler, "status")];
+  if (ruler.stamps.repeat !== stoppedAt) return false;
+  if (ruler.status === "open") return stoppedAt > statusAt;
+  const wasUnseen = local.pending && (local.base as Base | null)?.stamps.status !== local.stamps.status;
+  return stoppedAt < statusAt && local.status === "done" && (wasUnseen || local.completedAt === remote.completedAt);
 }
 
 /** Version 0.1.0 writes over what was typed on a withdrawn successor when it brings that back. */
@@ -133,5 +152,10 @@ function scheduleAfter({ nextOccurrence }: Calendar, finished: Task, later: read
     schedule = next;
     previous = wasEdited(task, "dueAt") ? { ...next, dueAt: task.dueAt } : next;
   }
-  return schedule;
+  // It may have been made in another time zone, and be right there.
+  const { repeat: made, dueAt } = later.at(-1) ?? finished;
+  const agrees = (["rule", "from", "localTime"] as const).every(
+    (key) => made?.[key] && made[key] === schedule.repeat?.[key],
+  );
+  return agrees && dueAt === made?.scheduledFor ? {} : schedule;
 }

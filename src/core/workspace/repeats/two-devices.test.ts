@@ -3,7 +3,7 @@ import { openPair, type SyncDevice, syncAll } from "@test/support/sync-device";
 import { SyncServer } from "@test/support/sync-server";
 import { NOW } from "@test/support/workspace";
 
-import { completeTasks, editTask, reopenTask, setRepeat, type TaskEdit } from "@/core";
+import { completeTasks, editTask, reopenTask, setRepeat, skipOccurrence, type TaskEdit } from "@/core";
 import { liveCopiesOf } from "@/core/db/queries/text-copies";
 import { successorId } from "@/core/domain/dates/calendar";
 import { applyPatch } from "@/core/domain/merge/stamps";
@@ -81,8 +81,23 @@ describe.each(["a", "b"])("when %s syncs first", (first) => {
     await expectOnBoth(successorId(next), { text: "Take 25 mg", notes: "Theirs", dueAt: "2027-03-26", repeat: DAILY });
   });
 
-  test("a repeat that was stopped does not go on", async () => {
+  test("a skip and a tick of one occurrence leave the next", async () => {
+    await skipOccurrence(workspaceOf(a), id);
+    await tick(b);
+    await sync();
+    await expectOnBoth(next, { dueAt: "2027-03-17" });
+  });
+
+  test("a skip does not undo the other device's stop", async () => {
     await setRepeat(workspaceOf(a), id, null);
+    await skipOccurrence(workspaceOf(b), id);
+    await sync();
+    await expectOnBoth(id, { repeat: null });
+  });
+
+  test.each([false, true])("a repeat that was stopped does not go on (ticked there too: %s)", async (isTicked) => {
+    await setRepeat(workspaceOf(a), id, null);
+    if (isTicked) await tick(a);
     await tick(b);
     await sync();
     await expectOnBoth(next, { repeat: null, snoozedUntil: null });
@@ -153,6 +168,30 @@ describe("after writes as the first release makes them", () => {
     await rewrite((task) => ({ ...task, dueAt: "2027-03-19", repeat: { rule: "FREQ=WEEKLY;BYDAY=FR", from: "due" } }));
     await syncAll(b, a);
     await expectOnBoth(next, { dueAt: "2027-03-17", repeat: { rule: "FREQ=WEEKLY;BYDAY=WE" } });
+  });
+
+  test("edits that it merged into the finished occurrence alone reach the next", async () => {
+    await edit(a, { text: "Take 25 mg", repeat: DAILY });
+    await syncAll(a, b);
+    await tick(b);
+    await rewrite((task) => ({ ...task, text: "Take 50 mg", dueAt: "2027-03-17", repeat: WEEKLY }));
+    await syncAll(b, a);
+    await expectOnBoth(next, { text: "Take 25 mg", dueAt: "2027-03-11", repeat: DAILY });
+  });
+
+  test("an occurrence that it reopened as a one-off, and ticked again, does not end the series", async () => {
+    await tick(a);
+    await syncAll(a, b);
+    const reopened = applyPatch(
+      await b.task(id),
+      { status: "open", completedAt: null, repeat: null },
+      "edit",
+      b.clock.now,
+    );
+    await workspaceOf(b).database.write((tx) => tx.put("task", [reopened]));
+    await tick(b);
+    await syncAll(b, a);
+    await expectOnBoth(next, { repeat: { from: "due" } });
   });
 
   test("notes that were overwritten as a successor came back are kept as a copy", async () => {

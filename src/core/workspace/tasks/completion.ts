@@ -5,6 +5,7 @@ import type { Due } from "@/core/domain/records/records";
 
 import type { Change } from "../change";
 import { distinct, liveTasks } from "./find-task";
+import { adjustRepeats } from "../repeats/adjust-repeats";
 import { openSuccessors, supersededAmong, type Withdrawn, withdrawSuccessors } from "../repeats/successors";
 import type { Outcome, Workspace } from "../workspace";
 
@@ -74,10 +75,10 @@ export async function reopenLineages(
         status: "open",
         completedAt: null,
         ...((record.completedAt ?? 0) <= dayEnd(change.now, -1) && OUT_OF_TODAY),
-        repeat: superseded.has(record.id) ? null : record.repeat,
       },
     })),
   );
+  await adjustRepeats(change, new Map([...superseded].map((id) => [id, null])));
   for (const { id } of done) change.log("reopened", id);
   return { stoppedRepeating: superseded.size > 0 };
 }

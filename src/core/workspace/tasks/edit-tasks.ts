@@ -16,6 +16,7 @@ import type { Change, Edit } from "../change";
 import { positionOf } from "../lists/task-queries";
 import { NO_BIAS } from "../moves/bias";
 import { holding } from "../moves/hold";
+import { adjustRepeats } from "../repeats/adjust-repeats";
 import { liveTasks, taskIsGone } from "./find-task";
 import { type Linked, linkTokens } from "./link-tokens";
 import { seedSortKeysInLists } from "./seed-sort-keys";
@@ -84,7 +85,6 @@ export async function applyTaskEdits(
   change: Change,
   requested: readonly { record: Task; patch: TaskEdit }[],
 ): Promise<Linked> {
-  // What a new date alone changes inside `repeat` is written automatically, so that it never beats a new rule from another device.
   const adjusted = new Map<string, Repeat>();
   const edits = requested.map(({ record, patch: edit }): Edit<Task> => {
     const checked = checkedPatch(record, edit, change.now);
@@ -99,9 +99,7 @@ export async function applyTaskEdits(
     edits.flatMap(({ record, patch }) => patch.text ?? (record.deletedAt === null ? [] : record.text)),
   );
   await writeInPlace(change, edits);
-  const redated = await change.db.get("task", [...adjusted.keys()]);
-  const adjustments = redated.map((record) => ({ record, patch: { repeat: adjusted.get(record.id) } }));
-  await change.edit("task", adjustments, "automatic");
+  await adjustRepeats(change, adjusted);
   for (const { record, patch } of edits) {
     if (record.deletedAt !== null && Object.keys(patch).length > 0)
       change.log("restored", record.id, { status: record.status, createdAt: record.createdAt });
