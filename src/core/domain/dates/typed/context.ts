@@ -2,9 +2,10 @@ import { hasWords, LABEL, wordsIn } from "./mask";
 import type { Phrase, Terms } from "./phrases";
 import { ADVERB } from "./schedules";
 import { BARE_CLOCK } from "./times";
-import { IS_DAY_OF_MONTH, IS_WEEKDAY } from "./vocabulary";
+import { IS_DAY_OF_MONTH, IS_WEEKDAY, WEEKDAY } from "./vocabulary";
 import {
   CARRIES_ON,
+  DESCRIBES_A_REPEAT,
   HAPPENS_AT_A_TIME,
   HAS_A_READING,
   HAS_A_WEEKLY,
@@ -59,6 +60,8 @@ export function roleOf({ start, end, terms }: Phrase, line: string, all: readonl
 const IS_BARE_CLOCK = new RegExp(`^${BARE_CLOCK}$`);
 const IS_ADVERB = new RegExp(`^(?:${ADVERB}|\\S+ly|(?:on )?\\w+(?:days|ends))$`);
 
+const IS_WEEKDAY_AND_DATE = new RegExp(`^${WEEKDAY},? .*\\d`);
+
 const isCapitalised = (text = ""): boolean => /^\p{Lu}/u.test(text);
 
 /** "Notes from Monday", "Plan next week", "Essay on 9/11". */
@@ -69,7 +72,7 @@ function isSubject({ terms: { day }, isLone, before, written, earlier, previous 
   return isLone && day?.lead === "" && !/^in /.test(day.words) && earlier.length === 1 && TAKES_A_DAY.has(previous);
 }
 
-/** "Black Friday", "Watch Freaky Friday", "USA Today". In "Call Anna Friday" only Anna is a name. */
+/** "Black Friday", "Watch Freaky Friday", "USA Today", "at TGI Fridays". In "Call Anna Friday" only Anna is a name. */
 function isName({ terms: { day, clock }, before, written, earlier, previous }: Setting): boolean {
   if (clock || previous === "") return false;
   if (day?.lead === "" && IS_WEEKDAY.test(day.words) && NAMES_A_DAY.has(previous)) return true;
@@ -77,9 +80,11 @@ function isName({ terms: { day, clock }, before, written, earlier, previous }: S
   const hasOddCapital = /\b(?:To(?:day|morrow|night)|Every|Days?|Weeks?|Minutes|Hours|[A-Z][a-z]+ly)\b/.test(written);
   const continuesName = isCapitalised(typed.at(-1)) && isCapitalised(written) && !/[,:]$/.test(previous);
   if (TAKES_A_NAME.has(earlier[0] ?? "")) {
-    return hasOddCapital || (continuesName && typed.length > 1 && !/\d/.test(written));
+    const opensName = typed.length === 1 && /^[A-Z]\w+days$/.test(written);
+    return hasOddCapital || opensName || (continuesName && typed.length > 1 && !/\d/.test(written));
   }
-  return continuesName && hasOddCapital && !typed.every(isCapitalised);
+  const endsName = /^\w+days$/.test(written) && /^(?:at|for|from)$/.test(earlier.at(-2) ?? "");
+  return continuesName && (hasOddCapital || endsName) && !typed.every(isCapitalised);
 }
 
 /** "Get some sun", "Text Thu", "Came 2nd", "Order plywood 3/4", "Print in 3d", "End of year review". */
@@ -121,18 +126,27 @@ function isAdjective(setting: Setting): boolean {
   return isObject || !standsApart(setting) || earlier.some((word) => HAS_A_WEEKLY.has(word));
 }
 
+const QUESTION =
+  /^\s*(?:which|does|when (?:do|does|will|can)|(?:can|could|will|would|should|shall|do) (?:i|he|she|you)|(?:will|would) (?:it|the))\b/;
+/** "Stop buying coffee every day", "Ask about working from home fridays", "Look for a shop open sundays". */
+const SPEAKS_OF_A_HABIT = /\b(?:stop|about) \w{2,}ing\b|\blook (?:for|into)\b|\w open $/;
+
 /** In "Ask if she is free tomorrow" and "Ordered on Monday", the date belongs to something said or done. */
-function isInStatement({ before }: Setting): boolean {
+function isInStatement({ terms, before }: Setting): boolean {
   const clause =
     before
       .toLowerCase()
       .replaceAll("’", "'")
       .split(/[,;:(]| [-–] /)
       .at(-1) ?? "";
-  const isTold = /^\s*(?:[a-z]{2,}[^e\s]ed|left|lost|paid|sent|bought)\b|\b(?:note|say|them|him|her) that \S/.test(
-    clause,
-  );
-  return isTold || wordsIn(clause).some((word) => MAKES_A_STATEMENT.has(word));
+  const isTold =
+    /^\s*(?:[a-z]{2,}[^e\s]ed|left|lost|paid|sent|bought)\b|\blast \w+ed $|\b(?:note|say|them|him|her) that \S/.test(
+      clause,
+    );
+  const has = (list: Set<string>): boolean => wordsIn(clause).some((word) => list.has(word));
+  const describesRepeat =
+    !!terms.schedule && !terms.clock && (has(DESCRIBES_A_REPEAT) || SPEAKS_OF_A_HABIT.test(clause));
+  return isTold || describesRepeat || QUESTION.test(clause) || has(MAKES_A_STATEMENT);
 }
 
 /** A date closes a title, opens it, or is followed by a word such as "with". Before a noun it describes the noun. */
@@ -149,7 +163,7 @@ function standsApart({ terms, before, after, earlier, previous }: Setting): bool
     const awaitsObject = earlier.length === 1 && (VERBS.has(previous) || TAKES_A_DAY.has(previous));
     return CARRIES_ON.has(lowered) || (isFull && !awaitsObject);
   }
-  if (isFull || (VERBS.has(lowered) && later.length > 0)) return true;
+  if (isFull || IS_WEEKDAY_AND_DATE.test(day?.words ?? "") || (VERBS.has(lowered) && later.length > 0)) return true;
   const isAdverbial = !!(schedule ?? delay) || !!day?.lead || /^(?:to|tm)/.test(day?.words ?? "");
   return isAdverbial && !isCapitalised(next) && !/^(?:and|or)$/.test(next);
 }

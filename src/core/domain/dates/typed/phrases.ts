@@ -4,7 +4,7 @@
 import { DAY } from "./days";
 import { SCHEDULE_FORMS, UNSUPPORTED_SCHEDULE, WEEKDAYS } from "./schedules";
 import { BARE_CLOCK, CLOCK, CLOCK_RANGE, DELAY } from "./times";
-import { AMOUNT, either, NEXT, NUMBER, onceNeeded, STREET_ADDRESS, TOMORROW, UNIT } from "./vocabulary";
+import { AMOUNT, either, NEXT, NUMBER, onceNeeded, STREET_ADDRESS, TOMORROW, UNIT, WEEKDAY } from "./vocabulary";
 
 export interface TextRange {
   start: number;
@@ -74,6 +74,7 @@ const TERM_FORMS = [
   form("clock", `(?:${AT}|due )?`, CLOCK),
   form("clock", AT, `(?!${STREET_ADDRESS})${BARE_CLOCK}`),
   form("clock", "(?:before|after|from|about) ", CLOCK, "term"),
+  form("clock", "(?:before|after) ", `${CLOCK}(?= (?:on )?(?:${WEEKDAY}|today|tonight|${TOMORROW}))`),
   // After a weekday a bare number could be the day of the month.
   form("clock", "", `\\d\\d?\\.\\d\\d|(?<=(?:today|${TOMORROW}|night|morning|evening) )${BARE_CLOCK}`, "term"),
   form("partOfDay", "", "morning|afternoon|evening|night|nite|lunchtime|am|pm", "term"),

@@ -24,7 +24,7 @@ export interface TypedLine {
   hasUnsupportedRepeat: boolean;
 }
 
-/** "Minutes 3 March" or "starting 3 March", typed on the 10th, names a day just gone and not one in a year's time. */
+/** "Minutes 3 March", "Query the charge on 3 March" or "starting 3 March", typed on the 10th, names a day just gone and not one in a year's time. */
 const RECENT_DAYS = 60;
 const COMES_EACH_YEAR = /\b(?:birthday|bday|anniversary|renew)/i;
 /** A line with more is a timetable, and not a task with one due date. */
@@ -53,7 +53,8 @@ export function readTypedLine(text: string, circumstances: Circumstances, choice
 }
 
 function readingsOf(terms: Terms, title: string, circumstances: Circumstances): When[] {
-  const isBare = terms.day?.lead === "" && Object.keys(terms).length === 1 && !COMES_EACH_YEAR.test(title);
+  const lead = terms.day?.lead;
+  const isBare = (lead === "" || lead === "on") && Object.keys(terms).length === 1 && !COMES_EACH_YEAR.test(title);
   const daysBack = isBare || isStartOfRepeat(terms) ? RECENT_DAYS : 0;
   const readings = resolve(terms, title, circumstances, daysBack);
   return readings.filter(({ dueAt }) => dayOf(parseDue(dueAt)) >= dayOf(circumstances.now));

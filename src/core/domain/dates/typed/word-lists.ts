@@ -11,7 +11,11 @@ export const MAKES_A_SUBJECT = words(`a an the my our your his their its last pa
 /** These make a question, or a statement about the present or the past. */
 export const MAKES_A_STATEMENT =
   words(`why whether if what what's how who where is are i'm we they saying says goes comes
-  was were had did ran went came got took gave saw met broke fell spoke wrote forgot died happened started began`);
+  was were had did ran went came got took gave saw met broke fell spoke wrote forgot died happened started began
+  promised can't cannot won't doesn't didn't isn't aren't wasn't weren't takes gets seems keeps happens wakes`);
+
+/** With one of these earlier in its clause, a repeat is something looked for or weighed up. */
+export const DESCRIBES_A_REPEAT = words(`find consider considering think research compare cheaper avoid quit`);
 
 /** Before a weekday, these make a feast or a label of it. */
 export const NAMES_A_DAY = words(`good black cyber easter palm ash shrove maundy holy whit giving super taco casual blue
