@@ -16,11 +16,19 @@
       :root {
         color-scheme: light dark;
         --background: #fbfaf8;
+        --card: #ffffff;
+        --line: #e9e6e1;
+        --text: #17212b;
+        --dim: #5f6b76;
         --accent: #0b6e75;
       }
       @media (prefers-color-scheme: dark) {
         :root {
           --background: #11171d;
+          --card: #1a222a;
+          --line: #26303a;
+          --text: #e9eef2;
+          --dim: #97a3ae;
           --accent: #5cc8cf;
         }
       }
@@ -120,5 +128,125 @@
   <body>
     <noscript>Updraft needs JavaScript.</noscript>
     <div id="root"></div>
+    <!-- Shown by src/platform/first-visit. The title and the field are where the Task List will draw its own. -->
+    <template>
+      <main id="first-visit">
+        <style>
+          #first-visit {
+            position: fixed;
+            inset: 0;
+            display: grid;
+            grid-template: auto auto minmax(0, 1fr) auto / minmax(0, 760px);
+            justify-content: center;
+            padding: env(safe-area-inset-top) 0 calc(57px + env(safe-area-inset-bottom));
+            color: var(--text);
+            font:
+              16px/22px "Inter Variable",
+              system-ui,
+              sans-serif;
+            letter-spacing: -0.1px;
+          }
+          @media (min-width: 960px) {
+            #first-visit {
+              left: 223px;
+              padding-bottom: 4px;
+              border-left: 1px solid var(--line);
+            }
+          }
+          #first-visit ~ #root {
+            visibility: hidden;
+          }
+          #first-visit h1 {
+            margin: 25px 20px 13px;
+            font-size: 28px;
+            line-height: 34px;
+            letter-spacing: -0.6px;
+          }
+          #first-visit p {
+            margin: 0 20px 8px;
+            color: var(--dim);
+          }
+          #first-visit ul {
+            margin: 0;
+            padding: 0 20px;
+            overflow: auto;
+            list-style: none;
+          }
+          #first-visit li {
+            padding: 11px 0;
+            white-space: pre-wrap;
+            overflow-wrap: anywhere;
+          }
+          #first-visit li::after {
+            content: "Will be added when Updraft opens";
+            display: block;
+            color: var(--dim);
+            font-size: 13px;
+          }
+          #first-visit form {
+            display: flex;
+            align-items: flex-start;
+            margin: 4px 12px 8px;
+            border: 1px solid var(--line);
+            border-radius: 14px;
+            background: var(--card);
+            color: var(--dim);
+          }
+          #first-visit form:focus-within {
+            border-color: var(--accent);
+            color: var(--accent);
+          }
+          #first-visit svg {
+            display: block;
+            flex: none;
+            width: 20px;
+            margin: 13px 10px;
+            fill: none;
+            stroke: currentColor;
+            stroke-width: 2;
+            stroke-linecap: round;
+            stroke-linejoin: round;
+          }
+          #first-visit textarea {
+            flex: 1;
+            min-width: 0;
+            max-height: 136px;
+            field-sizing: content;
+            margin: 0;
+            padding: 12px 8px 12px 0;
+            border: 0;
+            outline: 0;
+            resize: none;
+            background: none;
+            color: var(--text);
+            font: inherit;
+            letter-spacing: inherit;
+          }
+          #first-visit ::placeholder {
+            color: var(--dim);
+          }
+          #first-visit button {
+            padding: 0 2px;
+            border: 0;
+            background: none;
+            color: var(--accent);
+            cursor: pointer;
+          }
+          #first-visit :placeholder-shown + button {
+            display: none;
+          }
+        </style>
+        <h1>Tasks</h1>
+        <p aria-live="polite">Updraft is loading. You can add tasks already.</p>
+        <ul aria-label="Waiting to be added" aria-live="polite"></ul>
+        <form>
+          <svg viewBox="0 0 24 24" aria-hidden="true"><path d="M5 12h14M12 5v14" /></svg>
+          <textarea aria-label="Add a task" placeholder="Add a task" rows="1" dir="auto" enterkeyhint="done"></textarea>
+          <button aria-label="Add" data-feedback="fade">
+            <svg viewBox="0 0 24 24" aria-hidden="true"><path d="m5 12 7-7 7 7M12 19V5" /></svg>
+          </button>
+        </form>
+      </main>
+    </template>
   </body>
 </html>

@@ -10,6 +10,7 @@ import { devices, startAppServer } from "./browser";
 import build from "./build";
 import { BUSY_DAY, importBusyList } from "./busy-list";
 import { Device } from "./device";
+import { quickAdd } from "./tasks";
 import { buyPro } from "./pro";
 
 const nameOf = (path: string) => path.slice(1).replace(/\W+/g, "-") || "tasks";
@@ -32,7 +33,7 @@ async function main() {
     if (tasks.length === 0) await buyPro(page).then(() => importBusyList(page));
     await page.goto("/");
     for (const task of tasks) {
-      const field = page.getByRole("textbox", { name: "Add a task" });
+      const field = quickAdd(page);
       await field.fill(task);
       await field.press("Enter");
       await expect(field).toHaveValue("");

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
-export const quickAdd = (page: Page) => page.getByRole("textbox", { name: "Add a task" });
+/** The app's own, and not the plain one that a first visit shows until then. */
+export const quickAdd = (page: Page) => page.locator("#root").getByRole("textbox", { name: "Add a task" });
 export const taskList = (page: Page) => page.getByRole("list", { name: "Tasks", exact: true });
 export const checkboxOf = (within: Page | Locator, text: string) =>
   within.getByRole("checkbox", { name: `Complete ${text}`, exact: true });

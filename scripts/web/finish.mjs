@@ -1,4 +1,5 @@
 import { buildSync } from "esbuild";
+import { createHash } from "node:crypto";
 import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
@@ -9,6 +10,7 @@ import { filesUnder, root } from "../run.mjs";
 export async function finish(folder) {
   rmSync(join(folder, "metadata.json"));
   addFonts(folder);
+  addPlainQuickAdd(folder);
   await writeServiceWorker(folder);
   // After the service worker, which must not store it: it is of use only online, and only after an error.
   addBrowserAgent(folder);
@@ -26,8 +28,21 @@ function addFonts(folder) {
 
   const preload = `<link rel="preload" href="/fonts/inter-latin-wght-normal.woff2" as="font" crossorigin />`;
   const style = `<style>${faces.replaceAll("./files/", "/fonts/")}</style>`;
+  addToHead(folder, preload + style);
+}
+
+/** A file of its own, since the sync server's policy allows no inline script. Deferred scripts run in order: it is first. */
+function addPlainQuickAdd(folder) {
+  const entryPoints = [join(root, "src/platform/first-visit/plain-quick-add.ts")];
+  const [{ text }] = buildSync({ entryPoints, bundle: true, minify: true, target: "es2022", write: false }).outputFiles;
+  const name = `plain-quick-add-${createHash("md5").update(text).digest("hex")}.js`;
+  writeFileSync(join(folder, name), text);
+  addToHead(folder, `<script src="/${name}" defer fetchpriority="high"></script>`);
+}
+
+function addToHead(folder, markup) {
   const page = join(folder, "index.html");
-  writeFileSync(page, readFileSync(page, "utf8").replace("</head>", `${preload}${style}</head>`));
+  writeFileSync(page, readFileSync(page, "utf8").replace("</head>", `${markup}</head>`));
 }
 
 function writeServiceWorker(folder) {

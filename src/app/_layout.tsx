@@ -3,6 +3,7 @@ import { OutsideRequests } from "@/features/shell/outside-requests";
 import { RootLayout } from "@/features/shell/root-layout";
 import { ToastScreen } from "@/features/shell/toast-screen";
 import { UnsavedEditOffer } from "@/features/task-editor/unsaved-edit-offer";
+import { EarlyEntries } from "@/features/task-list/early-entries";
 
 export default function Layout() {
   return (
@@ -11,6 +12,7 @@ export default function Layout() {
       <LastListMemory />
       <UnsavedEditOffer />
       <OutsideRequests />
+      <EarlyEntries />
     </RootLayout>
   );
 }

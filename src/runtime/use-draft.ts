@@ -2,6 +2,8 @@ import { useState } from "react";
 import { drafts } from "@/platform/storage/drafts";
 import { useStore } from "@/use-store";
 
+export { QUICK_ADD_DRAFT } from "@/platform/storage/drafts.types";
+
 /** Every field with the same key shows this one text, which holds even if it cannot be stored. */
 const texts = new Map<string, string>();
 const listeners = new Set<() => void>();

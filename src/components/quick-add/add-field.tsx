@@ -5,10 +5,10 @@ import { ScrollView, View, type TextInput } from "react-native";
 import { countLines } from "@/core/domain/text/outline";
 import type { Due, Filter } from "@/core/domain/records/records";
 import { countOf } from "@/core/domain/text/wording";
-import { useDraft } from "@/runtime/use-draft";
+import { QUICK_ADD_DRAFT, useDraft } from "@/runtime/use-draft";
 import { Button, FieldError, Icon, IconButton, makeStyles, radius, space, TARGET, Text, useWide } from "@/ui";
 import { LineDate, ListDates } from "./date-offers";
-import { type Entry, entryOf } from "@/core/domain/text/entry";
+import { entryOf } from "@/core/domain/text/entry";
 import { KeywordChips } from "./keyword-chips";
 import { TokenInput } from "./token-input";
 import { dateHighlights } from "./typed-date-chip";
@@ -56,10 +56,10 @@ export function AddField({
 }: AddFieldProps) {
   const styles = useStyles();
   const input = useRef<TextInput>(null);
-  const [text, setDraft] = useDraft(forToday ? "addToday" : `add:${parentId ?? ""}`, start);
+  const [text, setDraft] = useDraft(forToday ? "addToday" : QUICK_ADD_DRAFT + (parentId ?? ""), start);
   const [focused, setFocused] = useState(false);
   const [error, setError] = useState<string | null>(null);
-  const { addOne, addLines } = useAddTasks(parentId, list, { forToday, dueAt });
+  const { addOne, addEntry } = useAddTasks(parentId, list, { forToday, dueAt });
   const hasKeyboard = useWide() && process.env.EXPO_OS === "web";
   const { explain } = useCommand();
 
@@ -105,19 +105,14 @@ export function AddField({
     void save(typed, () => addOne({ text: title, notes: notes.join("\n").trim() }).then(onAdded));
   };
 
-  const addEntry = async (entry: Entry) => {
-    const [line] = entry.lines;
-    const taskOf = await typedDates.whenReady();
-    if (entry.list !== null) return addLines(entry.list, entry.start, line === undefined ? undefined : taskOf);
-    return addOne(taskOf(line ?? "")).then(onAdded);
-  };
+  const addWithDates = async (typed: string) => addEntry(entryOf(typed, start), await typedDates.whenReady(), onAdded);
 
   const submit = () => {
     const typed = latest.current;
     const isBlank = typed.trim() === start.trim();
     // A phone's keyboard has no other key that puts it away.
     if (isBlank && process.env.EXPO_OS !== "web") input.current?.blur();
-    else void save(typed, () => (isBlank ? addOne({ text: "" }) : addEntry(entryOf(typed, start))));
+    else void save(typed, () => (isBlank ? addOne({ text: "" }) : addWithDates(typed)));
   };
 
   useImperativeHandle(ref, () => ({
@@ -128,7 +123,7 @@ export function AddField({
     },
     addTyped: async () => {
       const typed = latest.current;
-      return typed.trim() === start.trim() || save(typed, () => addEntry(entryOf(typed, start)));
+      return typed.trim() === start.trim() || save(typed, () => addWithDates(typed));
     },
   }));
 

@@ -1,4 +1,5 @@
 import type { Filter } from "@/core/domain/records/records";
+import type { Entry } from "@/core/domain/text/entry";
 import { namesIn } from "@/core/domain/text/tokens";
 import { countOf } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
@@ -24,7 +25,8 @@ export type Added = Outcome<AddedTask>;
 export interface AddTasks {
   /** Both reject if nothing was added. */
   addOne(input: Omit<TaskInput, "parentId">): Promise<Added>;
-  addLines(pasted: string, start: string, taskOf?: TaskOfLine): Promise<void>;
+  /** A list is announced here, and a single task is left to `onAdded`. */
+  addEntry(entry: Entry, taskOf: TaskOfLine, onAdded?: (added: Added) => void): Promise<void>;
 }
 
 /** Adding, with what the person needs to hear about the keywords and tags that they used. */
@@ -48,20 +50,30 @@ export function useAddTasks(
     });
   }
 
+  async function addOne(input: Omit<TaskInput, "parentId">): Promise<Added> {
+    const added = await addTask(
+      workspace,
+      { ...defaults, ...input, dueAt: input.dueAt ?? defaults.dueAt, parentId },
+      list,
+    );
+    keywordLimit.offer(added.untracked);
+    // The task is saved, and the hint can wait for another.
+    hintIfOnlyTagged(input.text).catch(() => undefined);
+    return added;
+  }
+
   return {
-    async addOne(input) {
-      const added = await addTask(
+    addOne,
+    async addEntry({ list: pasted, start, lines: [line] }, taskOf, onAdded) {
+      if (pasted === null) return addOne(taskOf(line ?? "")).then(onAdded);
+      const added = await addOutline(
         workspace,
-        { ...defaults, ...input, dueAt: input.dueAt ?? defaults.dueAt, parentId },
-        list,
+        pasted,
+        parentId,
+        start,
+        line === undefined ? undefined : taskOf,
+        defaults,
       );
-      keywordLimit.offer(added.untracked);
-      // The task is saved, and the hint can wait for another.
-      hintIfOnlyTagged(input.text).catch(() => undefined);
-      return added;
-    },
-    async addLines(pasted, start, taskOf) {
-      const added = await addOutline(workspace, pasted, parentId, start, taskOf, defaults);
       keywordLimit.offer(added.untracked);
       announce(added, `${countOf(added.ids.length, "task")} added`);
     },

@@ -1,4 +1,5 @@
 import { shownElements } from "@/components/task-row/row-focus";
+import type { Selection } from "@/runtime/first-visit";
 import type { Field } from "./use-key-down";
 
 const WAIT_FRAMES = 90;
@@ -7,8 +8,11 @@ export function fieldNamed(label: string): Field | undefined {
   return shownElements(`:is(input, textarea)[aria-label="${label}"]`)[0] as Field | undefined;
 }
 
-/** Puts the caret at the end of a field. If its screen is only about to show, what is typed meanwhile is kept for it. */
-export function focusField(label: string): void {
+/**
+ * Puts the caret in a field, by default at the end. If its screen is only about to show, what is typed meanwhile is
+ * kept for it.
+ */
+export function focusField(label: string, selection?: Selection): void {
   let typed = "";
   let frame = 0;
 
@@ -17,7 +21,8 @@ export function focusField(label: string): void {
     cancelAnimationFrame(frame);
     if (!field) return;
     field.focus();
-    field.setSelectionRange(field.value.length, field.value.length);
+    const [start, end] = selection ?? [field.value.length, field.value.length];
+    field.setSelectionRange(start, end);
     // The one way to type that both React and the field's own undo hear of.
     if (typed !== "") document.execCommand("insertText", false, typed);
   }

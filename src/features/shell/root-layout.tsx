@@ -16,6 +16,7 @@ import { RootNavigator } from "./root-navigator";
 import { SelectionBar } from "./selection-bar";
 import { StartupScreen } from "./startup-screen";
 import { UpdateOffer } from "./update-offer";
+import { useFirstVisit } from "./use-first-visit";
 
 startMonitoring();
 void SplashScreen.preventAutoHideAsync();
@@ -23,6 +24,7 @@ void SplashScreen.preventAutoHideAsync();
 /** `children` are the features' own watchers, which run beside every screen. */
 export function RootLayout({ children }: { children: ReactNode }) {
   const startup = useStartup();
+  const typedEarly = useFirstVisit(startup.stage);
   const opening = startup.stage === "opening";
   useEffect(() => {
     if (!opening) SplashScreen.hide();
@@ -31,7 +33,7 @@ export function RootLayout({ children }: { children: ReactNode }) {
   if (startup.stage !== "ready") {
     return (
       <UiProvider theme="system">
-        <StartupScreen startup={startup} />
+        <StartupScreen startup={startup} typedEarly={typedEarly} />
       </UiProvider>
     );
   }

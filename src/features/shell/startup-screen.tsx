@@ -1,15 +1,15 @@
 import AppWindow from "lucide-react-native/icons/app-window";
 import { useEffect } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { loadImporters } from "@/components/transfer/load-importers";
 import { watchForUpdates, type Startup } from "@/runtime/use-startup";
-import { Button, Empty, Failed, Loading, makeStyles } from "@/ui";
+import { Button, Empty, Failed, Loading, makeStyles, space, Text } from "@/ui";
 import { lazyScreen } from "./lazy-screen";
 
 const RepairScreen = lazyScreen(async () => (await loadImporters()).RepairScreen);
 
 /** What shows until the workspace is open. */
-export function StartupScreen({ startup }: { startup: Startup }) {
+export function StartupScreen({ startup, typedEarly }: { startup: Startup; typedEarly: string }) {
   const styles = useStyles();
   const failed = startup.stage === "failed";
   // A new version may be the cure, and there is no work to interrupt.
@@ -42,7 +42,18 @@ export function StartupScreen({ startup }: { startup: Startup }) {
           title={startup.isTooOld ? "Updraft needs an update" : "Your tasks could not be opened"}
           message={startup.message}
           onRetry={startup.retry}
-        />
+        >
+          {typedEarly !== "" && (
+            <View style={styles.typed}>
+              <Text color="dim" center>
+                What you typed is not saved yet. It is kept for the next try in this window:
+              </Text>
+              <Text selectable center>
+                {typedEarly}
+              </Text>
+            </View>
+          )}
+        </Failed>
       )}
     </ScrollView>
   );
@@ -51,4 +62,5 @@ export function StartupScreen({ startup }: { startup: Startup }) {
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
+  typed: { width: "100%", gap: space.sm, marginTop: space.lg },
 }));

@@ -9,6 +9,11 @@ import { ordinal } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { positionOf } from "@/core";
 
+export function landingWords({ position, waits }: Added): string {
+  if (position === null) return waits ? "Added to Upcoming" : "Added, outside this list";
+  return position === 1 ? "Added at the top" : `Added in ${ordinal(position)} place`;
+}
+
 /** Says where a new task landed, and offers ways to it if that is out of sight. */
 export function useLanding(
   list: RefObject<RankedListHandle | null>,
@@ -29,10 +34,8 @@ export function useLanding(
     const { id, position } = added;
     const isInView = position !== null && (list.current?.isInView(position - 1) ?? true);
     const toTop = { label: "Move to top", onPress: () => void moves.toTop(id).then((moved) => moved && show(id)) };
-    const elsewhere = added.waits ? "Added to Upcoming" : "Added, outside this list";
     announce(added, {
-      message:
-        position === null ? elsewhere : position === 1 ? "Added at the top" : `Added in ${ordinal(position)} place`,
+      message: landingWords(added),
       actions: isInView ? [] : [{ label: "Show", onPress: () => void show(id) }, ...(position === null ? [] : [toTop])],
     });
   };

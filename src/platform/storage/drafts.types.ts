@@ -5,3 +5,6 @@ export interface Drafts {
   write(key: string, text: string | null): void;
   clear(): Promise<void>;
 }
+
+/** The key of the Task List's quick-add. */
+export const QUICK_ADD_DRAFT = "add:";
