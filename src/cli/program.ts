@@ -173,6 +173,7 @@ program
   .description("show what the files would bring, and import them if you agree")
   .option("-y, --yes", "do not ask")
   .option("--column <heading=field>", "say what a column holds", (pair, earlier: string[] = []) => [...earlier, pair])
+  .option("--done <status>", "a status that means done", (word, earlier: string[] = []) => [...earlier, word])
   .addOption(new Option("--dates <order>", "how to read 4/5/2027").choices(["dmy", "mdy"]))
   .addOption(
     new Option("--differing <choice>", "for rows like a task that you have").choices(["update", "add", "skip"]),

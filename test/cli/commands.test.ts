@@ -157,12 +157,12 @@ test("only a terminal gets colour, and no text sends it escape codes", async () 
 });
 
 test("import shows its reading, takes corrections, and needs a yes", async () => {
-  const file = saved("jobs.csv", "Who,Job,Due\nAnn,Mow the lawn,4/5/2099\n");
+  const file = saved("jobs.csv", "Who,Job,Due,Status\nAnn,Mow the lawn,4/5/2099,\nBo,Rake,,Paid\n");
   const asked = await updraft.attempt(["import", file]);
   expect(asked).toMatchObject({ status: 1, err: expect.stringContaining("--yes") });
   expect(asked.out).toContain("4/5/2099 are read with the day first");
   expect(await updraft.texts("next")).toEqual([]);
-  const words = ["import", file, "--column", "job=title", "--dates", "mdy", "--yes"];
+  const words = ["import", file, "--column", "job=title", "--done", "paid", "--dates", "mdy", "--yes"];
   await updraft.run(words);
   expect(await updraft.json("next")).toMatchObject([{ text: "Mow the lawn", dueAt: "2099-04-05" }]);
   expect(await updraft.run(words)).toContain("Nothing new");

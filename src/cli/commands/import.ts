@@ -32,6 +32,7 @@ export interface ImportOptions {
   dates?: "dmy" | "mdy";
   /** Each is `heading=field`. */
   column?: string[];
+  done?: string[];
   differing?: "update" | "add" | "skip";
 }
 
@@ -43,7 +44,7 @@ export async function importFiles(device: Device, paths: string[], options: Impo
     withProgress("Reading", (show) => previewImport(workspace, files, new Job(show), dayFirst, corrections));
 
   let preview = await read();
-  if (options.column) preview = await read(correctionsFor(preview, options.column));
+  if (options.column ?? options.done) preview = await read(correctionsFor(preview, options));
   if (options.differing) {
     const decision = options.differing === "skip" ? "keep" : options.differing;
     preview = await withDecisions(
@@ -69,10 +70,12 @@ async function openFile(path: string): Promise<IncomingFile> {
   return incomingBlob(basename(path), (await openAsBlob(path)) as Blob);
 }
 
-function correctionsFor({ files }: Preview, pairs: readonly string[]): Corrections {
+function correctionsFor({ files }: Preview, { column: pairs = [], done: doneWords }: ImportOptions): Corrections {
   const same = (a: string, b: string): boolean => a.trim().toLowerCase() === b.trim().toLowerCase();
   const fieldsByFile = files.map(({ table }) => table?.columns.map(({ field }) => field) ?? []);
-  const corrections: Corrections = {};
+  const corrections: Corrections = Object.fromEntries(
+    files.flatMap(({ table }, file) => (table ? [[file, { doneWords }]] : [])),
+  );
   for (const pair of pairs) {
     const [, heading = "", name = ""] = /^(.*)=(.*)$/s.exec(pair) ?? [];
     const field = (Object.keys(FIELDS) as Field[]).find((known) => same(known, name) || same(FIELDS[known], name));
@@ -83,7 +86,7 @@ function correctionsFor({ files }: Preview, pairs: readonly string[]): Correctio
     columns.forEach((column, file) => {
       if (column < 0) return;
       fieldsByFile[file] = withField(fieldsByFile[file] ?? [], column, field);
-      corrections[file] = { fields: { ...fieldsByFile[file] } };
+      corrections[file] = { doneWords, fields: { ...fieldsByFile[file] } };
     });
   }
   return corrections;

@@ -58,7 +58,11 @@ export function importLines(workspace: Workspace, preview: Preview, dayFirst: bo
 
 function readingLines({ name, kind, kinds, skipReason, table }: FileReading): string[] {
   const columns = table?.columns.map(({ heading, field }) => `  ${shortened(heading)} = ${FIELDS[field]}`) ?? [];
-  return [`${name}: ${skipReason ?? kinds.find((other) => other.kind === kind)?.name}`, ...columns];
+  const statuses =
+    table?.statuses.map(
+      ({ word, isDone }) => `  “${shortened(word)}” is ${isDone ? "done" : "open (--done changes that)"}`,
+    ) ?? [];
+  return [`${name}: ${skipReason ?? kinds.find((other) => other.kind === kind)?.name}`, ...columns, ...statuses];
 }
 
 function list<Item>(heading: string, items: readonly Item[], inWords: (item: Item) => string): Line[] {

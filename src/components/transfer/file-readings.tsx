@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { shortened } from "@/core/domain/text/wording";
 import {
@@ -10,7 +11,7 @@ import {
   type TableReading,
   withField,
 } from "@/core/transfer/import";
-import { ListRow, ListSection, Segmented, Switch, useDialog } from "@/ui";
+import { Chip, ListRow, ListSection, Segmented, space, Switch, useDialog } from "@/ui";
 
 import { Part } from "./part";
 import { ShowMore } from "./show-more";
@@ -103,6 +104,7 @@ function Reading({ file, isAlone, isOpen, onToggle, onCorrect }: ReadingProps) {
         )}
       </ListSection>
       {isOpen && table && <Columns table={table} onCorrect={onCorrect} />}
+      {isOpen && table && table.statuses.length > 0 && <Statuses statuses={table.statuses} onCorrect={onCorrect} />}
     </>
   );
 }
@@ -161,3 +163,24 @@ function Columns({
     </>
   );
 }
+
+function Statuses({ statuses, onCorrect }: Pick<TableReading, "statuses"> & Pick<ReadingProps, "onCorrect">) {
+  // Held here, since a second tap can come before a large file has been read again.
+  const [doneWords, setDoneWords] = useState(() => statuses.flatMap(({ word, isDone }) => (isDone ? word : [])));
+  const toggle = (word: string): void => {
+    const words = doneWords.includes(word) ? doneWords.filter((other) => other !== word) : [...doneWords, word];
+    setDoneWords(words);
+    onCorrect({ doneWords: words });
+  };
+  return (
+    <Part title="Statuses" note="Choose those that mean done.">
+      <View style={styles.chips}>
+        {statuses.map(({ word }) => (
+          <Chip key={word} label={shortened(word)} selected={doneWords.includes(word)} onPress={() => toggle(word)} />
+        ))}
+      </View>
+    </Part>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm } });

@@ -36,3 +36,15 @@ test("a column is corrected, and a changed row updates its task", async () => {
   await phone.find("Updated 1 task");
   expect(phone.disk.sql("SELECT text, dueAt FROM task")).toEqual([{ text: "Sweep", dueAt: "2027-04-09" }]);
 });
+
+test("the person says which statuses mean done", async () => {
+  const phone = await launch("/");
+  phone.device.filesToPick = { "jobs.csv": "Task;Status;Due\nSweep;Shipped;\nDust;Paid;\nMop;Stuck;3 févr. 2028\n" };
+  await phone.tap("Import file");
+  await phone.find(/Please check the statuses/);
+  await phone.tap({ role: "checkbox", name: "Shipped" }, { role: "checkbox", name: "Paid" });
+  await phone.find("3 tasks: 1 open, 2 done");
+  await phone.tap(button("Import"));
+  await phone.find("Imported 3 tasks");
+  expect(phone.disk.sql("SELECT dueAt FROM task WHERE status = 'open'")).toEqual([{ dueAt: "2028-02-03" }]);
+});

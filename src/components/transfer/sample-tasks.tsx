@@ -43,7 +43,9 @@ export function SampleTasks({ tasks, choices }: { tasks: readonly Incoming[]; ch
 /** What the list does not show, and a change of columns can alter. */
 function detailsOf({ manualBias, notes }: Incoming): string {
   const priority = priorityOf(manualBias);
-  return [priority === "none" ? "" : `Priority: ${priority}`, shortened(notes)].filter(Boolean).join(" · ");
+  return [priority === "none" ? "" : `Priority: ${priority}`, shortened(notes.replace(/\n+/g, " · "))]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 function rowOf(task: Incoming, now: Instant): TaskRow {

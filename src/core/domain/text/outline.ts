@@ -18,7 +18,9 @@ export interface OutlineLine {
   indent: number;
   /** The last of the marks before its text. */
   marker: "number" | "bullet" | "checkbox" | null;
+  /** A cancelled task is done too. */
   done: boolean;
+  cancelled: boolean;
   /** Empty for a blank line, a bare bullet or a divider. */
   text: string;
 }
@@ -26,7 +28,8 @@ export interface OutlineLine {
 const TAB_WIDTH = 4;
 // A dash or a star may start a title, so it needs a space after it. The other bullets do not.
 const BULLET = String.raw`[-*+–—](?=\s|$)|[•◦▪▫‣●○■·∙⁃➢➤►▸\uF0A7\uF0B7]\uFE0F?`;
-const CHECKBOX = String.raw`\[[ xX]?\](?=\s|$)|[☐□☑☒✓✔✅⬜]\uFE0F?`;
+// Some editors mark a task that is under way with a slash, and a cancelled one with a dash.
+const CHECKBOX = String.raw`\[[ xX/-]?\](?=\s|$)|[☐□☑☒✓✔✅⬜]\uFE0F?`;
 const LINE = new RegExp(String.raw`^(\s*)(?:(${BULLET})|(\d{1,3}[.)](?=\s|$)))?\s*(${CHECKBOX})?`, "u");
 const DIVIDER = /^\s*(?:[-*_=–—─]\s*){3,200}$/u;
 
@@ -35,7 +38,8 @@ export function readOutlineLine(line: string): OutlineLine {
   return {
     indent: indentation.replace(/\t/g, " ".repeat(TAB_WIDTH)).length,
     marker: checkbox ? "checkbox" : bullet ? "bullet" : number ? "number" : null,
-    done: /[xX☑☒✓✔✅]/u.test(checkbox),
+    done: /[-xX☑☒✓✔✅]/u.test(checkbox),
+    cancelled: checkbox === "[-]",
     text: DIVIDER.test(line) ? "" : line.slice(marks.length).trim(),
   };
 }

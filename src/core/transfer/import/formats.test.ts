@@ -82,6 +82,17 @@ test("TickTick: all-day dates in their own zone, checklists, and a child before 
   ]);
 });
 
+test.each([
+  ["-PT30M", false, 30, ""],
+  ["PT0S\nTRIGGER:-P1D\n-P0DT2H0M0S", false, 1440, "Reminder: 2 hours before"],
+  ["P0DT9H0M0S", true, null, ""],
+  ["-P0DT15H0M0S", true, 1440, ""],
+  ["soon", false, null, "Reminder: soon"],
+])("TickTick's reminder %j", async (reminder, isAllDay, remindBefore, notes) => {
+  const text = `List Name,Title,taskId,Reminder,Is All Day,Due Date\nL,A,1,"${reminder}",${isAllDay},2027-04-01T00:00:00+0000\n`;
+  expect((await read({ "t.csv": text })).tasks).toMatchObject([{ remindBefore, notes }]);
+});
+
 test("finished TickTick tasks do not arrive open and overdue", async () => {
   const rows = [0, 1, 2, -1].map((status) => `Inbox,Status ${status},N,${status},2026-03-01T09:00:00+0000\n`);
   const { tasks } = await read({ "t.csv": `List Name,Title,Is Check list,Status,Due Date\n${rows.join("")}` });

@@ -18,8 +18,17 @@ export const sizeOf = (files: readonly IncomingFile[]): number => files.reduce((
 export const nameOfFiles = (files: readonly IncomingFile[]): string =>
   files.length === 1 ? (files[0]?.name ?? "") : "This set of files";
 
+/** Each correction in a preview reads the same choice again, and parsing a workbook holds up the screen. */
+const opened = new WeakMap<readonly IncomingFile[], readonly ImportFile[]>();
+
 /** The chosen files, with each ZIP replaced by its files and each workbook by its sheets. */
-export async function openFiles(chosen: readonly IncomingFile[], job: Job): Promise<ImportFile[]> {
+export async function openFiles(chosen: readonly IncomingFile[], job: Job): Promise<readonly ImportFile[]> {
+  const files = opened.get(chosen) ?? (await unpack(chosen, job));
+  opened.set(chosen, files);
+  return files;
+}
+
+async function unpack(chosen: readonly IncomingFile[], job: Job): Promise<ImportFile[]> {
   if (sizeOf(chosen) > (chosen.length === 1 ? MAX_OWN_BYTES : MAX_BYTES)) throw tooLarge(nameOfFiles(chosen));
   let bytesLeft = MAX_BYTES;
   const isWanted = (path: string): boolean =>

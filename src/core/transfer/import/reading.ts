@@ -29,10 +29,15 @@ export interface TableReading {
   columns: Column[];
   /** Null unless priorities are numbers. */
   highestPriority: PriorityOrder | null;
+  /** The statuses that only the person can tell the meaning of, such as "Shipped". The commonest come first. */
+  statuses: { word: string; isDone: boolean }[];
+  /** The index of a column whose dates may be the due dates that the table lacks. */
+  unusedDates: number | null;
 }
 
 export interface FileReading {
   name: string;
+  isSheet: boolean;
   kind: FileKind;
   /** What it can be read as, each with its name. */
   kinds: { kind: FileKind; name: string }[];
@@ -50,6 +55,8 @@ export interface Correction {
   /** By the column's index. */
   fields?: Record<number, Field>;
   highestPriority?: PriorityOrder;
+  /** The statuses that also mean done, in either case. */
+  doneWords?: string[];
 }
 
 /** By the file's index in the preview's `files`. */

@@ -108,7 +108,16 @@ export class Source implements Input {
     readonly onRead: (bytes: number) => void,
   ) {
     this.dates = new DateReader(dayFirst, now);
-    this.reading = { name: file.name, kind: "appExport", kinds: [], isGuess: false, skipReason: null, table: null };
+    const { name, sheet } = file;
+    this.reading = {
+      name,
+      isSheet: !!sheet,
+      kind: "appExport",
+      kinds: [],
+      isGuess: false,
+      skipReason: null,
+      table: null,
+    };
   }
 
   add(place: number, title: string): Item {

@@ -1,6 +1,7 @@
 import { countOf, withCommas } from "@/core/domain/text/wording";
 
 import { changesAnything, type Preview } from "./preview";
+import { quoted } from "./source";
 
 export interface PreviewWords {
   headline: string;
@@ -25,12 +26,17 @@ function headlineOf(preview: Preview): string {
   return `${countOf(open + done, "task")}: ${withCommas(open)} open, ${withCommas(done)} done`;
 }
 
-function cautionsOf({ files, warnings }: Preview): string[] {
+function cautionsOf({ files, warnings, tasks }: Preview): string[] {
   const isGuessed = files.some(({ isGuess, table }) => isGuess && table);
   const lacksTitles = files.some(({ table }) => table?.columns.every(({ field }) => field !== "title"));
+  const [dates] = files.flatMap(({ table }) => table?.columns[table.unusedDates ?? -1] ?? []);
+  const mayHideDone =
+    files.some(({ table }) => table?.statuses.length) && tasks.every(({ status }) => status === "open");
   return [
     isGuessed ? "No heading says which column has the titles. Please check the columns below." : "",
     lacksTitles ? "Choose a column for the title." : "",
+    dates ? `The dates in ${quoted(dates.heading)} go into the notes. If they are due dates, change that column.` : "",
+    mayHideDone ? "No status is known to mean done. Please check the statuses below." : "",
     warnings.length > 0 ? `See ${countOf(warnings.length, "warning")} below.` : "",
   ].filter(Boolean);
 }
@@ -38,9 +44,9 @@ function cautionsOf({ files, warnings }: Preview): string[] {
 function detailsOf(preview: Preview): string[] {
   const { counts, backup, comments, omissions, files } = preview;
   const leftOut = new Map<string, number>();
-  for (const { kind } of omissions) leftOut.set(kind, (leftOut.get(kind) ?? 0) + 1);
-  const skipped = files.filter(({ kind }) => kind === "skipped").length;
-  if (skipped > 0) leftOut.set("file", skipped);
+  const leaveOut = (kind: string) => leftOut.set(kind, (leftOut.get(kind) ?? 0) + 1);
+  for (const { kind } of omissions) leaveOut(kind);
+  for (const { kind, isSheet } of files) if (kind === "skipped") leaveOut(isSheet ? "sheet" : "file");
   const are = (count: number, one: string, many: string): string =>
     count === 0 ? "" : `${withCommas(count)} ${count === 1 ? one : many}.`;
   const live = (records: readonly { deletedAt: number | null }[], noun: string): string[] => {

@@ -3,7 +3,6 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatRule, parseRule } from "@/core/domain/dates/repeat/rule";
 import { scheduledOn } from "@/core/domain/dates/repeat/schedule";
 import { DAY_MS, dayEnd, dayOf, isPlainDate, parseDue, shiftDay } from "@/core/domain/dates/due";
-import { isLeadTime, leadTimeInWords, MINUTES_IN } from "@/core/domain/dates/lead-time";
 import { OWN_UID_SUFFIX } from "@/core/domain/records/export-format";
 import { type Calendar, loadCalendar } from "@/core/domain/dates/load-calendar";
 import type { Instant } from "@/core/domain/records/records";
@@ -14,6 +13,7 @@ import { definedZone, eachComponent, type Ical } from "../input/icalendar";
 import { textOf } from "../input/json";
 import type { Zone } from "../input/zones";
 import { MAX_TASKS, tooManyTasks } from "../refusals";
+import { addReminder, inWholeDays } from "../reminder";
 import { type Item, label, note, quoted, type Source } from "../source";
 
 const READ =
@@ -207,12 +207,8 @@ function readAlarms(ical: Ical, item: Item, triggers: readonly Property[], start
     const date = item.source.dates.read(text);
     const from = textOf(parameters.related).toUpperCase() === "END" ? due : (start ?? due);
     const minutes = Math.round((due - (date ? instantOf(date) : from + lengthOf(ical, text))) / 60_000);
-    if (minutes === 0) continue;
-    // Other apps count back from a plain date's midnight, so their 15 hours before is the day before.
     const inDays = isPlainDate(item.dueAt ?? "") && !item.uid.endsWith(OWN_UID_SUFFIX);
-    const lead = inDays ? Math.ceil(minutes / MINUTES_IN.day) * MINUTES_IN.day : minutes;
-    if (item.remindBefore === null && isLeadTime(lead)) item.remindBefore = lead;
-    else note(item, "Reminder", minutes > 0 ? `${leadTimeInWords(minutes)} before` : text);
+    addReminder(item, inDays ? inWholeDays(minutes) : minutes, minutes, text);
   }
 }
 

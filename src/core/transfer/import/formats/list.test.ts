@@ -45,6 +45,36 @@ test("Markdown: headings label the tasks, and text goes into the notes of the ta
   expect([leftOut, comments]).toEqual([["heading", "text line", "heading", "heading"], 1]);
 });
 
+test("Markdown: other ticks, struck text, and the fields of Obsidian's Tasks", async () => {
+  const lines = [
+    "- [-] Dropped",
+    "- [/] Begun",
+    "- ~~Struck~~",
+    "- [ ] Post ⏫ #errand 🛫 2027-03-20 ⏳ 2027-03-22 📅 2027-03-25",
+    "- [ ] Water 🔁 every 3 days when done ⏳ 2027-03-12 🔽",
+    "- [ ] Odd 🔁 every blue moon",
+  ];
+  expect((await read({ "a.md": lines.join("\n") })).tasks).toMatchObject([
+    { text: "Dropped", status: "done", notes: "Status: cancelled" },
+    { text: "Begun", status: "open" },
+    { text: "Struck", status: "done" },
+    {
+      text: "Post #errand",
+      manualBias: 1.5,
+      dueAt: "2027-03-25",
+      snoozedUntil: new Date(2027, 2, 20).getTime(),
+      notes: "Scheduled: 2027-03-22",
+    },
+    {
+      text: "Water",
+      manualBias: 0.5,
+      dueAt: "2027-03-12",
+      repeat: { rule: "FREQ=DAILY;INTERVAL=3", from: "completion" },
+    },
+    { text: "Odd", repeat: null, notes: "Repeat: every blue moon" },
+  ]);
+});
+
 test("TaskPaper: projects, notes and tags", async () => {
   const parent = "Dig the bed @outside @allotment";
   expect((await read(fixture("outline.taskpaper"))).tasks).toMatchObject([

@@ -2,9 +2,11 @@
 import { type OutlineLine, readOutlineLine } from "@/core/domain/text/outline";
 import { BIAS } from "@/core/transfer/priority";
 
+import { type PhraseReader, phraseReader } from "../input/phrases";
 import { eachLine } from "../input/text";
 import { type Item, label, note, type Source } from "../source";
 import { biasOfNumber, biasOfWord } from "../table/cells";
+import { takeObsidianFields } from "./obsidian";
 import { releasedIdOfLine } from "./todo-txt";
 
 const NAMES = { plain: "a list", markdown: "Markdown", taskPaper: "TaskPaper" };
@@ -14,12 +16,11 @@ export type ListStyle = keyof typeof NAMES;
 const MARKDOWN_HEADING = /^(#{1,6})\s+(.*)$/;
 const TASKPAPER_PROJECT = /^(.+?):((?: @[\w-]+(?:\([^()]*\))?)*)$/;
 const TASKPAPER_TAG = /(?:^|\s)@([\w-]+)(?:\(([^()]*)\)|(?=\s|$))/g;
-/** How Obsidian's Tasks marks the due, done and created dates. */
-const EMOJI_DATE = /\s(📅|✅|➕) ?(\d{4}-\d\d-\d\d)/gu;
+const STRUCK_THROUGH = /^~~([^~]+)~~$/;
 
 export async function readList(source: Source, style: ListStyle): Promise<void> {
   source.format = { name: NAMES[style], code: "ls", unit: "Line" };
-  const reader = new ListReader(source, style);
+  const reader = new ListReader(source, style, await phraseReader(source));
   await eachLine(source, (line, number) => reader.read(line, number));
 }
 
@@ -33,6 +34,7 @@ class ListReader {
   constructor(
     private readonly source: Source,
     private readonly style: ListStyle,
+    private readonly readPhrase: PhraseReader,
   ) {}
 
   read(written: string, number: number): void {
@@ -72,7 +74,7 @@ class ListReader {
     else this.source.leaveOut("text line", number, text);
   }
 
-  private addTask({ text, indent, done }: OutlineLine, written: string, number: number): void {
+  private addTask({ text, indent, done, cancelled }: OutlineLine, written: string, number: number): void {
     while ((this.ancestors.at(-1)?.indent ?? -1) >= indent) this.ancestors.pop();
     // A project whose tasks are indented ends where the indentation does.
     this.headings = this.headings.filter(
@@ -93,10 +95,10 @@ class ListReader {
     item.title =
       this.style === "taskPaper"
         ? text.replace(TASKPAPER_TAG, (tag, name: string, value?: string) => (readTag(item, name, value) ? "" : tag))
-        : text.replace(EMOJI_DATE, (_, emoji: string, date: string) => {
-            readTag(item, emoji === "📅" ? "due" : emoji === "✅" ? "done" : "created", date);
-            return "";
-          });
+        : takeObsidianFields(item, text, this.readPhrase);
+    const struck = STRUCK_THROUGH.exec(item.title)?.[1];
+    if (struck) [item.title, item.isDone] = [struck, true];
+    if (cancelled) note(item, "Status", "cancelled");
     this.ancestors.push({ item, indent });
   }
 }

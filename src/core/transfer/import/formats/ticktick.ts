@@ -1,4 +1,4 @@
-import { DAY_MS } from "@/core/domain/dates/due";
+import { DAY_MS, isPlainDate, parseDue } from "@/core/domain/dates/due";
 import type { Due } from "@/core/domain/records/records";
 
 import { BIAS } from "@/core/transfer/priority";
@@ -6,12 +6,14 @@ import type { Row } from "../input/csv";
 import { dueOf, instantOf, type WrittenDate, writtenDay } from "../input/dates";
 import { isYes } from "../input/json";
 import type { Zone } from "../input/zones";
+import { addReminder, inWholeDays } from "../reminder";
 import { type Item, label, note, type Source } from "../source";
 
 const PRIORITIES = new Map(
   Object.entries({ 5: BIAS.high, 3: BIAS.medium, 1: BIAS.low, p1: BIAS.high, p2: BIAS.medium, p3: BIAS.low }),
 );
 const [OPEN_BOX, TICKED_BOX] = ["\u25AB", "\u25AA"];
+const DURATION = /^(?:TRIGGER:)?(-?)P(?:(\d+)W)?(?:(\d+)D)?(?:T(?:(\d+)H)?(?:(\d+)M)?(?:\d+S)?)?$/i;
 
 export const isTickTick = (names: readonly string[]): boolean =>
   names.includes("listname") && names.includes("title") && (names.includes("ischecklist") || names.includes("taskid"));
@@ -35,7 +37,6 @@ export function tickTickReader(source: Source): (row: Row) => void {
     const isBox = (line: string): boolean => line.startsWith(OPEN_BOX) || line.startsWith(TICKED_BOX);
     note(item, "", lines.filter((line) => !isBox(line)).join("\n"));
     if (status === "-1") note(item, "Status", "abandoned");
-    note(item, "Reminder", row.get("reminder"));
 
     const zone = source.zoneNamed(row.get("timezone") || "none");
     const asDue = (date: WrittenDate | null): Due | null =>
@@ -43,6 +44,7 @@ export function tickTickReader(source: Source): (row: Row) => void {
     const start = asDue(source.date(item, "Start date", row.get("startdate")));
     item.dueAt = asDue(source.date(item, "Due date", row.get("duedate"))) ?? start;
     if (start !== null && start !== item.dueAt) note(item, "Start date", start);
+    readReminders(item, row.get("reminder"), start);
     item.createdAt = source.time(item, "Created", row.get("createdtime"));
     item.completedAt = source.time(item, "Completed", completed);
     item.repeat = source.repeat(item, row.get("repeat"));
@@ -54,6 +56,22 @@ export function tickTickReader(source: Source): (row: Row) => void {
     label(item, "Tags", row.get("tags").split(","));
     for (const line of lines.filter(isBox)) addChecklistItem(item, line);
   };
+}
+
+/** Each is a duration from the task's start, such as "-PT30M". */
+function readReminders(item: Item, cell: string, start: Due | null): void {
+  const { dueAt, isDone } = item;
+  if (cell === "" || isDone) return;
+  if (dueAt === null) return note(item, "Reminder", cell);
+  const span = Math.round((parseDue(dueAt).getTime() - parseDue(start ?? dueAt).getTime()) / 60_000);
+  for (const written of cell.match(/[^\s,]+/g) ?? []) {
+    const [, sign, weeks = 0, days = 0, hours = 0, rest = 0] = DURATION.exec(written) ?? [];
+    const length = ((Number(weeks) * 7 + Number(days)) * 24 + Number(hours)) * 60 + Number(rest);
+    const minutes = sign === undefined ? NaN : span + (sign ? length : -length);
+    const lead = isPlainDate(dueAt) ? inWholeDays(minutes) : minutes;
+    // On the day itself a task reminds anyway.
+    if (lead !== 0) addReminder(item, lead, minutes, written);
+  }
 }
 
 /** A spreadsheet may have written 5 as 5.0 or 5E+00. */

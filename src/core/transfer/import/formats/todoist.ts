@@ -47,8 +47,13 @@ export async function todoistReader(source: Source, header: Header): Promise<(ro
     }
     if (type === "note" && above) return source.addComment(above, withPlainAttachments(content));
     if (type !== "task") {
-      const what = type === "note" ? "A comment on no task" : `A row of type ${quoted(type)}`;
-      return source.reject(row.number, "stray row", `${what} is left out: ${quoted(content)}`);
+      const what =
+        type === "note" ? "A comment on no task" : `A row ${type ? `of type ${quoted(type)}` : "with no type"}`;
+      return source.reject(
+        row.number,
+        "stray row",
+        `${what} is left out: ${quoted(content || written.join(" ").trim())}`,
+      );
     }
 
     const item = source.add(row.number, content.replace(/^\* /, ""));

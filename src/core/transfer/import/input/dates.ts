@@ -1,6 +1,7 @@
 import { DAY_MS, dayOf } from "@/core/domain/dates/due";
 import type { Due, Instant } from "@/core/domain/records/records";
 
+import { monthNumber } from "./months";
 import type { Zone } from "./zones";
 
 /** A date as a file writes it. */
@@ -12,13 +13,15 @@ export interface WrittenDate {
   offset: number | null;
 }
 
-const MONTHS = "january february march april may june july august september october november december".split(" ");
 const COMPACT = /^\d{8}(?:T\d{6}Z?)?$/i;
-const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)(.*)$/;
+const YEAR_FIRST = /^(\d{4})[-/.年년] ?(\d\d?)[-/.月월] ?(\d\d?)(?!\d)[.日일]?(.*)$/;
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d)(.*)$/;
 const NO_YEAR = /^(\d\d?)(?:\/(\d\d?)|\. ?(\d\d?)\.)((?: .*)?)$/;
-const YEAR = String.raw`(?:,?[ /-](\d{4}|\d\d)(?![\d:]| ?[ap]m))?`;
-const DAY_THEN_MONTH = new RegExp(String.raw`^(\d\d?)(?:st|nd|rd|th|\.)?[ /-]?([a-z]{3,9})\.?${YEAR}(.*)$`, "i");
+const YEAR = String.raw`(?:(?:,| de)?[ /-](\d{4}|\d\d)(?![\d:]| ?[ap]m))?`;
+const DAY_THEN_MONTH = new RegExp(
+  String.raw`^(\d\d?)(?:st|nd|rd|th|er|\.| de(?= ))?[ /-]?([a-zà-ü]{3,10})\.?${YEAR}(.*)$`,
+  "i",
+);
 const MONTH_THEN_DAY = new RegExp(String.raw`^([a-z]{3,9})\.? (\d\d?)(?:st|nd|rd|th)?(?!\d)${YEAR}(.*)$`, "i");
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const TIME =
@@ -83,10 +86,6 @@ export class DateReader {
     if (first !== second && first <= 12 && !isDotted) this.ambiguous ??= written;
     return isDotted || this.dayFirst;
   }
-}
-
-function monthNumber(name = ""): number {
-  return MONTHS.findIndex((month) => month.startsWith(name.toLowerCase())) + 1;
 }
 
 function dayAt(writtenYear = "", month?: string | number, day?: string): number {

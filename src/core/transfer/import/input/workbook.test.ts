@@ -7,6 +7,7 @@ import { openDevice } from "@test/support/workspace";
 import { Cancelled, Job } from "../../job";
 import { previewImport } from "../preview";
 import { MAX_BYTES, MAX_TASKS } from "../refusals";
+import { previewInWords } from "../words";
 import { fileOfBytes } from "./zip";
 
 /** The fixture, with more rows on its second sheet. */
@@ -54,6 +55,16 @@ test("a large compressed sheet imports once, and Undo takes it back", async () =
   expect([arrived, (await importInto(device, file)).arrived]).toEqual([8004, 0]);
   await device.workspace.undo(entry!);
   expect(await contentsOf(device)).toEqual(nothing);
+});
+
+test("a correction does not open the workbook again", async () => {
+  const { workspace } = await openDevice();
+  const files = [fileOfBytes("plans.xlsx", workbookFixture())];
+  const first = await previewImport(workspace, files, new Job(), false);
+  expect(previewInWords(first).details).toContain("Left out: 1 heading, 1 sheet.");
+  const reads = jest.spyOn(files[0], "read");
+  const { tasks } = await previewImport(workspace, files, new Job(), false, { 0: { kind: "skipped" } });
+  expect([tasks.length, reads.mock.calls]).toEqual([2, []]);
 });
 
 test("Cancel stops the reading", async () => {

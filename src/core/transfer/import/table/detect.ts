@@ -14,6 +14,8 @@ export interface Layout {
   values: string[][];
   /** No heading says which column has the titles. */
   isGuess: boolean;
+  /** The first column of dates that goes into the notes, if the table has no due dates. */
+  unusedDates: number | null;
 }
 
 const filled = (cells: readonly string[]): string[] => cells.map((cell) => cell.trim()).filter(Boolean);
@@ -40,7 +42,9 @@ export function detectLayout(head: string, correction: Correction): Layout {
   if (isGuess) guessByValues(fields, values);
   for (const [column, field] of Object.entries(correction.fields ?? {}))
     fields = withField(fields, Number(column), field);
-  return { header, fields, values, isGuess };
+  const hasDue = fields.includes("due") || fields.includes("deadline");
+  const dates = hasDue ? -1 : fields.findIndex((field, column) => field === "extra" && mostly(values[column], isDate));
+  return { header, fields, values, isGuess, unusedDates: dates < 0 ? null : dates };
 }
 
 /** The row near the top with the most known headings. */

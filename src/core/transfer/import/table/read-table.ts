@@ -13,6 +13,7 @@ import { biasOfNumber, biasOfWord, numberOf, statusOf } from "./cells";
 import type { Layout } from "./detect";
 import { type Field, LISTED_GROUPS, SINGLE_GROUPS } from "./fields";
 import { appOf } from "./headings";
+import { OwnStatuses } from "./own-statuses";
 import { releasedIdentity } from "./released-identity";
 
 /** A sheet's sums, or the end of a code block that the table was pasted from. */
@@ -23,19 +24,20 @@ const UNNAMED_SHEET = /^(?:sheet|tabelle|feuille?|hoja|blad|foglio|planilha) ?\d
 const LABEL_COLOUR = /(?<=\S) \((?:green|yellow|orange|red|purple|blue|sky|lime|pink|black)(?:_\w+)?\)$/;
 
 export async function readTable(source: Source, layout: Layout, correction: Correction): Promise<TableReading> {
-  const { header, fields, values } = layout;
+  const { header, fields, values, unusedDates } = layout;
   const app = appOf(header.names);
   const name = source.file.sheet ? "Excel" : isNotionTable(source.file) ? "Notion" : "CSV";
   source.format = { name: app?.name ?? name, code: "cs", unit: "Row" };
-  const reader = new TableReader(source, layout, await phraseReader(source));
+  const statuses = new OwnStatuses(correction.doneWords);
+  const reader = new TableReader(source, layout, await phraseReader(source), statuses);
   if (fields.includes("title")) await readRows(source, header, (row) => reader.read(row));
 
   const highest = correction.highestPriority ?? app?.highestPriority ?? "smallest";
   const { priorities, progress } = reader;
   const largest = largestOf(priorities);
   for (const [item, number] of priorities) item.bias ||= biasOfNumber(number, largest, highest);
-  // A spreadsheet keeps 100% as 1.
-  const whole = largestOf(progress) > 1 ? 100 : 1;
+  // A spreadsheet keeps 100% as 1, and 120% as 1.2.
+  const whole = largestOf(progress) >= 2 ? 100 : 1;
   for (const [item, number] of progress) setProgress(item, (number * 100) / whole);
   return {
     hasHeadings: header.row > 0,
@@ -45,6 +47,8 @@ export async function readTable(source: Source, layout: Layout, correction: Corr
       field,
     })),
     highestPriority: priorities.size > 0 ? highest : null,
+    statuses: statuses.commonest(),
+    unusedDates,
   };
 }
 
@@ -53,7 +57,9 @@ function setProgress(item: Item, percent: number): void {
   else if (percent > 0) note(item, "Progress", `${Math.round(percent)}%`);
 }
 
-const largestOf = (numbers: Map<Item, number>): number => [...numbers.values()].reduce((a, b) => Math.max(a, b), 0);
+/** A row with no title may hold the sums, which would stretch the scale. */
+const largestOf = (numbers: Map<Item, number>): number =>
+  [...numbers].reduce((largest, [{ title }, number]) => (title === "" ? largest : Math.max(largest, number)), 0);
 const columnLetters = (index: number): string =>
   index < 0 ? "" : columnLetters(Math.floor(index / 26) - 1) + String.fromCharCode(65 + (index % 26));
 
@@ -65,17 +71,20 @@ class TableReader {
   private readonly projects = new Map<string, { name: string; isHeading: boolean }>();
   private readonly columns = new Map<Field, number[]>();
   private readonly releasedIdentityOf;
+  private readonly blanks;
   private cells: string[] = [];
 
   constructor(
     private readonly source: Source,
     private readonly layout: Layout,
     private readonly readPhrase: PhraseReader,
+    private readonly statuses: OwnStatuses,
   ) {
     layout.fields.forEach(
       (field, column) => this.columns.get(field)?.push(column) ?? this.columns.set(field, [column]),
     );
     this.releasedIdentityOf = releasedIdentity(layout.header.names);
+    this.blanks = appOf(layout.header.names)?.blanks;
   }
 
   read(row: Row): void {
@@ -116,7 +125,8 @@ class TableReader {
     }
 
     this.cells.forEach((cell, column) => {
-      if ((this.layout.fields[column] ?? "extra") === "extra") note(item, titles[column] ?? "", cell);
+      if ((this.layout.fields[column] ?? "extra") === "extra" && !this.blanks?.includes(cell))
+        note(item, titles[column] ?? "", cell);
     });
     if (this.cells.slice(names.length).some(Boolean)) {
       source.warn(row.number, "This row has more cells than the header. The extra ones go into the notes.");
@@ -136,7 +146,8 @@ class TableReader {
     const { source, cells } = this;
     const title = this.cell("title");
     const text = (): string => cells.filter(Boolean).join(" ");
-    if (FOOTER.test(title)) source.reject(number, "footer row", `${quoted(title)} is no task, and is left out.`);
+    const name = title || (cells.find(Boolean) ?? "");
+    if (FOOTER.test(name)) source.reject(number, "footer row", `${quoted(name)} is no task, and is left out.`);
     else if (cells.every((cell) => /^(?::?-{3,}:?|`{3}|)$/.test(cell))) source.leaveOut("divider", number);
     else if (source.items.length === 0 && this.layout.header.row > 0 && holdsUnits(cells, title, this.cell("notes"))) {
       source.reject(number, "units row", `${quoted(text())} reads as units, and is left out.`);
@@ -181,7 +192,9 @@ class TableReader {
       const date = status === null && !/^\d+\/\d+$/.test(cell) ? this.source.dates.read(cell) : null;
       if (date) item.completedAt ??= instantOf(date);
       item.isDone ||= date !== null || status === "done" || status === "dropped";
-      if (status === "dropped" || (status === null && !date)) note(item, "Status", cell);
+      const isOwn = status === null && !date;
+      if (isOwn && this.statuses.read(cell)) item.isDone = true;
+      if (isOwn || status === "dropped") note(item, "Status", cell);
     }
     if (this.columns.has("archived") && statusOf(this.cell("archived")) === "done" && !item.isDone) {
       item.isDone = true;

@@ -1,6 +1,9 @@
 import { strToU8, zipSync } from "fflate";
 
-import { fixture, read } from "@test/support/import";
+import { fixture, previewOf, read } from "@test/support/import";
+import { openDevice } from "@test/support/workspace";
+
+import { previewInWords } from "../words";
 
 const table = (text: string, correction = {}) => read({ "a.csv": text }, false, { 0: correction });
 
@@ -39,6 +42,56 @@ test.each([
   const { tasks, files } = await table(text);
   expect(tasks).toMatchObject([{ text: "Rasen mähen", dueAt: "2027-04-02" }, { text: "Zaun streichen" }]);
   expect(files[0]).toMatchObject({ kind: "table", isGuess: true, table: { hasHeadings } });
+});
+
+test.each([
+  "Aufgabe;Termin;Priorität;Status\nA;15. März 2027;Hoch;Offen\nB;03. Okt 27;Niedrig;Abgeschlossen",
+  "Tâche;Date limite;Priorité;Statut\nA;15 mars 2027;Haute;À faire\nB;3 oct. 2027;Basse;Terminé",
+  "Tarea;Fecha límite;Prioridad;Estado\nA;15 de marzo de 2027;Alta;Pendiente\nB;03-oct-27;Baja;Completada",
+  "Tarefa;Prazo;Prioridade;Feito\nA;15 de março de 2027;Alta;Não\nB;03/out/27;Baixa;Sim",
+  "Attività;Scadenza;Priorità;Fatto\nA;15-mar-27;Alta;FALSO\nB;3 ottobre 2027;Bassa;VERO",
+  "Taak;Einddatum;Prioriteit;Klaar\nA;15-mrt-27;Hoog;ONWAAR\nB;3 oktober;Laag;WAAR",
+  "Task;Due;Priority;Done\nA;2027年3月15日;High;\nB;2027. 10. 3.;Low;x",
+])("%j is read in its own language", async (text) => {
+  expect((await table(text)).tasks).toMatchObject([
+    { text: "A", dueAt: "2027-03-15", manualBias: 1.5, status: "open", notes: "" },
+    { text: "B", dueAt: "2027-10-03", manualBias: 0.5, status: "done", notes: "" },
+  ]);
+});
+
+test("a month that could be two is not guessed", async () => {
+  const { tasks } = await table("Task;Due\nA;1er août 2027\nB;3 juil. 2027\nC;3 jui 2027");
+  expect(tasks.map(({ dueAt }) => dueAt)).toEqual(["2027-08-01", "2027-07-03", null]);
+});
+
+test("the preview points out unknown statuses and unused dates, until the person says what they are", async () => {
+  const file = { "a.csv": "Task,Status,Goal\nA,Stuck,2027-04-01\nB,Shipped,\nC,shipped," };
+  const device = await openDevice();
+  const detected = await previewOf(device, file);
+  expect(detected.files[0].table!.statuses.map(({ word }) => word)).toEqual(["Shipped", "Stuck"]);
+  expect(previewInWords(detected).cautions).toEqual([
+    expect.stringContaining("dates in “Goal”"),
+    expect.stringContaining("No status"),
+  ]);
+  const corrected = await previewOf(device, file, false, { 0: { doneWords: ["SHIPPED"], fields: { 2: "due" } } });
+  expect(corrected.tasks).toMatchObject([
+    { status: "open" },
+    { status: "done" },
+    { status: "done", notes: "Status: shipped" },
+  ]);
+  expect(previewInWords(corrected).cautions).toEqual([]);
+});
+
+test("a row of sums, or 120%, does not change a column's scale", async () => {
+  const { tasks } = await table("No,Task,% Complete,Priority\n1,A,1,1\n2,B,0.5,2\n3,C,1.2,3\nTotal,,2.7,6");
+  expect(tasks.map(({ status, manualBias }) => `${status} ${manualBias}`)).toEqual(["done 1.5", "open 1", "done 0.5"]);
+});
+
+test("Outlook: what nobody filled in stays out of the notes", async () => {
+  const { tasks, formats } = await table(
+    "Subject,Reminder On/Off,Total Work,Sensitivity\nA,False,0,Normal\nB,False,90,Normal",
+  );
+  expect([formats, tasks.map(({ notes }) => notes)]).toEqual([["Outlook"], ["", "Total Work: 90"]]);
 });
 
 test("a task that is called like a heading hides none above it", async () => {
