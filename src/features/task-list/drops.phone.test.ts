@@ -31,3 +31,15 @@ test("a dragged task that stands against its keyword can be let follow", async (
   await phone.tap("Let it follow", "Tasks");
   expect(rowTexts(phone).at(-1)).toBe("Dishes @home");
 });
+
+test("a dropped row stays where it is on screen when taller rows come above it", async () => {
+  const chores = Array.from({ length: 20 }, (_, n) => `Chore ${n} @home`);
+  const tall = `Report @work ${"with a long title ".repeat(6)}`;
+  const lines = ["Weed @garden", "Dishes @home", "Mail @work", tall, ...chores];
+  const phone = await launch("/", { seed: (workspace) => addOutline(workspace, lines.join("\n")) });
+  const { y } = (await phone.find("Complete Dishes @home")).rect;
+  await phone.drag("Mail @work", { to: "Dishes @home" });
+  await phone.wait();
+  expect(rowTexts(phone).slice(0, 2)).toEqual([tall.trim(), "Mail @work"]);
+  expect((await phone.find("Complete Mail @work")).rect.y).toBeCloseTo(y, 0);
+});

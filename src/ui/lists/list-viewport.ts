@@ -53,6 +53,10 @@ export class ListViewport {
     return { offset: Math.max(0, offset - Math.max(0, this.height - length) / 2), animated };
   }
 
+  offsetAfter(scroll: number): number {
+    return Math.max(0, this.offset + scroll);
+  }
+
   resized(height: number): void {
     if (height > 0) this.height = height;
   }

@@ -11,6 +11,7 @@ import { makeStyles, radius } from "../theme/theme";
 import { MeasuredRow } from "./measured-row";
 import type { SortableListProps } from "./sortable-list.types";
 import { useDragPan } from "./use-drag-pan";
+import { useDropKeptStill } from "./use-drop-kept-still";
 import { SCREENS_DRAWN, useSteadyList } from "./use-steady-list";
 import type { RowRange } from "./windowed-list.types";
 
@@ -58,6 +59,7 @@ function List({ renderRow, isFixed, hasGrips, onLift, onDrop, header, footer, re
     scrollToIndex: (index) => list.current?.scrollToOffset(viewport.aimAt(index)),
   }));
 
+  const keepStill = useDropKeptStill(viewport, (offset) => list.current?.scrollToOffset({ offset, animated: !reducedMotion }));
   const lift = (index: number) => {
     lifted.current = index;
     onLift(index);
@@ -66,6 +68,7 @@ function List({ renderRow, isFixed, hasGrips, onLift, onDrop, header, footer, re
     if (lifted.current === null) return;
     lifted.current = null;
     setScreensDragged(0);
+    keepStill(to);
     onDrop(from, to);
   };
   // The list reports a drop once the row has glided into a new place, and so never one that is let go exactly there.

@@ -24,26 +24,17 @@ export function parseGroupKey(key: string): Scored {
 /** The groups, called `g`, whose key starts with an empty list of keywords. */
 export const HAS_NO_KEYWORD = sql`g.key >= '[[],' AND g.key < '[[]-'`;
 
-/** A group whose score changed. */
-export interface Shift {
-  keywords: readonly string[];
-  listed: number;
-  by: Millionths;
-}
-
-export async function rescoreGroups(db: Writer, names: readonly string[], elevations: Elevations): Promise<Shift[]> {
-  const groups = await db.jsonRows<[id: number, key: GroupKey, score: Millionths, listed: number]>(
-    sql`SELECT concat('[', id, ',', key, ',', score, ',', listed, ']') AS item FROM taskGroup
+/** Gives whether any score changed. */
+export async function rescoreGroups(db: Writer, names: readonly string[], elevations: Elevations): Promise<boolean> {
+  const groups = await db.jsonRows<[id: number, key: GroupKey, score: Millionths]>(
+    sql`SELECT concat('[', id, ',', key, ',', score, ']') AS item FROM taskGroup
       WHERE id IN (SELECT groupId FROM groupKeyword WHERE keyword IN ${listOf(names)})`,
   );
-  const shifts: Shift[] = [];
   const scores: [id: number, score: Millionths][] = [];
-  for (const [id, key, score, listed] of groups) {
-    const by = scoreOf(fromKey(key), elevations) - score;
-    if (by === 0) continue;
-    shifts.push({ keywords: key[0], listed, by });
-    scores.push([id, score + by]);
+  for (const [id, key, stored] of groups) {
+    const score = scoreOf(fromKey(key), elevations);
+    if (score !== stored) scores.push([id, score]);
   }
   await updateRows(db, "taskGroup", inOrder("id", "score"), scores);
-  return shifts;
+  return scores.length > 0;
 }

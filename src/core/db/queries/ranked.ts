@@ -88,8 +88,8 @@ async function countRanked(db: Reader, list: RankedList): Promise<number> {
   return (await db.value<number>(query)) ?? 0;
 }
 
-/** A query for a list's row numbers in order, and the range to take of it. */
-async function seek(db: Reader, list: RankedList, range: Range): Promise<[ordered: Sql, range: Range]> {
+/** A query for a list's rows in order, and the range to take of it. */
+async function seek(db: Reader, list: RankedList, range: Range, columns = sql`t.n`): Promise<[ordered: Sql, range: Range]> {
   const groups = groupsOf(list);
   // Group counts say at which score the range starts, so the rows above that are never read.
   const [start] =
@@ -100,7 +100,7 @@ async function seek(db: Reader, list: RankedList, range: Range): Promise<[ordere
             ${groups} GROUP BY g.score)
           WHERE through > ${range.offset} ORDER BY score DESC LIMIT 1`)
       : [];
-  const ordered = sql`SELECT t.n ${rowsOf(list, db.now)} ${start ? sql`AND g.score <= ${start.score}` : empty}
+  const ordered = sql`SELECT ${columns} ${rowsOf(list, db.now)} ${start ? sql`AND g.score <= ${start.score}` : empty}
     ORDER BY ${RANK_ORDER}`;
   return [ordered, { ...range, offset: range.offset - (start?.above ?? 0) }];
 }
@@ -158,6 +158,12 @@ export function ranksMatching(db: Reader, ids: readonly string[], filter: Filter
 export async function ranksAt(db: Reader, list: RankedList, range: Range): Promise<Rank[]> {
   const [ordered, { offset, limit }] = await seek(db, list, range);
   return ranksOf(db, sql`${ordered} LIMIT ${limit} OFFSET ${offset}`);
+}
+
+/** Cheaper than `ranksAt`, for where only the order matters. */
+export async function keywordsAt(db: Reader, list: RankedList, range: Range): Promise<Pick<Rank, "id" | "keywords">[]> {
+  const [ordered, { offset, limit }] = await seek(db, list, range, sql`t.id, g.key`);
+  return db.jsonRows(sql`SELECT json_object('id', id, 'keywords', key -> 0) AS item FROM (${ordered} LIMIT ${limit} OFFSET ${offset})`);
 }
 
 export interface Walk {

@@ -6,7 +6,7 @@ import type { Keyword, Records, Table, Task } from "@/core/domain/records/record
 import { rollingUp } from "../derived/activity";
 import { loading } from "./bulk";
 import type { Statement } from "../engine/connection";
-import { rescoreGroups, type Shift } from "../derived/groups";
+import { rescoreGroups } from "../derived/groups";
 import { storedKeywords } from "../derived/keywords";
 import { type Load, loadOf } from "./load";
 import { type LocalValue, readLocalValues } from "../engine/local-values";
@@ -33,8 +33,6 @@ export async function readKeywords(db: Session): Promise<Keywords> {
 /** The one write path, for changes made here and changes received alike. */
 export class Transaction extends Writer {
   readonly changed = new Set<Topic>();
-  /** The groups that were rescored when keywords last changed. */
-  lastShifts: Shift[] = [];
   /** Memory is touched only by these, once the commit has succeeded. */
   readonly afterCommit: (() => void)[] = [];
   /** The tasks last asked for, until anything is written. Most tasks are written just after they are read. */
@@ -96,8 +94,7 @@ export class Transaction extends Writer {
     const names = [...new Set([...before.keys(), ...after.keys()])].filter(
       (name) => before.get(name) !== after.get(name),
     );
-    this.lastShifts = names.length === 0 ? [] : await rescoreGroups(this, names, after);
-    if (this.lastShifts.length > 0) this.changed.add("task");
+    if (names.length > 0 && (await rescoreGroups(this, names, after))) this.changed.add("task");
   }
 
   private async store<T extends Table>(table: T, load: Load<T>, newCount: number): Promise<void> {

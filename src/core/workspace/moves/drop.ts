@@ -1,8 +1,8 @@
 import type { Reader } from "@/core/db/engine/reader";
-import { indexOf, type Rank, ranksById, walk } from "@/core/db/queries/ranked";
+import { indexOf, keywordsAt, type Rank, ranksById, walk } from "@/core/db/queries/ranked";
 import { dayEnd, deadlineOf } from "@/core/domain/dates/due";
 import { learn, opposite } from "@/core/domain/learning/learn";
-import type { Lesson } from "@/core/domain/learning/lesson";
+import { followersOf, type Lesson } from "@/core/domain/learning/lesson";
 import { LOGGED_KEYWORDS, LOGGED_PASSED, LOGGED_SHORT_OF, type MoveDetail } from "@/core/domain/ranking/move-detail";
 import { isAbove } from "@/core/domain/ranking/order";
 import { LEARNING_RATES } from "@/core/domain/records/settings";
@@ -12,6 +12,9 @@ import { readSettings } from "../settings";
 import { type Drop, gapAt } from "./drop-row";
 import { placement, type Spot } from "./place";
 import { teach } from "./teach";
+
+/** How many rows around a drop are watched for what its lesson moves. */
+const ROWS_WATCHED = 100;
 
 /** Logs a move, learns from it, and puts the task on the row where it was dropped. */
 export async function drop(change: Change, move: Drop, teaches: boolean): Promise<Lesson | null> {
@@ -36,13 +39,17 @@ export async function drop(change: Change, move: Drop, teaches: boolean): Promis
     walk(db, list, { direction, from: passed, limit: 1, without: [task.id] }),
   ]);
   const index = passedIndex - Number(isAbove(task, passed)) + Number(direction === "down");
-  const lesson = await teach(change, move, index, changes);
+  const watched = { offset: Math.max(0, index - ROWS_WATCHED / 2), limit: ROWS_WATCHED };
+  const before = await keywordsAt(db, list, watched);
+  await teach(change, move, index, changes);
   const [{ upper, lower }, [taught = task]] = await Promise.all([gapAt(db, move, index), ranksById(db, [task.id])]);
   const [behind = passed, ahead] = direction === "up" ? [lower, upper] : [upper, lower];
   // The task sits by the row on the side that it came from, unless only the other is one that it was dropped beside.
   const staysAhead = ahead && ahead.id === shortOf?.id && behind.id !== passed.id;
   await put(taught, staysAhead ? { anchor: ahead, side: opposite(direction) } : { anchor: behind, side: direction });
-  return lesson;
+  const after = await keywordsAt(db, list, watched);
+  const isPartial = watched.offset > 0 || after.length === watched.limit;
+  return { changes, followers: followersOf(changes, task.id, before, after), isPartial };
 }
 
 /** What a later fit may use. A task that is due is moved for its date, which says nothing of its keywords. */

@@ -189,3 +189,16 @@ test("subtasks move among their siblings only", async () => {
     "The list changed",
   );
 });
+
+test("only tasks that changed rows are said to have moved", async () => {
+  const device = await deviceWith({ work: 9, home: 1 }, ["@work report", "@work slides", "@work mail", "@home dishes"]);
+  const { lesson } = await drag(device, 3, 2);
+  expect(describeLesson(lesson).followed).toBe("1 other @work task moved down");
+});
+
+test("in a long list, they are counted around the drop", async () => {
+  const work = Array.from({ length: 120 }, (_, n) => `@work ${n}`);
+  const device = await deviceWith({ home: 5.01, work: 5 }, ["@home dishes", "@home bins", ...work]);
+  const { lesson } = await drag(device, 0, 2);
+  expect(describeLesson(lesson).followed).toBe("at least 99 other @work tasks moved up");
+});

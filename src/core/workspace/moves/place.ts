@@ -50,7 +50,7 @@ async function keyBeside(
     const farthest = (tied.at(-1) ?? anchor).sortKey - signOf(side) * SORT_KEY_STEP * (tied.length + 2);
     const [key, ...respaced] = keysBetween(anchor.sortKey, bound?.sortKey ?? farthest, tied.length + 1) ?? [];
     if (key === undefined) continue;
-    await writeOnTheSide(change, new Map(tied.map(({ id }, index) => [id, { sortKey: respaced[index] }])));
+    await editAutomatically(change, new Map(tied.map(({ id }, index) => [id, { sortKey: respaced[index] }])));
     return key;
   }
 }
@@ -61,7 +61,7 @@ export function writePlaces(change: Change, places: readonly (readonly [task: Ra
   const patches = places
     .filter(([task, { score, sortKey }]) => task.score !== score || task.sortKey !== sortKey)
     .map(([task, { score, sortKey }]) => [task.id, { manualBias: biasFor(task, score, elevations), sortKey }] as const);
-  return writeOnTheSide(change, new Map(patches));
+  return editAutomatically(change, new Map(patches));
 }
 
 /** Puts a task directly under a sibling, making room if there is none. */
@@ -69,10 +69,10 @@ export async function putBelow(change: Change, id: string, anchorId: string): Pr
   const [task, anchor] = await ranksById(change.db, [id, anchorId]);
   if (!task || !anchor) return;
   const siblings = { parentId: task.parentId, filter: NO_FILTER };
-  await writeOnTheSide(change, new Map([[id, await placement(change, siblings, task, { anchor, side: "down" })]]));
+  await editAutomatically(change, new Map([[id, await placement(change, siblings, task, { anchor, side: "down" })]]));
 }
 
-async function writeOnTheSide(change: Change, patches: ReadonlyMap<string, Patch<Task>>): Promise<void> {
+async function editAutomatically(change: Change, patches: ReadonlyMap<string, Patch<Task>>): Promise<void> {
   if (patches.size === 0) return;
   const tasks = await change.db.get("task", [...patches.keys()]);
   await change.edit(
