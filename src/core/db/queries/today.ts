@@ -73,9 +73,14 @@ export function longOverdueIds(db: Reader): Promise<string[]> {
     ORDER BY deadline, sortKey LIMIT -1`);
 }
 
+/** A task that was imported as done, with no date for that, has its creation time in its place, and no event. */
+const HAS_COMPLETION_TIME = sql`(t.completedAt <> t.createdAt OR EXISTS (SELECT 1 FROM activityEvent e INDEXED BY eventByType
+  WHERE e.type = 'completed' AND e.at = t.completedAt AND e.deletedAt IS NULL AND e.taskId = t.id))`;
+
 export function doneTodayPage(db: Reader, range: Range): Promise<Page<TaskRow>> {
   const picked = sql`SELECT t.n FROM task t INDEXED BY taskByCompletion
-    WHERE ${IS_DONE} AND t.completedAt > ${dayEnd(db.now, -1)} AND t.completedAt <= ${dayEnd(db.now)}`;
+    WHERE ${IS_DONE} AND t.completedAt > ${dayEnd(db.now, -1)} AND t.completedAt <= ${dayEnd(db.now)}
+      AND ${HAS_COMPLETION_TIME}`;
   return pageOf(db, picked, sql`${picked} ORDER BY t.completedAt DESC, t.n`, range);
 }
 

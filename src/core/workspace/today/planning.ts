@@ -28,7 +28,7 @@ export function planForToday(workspace: Workspace, ids: readonly string[]): Prom
   );
 }
 
-/** Takes out tasks that were chosen or are back from snooze. One that is due stays, by its date. */
+/** Takes out tasks that were chosen or are back from snooze, and out of the suggestions too. One that is due stays, by its date. */
 export function removeFromToday(
   workspace: Workspace,
   ids: readonly string[],
@@ -37,6 +37,7 @@ export function removeFromToday(
     const before = await countInToday(change.db, ids);
     await editOpen(change, ids, (task) => ({
       ...OUT_OF_TODAY,
+      ...((task.plannedAt ?? task.snoozedUntil) !== null && { dismissedAt: change.now }),
       ...(!isAsleep(task, change.now) && { snoozedUntil: null }),
     }));
     const stillDue = await countInToday(change.db, ids);

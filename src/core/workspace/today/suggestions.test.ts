@@ -6,6 +6,7 @@ import {
   dismissSuggestedTask,
   parkKeyword,
   planForToday,
+  removeFromToday,
   setElevation,
   snoozeTasks,
   suggestedTasksQuery,
@@ -64,4 +65,12 @@ test("nothing is suggested that is in Today, asleep, parked, or under a task tha
   await snoozeTasks(device.workspace, [asleep], NOW + DAY_MS);
   await parkKeyword(device.workspace, "someday");
   expect(await suggested()).toEqual([]);
+});
+
+test("a task that was removed from Today is not suggested until tomorrow", async () => {
+  await daysAgo(1);
+  await removeFromToday(device.workspace, [await device.add("Attic", { forToday: true })]);
+  expect(await suggested()).toEqual([]);
+  await daysAgo(0);
+  expect(await suggested()).toEqual(["Attic: top"]);
 });

@@ -53,7 +53,7 @@ test("Today and parking sync, and a dismissal does not revive a task that was de
     await dismissSuggestedTask(b.workspace, suggested);
     await removeFromToday(b.workspace, [first]);
     await syncAll(a, b);
-    expect(await screenOf(a)).toEqual([["Second"], ["First"]]);
+    expect(await screenOf(a)).toEqual([["Second"], []]);
     expect(await b.texts()).not.toContain("Suggested");
   } finally {
     await server.stop();

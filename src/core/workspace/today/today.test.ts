@@ -1,3 +1,4 @@
+import { importInto } from "@test/support/import";
 import { type Device, NOW, openDevice } from "@test/support/workspace";
 
 import {
@@ -175,4 +176,9 @@ describe("a move in Today", () => {
     await editTask(device.workspace, lunch, { dueAt: at("12:00") });
     expect(await textsOf()).toEqual(["Lunch", "Call", "First", "Second"]);
   });
+});
+
+test("an imported task was done today only if its file says so", async () => {
+  await importInto(device, { "todo.txt": `x Long ago\nx ${TODAY} This morning\n(A) Open` });
+  expect(await textsOf(doneTodayQuery)).toEqual(["This morning"]);
 });
