@@ -4,7 +4,7 @@ import type { Due } from "@/core/domain/records/records";
 import { namesByElevation } from "@/core/domain/ranking/keywords";
 import { suggestNames } from "@/core/domain/learning/suggestions";
 import { checkedName, SIGILS, type TokenKind, typedName, withSigil } from "@/core/domain/text/tokens";
-import { countOf } from "@/core/domain/text/wording";
+import { countOf, shortened } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
 import { useDialog, useToast } from "@/ui";
 import {
@@ -17,6 +17,7 @@ import {
   rescheduleOverdue,
   setDueDates,
   tagNamesQuery,
+  tokenEditInWords,
   type TokenName,
   tokensCarriedBy,
 } from "@/core";
@@ -56,9 +57,8 @@ export function useBulkActions(): BulkActions {
     return `${count === 1 ? "Due" : `${countOf(count, "task")} due`} ${dueWords(due, dayOf(workspace.now()))}`;
   };
   const takeOff = async (ids: readonly string[], token: TokenName) =>
-    !!(await run(
-      removeToken(workspace, ids, token),
-      ({ count }) => `${withSigil(token)} removed from ${countOf(count, "task")}`,
+    !!(await run(removeToken(workspace, ids, token), (edited) =>
+      tokenEditInWords(`${withSigil(token)} removed from`, edited),
     ));
 
   async function findTokens(typed: string, isCarried: (token: TokenName) => boolean) {
@@ -89,8 +89,9 @@ export function useBulkActions(): BulkActions {
     const rows = await findParents(workspace, ids, query, PARENTS_SHOWN);
     return [
       ...(nested && query === "" ? [{ label: "Top level", icon: ArrowUpLeft, value: { id: null, text: "" } }] : []),
-      ...rows.map(({ id, text, subtasks }) => ({
+      ...rows.map(({ id, text, parent, subtasks }) => ({
         label: text,
+        note: parent ? `under ${shortened(parent.text)}` : undefined,
         detail: subtasks.total > 0 ? countOf(subtasks.total, "subtask") : undefined,
         value: { id, text },
       })),
@@ -134,9 +135,8 @@ export function useBulkActions(): BulkActions {
       });
       if (!token) return false;
       if (isCarried(token)) return takeOff(ids, token);
-      const added = await run(
-        addToken(workspace, ids, token),
-        ({ count }) => `${withSigil(token)} added to ${countOf(count, "task")}`,
+      const added = await run(addToken(workspace, ids, token), (edited) =>
+        tokenEditInWords(`${withSigil(token)} added to`, edited),
       );
       keywordLimit.offer(added?.untracked ?? []);
       return !!added;

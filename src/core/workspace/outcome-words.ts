@@ -7,6 +7,7 @@ import { countOf, ordinal } from "@/core/domain/text/wording";
 
 import { PARKING_NAMES } from "./keywords/parking";
 import type { Moved } from "./moves/move";
+import type { TokenEdited } from "./tasks/bulk-edits";
 import type { Reopened } from "./tasks/completion";
 
 export interface OutcomeWords {
@@ -43,6 +44,13 @@ export function movedInWords({ move, lesson, position }: Moved): OutcomeWords {
   if (!lesson) return { message: `Moved to ${place}` };
   const { headline, followed } = describeLesson(lesson);
   return { message: headline, detail: [`Moved to ${place}`, followed].filter(Boolean).join(" · ") };
+}
+
+/** `deed` is "@work added to", or the like. */
+export function tokenEditInWords(deed: string, { count, position }: TokenEdited): OutcomeWords {
+  const message = `${deed} ${countOf(count, "task")}`;
+  if (position === null) return { message };
+  return { message, detail: `${count === 1 ? "Now" : "The highest is now"} ${ordinal(position)} in Tasks` };
 }
 
 /** Says that these keywords found no slot. Null if there is none to speak of. */

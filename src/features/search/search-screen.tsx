@@ -33,6 +33,8 @@ import { SaveViewButton } from "./save-view-button";
 import { bestGuess, finished, halfTypedIn, type KnownNames } from "./typed-filter";
 import { useAddressFilter } from "./use-address-filter";
 
+const isBlank = (filter: Filter): boolean => filterWords(filter) === filterWords(NO_FILTER);
+
 export function SearchScreen() {
   const field = useRef<TextInput>(null);
   const list = useRef<WindowedListHandle>(null);
@@ -42,7 +44,7 @@ export function SearchScreen() {
   const filter = withTypedTokens(bestGuess(typed, half));
   const { paged, count, countWords } = useResults(filter, isSettled);
 
-  // On a phone the keyboard would hide the chips and the tabs.
+  // In a phone's browser the keyboard would hide the chips and the tabs, each time that this screen shows again.
   const wide = useWide();
   const navigation = useNavigation();
   const takeFocus = useEffectEvent(() => wide && navigation.isFocused() && field.current?.focus());
@@ -64,6 +66,7 @@ export function SearchScreen() {
         ref={field}
         label="Search"
         hideLabel
+        autoFocus={process.env.EXPO_OS !== "web" && isBlank(typed)}
         placeholder="Words, @keywords or #tags"
         icon={SearchIcon}
         value={typed.query}
@@ -129,7 +132,7 @@ function useResults(filter: Filter, isSettled: boolean) {
 }
 
 function NoResults({ filter, onClear }: { filter: Filter; onClear: () => void }) {
-  if (filterWords(filter) === filterWords(NO_FILTER)) {
+  if (isBlank(filter)) {
     return (
       <Empty
         icon={SearchIcon}

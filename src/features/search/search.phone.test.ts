@@ -76,3 +76,11 @@ test.each(["/search", "/"])("the chosen keyword at %s follows a rename, and its 
   await phone.wait();
   expect([rowTexts(phone), phone.has("@house")]).toEqual([[DISHES], false]);
 });
+
+test("the magnifier brings up the keyboard, and a link to a search does not", async () => {
+  const phone = await launch("/", { seed });
+  await phone.tap("Search");
+  expect(phone.app.keyboard.height).toBeGreaterThan(0);
+  await phone.relaunch("/search?tag=errand");
+  expect(phone.app.keyboard.height).toBe(0);
+});

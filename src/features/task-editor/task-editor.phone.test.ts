@@ -65,6 +65,15 @@ test("on a full disk the edit stays in the form, and is offered again after a re
   expect(await stored(phone)).toMatchObject({ notes: "Oat" });
 });
 
+test("the notice of an unsaved edit goes when its task is opened another way", async () => {
+  const phone = await openEditor();
+  await phone.fill("Task text", "");
+  await phone.tap("Back");
+  await phone.find("Open task");
+  await phone.openLink("updraft://task/milk");
+  expect([await typed(phone, "Task text"), phone.has("Open task")]).toEqual(["", false]);
+});
+
 test("a change from elsewhere fills untouched fields, and the version that loses can be restored", async () => {
   const phone = await openEditor();
   await phone.fill("Notes", "Mine");

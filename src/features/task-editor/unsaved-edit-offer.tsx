@@ -6,7 +6,7 @@ import { readDraft, writeDraft } from "@/runtime/use-draft";
 import { type ToastAction, useToast } from "@/ui";
 import { draftKey, LAST_EDITED_KEY, parseDraft, unsavedFields } from "./draft";
 
-export const UNSAVED_TOAST = "unsaved-edit";
+export const unsavedToastKey = (id: string): string => `unsaved-edit ${id}`;
 
 export function openTaskAction(id: string): ToastAction {
   return { label: "Open task", onPress: () => router.navigate({ pathname: "/task/[id]", params: { id } }) };
@@ -24,7 +24,7 @@ export function UnsavedEditOffer() {
     if (stored === "" || id === openId) return;
     const [task] = await workspace.read((db) => db.get("task", [id]));
     if (!task || unsavedFields(parseDraft(stored), task).length === 0) return writeDraft(draftKey(id), "");
-    const options = { key: UNSAVED_TOAST, duration: Infinity, actions: [openTaskAction(id)] };
+    const options = { key: unsavedToastKey(id), duration: Infinity, actions: [openTaskAction(id)] };
     toast.show("You were editing a task, and that edit is not saved yet.", options);
   }
   // If the task cannot be read now, its draft still waits in the editor.

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useOpenEdit } from "@/components/commands/open-edits";
 import { useCommand } from "@/components/commands/use-command";
 import { useKeywordLimit } from "@/components/commands/use-keyword-limit";
@@ -10,7 +10,7 @@ import { useToast } from "@/ui";
 import type { TaskEdit } from "@/core";
 import * as drafts from "./draft";
 import { type Errors, errorsIn, saveDraft } from "./save-draft";
-import { openTaskAction, UNSAVED_TOAST } from "./unsaved-edit-offer";
+import { openTaskAction, unsavedToastKey } from "./unsaved-edit-offer";
 import { useOnLeave } from "./use-on-leave";
 import { useTaskDraft } from "./use-task-draft";
 
@@ -38,6 +38,7 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
   const { draft, latest, write } = useTaskDraft(task.id);
   const [errors, setErrors] = useState(() => errorsIn(draft, explain));
   const saving = useRef<Promise<unknown>>(Promise.resolve());
+  const toastKey = unsavedToastKey(task.id);
   const values = drafts.valuesOf(draft, task);
   const readsDates = task.status === "open" && task.deletedAt === null;
   const typedDates = useTypedDates(readsDates && values.text !== task.text ? [values.text] : [], false, task);
@@ -63,7 +64,7 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
     write(drafts.withSaved(latest(), attempt.saved));
     setErrors(attempt.errors);
     if (attempt.outcome) {
-      toast.dismiss(UNSAVED_TOAST);
+      toast.dismiss(toastKey);
       const { position } = attempt.outcome;
       const detail = position === null ? undefined : `It ranks by its keywords again, and is now ${ordinal(position)}`;
       announce(attempt.outcome, { message: "Changes saved", detail });
@@ -80,11 +81,12 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
     return problem;
   }
 
+  useEffect(() => toast.dismiss(toastKey), [toast, toastKey]);
   useOpenEdit(task, save);
   useOnLeave(async () => {
     const problem = await save();
     if (problem)
-      toast.error(`Your edit is not saved yet. ${problem}`, { key: UNSAVED_TOAST, actions: [openTaskAction(task.id)] });
+      toast.error(`Your edit is not saved yet. ${problem}`, { key: toastKey, actions: [openTaskAction(task.id)] });
   });
 
   return {
@@ -102,7 +104,7 @@ export function useTaskForm(task: Task, reload: () => Promise<unknown>): TaskFor
       const discarded = latest();
       write(drafts.NO_DRAFT);
       setErrors({});
-      toast.dismiss(UNSAVED_TOAST);
+      toast.dismiss(toastKey);
       return () => {
         write(drafts.withRestored(latest(), discarded));
         openTaskAction(task.id).onPress();

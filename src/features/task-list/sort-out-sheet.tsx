@@ -5,7 +5,7 @@ import { TokenText } from "@/components/task-row/token-text";
 import { useWorkspace } from "@/runtime/provider";
 import { useLiveQuery } from "@/runtime/use-live-query";
 import { Button, Chip, Failed, makeStyles, Sheet, space, Text } from "@/ui";
-import { addToken, unrankedQuery } from "@/core";
+import { addToken, tokenEditInWords, unrankedQuery } from "@/core";
 
 /** More follow as these are sorted out. */
 const SHOWN = 20;
@@ -18,7 +18,9 @@ export function SortOutSheet({ onClose }: { onClose: () => void }) {
   const bulk = useBulkActions();
   const { data: tasks, error, refetch } = useLiveQuery(unrankedQuery(SHOWN));
   const give = (id: string, name: string) =>
-    void run(addToken(workspace, [id], { kind: "keyword", name }), `@${name} added`);
+    void run(addToken(workspace, [id], { kind: "keyword", name }), (edited) =>
+      tokenEditInWords(`@${name} added to`, edited),
+    );
 
   return (
     <Sheet title="Sort out" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>

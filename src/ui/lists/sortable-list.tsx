@@ -59,7 +59,9 @@ function List({ renderRow, isFixed, hasGrips, onLift, onDrop, header, footer, re
     scrollToIndex: (index) => list.current?.scrollToOffset(viewport.aimAt(index)),
   }));
 
-  const keepStill = useDropKeptStill(viewport, (offset) => list.current?.scrollToOffset({ offset, animated: !reducedMotion }));
+  const keepStill = useDropKeptStill(viewport, (offset) =>
+    list.current?.scrollToOffset({ offset, animated: !reducedMotion }),
+  );
   const lift = (index: number) => {
     lifted.current = index;
     onLift(index);

@@ -12,6 +12,8 @@ export interface Choice {
   label: string;
   /** Dim text at the far edge, such as the date that "Tomorrow" means. */
   detail?: string;
+  /** A second line. */
+  note?: string;
   icon?: Glyph;
   /** Marks the current choice. */
   selected?: boolean;
@@ -46,6 +48,7 @@ export function Choices<T>({ options, answer }: Pick<ChooseOptions<T>, "options"
           <ListRow
             key={index}
             title={option.label}
+            subtitle={option.note}
             value={option.detail}
             icon={option.icon}
             destructive={option.destructive}

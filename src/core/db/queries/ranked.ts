@@ -89,7 +89,12 @@ async function countRanked(db: Reader, list: RankedList): Promise<number> {
 }
 
 /** A query for a list's rows in order, and the range to take of it. */
-async function seek(db: Reader, list: RankedList, range: Range, columns = sql`t.n`): Promise<[ordered: Sql, range: Range]> {
+async function seek(
+  db: Reader,
+  list: RankedList,
+  range: Range,
+  columns = sql`t.n`,
+): Promise<[ordered: Sql, range: Range]> {
   const groups = groupsOf(list);
   // Group counts say at which score the range starts, so the rows above that are never read.
   const [start] =
@@ -163,7 +168,9 @@ export async function ranksAt(db: Reader, list: RankedList, range: Range): Promi
 /** Cheaper than `ranksAt`, for where only the order matters. */
 export async function keywordsAt(db: Reader, list: RankedList, range: Range): Promise<Pick<Rank, "id" | "keywords">[]> {
   const [ordered, { offset, limit }] = await seek(db, list, range, sql`t.id, g.key`);
-  return db.jsonRows(sql`SELECT json_object('id', id, 'keywords', key -> 0) AS item FROM (${ordered} LIMIT ${limit} OFFSET ${offset})`);
+  return db.jsonRows(
+    sql`SELECT json_object('id', id, 'keywords', key -> 0) AS item FROM (${ordered} LIMIT ${limit} OFFSET ${offset})`,
+  );
 }
 
 export interface Walk {

@@ -12,7 +12,12 @@ export interface Lesson {
 type Rows = readonly { id: string; keywords: readonly string[] }[];
 
 /** Compares one stretch of a list before and after a drop. A row that entered or left it has followed its keyword. */
-export function followersOf(changes: readonly ElevationChange[], droppedId: string, before: Rows, after: Rows): Lesson["followers"] {
+export function followersOf(
+  changes: readonly ElevationChange[],
+  droppedId: string,
+  before: Rows,
+  after: Rows,
+): Lesson["followers"] {
   const indexesIn = (rows: Rows) => new Map(rows.map(({ id }, index) => [id, index]));
   const [was, is] = [indexesIn(before), indexesIn(after)];
   const others = [...before, ...after.filter(({ id }) => !was.has(id))].filter(({ id }) => id !== droppedId);
@@ -49,7 +54,8 @@ export function describeLesson({ changes, followers, isPartial }: Lesson): { hea
     changes.some((change) => change.name === name && change.after > change.before);
   const [most] = [...followers].sort((a, b) => b.count - a.count);
   const followed =
-    most && `${isPartial ? "at least " : ""}${countOf(most.count, `other @${most.name} task`)} moved ${rose(most.name) ? "up" : "down"}`;
+    most &&
+    `${isPartial ? "at least " : ""}${countOf(most.count, `other @${most.name} task`)} moved ${rose(most.name) ? "up" : "down"}`;
   const [firstChange = ""] = changes.map(describeChange);
   return { headline: overtaking(changes) ?? firstChange, followed };
 }

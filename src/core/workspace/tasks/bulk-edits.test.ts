@@ -83,3 +83,11 @@ test("a move that would make a loop or a sixth level is refused", async () => {
   await expect(moveUnder(workspace, [a], four)).rejects.toThrow("5 levels");
   expect(await moveUnder(workspace, [a], three)).toMatchObject({ count: 1 });
 });
+
+test("a change of keyword says where the highest of its tasks went", async () => {
+  const { workspace, ids } = await deviceWith("Report @work", "Dishes @home", "Bins @home", "Read");
+  const chores = ids.slice(1, 3);
+  expect(await addToken(workspace, chores, { kind: "keyword", name: "work" })).toMatchObject({ position: 1 });
+  expect(await removeToken(workspace, chores, { kind: "keyword", name: "work" })).toMatchObject({ position: 2 });
+  expect(await addToken(workspace, chores, { kind: "tag", name: "quick" })).toMatchObject({ position: null });
+});

@@ -1,13 +1,24 @@
 import { overdueTaskIds } from "@/core/db/queries/overdue";
+import { indexOf, ranksMatching } from "@/core/db/queries/ranked";
 import { longOverdueIds } from "@/core/db/queries/today";
 import { batchesOf } from "@/core/db/engine/session";
 import { dayOf, deadlineOf, isPlainDate, onDay, parseDue } from "@/core/domain/dates/due";
+import { topDown } from "@/core/domain/ranking/order";
 import type { Due, Instant, Task } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
 import { characterCount, checkedDue, MAX_TEXT } from "@/core/domain/records/task-input";
-import { checkedName, findTokens, namesIn, SIGILS, type TokenName, withoutTokens } from "@/core/domain/text/tokens";
+import {
+  checkedName,
+  findTokens,
+  namesIn,
+  SIGILS,
+  type TokenKind,
+  type TokenName,
+  withoutTokens,
+} from "@/core/domain/text/tokens";
 
 import type { Change } from "../change";
+import { siblingsUnder } from "../moves/lists";
 import { applyTaskEdits, type TaskEdit } from "./edit-tasks";
 import { liveTasks } from "./find-task";
 import type { Linked } from "./link-tokens";
@@ -16,8 +27,10 @@ import type { Outcome, Workspace } from "../workspace";
 export type { TokenName };
 export type BulkEdited = Outcome<Linked & { count: number }>;
 
-/** `editOf` gives nothing for a task that stays as it is. */
-async function editEach(change: Change, ids: readonly string[], editOf: (task: Task) => TaskEdit | undefined) {
+/** Gives nothing for a task that stays as it is. */
+type EditOf = (task: Task) => TaskEdit | undefined;
+
+async function editEach(change: Change, ids: readonly string[], editOf: EditOf) {
   const result = { untracked: [] as string[], count: 0 };
   // Last batch first, since tasks that get a due date go above those that already have it.
   for (const batch of batchesOf(ids).reverse()) {
@@ -73,15 +86,26 @@ export function rescheduleOverdue(workspace: Workspace, due: Due, which: "all" |
   return workspace.change("Reschedule", async (change) => redate(change, await idsIn(change.db), due));
 }
 
+/** `position` is where the highest of the tasks now stands in the Task List, from 1, if a keyword changed. */
+export type TokenEdited = BulkEdited & { position: number | null };
+
+async function editTokens(change: Change, ids: readonly string[], kind: TokenKind, editOf: EditOf) {
+  const edited = await editEach(change, ids, editOf);
+  const list = siblingsUnder(null);
+  const ranks = kind === "keyword" && edited.count > 0 ? await ranksMatching(change.db, ids, list.filter) : [];
+  const [highest] = topDown(ranks.filter(({ parentId }) => parentId === null));
+  return { ...edited, position: highest ? (await indexOf(change.db, list, highest)) + 1 : null };
+}
+
 /** Writes the keyword or tag at the end of each task that lacks it. */
 export function addToken(
   workspace: Workspace,
   ids: readonly string[],
   { kind, name: typed }: TokenName,
-): Promise<BulkEdited> {
+): Promise<TokenEdited> {
   return workspace.change(`Add ${kind}`, (change) => {
     const name = checkedName(typed, kind);
-    return editEach(change, ids, ({ text }) => {
+    return editTokens(change, ids, kind, ({ text }) => {
       if (namesIn(text)[kind].includes(name)) return undefined;
       const longer = `${text} ${SIGILS[kind]}${name}`;
       if (characterCount(longer) <= MAX_TEXT) return { text: longer };
@@ -95,9 +119,9 @@ export function removeToken(
   workspace: Workspace,
   ids: readonly string[],
   { kind, name }: TokenName,
-): Promise<BulkEdited> {
+): Promise<TokenEdited> {
   return workspace.change(`Remove ${kind}`, (change) =>
-    editEach(change, ids, ({ text }) => {
+    editTokens(change, ids, kind, ({ text }) => {
       const tokens = findTokens(text).filter((token) => token.kind === kind && token.name === name);
       return tokens.length === 0 ? undefined : { text: withoutTokens(text, tokens) || name };
     }),
