@@ -24,6 +24,7 @@ Trial.run do |cluster|
     whole_cpu_ms = ((server.cpu_seconds - cpu_before) * 1000 / whole.size).round
     unchanged = Array.new(21) { Trial.seconds { calendar.get(path, {}, "If-None-Match" => feed.headers["etag"]).status == 304 or abort "No 304." } }
 
+    device.pull(since: cursor).ok!
     download = Thread.new { calendar.get(path).ok! }
     polls = []
     polls << Trial.seconds { device.pull(since: cursor).ok! } until polls.any? && download.join(0.05)
