@@ -87,9 +87,9 @@ export function numberIn(words: string): number {
 
 const findUnit = finder(either(UNIT, "d|w"));
 
-/** "3 days", "a fortnight", "every other month". */
+/** "3 days", "2w", "a fortnight", "every other month". */
 export function periodIn(words: string): { amount: number; unit: Unit } {
-  const amount = numberIn(words);
+  const amount = numberIn(words.replace(/\d(?=[dwfmqy])/, "$& "));
   const initial = findUnit(words)?.[0];
   if (initial === "f") return { amount: 2 * amount, unit: "week" };
   if (initial === "q") return { amount: 3 * amount, unit: "month" };
