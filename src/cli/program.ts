@@ -7,7 +7,7 @@ import { DUE_RANGES, EXPORT_FORMATS, PLACES, type Place, STATUSES, USUAL_LIMIT }
 import type { ImportOptions } from "./commands/import";
 import type { Access, Device } from "./device/device";
 import { canAsk, readPiped } from "./terminal/input";
-import { print, printJson, remark } from "./terminal/output";
+import { printFitted, printJson, remark } from "./terminal/output";
 
 // SQLite loads with these, so that serving and the help work without it.
 const loadCommands = () => import("./commands");
@@ -29,7 +29,7 @@ function answer(
       remark: (words) => remarks.push(words),
     });
     if (json) printJson(await data().then((found) => found.tasks ?? found.keywords ?? found));
-    else print([...(message ? [`${message}.`] : []), ...(await lines())]);
+    else await printFitted([...(message ? [`${message}.`] : []), ...(await lines())]);
     remarks.forEach(remark);
   });
 }
@@ -40,7 +40,7 @@ export const program = new Command("updraft")
   )
   .version(version, "--version")
   .enablePositionalOptions()
-  .configureHelp({ subcommandTerm: (command) => `${command.name()}${command.usage().replace("[options]", "")}` })
+  .configureHelp({ subcommandTerm: (command) => `${command.name()} ${command.usage().replace(/\[options] ?/, "")}` })
   .configureOutput({ outputError: (words) => remark(words.trimEnd()) })
   .addHelpText(
     "after",
@@ -79,6 +79,7 @@ type OptionsOf<Name extends keyof Commands> = Parameters<Commands[Name]>[1] & { 
 
 taskCommand("add [words...]", "add a line as in quick-add, or a list from standard input")
   .option("--notes <text>", "its notes")
+  .option("--due <when>", "such as 2027-03-31 or 'friday 3pm', in place of a date in the words")
   .option("--under <id>", "as a subtask")
   .option("--today", "do it today")
   .option("--as-typed", "read no dates")
@@ -88,12 +89,12 @@ taskCommand("add [words...]", "add a line as in quick-add, or a list from standa
     await answer("writes", options, ({ add }, device) => add(device, { ...options, text }));
   });
 
-listCommand("next [words...]", "the top of your list, or of its tasks with these words").action(
-  (words: string[], options: OptionsOf<"next">, command: Command) => {
+listCommand("next [words...]", "the top of your list, or of its tasks with these words")
+  .alias("list")
+  .action((words: string[], options: OptionsOf<"next">, command: Command) => {
     const query = textOf(words, command);
     return answer("reads", options, ({ next }, device) => next(device, { ...options, query }));
-  },
-);
+  });
 
 listCommand("today", "what is due or chosen for today, and five suggestions")
   .allowUnknownOption(false)
@@ -170,7 +171,7 @@ taskCommand("keywords", "your keywords, by elevation")
 
 program
   .command("import <files...>")
-  .description("show what the files would bring, and import them if you agree")
+  .description("show what the files would bring, and import them if you agree; - is standard input")
   .option("-y, --yes", "do not ask")
   .option("--column <heading=field>", "say what a column holds", (pair, earlier: string[] = []) => [...earlier, pair])
   .option("--done <status>", "a status that means done", (word, earlier: string[] = []) => [...earlier, word])
@@ -220,3 +221,6 @@ program
   .command("mcp")
   .description("serve these commands to an assistant, over standard input and output")
   .action(async () => (await import("./mcp")).serveMcp(version));
+
+// Last, so that the commands do not inherit it.
+program.showHelpAfterError("`updraft help` lists the commands.");

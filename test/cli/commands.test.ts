@@ -36,6 +36,11 @@ test("add reads a line as quick-add does, and prints the export's fields with th
   const { stamps, ...exported } = JSON.parse(await updraft.run(["export"])).tasks[0];
   expect(task).toEqual({ ...exported, score: 5 });
   expect(await updraft.texts("add", "--as-typed", "Buy milk tomorrow")).toEqual(["Buy milk tomorrow"]);
+  expect(await updraft.json("add", "Plan for tomorrow", "--due", "2099-01-06")).toMatchObject([
+    { text: "Plan for tomorrow", dueAt: "2099-01-06" },
+  ]);
+  const [trip, tickets] = await updraft.json("add", "Trip\n  Tickets", "--due", "3d");
+  expect([trip.dueAt, tickets.dueAt]).toEqual([shiftDay(dayOf(new Date(trip.createdAt)), 3), null]);
 });
 
 test("a list nests and is dated, and arrives whole or not at all", async () => {
@@ -114,7 +119,16 @@ test("edit changes only what it is given", async () => {
   });
 });
 
-test("tasks go by a unique start of their id, with a dash or without", async () => {
+test("an edit shows what it wrote over, and says that Taskwarrior's attributes are only text", async () => {
+  const [id] = await updraft.add("Renew passport 3 March 2099");
+  expect(await updraft.attempt(["edit", id, "priority:H"])).toMatchObject({
+    out: expect.stringMatching(/The text was: Renew passport\n$/),
+    err: expect.stringContaining("“priority:H” is only text"),
+  });
+  expect(await updraft.run(["edit", id, "--due", ""])).toMatch(/The due date was: .*2099\n$/);
+});
+
+test("tasks go by a unique start of their id, in any case, with a dash or without", async () => {
   await updraft.run(["import", await exportWithIds("-hVy1234", "--json99", "abcde1", "abcde2", "abc"), "--yes"]);
   const shown = (await updraft.run(["next"])).trimEnd().split("\n");
   expect(shown.map((line) => line.split(" ")[0])).toEqual(["-hVy", "--js", "abcde1", "abcde2", "abc"]);
@@ -130,12 +144,12 @@ test("tasks go by a unique start of their id, with a dash or without", async () 
       out: "",
       err: expect.stringContaining(words),
     });
-  await updraft.run(["done", "-hVy", "abc", "--json99"]);
+  await updraft.run(["done", "-hvy", "abc", "--json99"]);
   expect(await updraft.texts("next")).toEqual(["Task abcde1", "Task abcde2"]);
 });
 
 test("a mistyped option is not taken for a task's words", async () => {
-  expect((await updraft.attempt(["add", "Milk", "--due", "friday"])).err).toContain("unknown option '--due'");
+  expect((await updraft.attempt(["add", "Milk", "--by", "friday"])).err).toContain("unknown option '--by'");
   expect(await updraft.texts("add", "--", "Try", "--force", "@work")).toEqual(["Try --force @work"]);
   expect(await updraft.texts("search", "-@work")).toEqual([]);
 });
@@ -149,11 +163,41 @@ test("only a terminal gets colour, and no text sends it escape codes", async () 
   }
   expect(await updraft.texts("next")).toEqual([text]);
 
-  const inTerminal = "import pty, sys; pty.spawn(sys.argv[1:])";
-  const env = { ...updraft.env, TERM: "xterm" };
-  const shown = String(spawnSync("python3", ["-c", inTerminal, process.execPath, PROGRAM, "next"], { env }).stdout);
-  expect(shown).toContain(`\x1b[36m${id.slice(0, 4)}\x1b[39m`);
-  expect(shown).toContain("Red �[31m �2J");
+  const { sent } = updraft.onScreen(["next"]);
+  expect(sent).toContain(`\x1b[36m${id.slice(0, 4)}\x1b[39m`);
+  expect(sent).toContain("Red �[31m �2J");
+  expect(updraft.onScreen(["export", "--format", "csv"]).sent).toContain("Red �[31m �2J");
+  expect(await updraft.run(["export", "--format", "csv"])).toContain(text);
+});
+
+test("a long task wraps beside its columns on a terminal, and is one line in a pipe", async () => {
+  const text = "Ask 田中さんと山田さん about the plans for the weekend";
+  const start = `${(await updraft.add(text))[0].slice(0, 4)}  0.0  `;
+  expect(updraft.onScreen(["list"], { columns: 40 }).shown).toBe(
+    `${start}Ask 田中さんと山田さん about\n           the plans for the weekend\n`,
+  );
+  expect(await updraft.run(["next"])).toBe(`${start}${text}\n`);
+});
+
+test("import reads a pipe", async () => {
+  const tasks = [
+    {
+      uuid: "a1b2c3d4-0000-4000-8000-000000000001",
+      description: "Fix bike",
+      project: "home",
+      status: "pending",
+      entry: "20261201T100000Z",
+    },
+  ];
+  expect(await updraft.run(["import", "-", "--yes"], JSON.stringify(tasks))).toContain("Standard input: Taskwarrior");
+  spawnSync("bash", ["-c", '"$@" <(echo Paint)', "", process.execPath, PROGRAM, "import", "-y"], { env: updraft.env });
+  expect(await updraft.texts("next")).toEqual(["Fix bike @home", "Paint"]);
+});
+
+test("piped text that is not UTF-8 is refused, and not garbled", () => {
+  const input = Buffer.from("Café", "latin1");
+  const added = spawnSync(process.execPath, [PROGRAM, "add"], { env: updraft.env, input, encoding: "utf8" });
+  expect(added).toMatchObject({ status: 1, stdout: "", stderr: expect.stringContaining("not UTF-8") });
 });
 
 test("import shows its reading, takes corrections, and needs a yes", async () => {
@@ -174,6 +218,7 @@ test("export takes its format from the name, and overwrites nothing", async () =
   expect(readFileSync(path("tasks.ics"), "utf8")).toContain("SUMMARY:Mow the lawn");
   expect((await updraft.attempt(["export", saved("todo.txt", "Mine")])).status).toBe(1);
   expect(readFileSync(path("todo.txt"), "utf8")).toBe("Mine");
+  expect((await updraft.attempt(["export", path("no/tasks.csv")])).err).toMatch(/^Cannot use .*: no such file/);
 });
 
 test("a damaged database leads to the backup, which imports", async () => {

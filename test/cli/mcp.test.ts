@@ -63,8 +63,16 @@ test("whatever it changes can be restored", async () => {
   ]);
 });
 
+test("an answer says what the user's clock shows, since tasks give times in UTC", async () => {
+  expect(await call("add", { text: "Call", due: "2099-03-03T15:00" })).toMatchObject({
+    tasks: [{ dueAt: "2099-03-03T14:00:00.000Z" }],
+    now: expect.stringMatching(/\+0[12]:00$/),
+    timeZone: "Europe/Berlin",
+  });
+});
+
 test("bad input is an error that says why, and the server carries on", async () => {
   await expect(call("done", { ids: ["nothing"] })).rejects.toThrow("No task has an id");
-  await expect(call("add", { text: "Milk", due: "friday" })).rejects.toThrow("due");
+  await expect(call("add", { text: "Milk", priority: 1 })).rejects.toThrow("priority");
   expect(await call("today")).toMatchObject({ today: [], suggested: [] });
 });

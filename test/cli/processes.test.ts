@@ -98,6 +98,11 @@ test("login sends no task until it is told to merge, and keeps its tokens privat
   expect(await updraft.attempt(login, "wrong password")).toMatchObject({ status: 1, out: "" });
   expect((await updraft.attempt([...login, "--password", PASSWORD])).err).toContain("unknown option");
   expect((await updraft.attempt(login, PASSWORD)).err).toMatch(/1 open and 0 done[^]*--merge/);
+  const CTRL_D = "\x04";
+  expect(updraft.onScreen(login, { keys: [`${PASSWORD}\r`, CTRL_D] })).toMatchObject({
+    status: 1,
+    shown: expect.stringMatching(/Password: \nThis device[^]*\nCancelled/),
+  });
   expect((await updraft.attempt(["sync"])).err).toContain("Not signed in");
   expect(await textsOnServer()).toEqual(["From the app"]);
 

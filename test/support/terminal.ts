@@ -1,10 +1,11 @@
 // Shared by the unit tests and the browser tests.
 import { Client } from "@modelcontextprotocol/client";
 import { StdioClientTransport } from "@modelcontextprotocol/client/stdio";
-import { spawn } from "node:child_process";
+import { spawn, spawnSync } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
+import { stripVTControlCharacters } from "node:util";
 
 export const PROGRAM = join(__dirname, "../../bin/updraft.mjs");
 
@@ -26,6 +27,17 @@ export function terminalAt(home: string, more: Record<string, string> = {}) {
     return out;
   }
 
+  /** Runs it on a pseudo-terminal, and types each of `keys` at the next prompt. */
+  function onScreen(words: string[], { columns = 80, keys = [] as string[] } = {}) {
+    const script = [join(__dirname, "pty-run.py"), String(columns), JSON.stringify(keys)];
+    const { stdout, status } = spawnSync("python3", [...script, process.execPath, PROGRAM, ...words], {
+      env: { ...env, TERM: "xterm" } as never,
+      encoding: "utf8",
+      timeout: 60_000,
+    });
+    return { sent: stdout, shown: stripVTControlCharacters(stdout).replaceAll("\r", ""), status };
+  }
+
   const json = async (command: string, ...words: string[]) => JSON.parse(await run([command, "--json", ...words]));
 
   return {
@@ -33,6 +45,7 @@ export function terminalAt(home: string, more: Record<string, string> = {}) {
     start,
     run,
     json,
+    onScreen,
     attempt: (words: string[], input?: string) => start(words, input).ended,
     texts: async (command: string, ...words: string[]): Promise<string[]> =>
       (await json(command, ...words)).map((task: { text: string }) => task.text),

@@ -1,3 +1,5 @@
+import { join } from "node:path";
+
 import { backlogQuery, type MergeChoice, signedInQuery, type SyncClient } from "@/core";
 import { Refusal } from "@/core/domain/refusal";
 import { countOf, withCommas } from "@/core/domain/text/wording";
@@ -29,7 +31,12 @@ export async function login(device: Device, typedEmail: string | undefined, opti
   await syncTurns.inTurn(() => client.signIn({ action: "login", email, password }));
   if (!(await workspace.read(signedInQuery.run))?.approved) {
     try {
-      await client.answerMerge(await mergeChoice(device, client, options));
+      const choice = await mergeChoice(device, client, options);
+      await client.answerMerge(choice);
+      if (choice === "use-account")
+        device.remark(
+          `The tasks that were here are the newest file in ${join(device.folder, "backups")}, which \`updraft import\` reads.`,
+        );
     } catch (error) {
       await client.signOut();
       throw error;
@@ -67,6 +74,7 @@ export async function logout(device: Device): Promise<void> {
   await syncTurns.afterWriting(device);
   const { changes } = await workspace.read(backlogQuery.run);
   await syncTurns.inTurn(async () => (await device.sync.client()).signOut());
-  if (changes > 0) device.remark(`${countOf(changes, "change")} will be sent if you sign in to that account again.`);
+  if (changes > 0)
+    device.remark(`${countOf(changes, "change")} will be sent if you sign in to that account again, and merge.`);
   print([`Signed out. Your tasks stay in ${device.folder}.`]);
 }

@@ -64,11 +64,11 @@ export interface Moving {
 export async function move({ workspace }: Device, { id: prefix, to, other, onlyThis }: Moving): Promise<Answer> {
   const id = await findTaskId(workspace, prefix);
   if (["above", "below", "under"].includes(to) !== (other !== undefined))
-    throw new Refusal("Name another task with above, below or under, and only then.");
+    throw new Refusal(other === undefined ? `Name the task to move it ${to}.` : `“${to}” takes no other task.`);
   const otherId = other === undefined ? null : await findTaskId(workspace, other);
   if (to === "under" || to === "out") {
-    await moveUnder(workspace, [id], otherId);
-    return changed(workspace, [id], "Moved");
+    const { count } = await moveUnder(workspace, [id], otherId);
+    return changed(workspace, [id], count === 0 ? "Already there" : "Moved");
   }
   const moved = await moveInList(workspace, id, to, otherId ?? id);
   const kept = onlyThis && moved.lesson ? await moveWithoutLesson(workspace, moved) : null;

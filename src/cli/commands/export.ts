@@ -7,7 +7,7 @@ import type { OutgoingFile } from "@/core/ports/files";
 import { exportWorkspace } from "@/core/transfer/export";
 
 import type { Device } from "../device/device";
-import { print } from "../terminal/output";
+import { print, printable } from "../terminal/output";
 import { withProgress } from "../terminal/progress";
 import { EXPORT_FORMATS } from "./choices";
 
@@ -39,8 +39,12 @@ function draftIn(folder: string, path: string | undefined): OutgoingFile {
   return {
     write: (part) => writeFileSync(fd, part),
     async deliver() {
-      const target = path ? createWriteStream(path, { flags: "wx", mode: 0o600, flush: true }) : process.stdout;
-      await pipeline(createReadStream("", { fd, start: 0, highWaterMark: 2 ** 20 }), target, { end: !!path });
+      const whole = createReadStream("", { fd, start: 0, highWaterMark: 2 ** 20 });
+      if (path) await pipeline(whole, createWriteStream(path, { flags: "wx", mode: 0o600, flush: true }));
+      else
+        await pipeline(process.stdout.isTTY ? whole.setEncoding("utf8").map(printable) : whole, process.stdout, {
+          end: false,
+        });
       return true;
     },
     discard: () => closeSync(fd),

@@ -1,5 +1,6 @@
-import { openAsBlob, statSync } from "node:fs";
+import { createReadStream, openAsBlob, statSync } from "node:fs";
 import { basename } from "node:path";
+import { blob } from "node:stream/consumers";
 
 import { writesDayFirst } from "@/core/domain/dates/words";
 import { Refusal } from "@/core/domain/refusal";
@@ -66,8 +67,15 @@ export async function importFiles(device: Device, paths: string[], options: Impo
 }
 
 async function openFile(path: string): Promise<IncomingFile> {
-  if (!statSync(path, { throwIfNoEntry: false })?.isFile()) throw new Refusal(`There is no file at ${path}.`);
-  return incomingBlob(basename(path), (await openAsBlob(path)) as Blob);
+  if (path === "-") return incomingBlob("Standard input", (await blob(process.stdin)) as Blob);
+  const found = statSync(path, { throwIfNoEntry: false });
+  if (found?.isDirectory()) throw new Refusal(`${path} is a folder. Name the files in it.`);
+  if (!found?.isFile() && !found?.isFIFO()) throw new Refusal(`There is no file at ${path}.`);
+  // A pipe can be read only once, and an import reads its files several times.
+  return incomingBlob(
+    basename(path),
+    (await (found.isFIFO() ? blob(createReadStream(path)) : openAsBlob(path))) as Blob,
+  );
 }
 
 function correctionsFor({ files }: Preview, { column: pairs = [], done: doneWords }: ImportOptions): Corrections {

@@ -71,7 +71,7 @@ export async function search(
   // One more shows whether there are others, at far less cost than counting them.
   const { rows } = await workspace.read(searchQuery({ filter }, { offset: 0, limit: limit + 1 }).run);
   if (rows.length === 0) remark("No task matches.");
-  if (rows.length > limit) remark(`The first ${withCommas(limit)} of more matches.`);
+  if (rows.length > limit) remark(`Only the first ${withCommas(limit)}: more tasks match.`);
   return listing(workspace, rows.slice(0, limit));
 }
 

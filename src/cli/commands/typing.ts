@@ -29,10 +29,12 @@ import { entryOf } from "@/core/domain/text/entry";
 import { ordinal } from "@/core/domain/text/wording";
 
 import type { Device } from "../device/device";
+import { replacedLines } from "../terminal/task-lines";
 import { type Answer, changed } from "./answer";
 
 /** Stands for no date. */
 const NONE = /^\s*(none|never|)\s*$/i;
+const TASKWARRIOR_ATTRIBUTE = /(?<!\S)(due|project|priority|recur|scheduled|wait):\S+/;
 
 async function conventionsOf({ workspace }: Device): Promise<DateConventions> {
   return { dayFirst: writesDayFirst(), weekStart: (await workspace.read(settingsQuery.run)).weekStart };
@@ -44,11 +46,31 @@ async function readerFor(
 ): Promise<(...line: Parameters<LineReader>) => TypedLine["task"]> {
   if (asTyped) return (text) => ({ text });
   const read = await loadLineReader(device.workspace, await conventionsOf(device));
+  let hasRemarked = false;
   return (line, options) => {
     const { task, hasUnsupportedRepeat } = read(line, options);
     if (hasUnsupportedRepeat) device.remark(`Updraft cannot keep that repeat, so this stays as typed: ${line}`);
+    hasRemarked ||= remarkOnAttribute(device, task.text);
     return task;
   };
+}
+
+async function dueFields(device: Device, due: string | undefined): Promise<Pick<TaskEdit, "dueAt" | "repeat">> {
+  if (due === undefined) return {};
+  return NONE.test(due) ? { dueAt: null } : whenOf(device, due);
+}
+
+/** Here the words can only be a time, so a bare length, such as `3 days` or `2h`, counts from now. */
+async function whenOf(device: Device, typed: string): ReturnType<typeof readWhen> {
+  const words = typed.replace(/^(for )?(?=(\d+|an?) ?(min|hour|day|week|month)|\d+[mhdw]$)/i, "in ");
+  return readWhen(device.workspace, await conventionsOf(device), words);
+}
+
+function remarkOnAttribute({ remark }: Device, text: string): boolean {
+  const [attribute] = TASKWARRIOR_ATTRIBUTE.exec(text) ?? [];
+  if (attribute)
+    remark(`“${attribute}” is only text here. Updraft reads a line such as: Pay rent @home #bills friday 3pm`);
+  return !!attribute;
 }
 
 function remarkOnUntracked({ remark }: Device, { untracked }: { untracked: readonly string[] }): void {
@@ -60,25 +82,33 @@ export interface Adding {
   /** A line, or a list. */
   text: string;
   notes?: string;
+  due?: string;
   under?: string;
   today?: boolean;
   asTyped?: boolean;
 }
 
-export async function add(device: Device, { text, notes, under, today: forToday, asTyped }: Adding): Promise<Answer> {
+export async function add(device: Device, adding: Adding): Promise<Answer> {
   const { workspace } = device;
+  const { text, notes, due, under, today: forToday, asTyped } = adding;
   const parentId = under === undefined ? null : await findTaskId(workspace, under);
-  const taskOf = await readerFor(device, asTyped);
+  const taskOf = await readerFor(device, asTyped || due !== undefined);
+  const defaults = { ...(await dueFields(device, due)), forToday };
   const { list, lines } = entryOf(text, "");
   if (list !== null) {
     if (notes) throw new Refusal("Notes go with one open task, and not with a list.");
-    const added = await addOutline(workspace, list, parentId, "", (line) => taskOf(line), { forToday });
+    if (defaults.repeat) throw new Refusal("In a list, write each repeat in its own line.");
+    const added = await addOutline(workspace, list, parentId, "", (line) => taskOf(line), defaults);
     remarkOnUntracked(device, added);
     return changed(workspace, added.ids, didTo(added.ids.length, "Added"));
   }
-  const added = await addTask(workspace, { ...taskOf(lines[0]?.trim() ?? ""), notes, parentId, forToday }, {});
+  const added = await addTask(workspace, { ...taskOf(lines[0]?.trim() ?? ""), notes, parentId, ...defaults }, {});
   remarkOnUntracked(device, added);
-  return changed(workspace, [added.id], added.position ? `Added in ${ordinal(added.position)} place` : "Added");
+  return changed(
+    workspace,
+    [added.id],
+    added.position && !added.waits ? `Added in ${ordinal(added.position)} place` : "Added",
+  );
 }
 
 export interface Editing {
@@ -104,11 +134,7 @@ export async function edit(device: Device, editing: Editing, kept: readonly ("te
   const fields: TaskEdit = { notes };
   if (text !== undefined)
     Object.assign(fields, (await readerFor(device, asTyped || due !== undefined))(text, { edited: before }));
-  if (due !== undefined)
-    Object.assign(
-      fields,
-      NONE.test(due) ? { dueAt: null } : await readWhen(workspace, await conventionsOf(device), due),
-    );
+  Object.assign(fields, await dueFields(device, due));
   // A new date alone moves this occurrence, and leaves the repeat.
   fields.repeat = repeat === undefined ? (fields.repeat ?? undefined) : repeat;
   remarkOnUntracked(device, await editTask(workspace, id, fields, before, kept));
@@ -118,7 +144,11 @@ export async function edit(device: Device, editing: Editing, kept: readonly ("te
 
   const answer = await changed(workspace, [id], "Saved");
   const was = { text: before.text, due: before.dueAt ?? "none", repeat: before.repeat };
-  return { ...answer, data: async () => ({ ...(await answer.data()), was }) };
+  return {
+    ...answer,
+    lines: async () => [...(await answer.lines()), ...replacedLines(before, fields, dayOf(workspace.now()))],
+    data: async () => ({ ...(await answer.data()), was }),
+  };
 }
 
 export async function snooze(device: Device, input: { ids: string[]; until: string }): Promise<Answer> {
@@ -130,10 +160,7 @@ export async function snooze(device: Device, input: { ids: string[]; until: stri
 }
 
 async function wakingTime(device: Device, typed: string): Promise<Instant> {
-  const words = typed
-    .replace(/^(until|till|to) /i, "")
-    .replace(/^(for )?(?=(\d+|an?) ?(min|hour|day|week|month))/i, "in ");
-  const { dueAt, repeat } = await readWhen(device.workspace, await conventionsOf(device), words);
+  const { dueAt, repeat } = await whenOf(device, typed.replace(/^(until|till|to) /i, ""));
   if (repeat) throw new Refusal("A snooze ends once. Give a day or a time.");
   return isPlainDate(dueAt) ? morningOf(parseDue(dueAt)) : parseDue(dueAt).getTime();
 }

@@ -4,7 +4,16 @@ type Style = "bold" | "dim" | "red" | "yellow" | "cyan";
 
 /** Plain words. Only `print` makes escape codes, so no text can bring its own. */
 export type Span = string | { text: string; style: Style | undefined };
-export type Line = Span | Span[];
+/** On a terminal, its `rest` wraps beside its `columns`. */
+interface Row {
+  columns: Span[];
+  rest: Span[];
+}
+export type Line = Span | Span[] | Row;
+
+/** With less room than this beside its columns, the rest of a row goes under them. */
+const NARROWEST = 24;
+const INDENT = 2;
 
 /** Control characters, and the marks that would turn the rest of a line around. */
 const UNPRINTABLE = /[^\P{Cc}\n]|[\u202a-\u202e\u2066-\u2069]/gu;
@@ -13,13 +22,36 @@ export const printable = (text: string): string => text.replace(UNPRINTABLE, (fo
 
 const textOf = (span: Span): string => (typeof span === "string" ? span : span.text);
 
-export function print(lines: readonly Line[], stream: NodeJS.WriteStream = process.stdout): void {
+const isRow = (line: Line): line is Row => typeof line === "object" && "rest" in line;
+
+function painted(line: Line, stream: NodeJS.WriteStream): string {
   const hasColors = stream.isTTY && stream.hasColors();
-  const painted = (span: Span): string =>
+  const paint = (span: Span): string =>
     hasColors && typeof span !== "string" && span.style
       ? styleText(span.style, printable(span.text), { stream })
       : printable(textOf(span));
-  stream.write(lines.map((line) => `${[line].flat().map(painted).join("").trimEnd()}\n`).join(""));
+  return (isRow(line) ? [...line.columns, ...line.rest] : [line].flat()).map(paint).join("");
+}
+
+export function print(lines: readonly Line[], stream: NodeJS.WriteStream = process.stdout, layOut = painted): void {
+  stream.write(lines.map((line) => `${layOut(line, stream).trimEnd()}\n`).join(""));
+}
+
+/** Wraps rows to a terminal's width. In a pipe, each stays one line. */
+export async function printFitted(lines: readonly Line[]): Promise<void> {
+  const { stdout } = process;
+  if (!stdout.isTTY || stdout.columns < NARROWEST) return print(lines);
+  const { default: wrap } = await import("wrap-ansi");
+  print(lines, stdout, (line) => {
+    if (!isRow(line)) return painted(line, stdout);
+    const taken = line.columns.map(textOf).join("").length;
+    const indent = stdout.columns - taken < NARROWEST ? INDENT : taken;
+    const rest = wrap(painted(line.rest, stdout), stdout.columns - indent, { hard: true });
+    return `${painted(line.columns, stdout)}${indent === taken ? "" : "\n"}${rest}`.replaceAll(
+      "\n",
+      `\n${" ".repeat(indent)}`,
+    );
+  });
 }
 
 /** For all that is not a command's answer, so that scripts can read that alone. */

@@ -1,8 +1,9 @@
-import { shortIds, type Workspace } from "@/core";
+import { shortIds, type TaskEdit, type Workspace } from "@/core";
 import { dayOf, parseDue } from "@/core/domain/dates/due";
 import { repeatInWords } from "@/core/domain/dates/repeat/words";
 import { dayWords, dueWords, instantWords } from "@/core/domain/dates/words";
 import { toPoints } from "@/core/domain/ranking/score";
+import type { Task } from "@/core/domain/records/records";
 import type { TaskRow } from "@/core/domain/records/task-row";
 import { shortened } from "@/core/domain/text/wording";
 
@@ -23,8 +24,18 @@ export async function taskLines(workspace: Workspace, tasks: readonly ListedTask
   );
   return tasks.map((task, index) => {
     const facts = factsOf(task, today).join(", ");
-    return [...(starts[index] ?? []), task.text.replace(/\n/g, " "), facts && { text: `  (${facts})`, style: "dim" }];
+    const rest: Span[] = [task.text.replace(/\n/g, " "), facts && { text: `  (${facts})`, style: "dim" }];
+    return { columns: starts[index] ?? [], rest };
   });
+}
+
+/** What an edit wrote over. A terminal has no Undo, so this is what a slip is mended from. */
+export function replacedLines({ text, dueAt, repeat }: Task, edit: TaskEdit, today: string): Line[] {
+  return [
+    edit.text !== undefined && edit.text !== text && `The text was: ${text}`,
+    dueAt !== null && edit.dueAt !== undefined && edit.dueAt !== dueAt && `The due date was: ${dueWords(dueAt, today)}`,
+    repeat && edit.repeat !== undefined && `The repeat was: ${repeatInWords(repeat)}`,
+  ].flatMap((words): Line[] => (words ? [{ text: words, style: "dim" }] : []));
 }
 
 function score({ score, status, deletedAt }: TaskRow): Span {

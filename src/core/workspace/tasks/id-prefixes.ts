@@ -1,4 +1,4 @@
-import { taskIdsStartingWith, withNeighbours } from "@/core/db/queries/id-prefixes";
+import { taskIdsStartingInAnyCase, taskIdsStartingWith, withNeighbours } from "@/core/db/queries/id-prefixes";
 import { Refusal } from "@/core/domain/refusal";
 import { shortened } from "@/core/domain/text/wording";
 
@@ -21,15 +21,17 @@ export async function shortIds(workspace: Workspace, ids: readonly string[]): Pr
   );
 }
 
-/** The id of the one task, deleted or not, that has this id or one that starts with it. */
+/** The id of the one task, deleted or not, that has this id or one that starts with it, in another case if need be. */
 export function findTaskId(workspace: Workspace, prefix: string): Promise<string> {
   return workspace.read(async (db) => {
-    const [id, ...others] = await taskIdsStartingWith(db, prefix, MOST_NAMED);
+    const asTyped = await taskIdsStartingWith(db, prefix, MOST_NAMED);
+    const [id, ...others] = asTyped.length > 0 ? asTyped : await taskIdsStartingInAnyCase(db, prefix, MOST_NAMED);
     if (id === prefix) return id;
     const typed = `“${shortened(prefix)}”`;
     if (prefix.length < SHORTEST_TAKEN)
       throw new Refusal(`${typed} is too short. Name a task by at least ${SHORTEST_TAKEN} characters of its id.`);
-    if (id === undefined) throw new Refusal(`No task has an id that starts with ${typed}.`);
+    if (id === undefined)
+      throw new Refusal(`No task has an id that starts with ${typed}. Search finds tasks by their words.`);
     if (others.length === 0) return id;
     const names = (await db.get("task", [id, ...others])).map((task) => `  ${task.id}  ${shortened(task.text)}`);
     throw new Refusal([`More than one task has an id that starts with ${typed}:`, ...names].join("\n"));
