@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
-import { View } from "react-native";
+import { Pressable } from "react-native";
 import { openLink } from "@/components/task-row/token-text";
 import type { Block, MarkedText } from "@/core/domain/text/markdown";
-import { makeStyles, space, Text, typography } from "@/ui";
+import { Checkbox, makeStyles, space, TARGET, Text, typography, useDense } from "@/ui";
 
 const loadParser = () => import("@/core/domain/text/markdown");
 
@@ -16,12 +16,26 @@ export function useMarkdown(notes: string): Block[] | null {
 const INDENT = 20;
 /** Deeper lists would leave no room for their words. */
 const DEEPEST = 6;
+const DENSE_BOX = 26;
+const BOX = 15;
 
-export function FormattedNotes({ blocks }: { blocks: readonly Block[] }) {
+interface FormattedNotesProps {
+  blocks: readonly Block[];
+  readOnly: boolean;
+  /** Both are given a place in the notes. */
+  onEdit: (at: number) => void;
+  onTick: (at: number, isTicked: boolean) => void;
+}
+
+export function FormattedNotes({ blocks, readOnly, onEdit, onTick }: FormattedNotesProps) {
   const styles = useStyles();
-  return blocks.map(({ parts, depth, marker, isQuoted, followsBlankLine }, index) => (
-    <View
+  const target = useDense() ? DENSE_BOX : TARGET;
+  return blocks.map(({ parts, depth, marker, box, end, isQuoted, followsBlankLine }, index) => (
+    <Pressable
       key={index}
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onEdit(end)}
       style={[
         styles.block,
         followsBlankLine && styles.spaced,
@@ -29,17 +43,30 @@ export function FormattedNotes({ blocks }: { blocks: readonly Block[] }) {
         { marginLeft: INDENT * (Math.min(depth, DEEPEST) - (marker ? 1 : 0)) },
       ]}
     >
-      {!!marker && (
+      {box && (
+        <Checkbox
+          small
+          label={parts.map(({ text }) => text).join("")}
+          checked={box.isTicked}
+          disabled={readOnly}
+          onChange={(isTicked) => onTick(box.at, isTicked)}
+          style={{ width: target, height: target, marginLeft: (BOX - target) / 2 }}
+        />
+      )}
+      {!!marker && !box && (
         <Text color="dim" numeric style={styles.marker}>
           {marker}
         </Text>
       )}
-      <Text color={isQuoted ? "dim" : "text"} style={styles.words}>
+      <Text
+        color={isQuoted || box?.isTicked ? "dim" : "text"}
+        style={[styles.words, box && { paddingTop: (target - typography.body.lineHeight) / 2 }]}
+      >
         {parts.map((part, place) => (
           <Part key={place} {...part} />
         ))}
       </Text>
-    </View>
+    </Pressable>
   ));
 }
 
@@ -61,7 +88,7 @@ function Part({ text, marks, url }: MarkedText) {
 const IS_IOS = process.env.EXPO_OS === "ios";
 
 const useStyles = makeStyles(({ colors }) => ({
-  block: { flexDirection: "row" },
+  block: { flexDirection: "row", cursor: "auto" },
   spaced: { marginTop: typography.body.lineHeight },
   quote: { paddingLeft: space.md, borderLeftWidth: 2, borderColor: colors.line },
   marker: { minWidth: INDENT, paddingRight: space.xs },

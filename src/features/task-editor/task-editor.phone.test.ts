@@ -189,6 +189,12 @@ test("the header says where a task stands, and the fifth level offers no subtask
   expect([await typed(phone, "Task text"), phone.has("Add subtask")]).toEqual(["Five", false]);
 });
 
+test("a box in the notes is ticked and saved by one tap", async () => {
+  const phone = await openEditor({ notes: "- [ ] oat\n- [x] soy" });
+  await phone.tap({ role: "checkbox", name: "oat" }, { role: "checkbox", name: "soy" });
+  expect((await stored(phone)).notes).toBe("- [x] oat\n- [ ] soy");
+});
+
 test("notes show their Markdown until they are tapped, and their links open", async () => {
   const notes = "- **Oat** or <b>soy</b>\n- see [the shop](https://example.org/shop)";
   const phone = await openEditor({ notes });

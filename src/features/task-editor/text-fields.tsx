@@ -58,6 +58,13 @@ export function TitleField({ form, readOnly }: FieldProps) {
 /** A browser's field does not grow with its text, so there an unseen copy of the text gives it its height. */
 const NEEDS_SIZING = process.env.EXPO_OS === "web";
 
+function putCaret(field: TextInput & Partial<Pick<HTMLTextAreaElement, "setSelectionRange">>, at: number): void {
+  // A browser scrolls to the caret as it gives the focus, and a phone moves the caret then.
+  field.setSelectionRange?.(at, at);
+  field.focus();
+  if (process.env.EXPO_OS !== "web") field.setSelection(at, at);
+}
+
 /** Markdown is drawn over the field until that has the focus, so the keyboard and screen readers always find it. */
 export function NotesField({ form, readOnly }: FieldProps) {
   const { notes } = form.values;
@@ -66,6 +73,9 @@ export function NotesField({ form, readOnly }: FieldProps) {
   const [isEditing, setEditing] = useState(false);
   const blocks = useMarkdown(isEditing ? "" : notes);
   if (readOnly && notes === "") return null;
+  const editAt = (place: number) => input.current && putCaret(input.current, place);
+  const tick = (at: number, isTicked: boolean) =>
+    form.commit({ notes: notes.slice(0, at) + (isTicked ? "x" : " ") + notes.slice(at + 1) });
   return (
     <View>
       {error}
@@ -96,10 +106,10 @@ export function NotesField({ form, readOnly }: FieldProps) {
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={() => input.current?.focus()}
+            onPress={() => editAt(notes.length)}
             style={[styles.layer, styles.upperLayer]}
           >
-            <FormattedNotes blocks={blocks} />
+            <FormattedNotes blocks={blocks} readOnly={readOnly} onEdit={editAt} onTick={tick} />
           </Pressable>
         )}
       </View>

@@ -5,8 +5,8 @@ const sketchPart = ({ text, marks, url }: MarkedText) =>
 
 const sketch = (notes: string) =>
   parseMarkdown(notes)?.map(
-    ({ depth, marker, isQuoted, followsBlankLine, parts }) =>
-      `${followsBlankLine ? "¶" : ""}${isQuoted ? "|" : ""}${" ".repeat(depth)}${marker ?? ""}${parts.map(sketchPart).join("")}`,
+    ({ depth, marker, box, isQuoted, followsBlankLine, parts }) =>
+      `${followsBlankLine ? "¶" : ""}${isQuoted ? "|" : ""}${" ".repeat(depth)}${box ? (box.isTicked ? "✓" : "○") : (marker ?? "")}${parts.map(sketchPart).join("")}`,
   );
 
 test.each([
@@ -21,6 +21,15 @@ test.each([
   ["1984.", [" 1984."]],
 ])("%j is drawn with its lists, emphasis and links", (notes, drawn) => {
   expect(sketch(notes)).toEqual(drawn);
+});
+
+test("a paragraph knows where it ends in the notes, and where its box is", () => {
+  const notes = "# 😀\r\n\r\n> - [X] a\n>   b\n\n- \\[ \\] c";
+  expect(parseMarkdown(notes)?.map(({ end, box }) => [notes.slice(end - 2, end), box && notes[box.at]])).toEqual([
+    ["😀", undefined],
+    [" b", "X"],
+    [" c", undefined],
+  ]);
 });
 
 test.each([

@@ -15,8 +15,12 @@ export interface Block {
   parts: MarkedText[];
   /** How many lists it is in. */
   depth: number;
-  /** Starts a list's item: a bullet, a number or a box. */
+  /** Starts a list's item: a bullet or a number. */
   marker?: string;
+  /** Stands in for the bullet. `at` is the place in the notes of what is between its brackets. */
+  box?: { at: number; isTicked: boolean };
+  /** The place in the notes where it ends. */
+  end: number;
   isQuoted: boolean;
   followsBlankLine: boolean;
 }
@@ -48,25 +52,29 @@ function partsOf(tokens: readonly Token[], outerMarks: readonly Mark[]): MarkedT
   return parts;
 }
 
-function withCheckbox(block: Block): Block {
+function withCheckbox(block: Block, line: RegExpExecArray | undefined): Block {
   const [first, ...rest] = block.parts;
   const box = block.marker === "•" && first && CHECKBOX.exec(first.text);
-  if (!box) return block;
+  const column = box && line ? line[0].indexOf(box[0]) : -1;
+  if (!box || !line || column < 0) return block;
   const parts = [{ ...first, text: first.text.slice(box[0].length) }, ...rest];
-  return { ...block, parts, marker: box[1] === " " ? "○" : "✓" };
+  return { ...block, parts, box: { at: line.index + column + 1, isTicked: box[1] !== " " } };
 }
 
 /** Notes as paragraphs to draw, or null if they hold no Markdown and no link. */
 export function parseMarkdown(notes: string): Block[] | null {
-  const lines = notes.split(/\r\n?|\n/);
+  const lines = [...notes.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)];
   const blocks: Block[] = [];
   const open: Token[] = [];
   let marker: string | undefined;
 
-  function add(parts: MarkedText[], [line = 0]: readonly number[]): void {
+  function add(parts: MarkedText[], [first = 0, next = lines.length]: readonly number[]): void {
     const depth = open.filter(({ tag }) => tag === "li").length;
     const isQuoted = open.some(({ tag }) => tag === "blockquote");
-    blocks.push(withCheckbox({ parts, depth, marker, isQuoted, followsBlankLine: lines[line - 1]?.trim() === "" }));
+    const followsBlankLine = lines[first - 1]?.[0].trim() === "";
+    const last = lines[next - 1];
+    const end = last ? last.index + (last[1]?.length ?? 0) : notes.length;
+    blocks.push(withCheckbox({ parts, depth, marker, isQuoted, followsBlankLine, end }, lines[first]));
     marker = undefined;
   }
 
