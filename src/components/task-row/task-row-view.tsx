@@ -220,8 +220,18 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   denseCheck: { height: DENSE_TARGET, width: DENSE_TARGET, marginHorizontal: 5 },
   // The facts share the title's line while both fit.
-  denseBody: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md, paddingVertical: 6 },
+  denseBody: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.md,
+    paddingVertical: 6,
+    // Room for the focus ring.
+    marginLeft: -5,
+    paddingLeft: space.sm,
+    paddingRight: space.sm,
+  },
   denseText: { fontSize: 15, marginRight: "auto" },
-  denseMenu: { minHeight: DENSE_TARGET, minWidth: 70 },
+  denseMenu: { minHeight: DENSE_TARGET, minWidth: 62 },
   denseTrailing: { marginVertical: (DENSE_TARGET - TARGET) / 2 },
 }));

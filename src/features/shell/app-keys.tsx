@@ -2,7 +2,15 @@ import { useSegments } from "expo-router";
 import { useEffect, useState } from "react";
 import { goBack } from "@/components/navigation/go-back";
 import { goTo } from "@/components/navigation/go-to";
-import { focusRow, isInView, PANE, rowsNear, shownElements } from "@/components/task-row/row-focus";
+import {
+  buttonOf,
+  focusRow,
+  isInView,
+  PANE,
+  rowAround,
+  rowsNear,
+  shownElements,
+} from "@/components/task-row/row-focus";
 import { useSelection } from "@/components/lists/selection";
 import { useMenu } from "@/ui";
 import { destinations } from "./destinations";
@@ -37,6 +45,20 @@ export function AppKeys() {
     return true;
   }
 
+  /** A row knows its list, so the key is handed on to one. The browser would select every word of the page. */
+  function selectAll(): boolean {
+    if (!enterList()) return false;
+    const key = new KeyboardEvent("keydown", { key: "a", ctrlKey: true, bubbles: true, cancelable: true });
+    rowAround(document.activeElement)?.dispatchEvent(key);
+    return true;
+  }
+
+  function edit(): void {
+    const opener = buttonOf(rowAround(document.activeElement) ?? undefined);
+    if (first !== "task") opener?.click();
+    if (first === "task" || opener) focusField("Task text");
+  }
+
   function escape(): void {
     if (selection.ids.size > 0) selection.clear();
     else if (first !== undefined && first !== "(tabs)") goBack();
@@ -59,14 +81,14 @@ export function AppKeys() {
   const plainKeys: Record<string, (() => void) | undefined> = {
     n: () => goToField("Add a task", "/"),
     "/": () => goToField("Search", "/search"),
-    e: () => first === "task" && void focusField("Task text"),
+    e: edit,
     g: () => void openMenu("Go to", screens),
     "?": () => setShowsKeys(true),
     Escape: escape,
   };
 
   useKeyDown(({ key, command, field, isHeld }: KeyPress) => {
-    if (command) return false;
+    if (command) return key === "a" && !field && selectAll();
     if (field) return leaveField(field, key);
     if (["j", "k", "ArrowDown", "ArrowUp"].includes(key)) return enterList();
     if (!isHeld) plainKeys[key]?.();

@@ -7,7 +7,7 @@ const KEYS: [action: string, ...keys: string[]][] = [
   ["Go to a screen", "G"],
   ["Next or previous task", "↓ ↑", "J K"],
   ["Open the task", "Enter"],
-  ["Edit the open task", "E"],
+  ["Edit the text", "E"],
   ["Complete or reopen", "X"],
   ["Do today, or take it out again", "T"],
   ["Due date", "D"],

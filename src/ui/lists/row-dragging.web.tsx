@@ -77,7 +77,7 @@ export function RowDragging({ onLift, onOver, onDrop, lifted, children }: Props)
         onLift(from, row.offsetHeight);
       }}
       onDragMove={follow}
-      onDragEnd={() => finish(false)}
+      onDragEnd={({ activatorEvent }) => finish(activatorEvent instanceof MouseEvent && isOverSidebar())}
       onDragCancel={() => finish(true)}
     >
       <AnyRow onPress={(row) => (pressed.current = row)}>
@@ -85,6 +85,12 @@ export function RowDragging({ onLift, onOver, onDrop, lifted, children }: Props)
       </AnyRow>
     </DndContext>
   );
+}
+
+/** A row that is let go there was meant for a place in it, and must not move to whichever row is level with that. */
+function isOverSidebar(): boolean {
+  const bar = document.querySelector("[role=navigation]:hover");
+  return !!bar && bar.clientHeight > bar.clientWidth;
 }
 
 function nearestRow(list: Element, y: number): number | undefined {
