@@ -1,8 +1,11 @@
 import { expect, test } from "./support";
+import { notesField, titleField } from "./support/editor";
 import {
+  addTasks,
   checkboxOf,
   chooseFromRowMenu,
   expectOrder,
+  lift,
   pasteTasks,
   pointerOf,
   quickAdd,
@@ -54,4 +57,61 @@ test("a finger drags a keyword by its grip without waiting", async ({ page }) =>
   await expect(rows.last().locator("[data-row]")).not.toHaveCSS("transform", "none");
   await finger.up();
   await expect(rows).toHaveText([/@b/, /@c/, /@a/]);
+});
+
+test("a day is typed after D or S, and letters and arrows reach a dialog's choices @desktop", async ({ page }) => {
+  const { keyboard } = page;
+  const field = page.getByRole("textbox", { name: "Type a day or a time" });
+  const choice = (name: string) => page.getByRole("dialog").getByRole("button", { name });
+  await page.goto("/");
+  await pasteTasks(page, ["Pack", "Sweep"]);
+  await checkboxOf(page, "Pack").press("d");
+  await expect(field).toBeFocused();
+  await keyboard.type("next tue 3pm\n");
+  await expect(rowOf(page, "Pack")).toContainText("Tue 15:00");
+
+  await checkboxOf(page, "Sweep").press("s");
+  await field.pressSequentially("2027-03-01\n");
+  await expect(page.getByRole("dialog").getByRole("alert")).toContainText("That time has passed");
+  await field.fill("fri");
+  await choice("12 Mar, 9:00").waitFor();
+  await keyboard.press("ArrowDown");
+  await expect(choice("12 Mar, 9:00")).toBeFocused();
+  await keyboard.press("Enter");
+  await expectOrder(page, ["Pack"]);
+
+  await keyboard.press("g");
+  await expect(choice("Tasks")).toBeFocused();
+  await keyboard.type("u\n");
+  await expect(page).toHaveURL("/upcoming");
+});
+
+test("Ctrl+A needs no row, E opens one, and a drop on the sidebar moves nothing @desktop", async ({ page }) => {
+  await page.goto("/");
+  await pasteTasks(page, ["One", "Two", "Three"]);
+  const mouse = await lift(rowOf(page, "Three"));
+  await mouse.moveTo({ x: 100, y: 90 });
+  await expect(rowOf(page, "Two").locator("[data-row]")).not.toHaveCSS("transform", "none");
+  await mouse.up();
+  await addTasks(page, "Top @work");
+  await expectOrder(page, ["Top @work", "One", "Two", "Three"]);
+
+  await page.getByRole("main").press("ControlOrMeta+a");
+  await expect(page.getByText("4 selected")).toBeVisible();
+  await page.keyboard.press("Escape");
+  await checkboxOf(page, "One").pressSequentially("e more");
+  await expect(titleField(page)).toHaveValue("One more");
+});
+
+test("a box in notes is ticked, and a click on a line puts the caret there @desktop", async ({ page }) => {
+  await page.goto("/");
+  await addTasks(page, "Shop");
+  await checkboxOf(page, "Shop").press("e");
+  await notesField(page).fill("- [ ] milk\n- [ ] egg\n- [ ] tea");
+  await page.keyboard.press("Escape");
+  await page.getByRole("checkbox", { name: "milk" }).click();
+  await expect(page.getByRole("checkbox", { name: "milk" })).toBeChecked();
+  await page.getByText("egg", { exact: true }).click();
+  await page.keyboard.type("s");
+  await expect(notesField(page)).toHaveValue("- [x] milk\n- [ ] eggs\n- [ ] tea");
 });

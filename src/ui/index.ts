@@ -5,6 +5,7 @@ export { Chip } from "./controls/chip";
 export { DateInput } from "./fields/date-input";
 export { Disclosure } from "./layout/disclosure";
 export { useDialog, type Dialogs } from "./overlays/dialog";
+export type { Options } from "./overlays/dialog-choose";
 export { haptics } from "./theme/haptics";
 export { Icon, type Glyph } from "./controls/icon";
 export { Grip } from "./lists/grip";

@@ -20,8 +20,8 @@ import {
   type TypedLine,
   untrackedInWords,
 } from "@/core";
-import { dayOf, isPlainDate, parseDue } from "@/core/domain/dates/due";
-import { morningOf } from "@/core/domain/dates/snooze";
+import { dayOf } from "@/core/domain/dates/due";
+import { wakingOf } from "@/core/domain/dates/snooze";
 import { writesDayFirst } from "@/core/domain/dates/words";
 import type { Instant, Repeat } from "@/core/domain/records/records";
 import { Refusal } from "@/core/domain/refusal";
@@ -162,5 +162,5 @@ export async function snooze(device: Device, input: { ids: string[]; until: stri
 async function wakingTime(device: Device, typed: string): Promise<Instant> {
   const { dueAt, repeat } = await whenOf(device, typed.replace(/^(until|till|to) /i, ""));
   if (repeat) throw new Refusal("A snooze ends once. Give a day or a time.");
-  return isPlainDate(dueAt) ? morningOf(parseDue(dueAt)) : parseDue(dueAt).getTime();
+  return wakingOf(dueAt);
 }

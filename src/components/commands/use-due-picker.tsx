@@ -8,6 +8,7 @@ import { useWorkspace } from "@/runtime/provider";
 import { useDialog, type Glyph } from "@/ui";
 import { ComingWeeks } from "../lists/coming-weeks";
 import { timeWords } from "@/core/domain/dates/words";
+import { useDateQuestion } from "./use-date-question";
 
 export const NO_DUE_DATE = "none";
 
@@ -23,14 +24,16 @@ interface DueQuestion {
 export function useDuePicker(): (question?: DueQuestion) => Promise<Due | null> {
   const workspace = useWorkspace();
   const dialog = useDialog();
+  const askDate = useDateQuestion();
   return async ({ title = "Due date", current = null, removable = false } = {}) => {
     const dayIn = (days: number) => dayOf(dayEnd(workspace.now(), days));
     const quick = (label: string, icon: Glyph, days: number) => {
       const value = onDay(current, dayIn(days));
       return { label, icon, value, detail: isPlainDate(value) ? undefined : timeWords(parseDue(value)) };
     };
-    const chosen = await dialog.choose<Due>({
+    const chosen = await askDate({
       title,
+      meaning: (typed) => (isPlainDate(typed) ? onDay(current, typed) : typed),
       options: [
         quick("Today", Sun, 0),
         quick("Tomorrow", Sunrise, 1),

@@ -1,12 +1,13 @@
 import Check from "lucide-react-native/icons/check";
-import { Fragment, type KeyboardEvent, type ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { moveAmongChoices } from "./choice-keys";
 import type { Answering, Question } from "./dialog-forms";
 import { Icon, type Glyph } from "../controls/icon";
 import { ListRow } from "../layout/list-row";
 import { SheetFrame, type Anchor } from "./sheet-frame";
 import { Text } from "../controls/text";
-import { radius, space, TARGET } from "../theme/theme";
+import { DENSE_TARGET, radius, space, TARGET, useDense } from "../theme/theme";
 
 export interface Choice {
   label: string;
@@ -21,11 +22,13 @@ export interface Choice {
   disabled?: boolean;
 }
 
-export type Option<T> = Choice & { value: T };
+type Option<T> = Choice & { value: T };
+
+/** A function draws choices of its own in that place, such as a calendar. */
+export type Options<T> = readonly (Option<T> | ((answer: (value: T) => void) => ReactNode))[];
 
 export interface ChooseOptions<T> extends Question {
-  /** A function draws choices of its own in that place, such as a calendar. */
-  options: readonly (Option<T> | ((answer: (value: T) => void) => ReactNode))[];
+  options: Options<T>;
   anchor?: Anchor;
 }
 
@@ -39,8 +42,12 @@ export function ChooseDialog<T>({ title, message, options, anchor, answer }: Cho
 }
 
 export function Choices<T>({ options, answer }: Pick<ChooseOptions<T>, "options"> & Answering<T>) {
+  const dense = useDense();
   return (
-    <View style={styles.options} {...(process.env.EXPO_OS === "web" && { onKeyDown: moveFocusWithArrows })}>
+    <View
+      style={styles.options}
+      {...(process.env.EXPO_OS === "web" && { onKeyDown: moveAmongChoices, dataSet: { choices: "" } })}
+    >
       {options.map((option, index) =>
         typeof option === "function" ? (
           <Fragment key={index}>{option(answer)}</Fragment>
@@ -56,7 +63,7 @@ export function Choices<T>({ options, answer }: Pick<ChooseOptions<T>, "options"
             aria-current={option.selected}
             trailing={option.selected && <Icon icon={Check} color="accent" />}
             onPress={() => answer(option.value)}
-            style={styles.option}
+            style={[styles.option, dense && styles.denseOption]}
           />
         ),
       )}
@@ -64,15 +71,8 @@ export function Choices<T>({ options, answer }: Pick<ChooseOptions<T>, "options"
   );
 }
 
-function moveFocusWithArrows(event: KeyboardEvent<HTMLElement>) {
-  if (event.key !== "ArrowDown" && event.key !== "ArrowUp") return;
-  event.preventDefault();
-  const buttons = [...event.currentTarget.querySelectorAll<HTMLElement>("button:enabled:not([tabindex='-1'])")];
-  const next = buttons.indexOf(event.target as HTMLElement) + (event.key === "ArrowDown" ? 1 : -1);
-  buttons.at(next % buttons.length)?.focus();
-}
-
 const styles = StyleSheet.create({
   options: { marginHorizontal: -space.md },
   option: { minHeight: TARGET, paddingHorizontal: space.md, borderRadius: radius.sm },
+  denseOption: { minHeight: DENSE_TARGET, paddingVertical: 6 },
 });

@@ -1,13 +1,12 @@
 import Search from "lucide-react-native/icons/search";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
-import { Choices, type Option } from "./dialog-choose";
+import { moveAmongChoices } from "./choice-keys";
+import { Choices, type Options } from "./dialog-choose";
 import type { Answering } from "./dialog-forms";
 import { SheetFrame } from "./sheet-frame";
 import { Text } from "../controls/text";
 import { TextField } from "../fields/text-field";
-
-type Options<T> = readonly Option<T>[];
 
 export interface FindOptions<T> {
   title: string;
@@ -36,26 +35,28 @@ export function FindDialog<T>({ title, label, find, answer }: FindOptions<T> & A
   // Asked again, because what is on screen may be a keystroke behind.
   const takeFirst = () =>
     void find(typed).then(
-      ([first]) => first && answer(first.value),
+      ([first]) => typeof first === "object" && answer(first.value),
       () => undefined,
     );
 
   return (
     <SheetFrame title={title} onClose={() => answer(null)}>
-      <TextField
-        hideLabel
-        autoFocus
-        label={label}
-        placeholder={label}
-        icon={Search}
-        autoCapitalize="none"
-        autoCorrect={false}
-        submitBehavior="submit"
-        value={typed}
-        error={found?.error}
-        onChangeText={setTyped}
-        onSubmitEditing={takeFirst}
-      />
+      <View {...(process.env.EXPO_OS === "web" && { onKeyDownCapture: moveAmongChoices })}>
+        <TextField
+          hideLabel
+          autoFocus
+          label={label}
+          placeholder={label}
+          icon={Search}
+          autoCapitalize="none"
+          autoCorrect={false}
+          submitBehavior="submit"
+          value={typed}
+          error={found?.error}
+          onChangeText={setTyped}
+          onSubmitEditing={takeFirst}
+        />
+      </View>
       <View
         style={{ minHeight: tallest }}
         onLayout={({ nativeEvent }) => setTallest(Math.max(tallest, nativeEvent.layout.height))}

@@ -116,7 +116,7 @@ function useEntrance(): Animated.Value {
 
 /** Opens towards the larger part of the window, and slides past its anchor sooner than scroll. */
 function placePopover({ x, y }: Anchor, height: number, window: { width: number; height: number }) {
-  const left = Math.max(space.sm, Math.min(x, window.width - space.sm) - POPOVER_WIDTH);
+  const left = x < window.width / 2 ? x : Math.min(x, window.width - space.sm) - POPOVER_WIDTH;
   const below = window.height - y;
   const maxHeight = window.height - 2 * space.sm;
   const inset = Math.max(space.sm, Math.min(y, below, window.height - space.sm - height));

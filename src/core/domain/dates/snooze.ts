@@ -5,8 +5,9 @@ import { nextDay } from "date-fns/nextDay";
 import { setHours } from "date-fns/setHours";
 import { startOfHour } from "date-fns/startOfHour";
 
-import type { Instant } from "../records/records";
+import type { Due, Instant } from "../records/records";
 import type { WeekStart } from "../records/settings";
+import { isPlainDate, parseDue } from "./due";
 
 export const MORNING_HOUR = 9;
 const LATER_HOURS = 3;
@@ -18,6 +19,11 @@ export interface SnoozeChoice {
 
 export function morningOf(day: Instant | Date): Instant {
   return startOfHour(setHours(day, MORNING_HOUR)).getTime();
+}
+
+/** A snooze until a day with no time ends in its morning. */
+export function wakingOf(until: Due): Instant {
+  return isPlainDate(until) ? morningOf(parseDue(until)) : parseDue(until).getTime();
 }
 
 /** Late in the evening "Later today" shortens to fit the day, and in its last hour it is left out. */
