@@ -111,7 +111,7 @@ function createServer(version: string): McpServer {
   tool(
     "snooze",
     "writes",
-    "Hides tasks from the list until a time. Their due dates stay.",
+    "Hides tasks from the list until a time. Their due dates stay, and `was` has their earlier snoozes.",
     { ids, until: z.string().describe("Such as tomorrow, friday 3pm or an ISO time. none wakes them") },
     commands.snooze,
   );
@@ -137,12 +137,12 @@ function createServer(version: string): McpServer {
   tool(
     "move",
     "writes",
-    "Moves a task in its list, which also teaches that tasks with its keywords matter more or less. `under` makes it a subtask, and `out` a top-level task.",
+    "Moves a task in its list, which also teaches that tasks with its keywords matter more or less. `under` makes it a subtask, and `out` a top-level task; `was` then has its earlier parent.",
     {
       id,
       to: z.enum(PLACES),
       other: id.optional().describe("The other task, for above, below and under"),
-      onlyThis: z.boolean().optional().describe("Keep the place, and teach nothing"),
+      onlyThis: z.boolean().optional().describe("Keep the place, and teach nothing. No tool takes a lesson back"),
     },
     commands.move,
   );

@@ -63,6 +63,14 @@ test("whatever it changes can be restored", async () => {
   ]);
 });
 
+test("a snooze and a change of parent say what they replaced", async () => {
+  const [trip, { id }] = (await call("add", { text: "Trip\n  Tickets" })).tasks;
+  const until = "2099-03-03T14:00:00.000Z";
+  expect((await call("snooze", { ids: [id], until })).was).toEqual([{ id, until: "none" }]);
+  expect((await call("snooze", { ids: [id], until: "2h" })).was).toEqual([{ id, until }]);
+  expect((await call("move", { id, to: "out" })).was).toEqual({ parentId: trip.id });
+});
+
 test("an answer says what the user's clock shows, since tasks give times in UTC", async () => {
   expect(await call("add", { text: "Call", due: "2099-03-03T15:00" })).toMatchObject({
     tasks: [{ dueAt: "2099-03-03T14:00:00.000Z" }],

@@ -30,6 +30,12 @@ export function listing(workspace: Workspace, tasks: readonly ListedTask[]): Ans
   };
 }
 
+/** Also tells a program what the change replaced, so that it can put that back. */
+export const withWas = (answer: Answer, was: object): Answer => ({
+  ...answer,
+  data: async () => ({ ...(await answer.data()), was }),
+});
+
 /** Says what was done, and shows those tasks as they are now. */
 export async function changed(
   workspace: Workspace,

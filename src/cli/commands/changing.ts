@@ -2,6 +2,7 @@ import {
   completeTasks,
   deleteTasks,
   didTo,
+  exportedTasksQuery,
   findTaskId,
   findTaskIds,
   KEEP_DELETED_DAYS,
@@ -22,7 +23,7 @@ import { dayOf } from "@/core/domain/dates/due";
 import { Refusal } from "@/core/domain/refusal";
 
 import type { Device } from "../device/device";
-import { type Answer, changed } from "./answer";
+import { type Answer, changed, withWas } from "./answer";
 import type { Place } from "./choices";
 
 interface Tasks {
@@ -67,8 +68,10 @@ export async function move({ workspace }: Device, { id: prefix, to, other, onlyT
     throw new Refusal(other === undefined ? `Name the task to move it ${to}.` : `“${to}” takes no other task.`);
   const otherId = other === undefined ? null : await findTaskId(workspace, other);
   if (to === "under" || to === "out") {
+    const [before] = await workspace.read(exportedTasksQuery([id]).run);
     const { count } = await moveUnder(workspace, [id], otherId);
-    return changed(workspace, [id], count === 0 ? "Already there" : "Moved");
+    const answer = await changed(workspace, [id], count === 0 ? "Already there" : "Moved");
+    return withWas(answer, { parentId: before?.parentId });
   }
   const moved = await moveInList(workspace, id, to, otherId ?? id);
   const kept = onlyThis && moved.lesson ? await moveWithoutLesson(workspace, moved) : null;

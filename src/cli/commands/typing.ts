@@ -5,6 +5,7 @@ import {
   type DateConventions,
   didTo,
   editTask,
+  exportedTasksQuery,
   findTaskId,
   findTaskIds,
   type LineReader,
@@ -30,7 +31,7 @@ import { ordinal } from "@/core/domain/text/wording";
 
 import type { Device } from "../device/device";
 import { replacedLines } from "../terminal/task-lines";
-import { type Answer, changed } from "./answer";
+import { type Answer, changed, withWas } from "./answer";
 
 /** Stands for no date. */
 const NONE = /^\s*(none|never|)\s*$/i;
@@ -145,9 +146,8 @@ export async function edit(device: Device, editing: Editing, kept: readonly ("te
   const answer = await changed(workspace, [id], "Saved");
   const was = { text: before.text, due: before.dueAt ?? "none", repeat: before.repeat };
   return {
-    ...answer,
+    ...withWas(answer, was),
     lines: async () => [...(await answer.lines()), ...replacedLines(before, fields, dayOf(workspace.now()))],
-    data: async () => ({ ...(await answer.data()), was }),
   };
 }
 
@@ -155,8 +155,10 @@ export async function snooze(device: Device, input: { ids: string[]; until: stri
   const { workspace } = device;
   const ids = await findTaskIds(workspace, input.ids);
   const until = NONE.test(input.until) ? null : await wakingTime(device, input.until);
+  const before = await workspace.read(exportedTasksQuery(ids).run);
   await snoozeTasks(workspace, ids, until);
-  return changed(workspace, ids, snoozedInWords(ids.length, until, dayOf(workspace.now())));
+  const was = before.map(({ id, snoozedUntil }) => ({ id, until: snoozedUntil ?? "none" }));
+  return withWas(await changed(workspace, ids, snoozedInWords(ids.length, until, dayOf(workspace.now()))), was);
 }
 
 async function wakingTime(device: Device, typed: string): Promise<Instant> {
