@@ -32,6 +32,7 @@ RSpec.describe "Production" do
 
     guest.sign_in("/auth/verify-account", {key: mail[:data][/key=(\S+)/, 1], password: Client::PASSWORD})
     expect(guest.put("/account/entitlement", {proSync: true})).to be_refused(403, "billing_not_local")
+    expect(guest.get("/account").json).to include("proSync" => false, "needsGrant" => true)
     expect(guest.pull).to be_refused(402, "sync_not_included")
     expect(Dir.children(server.env["DATA_DIR"])).not_to include("mail", "secret")
   end

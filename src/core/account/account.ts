@@ -24,7 +24,12 @@ export interface AccountParts {
   defaultAddress: () => Promise<string>;
 }
 
-const Details = v.object({ userId: v.pipe(v.unknown(), v.transform(String)), email: v.string(), proSync: v.boolean() });
+const Details = v.object({
+  userId: v.pipe(v.unknown(), v.transform(String)),
+  email: v.string(),
+  proSync: v.boolean(),
+  needsGrant: v.optional(v.boolean()),
+});
 const Message = v.object({ message: v.string() });
 const Usage = v.object({ tasks: v.number(), openTasks: v.optional(v.number()), rows: v.number() });
 
@@ -39,7 +44,7 @@ const LINKS_ASKED_FOR: LocalValue<string[]> = { key: "sync.linksAskedFor", initi
 
 /** A session that the server has begun, and that this device has not yet entered. */
 export interface NewSession {
-  who: Pick<SignedIn, "address" | "userId" | "email" | "proSync">;
+  who: Pick<SignedIn, "address" | "userId" | "email" | "proSync" | "needsGrant">;
   tokens: Tokens;
 }
 
@@ -168,7 +173,8 @@ export class Account {
 
   /** Asks whether the account has Pro+Sync now. */
   async check(who: SignedIn, signal?: AbortSignal): Promise<SignedIn> {
-    const { proSync } = await this.call({ path: "/account", signal, answer: Details }, who);
+    const { proSync, needsGrant } = await this.call({ path: "/account", signal, answer: Details }, who);
+    if (needsGrant !== who.needsGrant) await this.update(who, { needsGrant });
     return this.noteProSync(who, proSync);
   }
 

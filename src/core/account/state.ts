@@ -6,6 +6,8 @@ export interface SignedIn {
   userId: string;
   email: string;
   proSync: boolean;
+  /** It lacks Pro+Sync, and the server takes no purchases: only its operator can help. */
+  needsGrant?: boolean;
   /** Whether the person has agreed to sync this device's workspace with the account. Until then no row is sent. */
   approved: boolean;
   /** The server no longer accepts this device's session. */

@@ -8,7 +8,7 @@ import { Refusal } from "@/core/domain/refusal";
 import { setLocalValue } from "@/core/workspace/settings";
 
 import { Engine, type EngineParts, type Result } from "./engine";
-import { approveLink, type MergeChoice, prepareToLeave } from "./link";
+import { approveLink, isLinkedElsewhere, type MergeChoice, prepareToLeave } from "./link";
 import { REFUSED_ROWS } from "./state";
 import { IDLE } from "./status";
 
@@ -20,6 +20,8 @@ export interface MergeCounts {
   device: LiveCounts;
   /** A server of version 0.1.0 does not say how many of its tasks are open. */
   account: { tasks: number; open: number | undefined };
+  /** The device last synced with another account, whose tasks Merge would copy into this one. */
+  isFromOtherAccount: boolean;
 }
 
 /** How long signing out waits for the server to end the session. The request carries on afterwards. */
@@ -80,7 +82,10 @@ export class SyncClient {
 
   async mergeCounts(): Promise<MergeCounts> {
     const { tasks, openTasks } = await explainingFailure(UNREACHABLE, () => this.account.usage());
-    return { device: await this.parts.workspace.read(countLive), account: { tasks, open: openTasks } };
+    const [device, isFromOtherAccount] = await this.parts.workspace.read((db) =>
+      Promise.all([countLive(db), isLinkedElsewhere(db)]),
+    );
+    return { device, account: { tasks, open: openTasks }, isFromOtherAccount };
   }
 
   /** `use-account` first keeps a backup on the device, and is refused if that fails. */

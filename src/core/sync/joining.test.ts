@@ -183,6 +183,7 @@ describe("a merge sends what its prompt counted", () => {
     expect(await a.client.mergeCounts()).toEqual({
       device: { open: 1, done: 1, savedViews: 0 },
       account: { tasks: 3, open: 2 },
+      isFromOtherAccount: true,
     });
     await a.client.signOut();
     await a.signUp(newEmail());

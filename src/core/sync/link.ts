@@ -31,6 +31,12 @@ export async function approveLink(tx: Transaction, workspace: Workspace, choice:
   await beginJoining(tx);
 }
 
+/** Whether the link is to another account than the signed-in one. A server that has moved still has the same accounts. */
+export async function isLinkedElsewhere(db: Pick<Transaction, "local">): Promise<boolean> {
+  const [who, { owner }] = await Promise.all([db.local(SIGNED_IN), db.local(LINK)]);
+  return who !== null && owner !== null && !owner.endsWith(ownerOf({ ...who, address: "" }));
+}
+
 /** Joining deletes nothing from an account, and sends it nothing that was deleted outside it. */
 export async function beginJoining(tx: Transaction): Promise<void> {
   const { stage, cursor } = await tx.local(LINK);

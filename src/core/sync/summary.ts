@@ -21,7 +21,7 @@ export function summarizeSync(who: SignedIn, status: Omit<SyncStatus, "syncedAt"
   if (who.deleted) return stopped("Account deleted", "This account no longer exists. Your tasks stay on this device.");
   if (who.expired) return stopped("Signed out", "You have been signed out. Sign in again to keep syncing.");
   if (!who.approved) return stopped("Finish signing in", "Choose what to do with the tasks on this device.");
-  if (!who.proSync) return stopped("Sync is off", "This account has no Pro+Sync. Your tasks stay on this device.");
+  if (!who.proSync) return stopped("Sync is off", `${whyNoSync(who)} Your tasks stay on this device.`);
   if (isPaused) return stopped("Sync paused", "It carries on from here when you resume.");
   if (progress) return { ...backlog, kind: "working", ...progressWords(progress) };
   if (trouble?.kind === "stopped") return stopped("Sync stopped", trouble.message);
@@ -38,6 +38,9 @@ export function summarizeSync(who: SignedIn, status: Omit<SyncStatus, "syncedAt"
     message: trouble ? `${trouble.message} Your changes are safe here, and sync when it is back.` : "",
   };
 }
+
+const whyNoSync = ({ needsGrant, email }: SignedIn): string =>
+  needsGrant ? `Ask whoever runs this server to grant sync to ${email}.` : "This account has no Pro+Sync.";
 
 function progressWords({ step, done, total }: Progress): Pick<SyncSummary, "brief" | "message" | "done"> {
   if (step === "preparing") return { brief: "Syncing", message: "Getting ready. You can keep working." };

@@ -3,7 +3,7 @@ import { launch, type Phone } from "@test/phone";
 import { quickAdd } from "@test/phone/tasks";
 import { titlesAt } from "@test/support/calendar";
 import { buyProSync } from "@test/support/pro";
-import { newEmail, openPair, PASSWORD } from "@test/support/sync-device";
+import { newEmail, openPair, openSyncDevice, PASSWORD } from "@test/support/sync-device";
 import { SyncServer } from "@test/support/sync-server";
 
 let server: SyncServer;
@@ -73,6 +73,7 @@ test("the merge prompt counts both sides, and offline edits are counted until th
   await signIn(phone, email, PASSWORD);
   await phone.find("2 tasks");
   await phone.find("1 open, 0 done");
+  expect(phone.has(/another account/)).toBe(false);
   await phone.tap("Merge");
   await phone.find("Up to date");
 
@@ -90,6 +91,30 @@ test("the merge prompt counts both sides, and offline edits are counted until th
   await phone.tap("Sign out");
   await phone.find(/^Signed out/);
   expect(phone.device.keychain.size).toBe(0);
+
+  await signIn(phone, email, PASSWORD);
+  await phone.find("Merge");
+  expect(phone.has(/another account/)).toBe(false);
+  await phone.tap("Cancel");
+  await signIn(phone, (await openPair(server)).email, PASSWORD);
+  await phone.find(/last used with another account/);
+});
+
+test("where only the operator gives sync, Account says so and sells nothing", async () => {
+  const own = await SyncServer.start({ env: { BILLING: "operator" } });
+  try {
+    const email = newEmail();
+    await (await openSyncDevice(own)).signUp(email);
+    const phone = await launch("/account");
+    await signIn(phone, email, PASSWORD, own.url);
+    await phone.find(/^Ask whoever runs this server/);
+    expect([phone.has("Get Pro+Sync"), phone.has(/^Pending changes/)]).toEqual([false, false]);
+    await own.operator("grant", email);
+    await phone.tap("Sync now");
+    await phone.find("Up to date");
+  } finally {
+    await own.stop();
+  }
 });
 
 test("a phone whose account was deleted elsewhere says so, and carries on without it", async () => {

@@ -69,6 +69,11 @@ export function MergePrompt({ who }: { who: SignedIn }) {
           value={countOf(account.tasks, "task")}
         />
       </ListSection>
+      {counts.isFromOtherAccount && tasksHere > 0 && (
+        <Text color="attention">
+          This device was last used with another account. Merge copies those tasks into this one.
+        </Text>
+      )}
       {!!errors.form && <FieldError>{errors.form}</FieldError>}
       <View style={styles.choice}>
         <Button
@@ -78,9 +83,11 @@ export function MergePrompt({ who }: { who: SignedIn }) {
           onPress={() => void run("merge", (client) => client.answerMerge("merge"))}
         />
         <Text variant="caption" color="dim" center>
-          {isEmpty
-            ? "Puts these tasks in the account, for all your devices."
-            : "Keeps the tasks from both, on all your devices."}
+          {!who.proSync
+            ? "Keeps these tasks, and sends them once the account has Pro+Sync."
+            : isEmpty
+              ? "Puts these tasks in the account, for all your devices."
+              : "Keeps the tasks from both, on all your devices."}
         </Text>
       </View>
       <View style={styles.choice}>

@@ -21,6 +21,8 @@ export function SyncSection({ who, summary }: { who: SignedIn; summary: SyncSumm
   const syncedAt = useLastSynced();
   const today = useToday();
   const isFirst = kind === "synced" && syncedAt === null;
+  // What an account lacks is known only once its first sync has begun.
+  const isCounted = who.proSync || syncedAt !== null;
   return (
     <>
       <ListSection title="Sync">
@@ -39,9 +41,9 @@ export function SyncSection({ who, summary }: { who: SignedIn; summary: SyncSumm
           )}
         </View>
         <ListRow title="Last sync" value={syncedAt === null ? "Never" : instantWords(syncedAt, today)} />
-        <ListRow title="Pending changes" value={withCommas(changes)} />
+        {isCounted && <ListRow title="Pending changes" value={withCommas(changes)} />}
       </ListSection>
-      {who.proSync ? <SyncButton isWorking={kind === "working"} /> : <GetSync />}
+      {who.proSync || who.needsGrant ? <SyncButton isWorking={kind === "working"} /> : <GetSync />}
       {refused.length > 0 && (
         <ListSection title="Refused by the server" note="These stay on this device. Editing one sends it again.">
           {refused.slice(0, MOST_REFUSED_SHOWN).map(({ table, id, label, reason }) => (

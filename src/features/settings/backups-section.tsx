@@ -86,7 +86,7 @@ function BackupRow({ backup, showSheet }: { backup: StoredBackup; showSheet(shee
     <ListRow
       title={when}
       subtitle={facts.join(" · ")}
-      trailing={<Menu label={`Backup from ${when}`} items={items} />}
+      trailing={<Menu label={`Backup from ${when}, ${REASONS[backup.reason].toLowerCase()}`} items={items} />}
     />
   );
 }
