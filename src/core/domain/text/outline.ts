@@ -29,7 +29,7 @@ const TAB_WIDTH = 4;
 // A dash or a star may start a title, so it needs a space after it. The other bullets do not.
 const BULLET = String.raw`[-*+–—](?=\s|$)|[•◦▪▫‣●○■·∙⁃➢➤►▸\uF0A7\uF0B7]\uFE0F?`;
 // Some editors mark a task that is under way with a slash, and a cancelled one with a dash.
-const CHECKBOX = String.raw`\[[ xX/-]?\](?=\s|$)|[☐□☑☒✓✔✅⬜]\uFE0F?`;
+const CHECKBOX = String.raw`\[[\sxX/-]?\](?=\s|$)|[☐□☑☒✓✔✅⬜]\uFE0F?`;
 const LINE = new RegExp(String.raw`^(\s*)(?:(${BULLET})|(\d{1,3}[.)](?=\s|$)))?\s*(${CHECKBOX})?`, "u");
 const DIVIDER = /^\s*(?:[-*_=–—─]\s*){3,200}$/u;
 

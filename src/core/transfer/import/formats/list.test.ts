@@ -52,7 +52,7 @@ test("Markdown: other ticks, struck text, and the fields of Obsidian's Tasks", a
     "- ~~Struck~~",
     "- [ ] Post ⏫ #errand 🛫 2027-03-20 ⏳ 2027-03-22 📅 2027-03-25",
     "- [ ] Water 🔁 every 3 days when done ⏳ 2027-03-12 🔽",
-    "- [ ] Odd 🔁 every blue moon",
+    "- [\u00A0] Odd 🔁 every blue moon",
   ];
   expect((await read({ "a.md": lines.join("\n") })).tasks).toMatchObject([
     { text: "Dropped", status: "done", notes: "Status: cancelled" },

@@ -19,7 +19,7 @@ const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d)(.*)$/;
 const NO_YEAR = /^(\d\d?)(?:\/(\d\d?)|\. ?(\d\d?)\.)((?: .*)?)$/;
 const YEAR = String.raw`(?:(?:,| de)?[ /-](\d{4}|\d\d)(?![\d:]| ?[ap]m))?`;
 const DAY_THEN_MONTH = new RegExp(
-  String.raw`^(\d\d?)(?:st|nd|rd|th|er|\.| de(?= ))?[ /-]?([a-zà-ü]{3,10})\.?${YEAR}(.*)$`,
+  String.raw`^(\d\d?)(?:st|nd|rd|th|er|\.| de(?= ))?[ /-]?((?:[a-zà-ü][\u0300-\u036F]?){3,10})\.?${YEAR}(.*)$`,
   "i",
 );
 const MONTH_THEN_DAY = new RegExp(String.raw`^([a-z]{3,9})\.? (\d\d?)(?:st|nd|rd|th)?(?!\d)${YEAR}(.*)$`, "i");

@@ -25,7 +25,7 @@ const mostly = (values: readonly string[] = [], fits: (value: string) => boolean
 const isDate = (cell: string): boolean => numberOf(cell) === null && new DateReader(false, 0).read(cell) !== null;
 const isStatus = (cell: string): boolean => statusOf(cell) !== null && numberOf(cell) === null;
 const isPriority = (cell: string): boolean => cell.length > 2 && biasOfWord(cell) !== null;
-const isWords = (cell: string): boolean => /\p{L}/u.test(cell) && !isDate(cell);
+const isWords = (cell: string): boolean => /\p{L}/u.test(cell) && numberOf(cell) === null && !isDate(cell);
 /** A date, a number, a status or a priority. */
 const isValue = (cell: string): boolean => !isWords(cell) || isStatus(cell) || isPriority(cell);
 

@@ -52,7 +52,7 @@ interface App {
   fields?: Record<string, Field>;
   highestPriority?: PriorityOrder;
   /** What it writes in a column that nobody filled in, which is not worth a note. */
-  blanks?: string[];
+  blank?: RegExp;
 }
 
 const APPS: App[] = [
@@ -63,7 +63,7 @@ const APPS: App[] = [
   },
   { name: "Trello", headings: ["cardname", "listname"], fields: { listid: "ignored", boardid: "ignored" } },
   { name: "Toodledo", headings: ["task", "folder", "context", "star"], highestPriority: "largest" },
-  { name: "Outlook", headings: ["subject", "reminderonoff", "totalwork"], blanks: ["0", "False", "Normal"] },
+  { name: "Outlook", headings: ["subject", "reminderonoff", "totalwork"], blank: /^(?:0(?:\.0+)?|false|normal)$/i },
 ];
 
 export const appOf = (names: readonly string[]): App | undefined =>

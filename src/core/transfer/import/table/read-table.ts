@@ -71,7 +71,7 @@ class TableReader {
   private readonly projects = new Map<string, { name: string; isHeading: boolean }>();
   private readonly columns = new Map<Field, number[]>();
   private readonly releasedIdentityOf;
-  private readonly blanks;
+  private readonly blank;
   private cells: string[] = [];
 
   constructor(
@@ -84,7 +84,7 @@ class TableReader {
       (field, column) => this.columns.get(field)?.push(column) ?? this.columns.set(field, [column]),
     );
     this.releasedIdentityOf = releasedIdentity(layout.header.names);
-    this.blanks = appOf(layout.header.names)?.blanks;
+    this.blank = appOf(layout.header.names)?.blank;
   }
 
   read(row: Row): void {
@@ -125,7 +125,7 @@ class TableReader {
     }
 
     this.cells.forEach((cell, column) => {
-      if ((this.layout.fields[column] ?? "extra") === "extra" && !this.blanks?.includes(cell))
+      if ((this.layout.fields[column] ?? "extra") === "extra" && !this.blank?.test(cell))
         note(item, titles[column] ?? "", cell);
     });
     if (this.cells.slice(names.length).some(Boolean)) {

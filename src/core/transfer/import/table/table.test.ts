@@ -60,7 +60,7 @@ test.each([
 });
 
 test("a month that could be two is not guessed", async () => {
-  const { tasks } = await table("Task;Due\nA;1er août 2027\nB;3 juil. 2027\nC;3 jui 2027");
+  const { tasks } = await table("Task;Due\nA;1er aou\u0302t 2027\nB;3 juil. 2027\nC;3 jui 2027");
   expect(tasks.map(({ dueAt }) => dueAt)).toEqual(["2027-08-01", "2027-07-03", null]);
 });
 
@@ -83,13 +83,13 @@ test("the preview points out unknown statuses and unused dates, until the person
 });
 
 test("a row of sums, or 120%, does not change a column's scale", async () => {
-  const { tasks } = await table("No,Task,% Complete,Priority\n1,A,1,1\n2,B,0.5,2\n3,C,1.2,3\nTotal,,2.7,6");
+  const { tasks } = await table("No,Task,% Complete,Priority\n1,A,1,1\n2,B,5.00E-01,2\n3,C,1.2,3\nTotal,,2.7,6");
   expect(tasks.map(({ status, manualBias }) => `${status} ${manualBias}`)).toEqual(["done 1.5", "open 1", "done 0.5"]);
 });
 
 test("Outlook: what nobody filled in stays out of the notes", async () => {
   const { tasks, formats } = await table(
-    "Subject,Reminder On/Off,Total Work,Sensitivity\nA,False,0,Normal\nB,False,90,Normal",
+    "Subject,Reminder On/Off,Total Work,Sensitivity\nA,False,0,Normal\nB,FALSE,90,Normal",
   );
   expect([formats, tasks.map(({ notes }) => notes)]).toEqual([["Outlook"], ["", "Total Work: 90"]]);
 });
