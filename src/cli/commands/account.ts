@@ -48,9 +48,11 @@ export async function login(device: Device, typedEmail: string | undefined, opti
 
 async function mergeChoice({ remark }: Device, client: SyncClient, options: LoginOptions): Promise<MergeChoice> {
   if (options.merge || options.useAccount) return options.merge ? "merge" : "use-account";
-  const { device, account } = await client.mergeCounts();
+  const { device, account, isFromOtherAccount } = await client.mergeCounts();
   const here = `${withCommas(device.open)} open and ${withCommas(device.done)} done`;
   remark(`This device has tasks, ${here}. The account has ${countOf(account.tasks, "task")}.`);
+  if (isFromOtherAccount)
+    remark("This device was last used with another account. Merging copies those tasks into this one.");
   if (!canAsk())
     throw new Refusal("Not signed in. Add --merge to keep both sets, or --use-account to keep the account's.");
   const answer = await ask("Merge both sets (m), or back these up and use the account's (a)?");

@@ -17,7 +17,8 @@ test("a phone imports a workbook with a large part, a checklist and a TaskPaper 
   await phone.tap("Import file");
   await phone.find("13 tasks: 8 open, 5 done");
   await phone.tap(button("Import"));
-  await phone.find("Imported 13 tasks");
+  await phone.find("Complete Pay the dues");
+  expect(phone.disk.sql("SELECT id FROM task")).toHaveLength(13);
 });
 
 test("a column is corrected, and a changed row updates its task", async () => {
