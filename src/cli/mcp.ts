@@ -147,6 +147,13 @@ function createServer(version: string): McpServer {
     commands.move,
   );
   tool(
+    "elevate",
+    "writes",
+    "Sets a tracked keyword's elevation, which ranks all of its tasks. With a move's `was`, it takes back what that taught.",
+    { keyword: z.string(), elevation: z.number().min(0).max(10) },
+    commands.elevate,
+  );
+  tool(
     "delete",
     "writes",
     "Moves tasks and their subtasks to Recently deleted. `restore` brings them back for 30 days.",

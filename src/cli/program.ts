@@ -169,6 +169,11 @@ taskCommand("keywords", "your keywords, by elevation")
   .allowUnknownOption(false)
   .action((options: { json?: boolean }) => answer("reads", options, ({ keywords }, device) => keywords(device)));
 
+taskCommand("elevate <keyword> <elevation>", "say how much a keyword matters, from 0 to 10").action(
+  (keyword: string, elevation: string, options: { json?: boolean }) =>
+    answer("writes", options, ({ elevate }, device) => elevate(device, { keyword, elevation })),
+);
+
 program
   .command("import <files...>")
   .description("show what the files would bring, and import them if you agree; - is standard input")

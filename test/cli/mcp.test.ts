@@ -22,7 +22,7 @@ test("each tool is described, and says whether it only reads", async () => {
   const named = (readOnly: boolean) =>
     tools.flatMap(({ name, annotations }) => (annotations.readOnlyHint === readOnly ? name : []));
   expect(named(true)).toEqual(["next", "today", "search", "show", "keywords"]);
-  expect(named(false)).toEqual(["add", "done", "reopen", "snooze", "edit", "move", "delete", "restore"]);
+  expect(named(false)).toEqual(["add", "done", "reopen", "snooze", "edit", "move", "elevate", "delete", "restore"]);
   expect(tools.find(({ name }) => name === "add").inputSchema).toMatchObject({ required: ["text"] });
 });
 
@@ -61,6 +61,21 @@ test("whatever it changes can be restored", async () => {
   expect((await call("edit", { id, ...was, ...words })).tasks).toMatchObject([
     { text, notes, dueAt, status, repeat: { rule } },
   ]);
+});
+
+test("what a move teaches can be taken back", async () => {
+  await call("add", { text: "Report @work\nSlides @work\nBins @home" });
+  const [before, order] = [(await call("keywords")).keywords, await updraft.texts("next")];
+  const { id } = (await call("next")).tasks.at(-1);
+  const { was } = await call("move", { id, to: "top" });
+  expect((await call("keywords")).keywords).not.toEqual(before);
+
+  for (const [keyword, elevation] of Object.entries(was.elevations)) await call("elevate", { keyword, elevation });
+  await call("move", { id, to: "bottom", onlyThis: true });
+  expect((await call("keywords")).keywords).toEqual(before);
+  expect(await updraft.texts("next")).toEqual(order);
+  expect(await updraft.run(["elevate", "@Home", "7,5"])).toMatch(/was at 5.00[^]*7.50 .* @home/);
+  expect((await updraft.attempt(["elevate", "hom", "7"])).err).toContain("not a tracked keyword");
 });
 
 test("a snooze and a change of parent say what they replaced", async () => {

@@ -16,15 +16,18 @@ import {
   reopenedInWords,
   reopenTasks,
   restoreTasks,
+  setElevation,
   withNextDues,
   type Workspace,
 } from "@/core";
 import { dayOf } from "@/core/domain/dates/due";
 import { Refusal } from "@/core/domain/refusal";
+import { checkedName } from "@/core/domain/text/tokens";
 
 import type { Device } from "../device/device";
 import { type Answer, changed, withWas } from "./answer";
 import type { Place } from "./choices";
+import { keywords } from "./reading";
 
 interface Tasks {
   ids: string[];
@@ -73,9 +76,21 @@ export async function move({ workspace }: Device, { id: prefix, to, other, onlyT
     const answer = await changed(workspace, [id], count === 0 ? "Already there" : "Moved");
     return withWas(answer, { parentId: before?.parentId });
   }
+  const before = workspace.database.keywords.elevations;
   const moved = await moveInList(workspace, id, to, otherId ?? id);
   const kept = onlyThis && moved.lesson ? await moveWithoutLesson(workspace, moved) : null;
-  return changed(workspace, [id], movedInWords(kept ?? moved));
+  const taught = [...before].filter(([name, was]) => workspace.database.keywords.elevations.get(name) !== was);
+  const answer = await changed(workspace, [id], movedInWords(kept ?? moved));
+  return withWas(answer, { elevations: Object.fromEntries(taught) });
+}
+
+export async function elevate(device: Device, input: { keyword: string; elevation: string | number }): Promise<Answer> {
+  const name = checkedName(input.keyword, "keyword");
+  const was = device.workspace.database.keywords.elevations.get(name);
+  if (was === undefined) throw new Refusal(`@${name} is not a tracked keyword.`);
+  await setElevation(device.workspace, name, input.elevation);
+  const answer = { ...(await keywords(device)), message: `@${name} was at ${was.toFixed(2)}` };
+  return withWas(answer, { elevations: { [name]: was } });
 }
 
 function moveInList(
