@@ -34,6 +34,8 @@ test("above the keyboard, a newcomer sees what to type, and then their tasks", a
   expect(phone.isInSight(/^No tasks yet/)).toBe(true);
   await quickAdd(phone, "Call dentist tomorrow", "Buy milk");
   expect([phone.isInSight("Complete Call dentist"), phone.isInSight("Complete Buy milk")]).toEqual([true, true]);
+  await quickAdd(phone, "Report @work", "Read");
+  expect([phone.isInSight("Show"), phone.isInSight("Complete Read")]).toEqual([true, true]);
 });
 
 test.each(PLATFORMS)("Add subtask stays in sight as subtasks are added on %s", async (platform) => {

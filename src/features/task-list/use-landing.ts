@@ -7,6 +7,7 @@ import { useOpenTask } from "@/components/navigation/use-open-task";
 import type { Filter } from "@/core/domain/records/records";
 import { ordinal } from "@/core/domain/text/wording";
 import { useWorkspace } from "@/runtime/provider";
+import { useCramped } from "@/ui";
 import { positionOf } from "@/core";
 
 export function landingWords({ position, waits }: Added): string {
@@ -23,6 +24,8 @@ export function useLanding(
   const { announce } = useCommand();
   const moves = useMoves(filter);
   const openTask = useOpenTask();
+  // A third button would give the toast a second line, in place of a row.
+  const isCramped = useCramped();
 
   async function show(id: string): Promise<void> {
     const position = await workspace.read((db) => positionOf(db, id, filter)).catch(() => null);
@@ -36,7 +39,9 @@ export function useLanding(
     const toTop = { label: "Move to top", onPress: () => void moves.toTop(id).then((moved) => moved && show(id)) };
     announce(added, {
       message: landingWords(added),
-      actions: isInView ? [] : [{ label: "Show", onPress: () => void show(id) }, ...(position === null ? [] : [toTop])],
+      actions: isInView
+        ? []
+        : [{ label: "Show", onPress: () => void show(id) }, ...(position === null || isCramped ? [] : [toTop])],
     });
   };
 }
