@@ -1,4 +1,5 @@
 import { expect, test } from "./support";
+import { violationsIn } from "./support/axe";
 import { notesField, titleField } from "./support/editor";
 import {
   addTasks,
@@ -111,7 +112,22 @@ test("a box in notes is ticked, and a click on a line puts the caret there @desk
   await page.keyboard.press("Escape");
   await page.getByRole("checkbox", { name: "milk" }).click();
   await expect(page.getByRole("checkbox", { name: "milk" })).toBeChecked();
+  expect(await violationsIn(page)).toEqual([]);
   await page.getByText("egg", { exact: true }).click();
   await page.keyboard.type("s");
   await expect(notesField(page)).toHaveValue("- [x] milk\n- [ ] eggs\n- [ ] tea");
+});
+
+test("a link in a title opens by Ctrl and a click, and by the middle button @desktop", async ({ page, context }) => {
+  await page.goto("/");
+  const address = new URL("/icons/icon.svg", page.url()).href;
+  await addTasks(page, `See [the icon](${address})`);
+  const link = page.getByText("the icon", { exact: true });
+  for (const how of [{ modifiers: ["ControlOrMeta" as const] }, { button: "middle" as const }]) {
+    const [opened] = await Promise.all([context.waitForEvent("page"), link.click(how)]);
+    await expect(opened).toHaveURL(address);
+    await opened.close();
+  }
+  await expect(page).toHaveURL("/");
+  await expect(page.getByText("1 selected")).toBeHidden();
 });
