@@ -9,6 +9,7 @@ import {
   HAPPENS_AT_A_TIME,
   HAS_A_READING,
   HAS_A_WEEKLY,
+  HAS_AN_AMOUNT,
   MAKES_A_STATEMENT,
   MAKES_A_SUBJECT,
   NAMES_A_DAY,
@@ -158,12 +159,15 @@ function standsApart({ terms, before, after, earlier, previous }: Setting): bool
   if (/^(?:is|was|of)$/.test(lowered)) return false;
   const { day, schedule, clock, delay } = terms;
   const endsInNumber = Object.values(terms).at(-1) === clock && IS_BARE_CLOCK.test(clock?.words ?? "");
-  const isFull = (day ?? schedule) !== undefined && clock !== undefined && !endsInNumber;
+  const mayDescribeNoun = endsInNumber || /^(?:about|before|after)$/.test(clock?.lead ?? "");
+  const isFull = (day ?? schedule) !== undefined && clock !== undefined && !mayDescribeNoun;
   if (hasWords(before)) {
     const awaitsObject = earlier.length === 1 && (VERBS.has(previous) || TAKES_A_DAY.has(previous));
     return CARRIES_ON.has(lowered) || (isFull && !awaitsObject);
   }
   if (isFull || IS_WEEKDAY_AND_DATE.test(day?.words ?? "") || (VERBS.has(lowered) && later.length > 0)) return true;
+  // "Tomorrow 2 loads of washing"
+  if (endsInNumber && clock?.lead === "") return false;
   const isAdverbial = !!(schedule ?? delay) || !!day?.lead || /^(?:to|tm)/.test(day?.words ?? "");
   return isAdverbial && !isCapitalised(next) && !/^(?:and|or)$/.test(next);
 }
@@ -172,6 +176,9 @@ function standsApart({ terms, before, after, earlier, previous }: Setting): bool
 function isSurelyTime({ terms, isLone, titleHas }: Setting, hasOtherPhrases: boolean): boolean {
   const { clock, clockRange, partOfDay } = terms;
   if (isLone && partOfDay) return hasOtherPhrases;
+  if (clock?.lead === "" && IS_BARE_CLOCK.test(clock.words) && titleHas(HAS_AN_AMOUNT)) return false;
+  // "Visit flat 4a tomorrow", "Chase invoice 0915 friday"
+  if (clock?.lead === "" && Object.values(terms)[0] === clock && /^\d+a?$/.test(clock.words)) return false;
   if (titleHas(HAPPENS_AT_A_TIME)) return true;
   if (isLone && clockRange) return hasOtherPhrases;
   if (!clock || /[ap]\.?m|clock|past/.test(clock.words)) return true;

@@ -1,5 +1,6 @@
 import { casual, GB } from "chrono-node/en";
 import { add } from "date-fns/add";
+import { addBusinessDays } from "date-fns/addBusinessDays";
 
 import type { WeekStart } from "@/core/domain/records/settings";
 import { dayOf, parseDue, shiftDay } from "../due";
@@ -14,12 +15,14 @@ import {
   monthIn,
   NEXT,
   NTH,
+  NUMBER,
   numberIn,
   periodIn,
   TOMORROW,
   UNIT,
   WEEKDAY,
   weekdayIn,
+  WORKDAY,
 } from "./vocabulary";
 
 export interface DateConventions {
@@ -63,11 +66,12 @@ const DAYS = grammarOf<Meaning>([
   [`${NEXT} we?e?k`, (_, context) => nextWeek(context)],
   [`${AMOUNT} ${UNIT}s? from (?:now|today|${TOMORROW}|${WEEKDAY})`, offset],
   [`a (?:week|fortnight) (?:today|${TOMORROW}|on ${WEEKDAY})`, offset],
+  [`(?:in|within) ${NUMBER} ${WORKDAY}s?|${NEXT} ${WORKDAY}`, workdaysOn],
   [`(?:in|within) (?:${AMOUNT} ?${UNIT}s?(?:'? time)?|\\d{1,3}[dw])|${NEXT} (?:month|year)`, offset],
   [`${AMOUNT} ${UNIT}s? ago`, offset],
   [`(?:the )?day after ${TOMORROW}`, (_, { today }) => shiftDay(today, 2)],
   [TOMORROW, (_, { today }) => shiftDay(today, 1)],
-  ["(?:later )?(?:today|2day|tonight|tonite|this (?:morning|afternoon|evening))", (_, { today }) => today],
+  ["(?:later )?(?:today|tdy|2day|(?:to|2)(?:night|nite)|this (?:morning|afternoon|evening))", (_, { today }) => today],
   ["yesterday", (_, { today }) => shiftDay(today, -1)],
 ]);
 
@@ -128,13 +132,14 @@ function edgeOfWeek(words: string, context: DayContext): string {
   return isNext(words) || friday < nextWeek(context) ? friday : context.today;
 }
 
-function edgeOfMonthOrYear(words: string, { today }: DayContext): string {
+function edgeOfMonthOrYear(words: string, { today }: DayContext): string | null {
   const unit = /year|eoy/.test(words) ? "year" : "month";
   const named = monthIn(words);
   const month = named ?? (unit === "year" ? 0 : parseDue(today).getMonth());
   const first = addPeriod(`${today.slice(0, 4)}-01-01`, month, "month");
   const edgeFrom = (start: string) => (/end|last|eo/.test(words) ? shiftDay(addPeriod(start, 1, unit), -1) : start);
   const isLater = isNext(words) || edgeFrom(first) < today;
+  if (isLater && (words.includes("this") || named === parseDue(today).getMonth())) return null;
   return edgeFrom(isLater ? addPeriod(first, 1, named === undefined ? unit : "year") : first);
 }
 
@@ -154,6 +159,10 @@ function weekend(words: string, { today }: DayContext): string {
   const isSunday = parseDue(today).getDay() === SUNDAY;
   if (isSunday && !isNext(words)) return today;
   return shiftDay(onOrAfter(today, SATURDAY), isNext(words) && !isSunday ? 7 : 0);
+}
+
+function workdaysOn(words: string, { today }: DayContext): string {
+  return dayOf(addBusinessDays(parseDue(today), numberIn(words)));
 }
 
 /** Counts from today, unless the last word names another day. */

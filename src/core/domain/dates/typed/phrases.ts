@@ -3,7 +3,7 @@
 
 import { DAY } from "./days";
 import { SCHEDULE_FORMS, UNSUPPORTED_SCHEDULE, WEEKDAYS } from "./schedules";
-import { BARE_CLOCK, CLOCK, CLOCK_RANGE, DELAY } from "./times";
+import { BARE_CLOCK, CLIPPED_CLOCK, CLOCK, CLOCK_RANGE, DELAY } from "./times";
 import { AMOUNT, either, NEXT, NUMBER, onceNeeded, STREET_ADDRESS, TOMORROW, UNIT, WEEKDAY } from "./vocabulary";
 
 export interface TextRange {
@@ -35,6 +35,8 @@ export interface Term extends TextRange {
 
 export type Terms = Partial<Record<TermKind, Term>>;
 
+export const isStart = (day?: Term): boolean => /^(?:start|beginning|from)/.test(day?.lead ?? "");
+
 /** Terms that stand side by side, each of another kind. */
 export interface Phrase extends TextRange {
   terms: Terms;
@@ -59,6 +61,7 @@ const DUE = "(?:due:? (?:on |by )?|deadline:? |by |(?:on or )?before |no later t
 // Nobody says "on tomorrow": in "Turn the heating on tomorrow" the word belongs to the title.
 const ON = `on (?!to|${TOMORROW}|this |${NEXT} (?:week|month|year)|in |the day)`;
 const AT = "(?:(?:due |starting )?(?:at|by) (?:about |around )?|around |@ ?)";
+const BEFORE_A_DAY = `(?= (?:on )?(?:${WEEKDAY}|today|tonight|${TOMORROW}))`;
 
 const TERM_FORMS = [
   form("unsupported", "", UNSUPPORTED_SCHEDULE),
@@ -74,14 +77,16 @@ const TERM_FORMS = [
   form("clock", `(?:${AT}|due )?`, CLOCK),
   form("clock", AT, `(?!${STREET_ADDRESS})${BARE_CLOCK}`),
   form("clock", "(?:before|after|from|about) ", CLOCK, "term"),
-  form("clock", "(?:before|after) ", `${CLOCK}(?= (?:on )?(?:${WEEKDAY}|today|tonight|${TOMORROW}))`),
+  form("clock", "(?:before|after) ", `${CLOCK}${BEFORE_A_DAY}`),
+  form("clock", `${AT}?`, CLIPPED_CLOCK, "term"),
+  form("clock", `${AT}?`, `(?<!\\d )${CLIPPED_CLOCK}${BEFORE_A_DAY}`),
   // After a weekday a bare number could be the day of the month.
   form("clock", "", `\\d\\d?\\.\\d\\d|(?<=(?:today|${TOMORROW}|night|morning|evening) )${BARE_CLOCK}`, "term"),
   form("partOfDay", "", "morning|afternoon|evening|night|nite|lunchtime|am|pm", "term"),
   form(
     "partOfDay",
     "",
-    "(?:first thing )?in the morning|in the (?:afternoon|evening)|at (?:night|lunchtime)|first thing",
+    "(?:first thing )?in the morning|in the (?:afternoon|evening|am|pm)|at (?:night|lunchtime)|first thing",
   ),
   form("endOfDay", `(?:${DUE}|at )?`, "(?:the )?end of (?:the )?day|eod|cob|close of business"),
 ];

@@ -50,14 +50,25 @@ test.each([true, false])("phrases that other orders and neighbours make hard are
 
 test("a line that says more about when than is understood is left whole", () => {
   const endings = `friday 3pm EST; the friday after next; friday week; 2 days before friday; wendesday at 3pm;
-    on christmas eve at 3pm; tomorrow half 3; tomorrow at ten past 3; ten to 3 tomorrow; tomorrow at 1530;
+    on christmas eve at 3pm; tomorrow at ten past 3; ten to 3 tomorrow; tomorrow at 1530;
     tomorrow about the car 3ish; last friday in march; on the first monday of april at 3pm; in june on the 5th;
     5 may next year; early next week; at 3 or 4 tomorrow; tomorrow (or friday); not tomorrow; mon wed fri at 3pm;
     on 3, 4 and 5 May; dec 24 - jan 2; in an hour and a half; in 2 weeks and 3 days; in 2 weeks on friday;
-    for friday with Bo at 8pm; on 31 April; tomorrow at 25:00; 13pm; Monday 12 March; every 0 days; every 40th`;
+    for friday with Bo at 8pm; on 31 April; tomorrow at 25:00; 13pm; Monday 12 March; every 0 days; every 40th;
+    MWF 9am; Th 2pm; mondy 3pm; wknd 3pm; Apirl 5th at 4pm; nex friday; evey friday; ev mon at 9am; on the fifteenth at 4pm;
+    two weeks on friday; week tomorrow; in 2 fridays; alternating fridays; 6 monthly; an hour before 3pm tomorrow;
+    9.30 tomorrow; before 5 today; 3 05pm; tomorrow before 3pm meeting; due 8 March; start of this month; 8am or in 2d`;
   const lines = endings.split(/;\s+/).map((ending) => `Call Al ${ending}`);
   expect(lines.map((text) => read(text).task)).toEqual(lines.map((text) => ({ text })));
 });
+
+test.each([
+  "tomorrow 2 loads of washing",
+  "Pay Sam friday 12.50",
+  "Allow 5 working days",
+  "daily call mum 8pm",
+  "mondays pay rent starting tomorrow",
+])("%j could be read two ways, and is left whole", (text) => expect(read(text).task).toEqual({ text }));
 
 test.each([
   "Drops every 12 hours starting at 9pm",
@@ -65,6 +76,8 @@ test.each([
   "Pills every morning and evening",
   "Pills twice a day from tomorrow",
   "Swim every monday in june",
+  "From april swim every monday",
+  "Swim 3 days every week",
   "Swim every day except holidays",
   "Swim every day next week",
   "Gym every mon 6pm and thu 7pm",
@@ -103,6 +116,8 @@ test.each([
   ["2027-03-10T22:30", "Pack tonight → Pack | 2027-03-10"],
   ["2027-03-10T22:30", "Pack wednesday → Pack | 2027-03-10"],
   ["2027-03-10T22:30", "Pack on 10 March → Pack | 2027-03-10"],
+  ["2027-03-11T00:30", "Feed tonight at 1 → Feed | 2027-03-11 01:00"],
+  ["2027-03-10T22:30", "Pay every 4 weeks 9am from wed → Pay | 2027-03-17 09:00 | Every 4 weeks"],
   ["2027-01-31T10:00", "Check the meter next month → Check the meter | 2027-02-28"],
   ["2027-01-31T10:00", "Pay on the 30th → Pay | 2027-03-30"],
   ["2027-04-10T10:00", "Pay monthly on the 31st → Pay | 2027-04-30 | Every month on the 31st"],

@@ -3,8 +3,8 @@ import { dayOf, parseDue } from "../due";
 import { roleOf } from "./context";
 import { saysMore } from "./leftovers";
 import { hasWords, masked } from "./mask";
-import { findPhrases, mergedTerms, type Phrase, type Terms, type TextRange } from "./phrases";
-import { type Circumstances, isStartOfRepeat, resolve, type When } from "./resolve";
+import { findPhrases, isStart, mergedTerms, type Phrase, type Terms, type TextRange } from "./phrases";
+import { type Circumstances, resolve, type When } from "./resolve";
 
 /** What a person can say to a reading: keep the words as text, or take the other half of the day. */
 export type DateChoice = "text" | "otherHalf";
@@ -26,6 +26,8 @@ export interface TypedLine {
 
 /** "Minutes 3 March", "Query the charge on 3 March" or "starting 3 March", typed on the 10th, names a day just gone and not one in a year's time. */
 const RECENT_DAYS = 60;
+/** Even "due 8 March" does, for this long. */
+const OVERDUE_DAYS = 14;
 const COMES_EACH_YEAR = /\b(?:birthday|bday|anniversary|renew)/i;
 /** A line with more is a timetable, and not a task with one due date. */
 const MAX_PHRASES = 8;
@@ -53,11 +55,15 @@ export function readTypedLine(text: string, circumstances: Circumstances, choice
 }
 
 function readingsOf(terms: Terms, title: string, circumstances: Circumstances): When[] {
-  const lead = terms.day?.lead;
-  const isBare = (lead === "" || lead === "on") && Object.keys(terms).length === 1 && !COMES_EACH_YEAR.test(title);
-  const daysBack = isBare || isStartOfRepeat(terms) ? RECENT_DAYS : 0;
-  const readings = resolve(terms, title, circumstances, daysBack);
+  const readings = resolve(terms, title, circumstances, daysBackFor(terms, title));
   return readings.filter(({ dueAt }) => dayOf(parseDue(dueAt)) >= dayOf(circumstances.now));
+}
+
+function daysBackFor(terms: Terms, title: string): number {
+  if (terms.schedule) return isStart(terms.day) ? RECENT_DAYS : 0;
+  if (COMES_EACH_YEAR.test(title)) return 0;
+  const lead = terms.day?.lead;
+  return (lead === "" || lead === "on") && Object.keys(terms).length === 1 ? RECENT_DAYS : OVERDUE_DAYS;
 }
 
 /**

@@ -4,7 +4,7 @@ import { anchored, daysThrough } from "../repeat/days";
 import { firstDayOf } from "../repeat/occurrences";
 import { formatRule, namesItsDays, type Rule } from "../repeat/rule";
 import { addPeriod, type DateConventions, dayFrom } from "./days";
-import type { Term, Terms } from "./phrases";
+import { isStart, type Term, type Terms } from "./phrases";
 import { ruleFrom } from "./schedules";
 import {
   DAY_MINUTES,
@@ -15,7 +15,7 @@ import {
   timesAtStartOf,
   timesOnClock,
 } from "./times";
-import { IS_WEEKDAY, numberIn, periodIn } from "./vocabulary";
+import { IS_DAY_OF_MONTH, IS_WEEKDAY, numberIn, periodIn } from "./vocabulary";
 
 export interface Circumstances extends DateConventions {
   now: Instant;
@@ -27,9 +27,6 @@ export interface When {
   dueAt: Due;
   repeat: Repeat | null;
 }
-
-export const isStartOfRepeat = ({ day, schedule }: Terms): boolean =>
-  schedule !== undefined && /^(?:start|beginning|from)/.test(day?.lead ?? "");
 
 /**
  * What the terms can mean, the likelier first: two readings if the clock does not say which half of the day, and none
@@ -50,9 +47,12 @@ export function resolve(terms: Terms, title: string, circumstances: Circumstance
 
   const times = timesOf(terms, title, (time) => !onDate && !terms.schedule && hasPassed(today, time, now));
   const currentTime = currentDue && !isPlainDate(currentDue) && !terms.endOfDay ? timeOfDay(currentDue) : null;
-  const readings = times.flatMap(
-    (time) => (terms.schedule ? repeating : once)(terms, onDate, time ?? currentTime, circumstances) ?? [],
-  );
+  const isWeekday = IS_WEEKDAY.test(terms.day?.words.replace("this ", "") ?? "");
+  const readings = times.flatMap((typedTime) => {
+    const time = typedTime ?? currentTime;
+    const date = day && isWeekday && hasPassed(day, time, now) ? shiftDay(day, 7) : onDate;
+    return (terms.schedule ? repeating : once)(terms, date, time, circumstances) ?? [];
+  });
   const ahead = readings.filter(({ dueAt }) => parseDue(dueAt).getTime() > now);
   return ahead.length > 0 ? ahead : readings.slice(0, 1);
 }
@@ -96,9 +96,11 @@ function once(terms: Terms, day: string | undefined, time: number | null, circum
 }
 
 function nextDue(terms: Terms, day: string, time: number | null, now: Instant): Due {
+  // Just after midnight, "tonight" is still the night that began yesterday.
+  const isTonight = /^(?:to|2)ni/.test(terms.day?.words ?? "");
+  if (isTonight && !hasPassed(shiftDay(day, -1), time, now)) return dueOn(shiftDay(day, -1), time);
   if (!hasPassed(day, time, now)) return dueOn(day, time);
   if (!terms.day) return dueOn(shiftDay(day, 1), time);
-  if (IS_WEEKDAY.test(terms.day.words)) return dueOn(shiftDay(day, 7), time);
   // "Tonight", typed at 22:00, is still today's business and not overdue.
   return (terms.clock ?? terms.clockRange) ? dueOn(day, time) : day;
 }
@@ -120,7 +122,7 @@ function repeating(
   const today = dayOf(circumstances.now);
   const earliest = hasPassed(today, time, circumstances.now) ? shiftDay(today, 1) : today;
   const first = firstDayOf(typed, start ?? earliest);
-  const isDueOnDay = day !== undefined && !isStartOfRepeat(terms);
+  const isDueOnDay = day !== undefined && !isStart(day);
   // "Every day next week" and "every day by friday" give a stretch of time, and not a first day.
   const isStretch = /week|wk|month|year|^by|before/.test(`${day?.lead} ${day?.words}`);
   if (first === null || (isDueOnDay && (first !== start || isStretch))) return null;
@@ -142,7 +144,10 @@ function endingOf(
   circumstances: Circumstances,
 ): Partial<Pick<Rule, "until" | "count">> | null {
   if (until) {
-    const last = dayOfTerm(until, circumstances, first);
+    // "From next monday until friday" ends on that week's Friday.
+    const countsFromFirst = IS_WEEKDAY.test(until.words) || IS_DAY_OF_MONTH.test(until.words);
+    const now = countsFromFirst ? Math.max(circumstances.now, parseDue(first).getTime()) : circumstances.now;
+    const last = dayOfTerm(until, { ...circumstances, now }, first);
     return last === null || length ? null : { until: last };
   }
   if (!length) return {};

@@ -13,24 +13,24 @@ import {
   UNIT,
   WEEKDAY,
   weekdayIn,
+  WORKDAY,
 } from "./vocabulary";
 
 const EVERY = "(?:eve?ry!?|each)";
 const AND = "(?:,? (?:and|&|\\+) |, ?|/)";
-const WORKDAY = "(?:week|work|working |work |business )day";
 const DAYS_OF_WEEK = either(
   `${WEEKDAY}(?: ?[-–] ?| (?:to|through|thru) )${WEEKDAY}`,
   `(?:${WORKDAY}|weekend|${FULL_WEEKDAY})s?`,
   WEEKDAY,
 );
 export const WEEKDAYS = `${DAYS_OF_WEEK}(?:(?:${AND}| )${DAYS_OF_WEEK}){0,6}`;
-const PLURAL_DAY = `(?:${FULL_WEEKDAY}|${WORKDAY}|weekend)s`;
+export const PLURAL_DAY = `(?:${FULL_WEEKDAY}|${WORKDAY}|weekend)s`;
 
 const KIND_OF_DAY = either(WEEKDAY, WORKDAY, "day");
 const PLACE = either(`(?:${ORDINAL}|last) ${KIND_OF_DAY}`, ORDINAL);
 const PLACES = `${PLACE}(?:${AND}(?:the )?${PLACE}){0,5}`;
 
-export const ADVERB = "(?:everyday|daily|nightly|(?:bi-?)?weekly|fortnightly|monthly|quarterly|yearly|annually)";
+export const ADVERB = "(?:everyday|daily|nightly|(?:bi[- ]?)?weekly|fortnightly|monthly|quarterly|yearly|annually)";
 const PERIOD = either(
   `(?:once )?${EVERY} (?:other |${NUMBER} ?|(?!1st|first)${ORDINAL} )?${UNIT}s?`,
   `once (?:a|per) ${UNIT}`,
@@ -40,8 +40,8 @@ const PERIOD = either(
 /** Repeats that a rule of days cannot hold. */
 export const UNSUPPORTED_SCHEDULE = either(
   `${EVERY} (?:other |half (?:an )?|few |${NUMBER} ?)?(?:hours?|hrs?|h|min(?:ute)?s?)|hourly`,
-  `(?:twice|${NUMBER} times|\\d ?x) (?:(?:an?|per|${EVERY}) (?:${UNIT}|hour)|${ADVERB})`,
-  `${EVERY} (?:few|couple(?: of)?|${NUMBER}(?:[-.]| to | or )${NUMBER}) ${UNIT}s|(?:bi|semi)-?(?:monthly|annually)`,
+  `(?:twice|thrice|${NUMBER} (?:times|days)|\\d ?x) (?:(?:an?|per|${EVERY}) (?:${UNIT}|hour)|${ADVERB})|\\d ?x[ /]${UNIT}`,
+  `${EVERY} (?:few|couple(?: of)?|${NUMBER}(?:[-.]| to | or )${NUMBER}) ${UNIT}s|(?:bi|semi)[- ]?(?:monthly|annually)`,
 );
 
 /** Where two forms match the same words, the earlier one says what they mean. */
@@ -50,11 +50,13 @@ const SCHEDULES = grammarOf<(words: string) => Rule | null>([
   [`${EVERY} ${PLACES} (?:of|in) ${MONTH}`, (words) => inYear(1, words)],
   [`${EVERY} ${PLACES} of (?:the|${EVERY}) month`, (words) => inMonth(1, words)],
   [`(?:on )?(?:the )?${PLACES} (?:of )?${EVERY} month`, (words) => inMonth(1, words)],
+  [`(?:at )?(?:the )?(?:start|beginning) of ${EVERY} month`, () => inMonth(1, "1st")],
+  [`(?:at )?(?:the )?end of ${EVERY} month|${EVERY} month end`, () => inMonth(1, "last day")],
   [`${EVERY} (?:other|${NUMBER}) ${WORKDAY}s?`, (words) => everyNthWorkday(numberIn(words))],
   [`${EVERY} (?:other )?${WEEKDAYS}`, (words) => inWeek(numberIn(words), words)],
   [`${PERIOD}(?: on (?:${DAY_OF_YEAR}|(?:the )?${PLACES})| (?:on )?${WEEKDAYS})?`, periodic],
   [`${EVERY} ${PLACES}`, (words) => inMonth(1, words)],
-  [`${EVERY} (?:other )?(?:morning|afternoon|evening|night)`, (words) => every(numberIn(words), "day")],
+  [`${EVERY} (?:other )?(?:morning|afternoon|evening|night|nite)`, (words) => every(numberIn(words), "day")],
   [`(?:on )?${PLURAL_DAY}(?:${AND}${PLURAL_DAY}){0,6}`, (words) => inWeek(1, words)],
 ]);
 
@@ -73,7 +75,7 @@ const PERIOD_AND_DAYS = new RegExp(`^(${PERIOD})(?: (.+))?$`);
 
 function periodic(words: string): Rule | null {
   const [, period = "", days] = PERIOD_AND_DAYS.exec(words) ?? [];
-  const { amount, unit } = periodIn(period.replace(/^bi-?/, "2 ").replace("annual", "year").replace(/ly$/, ""));
+  const { amount, unit } = periodIn(period.replace(/^bi[- ]?/, "2 ").replace("annual", "year").replace(/ly$/, ""));
   if (amount < 1 || amount > MAX_INTERVAL) return null;
   if (days === undefined) return every(amount, unit);
   if (unit === "day" && amount > 1) return null;

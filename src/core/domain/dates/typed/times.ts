@@ -11,10 +11,12 @@ const MERIDIEM = "(?:[ap]\\.m\\.?|[ap]m)";
 const HOUR = either("\\d\\d?", NUMBER_WORD);
 /** A time only after a word such as "at": "10", "4.45". */
 export const BARE_CLOCK = either("\\d\\d?\\.\\d\\d", "2[0-3]|[01]?\\d", NUMBER_WORD);
+/** A time only beside a day: "5p", "0930", "14h30", "half 8", "6ish". */
+export const CLIPPED_CLOCK = either("1?\\d[ap]", "0\\d[0-5]\\d", "(?:1\\d|2[0-3])h[0-5]\\d", `half ${HOUR}`, "1?\\d(?=-?ish)");
 export const CLOCK = either(
   `(?:half past|(?:a )?quarter (?:past|to)) ${HOUR}(?: ?${MERIDIEM})?`,
   `${HOUR}(?:[:.]?\\d\\d)? ?${MERIDIEM}`,
-  `\\d\\d?:\\d\\d|${HOUR} ?o['’]?clock|(?:12 )?(?:noon|midday|midnight)`,
+  `\\d\\d?:\\d\\d[ap]?|${HOUR} ?o['’]?clock|(?:12 )?(?:noon|midday|midnight)`,
 );
 const ANY_CLOCK = either(CLOCK, BARE_CLOCK);
 export const CLOCK_RANGE = either(
@@ -30,8 +32,9 @@ const PART_OF_DAY = /morning|first thing|\bam\b|lunch|afternoon|\bpm\b|evening|(
 const USUAL_HOURS: Record<string, number> = { lunch: 12, afternoon: 15, pm: 15, evening: 18, night: 20, nite: 20 };
 const MORNING_BUSINESS = /\b(?:morning|breakfast|wake|get up|alarm|sunrise|stand-?up|school|gym|run|swim)\b/i;
 const DAWN_BUSINESS = /\b(?:morning|breakfast|wake|get up|alarm|sunrise)\b/i;
-const EVENING_BUSINESS =
-  /\b(?:evening|night|dinner|supper|drinks|pub|bar|party|movie|film|cinema|theat(?:re|er)|concert|gig|club|choir|quiz|bedtime)\b/i;
+const NIGHT_BUSINESS = /\b(?:evening|night|dinner|supper|drinks|pub|gig|bedtime|lights out)\b|(?:^|\bto )(?:bed|sleep)\b/i;
+/** At 10 or 11, these are a matinee or a children's party. */
+const EVENING_BUSINESS = /\b(?:bar|party|movie|film|cinema|theat(?:re|er)|concert|club|choir|quiz)\b/i;
 
 const SPELLED_NUMBER = new RegExp(`\\b(?!\\d)${NUMBER}\\b`, "g");
 const inDigits = (words: string): string => words.replace(SPELLED_NUMBER, (word) => String(numberIn(word)));
@@ -54,10 +57,10 @@ export function partOfDayIn(words: string): number | undefined {
 
 /** What a clock can mean, earliest first: two times if it does not say which half of the day, and none for 25:00. */
 export function timesOnClock(words: string): number[] {
-  const [, fraction = "", clock = ""] = /^(half past |.*quarter \w+ )?(.+)$/.exec(inDigits(words)) ?? [];
+  const [, fraction = "", clock = ""] = /^(half (?:past )?|.*quarter \w+ )?(.+)$/.exec(inDigits(words)) ?? [];
   if (/noon|midday|midnight/.test(clock)) return [clock.endsWith("midnight") ? DAY_MINUTES : NOON];
-  const [, hour = NaN, minute = 0] = /^(\d\d??)[:.]?(\d\d|)(?!\d)/.exec(clock)?.map(Number) ?? [];
-  const meridiem = /([ap])\.?m/.exec(clock)?.[1];
+  const [, hour = NaN, minute = 0] = /^(\d\d??)[:.h]?(\d\d|)(?!\d)/.exec(clock)?.map(Number) ?? [];
+  const meridiem = /([ap])(?:\.?m|$)/.exec(clock)?.[1];
   if (!(hour <= (meridiem ? 12 : 23) && minute < 60)) return [];
   const time = (meridiem ? (hour % 12) + (meridiem === "p" ? 12 : 0) : hour) * 60 + minute;
   const shift = fraction === "" ? 0 : fraction.startsWith("half") ? 30 : fraction.endsWith("to ") ? -15 : 15;
@@ -75,9 +78,10 @@ export function timesAtStartOf(range: string): number[] {
   return starts.filter((start) => ends.some((end) => fits(start, end)));
 }
 
-/** The one of a clock's two times that lies in a part of the day. The night lasts until 5:00. */
+/** The one of a clock's two times that lies in a part of the day. The night lasts until 4:00, or any time that says "am". */
 export function timeInPartOfDay([early, late]: [number, number], part: number): number {
-  if (part >= 18 * 60 && early < (part >= 20 * 60 ? 5 * 60 : 60)) return early + DAY_MINUTES;
+  const nightEnds = early === late ? NOON : 4 * 60;
+  if (part >= 18 * 60 && early < (part >= 20 * 60 ? nightEnds : 60)) return early + DAY_MINUTES;
   return part < NOON || Math.abs(early - part) < Math.abs(late - part) ? early : late;
 }
 
@@ -90,6 +94,8 @@ export function likelierFirst(
   const hour = Math.floor(early / 60);
   if (hour < 1) return [late, early + DAY_MINUTES];
   const isThisEvening = hour < 9 && hasPassed(early) && !hasPassed(late) && !MORNING_BUSINESS.test(title);
-  const isEarly = DAWN_BUSINESS.test(title) ? hour >= 4 : hour >= 7 && !EVENING_BUSINESS.test(title) && !isThisEvening;
+  const isLastMinute = late === DAY_MINUTES - 1;
+  const isLate = isThisEvening || isLastMinute || NIGHT_BUSINESS.test(title) || (hour < 10 && EVENING_BUSINESS.test(title));
+  const isEarly = DAWN_BUSINESS.test(title) ? hour >= 4 : hour >= 7 && !isLate;
   return isEarly ? [early, late] : [late, early];
 }

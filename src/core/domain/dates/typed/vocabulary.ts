@@ -23,6 +23,7 @@ const OTHER_NUMBERS: Record<string, number> = { other: 2, couple: 2, last: -1, f
 
 export const FULL_WEEKDAY = "(?:mon|tues|wednes|thurs|fri|satur|sun)day";
 export const WEEKDAY = either(FULL_WEEKDAY, "(?:mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)\\b\\.?");
+export const WORKDAY = "(?:week|work|working |work |business )day";
 export const IS_WEEKDAY = new RegExp(`^${WEEKDAY}$`);
 export const MONTH = either(
   "january|february|march|april|may|june|july|august|september|october|november|december",
@@ -36,7 +37,7 @@ export const IS_DAY_OF_MONTH = new RegExp(`^(?:the )?${NTH}$`);
 export const ORDINAL = either(NTH, ...ORDINAL_WORDS);
 export const UNIT = either("day|week|wk|fortnight|month|mth|mo|quarter|year|yr");
 export const NEXT = "ne?xt";
-export const TOMORROW = "(?:tomm?orr?ow?|tmrw?|tmw|2morr?ow?)";
+export const TOMORROW = "(?:tomm?orr?ow?|tmrw?|tmw|tomoz|2morr?ow?|2mrw)";
 export const STREET_ADDRESS =
   "\\d+[a-z]?(?: (?!(?:at|on|in) )[a-z]+){1,2} (?:street|st|road|rd|lane|avenue|ave|square)\\b";
 export const DAY_OF_YEAR = either(

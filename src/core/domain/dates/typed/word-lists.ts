@@ -57,3 +57,6 @@ export const HAPPENS_AT_A_TIME = words(`call ring phone text email meet meeting 
 export const HAS_A_READING =
   words(`look sell price cap bid retire thermostat volume video clip audio track recording song
   transcript podcast episode timestamp trim pace score`);
+
+/** In a title with one of these, "friday 12.50" may be a sum of money. */
+export const HAS_AN_AMOUNT = words("pay repay owe lend transfer withdraw deposit refund");

@@ -1,0 +1,19 @@
+import { MONTH_NAMES, WEEKDAY_NAMES } from "../repeat/words";
+
+/** The word with one letter after its first dropped, doubled or swapped with the next. */
+function slipsOf(word: string): string[] {
+  return Array.from(word.slice(1), (letter, index) => {
+    const [head, tail] = [word.slice(0, index + 1), word.slice(index + 2)];
+    return [head + tail, head + letter + letter + tail, head + tail.slice(0, 1) + letter + tail.slice(1)];
+  }).flat();
+}
+
+// A slip of "May" or "June" is mostly another word.
+const WORDS = [...MONTH_NAMES.filter((name) => name.length > 4), ...WEEKDAY_NAMES, "next", "every", "other", "weekend"];
+const MEANT = new Map(
+  WORDS.map((word) => word.toLowerCase()).flatMap((word) => slipsOf(word).map((slip) => [slip, word] as const)),
+);
+
+/** Corrects mistyped date words. Such a guess is good enough to doubt a reading, and never to make one. */
+export const respelled = (text: string): string =>
+  text.replace(/[a-z]+/gi, (word) => MEANT.get(word.toLowerCase()) ?? word);
