@@ -16,9 +16,12 @@ const AWAKE_SINCE = "max(t.createdAt, coalesce(t.snoozedUntil, 0))";
 
 export const IS_PLANNED = raw(`(t.plannedAt IS NOT NULL AND t.plannedAt >= ${AWAKE_SINCE})`);
 
+/** What is due "by midnight" has tomorrow's date, but cannot wait until then. */
+const midnight = (now: Instant): Instant => dayEnd(now) + 1;
+
 /** Due today, or overdue but not for long. */
 export function isDue(now: Instant): Sql {
-  return sql`(t.deadline IS NOT NULL AND t.deadline > ${longOverdueAt(now)} AND t.deadline <= ${dayEnd(now)})`;
+  return sql`(t.deadline IS NOT NULL AND t.deadline > ${longOverdueAt(now)} AND t.deadline <= ${midnight(now)})`;
 }
 
 /** The end of a repeat's own snooze does not count: that occurrence is listed when it is due. */
@@ -38,5 +41,5 @@ export const HAS_TIME = raw("length(t.dueAt) > 10");
 export function todayPosition(now: Instant): Sql {
   return sql`CASE
     WHEN t.todayPlace ->> 'at' >= ${raw(AWAKE_SINCE)} AND t.todayPlace ->> 'dueAt' IS t.dueAt THEN t.todayPlace ->> 'position'
-    WHEN ${HAS_TIME} AND t.deadline > ${dayEnd(now, -1)} AND t.deadline <= ${dayEnd(now)} THEN t.deadline END`;
+    WHEN ${HAS_TIME} AND t.deadline > ${dayEnd(now, -1)} AND t.deadline <= ${midnight(now)} THEN t.deadline END`;
 }

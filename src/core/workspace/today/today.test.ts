@@ -42,7 +42,7 @@ test("Today holds what is due, overdue, just woken or chosen: times first, then 
   await device.add("Dentist", { dueAt: at("11:00") });
   await planned("Report @work", { dueAt: TODAY });
   await planned("Dishes @home");
-  await device.add("Tomorrow @work", { dueAt: "2027-03-10T23:00:00Z" });
+  await device.add("Tomorrow @work", { dueAt: "2027-03-10T23:01:00Z" });
   await snoozeTasks(device.workspace, [await device.add("Asleep", { dueAt: TODAY })], NOW + DAY_MS);
   await snoozeTasks(device.workspace, [await device.add("Woken")], NOW + 1000);
   await setElevation(device.workspace, "work", 8);
@@ -54,6 +54,13 @@ test("Today holds what is due, overdue, just woken or chosen: times first, then 
   expect(rows).toMatchObject([{ inToday: "planned" }, { inToday: "due", parent: { text: "Move house" } }]);
   await device.travelTo(NOW + 25 * HOUR);
   expect(await textsOf()).not.toContain("Woken");
+});
+
+test("what is due at midnight is in Today before it is late, after the other times", async () => {
+  await device.add("Report @work", { dueAt: TODAY });
+  await device.add("Essay", { dueAt: at("24:00") });
+  await device.add("Dinner", { dueAt: at("19:00") });
+  expect(await textsOf()).toEqual(["Dinner", "Essay", "Report @work"]);
 });
 
 test("what is overdue by more than 14 days is folded unless it was chosen, and is rescheduled alone", async () => {

@@ -24,7 +24,8 @@ const FEAST = "christmas|xmas|easter|thanksgiving|halloween|new year|nye|valenti
 const NAMED_DAY = either(WEEKDAY, TOMORROW, "today|tonight", `(?:the )?${NTH}`);
 const WHICH_ONES = `${NEXT}|following|prev|previous|odd|even|alt|alternat(?:e|ing)|repeating|recurring|ev|every ?\\S*`;
 const OR = "(?:(?:to|through|thru|till?|until|and|or) |[-–&/+] ?)";
-const ZONE = "[ecmp][sd]?t|utc|gmt|bst|ces?t|ist|jst|sgt|hkt|(?:ae|nz)[sd]?t|eastern|pacific|central|mountain|(?:(?!on |in )\\w+ ){1,2}time";
+const ZONE =
+  "[ecmp][sd]?t|utc|gmt|bst|ces?t|ist|jst|sgt|hkt|(?:ae|nz)[sd]?t|eastern|pacific|central|mountain|(?:(?!on |in )\\w+ ){1,2}time";
 
 const CONTINUES_AFTER = new RegExp(
   `^,? ?\\(?${either(

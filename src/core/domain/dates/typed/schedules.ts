@@ -75,7 +75,12 @@ const PERIOD_AND_DAYS = new RegExp(`^(${PERIOD})(?: (.+))?$`);
 
 function periodic(words: string): Rule | null {
   const [, period = "", days] = PERIOD_AND_DAYS.exec(words) ?? [];
-  const { amount, unit } = periodIn(period.replace(/^bi[- ]?/, "2 ").replace("annual", "year").replace(/ly$/, ""));
+  const { amount, unit } = periodIn(
+    period
+      .replace(/^bi[- ]?/, "2 ")
+      .replace("annual", "year")
+      .replace(/ly$/, ""),
+  );
   if (amount < 1 || amount > MAX_INTERVAL) return null;
   if (days === undefined) return every(amount, unit);
   if (unit === "day" && amount > 1) return null;

@@ -12,7 +12,13 @@ const HOUR = either("\\d\\d?", NUMBER_WORD);
 /** A time only after a word such as "at": "10", "4.45". */
 export const BARE_CLOCK = either("\\d\\d?\\.\\d\\d", "2[0-3]|[01]?\\d", NUMBER_WORD);
 /** A time only beside a day: "5p", "0930", "14h30", "half 8", "6ish". */
-export const CLIPPED_CLOCK = either("1?\\d[ap]", "0\\d[0-5]\\d", "(?:1\\d|2[0-3])h[0-5]\\d", `half ${HOUR}`, "1?\\d(?=-?ish)");
+export const CLIPPED_CLOCK = either(
+  "1?\\d[ap]",
+  "0\\d[0-5]\\d",
+  "(?:1\\d|2[0-3])h[0-5]\\d",
+  `half ${HOUR}`,
+  "1?\\d(?=-?ish)",
+);
 export const CLOCK = either(
   `(?:half past|(?:a )?quarter (?:past|to)) ${HOUR}(?: ?${MERIDIEM})?`,
   `${HOUR}(?:[:.]?\\d\\d)? ?${MERIDIEM}`,
@@ -32,7 +38,8 @@ const PART_OF_DAY = /morning|first thing|\bam\b|lunch|afternoon|\bpm\b|evening|(
 const USUAL_HOURS: Record<string, number> = { lunch: 12, afternoon: 15, pm: 15, evening: 18, night: 20, nite: 20 };
 const MORNING_BUSINESS = /\b(?:morning|breakfast|wake|get up|alarm|sunrise|stand-?up|school|gym|run|swim)\b/i;
 const DAWN_BUSINESS = /\b(?:morning|breakfast|wake|get up|alarm|sunrise)\b/i;
-const NIGHT_BUSINESS = /\b(?:evening|night|dinner|supper|drinks|pub|gig|bedtime|lights out)\b|(?:^|\bto )(?:bed|sleep)\b/i;
+const NIGHT_BUSINESS =
+  /\b(?:evening|night|dinner|supper|drinks|pub|gig|bedtime|lights out)\b|(?:^|\bto )(?:bed|sleep)\b/i;
 /** At 10 or 11, these are a matinee or a children's party. */
 const EVENING_BUSINESS = /\b(?:bar|party|movie|film|cinema|theat(?:re|er)|concert|club|choir|quiz)\b/i;
 
@@ -95,7 +102,8 @@ export function likelierFirst(
   if (hour < 1) return [late, early + DAY_MINUTES];
   const isThisEvening = hour < 9 && hasPassed(early) && !hasPassed(late) && !MORNING_BUSINESS.test(title);
   const isLastMinute = late === DAY_MINUTES - 1;
-  const isLate = isThisEvening || isLastMinute || NIGHT_BUSINESS.test(title) || (hour < 10 && EVENING_BUSINESS.test(title));
+  const isLate =
+    isThisEvening || isLastMinute || NIGHT_BUSINESS.test(title) || (hour < 10 && EVENING_BUSINESS.test(title));
   const isEarly = DAWN_BUSINESS.test(title) ? hour >= 4 : hour >= 7 && !isLate;
   return isEarly ? [early, late] : [late, early];
 }
