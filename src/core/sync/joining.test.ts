@@ -7,6 +7,7 @@ import {
   completeTasks,
   deletedQuery,
   deleteTasks,
+  deleteView,
   editTask,
   insightsQuery,
   moveToEnd,
@@ -102,6 +103,32 @@ describe("joining an account deletes nothing from it", () => {
     await syncAll(a, b);
     for (const device of [a, b]) expect(await contentsOf(device)).toEqual(before);
     expect(await a.ask(insightsQuery(90))).toEqual(await b.ask(insightsQuery(90)));
+  });
+
+  test.each([
+    ["import", "merge", "undo"],
+    ["import", "merge", "sync", "undo"],
+    ["merge", "import", "undo"],
+    ["import", "undo", "merge", "redo", "undo"],
+  ].map((steps) => [steps]))("its tasks were deleted while signed out, and an import revives them: %j", async (steps) => {
+    const { a, b, email } = await accountInUse();
+    const backup = await backupOf(a);
+    await a.client.signOut();
+    await deleteAll(a);
+    await deleteView(a.workspace, (await recordsOf(a, "savedView"))[0].id);
+    const actions: Record<string, () => Promise<unknown>> = {
+      import: () => importInto(a, backup),
+      merge: () => merge(a, email),
+      sync: a.sync,
+      undo: () => a.workspace.undo(),
+      redo: () => a.workspace.redo(),
+    };
+    for (const step of steps) await actions[step]();
+    await syncAll(a, b);
+    for (const device of [a, b]) {
+      expect(await sorted(device)).toEqual(["Bank #call", "Plumber @home"]);
+      expect((await contentsOf(device)).savedView).toHaveLength(1);
+    }
   });
 
   test("a task is deleted after signing out, while its batch is still unanswered", async () => {

@@ -27,7 +27,7 @@ export async function approveLink(tx: Transaction, workspace: Workspace, choice:
     await tx.setLocal(LAST_SYNCED, null);
     await tx.setLocal(DELETES_BEFORE_LEAVING, []);
     await restartLink(tx, { owner: ownerOf(who), stage: "new-owner" });
-  }
+  } else tx.afterCommit.push(() => workspace.history.rejoinedAccount());
   await beginJoining(tx);
 }
 

@@ -65,7 +65,8 @@ export class SyncService {
     return (await this.workspace.read((db) => db.local(SIGNED_IN))) !== null;
   }
 
-  private async hasWork(): Promise<boolean> {
+  /** Whether somebody is signed in, or a server has yet to hear of a sign-out. */
+  async hasWork(): Promise<boolean> {
     return (await this.isSignedIn()) || this.workspace.read((db) => db.local(HAS_SESSIONS_TO_END));
   }
 

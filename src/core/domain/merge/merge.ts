@@ -11,7 +11,7 @@ import {
   TYPED_FIELDS,
   type TypedField,
 } from "./stamps";
-import { CLAIMS, claimsOn, isWithdrawn } from "./withdrawn";
+import { CLAIMS, claimsOn, isDeletedByUndoneImport, isWithdrawn } from "./withdrawn";
 
 /** Text or notes that somebody typed, and that lost to an edit made without sight of it. */
 export interface LostText {
@@ -35,7 +35,7 @@ type Values = Record<string, unknown>;
 export function mergeRecords<R extends Synced>(local: R, remote: R, now: Instant): Merged<R> {
   const base = commonBase(local, remote);
   // The account had the record before the import that was undone here.
-  if (isWithdrawn(local) && base === null) return { record: remote, lost: [] };
+  if (isDeletedByUndoneImport(local) && base === null) return { record: remote, lost: [] };
   const [ours, theirs] = [valuesOf(local), valuesOf(remote)];
   const record: R = { ...remote, stamps: { ...remote.stamps } };
 

@@ -17,6 +17,10 @@ export const claimsOn = ({ stamps }: Pick<Synced, "stamps">): number => stamps[C
 
 export const isWithdrawn = ({ deletedAt }: Pick<Synced, "deletedAt">): boolean => deletedAt === WITHDRAWN_AT;
 
+/** Withdrawn, or put back in Recently deleted after the import had revived it. No other delete is an automatic write. */
+export const isDeletedByUndoneImport = (record: Synced): boolean =>
+  isWithdrawn(record) || (record.deletedAt !== null && editStampName("deletedAt") in record.stamps);
+
 /** Neither synced nor waiting to be: a delete that no account is to hear of, or what belongs to the deleted task. */
 export const isLocalOnly = ({ rev, pending }: Synced): boolean => rev === null && !pending;
 

@@ -67,6 +67,14 @@ export class History {
     }
   }
 
+  /** The account never heard of the deletes that these imports reversed, so undoing them must not send it any. */
+  rejoinedAccount(): void {
+    const edits = this.undoable
+      .filter(({ steps }) => steps.at(-1)?.kind === "import")
+      .flatMap(({ steps }) => steps.flatMap((step) => ("edits" in step ? step.edits : [])));
+    for (const { id, after } of edits) if (after.deletedAt === null) this.foundInAccount(id);
+  }
+
   clear(): void {
     this.undoable = [];
     this.redoable = [];
