@@ -64,6 +64,19 @@ test("a new field can be cleared through a server that does not know it", async 
   expect(await a.task(id)).toMatchObject({ estimate: null });
 });
 
+test("undoing a restore clears a new field through such a server, although the field loses its stamp", async () => {
+  const [a, b] = await devicesOn(older, next, next);
+  const id = await a.add("Paint");
+  const elsewhere = await next.openDevice();
+  await next.importInto(elsewhere, { "a.json": (await next.exported(a.workspace, "json")).text });
+  await next.setEstimate(elsewhere, id, 45);
+  await next.importInto(a, { "b.json": (await next.exported(elsewhere.workspace, "json")).text });
+  await syncAll(a, b);
+  await a.workspace.undo();
+  await syncAll(a, b);
+  expect(await b.task(id)).toMatchObject({ estimate: null });
+});
+
 test("an upgraded server shows the values that it kept, takes what it refused, and an upgraded app gets it", async () => {
   const [a, b, late] = await devicesOn(upgrading, next, present, next);
   const [kept, cleared] = [await a.add("Kept"), await a.add("Cleared")];

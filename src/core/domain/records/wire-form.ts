@@ -1,6 +1,6 @@
 // A record as JSON for other devices. Whatever a newer version wrote survives the way in and out again.
 import { parseIsoInstant } from "../dates/iso-instant";
-import { sameValue, stampName } from "../merge/stamps";
+import { type Base, sameValue, stampName } from "../merge/stamps";
 import type { Field } from "./field-types";
 import { FIELDS, type Records, type Synced, type Table } from "./records";
 import { isDue, isJsonObject, type Json, type JsonObject } from "./values";
@@ -59,10 +59,13 @@ export function fromWire<T extends Table>(table: T, row: JsonObject, rev: string
  */
 export function toWire(table: Table, record: Synced): JsonObject {
   const { stamps, extra } = record;
+  // Undoing a restore takes away the stamps that it brought.
+  const syncedStamps = (record.base as Base | null)?.stamps ?? stamps;
+  const wasSet = (name: string): boolean => name in stamps || name in syncedStamps;
   const row: JsonObject = Object.keys(stamps).length === 0 ? {} : { stamps };
   FIELDS[table].forEach((field, name) => {
     const value = record[name as keyof Synced];
-    if (value === field.default && !(stampName(name) in stamps)) return;
+    if (value === field.default && !wasSet(stampName(name))) return;
     row[name] = field.type === "time" && value !== null ? new Date(value as number).toISOString() : value;
   });
   return extra ? { ...row, ...extra } : row;
