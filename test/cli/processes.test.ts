@@ -1,6 +1,6 @@
 import Sqlite from "better-sqlite3";
 import { once } from "node:events";
-import { statSync, writeFileSync } from "node:fs";
+import { readFileSync, statSync, writeFileSync } from "node:fs";
 import { createServer } from "node:net";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -110,6 +110,18 @@ test("login sends no task until it is told to merge, and keeps its tokens privat
   expect((await updraft.texts("next")).sort()).toEqual(["From the app", "From the terminal"]);
   expect(await textsOnServer()).toEqual(["From the app", "From the terminal"]);
   expect(statSync(join(folder(), "updraft.session")).mode & 0o777).toBe(0o600);
+});
+
+test("a logout that found the server down is sent by a later command", async () => {
+  const { login } = await newAccount();
+  await updraft.run(login, PASSWORD);
+  const { tokens } = JSON.parse(readFileSync(join(folder(), "updraft.session"), "utf8"));
+  await server.halt();
+  await updraft.run(["logout"]);
+  await server.launch();
+  await updraft.run(["next"]);
+  const headers = { Authorization: `Bearer ${tokens.access_token}` };
+  expect((await fetch(`${server.url}/account`, { headers })).status).toBe(401);
 });
 
 test("a server that is down or silent costs no task, and a later command catches up", async () => {

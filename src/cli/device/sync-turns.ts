@@ -26,6 +26,10 @@ const LAST_TRY: LocalValue<{ at: Instant; isSynced: boolean }> = {
   initial: { at: 0, isSynced: false },
 };
 
+const LAST_LOGOUT_RETRY: LocalValue<Instant> = { key: "cli.lastLogoutRetry", initial: 0 };
+
+/** A silent server holds up the command that retries, so few do. */
+const LOGOUT_RETRY_MS = 3_600_000;
 const FRESH_MS = 5000;
 /** With the time that it takes to give up, this is under a second. */
 const PATIENCE_MS = 800;
@@ -49,7 +53,7 @@ export class SyncTurns {
   async beforeReading(device: Device): Promise<void> {
     const { workspace } = device;
     const isStale = async (): Promise<boolean> => Math.abs(workspace.now() - (await lastTry(device)).at) > FRESH_MS;
-    await this.syncBriefly(device, isStale);
+    await ((await device.sync.isSignedIn()) ? this.syncBriefly(device, isStale) : retryLogout(device));
   }
 
   async afterWriting(device: Device): Promise<void> {
@@ -106,6 +110,15 @@ export class SyncTurns {
       await sleep(LOCK_POLL_MS);
     }
   }
+}
+
+/** Ends a session whose server could not be reached at `logout`. */
+async function retryLogout({ workspace, sync }: Device): Promise<void> {
+  if (!(await sync.hasWork())) return;
+  const triedAt = await workspace.read(localValueQuery(LAST_LOGOUT_RETRY).run);
+  if (Math.abs(workspace.now() - triedAt) < LOGOUT_RETRY_MS) return;
+  await setLocalValue(workspace, LAST_LOGOUT_RETRY, workspace.now()).catch(() => {});
+  await sync.syncOnce();
 }
 
 const lastTry = ({ workspace }: Device) => workspace.read(localValueQuery(LAST_TRY).run);
