@@ -64,6 +64,7 @@ export function editsFor({ workspace, connection, clock }: Device, random: Rando
     saveOverChange: [1, () => editTask(workspace, open(), { text: text() }, { text: "as the editor loaded it" })],
     notes: [10, () => editTask(workspace, open(), { notes: random.chance(0.9) ? `Line\n${newMark()}` : "" })],
     due: [5, () => editTask(workspace, open(), { dueAt: due() })],
+    remind: [1, () => editTask(workspace, open(), { remindBefore: random.pick([null, 15, 1440]) })],
     snooze: [3, () => snoozeTasks(workspace, [open()], random.chance(0.7) ? soon() : null)],
     complete: [4, () => completeTasks(workspace, [open()], random.pick(["complete", "keep"] as const))],
     reopen: [3, () => reopenTask(workspace, taskWhere(IS_DONE.sql))],

@@ -105,12 +105,14 @@ describe("joining an account deletes nothing from it", () => {
     expect(await a.ask(insightsQuery(90))).toEqual(await b.ask(insightsQuery(90)));
   });
 
-  test.each([
-    ["import", "merge", "undo"],
-    ["import", "merge", "sync", "undo"],
-    ["merge", "import", "undo"],
-    ["import", "undo", "merge", "redo", "undo"],
-  ].map((steps) => [steps]))("its tasks were deleted while signed out, and an import revives them: %j", async (steps) => {
+  test.each(
+    [
+      ["import", "merge", "undo"],
+      ["import", "merge", "sync", "undo"],
+      ["merge", "import", "undo"],
+      ["import", "undo", "merge", "redo", "undo"],
+    ].map((steps) => [steps]),
+  )("its tasks were deleted while signed out, and an import revives them: %j", async (steps) => {
     const { a, b, email } = await accountInUse();
     const backup = await backupOf(a);
     await a.client.signOut();

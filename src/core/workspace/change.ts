@@ -109,8 +109,11 @@ export class Change {
     await this.create("activityEvent", this.events);
     this.events = [];
     if (!this.imported || this.imported.added.length + this.steps.length === 0) return;
-    const revived = taskEditsIn(this.steps).flatMap(({ id, after }) => (after.deletedAt === null ? id : []));
-    for (const ids of batchesOf(revived))
+    const { fingerprints } = this.imported;
+    const outdated = taskEditsIn(this.steps).filter(
+      ({ id, after }) => after.deletedAt === null || fingerprints.has(id),
+    );
+    for (const ids of batchesOf(outdated.map(({ id }) => id)))
       for (const task of await this.db.get("task", ids)) this.fingerprinted("task", task);
     this.steps.push(this.imported);
   }

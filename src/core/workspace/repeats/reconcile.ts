@@ -6,12 +6,14 @@ import { liveCopiesOf } from "@/core/db/queries/text-copies";
 import type { Transaction } from "@/core/db/write/transaction";
 import { DAY_MS } from "@/core/domain/dates/due";
 import { type Calendar, loadCalendar } from "@/core/domain/dates/load-calendar";
-import { type Dated, isOffSchedule, scheduledDue } from "@/core/domain/dates/repeat/schedule";
+import type { Occurrence } from "@/core/domain/dates/repeat/occurrences";
+import { type Dated, haveSamePattern, isOffSchedule, scheduledDue } from "@/core/domain/dates/repeat/schedule";
 import { derivedId } from "@/core/domain/merge/derived-id";
 import { applyPatch, type Base, changedFields, editStamp, TYPED_FIELDS } from "@/core/domain/merge/stamps";
 import { copyOf } from "@/core/domain/merge/text-copy";
 import type { Task, TextCopy } from "@/core/domain/records/records";
 
+import type { Change, Edit } from "../change";
 import { withSortKeys } from "./next-occurrence";
 import { type CopiedField, wasCopiedAgain, wasEdited, withoutOwnEdits } from "./own-edits";
 
@@ -26,6 +28,8 @@ interface Correction {
   /** Hashes of the texts that the two devices' successors started with. */
   copiedTexts: string[];
   changesSchedule: boolean;
+  /** The successor's date is wrong only if version 0.1.0 made it. */
+  mayBeMiscounted: boolean;
 }
 
 const CORRECTIONS: LocalValue<Correction[]> = { key: "successorCorrections", initial: [] };
@@ -48,13 +52,14 @@ function correctionFrom(received: ReceivedTask): Correction | undefined {
   if (merged.status !== "done") return undefined;
   // Such an edit may have been sent already, and merged by version 0.1.0, which passes nothing on.
   const wasEditedWhileOpen = (field: CopiedField): boolean => local.status === "open" && wasEdited(local, field);
-  const hasNewRule = editStamp(local, "repeat") !== editStamp(remote, "repeat") || wasEditedWhileOpen("repeat");
+  const hasNewRule = editStamp(local, "repeat") !== editStamp(remote, "repeat");
   const wasCompletedTwice = local.status === remote.status && local.completedAt !== remote.completedAt;
   // Version 0.1.0 counts the next date from where the occurrence was moved to.
   const wasMoved = local.status === "open" && isOffSchedule(merged) && scheduledDue(merged) === scheduledDue(remote);
   const changesSchedule = merged.repeat
-    ? hasNewRule || wasCompletedTwice || wasMoved
-    : hasNewRule && wasStopped(received);
+    ? hasNewRule || wasCompletedTwice
+    : (hasNewRule || wasEditedWhileOpen("repeat")) && wasStopped(received);
+  const mayBeMiscounted = merged.repeat !== null && (wasMoved || wasEditedWhileOpen("repeat"));
 
   const mayHaveSuccessor = merged.repeat !== null || changesSchedule || (merged.parentId !== null && local.pending);
   const fields = INHERITED.filter((field) => {
@@ -63,9 +68,9 @@ function correctionFrom(received: ReceivedTask): Correction | undefined {
     const author = lastToEdit(received, field);
     return author.status === "open" || editStamp(author, field) < editStamp(author, "status");
   });
-  if (fields.length === 0 && !changesSchedule) return undefined;
+  if (fields.length === 0 && !changesSchedule && !mayBeMiscounted) return undefined;
   const copiedTexts = fields.flatMap((field) => [local, remote].map((side) => derivedId(String(side[field]))));
-  return { id: merged.id, fields, copiedTexts, changesSchedule };
+  return { id: merged.id, fields, copiedTexts, changesSchedule, mayBeMiscounted };
 }
 
 const lastToEdit = ({ local, remote }: ReceivedTask, field: CopiedField): Task =>
@@ -109,6 +114,18 @@ export async function reconcileSuccessors(tx: Transaction): Promise<void> {
   if (waiting.length < corrections.length) await tx.setLocal(CORRECTIONS, waiting);
 }
 
+/** The same for what a restore has merged, at once and as part of its undo step. */
+export async function reconcileRestored(change: Change, restored: readonly ReceivedTask[]): Promise<void> {
+  for (const task of restored) {
+    const correction = correctionFrom(task);
+    if (!correction) continue;
+    const calendar = await loadCalendar();
+    const later = await laterOccurrences(change.db, calendar, task.merged);
+    const edit = await correctingEdit(change.db, calendar, correction, task.merged, later);
+    if (edit) await change.edit("task", [edit], "automatic");
+  }
+}
+
 async function laterOccurrences(db: Reader, calendar: Calendar, { id }: Task): Promise<Task[]> {
   const [next] = await db.get("task", [calendar.successorId(id)]);
   if (!next) return [];
@@ -118,28 +135,51 @@ async function laterOccurrences(db: Reader, calendar: Calendar, { id }: Task): P
 async function correct(
   tx: Transaction,
   calendar: Calendar,
-  { fields, copiedTexts, changesSchedule }: Correction,
+  correction: Correction,
   finished: Task,
   later: readonly Task[],
 ): Promise<void> {
-  const open = later.at(-1);
-  if (open?.status !== "open" || open.deletedAt !== null) return;
-  const inherited = fields.filter((field) => !later.some((task) => wasEdited(task, field)));
-  const keepsSchedule = !changesSchedule || later.some((task) => wasEdited(task, "repeat"));
-  const copy: Partial<Task> = {
-    ...Object.fromEntries(inherited.map((field) => [field, finished[field]])),
-    ...(!keepsSchedule && scheduleAfter(calendar, finished, later)),
-  };
-  const patch = changedFields(open, withoutOwnEdits(open, copy));
-  const [placed] = patch.dueAt === undefined ? [] : await withSortKeys(tx, [{ ...open, ...patch }]);
-  const changed = changedFields(open, { ...patch, sortKey: placed?.sortKey });
-  if (Object.keys(changed).length > 0) await tx.put("task", [applyPatch(open, changed, "automatic", tx.now)]);
+  const edit = await correctingEdit(tx, calendar, correction, finished, later);
+  if (!edit) return;
+  const { record: open, patch } = edit;
+  if (Object.keys(patch).length > 0) await tx.put("task", [applyPatch(open, patch, "automatic", tx.now)]);
 
   // Two successors that began with different texts looked like a clash, though nobody typed on either.
+  const inherited = correction.fields.filter((field) => isUnedited(later, field));
   const needless = (await liveCopiesOf(tx, open.id))
-    .filter(({ field, value }) => inherited.includes(field) && copiedTexts.includes(derivedId(value)))
+    .filter(({ field, value }) => inherited.includes(field) && correction.copiedTexts.includes(derivedId(value)))
     .map((record) => applyPatch(record, { deletedAt: tx.now }, "edit", tx.now));
   await tx.put("textCopy", needless);
+}
+
+const isUnedited = (tasks: readonly Task[], field: CopiedField): boolean =>
+  !tasks.some((task) => wasEdited(task, field));
+
+/** Of the open occurrence, if there is one. */
+async function correctingEdit(
+  db: Reader,
+  calendar: Calendar,
+  { fields, changesSchedule, mayBeMiscounted }: Correction,
+  finished: Task,
+  later: readonly Task[],
+): Promise<Edit<Task> | undefined> {
+  const open = later.at(-1);
+  if (open?.status !== "open" || open.deletedAt !== null) return undefined;
+  const inherited = fields.filter((field) => isUnedited(later, field));
+  const isFromFirstRelease = later[0]?.repeat?.scheduledFor === undefined;
+  const isRescheduled = (changesSchedule || (mayBeMiscounted && isFromFirstRelease)) && isUnedited(later, "repeat");
+  const copy: Partial<Task> = {
+    ...Object.fromEntries(inherited.map((field) => [field, finished[field]])),
+    ...(isRescheduled && scheduleAfter(calendar, finished, later)),
+  };
+  const patch = changedFields(open, withoutOwnEdits(open, copy));
+  const [placed] = patch.dueAt === undefined ? [] : await withSortKeys(db, [{ ...open, ...patch }]);
+  return { record: open, patch: changedFields(open, { ...patch, sortKey: placed?.sortKey }) };
+}
+
+function wasSkippedPast(task: Task, { dueAt, repeat }: Occurrence): boolean {
+  const isOnSameRule = task.repeat !== null && haveSamePattern(task.repeat, repeat);
+  return isOnSameRule && wasEdited(task, "dueAt") && (scheduledDue(task) ?? dueAt) > dueAt;
 }
 
 /** Each occurrence was made when the one before it was completed. Of two such times, a merge keeps the earlier. */
@@ -149,8 +189,9 @@ function scheduleAfter({ nextOccurrence }: Calendar, finished: Task, later: read
   for (const task of later) {
     const next = nextOccurrence(previous, task.createdAt);
     if (!next) return { repeat: null, snoozedUntil: null };
-    schedule = next;
-    previous = wasEdited(task, "dueAt") ? { ...next, dueAt: task.dueAt } : next;
+    const isSkipped = wasSkippedPast(task, next);
+    schedule = isSkipped ? {} : next;
+    previous = isSkipped ? task : wasEdited(task, "dueAt") ? { ...next, dueAt: task.dueAt } : next;
   }
   // It may have been made in another time zone, and be right there.
   const { repeat: made, dueAt } = later.at(-1) ?? finished;

@@ -155,6 +155,17 @@ test("what is done to an occurrence that is seen finished, or reopened as a one-
   await expectOnBoth(next, { notes: "", repeat: { from: "due" } });
 });
 
+test.each(["catches up", "ticks too"])("later skips stand when another device %s", async (what) => {
+  await edit(a, { repeat: DAILY });
+  await syncAll(a, b);
+  await tick(a);
+  for (let count = 0; count < 2; count++) await skipOccurrence(workspaceOf(a), next);
+  await tick(a, next);
+  if (what === "ticks too") await tick(b);
+  await syncAll(a, b);
+  await expectOnBoth(successorId(next), { dueAt: "2027-03-14" });
+});
+
 describe("after writes as the first release makes them", () => {
   const rewrite = async (change: (task: Task) => Task) => {
     const task = change(await b.task(next));

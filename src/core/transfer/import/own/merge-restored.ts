@@ -18,7 +18,7 @@ import type { Edit } from "@/core/workspace/change";
 import type { Bare } from "./backup";
 
 /** The file's winning fields with their stamps, and copies of the text that loses on either side. */
-export type RestoreMerge<T extends Table> = Required<Edit<Records[T]>> & { copies: TextCopy[] };
+export type RestoreMerge<T extends Table> = Required<Edit<Records[T]>> & { file: Records[T]; copies: TextCopy[] };
 
 const NEVER_TAKEN = ["createdAt", "updatedAt", "deletedAt"];
 
@@ -95,6 +95,8 @@ export async function findMerges<T extends Table>(
     const patch = winningFields(table, here, file, bare.stamps === null && file.updatedAt <= here.updatedAt);
     const lost = table === "task" ? losingText(here as Task, file as Task, patch) : [];
     const copies = lost.filter((copy) => !copied.has(textKey(copy)));
-    return copies.length + Object.keys(patch).length === 0 ? [] : { record: here, patch, stamps: file.stamps, copies };
+    return copies.length + Object.keys(patch).length === 0
+      ? []
+      : { record: here, patch, stamps: file.stamps, file, copies };
   });
 }

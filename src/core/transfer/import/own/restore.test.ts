@@ -8,6 +8,7 @@ import {
   setElevation,
   textCopiesQuery,
 } from "@/core";
+import { successorId } from "@/core/domain/dates/calendar";
 import { expectCachesRight } from "@test/support/cache-check";
 import { contentsOf } from "@test/support/contents";
 import { exported, withoutStamps } from "@test/support/files";
@@ -69,6 +70,27 @@ test.each(["json", "csv"] as const)(
     }
   },
 );
+
+test.each(["here", "there", "on both"])("a repeat's new text and rule reach the next one, ticked %s", async (where) => {
+  const [there, here] = [await openDevice({ name: "there" }), await openDevice()];
+  const id = await there.add("Take 50 mg", { dueAt: "2027-03-10", repeat: { rule: "FREQ=WEEKLY", from: "due" } });
+  await importInto(here, await backupOf(there));
+  const [editor, other] = where === "there" ? [here, there] : [there, here];
+  await editTask(editor.workspace, id, { text: "Take 25 mg", repeat: { rule: "FREQ=DAILY", from: "due" } });
+  if (where === "on both") await completeTasks(editor.workspace, [id]);
+  other.clock.now += 1000;
+  await completeTasks(other.workspace, [id]);
+  const before = await contentsOf(here);
+
+  await importInto(here, await backupOf(there));
+  const next = { text: "Take 25 mg", dueAt: "2027-03-11", repeat: { rule: "FREQ=DAILY" }, deletedAt: null };
+  expect(await here.task(successorId(id))).toMatchObject(next);
+  await here.workspace.undo();
+  expect(await contentsOf(here)).toEqual(before);
+  await here.workspace.redo();
+  expect(await here.task(successorId(id))).toMatchObject(next);
+  await expectCachesRight(here);
+});
 
 test("a file without stamps outranks no edit, and leaves a copy of text that differs", async () => {
   const { there, here, id } = await drifted();

@@ -1,10 +1,11 @@
 import { batchesOf } from "@/core/db/engine/session";
 import { type Load, loadOf, type RecordKeys } from "@/core/db/write/load";
 import type { Keywords } from "@/core/domain/ranking/keywords";
-import { type Table, TABLES } from "@/core/domain/records/records";
+import { type Table, TABLES, type TextCopy } from "@/core/domain/records/records";
 import type { Settings } from "@/core/domain/records/settings";
 import { normalName } from "@/core/domain/text/tokens";
 import type { Change } from "@/core/workspace/change";
+import { type ReceivedTask, reconcileRestored } from "@/core/workspace/repeats/reconcile";
 import { linkKeywords, linkTags, linkTokens } from "@/core/workspace/tasks/link-tokens";
 import { CHOSEN_SETTINGS, readSettings } from "@/core/workspace/settings";
 
@@ -12,7 +13,7 @@ import { addMissing, logRestored, progressOf } from "../add-missing";
 import type { Job } from "@/core/transfer/job";
 import { type Census, namesFrom } from "../names";
 import type { Backup, Bare } from "./backup";
-import { findMerges, restoredRecord } from "./merge-restored";
+import { findMerges, restoredRecord, type RestoreMerge } from "./merge-restored";
 
 export interface BackupPreview extends Pick<Backup, "records" | "settings"> {
   /** The ids of the tasks that are live here, and differ from the file. */
@@ -65,22 +66,25 @@ export async function restore(
   // The file's history of these tasks would not match them.
   const unmatched = new Set(staying);
   const merging = backup.merging.size === 0 ? [] : records.task.filter(({ id }) => backup.merging.has(id));
+  const changed: ReceivedTask[] = [];
+  const losingTexts: TextCopy[] = [];
   for (const batch of batchesOf([...revived, ...merging])) {
-    await merge(change, "task", batch);
-    const statuses = new Map(
-      (
-        await change.db.get(
-          "task",
-          batch.map(({ id }) => id),
-        )
-      ).map(({ id, status }) => [id, status]),
-    );
+    const merges = await merge(change, "task", batch);
+    const ids = batch.map(({ id }) => id);
+    const stored = new Map((await change.db.get("task", ids)).map((task) => [task.id, task]));
+    for (const { record, patch, file, copies } of merges) {
+      losingTexts.push(...copies);
+      const merged = stored.get(record.id);
+      if (merged && Object.keys(patch).length > 0) changed.push({ local: record, remote: file, merged });
+    }
     for (const task of batch) {
-      if (isLive(task) && statuses.get(task.id) === task.status) unmatched.delete(task.id);
+      if (isLive(task) && stored.get(task.id)?.status === task.status) unmatched.delete(task.id);
       else unmatched.add(task.id);
     }
     await job.yieldIfDue();
   }
+  await reconcileRestored(change, changed);
+  await keepLosingTexts(change, losingTexts);
   await logRestored(
     change,
     revived.map(({ id }) => id),
@@ -96,16 +100,30 @@ export async function restore(
   return arrived;
 }
 
-async function merge<T extends Table>(change: Change, table: T, records: readonly Bare<T>[]): Promise<void> {
+async function merge<T extends Table>(
+  change: Change,
+  table: T,
+  records: readonly Bare<T>[],
+): Promise<RestoreMerge<T>[]> {
   const merges = await findMerges(change.db, table, records);
-  if (merges.length === 0) return;
+  if (merges.length === 0) return merges;
   if (table === "task")
     await linkTokens(
       change,
       merges.flatMap(({ patch }) => (patch as { text?: string }).text ?? []),
     );
   await change.edit(table, merges, "automatic");
-  await addMissing(change, "textCopy", loadOf<"textCopy">(merges.flatMap(({ copies }) => copies)));
+  return merges;
+}
+
+/** A repeat's successor may have inherited the very text that lost on it. */
+async function keepLosingTexts(change: Change, copies: readonly TextCopy[]): Promise<void> {
+  for (const batch of batchesOf(copies)) {
+    const ids = batch.map(({ taskId }) => taskId);
+    const tasks = new Map((await change.db.get("task", ids)).map((task) => [task.id, task]));
+    const lost = batch.filter(({ taskId, field, value }) => tasks.get(taskId)?.[field] !== value);
+    await addMissing(change, "textCopy", loadOf<"textCopy">(lost));
+  }
 }
 
 /** A keyword that version 0.1.0 spelled otherwise hands what it learned to its present name. */
