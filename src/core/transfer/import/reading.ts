@@ -33,6 +33,8 @@ export interface TableReading {
   statuses: { word: string; isDone: boolean }[];
   /** The index of a column whose dates may be the due dates that the table lacks. */
   unusedDates: number | null;
+  /** The index of a column whose ticks may be the status that the table lacks. */
+  unusedTicks: number | null;
 }
 
 export interface FileReading {

@@ -41,6 +41,20 @@ test.each([
 });
 
 test.each([
+  ["WEEKLY;BYDAY=WE\nEXDATE:20270317", ["03-12", "03-26", "04-02"]],
+  ["WEEKLY;INTERVAL=2;BYDAY=WE,SA", ["03-12", "03-15", "03-26"]],
+  ["WEEKLY;UNTIL=20270317", ["03-12", "03-19", undefined]],
+  ["WEEKLY;BYDAY=FR", ["03-12", "03-19"]],
+  ["MONTHLY;BYMONTHDAY=10", ["03-12", "04-12"]],
+  ["MONTHLY;BYDAY=2WE", ["03-12", undefined]],
+])(
+  "a task that starts on Wednesday the 10th stays due two days later, if a rule can say so: %j",
+  async (rule, dues) => {
+    expect(await duesOf(vtodo("DTSTART:20270310", "DUE:20270312", `RRULE:FREQ=${rule}`), dues.length)).toEqual(dues);
+  },
+);
+
+test.each([
   ["due:2027-03-11 rec:+3b", ["03-11", "03-16", "03-19", "03-24", "03-29"]],
   ["due:2027-03-13 rec:+2b", ["03-13", "03-16", "03-18"]],
   ["due:2027-03-09 rec:3b", ["03-09", "03-15"]],
@@ -57,6 +71,9 @@ test.each([
   ["2017-09-21 Monthly", "2027-03-21", "Every month"],
   ["every Monday at 10", "2027-03-15T09:00:00.000Z", "Every Monday"],
   ["every other Tuesday starting March 3", "2027-03-23", "Every 2 weeks on Tuesday"],
+  ["every weekend", "2027-03-13", "Every Saturday"],
+  ["every evening", "2027-03-10T18:00:00.000Z", "Every day"],
+  ["every night at 11", "2027-03-10T22:00:00.000Z", "Every day"],
   ["yesterday", "2027-03-09", "Once"],
 ])("Todoist's %j is due %s", async (date, dueAt, words) => {
   const {

@@ -30,12 +30,14 @@ function cautionsOf({ files, warnings, tasks }: Preview): string[] {
   const isGuessed = files.some(({ isGuess, table }) => isGuess && table);
   const lacksTitles = files.some(({ table }) => table?.columns.every(({ field }) => field !== "title"));
   const [dates] = files.flatMap(({ table }) => table?.columns[table.unusedDates ?? -1] ?? []);
+  const [ticks] = files.flatMap(({ table }) => table?.columns[table.unusedTicks ?? -1] ?? []);
   const mayHideDone =
     files.some(({ table }) => table?.statuses.length) && tasks.every(({ status }) => status === "open");
   return [
     isGuessed ? "No heading says which column has the titles. Please check the columns below." : "",
     lacksTitles ? "Choose a column for the title." : "",
     dates ? `The dates in ${quoted(dates.heading)} go into the notes. If they are due dates, change that column.` : "",
+    ticks ? `${quoted(ticks.heading)} goes into the notes. If it says what is done, change that column.` : "",
     mayHideDone ? "No status is known to mean done. Please check the statuses below." : "",
     warnings.length > 0 ? `See ${countOf(warnings.length, "warning")} below.` : "",
   ].filter(Boolean);

@@ -11,6 +11,7 @@ import { BIAS } from "@/core/transfer/priority";
 import { dueOf, instantOf } from "../input/dates";
 import { definedZone, eachComponent, type Ical } from "../input/icalendar";
 import { textOf } from "../input/json";
+import { shiftedRule } from "../input/shift-rule";
 import type { Zone } from "../input/zones";
 import { MAX_TASKS, tooManyTasks } from "../refusals";
 import { addReminder, inWholeDays } from "../reminder";
@@ -96,7 +97,9 @@ export async function readIcalendar(source: Source): Promise<void> {
   const calendar = source.items.some(({ repeat }) => repeat) ? await loadCalendar() : null;
   await source.job.each(source.items, (item) => {
     item.parent ??= parents.get(item.ref) ?? null;
-    if (calendar) passExceptions(calendar, item, exceptions.get(item.ref) ?? []);
+    if (!calendar) return;
+    countFromDue(calendar, item);
+    passExceptions(calendar, item, exceptions.get(item.ref) ?? []);
   });
 }
 
@@ -240,6 +243,20 @@ function takeMove(series: Item, { at, item }: Exception): boolean {
   series.repeat = scheduledOn(repeat, dueAt);
   series.dueAt = item.dueAt ?? dueAt;
   return true;
+}
+
+/** An RRULE names the days on which a task starts, though some apps name its due days, as a repeat here does. */
+function countFromDue({ firstDayOf }: Calendar, item: Item): void {
+  const { repeat, dueAt, hiddenUntil: start } = item;
+  const rule = repeat && parseRule(repeat.rule);
+  if (!rule || dueAt === null || start === null) return;
+  const lead = differenceInCalendarDays(parseDue(dueAt), start);
+  if (lead <= 0 || firstDayOf(rule, dayOf(start)) !== dayOf(start)) return;
+  const dueDay = dayOf(parseDue(dueAt));
+  const shifted = shiftedRule(rule, lead) ?? (firstDayOf(rule, dueDay) === dueDay ? rule : null);
+  item.repeat = shifted
+    ? { ...repeat, rule: formatRule(shifted) }
+    : item.source.unreadable(item, "Repeat", repeat.rule);
 }
 
 /** The series keeps its first due date while occurrences are finished, moved or left out, so it is moved on past those. */

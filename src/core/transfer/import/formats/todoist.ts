@@ -8,6 +8,7 @@ const PRIORITIES = new Map(Object.entries({ 1: BIAS.high, 2: BIAS.medium, 3: BIA
 const TYPES = new Set(["task", "note", "section", "meta"]);
 const OTHER_COLUMNS = ["priority", "date", "duedate", "deadline", "duration", "responsible", "reminderdate"];
 const NOTED = { responsible: "Assigned to", reminderdate: "Reminder" };
+const PARTS_OF_DAY: Record<string, string> = { afternoon: "12pm", evening: "7pm", night: "10pm" };
 
 export const isTodoist = (names: readonly string[]): boolean =>
   names.includes("type") && names.includes("content") && (names.includes("indent") || names.includes("priority"));
@@ -25,7 +26,10 @@ export async function todoistReader(source: Source, header: Header): Promise<(ro
     if (text === "") return null;
     if (source.dates.read(text))
       return { dueAt: source.due(item, field, text, source.zoneNamed(zoneName || "none")), repeat: null };
-    return (/^(?:en|$)/i.test(language) ? readPhrase(item, text) : null) ?? source.unreadable(item, field, text);
+    return (
+      (/^(?:en|$)/i.test(language) ? readPhrase(item, asTodoistMeans(text)) : null) ??
+      source.unreadable(item, field, text)
+    );
   };
 
   return (row) => {
@@ -80,6 +84,13 @@ export async function todoistReader(source: Source, header: Header): Promise<(ro
     if (row.get("duration")) note(item, "Duration", `${row.get("duration")} ${row.get("durationunit")}`.trim());
     for (const [column, field] of Object.entries(NOTED)) note(item, field, row.get(column));
   };
+}
+
+/** Todoist has its own hours for the parts of a day, and its weekend comes once. */
+function asTodoistMeans(phrase: string): string {
+  const text = phrase.toLowerCase().replace(/^(ev(?:ery)?!? (?:other )?)weekend\b/, "$1saturday");
+  if (/\d ?[ap]m|\d:\d|(?:\bat|@) ?\d/.test(text)) return text;
+  return text.replace(/\b(?:afternoon|evening|night)\b/, (part) => `${part} at ${PARTS_OF_DAY[part]}`);
 }
 
 /** An attachment is JSON in double brackets. Its name and address are kept. */

@@ -62,20 +62,26 @@ export class DateReader {
       const isDayFirst = this.isDayFirst(Number(first), Number(second), separator === ".", written);
       return withTime(isDayFirst ? dayAt(year, second, first) : dayAt(year, first, second), time);
     }
-    const year = (given?: string): string => given ?? String(new Date(this.now).getFullYear());
     if ((parts = NO_YEAR.exec(text))) {
       const [, first, slashed, dotted, time] = parts;
       const second = slashed ?? dotted;
       const isDayFirst = this.isDayFirst(Number(first), Number(second), dotted !== undefined, written);
-      return withTime(isDayFirst ? dayAt(year(), second, first) : dayAt(year(), first, second), time);
+      return withTime(isDayFirst ? this.dayIn(second, first) : this.dayIn(first, second), time);
     }
     if ((parts = DAY_THEN_MONTH.exec(text))) {
-      return withTime(dayAt(year(parts[3]), monthNumber(parts[2]), parts[1]), parts[4]);
+      return withTime(this.dayIn(monthNumber(parts[2]), parts[1], parts[3]), parts[4]);
     }
     if ((parts = MONTH_THEN_DAY.exec(text))) {
-      return withTime(dayAt(year(parts[3]), monthNumber(parts[1]), parts[2]), parts[4]);
+      return withTime(this.dayIn(monthNumber(parts[1]), parts[2], parts[3]), parts[4]);
     }
     return counted(text) ?? compact(text);
+  }
+
+  /** With no year it is this one, unless New Year lies between today and a month that is one or two away. */
+  private dayIn(month?: string | number, day?: string, year?: string): number {
+    const today = new Date(this.now);
+    const monthsOn = Number(month) - (today.getMonth() + 1);
+    return dayAt(year ?? String(today.getFullYear() - Math.trunc(monthsOn / 10)), month, day);
   }
 
   private isDayFirst(first: number, second: number, isDotted: boolean, written: string): boolean {

@@ -16,6 +16,8 @@ export interface Layout {
   isGuess: boolean;
   /** The first column of dates that goes into the notes, if the table has no due dates. */
   unusedDates: number | null;
+  /** Likewise of ticks, if nothing says what is done. */
+  unusedTicks: number | null;
 }
 
 const filled = (cells: readonly string[]): string[] => cells.map((cell) => cell.trim()).filter(Boolean);
@@ -42,9 +44,14 @@ export function detectLayout(head: string, correction: Correction): Layout {
   if (isGuess) guessByValues(fields, values);
   for (const [column, field] of Object.entries(correction.fields ?? {}))
     fields = withField(fields, Number(column), field);
-  const hasDue = fields.includes("due") || fields.includes("deadline");
-  const dates = hasDue ? -1 : fields.findIndex((field, column) => field === "extra" && mostly(values[column], isDate));
-  return { header, fields, values, isGuess, unusedDates: dates < 0 ? null : dates };
+  const unused = (fits: (cell: string) => boolean, lacking: Field[]): number | null => {
+    if (lacking.some((field) => fields.includes(field))) return null;
+    const column = fields.findIndex((field, index) => field === "extra" && mostly(values[index], fits));
+    return column < 0 ? null : column;
+  };
+  const unusedDates = unused(isDate, ["due", "deadline"]);
+  const unusedTicks = unused(isStatus, ["status", "progress", "completedAt"]);
+  return { header, fields, values, isGuess, unusedDates, unusedTicks };
 }
 
 /** The row near the top with the most known headings. */

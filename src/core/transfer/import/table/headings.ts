@@ -18,7 +18,7 @@ const WORDS: Partial<Record<Field, string>> = {
   completedAt: "completedat completeddate completedtime completedon datecompleted completiondate doneat resolved",
   createdAt: "createdat created createddate createdtime createdon datecreated creationdate added dateadded",
   deadline: "deadline",
-  due: `duedate due dueat dueon dueby datedue duedatetime targetdate bywhen doby completeby finishdate enddate fallig
+  due: `duedate due dueat dueon dueby datedue duedatetime targetdate bywhen doby completeby finishdate enddate eta fallig
     falligam falligkeit frist termin echeance datedecheance datelimite vencimiento fechadevencimiento fechalimite prazo
     vencimento datalimite scadenza vervaldatum einddatum when date datum fecha`,
   dueTime: "duetime",

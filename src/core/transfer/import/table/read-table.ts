@@ -24,7 +24,7 @@ const UNNAMED_SHEET = /^(?:sheet|tabelle|feuille?|hoja|blad|foglio|planilha) ?\d
 const LABEL_COLOUR = /(?<=\S) \((?:green|yellow|orange|red|purple|blue|sky|lime|pink|black)(?:_\w+)?\)$/;
 
 export async function readTable(source: Source, layout: Layout, correction: Correction): Promise<TableReading> {
-  const { header, fields, values, unusedDates } = layout;
+  const { header, fields, values, unusedDates, unusedTicks } = layout;
   const app = appOf(header.names);
   const name = source.file.sheet ? "Excel" : isNotionTable(source.file) ? "Notion" : "CSV";
   source.format = { name: app?.name ?? name, code: "cs", unit: "Row" };
@@ -49,6 +49,7 @@ export async function readTable(source: Source, layout: Layout, correction: Corr
     highestPriority: priorities.size > 0 ? highest : null,
     statuses: statuses.commonest(),
     unusedDates,
+    unusedTicks,
   };
 }
 
@@ -68,7 +69,7 @@ class TableReader {
   readonly priorities = new Map<Item, number>();
   readonly progress = new Map<Item, number>();
   /** The project of each heading row and of all below it, by outline number. */
-  private readonly projects = new Map<string, { name: string; isHeading: boolean }>();
+  private readonly projects = new Map<string, { name: string; status: string; isHeading: boolean }>();
   private readonly columns = new Map<Field, number[]>();
   private readonly releasedIdentityOf;
   private readonly blank;
@@ -111,6 +112,10 @@ class TableReader {
     note(item, "", page);
     this.readDates(item);
     this.readStatus(item);
+    if (item.isDone && item.repeat) {
+      source.warn(row.number, "This task is done, so it will not repeat. Its repeat goes into the notes.");
+      note(item, "Repeat", this.cell("repeat") || this.cell("due"));
+    }
     this.readPriority(item);
     this.readNesting(item);
     label(item, "Lists", [list]);
@@ -152,7 +157,7 @@ class TableReader {
     else if (source.items.length === 0 && this.layout.header.row > 0 && holdsUnits(cells, title, this.cell("notes"))) {
       source.reject(number, "units row", `${quoted(text())} reads as units, and is left out.`);
     } else if (this.columns.has("rowType") && HEADING_TYPE.test(columnName(this.cell("rowType")))) {
-      this.projects.set(this.cell("outlineNumber"), { name: title, isHeading: true });
+      this.projects.set(this.cell("outlineNumber"), { name: title, status: this.cell("status"), isHeading: true });
       source.leaveOut("heading", number, title);
       const lost = [this.cell("due"), ...this.all("notes")].join(" ").trim();
       if (lost) source.warn(number, `A project has no date or notes here, so this is left out: ${quoted(lost)}`);
@@ -227,7 +232,11 @@ class TableReader {
     item.ref = number || this.cell("id");
     item.parent = (project?.isHeading ? "" : above) || this.cell("parent") || null;
     if (!project) return;
-    this.projects.set(number, { name: project.name, isHeading: false });
+    this.projects.set(number, { ...project, isHeading: false });
+    if (!item.isDone && (statusOf(project.status) ?? "open") !== "open") {
+      item.isDone = true;
+      note(item, "Project", project.status);
+    }
     if (this.cell("Projects") === "") label(item, "Projects", [project.name]);
   }
 }

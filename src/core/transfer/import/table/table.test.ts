@@ -3,6 +3,7 @@ import { strToU8, zipSync } from "fflate";
 import { fixture, previewOf, read } from "@test/support/import";
 import { openDevice } from "@test/support/workspace";
 
+import { DateReader, dueOf } from "../input/dates";
 import { previewInWords } from "../words";
 
 const table = (text: string, correction = {}) => read({ "a.csv": text }, false, { 0: correction });
@@ -146,6 +147,31 @@ test("OmniFocus: projects become keywords, and nesting and flags are kept", asyn
   expect(omissions).toMatchObject([{ place: "Row 2", kind: "heading", text: "“Fix the boat”" }]);
   expect([formats, warnings]).toEqual([["OmniFocus"], []]);
 });
+
+test("the actions of a project that was dropped do not arrive open", async () => {
+  const rows = ["1,Project,Old,dropped,0", "1.1,Action,Plan,,0", "2,Project,New,active,0", "2.1,Action,Build,,0"];
+  expect((await table(["Task ID,Type,Name,Status,Flagged", ...rows].join("\n"))).tasks).toMatchObject([
+    { status: "done", notes: "Project: dropped" },
+    { status: "open", notes: "" },
+  ]);
+});
+
+test("ticks under an unknown heading are pointed out, and so is the repeat that a ticked row loses", async () => {
+  const preview = await previewOf(await openDevice(), { "a.csv": "Homework,Turned in?\nEssay,✅\nSums," });
+  expect(JSON.stringify(previewInWords(preview))).toContain(
+    "“Turned in?” goes into the notes. If it says what is done",
+  );
+  const { tasks, warnings } = await table("Chore,How often,Done\nMop,weekly,x");
+  expect([tasks[0].notes, warnings.length]).toEqual(["Repeat: weekly", 1]);
+});
+
+test.each([
+  ["2027-01-07", "Dec 28", "2026-12-28"],
+  ["2027-01-07", "10/15", "2027-10-15"],
+  ["2027-11-20", "1/20", "2028-01-20"],
+])("on %s, %s is %s", (today, cell, due) =>
+  expect(dueOf(new DateReader(false, Date.parse(today)).read(cell)!)).toBe(due),
+);
 
 test("Trello: completed and archived cards are done", async () => {
   expect((await read(fixture("trello.csv"))).tasks).toMatchObject([
