@@ -5,7 +5,7 @@ const moduleNameMapper = {
   "^@/(.*)$": "<rootDir>/src/$1",
   "^@test/(.*)$": "<rootDir>/test/$1",
   // Jest 29 cannot follow this package's wildcard exports.
-  "^chrono-node/en$": "<rootDir>/node_modules/chrono-node/dist/cjs/locales/en",
+  "^chrono-node/en$": require.resolve("chrono-node/en"),
 };
 const roots = ["<rootDir>/src", "<rootDir>/test"];
 const esmOnly = "sql-template-tag|nanoid|ky|@noble|yoga-layout";

@@ -3,7 +3,7 @@ import type { Script } from "node:vm";
 import { EventLoop } from "./engine/event-loop";
 import type { Faults } from "./engine/faults";
 import { createHermes, type Engine } from "./engine/hermes";
-import { Modules } from "./engine/modules";
+import { entryOf, Modules } from "./engine/modules";
 import { Bridge } from "./native/bridge";
 import type { expoEmitter } from "./native/expo";
 import { Gestures } from "./native/gestures";
@@ -35,6 +35,8 @@ export class AppProcess {
   /** What the app wrote to the console, errors aside. */
   readonly log: string[] = [];
   state: AppState;
+  /** What the router last gave the app as its address. */
+  pathname = "";
   private hasWindow = false;
   private readonly cleanUps: (() => void)[] = [];
 
@@ -50,7 +52,12 @@ export class AppProcess {
     this.tree = new ViewTree(device, this.bridge);
     this.keyboard = new Keyboard(this.tree, device, this.bridge);
     this.gestures = new Gestures(this.tree, this.bridge);
-    this.modules = new Modules(this.engine, reanimated(this));
+    this.modules = new Modules(this.engine, {
+      ...reanimated(this),
+      [entryOf("expo-router")]: ({ usePathname: read }: { usePathname(): string }) => ({
+        usePathname: () => (this.pathname = read()),
+      }),
+    });
     this.loop.afterTask = () => this.tree.reportLayout();
     runScrollViews(this.tree, (work) => this.loop.post(work));
     installNativeSide(this);

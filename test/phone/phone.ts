@@ -8,8 +8,6 @@ import { Device } from "./system/device";
 import { TouchScreen } from "./user/touch-screen";
 import { loadLayoutEngine } from "./views/layout";
 
-const ROUTER_STORE = "node_modules/expo-router/build/global-state/router-store.js";
-
 type SharedServices = { holdServices(): Promise<{ services: Core.Updraft; release(): Promise<void> }> };
 
 /** "/search" as the link that opens it. */
@@ -29,8 +27,7 @@ export class Phone extends TouchScreen {
   }
 
   get pathname(): string {
-    type Router = { store: { getRouteInfo(): { pathname: string } } };
-    return this.app.modules.require<Router>(ROUTER_STORE).store.getRouteInfo().pathname;
+    return this.app.pathname;
   }
 
   /** Kills the app if it runs, and starts it from its icon or from a link. */

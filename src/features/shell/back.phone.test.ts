@@ -1,5 +1,6 @@
 import { addOutline } from "@/core";
 import { launch, type Phone, PLATFORMS, type Seed } from "@test/phone";
+import { entryOf } from "@test/phone/engine/modules";
 import { rowTexts } from "@test/phone/tasks";
 
 const seed: Seed = (workspace) => addOutline(workspace, "Dishes @home\nReport");
@@ -35,7 +36,7 @@ test.each(PLATFORMS)("the system's way back leaves every screen under More, on %
 test("a screen that replaces another is the one shown", async () => {
   const phone = await launch("/", { seed });
   for (const name of ["Today", "Upcoming", "Completed", "Keywords"]) {
-    phone.app.modules.require("node_modules/expo-router/build/index.js").router.replace(`/${name.toLowerCase()}`);
+    phone.app.modules.require(entryOf("expo-router")).router.replace(`/${name.toLowerCase()}`);
     await phone.find({ role: "heading", name });
   }
 });

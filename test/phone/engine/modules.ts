@@ -1,10 +1,16 @@
+import { join, relative } from "node:path";
+
 import type { Engine } from "./hermes";
 
 type Factory = (...given: [unknown, unknown, unknown, unknown, module: { exports: object }]) => void;
 type Define = (factory: Factory, path: string, dependencies: unknown) => void;
 
-/** For a module's path, the exports to put in place of its own. */
-export type Replacements = Record<string, object>;
+/** For a module's path, the exports to put in place of its own, or a function that makes them from its own. */
+export type Replacements = Record<string, object | ((own: never) => object)>;
+
+/** The path of a package's public entry. */
+export const entryOf = (name: string): string =>
+  relative(join(__dirname, "../../.."), require.resolve(name)).replaceAll("\\", "/");
 
 /** Metro's registry of the modules in a running bundle. */
 export class Modules {
@@ -20,7 +26,10 @@ export class Modules {
       const run: Factory = (...given) => {
         this.loaded.push(path);
         factory(...given);
-        if (replacements[path]) given[4].exports = { __esModule: true, ...given[4].exports, ...replacements[path] };
+        const [replacement, own] = [replacements[path], given[4].exports];
+        if (!replacement) return;
+        const replaced = typeof replacement === "function" ? replacement(own) : replacement;
+        given[4].exports = { __esModule: true, ...own, ...replaced };
       };
       define(run, path, dependencies);
     };

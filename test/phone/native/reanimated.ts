@@ -1,10 +1,11 @@
 import type { AppProcess } from "../app-process";
-import type { Replacements } from "../engine/modules";
+import { entryOf, type Replacements } from "../engine/modules";
 import { ignoring } from "./bridge";
 
 type Worklet = (event: object) => void;
 
-const RENDERER = "node_modules/react-native/Libraries/ReactNative/RendererProxy.js";
+const REACT_NATIVE = entryOf("react-native");
+/** Reanimated has no public way to run its JavaScript implementation in a phone's bundle. */
 const SOURCE = "node_modules/react-native-reanimated/src";
 
 /** Reanimated animates by its JavaScript implementation here. These parts stand in for what that leaves out. */
@@ -12,7 +13,7 @@ export function reanimated(app: AppProcess): Replacements {
   const { tree } = app;
   // Until a component has been updated, that implementation gives the component itself in place of its view's tag.
   const tagOf = (view: unknown) =>
-    app.modules.require<{ findNodeHandle(view: unknown): number }>(RENDERER).findNodeHandle(view);
+    app.modules.require<{ findNodeHandle(view: unknown): number }>(REACT_NATIVE).findNodeHandle(view);
   const handlers = new Map<number, Map<WorkletEventHandler, string | undefined>>();
 
   class WorkletEventHandler {
