@@ -22,7 +22,7 @@ import { StatusNote } from "./status-note";
 import { TaskLinks } from "./task-links";
 import { TextCopies } from "./text-copies";
 import { NotesField, TitleField } from "./text-fields";
-import { useStanding } from "./use-standing";
+import { useHeaderTitle } from "./use-header-title";
 import { useTaskForm } from "./use-task-form";
 
 interface TaskEditorProps {
@@ -39,7 +39,7 @@ export function TaskEditor({ detail, subtasks, reload }: TaskEditorProps) {
   const close = useClose();
   const isLive = task.deletedAt === null;
   const { done, total } = row.subtasks;
-  const standing = useStanding(detail);
+  const headerTitle = useHeaderTitle(detail);
   const takesSubtasks = ancestors.length + 1 < MAX_DEPTH;
   const subtaskField = useRef<AddFieldHandle>(null);
   const saveWithSubtask = async () => (await form.save()) && (await subtaskField.current?.addTyped()) !== false;
@@ -89,7 +89,7 @@ export function TaskEditor({ detail, subtasks, reload }: TaskEditorProps) {
   return (
     <Screen
       compact
-      title={standing}
+      title={headerTitle}
       subtitle={form.hasUnsaved ? "Edited" : undefined}
       actions={
         isLive && (

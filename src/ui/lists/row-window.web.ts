@@ -4,7 +4,7 @@ import { DEFAULT_ROW_HEIGHT, type RowRange } from "./windowed-list.types";
 /** Rows are kept ready this far beyond each edge of the view. */
 const MARGIN = 360;
 /** While scrolling, rows arrive for this much more at once, since much of a layout's cost is the same for one or several. */
-const STRIDE = 480;
+const SCROLL_OVERSCAN = 480;
 
 /** The rows to draw, and the room that those above them take. */
 export interface Drawn extends RowRange {
@@ -41,7 +41,7 @@ export class RowWindow {
     if (!scroller) return () => {};
     const follow = () => {
       this.isAtEnd = scroller.scrollTop > 0 && scroller.scrollHeight - scroller.scrollTop - scroller.clientHeight < 1;
-      this.follow(STRIDE);
+      this.follow(SCROLL_OVERSCAN);
     };
     const observer = (this.observer = new ResizeObserver(() => this.measure()));
     for (const part of [scroller, ...scroller.children]) observer.observe(part);

@@ -28,7 +28,7 @@ async function deviceWithStrays(canBindMany: boolean) {
   return { device, schema, load };
 }
 
-test.each([false, true])("a load that dwarfs its table joins up with what was there (repeats: %s)", async (repeats) => {
+test.each([false, true])("a load far larger than its table joins up with what was there (repeats: %s)", async (repeats) => {
   const { device, schema, load } = await deviceWithStrays(repeats);
   const before = schema();
   const trips = jest.spyOn(device.connection, "run");

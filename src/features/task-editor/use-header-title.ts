@@ -3,7 +3,7 @@ import { useKeywords } from "@/runtime/use-workspace-state";
 import type { TaskDetail } from "@/core";
 
 /** Where a task is to be found, in the few words of the editor's header. */
-export function useStanding({ task, row, ranking }: TaskDetail): string {
+export function useHeaderTitle({ task, row, ranking }: TaskDetail): string {
   const { byName } = useKeywords();
   if (task.deletedAt !== null) return "Deleted task";
   if (!ranking) return "Done";
