@@ -28,19 +28,22 @@ async function deviceWithStrays(canBindMany: boolean) {
   return { device, schema, load };
 }
 
-test.each([false, true])("a load far larger than its table joins up with what was there (repeats: %s)", async (repeats) => {
-  const { device, schema, load } = await deviceWithStrays(repeats);
-  const before = schema();
-  const trips = jest.spyOn(device.connection, "run");
-  await load();
-  expect(trips.mock.calls.flat(2).flat()).toEqual(expect.arrayContaining(["DROP INDEX taskById"]));
-  expect(schema()).toEqual(before);
-  expect([await device.texts("t7"), await device.texts("stored")]).toEqual([["Early"], [tasks.at(-1)!.text]]);
-  expect(device.connection.sqlite.prepare("SELECT * FROM activitySlot").all()).toMatchObject([
-    { completed: 1, opened: COUNT + 2 },
-  ]);
-  await expectCachesRight(device);
-});
+test.each([false, true])(
+  "a load far larger than its table joins up with what was there (repeats: %s)",
+  async (repeats) => {
+    const { device, schema, load } = await deviceWithStrays(repeats);
+    const before = schema();
+    const trips = jest.spyOn(device.connection, "run");
+    await load();
+    expect(trips.mock.calls.flat(2).flat()).toEqual(expect.arrayContaining(["DROP INDEX taskById"]));
+    expect(schema()).toEqual(before);
+    expect([await device.texts("t7"), await device.texts("stored")]).toEqual([["Early"], [tasks.at(-1)!.text]]);
+    expect(device.connection.sqlite.prepare("SELECT * FROM activitySlot").all()).toMatchObject([
+      { completed: 1, opened: COUNT + 2 },
+    ]);
+    await expectCachesRight(device);
+  },
+);
 
 test("a load that is called off leaves every index in place", async () => {
   const { device, schema, load } = await deviceWithStrays(true);
