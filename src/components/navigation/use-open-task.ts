@@ -1,6 +1,7 @@
 import { router, useGlobalSearchParams, useSegments } from "expo-router";
 import { createContext, use } from "react";
 import { useWide } from "@/ui";
+import { useStableCallback } from "@/use-stable-callback";
 
 /** Rows read the id from here, because a hook on the address would render them all at each change of it. */
 export const OpenTaskIdContext = createContext<string | null>(null);
@@ -21,10 +22,10 @@ export function useOpenTaskId(): string | null {
 export function useOpenTask(): (id: string) => void {
   const openId = useOpenTaskId();
   const wide = useWide();
-  return (id) => {
+  return useStableCallback((id) => {
     if (id === openId) return;
     const href = { pathname: "/task/[id]", params: { id } };
     if (wide && openId) router.replace(href);
     else router.push(href);
-  };
+  });
 }

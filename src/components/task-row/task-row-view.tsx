@@ -66,7 +66,7 @@ export const TaskRowView = memo(function TaskRowView({
   const lift = useLift();
   const isOpenBeside = useOpenTaskId() === row.id;
   const [isPressed, setPressed] = useState(false);
-  const facts = factsOf(row, useToday(), { showParent, onToday, underItsDay, reason });
+  const today = useToday();
   const selection = useSelection();
   const list = use(ListIdsContext);
   const actions = () => actionsOf(row, moves, list);
@@ -97,6 +97,8 @@ export const TaskRowView = memo(function TaskRowView({
       : undefined;
   const showMenu = (at?: Anchor) => void openMenu(readableText(row.text), actions(), at);
   const keys = useRowKeys({ id: row.id, perform, showMenu });
+  // After the last hook, or the compiler would not keep these between renders.
+  const facts = factsOf(row, today, { showParent, onToday, underItsDay, reason });
 
   const press = (event?: GestureResponderEvent) => {
     const { shiftKey, ctrlKey, metaKey } = (event?.nativeEvent ?? {}) as Partial<MouseEvent>;

@@ -27,6 +27,7 @@ import {
   WindowedList,
   type WindowedListHandle,
 } from "@/ui";
+import { useStableCallback } from "@/use-stable-callback";
 import { matchCountQuery, searchQuery, tagNamesQuery } from "@/core";
 import { FilterChips } from "./filter-chips";
 import { SaveViewButton } from "./save-view-button";
@@ -50,11 +51,11 @@ export function SearchScreen() {
   const takeFocus = useEffectEvent(() => wide && navigation.isFocused() && field.current?.focus());
   useEffect(() => void takeFocus(), []);
 
-  const change = (next: Filter) => {
+  const change = useStableCallback((next: Filter) => {
     setFilter(next);
     paged.onRangeChange({ start: 0, end: 0 });
     if (count > 0) list.current?.scrollToIndex(0);
-  };
+  });
   const clearText = () => {
     change({ ...typed, query: "" });
     field.current?.focus();

@@ -1,5 +1,6 @@
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
+import { useStableCallback } from "@/use-stable-callback";
 import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";
 import { makeStyles, radius, space, TARGET, useTheme, type ColorName } from "../theme/theme";
@@ -27,7 +28,21 @@ export interface ChipProps {
 }
 
 /** A pill 32 points tall inside a 44-point target, so a wrapping row of chips needs `columnGap` only. */
-export function Chip({ label, icon, tone = "accent", selected, onPress, onRemove, removeLabel, ...props }: ChipProps) {
+export function Chip(props: ChipProps) {
+  const {
+    label,
+    icon,
+    tone = "accent",
+    selected,
+    onPress,
+    onRemove,
+    removeLabel,
+    disabled,
+    "aria-label": name,
+  } = props;
+  // Search has dozens of chips, and gives each a new `onPress` at every key.
+  const press = useStableCallback(() => onPress?.());
+  const isPressable = onPress !== undefined;
   const styles = useStyles();
   const { colors } = useTheme();
   const toggles = selected !== undefined;
@@ -44,14 +59,15 @@ export function Chip({ label, icon, tone = "accent", selected, onPress, onRemove
   return (
     <View style={styles.chip}>
       <View style={[styles.pill, { backgroundColor: colors[fill], borderColor: colors[edge] }]} />
-      {onPress ? (
+      {isPressable ? (
         <Touchable
           role={toggles ? "checkbox" : "button"}
           aria-checked={selected}
           feedback="fade"
-          onPress={onPress}
+          aria-label={name}
+          disabled={disabled}
+          onPress={press}
           style={bodyStyle}
-          {...props}
         >
           {body}
         </Touchable>

@@ -3,6 +3,7 @@ import type { FlatList, ScrollView } from "react-native";
 import { LinearTransition } from "react-native-reanimated";
 import ReorderableList, { useIsActive, useReorderableDrag } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
+import { useStableCallback } from "@/use-stable-callback";
 import { haptics } from "../theme/haptics";
 import { useFieldInView } from "../layout/keyboard";
 import { LiftContext } from "../theme/lift";
@@ -118,11 +119,12 @@ function List({ renderRow, isFixed, hasGrips, onLift, onDrop, header, footer, re
 function Row({ onLift, children, ...props }: ComponentProps<typeof MeasuredRow> & { onLift: () => void }) {
   const styles = useStyles();
   const drag = useReorderableDrag();
-  const lift = () => {
+  // Each row's text holds this, and would otherwise render again whenever the list does.
+  const lift = useStableCallback(() => {
     haptics.lift();
     onLift();
     drag();
-  };
+  });
   return (
     <MeasuredRow {...props} style={useIsActive() && styles.lifted}>
       <LiftContext value={lift}>{children}</LiftContext>
