@@ -1,7 +1,7 @@
 import { hasWords, LABEL, wordsIn } from "./mask";
 import type { Phrase, Terms } from "./phrases";
 import { ADVERB } from "./schedules";
-import { BARE_CLOCK } from "./times";
+import { BARE_CLOCK, CLIPPED_CLOCK } from "./times";
 import { IS_DAY_OF_MONTH, IS_WEEKDAY, WEEKDAY } from "./vocabulary";
 import {
   CARRIES_ON,
@@ -58,7 +58,7 @@ export function roleOf({ start, end, terms }: Phrase, line: string, all: readonl
   return isClear ? "due" : "unclear";
 }
 
-const IS_BARE_CLOCK = new RegExp(`^${BARE_CLOCK}$`);
+const IS_BARE_CLOCK = new RegExp(`^(?:${BARE_CLOCK}|${CLIPPED_CLOCK})$`);
 const IS_ADVERB = new RegExp(`^(?:${ADVERB}|\\S+ly|(?:on )?\\w+(?:days|ends))$`);
 
 const IS_WEEKDAY_AND_DATE = new RegExp(`^${WEEKDAY},? .*\\d`);

@@ -6,6 +6,7 @@ import { isStart, type Phrase, type Terms } from "./phrases";
 import { PLURAL_DAY } from "./schedules";
 import { respelled } from "./slips";
 import {
+  AMOUNT,
   either,
   IS_DAY_OF_MONTH,
   MONTH,
@@ -25,7 +26,7 @@ const NAMED_DAY = either(WEEKDAY, TOMORROW, "today|tonight", `(?:the )?${NTH}`);
 const WHICH_ONES = `${NEXT}|following|prev|previous|odd|even|alt|alternat(?:e|ing)|repeating|recurring|ev|every ?\\S*`;
 const OR = "(?:(?:to|through|thru|till?|until|and|or) |[-–&/+] ?)";
 const ZONE =
-  "[ecmp][sd]?t|utc|gmt|bst|ces?t|ist|jst|sgt|hkt|(?:ae|nz)[sd]?t|eastern|pacific|central|mountain|(?:(?!on |in )\\w+ ){1,2}time";
+  "[ecmp][sd]?t|utc|gmt|bst|ces?t|ist|jst|sgt|hkt|(?:ae|nz)[sd]?t|eastern|pacific|central|mountain|(?!on |in )(?:new |hong |\\w+ (?=coast))?\\w+ time";
 
 const CONTINUES_AFTER = new RegExp(
   `^,? ?\\(?${either(
@@ -47,13 +48,13 @@ const CONTINUES_BEFORE = new RegExp(
     `\\b${NAMED_DAY},? ?${OR}?${HERE}|\\b\\d\\d? ?[-–&,] ?${HERE}\\d|\\b${MONTH} ${HERE}${NTH}`,
     // "Ten to 3 tomorrow", "9.30 friday", "3 05pm"
     `(?:\\b(?:at|half|past|before|after|till?|(?:five|ten|twenty) to) \\d[\\d:.]*|\\d(?::\\d\\d|[ap]m|h\\d\\d|ish)) ${HERE}`,
-    `\\b(?:[0-2]?\\d\\.(?:00|15|30|45)|\\d{4} ?hrs) ${HERE}|\\b\\d\\d? ${HERE}(?:0[05]|10) ?pm`,
+    `(?:^| )(?:[0-2]?\\d\\.(?:00|15|30|45)|\\d{4} ?hrs) ${HERE}|\\b\\d\\d? ${HERE}(?:0[05]|10) ?pm`,
     // "2nd friday", "alternate fridays", "4 weekends", "6 monthly"
     `\\b(?:${ORDINAL}|${WHICH_ONES}) ${HERE}${WEEKDAY}`,
-    `\\b(?:${NUMBER}|half|semi|tri) ${HERE}(?:${PLURAL_DAY}|weekly|monthly|yearly)`,
+    `\\b${NUMBER} ${HERE}${PLURAL_DAY}| (?:[2-6]|${NUMBER_WORD}|half|semi|tri) ${HERE}(?:week|month|year)ly`,
     // "Early next week", "an hour before 3pm", "two weeks on friday"
     `\\b(?:early|late|mid) ${HERE}${NEXT}`,
-    `\\b(?:${UNIT}|night|hour|hr|min|minute)s? ${HERE}(?:before|after)`,
+    `\\b(?:${UNIT}|the night|${AMOUNT} ?(?:hour|hr|min|minute))s? ${HERE}(?:before|after)`,
     `(?<!\\b(?:the|my|this|last|${NEXT}|for \\S+) )\\b(?:week|wk|fortnight|month)s? ${HERE}(?:on |this |${NEXT} )?${NAMED_DAY}`,
   ),
   "i",
@@ -66,7 +67,7 @@ const HINTS_AT_A_DAY = new RegExp(
     MONTH,
     FEAST,
     `\\d*${UNIT}|in \\dd|weekend|wk\\w+|${NEXT}|every`,
-    `(?:on|the) \\d\\d?|on the (?:${ORDINAL}|(?:six|seven|eigh|nin|ten|eleven|twelf|\\w+teen|\\w+tie)th|twenty)`,
+    `(?<!1 )(?:on|the) \\d\\d?(?= *$)|on the (?:${ORDINAL}|(?:six|seven|eigh|nin|ten|eleven|twelf|\\w+teen|\\w+tie)th|twenty)`,
     "2mo?r\\w*|tm[a-z]{0,2}|(?:m|t|w|th?r?|fr?|sn|st)[sd]{0,2}dy|thrs?",
     "(?!birthday|holiday|bday)\\w+(?:day|dya|dat|dsy)|to?m+o?r+\\w*|tomo\\w*|(?:wedn|thurs|tues|satur|frid)\\w*",
     "\\d+[/.-]\\d+",

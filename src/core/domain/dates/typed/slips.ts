@@ -13,7 +13,8 @@ const WORDS = [...MONTH_NAMES.filter((name) => name.length > 4), ...WEEKDAY_NAME
 const MEANT = new Map(
   WORDS.map((word) => word.toLowerCase()).flatMap((word) => slipsOf(word).map((slip) => [slip, word] as const)),
 );
+const IS_NAME = /^(?:marc|frida)$/i;
 
 /** Corrects mistyped date words. Such a guess is good enough to doubt a reading, and never to make one. */
 export const respelled = (text: string): string =>
-  text.replace(/[a-z]+/gi, (word) => MEANT.get(word.toLowerCase()) ?? word);
+  text.replace(/[a-z]+/gi, (word) => (IS_NAME.test(word) ? word : (MEANT.get(word.toLowerCase()) ?? word)));

@@ -39,7 +39,7 @@ const USUAL_HOURS: Record<string, number> = { lunch: 12, afternoon: 15, pm: 15, 
 const MORNING_BUSINESS = /\b(?:morning|breakfast|wake|get up|alarm|sunrise|stand-?up|school|gym|run|swim)\b/i;
 const DAWN_BUSINESS = /\b(?:morning|breakfast|wake|get up|alarm|sunrise)\b/i;
 const NIGHT_BUSINESS =
-  /\b(?:evening|night|dinner|supper|drinks|pub|gig|bedtime|lights out)\b|(?:^|\bto )(?:bed|sleep)\b/i;
+  /\b(?:evening|night|dinner|supper|drinks|pub|gig|bedtime|lights out)\b|(?:^|\bto )(?:bed|sleep)(?! ?\w)/i;
 /** At 10 or 11, these are a matinee or a children's party. */
 const EVENING_BUSINESS = /\b(?:bar|party|movie|film|cinema|theat(?:re|er)|concert|club|choir|quiz)\b/i;
 
