@@ -102,6 +102,8 @@ test("Ctrl+A needs no row, E opens one, and a drop on the sidebar moves nothing 
   await page.keyboard.press("Escape");
   await checkboxOf(page, "One").pressSequentially("e more");
   await expect(titleField(page)).toHaveValue("One more");
+  await checkboxOf(page, "Two").pressSequentially("e too");
+  await expect(titleField(page)).toHaveValue("Two too");
 });
 
 test("a box in notes is ticked, and a click on a line puts the caret there @desktop", async ({ page }) => {

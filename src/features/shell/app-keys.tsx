@@ -2,6 +2,7 @@ import { useSegments } from "expo-router";
 import { useEffect, useState } from "react";
 import { goBack } from "@/components/navigation/go-back";
 import { goTo } from "@/components/navigation/go-to";
+import { useAddressedTaskId } from "@/components/navigation/use-open-task";
 import {
   buttonOf,
   focusRow,
@@ -30,6 +31,7 @@ export function AppKeys() {
   const openMenu = useMenu();
   const selection = useSelection();
   const [first] = useSegments();
+  const openId = useAddressedTaskId();
   const [showsKeys, setShowsKeys] = useState(false);
   const [focus] = useState(() => new FocusKeeper());
   useEffect(() => focus.watch(), [focus]);
@@ -54,9 +56,13 @@ export function AppKeys() {
   }
 
   function edit(): void {
-    const opener = buttonOf(rowAround(document.activeElement) ?? undefined);
-    if (first !== "task") opener?.click();
-    if (first === "task" || opener) focusField("Task text");
+    const row = rowAround(document.activeElement);
+    if (row && row.dataset.task !== openId) {
+      // A click would only change the selection.
+      if (selection.ids.size > 0) return;
+      focusField("Task text", undefined, fieldNamed("Task text"));
+      buttonOf(row)?.click();
+    } else if (openId) focusField("Task text");
   }
 
   function escape(): void {

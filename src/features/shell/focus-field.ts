@@ -10,9 +10,10 @@ export function fieldNamed(label: string): Field | undefined {
 
 /**
  * Puts the caret in a field, by default at the end. If its screen is only about to show, what is typed meanwhile is
- * kept for it.
+ * kept for it. `leaving` is a field of the same name that it will replace.
  */
-export function focusField(label: string, selection?: Selection): void {
+export function focusField(label: string, selection?: Selection, leaving?: Field): void {
+  const wanted = () => (fieldNamed(label) === leaving ? undefined : fieldNamed(label));
   let typed = "";
   let frame = 0;
 
@@ -29,7 +30,7 @@ export function focusField(label: string, selection?: Selection): void {
 
   function keepKey(event: KeyboardEvent): void {
     event.stopPropagation();
-    const field = fieldNamed(label);
+    const field = wanted();
     if (field) return finish(field);
     if (event.ctrlKey || event.metaKey) return;
     if (event.key.length === 1) typed += event.key;
@@ -37,7 +38,7 @@ export function focusField(label: string, selection?: Selection): void {
   }
 
   function look(framesLeft: number): void {
-    const field = fieldNamed(label);
+    const field = wanted();
     if (field || framesLeft === 0) finish(field);
     else frame = requestAnimationFrame(() => look(framesLeft - 1));
   }
