@@ -14,7 +14,7 @@ import type {
   Table,
 } from "@/core/domain/records/records";
 import { fingerprint } from "@/core/domain/merge/fingerprint";
-import { applyPatch, applyStamped, changedFields, type WriteKind } from "@/core/domain/merge/stamps";
+import { applyPatch, applyStamped, changedFields, stampedWith, type WriteKind } from "@/core/domain/merge/stamps";
 
 import { type Fields, FINGERPRINTED, type ImportStep, type Step, taskEditsIn } from "./undo/steps";
 
@@ -74,7 +74,12 @@ export class Change {
     if (real.length === 0) return;
     const undoable = real.map(({ record, patch, stamps }) => {
       const revives = kind === "edit" && record.deletedAt !== null;
-      const after: Fields = revives ? { deletedAt: null, ...patch } : patch;
+      // An undo puts such stamps back, so it must see whether anything under them has changed.
+      const after: Fields = {
+        ...(revives && { deletedAt: null }),
+        ...(stamps && stampedWith(record, patch)),
+        ...patch,
+      };
       const before = Object.fromEntries(Object.keys(after).map((field) => [field, record[field as keyof Synced]]));
       return { id: record.id, before, after, stamps: stamps && record.stamps };
     });

@@ -18,6 +18,12 @@ export function stampName(field: string): string {
   return SHARED_STAMPS.get(field) ?? field;
 }
 
+/** The record's fields that share a stamp with any of the patch's. */
+export function stampedWith(record: Synced, patch: object): Record<string, unknown> {
+  const names = Object.keys(patch).map(stampName);
+  return Object.fromEntries(Object.entries(record).filter(([field]) => names.includes(stampName(field))));
+}
+
 export function sameValue(a: unknown, b: unknown): boolean {
   return a === b || (typeof a === "object" && typeof b === "object" && JSON.stringify(a) === JSON.stringify(b));
 }

@@ -4,6 +4,7 @@ import {
   deleteTasks,
   editTask,
   insightsQuery,
+  moveToEnd,
   reopenTask,
   setElevation,
   textCopiesQuery,
@@ -165,4 +166,21 @@ test("on the free plan a Pro backup keeps its top tasks on top, unless other key
   expect(byDefault.texts.slice(0, 2)).toEqual(["Task @k23", "Task @k22"]);
   expect(byDefault.tracked).toContain("own");
   expect((await restored(["k20"])).tracked).toEqual(["k20", "own"]);
+});
+
+test("undoing a restore leaves the whole of a task's place if part of it has changed since", async () => {
+  const [there, here] = [await openDevice({ name: "there" }), await openDevice()];
+  const id = await there.add("Call @home");
+  await there.add("Sweep @home");
+  await importInto(here, await backupOf(there));
+  await moveToEnd(there.workspace, id, "up");
+  await importInto(here, await backupOf(there));
+  const restore = here.workspace.history.undoable.at(-1);
+  await here.workspace.change("Hold", async (change) =>
+    change.editAll("task", await change.db.get("task", [id]), { manualBias: 1.2 }),
+  );
+
+  const held = await here.task(id);
+  await here.workspace.undo(restore);
+  expect(await here.task(id)).toEqual(held);
 });
