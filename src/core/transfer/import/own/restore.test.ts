@@ -4,7 +4,6 @@ import {
   deleteTasks,
   editTask,
   insightsQuery,
-  moveToEnd,
   reopenTask,
   setElevation,
   textCopiesQuery,
@@ -171,14 +170,13 @@ test("on the free plan a Pro backup keeps its top tasks on top, unless other key
 test("undoing a restore leaves the whole of a task's place if part of it has changed since", async () => {
   const [there, here] = [await openDevice({ name: "there" }), await openDevice()];
   const id = await there.add("Call @home");
-  await there.add("Sweep @home");
+  const place = ({ workspace }: Device, patch: object) =>
+    workspace.change("Move", async (change) => change.editAll("task", await change.db.get("task", [id]), patch));
   await importInto(here, await backupOf(there));
-  await moveToEnd(there.workspace, id, "up");
+  await place(there, { movedAt: there.clock.now });
   await importInto(here, await backupOf(there));
   const restore = here.workspace.history.undoable.at(-1);
-  await here.workspace.change("Hold", async (change) =>
-    change.editAll("task", await change.db.get("task", [id]), { manualBias: 1.2 }),
-  );
+  await place(here, { manualBias: 1.2 });
 
   const held = await here.task(id);
   await here.workspace.undo(restore);
