@@ -10,7 +10,11 @@ export const elevationField = (page: Page, name: string) =>
 
 /** Presses the start of a row, where it has no token, and waits for the editor. */
 export async function openTask(page: Page, text: string, list = taskList(page)) {
-  await rowOf(page, text, list).click({ position: { x: 62, y: 8 } });
+  // A row glides into its list item, which may be empty until then.
+  await rowOf(page, text, list)
+    .locator("> *")
+    .first()
+    .click({ position: { x: 62, y: 8 } });
   await expect(titleField(page)).toHaveValue(text);
 }
 
