@@ -26,7 +26,7 @@ export function useDateQuestion(): (question: DateQuestion) => Promise<Due | nul
     );
     if (named.length > 0) return named;
     const { weekStart } = await workspace.read(readSettings);
-    // Half a word is no mistake yet.
+    // Words that cannot be read show no error, since the person may still be typing.
     const when = await readWhen(workspace, { weekStart, dayFirst: writesDayFirst() }, words).catch(() => null);
     if (!when || when.repeat) return [];
     const value = meaning(when.dueAt);

@@ -38,7 +38,7 @@ export function useTokenCompletion(text: string, setText: (text: string) => void
         known().filter((name) => !taken.includes(name)),
       )
     : [];
-  // Unasked, a name is marked only if it carries on from letters that are no name themselves.
+  // The first suggestion is preselected only if it completes the typed letters, and those are not already a name.
   const isUnfinished =
     !!token?.name && !known().includes(token.name) && searchable(names[0] ?? "").startsWith(searchable(token.name));
   const index = isUnfinished ? Math.max(0, chosen) : chosen;

@@ -55,7 +55,7 @@ export async function openBatch(tx: Transaction, batchId: string, limit: number)
       if (characters > MOST_CHARACTERS) break;
       characters += typedLength(record);
       changes.push(toUpload(table, record));
-      // One that was typed here has no base, and no local-only history either.
+      // Only a task with a base can have been restored, and so have local-only history to send.
       if (table === "task" && record.rev === null && record.base !== null) restored.push(record.id);
     }
     changes.push(...(await unsentDeletes(tx, table, limit - changes.length)).map(toPurgedUpload));

@@ -61,7 +61,7 @@ export function CalendarSection({ who }: { who: SignedIn }) {
     },
     onError(failure) {
       toast.error(explain(failure));
-      // Perhaps only the answer was lost.
+      // The server may have made the change although its answer never came.
       void refetch();
     },
   });

@@ -46,7 +46,7 @@ export function MailedLink({ action: kind, linkKey: key, who, onDone }: MailedLi
       .then((worked) => worked && onDone());
   }
 
-  // Only a spent key names its account. With somebody signed in, even spending it waits for the button.
+  // The server names a link's account only as its key is used up. If somebody is signed in, that waits for the button.
   const hasTried = useRef(kind !== "email-auth" || replaces !== null);
   const spendAtOnce = useEffectEvent(spend);
   useEffect(() => {

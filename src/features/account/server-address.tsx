@@ -38,7 +38,7 @@ export function useServerAddress(): ServerAddress {
 
 export function ServerAddressField({ address, action }: { address: ServerAddress; action: AccountAction }) {
   const { sync } = useServices();
-  // Not before, or the address would arrive in the middle of typing.
+  // The field waits for the stored address, which would otherwise overwrite what is being typed.
   if (address.shown === null) return null;
   return (
     <TextField
@@ -55,7 +55,7 @@ export function ServerAddressField({ address, action }: { address: ServerAddress
         action.clearErrors();
       }}
       onSubmitEditing={() => void action.run("address", address.save)}
-      // Quietly, so that it cannot swallow a press of the button that took the focus. Sending the form shows any error.
+      // Saves outside `action`, which would ignore the button that took the focus. Sending the form shows any error.
       onBlur={() =>
         void sync
           .client()

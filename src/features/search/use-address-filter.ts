@@ -26,7 +26,7 @@ export function useAddressFilter(): AddressFilter {
   // Not useLocalSearchParams, which decodes a second time, and so would turn a typed "%25" into "%".
   const params: FilterParams = useRoute().params ?? {};
   const addressed = fromParams(params);
-  // Asking for any date is not the same as asking for nothing.
+  // An address with `due=any` must count as different from one with no filter, though both match the same tasks.
   const address = keyOf(addressed) + (params.due === "any" ? "any" : "");
   const [filter, setFilter] = useState(addressed);
   const [seen, setSeen] = useState(address);

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     paddingLeft: 22,
     paddingRight: space.sm,
   },
-  // They never leave the icon alone on its line.
+  // The maximum width keeps the words from wrapping below the icon.
   words: { ...fillsLine, maxWidth: "90%", paddingVertical: space.sm, paddingLeft: 15 },
   answers: { flexDirection: "row", alignItems: "center" },
   action: { paddingHorizontal: space.sm },

@@ -52,7 +52,7 @@ export function unsentRecords<T extends Table>(
 
 const DELETE_JSON = raw("json_object('table', tableName, 'id', id, 'deletedAt', deletedAt, 'rev', rev)");
 
-/** A record that has been made again speaks for itself, so its old delete is dropped first. */
+/** First drops the deletes of records that have since been created again. */
 export async function unsentDeletes(db: Writer, table: Table, limit: number): Promise<UnsentDelete[]> {
   await db.run(sql`DELETE FROM unsentDelete AS d
     WHERE tableName = ${table} AND EXISTS (SELECT 1 FROM ${raw(table)} WHERE id = d.id)`);

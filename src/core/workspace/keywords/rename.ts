@@ -29,7 +29,7 @@ export function renameKeyword(
     const source = liveKeyword(change, from);
     if (name === from) return { name, merged: false, count: 0 };
     const target = change.db.keywords.byName.get(name);
-    // The age goes with the slot, since after a lapse the oldest keywords are those that count.
+    // `createdAt` is inherited too, because the free plan tracks the oldest keywords when Pro ends.
     const slot = { tracked: source.storedTracked, createdAt: source.createdAt };
     const inherited: Patch<Keyword> = target
       ? { ...(source.tracked && !target.tracked && !target.parks && slot) }

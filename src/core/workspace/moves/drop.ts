@@ -44,7 +44,7 @@ export async function drop(change: Change, move: Drop, teaches: boolean): Promis
   await teach(change, move, index, changes);
   const [{ upper, lower }, [taught = task]] = await Promise.all([gapAt(db, move, index), ranksById(db, [task.id])]);
   const [behind = passed, ahead] = direction === "up" ? [lower, upper] : [upper, lower];
-  // The task sits by the row on the side that it came from, unless only the other is one that it was dropped beside.
+  // Learning may have changed the neighbours. Anchor to the one behind, unless only the one ahead is as at the drop.
   const staysAhead = ahead && ahead.id === shortOf?.id && behind.id !== passed.id;
   await put(taught, staysAhead ? { anchor: ahead, side: opposite(direction) } : { anchor: behind, side: direction });
   const after = await keywordsAt(db, list, watched);

@@ -28,7 +28,7 @@ export async function readOwnJson(source: Source, root: Fields): Promise<Backup>
     await source.job.each(records, (record, index) => {
       const fields = fieldsOf(record);
       backup.add(table, (field) => fields[field], index + 1, RECORDS[table].noun);
-      // Or a large file would be in memory twice.
+      // Frees the parsed record, so that a large file is not in memory twice.
       records[index] = null;
     });
   }
