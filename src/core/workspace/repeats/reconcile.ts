@@ -114,16 +114,22 @@ export async function reconcileSuccessors(tx: Transaction): Promise<void> {
   if (waiting.length < corrections.length) await tx.setLocal(CORRECTIONS, waiting);
 }
 
-/** The same for what a restore has merged, at once and as part of its undo step. */
-export async function reconcileRestored(change: Change, restored: readonly ReceivedTask[]): Promise<void> {
+/** The same for what a restore has merged, at once and as part of its undo step. Gives the texts that it replaced. */
+export async function reconcileRestored(change: Change, restored: readonly ReceivedTask[]): Promise<TextCopy[]> {
+  const replaced: TextCopy[] = [];
   for (const task of restored) {
     const correction = correctionFrom(task);
     if (!correction) continue;
     const calendar = await loadCalendar();
     const later = await laterOccurrences(change.db, calendar, task.merged);
     const edit = await correctingEdit(change.db, calendar, correction, task.merged, later);
-    if (edit) await change.edit("task", [edit], "automatic");
+    if (!edit) continue;
+    await change.edit("task", [edit], "automatic");
+    const { record, patch } = edit;
+    for (const field of TYPED_FIELDS.filter((each) => each in patch && record[each] !== ""))
+      replaced.push(copyOf(record.id, { field, value: record[field], typedAt: record.createdAt }, "restoredText"));
   }
+  return replaced;
 }
 
 async function laterOccurrences(db: Reader, calendar: Calendar, { id }: Task): Promise<Task[]> {

@@ -85,6 +85,7 @@ test.each(["here", "there", "on both"])("a repeat's new text and rule reach the 
   await importInto(here, await backupOf(there));
   const next = { text: "Take 25 mg", dueAt: "2027-03-11", repeat: { rule: "FREQ=DAILY" }, deletedAt: null };
   expect(await here.task(successorId(id))).toMatchObject(next);
+  expect(await copiesOf(here, successorId(id))).toEqual(["Take 50 mg"]);
   await here.workspace.undo();
   expect(await contentsOf(here)).toEqual(before);
   await here.workspace.redo();

@@ -83,8 +83,7 @@ export async function restore(
     }
     await job.yieldIfDue();
   }
-  await reconcileRestored(change, changed);
-  await keepLosingTexts(change, losingTexts);
+  await keepLosingTexts(change, [...losingTexts, ...(await reconcileRestored(change, changed))]);
   await logRestored(
     change,
     revived.map(({ id }) => id),
@@ -118,7 +117,8 @@ async function merge<T extends Table>(
 
 /** A repeat's successor may have inherited the very text that lost on it. */
 async function keepLosingTexts(change: Change, copies: readonly TextCopy[]): Promise<void> {
-  for (const batch of batchesOf(copies)) {
+  const distinct = new Map(copies.map((copy) => [copy.id, copy]));
+  for (const batch of batchesOf([...distinct.values()])) {
     const ids = batch.map(({ taskId }) => taskId);
     const tasks = new Map((await change.db.get("task", ids)).map((task) => [task.id, task]));
     const lost = batch.filter(({ taskId, field, value }) => tasks.get(taskId)?.[field] !== value);
