@@ -8,11 +8,16 @@ import {
   DESCRIBES_A_REPEAT,
   HAPPENS_AT_A_TIME,
   HAS_A_READING,
+  HAS_A_SCORE,
   HAS_A_WEEKLY,
   HAS_AN_AMOUNT,
+  IS_NUMBERED,
+  IS_ON_A_STREET,
+  MAKES_A_RULE,
   MAKES_A_STATEMENT,
   MAKES_A_SUBJECT,
   NAMES_A_DAY,
+  SETS_A_LEVEL,
   TAKES_A_DAY,
   TAKES_A_NAME,
   TAKES_A_PERSON,
@@ -53,7 +58,8 @@ export function roleOf({ start, end, terms }: Phrase, line: string, all: readonl
     previous: before.trimEnd().endsWith(LABEL) ? "" : (earlier.at(-1) ?? ""),
     titleHas: (list) => others.some((word) => list.has(word)),
   };
-  if ([isSubject, isName, isPlainWord, isMeasure, isAdjective].some((test) => test(setting))) return "title";
+  if ([isSubject, isName, isPlainWord, isPlainNumber, isMeasure, isAdjective].some((test) => test(setting)))
+    return "title";
   const isClear = !isInStatement(setting) && standsApart(setting) && isSurelyTime(setting, all.length > 1);
   return isClear ? "due" : "unclear";
 }
@@ -75,6 +81,7 @@ function isSubject({ terms: { day }, isLone, before, written, earlier, previous 
 
 /** "Black Friday", "Watch Freaky Friday", "USA Today", "at TGI Fridays". In "Call Anna Friday" only Anna is a name. */
 function isName({ terms: { day, clock }, before, written, earlier, previous }: Setting): boolean {
+  if (/\bEve\b/.test(written)) return true;
   if (clock || previous === "") return false;
   if (day?.lead === "" && IS_WEEKDAY.test(day.words) && NAMES_A_DAY.has(previous)) return true;
   const typed = wordsIn(before);
@@ -88,23 +95,37 @@ function isName({ terms: { day, clock }, before, written, earlier, previous }: S
   return continuesName && (hasOddCapital || endsName) && !typed.every(isCapitalised);
 }
 
-/** "Get some sun", "Text Thu", "Came 2nd", "Order plywood 3/4", "Print in 3d", "End of year review". */
+/** "Get some sun", "Text Thu", "Print in 3d", "End of year review". */
 function isPlainWord({ terms: { day, endOfDay }, isLone, written, after, previous }: Setting): boolean {
   if (!isLone) return false;
   if (!day) return endOfDay !== undefined && written === "cob";
   const { lead, words } = day;
-  const [, top, bottom] = /^(\d+)\/(\d+)$/.exec(words)?.map(Number) ?? [];
-  if (top !== undefined && bottom !== undefined) {
-    const isFraction = (top < bottom && [2, 3, 4, 8, 16].includes(bottom)) || words === "24/7";
-    return lead === "" || (isFraction && /^(?:on|by)$/.test(lead));
-  }
   if (lead !== "") return false;
   if (/\bend\b/.test(words)) return previous === "" && /^ \w/.test(after);
   if (/^(?:mon|wed|thu|sat)$/.test(words)) {
     const opensTitle = previous === "" && /^ \w+ \w+$/.test(after);
     return written === "SAT" || TAKES_A_PERSON.has(previous) || opensTitle;
   }
-  return /^(?:sun\.?|in [23]d|yesterday|.* ago)$/.test(words) || IS_DAY_OF_MONTH.test(words);
+  return /^(?:sun\.?|in [23]d|yesterday|.* ago)$/.test(words);
+}
+
+const IS_FRACTION = /^(?:1\/2|[12]\/3|[13]\/4|[1357]\/8|1?[13579]\/16|24\/7)$/;
+
+/** "Order plywood 3/4", "Review slides 4/12", "Came 2nd", but not "Science fair 2/18" or "Pay Visa 15th". */
+function isPlainNumber({ terms, isLone, before, after, earlier, previous, titleHas }: Setting): boolean {
+  const { day, clockRange } = terms;
+  const isNumbered = IS_NUMBERED.has(previous.replace(/s?:?$/, ""));
+  if (clockRange) return isNumbered && /^\d+-\d+$/.test(clockRange.words);
+  if (!isLone || !day) return false;
+  const { lead, words } = day;
+  if (IS_FRACTION.test(words)) return /^(?:on|by|)$/.test(lead);
+  if (lead !== "") return lead === "on" && /^\d+\D\D$/.test(words) && IS_ON_A_STREET.has(previous);
+  if (/^\d+\/\d+$/.test(words)) return isNumbered || titleHas(HAS_A_SCORE);
+  if (!IS_DAY_OF_MONTH.test(words)) return false;
+  const isObject = (earlier.length === 1 && VERBS.has(previous)) || /(?:['’]|\bfor \w+)s $/.test(before);
+  if (isObject || hasWords(after)) return true;
+  // "Henry the 8th"
+  return !titleHas(HAS_AN_AMOUNT) && (!words.startsWith("the") || / [A-Z]\w+ $/.test(before));
 }
 
 /** After one of these, "in 30 days" is how long something takes. */
@@ -173,17 +194,20 @@ function standsApart({ terms, before, after, earlier, previous }: Setting): bool
 }
 
 /** "3pm" is always a time. "At 4", "3:16", "9-5pm" and "in the morning" need more to go on. */
-function isSurelyTime({ terms, isLone, titleHas }: Setting, hasOtherPhrases: boolean): boolean {
+function isSurelyTime({ terms, isLone, written, after, titleHas }: Setting, hasOtherPhrases: boolean): boolean {
   const { clock, clockRange, partOfDay } = terms;
   if (isLone && partOfDay) return hasOtherPhrases;
   if (clock?.lead === "" && IS_BARE_CLOCK.test(clock.words) && titleHas(HAS_AN_AMOUNT)) return false;
   // "Visit flat 4a tomorrow", "Chase invoice 0915 friday"
   if (clock?.lead === "" && Object.values(terms)[0] === clock && /^\d+a?$/.test(clock.words)) return false;
+  // "No coffee after 2pm" holds for every day.
+  if (isLone && /^(?:before|after)$/.test(clock?.lead ?? "") && titleHas(MAKES_A_RULE)) return false;
   if (titleHas(HAPPENS_AT_A_TIME)) return true;
   if (isLone && clockRange) return hasOtherPhrases;
   if (!clock || /[ap]\.?m|clock|past/.test(clock.words)) return true;
   if (/^(?:1[3-9]|2[0-3]):[0-5][05]$/.test(clock.words)) return true;
   // "Study John 3:16 tomorrow" opens with a verse.
   if (clock.lead === "") return !isLone && (Object.values(terms)[0] !== clock || /^0|[05a-z]$/.test(clock.words));
-  return !isLone || hasOtherPhrases || /:|noon|mid/.test(clock.words);
+  const endsOnAnHour = /^at (?:[1-9]|1[0-2])$/i.test(written) && !hasWords(after) && !titleHas(SETS_A_LEVEL);
+  return !isLone || hasOtherPhrases || endsOnAnHour || /:|noon|mid|half/.test(clock.words);
 }

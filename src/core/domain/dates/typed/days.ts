@@ -17,6 +17,8 @@ import {
   NTH,
   NUMBER,
   numberIn,
+  ORDINAL,
+  PART_OF_TODAY,
   periodIn,
   TOMORROW,
   UNIT,
@@ -54,7 +56,7 @@ const isNext = (words: string): boolean => /\bne?xt\b/.test(words);
 const DAYS = grammarOf<Meaning>([
   [`(?:${WEEKDAY},? )?(?:${DAY_OF_YEAR}(?:(?:,? |-)${YEAR})?|${NUMERIC_DATE})`, calendarDate],
   [`(?:${WEEKDAY},? )?(?:the )?${NTH}(?: (?:of the|(?:of )?(?:this|${NEXT})) month)?`, dayOfMonth],
-  [`${NEXT} month on the ${NTH}`, dayOfMonth],
+  [`${NEXT} month on the ${NTH}|(?:the )?${ORDINAL} of (?:the|${NEXT}) month`, dayOfMonth],
   [
     `${EDGE} (?:the |this |${NEXT} )?week|eow|later ${NEXT} week|(?:later )?this week(?! (?:on )?${WEEKDAY})`,
     edgeOfWeek,
@@ -71,7 +73,7 @@ const DAYS = grammarOf<Meaning>([
   [`${AMOUNT} ${UNIT}s? ago`, offset],
   [`(?:the )?day after ${TOMORROW}`, (_, { today }) => shiftDay(today, 2)],
   [TOMORROW, (_, { today }) => shiftDay(today, 1)],
-  ["(?:later )?(?:today|tdy|2day|(?:to|2)(?:night|nite)|this (?:morning|afternoon|evening))", (_, { today }) => today],
+  [`(?:later )?(?:today|tdy|2day|(?:to|2)(?:night|nite)|this ${PART_OF_TODAY})`, (_, { today }) => today],
   ["yesterday", (_, { today }) => shiftDay(today, -1)],
 ]);
 

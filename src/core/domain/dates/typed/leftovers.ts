@@ -20,6 +20,7 @@ import {
   UNIT,
   WEEKDAY,
 } from "./vocabulary";
+import { TAKES_A_PERSON } from "./word-lists";
 
 const FEAST = "christmas|xmas|easter|thanksgiving|halloween|new year|nye|valentine|eve";
 const NAMED_DAY = either(WEEKDAY, TOMORROW, "today|tonight", `(?:the )?${NTH}`);
@@ -88,6 +89,12 @@ const LIMITS_A_REPEAT = /\b(?:until|till?|from|after|except|not|and|or)\s+$/i;
 
 const tidied = (text: string): string => respelled(text).replaceAll(LABEL, "").replace(/\s+/g, " ");
 
+/** "Gym tom 6pm" may be tomorrow. "Call tom 6pm" and "Pick up Tom 6pm" name a person. */
+function hasClippedDay(text: string): boolean {
+  const [match, previous = ""] = /^To[md](?![\w'’])|(?:\b([\w/]+) )?\bto[md](?![\w'’])/.exec(text) ?? [];
+  return !!match && !TAKES_A_PERSON.has(previous.toLowerCase()) && !/^(?:with|w\/?|for|to|and)$/.test(previous);
+}
+
 /** Whether the masked line says more about when than `read`, the terms of its phrases in the role of "due". */
 export function saysMore(line: string, phrases: readonly (Phrase & { role: Role })[], read: Terms): boolean {
   const taken = phrases.filter(({ role }) => role === "due");
@@ -110,5 +117,5 @@ export function saysMore(line: string, phrases: readonly (Phrase & { role: Role 
   if (!(read.clock ?? read.clockRange ?? read.delay) && HINTS_AT_A_TIME.test(rest)) return true;
   if (read.day) return IS_DAY_OF_MONTH.test(read.day.words) && HINTS_AT_A_MONTH.test(rest);
   if (read.schedule) return HINTS_AT_A_MONTH.test(rest);
-  return !read.delay && (HINTS_AT_A_DAY.test(rest) || DAY_LETTERS.test(rest));
+  return !read.delay && (HINTS_AT_A_DAY.test(rest) || DAY_LETTERS.test(rest) || hasClippedDay(rest));
 }

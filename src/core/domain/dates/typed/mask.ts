@@ -7,9 +7,13 @@ export const LABEL = "\u0002";
 const QUOTATION = /(?<=^|[\s([])(?:["“„«`][^"“”»`]*["“”»`]?|['‘](?=\p{L}).*?(?:['’](?!\p{L})|$))/gu;
 const ADDRESS = /(?<=^|\s)(?:\S+:\/\/|www\.|mailto:|[^\s@]+@)\S+/gi;
 
+/** "@2" is a keyword. Its number stays in sight, since in "tomorrow @2" it may be meant as an hour. */
+const maskedToken = (token: string): string =>
+  /^@(?:[1-9]|1[0-2])$/.test(token) ? LABEL + token.slice(1) : LABEL.repeat(token.length);
+
 export function masked(text: string): string {
   const withoutTokens = findTokens(text).reduce(
-    (rest, { start, end }) => rest.slice(0, start) + LABEL.repeat(end - start) + rest.slice(end),
+    (rest, { start, end }) => rest.slice(0, start) + maskedToken(rest.slice(start, end)) + rest.slice(end),
     text,
   );
   return withoutTokens

@@ -3,8 +3,19 @@
 
 import { DAY } from "./days";
 import { SCHEDULE_FORMS, UNSUPPORTED_SCHEDULE, WEEKDAYS } from "./schedules";
-import { BARE_CLOCK, CLIPPED_CLOCK, CLOCK, CLOCK_RANGE, DELAY } from "./times";
-import { AMOUNT, either, NEXT, NUMBER, onceNeeded, STREET_ADDRESS, TOMORROW, UNIT, WEEKDAY } from "./vocabulary";
+import { BARE_CLOCK, BARE_RANGE, CLIPPED_CLOCK, CLOCK, CLOCK_AFTER_AT, CLOCK_RANGE, DELAY } from "./times";
+import {
+  AMOUNT,
+  either,
+  NEXT,
+  NUMBER,
+  onceNeeded,
+  PART_OF_TODAY,
+  STREET_ADDRESS,
+  TOMORROW,
+  UNIT,
+  WEEKDAY,
+} from "./vocabulary";
 
 export interface TextRange {
   start: number;
@@ -74,15 +85,16 @@ const TERM_FORMS = [
   form("afterCompletion", "after ", "completion|completing|done", "schedule"),
   form("delay", "(?:due )?(?:in|within) ", DELAY),
   form("clockRange", "", CLOCK_RANGE),
-  form("clock", `(?:${AT}|due )?`, CLOCK),
-  form("clock", AT, `(?!${STREET_ADDRESS})${BARE_CLOCK}`),
-  form("clock", "(?:before|after|from|about) ", CLOCK, "term"),
-  form("clock", "(?:before|after) ", `${CLOCK}${BEFORE_A_DAY}`),
+  form("clockRange", "", BARE_RANGE, "term"),
+  form("clock", `(?:${AT}|due |before |after )?`, CLOCK),
+  form("clock", AT, `(?!${STREET_ADDRESS})(?:(?<=at )${CLOCK_AFTER_AT}|${BARE_CLOCK})`),
+  form("clock", "(?:from|about) ", CLOCK, "term"),
+  form("clock", "(?:before|after) ", BARE_CLOCK, "term"),
   form("clock", `${AT}?`, CLIPPED_CLOCK, "term"),
   form("clock", `${AT}?`, `(?<!\\d )${CLIPPED_CLOCK}${BEFORE_A_DAY}`),
-  // After a weekday a bare number could be the day of the month.
   form("clock", "", `\\d\\d?\\.\\d\\d|(?<=(?:today|${TOMORROW}|night|morning|evening) )${BARE_CLOCK}`, "term"),
-  form("partOfDay", "", "morning|afternoon|evening|night|nite|lunchtime|am|pm", "term"),
+  form("clock", "", `(?<=${WEEKDAY} )(?:1[0-2]|[1-9])`, "term"),
+  form("partOfDay", "", `${PART_OF_TODAY}|night|nite|lunchtime|am|pm`, "term"),
   form(
     "partOfDay",
     "",

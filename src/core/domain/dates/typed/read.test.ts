@@ -50,7 +50,7 @@ test.each([true, false])("phrases that other orders and neighbours make hard are
 
 test("a line that says more about when than is understood is left whole", () => {
   const endings = `friday 3pm EST; the friday after next; friday week; 2 days before friday; wendesday at 3pm;
-    on christmas eve at 3pm; tomorrow at ten past 3; ten to 3 tomorrow; tomorrow at 1530;
+    on christmas eve at 3pm; tomorrow at ten past 3; ten to 3 tomorrow; tom 3pm; nect friday; tmrw @2; friday 12;
     tomorrow about the car 3ish; last friday in march; on the first monday of april at 3pm; in june on the 5th;
     5 may next year; early next week; at 3 or 4 tomorrow; tomorrow (or friday); not tomorrow; mon wed fri at 3pm;
     on 3, 4 and 5 May; dec 24 - jan 2; in an hour and a half; in 2 weeks and 3 days; in 2 weeks on friday;
@@ -66,6 +66,9 @@ test.each([
   "tomorrow 2 loads of washing",
   "Pay Sam friday 12.50",
   "Allow 5 working days",
+  "File taxes friday 2025",
+  "Do problems tonight 1-10",
+  "Lunch friday Eve",
   "daily call mum 8pm",
   "mondays pay rent starting tomorrow",
 ])("%j could be read two ways, and is left whole", (text) => expect(read(text).task).toEqual({ text }));
@@ -109,6 +112,8 @@ test.each([
 test("numeric dates follow the locale, and are never swapped to fit", () => {
   expect(reading("Pay on 4/5/2027")).toBe("Pay | 2027-05-04");
   expect(reading("Pay on 4/5/2027", { dayFirst: false })).toBe("Pay | 2027-04-05");
+  expect(reading("Return books 3/17", { dayFirst: false })).toBe("Return books | 2027-03-17");
+  expect(reading("Return books 3/17")).toBeNull();
   expect(reading("Pay on 29/3/2027", { dayFirst: false })).toBeNull();
 });
 

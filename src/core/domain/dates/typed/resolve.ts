@@ -15,7 +15,7 @@ import {
   timesAtStartOf,
   timesOnClock,
 } from "./times";
-import { IS_DAY_OF_MONTH, IS_WEEKDAY, numberIn, periodIn } from "./vocabulary";
+import { IS_DAY_OF_MONTH, IS_WEEKDAY, numberIn, periodIn, weekdayIn } from "./vocabulary";
 
 export interface Circumstances extends DateConventions {
   now: Instant;
@@ -42,7 +42,7 @@ export function resolve(terms: Terms, title: string, circumstances: Circumstance
   const today = dayOf(now);
   const currentDay = currentDue ? dayOf(parseDue(currentDue)) : today;
   const day = terms.day ? dayOfTerm(terms.day, circumstances, shiftDay(today, -daysBack)) : undefined;
-  if (day === null) return [];
+  if (day === null || mayBeDayOfMonth(terms, circumstances)) return [];
   const onDate = day ?? (currentDay > today ? currentDay : undefined);
 
   const times = timesOf(terms, title, (time) => !onDate && !terms.schedule && hasPassed(today, time, now));
@@ -59,6 +59,13 @@ export function resolve(terms: Terms, title: string, circumstances: Circumstance
 
 function dayOfTerm({ words }: Term, circumstances: Circumstances, yearFrom: string): string | null {
   return dayFrom(words, { ...circumstances, today: dayOf(circumstances.now), yearFrom });
+}
+
+/** "Friday 12" is no time of day if the next 12th is a Friday. */
+function mayBeDayOfMonth({ day, clock }: Terms, circumstances: Circumstances): boolean {
+  if (!day || weekdayIn(day.words) === undefined || clock?.lead !== "" || !/^\d\d?$/.test(clock.words)) return false;
+  const words = `${day.words.split(" ").at(-1)} ${clock.words}th`;
+  return dayOfTerm({ ...day, words }, circumstances, dayOf(circumstances.now)) !== null;
 }
 
 /** Null stands for no time of day. */

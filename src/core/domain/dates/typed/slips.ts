@@ -1,10 +1,15 @@
 import { MONTH_NAMES, WEEKDAY_NAMES } from "../repeat/words";
 
-/** The word with one letter after its first dropped, doubled or swapped with the next. */
+const KEYBOARD = " qwertyuiop asdfghjkl zxcvbnm ";
+const keysBeside = (letter: string): string[] =>
+  [-1, 1].map((step) => KEYBOARD.charAt(KEYBOARD.indexOf(letter) + step).trim());
+
+/** The word with one letter after its first dropped, doubled, missed by one key or swapped with the next. */
 function slipsOf(word: string): string[] {
   return Array.from(word.slice(1), (letter, index) => {
     const [head, tail] = [word.slice(0, index + 1), word.slice(index + 2)];
-    return [head + tail, head + letter + letter + tail, head + tail.slice(0, 1) + letter + tail.slice(1)];
+    const mistyped = ["", letter + letter, ...keysBeside(letter)].map((typed) => head + typed + tail);
+    return [...mistyped, head + tail.slice(0, 1) + letter + tail.slice(1)];
   }).flat();
 }
 

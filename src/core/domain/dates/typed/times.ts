@@ -19,23 +19,34 @@ export const CLIPPED_CLOCK = either(
   `half ${HOUR}`,
   "1?\\d(?=-?ish)",
 );
+/** A time after "at", where "by 2030" would be a year: "1430", "half 3". */
+export const CLOCK_AFTER_AT = either("(?:[01]\\d|2[0-3])[0-5][05]", `half ${HOUR}`);
 export const CLOCK = either(
   `(?:half past|(?:a )?quarter (?:past|to)) ${HOUR}(?: ?${MERIDIEM})?`,
   `${HOUR}(?:[:.]?\\d\\d)? ?${MERIDIEM}`,
   `\\d\\d?:\\d\\d[ap]?|${HOUR} ?o['’]?clock|(?:12 )?(?:noon|midday|midnight)`,
 );
 const ANY_CLOCK = either(CLOCK, BARE_CLOCK);
-export const CLOCK_RANGE = either(
-  `(?:from |at )?${ANY_CLOCK}(?: ?[-–] ?| (?:to|till?|until) )${CLOCK}`,
-  `between ${ANY_CLOCK} and ${CLOCK}`,
-);
+const rangeOf = (start: string, end: string): string =>
+  either(`(?:from |at )?${start}(?: ?[-–] ?| (?:to|till?|until) )`, `between ${start} and `) + end;
+export const CLOCK_RANGE = rangeOf(ANY_CLOCK, CLOCK);
+/** Hours only after a day: "8-12". "10 to 5" is as likely to be 4:50. */
+export const BARE_RANGE = rangeOf("(?!(?:5|10) t)(?:1[0-2]|\\d)(?::\\d\\d)?", "(?:1[0-2]|\\d)");
 
 const HOURS = either(`(?:\\d\\.\\d\\d?|half an|${AMOUNT}) ?(?:hours?|hrs?)`, "\\d\\d?h");
 const MINUTES = either(`${NUMBER} ?min(?:ute)?s?`, "\\d\\dm");
 export const DELAY = either(`${HOURS}(?:(?: and)? ?${MINUTES})?`, MINUTES);
 
-const PART_OF_DAY = /morning|first thing|\bam\b|lunch|afternoon|\bpm\b|evening|(?<!fort)night|nite/;
-const USUAL_HOURS: Record<string, number> = { lunch: 12, afternoon: 15, pm: 15, evening: 18, night: 20, nite: 20 };
+const PART_OF_DAY = /morning|first thing|\bam\b|lunch|afternoon|arvo|\bpm\b|\beve(?!r)|(?<!fort)night|nite/;
+const USUAL_HOURS: Record<string, number> = {
+  lunch: 12,
+  afternoon: 15,
+  arvo: 15,
+  pm: 15,
+  eve: 18,
+  night: 20,
+  nite: 20,
+};
 const MORNING_BUSINESS = /\b(?:morning|breakfast|wake|get up|alarm|sunrise|stand-?up|school|gym|run|swim)\b/i;
 const DAWN_BUSINESS = /\b(?:morning|breakfast|wake|get up|alarm|sunrise)\b/i;
 const NIGHT_BUSINESS =

@@ -38,6 +38,7 @@ export const ORDINAL = either(NTH, ...ORDINAL_WORDS);
 export const UNIT = either("day|week|wk|fortnight|month|mth|mo|quarter|year|yr");
 export const NEXT = "ne?xt";
 export const TOMORROW = "(?:tomm?orr?ow?|tmrw?|tmw|tomoz|2morr?ow?|2mrw)";
+export const PART_OF_TODAY = "(?:morning|afternoon|arvo|evening|eve)";
 export const STREET_ADDRESS =
   "\\d+[a-z]?(?: (?!(?:at|on|in) )[a-z]+){1,2} (?:street|st|road|rd|lane|avenue|ave|square)\\b";
 export const DAY_OF_YEAR = either(

@@ -58,5 +58,22 @@ export const HAS_A_READING =
   words(`look sell price cap bid retire thermostat volume video clip audio track recording song
   transcript podcast episode timestamp trim pace score`);
 
-/** In a title with one of these, "friday 12.50" may be a sum of money. */
-export const HAS_AN_AMOUNT = words("pay repay owe lend transfer withdraw deposit refund");
+/** In a title with one of these, "at 4" is a setting, though "at 4:30" is a time. */
+export const SETS_A_LEVEL = words("set keep hold limit level age");
+
+/** In a title with one of these, "friday 12.50" may be a sum of money, and "15th" is the day to pay it. */
+export const HAS_AN_AMOUNT = words("pay repay owe lend transfer withdraw deposit refund payment bill rent mortgage");
+
+/** After one of these or its plural, "4/12" is a count, a size or a card's last month. */
+export const IS_NUMBERED =
+  words(`chapter ch page pp part slide step question problem exercise lesson module unit section
+  episode level round day week size age room flat apt exp expiry`);
+
+/** In a title with one of these, "7/10" is a mark. */
+export const HAS_A_SCORE = words("rate rating score stars pain progress done");
+
+/** After these, "on 5th" is an address. */
+export const IS_ON_A_STREET = words("parking cafe restaurant bar store place");
+
+/** In a title with one of these, "after 6pm" is a standing limit. */
+export const MAKES_A_RULE = words("no not don never avoid stop only free cheaper");
