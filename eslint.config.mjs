@@ -40,6 +40,15 @@ function layer(name, allowed, extra = []) {
   };
 }
 
+/** `wayOut` starts a relative import that would leave the feature from these files. */
+function features(files, wayOut) {
+  const apart = {
+    regex: `^(@/features/|${wayOut})`,
+    message: "Features never import each other: share through components.",
+  };
+  return { ...layer("features", ["components", ...belowScreens], [apart]), files: [files] };
+}
+
 const laxDates = "Hermes takes month 13 and hour 25: use parseIsoInstant, or date-fns/parseISO.";
 const lacking = (object, ...names) => names.map((property) => ({ object, property, message: "Hermes lacks it." }));
 
@@ -87,11 +96,8 @@ export default defineConfig(
   // A hook that the React Compiler skips gives a new result each time, and every row that uses it renders again.
   { files: ["src/{components,ui,runtime}/**"], rules: { "react-hooks/todo": "error" } },
   layer("app", ["features", "ui"]),
-  layer(
-    "features",
-    ["components", ...belowScreens],
-    [{ regex: "^(@/features/|\\.\\./)", message: "Features never import each other: share through components." }],
-  ),
+  features("src/features/**", "\\.\\./"),
+  features("src/features/*/*/*", "\\.\\./\\.\\./"),
   layer("components", belowScreens),
   layer("ui", [], [{ regex: "^@/core", message: "The kit knows nothing of tasks." }]),
   layer("runtime", ["platform", "core/ports", "core/domain"]),

@@ -1,1 +1,1 @@
-export { redirectSystemPath } from "@/features/shell/system-path";
+export { redirectSystemPath } from "@/features/shell/navigation/system-path";

@@ -1,4 +1,4 @@
-import { LastListMemory } from "@/features/shell/last-list-memory";
+import { LastListMemory } from "@/features/shell/navigation/last-list-memory";
 import { OutsideRequests } from "@/features/shell/outside-requests";
 import { RootLayout } from "@/features/shell/root-layout";
 import { ToastScreen } from "@/features/shell/toast-screen";

@@ -1,1 +1,1 @@
-export { AddRedirect as default } from "@/features/shell/add-redirect";
+export { AddRedirect as default } from "@/features/shell/navigation/add-redirect";

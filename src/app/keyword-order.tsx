@@ -1,4 +1,4 @@
-import { lazyScreen } from "@/features/shell/lazy-screen";
+import { lazyScreen } from "@/features/shell/navigation/lazy-screen";
 
 export default lazyScreen(
   async () => (await import("@/features/keyword-order/keyword-order-screen")).KeywordOrderScreen,

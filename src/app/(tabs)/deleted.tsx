@@ -1,3 +1,3 @@
-import { lazyScreen } from "@/features/shell/lazy-screen";
+import { lazyScreen } from "@/features/shell/navigation/lazy-screen";
 
 export default lazyScreen(async () => (await import("@/features/deleted/deleted-screen")).DeletedScreen);

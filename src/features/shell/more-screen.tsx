@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { ListRow, ListSection, Screen } from "@/ui";
-import { destinations, type Destination } from "./destinations";
+import { destinations, type Destination } from "./navigation/destinations";
 
 const { search, views, completed, insights, deleted, account, settings, help } = destinations;
 const paywall = { href: "/paywall", label: "Updraft Pro", icon: Sparkles };

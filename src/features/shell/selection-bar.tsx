@@ -19,7 +19,7 @@ import { useShare } from "@/components/commands/use-share";
 import { useTaskActions } from "@/components/commands/use-task-actions";
 import { withCommas } from "@/core/domain/text/wording";
 import { IconButton, makeStyles, radius, space, TARGET, Text, useMenu, type Glyph } from "@/ui";
-import { useKeyDown } from "./use-key-down";
+import { useKeyDown } from "./keys/use-key-down";
 
 const COUNT_WIDTH = 76;
 

@@ -4,7 +4,7 @@ import { ScrollView, View } from "react-native";
 import { loadImporters } from "@/components/transfer/load-importers";
 import { watchForUpdates, type Startup } from "@/runtime/use-startup";
 import { Button, Empty, Failed, Loading, makeStyles, space, Text } from "@/ui";
-import { lazyScreen } from "./lazy-screen";
+import { lazyScreen } from "./navigation/lazy-screen";
 
 const RepairScreen = lazyScreen(async () => (await loadImporters()).RepairScreen);
 

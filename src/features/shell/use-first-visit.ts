@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState } from "react";
 import { firstVisit, returnToQuickAdd } from "@/runtime/first-visit";
 import type { Startup } from "@/runtime/use-startup";
-import { focusField } from "./focus-field";
+import { focusField } from "./keys/focus-field";
 
 /**
  * Takes over from a first visit's plain quick-add, between two keys. Gives all that was typed there, for a start that

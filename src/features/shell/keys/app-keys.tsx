@@ -14,7 +14,7 @@ import {
 } from "@/components/task-row/row-focus";
 import { useSelection } from "@/components/lists/selection";
 import { useMenu } from "@/ui";
-import { destinations } from "./destinations";
+import { destinations } from "../navigation/destinations";
 import { fieldNamed, focusField } from "./focus-field";
 import { FocusKeeper } from "./focus-keeper";
 import { KeyList } from "./key-list";

@@ -11,7 +11,7 @@ import { useLiveQuery } from "@/runtime/use-live-query";
 import { DENSE_TARGET, Icon, makeStyles, radius, space, TARGET, Text, Touchable, useDense } from "@/ui";
 import { topKeywordNamesQuery, viewsQuery } from "@/core";
 import { destinations, type Destination } from "./destinations";
-import { KeyList } from "./key-list";
+import { KeyList } from "../keys/key-list";
 import { NavLink } from "./nav-link";
 import { OpenCount, TodayCount } from "./sidebar-counts";
 
