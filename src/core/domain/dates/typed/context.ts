@@ -135,7 +135,9 @@ const FEAT =
 /** "Run 5k in 25 minutes", "Sell at 12.50", "Clip video at 1:30". */
 function isMeasure({ terms: { clock }, isLone, before, written, titleHas }: Setting): boolean {
   if (!isLone) return false;
-  return clock ? !/[a-z]/.test(clock.words) && titleHas(HAS_A_READING) : /^in /i.test(written) && FEAT.test(before);
+  if (!clock) return /^in /i.test(written) && FEAT.test(before);
+  if (/^[12]\d{3}$/.test(clock.words) && titleHas(SETS_A_LEVEL)) return true;
+  return !/[a-z]/.test(clock.words) && titleHas(HAS_A_READING);
 }
 
 /** "Write weekly report" and "Move the design weekly", but not "Water the plants weekly". */
@@ -208,6 +210,6 @@ function isSurelyTime({ terms, isLone, written, after, titleHas }: Setting, hasO
   if (/^(?:1[3-9]|2[0-3]):[0-5][05]$/.test(clock.words)) return true;
   // "Study John 3:16 tomorrow" opens with a verse.
   if (clock.lead === "") return !isLone && (Object.values(terms)[0] !== clock || /^0|[05a-z]$/.test(clock.words));
-  const endsOnAnHour = /^at (?:[1-9]|1[0-2])$/i.test(written) && !hasWords(after) && !titleHas(SETS_A_LEVEL);
+  const endsOnAnHour = /^at (?:[1-9]|1[0-2]|\d{4})$/i.test(written) && !hasWords(after) && !titleHas(SETS_A_LEVEL);
   return !isLone || hasOtherPhrases || endsOnAnHour || /:|noon|mid|half/.test(clock.words);
 }

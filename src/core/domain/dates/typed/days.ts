@@ -64,7 +64,7 @@ const DAYS = grammarOf<Meaning>([
   [`${EDGE} (?:(?:the |this |${NEXT} )?(?:month|year)|${MONTH})|(?:month|year)(?: |-)end|eom|eoy`, edgeOfMonthOrYear],
   [`${WEEKDAY} (?:of )?(?:this|${NEXT}) we?e?k|(?:this|${NEXT}) we?e?k,? (?:on )?${WEEKDAY}`, weekdayOfWeek],
   [`(?:this coming |this |${NEXT} )?${WEEKDAY}`, weekday],
-  [`(?:this|${NEXT}|(?:at|on|over) the) (?:weekend|wke?nd)`, weekend],
+  [`(?:this|${NEXT}|at|(?:at|on|over) the) (?:weekend|wke?nd)`, weekend],
   [`${NEXT} we?e?k`, (_, context) => nextWeek(context)],
   [`${AMOUNT} ${UNIT}s? from (?:now|today|${TOMORROW}|${WEEKDAY})`, offset],
   [`a (?:week|fortnight) (?:today|${TOMORROW}|on ${WEEKDAY})`, offset],

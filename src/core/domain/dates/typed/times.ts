@@ -52,7 +52,8 @@ const DAWN_BUSINESS = /\b(?:morning|breakfast|wake|get up|alarm|sunrise)\b/i;
 const NIGHT_BUSINESS =
   /\b(?:evening|night|dinner|supper|drinks|pub|gig|bedtime|lights out)\b|(?:^|\bto )(?:bed|sleep)(?! ?\w)/i;
 /** At 10 or 11, these are a matinee or a children's party. */
-const EVENING_BUSINESS = /\b(?:bar|party|movie|film|cinema|theat(?:re|er)|concert|club|choir|quiz)\b/i;
+const EVENING_BUSINESS =
+  /\b(?:bar|party|movie|film|cinema|theat(?:re|er)|concert|club|choir|quiz|trivia|bowling|karaoke|poker|comedy|restaurant|curry|pizza|takeaway)\b/i;
 
 const SPELLED_NUMBER = new RegExp(`\\b(?!\\d)${NUMBER}\\b`, "g");
 const inDigits = (words: string): string => words.replace(SPELLED_NUMBER, (word) => String(numberIn(word)));

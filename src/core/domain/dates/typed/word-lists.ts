@@ -58,8 +58,8 @@ export const HAS_A_READING =
   words(`look sell price cap bid retire thermostat volume video clip audio track recording song
   transcript podcast episode timestamp trim pace score`);
 
-/** In a title with one of these, "at 4" is a setting, though "at 4:30" is a time. */
-export const SETS_A_LEVEL = words("set keep hold limit level age");
+/** In a title with one of these, "at 4" or "at 1500" is a setting or a price, though "at 4:30" is a time. */
+export const SETS_A_LEVEL = words("set keep hold limit level age list offer value");
 
 /** In a title with one of these, "friday 12.50" may be a sum of money, and "15th" is the day to pay it. */
 export const HAS_AN_AMOUNT = words("pay repay owe lend transfer withdraw deposit refund payment bill rent mortgage");
