@@ -137,10 +137,11 @@ export class SyncClient {
 
   private async sendLogouts(): Promise<void> {
     this.logoutsTriedAt = this.parts.workspace.now();
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const waited = new Promise((resolve) => (timer = setTimeout(resolve, LOGOUT_WAIT_MS)));
-    await Promise.race([this.account.endedSessions.tellServers(), waited]);
-    clearTimeout(timer);
+    await new Promise((resolve, reject) => {
+      const timer = setTimeout(resolve, LOGOUT_WAIT_MS);
+      const telling = this.account.endedSessions.tellServers().finally(() => clearTimeout(timer));
+      telling.then(resolve, reject);
+    });
   }
 
   private changingAccount(work: () => Promise<void>): Promise<void> {

@@ -28,7 +28,7 @@ export class Modules {
         factory(...given);
         const [replacement, own] = [replacements[path], given[4].exports];
         if (!replacement) return;
-        const replaced = typeof replacement === "function" ? replacement(own) : replacement;
+        const replaced = typeof replacement === "function" ? replacement(own as never) : replacement;
         given[4].exports = { __esModule: true, ...own, ...replaced };
       };
       define(run, path, dependencies);
