@@ -43,8 +43,8 @@ function versionsOf(record: Synced): Map<string, string> {
 const markIn = (text: string | undefined) => MARK.exec(text ?? "")?.[0];
 
 interface History {
-  /** Versions that somebody saw and wrote over, and whether their clock was behind the record at the time. */
-  overwritten: Map<string, { device: string; wasBehind: boolean }>;
+  /** Versions that somebody saw and wrote over with `next`, and whether their clock was behind the record at the time. */
+  overwritten: Map<string, { device: string; next: string | undefined; wasBehind: boolean }>;
   /** Typed marks that nobody has knowingly removed, with who typed each in this episode. */
   marks: Map<string, string | null>;
   /** By any command but the undo of an import. */
@@ -78,7 +78,7 @@ export class Ledger {
     const current = versionsOf(after);
     for (const [name, version] of before ? versionsOf(before) : []) {
       if (version !== current.get(name))
-        history.overwritten.set(version, { device, wasBehind: now < before!.updatedAt });
+        history.overwritten.set(version, { device, next: current.get(name), wasBehind: now < before!.updatedAt });
     }
     if (table === "task" && !isImport) this.typed(device, history, before as Task | undefined, after as Task);
     if (table === "textCopy") {
@@ -88,12 +88,18 @@ export class Ledger {
     }
   }
 
-  /** Undoing or redoing an import puts earlier versions back as they were, and overwrites nothing. */
-  rewound({ table, before, after }: Write): void {
+  /** Undoing or redoing an import overwrites nothing, and takes back the device's writes that led from the version put back. */
+  rewound(device: string, { table, before, after }: Write): void {
     const history = this.historyOf(keyOf(table, after.id));
     const { overwritten, marks } = history;
     history.mayBeAbsent ||= after.deletedAt !== null;
-    for (const version of versionsOf(after).values()) overwritten.delete(version);
+    const writtenOverWith = (version: string | undefined) =>
+      [...overwritten].find(([, by]) => by.device === device && by.next === version)?.[0];
+    for (const [name, putBack] of versionsOf(after)) {
+      let version = before && versionsOf(before).get(name);
+      while (version !== putBack && (version = writtenOverWith(version))) overwritten.delete(version);
+      overwritten.delete(putBack);
+    }
     for (const field of table === "task" && before ? TYPED_FIELDS : []) {
       const old = markIn((before as Task)[field]);
       if (old && old !== markIn((after as Task)[field])) marks.delete(old);

@@ -178,7 +178,7 @@ export class Participant {
     for (const write of writes) {
       const { table, before, after } = write;
       if (isLocalOnly(after)) ledger.leftBehind(this.name, keyOf(table, after.id));
-      else if (revertsImport || (before && isWithdrawn(before))) ledger.rewound(write);
+      else if (revertsImport || (before && isWithdrawn(before))) ledger.rewound(this.name, write);
       else ledger.wrote(this.name, write, result !== null && "preview" in result);
     }
     return result;
