@@ -37,6 +37,8 @@ export function serveApp(port: number, folder: string, backupFolder: string): Pr
   return new Promise((resolve, reject) => {
     const server = createServer((request, response) =>
       answer(request, response).catch((error: Error) => {
+        // A page that is closed breaks off its upload.
+        if (request.socket.destroyed) return;
         process.stderr.write(`A request failed: ${error.message}\n`);
         if (response.headersSent) response.destroy();
         else response.writeHead(500).end();
