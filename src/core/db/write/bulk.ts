@@ -8,7 +8,15 @@ import type { Writer } from "../engine/writer";
 
 const TIMES_THE_TABLE = 4;
 /** The indexes to which new rows bring keys in no order. */
-const SCATTERED_INDEXES = ["taskById", "taskByRank", "taskByAge", "taskByDeadline", "eventById", "eventByType", "eventByTask"];
+const SCATTERED_INDEXES = [
+  "taskById",
+  "taskByRank",
+  "taskByAge",
+  "taskByDeadline",
+  "eventById",
+  "eventByType",
+  "eventByTask",
+];
 
 /** No table has more rows than this. */
 export async function lastRowNumber(db: Session, table: Table | "taskGroup"): Promise<number> {
