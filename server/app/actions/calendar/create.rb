@@ -11,9 +11,11 @@ module Updraft
 
         def answer(request)
           account = syncing_session_of(request).account
-          calendar_repo.create(account.id, replace: false)
+          calendar_repo.create(account.id, replace: replace?)
           {url: calendar_addresses.url_of(account)}
         end
+
+        def replace? = false
       end
     end
   end

@@ -3,16 +3,10 @@
 module Updraft
   module Actions
     module Calendar
-      class Replace < SignedInAction
-        include Deps["calendar_addresses", "repos.calendar_repo"]
-
+      class Replace < Create
         private
 
-        def answer(request)
-          account = syncing_session_of(request).account
-          calendar_repo.create(account.id, replace: true)
-          {url: calendar_addresses.url_of(account)}
-        end
+        def replace? = true
       end
     end
   end
